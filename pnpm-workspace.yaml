@@ -1,0 +1,9 @@
+packages:
+  - 'apps/*'
+  - 'packages/*'
+  - 'tools/*'
+  - 'e2e'
+
+ignoredBuiltDependencies:
+  - '@sentry/cli'
+  - esbuild
