@@ -1,0 +1,36 @@
+import { z } from 'zod';
+import { latLonSchema } from './common.ts';
+
+/** One end of a runway. */
+export const runwaySchema = z.object({
+  ident: z.string(),
+  /** True. */
+  headingDeg: z.number(),
+  headingEstimated: z.boolean(),
+  /** Available for takeoff: the least of length, TORA and ASDA. */
+  lengthFt: z.number(),
+  landingFt: z.number(),
+  /** Uphill is positive; `null` is unknown. */
+  slopePct: z.number().nullable(),
+  surface: z.enum(['paved', 'unpaved', 'unknown']),
+});
+export type Runway = z.infer<typeof runwaySchema>;
+
+export const frequencySchema = z.object({ type: z.string(), mhz: z.number() });
+export type Frequency = z.infer<typeof frequencySchema>;
+
+export const airportSchema = latLonSchema.extend({
+  /** The ICAO code where there is one; not always four letters. */
+  icao: z.string(),
+  name: z.string(),
+  /** Town and country, for telling like names apart. */
+  place: z.string(),
+  /** `null` is unknown: the pilot must enter it. */
+  elevFt: z.number().nullable(),
+  runways: z.array(runwaySchema),
+  frequencies: z.array(frequencySchema),
+});
+export type Airport = z.infer<typeof airportSchema>;
+
+export const waypointSchema = latLonSchema.extend({ name: z.string().max(60).optional() });
+export type Waypoint = z.infer<typeof waypointSchema>;

@@ -1,0 +1,78 @@
+import { z } from 'zod';
+import { aircraftConfigSchema, loadSchema } from './aircraft.ts';
+import { airportSchema, runwaySchema, waypointSchema } from './airport.ts';
+import { flapsSchema, idSchema, instantSchema, planningModeSchema } from './common.ts';
+import { briefingSchema, windLevelSchema } from './weather.ts';
+
+export const MAX_WAYPOINTS = 200;
+
+/** Runway conditions that the pilot typed or confirmed. The wind is stored true. */
+export const fieldConditionsSchema = z.object({
+  oatC: z.number(),
+  altimeterInHg: z.number(),
+  windDirDeg: z.union([z.number(), z.literal('VRB')]),
+  windKt: z.number().min(0),
+  gustKt: z.number().min(0).optional(),
+  sectorDeg: z.tuple([z.number(), z.number()]).optional(),
+});
+export type FieldConditions = z.infer<typeof fieldConditionsSchema>;
+
+/** One end of a trip: copies of the airport and runway, with the pilot's corrections applied. */
+export const planEndSchema = z.object({
+  airport: airportSchema.extend({ elevFt: z.number() }),
+  runway: runwaySchema,
+  flaps: flapsSchema,
+  wet: z.boolean(),
+  conditions: fieldConditionsSchema.optional(),
+});
+export type PlanEnd = z.infer<typeof planEndSchema>;
+
+/** What the pilot sets in the cruise altitude tool. */
+export const cruiseOptionsSchema = z.object({
+  mode: planningModeSchema,
+  antiIce: z.boolean(),
+  extraFuelLb: z.number().min(0),
+  /** Raises the highest route elevation. */
+  terrainFt: z.number().optional(),
+  swapDirections: z.boolean(),
+  /** Typed winds for the whole route. They replace the forecast. */
+  winds: z.array(windLevelSchema).optional(),
+});
+export type CruiseOptions = z.infer<typeof cruiseOptionsSchema>;
+
+export const DEFAULT_CRUISE_OPTIONS: CruiseOptions = {
+  mode: 'normal',
+  antiIce: false,
+  extraFuelLb: 0,
+  swapDirections: false,
+};
+
+/** The chosen level, and any step climbs after it, each begun `atNm` from departure. */
+export const cruiseChoiceSchema = z.object({
+  altitudeFt: z.number(),
+  steps: z.array(z.object({ atNm: z.number(), altitudeFt: z.number() })),
+});
+export type CruiseChoice = z.infer<typeof cruiseChoiceSchema>;
+
+/** A plan holds its own copies of the aircraft and the load. A draft lacks the later parts. */
+export const flightPlanSchema = z.object({
+  id: idSchema,
+  status: z.enum(['draft', 'weatherFetched', 'planned', 'reported']),
+  aircraft: aircraftConfigSchema,
+  load: loadSchema,
+  departure: planEndSchema.optional(),
+  arrival: planEndSchema.optional(),
+  waypoints: z.array(waypointSchema).max(MAX_WAYPOINTS),
+  etd: instantSchema.optional(),
+  briefing: briefingSchema.optional(),
+  cruise: cruiseOptionsSchema,
+  choice: cruiseChoiceSchema.optional(),
+  updatedAt: instantSchema,
+});
+export type FlightPlan = z.infer<typeof flightPlanSchema>;
+
+/** A plan whose airports and time are known. */
+export type RoutedPlan = FlightPlan & Required<Pick<FlightPlan, 'departure' | 'arrival' | 'etd'>>;
+
+export const isRouted = (plan: FlightPlan): plan is RoutedPlan =>
+  Boolean(plan.departure && plan.arrival && plan.etd);

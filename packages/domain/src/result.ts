@@ -1,0 +1,37 @@
+/** The exact words of every refusal to extrapolate. */
+export const OUTSIDE_CHARTED_DATA = 'Outside charted data';
+
+/** An expected failure. `message` is always fit to show to a pilot. */
+export type Failure =
+  | {
+      kind: 'outsideChart';
+      message: typeof OUTSIDE_CHARTED_DATA;
+      /** The second line: names the input and its range. */
+      detail: string;
+      /** The input at fault, unless a blank cell is the cause. Its range is in stored units. */
+      input?: string;
+      min?: number;
+      max?: number;
+    }
+  | { kind: 'invalidInput'; message: string; field?: string }
+  | { kind: 'noSolution' | 'notFound' | 'storage' | 'offline' | 'unauthorized'; message: string }
+  | { kind: 'server'; message: string; status?: number };
+
+export interface Refusal {
+  success: false;
+  error: Failure;
+}
+
+export type Result<T> = { success: true; data: T } | Refusal;
+
+export const ok = <T>(data: T): Result<T> => ({ success: true, data });
+
+export const fail = (error: Failure): Refusal => ({ success: false, error });
+
+export const invalid = (message: string, field?: string): Refusal =>
+  fail({ kind: 'invalidInput', message, field });
+
+export const outsideChart = (
+  detail: string,
+  range?: { input: string; min?: number; max?: number },
+): Refusal => fail({ kind: 'outsideChart', message: OUTSIDE_CHARTED_DATA, detail, ...range });

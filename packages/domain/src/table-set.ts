@@ -1,0 +1,17 @@
+import { z } from 'zod';
+import { envelopeSchema, fuelMomentsSchema, weightLimitsSchema } from './airframe.ts';
+import { idSchema, variantSchema } from './common.ts';
+import { perfTableSchema } from './perf-table.ts';
+
+/** Tables from a pilot's own flight manual. Whatever it leaves out stays modelled. */
+export const tableSetSchema = z.object({
+  id: idSchema,
+  name: z.string().trim().min(1).max(60),
+  revision: z.string().trim().max(40),
+  variant: variantSchema,
+  tables: z.array(perfTableSchema),
+  limits: weightLimitsSchema.optional(),
+  envelope: envelopeSchema.optional(),
+  fuelMoments: fuelMomentsSchema.optional(),
+});
+export type TableSet = z.infer<typeof tableSetSchema>;
