@@ -1,0 +1,7 @@
+import { Command } from 'commander';
+
+const program = new Command('turboprop').description(
+  'Turboprop Planner on the command line. For education only.',
+);
+
+await program.parseAsync();

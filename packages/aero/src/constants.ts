@@ -1,0 +1,12 @@
+export const KELVIN = 273.15;
+export const M_PER_FT = 0.3048;
+export const M_PER_NM = 1852;
+export const FT_PER_NM = M_PER_NM / M_PER_FT;
+export const MPS_PER_KT = M_PER_NM / 3600;
+export const KG_PER_LB = 0.453_592_37;
+export const PA_PER_INHG = 3386.389;
+export const PA_PER_PSI = 6894.757_293;
+export const L_PER_US_GAL = 3.785_411_784;
+export const JET_A_LB_PER_US_GAL = 6.7;
+export const RAD_PER_DEG = Math.PI / 180;
+export const EARTH_RADIUS_NM = 6_371_008.8 / M_PER_NM;

@@ -1,0 +1,122 @@
+import type { UnitPrefs } from '@turboprop/domain';
+import { convert } from './units.ts';
+
+interface Scale {
+  unit: string;
+  digits: number;
+  /** From the stored unit to the pilot's, and back. */
+  show: (stored: number) => number;
+  store: (shown: number) => number;
+}
+
+const same = (value: number) => value;
+const fixed = (unit: string, digits = 0): (() => Scale) => {
+  const scale = { unit, digits, show: same, store: same };
+  return () => scale;
+};
+const byWeight =
+  (suffix: string) =>
+  ({ weight }: UnitPrefs): Scale => ({
+    unit: weight + suffix,
+    digits: 0,
+    show: (lb) => convert('weight', lb, 'lb', weight),
+    store: (shown) => convert('weight', shown, weight, 'lb'),
+  });
+const byTemperature =
+  (dimension: 'temperature' | 'temperatureDifference') =>
+  ({ temperature }: UnitPrefs): Scale => ({
+    unit: `°${temperature}`,
+    digits: 0,
+    show: (celsius) => convert(dimension, celsius, 'C', temperature),
+    store: (shown) => convert(dimension, shown, temperature, 'C'),
+  });
+
+const SCALES = {
+  weight: byWeight(''),
+  fuelFlow: byWeight('/h'),
+  moment: byWeight('·in'),
+  temperature: byTemperature('temperature'),
+  temperatureDifference: byTemperature('temperatureDifference'),
+  altimeter: ({ pressure }: UnitPrefs): Scale => ({
+    unit: pressure,
+    digits: pressure === 'inHg' ? 2 : 0,
+    show: (inHg) => convert('pressure', inHg, 'inHg', pressure),
+    store: (shown) => convert('pressure', shown, pressure, 'inHg'),
+  }),
+  runwayLength: ({ length }: UnitPrefs): Scale => ({
+    unit: length,
+    digits: 0,
+    show: (ft) => convert('length', ft, 'ft', length),
+    store: (shown) => convert('length', shown, length, 'ft'),
+  }),
+  altitude: fixed('ft'),
+  arm: fixed('in', 2),
+  distance: fixed('nm'),
+  speed: fixed('kt'),
+  verticalSpeed: fixed('ft/min'),
+  time: fixed('min'),
+  percent: fixed('%', 1),
+  angle: fixed('°'),
+  differential: fixed('psi', 1),
+  torque: fixed('ft·lb'),
+  climbGradient: fixed('ft/nm'),
+  number: fixed('', 2),
+};
+
+/** What a figure measures. It decides the unit that the pilot sees and types. */
+export type Quantity = keyof typeof SCALES;
+
+export const scaleOf = (quantity: Quantity, units: UnitPrefs): Scale => SCALES[quantity](units);
+
+export interface Rounding {
+  /** `up` and `down` are toward the safe side; the default is the nearest. */
+  round?: 'up' | 'down' | 'nearest';
+  /** Round to a multiple of this, in the shown unit. */
+  step?: number;
+  digits?: number;
+  /** Put + before a positive figure. */
+  signed?: boolean;
+}
+
+const ROUNDERS = { up: Math.ceil, down: Math.floor, nearest: Math.round };
+
+/** Rounds once and groups thousands: 12,500 or −0.5. */
+export function formatNumber(value: number, options: Rounding = {}): string {
+  const { round = 'nearest', digits = 0, step = 10 ** -digits, signed } = options;
+  // Floating-point dust must not push an exact figure over the next step.
+  const rounded = ROUNDERS[round](Number((value / step).toFixed(7))) * step;
+  const [whole, fraction] = Math.abs(rounded).toFixed(digits).split('.');
+  const sign = rounded < 0 ? '−' : signed && rounded > 0 ? '+' : '';
+  return sign + whole!.replace(/\B(?=(\d{3})+$)/g, ',') + (fraction ? `.${fraction}` : '');
+}
+
+/** A stored figure in the pilot's units, with the figure and its unit apart. */
+export function quantityParts(
+  stored: number,
+  quantity: Quantity,
+  units: UnitPrefs,
+  rounding: Rounding = {},
+): { value: string; unit: string } {
+  const { show, unit, digits } = scaleOf(quantity, units);
+  return {
+    value: formatNumber(show(stored), { ...rounding, digits: rounding.digits ?? digits }),
+    unit,
+  };
+}
+
+/** A stored figure in the pilot's units: "5,670 kg". */
+export function formatQuantity(...args: Parameters<typeof quantityParts>): string {
+  const { value, unit } = quantityParts(...args);
+  return unit === '°' || unit === '' ? value + unit : `${value} ${unit}`;
+}
+
+/** "47 min" or "2 h 05 min". */
+export function formatDuration(minutes: number): string {
+  const whole = Math.round(minutes);
+  if (whole < 60) return `${whole} min`;
+  return `${Math.floor(whole / 60)} h ${String(whole % 60).padStart(2, '0')} min`;
+}
+
+/** "FL240" from 18,000 ft up, "9,000 ft" below. */
+export const formatLevel = (altitudeFt: number): string =>
+  altitudeFt >= 18_000 ? `FL${Math.round(altitudeFt / 100)}` : `${formatNumber(altitudeFt)} ft`;
