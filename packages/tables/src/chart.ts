@@ -1,4 +1,4 @@
-import { formatQuantity, isaDeviationC, isaTempC } from '@turboprop/aero';
+import { formatQuantity } from '@turboprop/aero';
 import {
   ok,
   outsideChart,
@@ -10,10 +10,8 @@ import {
 } from '@turboprop/domain';
 import { tableTitle } from './catalogue.ts';
 import { COLUMNS, type ColumnName } from './columns.ts';
+import { EDGE_DUST, isWithin, valueOf, type Conditions } from './conditions.ts';
 import { createInterpolator, type Interpolator } from './interpolator.ts';
-
-/** Conditions by name. A table takes the ones that it has axes for. */
-export type Conditions = Partial<Record<ColumnName, number>>;
 
 export interface Reading<Output extends string> {
   values: Record<Output, number>;
@@ -29,39 +27,59 @@ export interface Chart<Output extends string = string> {
   title: string;
   /** Reads by name, checks the chart's bounds, and explains a refusal in the pilot's units. */
   lookUp(conditions: Conditions, units?: UnitPrefs): Result<Reading<Output>>;
-  /** The bare grid, in the table's own axis and output order, for inner loops. */
+  /**
+   * For inner loops: reads a point whose values are in the order of `inputs`, whatever axes the
+   * table has, and refuses what `lookUp` refuses. Outputs come in the catalogue's order.
+   */
+  reader(inputs: readonly ColumnName[]): Interpolator;
+  /** The bare grid in the table's own axis order, without its bounds or the manual's notes. */
   read: Interpolator;
 }
 
-/** A unit conversion can leave an input this far past the edge that it stands on. */
-const EDGE_DUST = 1e-9;
-
-/** Given the altitude, either way of stating the temperature gives the other. */
-function valueOf(name: string, conditions: Conditions): number | undefined {
-  const { pressureAltitudeFt: altitude, oatC, isaDevC } = conditions;
-  const given = conditions[name as ColumnName];
-  if (given !== undefined || altitude === undefined) return given;
-  if (name === 'oatC' && isaDevC !== undefined) return isaTempC(altitude) + isaDevC;
-  if (name === 'isaDevC' && oatC !== undefined) return isaDeviationC(altitude, oatC);
-  return undefined;
+interface Range {
+  name: string;
+  min?: number;
+  max?: number;
 }
 
 export function createChart<Output extends string = string>(table: PerfTable): Chart<Output> {
+  const { axes, bounds, outputs } = table;
   const title = tableTitle(table.kind, table.selectors);
   const read = createInterpolator(
-    table.axes.map((axis) => axis.values),
-    table.outputs.length,
+    axes.map((axis) => axis.values),
+    outputs.length,
     table.data,
   );
+  const ranges = axes.map(({ name, values, useFirstBelow }) => ({
+    name,
+    min: values[0]!,
+    max: values[values.length - 1]!,
+    useFirstBelow,
+  }));
 
-  function refuse(
-    input: string,
-    value: number | undefined,
-    { min, max }: { min?: number; max?: number },
-    units: UnitPrefs,
-  ): Refusal {
-    const { label, quantity } = COLUMNS[input as ColumnName];
-    if (value === undefined) return outsideChart(`${title} needs ${label}.`, { input });
+  /** Puts the conditions on the grid, or returns the range that they fall outside. */
+  function locate(conditions: Conditions, point: number[], heldAxes?: string[]): Range | undefined {
+    for (let axis = 0; axis < ranges.length; axis++) {
+      const range = ranges[axis]!;
+      const { name, min, max } = range;
+      const value = valueOf(name, conditions) ?? NaN;
+      if (range.useFirstBelow && value < min - EDGE_DUST) heldAxes?.push(name);
+      else if (!isWithin(value, min, max)) return range;
+      point[axis] = value < min ? min : value > max ? max : value;
+    }
+    for (let index = 0; index < bounds.length; index++) {
+      const bound = bounds[index]!;
+      if (!isWithin(valueOf(bound.name, conditions) ?? NaN, bound.min, bound.max)) return bound;
+    }
+    return undefined;
+  }
+
+  function refuse({ name, min, max }: Range, conditions: Conditions, units: UnitPrefs): Refusal {
+    const { label, quantity } = COLUMNS[name as ColumnName];
+    const value = valueOf(name, conditions);
+    if (value === undefined || !Number.isFinite(value)) {
+      return outsideChart(`${title} needs ${label}.`, { input: name });
+    }
     const show = (edge: number, round: 'up' | 'down') =>
       formatQuantity(edge, quantity, units, { round });
     const range = [
@@ -70,7 +88,7 @@ export function createChart<Output extends string = string>(table: PerfTable): C
     ].filter(Boolean);
     const given = show(value, value < (min ?? -Infinity) ? 'down' : 'up');
     return outsideChart(`${label} is ${given}; the chart runs ${range.join(' ')}.`, {
-      input,
+      input: name,
       min,
       max,
     });
@@ -79,31 +97,30 @@ export function createChart<Output extends string = string>(table: PerfTable): C
   function lookUp(conditions: Conditions, units = STORED_UNITS): Result<Reading<Output>> {
     const point: number[] = [];
     const heldAxes: string[] = [];
-    for (const { name, values, useFirstBelow } of table.axes) {
-      const value = valueOf(name, conditions);
-      const min = values[0]!;
-      const max = values[values.length - 1]!;
-      const held = useFirstBelow && value !== undefined && value < min - EDGE_DUST;
-      if (held) heldAxes.push(name);
-      else if (value === undefined || !(value >= min - EDGE_DUST && value <= max + EDGE_DUST)) {
-        return refuse(name, value, { min, max }, units);
-      }
-      point.push(Math.min(max, Math.max(min, value!)));
-    }
-    for (const bound of table.bounds) {
-      const value = valueOf(bound.name, conditions);
-      const { min = -Infinity, max = Infinity } = bound;
-      if (value === undefined || value < min - EDGE_DUST || value > max + EDGE_DUST) {
-        return refuse(bound.name, value, bound, units);
-      }
-    }
+    const outside = locate(conditions, point, heldAxes);
+    if (outside) return refuse(outside, conditions, units);
     const out: number[] = [];
-    if (!read(point, out))
+    if (!read(point, out)) {
       return outsideChart(`${title}: the chart is blank for these conditions.`);
+    }
     const values = {} as Record<Output, number>;
-    table.outputs.forEach(({ name }, index) => (values[name as Output] = out[index]!));
+    for (let index = 0; index < outputs.length; index++) {
+      values[outputs[index]!.name as Output] = out[index]!;
+    }
     return ok({ values, point, heldAxes });
   }
 
-  return { table, title, lookUp, read };
+  function reader(inputs: readonly ColumnName[]): Interpolator {
+    const conditions: Conditions = {};
+    const onGrid: number[] = [];
+    const byName: Interpolator = (point, out) => {
+      for (let index = 0; index < inputs.length; index++) conditions[inputs[index]!] = point[index];
+      return !locate(conditions, onGrid) && read(onGrid, out);
+    };
+    const isBareGrid = bounds.length === 0 && axes.every(({ name }, i) => name === inputs[i]);
+    // What the bare grid refuses may still be a hair past an edge, or under the manual's note.
+    return isBareGrid ? (point, out) => read(point, out) || byName(point, out) : byName;
+  }
+
+  return { table, title, lookUp, reader, read };
 }

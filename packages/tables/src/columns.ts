@@ -1,4 +1,5 @@
 import type { Quantity } from '@turboprop/aero';
+import { z } from 'zod';
 
 const column = (label: string, quantity: Quantity) => ({ label, quantity });
 
@@ -34,3 +35,5 @@ export const COLUMNS = {
 };
 
 export type ColumnName = keyof typeof COLUMNS;
+
+export const columnNameSchema = z.enum(Object.keys(COLUMNS) as ColumnName[]);

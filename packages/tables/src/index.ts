@@ -3,3 +3,5 @@ export * from './chart.ts';
 export * from './columns.ts';
 export * from './interpolator.ts';
 export * from './performance.ts';
+export type { Conditions } from './conditions.ts';
+export * from './working.ts';
