@@ -8,5 +8,8 @@ export const flightReportSchema = z.object({
   title: z.string(),
   generatedAt: instantSchema,
   sections: z.array(z.unknown()),
+  /** The report's latest link. Syncing it with `shared: false` revokes that link. */
+  shareToken: z.string().max(200).optional(),
+  shared: z.boolean().optional(),
 });
 export type FlightReport = z.infer<typeof flightReportSchema>;

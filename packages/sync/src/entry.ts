@@ -1,0 +1,60 @@
+import { z } from 'zod';
+import {
+  RECORD_KINDS,
+  editSchema,
+  invalid,
+  ok,
+  parse,
+  remoteRecordSchema,
+  type RecordContent,
+  type RecordKind,
+  type RecordOf,
+  type Result,
+} from '@turboprop/domain';
+
+const { data, revision } = remoteRecordSchema.shape;
+
+const rivalSchema = z.object({ source: z.enum(['account', 'device']), data });
+/** A version that conflicts with the entry's own: the server's, or one saved here meanwhile. */
+export type Rival = z.infer<typeof rivalSchema>;
+
+const entrySchema = z.object({
+  version: z.literal(1),
+  /** The server's revision that `data` is, or builds on. */
+  revision,
+  data,
+  /** Present until the server has `data`. */
+  pending: z
+    .object({
+      edit: editSchema,
+      /** The entry is held back from the server until these are settled. */
+      rivals: z.array(rivalSchema),
+      /** What the edit started from, for the kind that is merged. */
+      base: data.optional(),
+      refusal: z.string().optional(),
+    })
+    .optional(),
+});
+/** One record as it is stored. */
+export type Entry = z.infer<typeof entrySchema>;
+
+export function readEntry(text: string): Result<Entry> {
+  try {
+    return parse(entrySchema, JSON.parse(text));
+  } catch {
+    return invalid('The stored text is damaged');
+  }
+}
+
+export function readRecord<K extends RecordKind>(
+  kind: K,
+  content: RecordContent,
+): Result<RecordOf<K> | null> {
+  if (content === null) return ok(null);
+  const schema: z.ZodType = RECORD_KINDS[kind].schema;
+  return parse(schema as z.ZodType<RecordOf<K>>, content);
+}
+
+/** Records pass through their schema before they are stored, so equal ones have equal text. */
+export const sameContent = (a: unknown, b: unknown): boolean =>
+  JSON.stringify(a) === JSON.stringify(b);

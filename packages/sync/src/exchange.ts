@@ -1,0 +1,149 @@
+import {
+  MAX_BATCH_RECORDS,
+  MAX_RECORD_CHARS,
+  ok,
+  recordKinds,
+  type Change,
+  type Failure,
+  type Outcome,
+  type RecordKind,
+  type Result,
+} from '@turboprop/domain';
+import type { Entry } from './entry.ts';
+import type { Ledger } from './ledger.ts';
+import { applyRemote } from './reconcile.ts';
+import type { Transport } from './transport.ts';
+
+export interface SyncProgress {
+  direction: 'up' | 'down';
+  kind: RecordKind;
+  done: number;
+  total: number;
+}
+
+export interface Exchange {
+  ledger: Ledger;
+  transport: Transport;
+  /** Called after each batch has been stored. */
+  report(progress: SyncProgress): void;
+}
+
+/** Whether the request's content was at fault, and not the connection, the session or the server. */
+const blamesContent = (error: Failure) =>
+  error.kind === 'invalidInput' ||
+  (error.kind === 'server' && (error.status === 400 || error.status === 413));
+
+function applyOutcome(kind: RecordKind, entry: Entry | undefined, sent: Change, outcome: Outcome) {
+  // Another tab may have dealt with this edit while the request was under way.
+  if (entry?.pending?.edit.id !== sent.edit.id || entry.revision !== sent.baseRevision)
+    return entry;
+  if (outcome.status === 'conflict') return applyRemote(kind, entry, outcome.current);
+  if (outcome.status === 'saved') {
+    return applyRemote(kind, entry, { ...sent, revision: outcome.revision });
+  }
+  return { ...entry, pending: { ...entry.pending, refusal: outcome.message } };
+}
+
+/** Sends a batch. One that is refused whole is halved until the record at fault stands alone. */
+async function send(
+  exchange: Exchange,
+  kind: RecordKind,
+  changes: Change[],
+): Promise<Result<void>> {
+  const { ledger, transport } = exchange;
+  const reply = await transport.push(kind, changes);
+  if (!reply.success && !blamesContent(reply.error)) return reply;
+  if (!reply.success && changes.length > 1) {
+    const half = changes.length >> 1;
+    const first = await send(exchange, kind, changes.slice(0, half));
+    return first.success ? send(exchange, kind, changes.slice(half)) : first;
+  }
+  const outcomes: Outcome[] = reply.success
+    ? reply.data.outcomes
+    : [{ status: 'refused', id: changes[0]!.id, message: reply.error.message }];
+  const outcomeOf = new Map(outcomes.map((outcome) => [outcome.id, outcome]));
+  const sent = new Map(changes.map((change) => [change.id, change]));
+  return ledger.turn('save', () =>
+    ledger.update(kind, [...sent.keys()], 'server', (entry, id) => {
+      const outcome = outcomeOf.get(id);
+      return outcome ? applyOutcome(kind, entry, sent.get(id)!, outcome) : entry;
+    }),
+  );
+}
+
+async function push(exchange: Exchange, kind: RecordKind): Promise<Result<void>> {
+  const { ledger, report } = exchange;
+  const ids = [...ledger.view(kind).outbox];
+  for (let start = 0; start < ids.length; start += MAX_BATCH_RECORDS) {
+    const part = ids.slice(start, start + MAX_BATCH_RECORDS);
+    const stored = await ledger.turn('read', () => ledger.entries(kind, part));
+    if (!stored.success) return stored;
+
+    const batches: { changes: Change[]; chars: number }[] = [];
+    for (const { id, entry, chars } of stored.data) {
+      if (!entry.pending || entry.pending.rivals.length > 0) continue;
+      if ((batches.at(-1)?.chars ?? Infinity) + chars > MAX_RECORD_CHARS) {
+        batches.push({ changes: [], chars: 0 });
+      }
+      const batch = batches.at(-1)!;
+      batch.changes.push({
+        id,
+        baseRevision: entry.revision,
+        edit: entry.pending.edit,
+        data: entry.data,
+      });
+      batch.chars += chars;
+    }
+    for (const { changes } of batches) {
+      const result = await send(exchange, kind, changes);
+      if (!result.success) return result;
+    }
+    report({ direction: 'up', kind, done: start + part.length, total: ids.length });
+  }
+  return ok(undefined);
+}
+
+async function pull(exchange: Exchange, kind: RecordKind, newest: number): Promise<Result<void>> {
+  const { ledger, transport, report } = exchange;
+  const cursor = await ledger.turn('read', () => ledger.cursor(kind));
+  if (!cursor.success) return cursor;
+  let [after, done, more] = [cursor.data, 0, newest > cursor.data];
+  while (more) {
+    const page = await transport.pull(kind, after);
+    if (!page.success) return page;
+    const { records, remaining } = page.data;
+    if (records.length === 0) break;
+    const remote = new Map(records.map((record) => [record.id, record]));
+    after = records.at(-1)!.revision;
+    const stored = await ledger.turn('save', async () => {
+      await ledger.update(kind, [...remote.keys()], 'server', (entry, id) => {
+        const record = remote.get(id)!;
+        return entry && entry.revision >= record.revision
+          ? entry
+          : applyRemote(kind, entry, record);
+      });
+      await ledger.setCursor(kind, after);
+    });
+    if (!stored.success) return stored;
+    done += records.length;
+    more = remaining > 0;
+    report({ direction: 'down', kind, done, total: done + remaining });
+  }
+  return ok(undefined);
+}
+
+/** Sends the outbox, then fetches what is new. Stopping at any point loses nothing. */
+export async function runExchange(exchange: Exchange): Promise<Result<void>> {
+  for (const kind of recordKinds) {
+    const pushed = await push(exchange, kind);
+    if (!pushed.success) return pushed;
+  }
+  const latest = await exchange.transport.revisions();
+  if (!latest.success) return latest;
+  for (const kind of recordKinds) {
+    const pulled = await pull(exchange, kind, latest.data.revisions[kind] ?? 0);
+    if (!pulled.success) return pulled;
+  }
+  // Settings that met another device's have been merged, and the merger is still to be sent.
+  return push(exchange, 'settings');
+}

@@ -1,0 +1,111 @@
+import {
+  DEFAULT_SETTINGS,
+  type RecordContent,
+  type RecordKind,
+  type RemoteRecord,
+} from '@turboprop/domain';
+import { readRecord, sameContent, type Entry, type Rival } from './entry.ts';
+
+type Fields = Record<string, unknown>;
+const isFields = (value: unknown): value is Fields => typeof value === 'object' && value !== null;
+
+/** Takes each field that `mine` changed since `base`, and the rest from `theirs`. */
+function mergeFields(base: Fields, mine: Fields, theirs: Fields): Fields {
+  const merged: Fields = {};
+  for (const name of Object.keys({ ...theirs, ...mine })) {
+    const [was, own, other] = [base[name], mine[name], theirs[name]];
+    if (isFields(was) && isFields(own) && isFields(other)) {
+      merged[name] = mergeFields(was, own, other);
+    } else {
+      merged[name] = own === was ? other : own;
+    }
+  }
+  return merged;
+}
+
+/** Every device has its own idea of the one settings record, so it is merged and never conflicts. */
+const mergeSettings = (
+  base: RecordContent | undefined,
+  mine: RecordContent,
+  theirs: RecordContent,
+) => (mine && theirs ? mergeFields(base ?? DEFAULT_SETTINGS, mine, theirs) : (mine ?? theirs));
+
+/** The entry of a record that the server has. A deleted one needs none. */
+const settled = (revision: number, data: RecordContent): Entry | undefined =>
+  data === null ? undefined : { version: 1, revision, data };
+
+/** The entry after one more edit. */
+export function edited(
+  entry: Entry | undefined,
+  data: RecordContent,
+  rivals: Rival[],
+  newId: () => string,
+): Entry {
+  const { id, count } = entry?.pending?.edit ?? { id: newId(), count: 0 };
+  return {
+    version: 1,
+    revision: entry?.revision ?? 0,
+    data,
+    pending: { edit: { id, count: count + 1 }, rivals, base: entry?.pending?.base },
+  };
+}
+
+/**
+ * Applies the pilot's edit. `seen` is the version that the pilot was looking at, if known: when
+ * another tab or a sync has replaced it since, the replacement is kept as a rival.
+ */
+export function applyEdit(
+  kind: RecordKind,
+  entry: Entry | undefined,
+  data: RecordContent,
+  seen: RecordContent | undefined,
+  newId: () => string,
+): Entry | undefined {
+  const stored = entry?.data ?? null;
+  if (sameContent(stored, data)) return entry;
+  const current = readRecord(kind, stored);
+  const overtaken = seen !== undefined && current.success && !sameContent(current.data, seen);
+  const rivals = entry?.pending?.rivals ?? [];
+  if (kind === 'settings') {
+    const next = edited(entry, overtaken ? mergeSettings(seen, data, stored) : data, [], newId);
+    if (!entry?.pending) next.pending!.base = stored;
+    return next;
+  }
+  const rival: Rival = { source: 'device', data: stored };
+  return edited(entry, data, overtaken ? [...rivals, rival] : rivals, newId);
+}
+
+/** Applies a version that the server holds. An unsynced edit is never overwritten. */
+export function applyRemote(
+  kind: RecordKind,
+  entry: Entry | undefined,
+  { revision, edit, data }: RemoteRecord,
+): Entry | undefined {
+  if (!entry?.pending) return settled(revision, data);
+  const { pending } = entry;
+  const rivals = pending.rivals.filter(({ source }) => source !== 'account');
+  const agreed = sameContent(entry.data, data);
+  if (agreed && rivals.length === 0) return settled(revision, data);
+
+  const ownEarlierEdit = edit.id === pending.edit.id && edit.count < pending.edit.count;
+  if (kind === 'settings') {
+    const merged = ownEarlierEdit ? entry.data : mergeSettings(pending.base, entry.data, data);
+    if (sameContent(merged, data)) return settled(revision, data);
+    return { ...entry, revision, data: merged, pending: { ...pending, base: data } };
+  }
+  const createdAgain = entry.revision === 0 && data === null;
+  if (!agreed && !ownEarlierEdit && !createdAgain) rivals.push({ source: 'account', data });
+  return { ...entry, revision, pending: { ...pending, rivals } };
+}
+
+/** Settles an entry's first rival, keeping `data`. */
+export function applyChoice(
+  entry: Entry,
+  data: RecordContent,
+  newId: () => string,
+): Entry | undefined {
+  const [rival, ...rest] = entry.pending!.rivals;
+  const serverHasIt = rival!.source === 'account' && sameContent(rival!.data, data);
+  if (serverHasIt && rest.length === 0) return settled(entry.revision, data);
+  return edited(entry, data, rest, newId);
+}

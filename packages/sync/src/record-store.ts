@@ -1,0 +1,206 @@
+import {
+  MAX_RECORD_CHARS,
+  invalid,
+  ok,
+  type RecordContent,
+  type RecordKind,
+  type RecordOf,
+  type Result,
+} from '@turboprop/domain';
+import { readRecord, sameContent, type Entry } from './entry.ts';
+import { runExchange, type SyncProgress } from './exchange.ts';
+import { Ledger } from './ledger.ts';
+import { applyChoice, applyEdit, edited } from './reconcile.ts';
+import { createQueue, type KeyValueStorage } from './storage.ts';
+import type { Transport } from './transport.ts';
+import { statusOf, type Conflict, type SyncStatus, type UnreadableRecord } from './view.ts';
+
+export interface RecordStoreOptions {
+  storage: KeyValueStorage;
+  userId: string;
+  /** Makes a random UUID. */
+  newId: () => string;
+}
+
+/** `edit` is a change made here, which leaves something to sync. */
+export type ChangeCause = 'edit' | 'read' | 'sync';
+
+/** `both` keeps the other version and saves this device's as a new record. */
+export type Choice = 'mine' | 'theirs' | 'both';
+
+/** One account's records on this device. Every write is stored here first, and synced later. */
+export interface RecordStore {
+  /** Reads a whole kind into memory, once. */
+  load(kind: RecordKind): Promise<Result<void>>;
+  isLoaded(kind: RecordKind): boolean;
+  /** Empty until `load`. The same array until a record of the kind changes. */
+  list<K extends RecordKind>(kind: K): readonly RecordOf<K>[];
+  /** A record that has been loaded, fetched or saved. */
+  get<K extends RecordKind>(kind: K, id: string): RecordOf<K> | undefined;
+  /** Reads one record and no other. From then on `get` follows its changes. */
+  fetchOne<K extends RecordKind>(kind: K, id: string): Promise<Result<RecordOf<K> | undefined>>;
+  /** Counts keys, without reading the records. */
+  count(kind: RecordKind): Promise<Result<number>>;
+  /**
+   * A form passes the version that it opened as `basedOn`. If a sync or another tab has changed
+   * the record since, both versions are kept as a conflict.
+   */
+  save<K extends RecordKind>(
+    kind: K,
+    record: RecordOf<K>,
+    options?: { basedOn?: RecordOf<K> },
+  ): Promise<Result<RecordOf<K>>>;
+  /** Saves all, or none if one is invalid. */
+  saveMany<K extends RecordKind>(
+    kind: K,
+    records: readonly RecordOf<K>[],
+  ): Promise<Result<RecordOf<K>[]>>;
+  remove(kind: RecordKind, id: string): Promise<Result<void>>;
+  subscribe(listener: (cause: ChangeCause) => void): () => void;
+  /** The same object until it changes. Complete after the first `load`, `count` or `refresh`. */
+  status(): SyncStatus;
+  /** Takes in what other tabs have written. */
+  refresh(): Promise<Result<void>>;
+  sync(transport: Transport, onProgress?: (progress: SyncProgress) => void): Promise<Result<void>>;
+  resolve(conflict: Conflict, choice: Choice): Promise<Result<void>>;
+  discard(record: UnreadableRecord): Promise<Result<void>>;
+  /** Removes the account's records from this device. The store is of no more use. */
+  wipe(): Promise<Result<void>>;
+}
+
+function checkAll<K extends RecordKind>(
+  kind: K,
+  records: readonly RecordOf<K>[],
+): Result<RecordOf<K>[]> {
+  const checked: RecordOf<K>[] = [];
+  for (const record of records) {
+    const result = readRecord(kind, record);
+    if (!result.success) return result;
+    if (JSON.stringify(result.data).length > MAX_RECORD_CHARS) {
+      return invalid(`This is too large to save: the limit is ${MAX_RECORD_CHARS / 1e6} MB.`);
+    }
+    checked.push(result.data!);
+  }
+  return ok(checked);
+}
+
+/** Opens at once: nothing is read until it is asked for. */
+export function openRecordStore({ storage, userId, newId }: RecordStoreOptions): RecordStore {
+  const ledger = new Ledger(storage, userId, newId);
+  const listeners = new Set<(cause: ChangeCause) => void>();
+  const syncs = createQueue();
+  let status = statusOf(ledger.views);
+
+  function announce(cause: ChangeCause): void {
+    const latest = statusOf(ledger.views);
+    if (!sameContent(latest, status)) status = latest;
+    for (const listener of [...listeners]) listener(cause);
+  }
+
+  async function run<T>(cause: 'edit' | 'read', task: () => Promise<T>): Promise<Result<T>> {
+    const result = await ledger.turn(cause === 'edit' ? 'save' : 'read', task);
+    announce(cause);
+    return result;
+  }
+
+  const get: RecordStore['get'] = <K extends RecordKind>(kind: K, id: string) =>
+    (ledger.view(kind).records.get(id) ?? undefined) as RecordOf<K> | undefined;
+
+  const edit = (kind: RecordKind, contents: Map<string, RecordContent>, basedOn?: RecordContent) =>
+    run('edit', () => {
+      const { records, loaded } = ledger.view(kind);
+      return ledger.update(kind, [...contents.keys()], 'pilot', (entry, id) => {
+        const seen = basedOn ?? (loaded || records.has(id) ? (records.get(id) ?? null) : undefined);
+        return applyEdit(kind, entry, contents.get(id) ?? null, seen, newId);
+      });
+    });
+
+  async function saveAll<K extends RecordKind>(
+    kind: K,
+    records: readonly RecordOf<K>[],
+    basedOn?: RecordOf<K>,
+  ) {
+    const checked = checkAll(kind, records);
+    if (!checked.success) return checked;
+    const saved = await edit(kind, new Map(checked.data.map((item) => [item.id, item])), basedOn);
+    return saved.success ? checked : saved;
+  }
+
+  async function resolve(shown: Conflict, choice: Choice): Promise<Result<void>> {
+    const { kind, id } = shown;
+    const settled = await run('edit', async () => {
+      await ledger.refresh();
+      if (!sameContent(ledger.view(kind).conflicts.get(id), shown)) return false;
+      const copy = choice === 'both' && shown.mine ? { ...shown.mine, id: newId() } : undefined;
+      const choose = (entry: Entry) =>
+        applyChoice(entry, choice === 'mine' ? entry.data : entry.pending!.rivals[0]!.data, newId);
+      await ledger.update(kind, copy ? [copy.id, id] : [id], 'pilot', (entry, key) =>
+        key === id ? choose(entry!) : edited(undefined, copy!, [], newId),
+      );
+      return true;
+    });
+    if (!settled.success) return settled;
+    return settled.data ? ok(undefined) : invalid('This record has changed again. Look once more.');
+  }
+
+  const refresh = () => run('read', () => ledger.refresh());
+
+  return {
+    get,
+    refresh,
+    resolve,
+    status: () => status,
+    isLoaded: (kind) => ledger.view(kind).loaded,
+    list: <K extends RecordKind>(kind: K) => ledger.view(kind).list() as RecordOf<K>[],
+    load: (kind) =>
+      run('read', async () => {
+        await ledger.refresh();
+        const view = ledger.view(kind);
+        if (view.loaded) return;
+        await ledger.absorb(kind, [...view.ids], true);
+        view.markLoaded();
+      }),
+    fetchOne: (kind, id) =>
+      run('read', async () => {
+        await ledger.absorb(kind, [id], true);
+        return get(kind, id);
+      }),
+    // It announces only news, so that a listener may count again without starting a loop.
+    async count(kind) {
+      const counted = await ledger.turn('read', async () => {
+        const stamps = ledger.views.map((view) => view.stamp);
+        await ledger.refresh();
+        const { ids, deleted } = ledger.view(kind);
+        const news = ledger.views.some((view, index) => view.stamp !== stamps[index]);
+        return { news, count: ids.size - deleted.size };
+      });
+      if (!counted.success) return counted;
+      if (counted.data.news) announce('read');
+      return ok(counted.data.count);
+    },
+    async save(kind, record, options) {
+      const saved = await saveAll(kind, [record], options?.basedOn);
+      return saved.success ? ok(saved.data[0]!) : saved;
+    },
+    saveMany: (kind, records) => saveAll(kind, records),
+    remove: (kind, id) => edit(kind, new Map([[id, null]])),
+    subscribe(listener) {
+      listeners.add(listener);
+      return () => void listeners.delete(listener);
+    },
+    sync: (transport, onProgress) =>
+      syncs(async () => {
+        const fresh = await refresh();
+        if (!fresh.success) return fresh;
+        const report = (progress: SyncProgress) => {
+          announce('sync');
+          onProgress?.(progress);
+        };
+        const result = await runExchange({ ledger, transport, report });
+        announce('sync');
+        return result;
+      }),
+    discard: ({ kind, key }) => run('edit', () => ledger.discard(kind, key)),
+    wipe: () => run('read', () => ledger.wipe()),
+  };
+}

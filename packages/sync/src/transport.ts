@@ -1,0 +1,43 @@
+import type { z } from 'zod';
+import {
+  RECORD_KINDS,
+  fail,
+  pageSchema,
+  parse,
+  pushReplySchema,
+  revisionsSchema,
+  type Change,
+  type Page,
+  type PushReply,
+  type RecordKind,
+  type Result,
+  type Revisions,
+} from '@turboprop/domain';
+
+/** One signed-in call. A refusal by the server is a `server` failure with its `status`. */
+export type Request = (
+  method: 'GET' | 'PUT',
+  path: string,
+  body?: unknown,
+) => Promise<Result<unknown>>;
+
+export interface Transport {
+  revisions(): Promise<Result<Revisions>>;
+  pull(kind: RecordKind, after: number): Promise<Result<Page>>;
+  push(kind: RecordKind, changes: Change[]): Promise<Result<PushReply>>;
+}
+
+export function createTransport(request: Request): Transport {
+  async function call<T>(schema: z.ZodType<T>, ...args: Parameters<Request>): Promise<Result<T>> {
+    const reply = await request(...args);
+    if (!reply.success) return reply;
+    const parsed = parse(schema, reply.data);
+    if (parsed.success) return parsed;
+    return fail({ kind: 'server', message: 'The server sent a reply that the app cannot read.' });
+  }
+  return {
+    revisions: () => call(revisionsSchema, 'GET', '/revisions'),
+    pull: (kind, after) => call(pageSchema, 'GET', `${RECORD_KINDS[kind].path}?after=${after}`),
+    push: (kind, changes) => call(pushReplySchema, 'PUT', RECORD_KINDS[kind].path, { changes }),
+  };
+}
