@@ -1,36 +1,66 @@
 import { z } from 'zod';
 import { idSchema, instantSchema, variantSchema } from './common.ts';
 
-const weightLb = z.number().min(0);
-const armIn = z.number();
-const label = z.string().trim().min(1).max(40);
+export const MAX_SEATS = 20;
+export const MAX_FIXED_ITEMS = 50;
 
-export const fixedItemSchema = z.object({ id: idSchema, label, weightLb, armIn });
+const weightLb = z.number().min(0, 'A weight cannot be negative').max(100_000, 'This is too heavy');
+const armIn = z
+  .number()
+  .min(0, 'An arm is measured aft of the datum')
+  .max(1000, 'This is too far aft');
+const label = z.string().trim().min(1, 'Enter a name').max(40, 'Use at most 40 characters');
+
+/** The rules of each kind of figure and label, for forms that ask for one at a time. */
+export const loadingRules = { weightLb, armIn, label };
+
+export const fixedItemSchema = z.object({
+  id: idSchema,
+  label,
+  weightLb,
+  armIn,
+  /** The placarded limit, where there is one. */
+  maxLb: weightLb.optional(),
+});
 export type FixedItem = z.infer<typeof fixedItemSchema>;
 
 export const seatSchema = z.object({
-  seatId: z.string(),
+  seatId: z.string().min(1).max(40),
   label,
   armIn,
   side: z.enum(['left', 'centre', 'right']),
-  role: z.enum(['pilot', 'copilot', 'passenger', 'cargo']),
+  role: z.enum(['pilot', 'copilot', 'passenger', 'stretcher', 'cargo']),
 });
 export type Seat = z.infer<typeof seatSchema>;
+
+export const seatTemplateSchema = z.enum(['executive', 'highDensity', 'medevac', 'cargo']);
+export type SeatTemplateId = z.infer<typeof seatTemplateSchema>;
+
+const unique =
+  <K extends string>(key: K) =>
+  (rows: Record<K, string>[]) =>
+    new Set(rows.map((row) => row[key])).size === rows.length;
 
 export const aircraftConfigSchema = z.object({
   id: idSchema,
   name: label,
   variant: variantSchema,
-  registration: z.string().trim().max(12).optional(),
-  emptyWeightLb: z.number().positive(),
-  emptyArmIn: z.number().positive(),
-  weighedOn: z.iso.date().optional(),
-  notes: z.string().max(2000).optional(),
+  registration: z.string().trim().max(12, 'Use at most 12 characters').optional(),
+  emptyWeightLb: weightLb.positive('Enter a weight above zero'),
+  emptyArmIn: armIn.positive('Enter an arm above zero'),
+  weighedOn: z.iso.date('Enter a date as year-month-day, such as 2026-03-31').optional(),
+  notes: z.string().max(2000, 'Use at most 2,000 characters').optional(),
   rvsmApproved: z.boolean(),
   favourite: z.boolean(),
-  seatTemplate: z.string(),
-  seats: z.array(seatSchema),
-  fixedItems: z.array(fixedItemSchema),
+  seatTemplate: seatTemplateSchema,
+  seats: z
+    .array(seatSchema)
+    .max(MAX_SEATS, `A cabin holds at most ${MAX_SEATS} seats`)
+    .refine(unique('seatId'), 'Two seats have the same id'),
+  fixedItems: z
+    .array(fixedItemSchema)
+    .max(MAX_FIXED_ITEMS, `An aircraft holds at most ${MAX_FIXED_ITEMS} fixed items`)
+    .refine(unique('id'), 'Two fixed items have the same id'),
   /** The pilot's own manual tables, when this aircraft uses them. */
   tableSetId: idSchema.optional(),
   /** Whether plans apply the speed and flow factors learned from logged flights. */
@@ -40,7 +70,15 @@ export const aircraftConfigSchema = z.object({
 export type AircraftConfig = z.infer<typeof aircraftConfigSchema>;
 
 export const loadSchema = z.object({
-  seats: z.array(z.object({ seatId: z.string(), armIn, weightLb })),
+  seats: z.array(
+    z.object({
+      seatId: z.string(),
+      armIn,
+      weightLb,
+      /** The seat's own arm when this was entered. Once the seat is moved, `armIn` is out of date. */
+      stationIn: armIn.optional(),
+    }),
+  ),
   baggage: z.array(z.object({ zone: z.string(), armIn, weightLb })),
   fuelLb: weightLb,
   taxiFuelLb: weightLb,
@@ -48,6 +86,9 @@ export const loadSchema = z.object({
 });
 export type Load = z.infer<typeof loadSchema>;
 
+export const EMPTY_LOAD: Load = { seats: [], baggage: [], fuelLb: 0, taxiFuelLb: 0, tripFuelLb: 0 };
+
+/** A named load. An aircraft's working load is the sheet that has the aircraft's own id. */
 export const loadSheetSchema = loadSchema.extend({
   id: idSchema,
   configId: idSchema,

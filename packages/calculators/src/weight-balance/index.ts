@@ -1,0 +1,19 @@
+export * from './balance-table.ts';
+export * from './balance.ts';
+export * from './envelope-chart.ts';
+export { POINT_LABELS, POINT_NAMES, type PointName } from './limits.ts';
+export {
+  CONFIRM_SEAT_ABOVE_LB,
+  baggageLb,
+  hasPilot,
+  loadingOf,
+  seatLoad,
+  withBaggage,
+  withFuel,
+  withSeat,
+  withoutItem,
+  type Compartment,
+  type LoadItem,
+} from './loading.ts';
+export * from './request.ts';
+export * from './templates.ts';
