@@ -15,6 +15,8 @@ const takeoffFlaps = ['up', 'approach'] as const;
 const landingFlaps = ['up', 'down'] as const;
 const FIELD = ['pressureAltitudeFt', 'oatC', 'weightLb'] as const;
 const AIR = ['pressureAltitudeFt', 'isaDevC', 'weightLb'] as const;
+const BY_SLOPE = ['referenceFt', 'slopePct', 'pressureAltitudeFt', 'weightLb'] as const;
+const BY_WIND = ['referenceFt', 'headwindKt', 'pressureAltitudeFt', 'weightLb'] as const;
 const CUMULATIVE = ['timeMin', 'fuelLb', 'distanceNm'] as const;
 
 /**
@@ -38,13 +40,13 @@ export const CATALOGUE = {
   takeoffSlope: {
     title: 'Takeoff slope correction',
     selectors: { flaps: takeoffFlaps },
-    axes: ['referenceFt', 'slopePct'],
+    axes: BY_SLOPE,
     outputs: ['correctedFt'],
   },
   takeoffWind: {
     title: 'Takeoff wind correction',
     selectors: { flaps: takeoffFlaps },
-    axes: ['referenceFt', 'headwindKt'],
+    axes: BY_WIND,
     outputs: ['correctedFt'],
   },
   takeoffClimbWeight: {
@@ -129,13 +131,13 @@ export const CATALOGUE = {
   landingSlope: {
     title: 'Landing slope correction',
     selectors: { flaps: landingFlaps },
-    axes: ['referenceFt', 'slopePct'],
+    axes: BY_SLOPE,
     outputs: ['correctedFt'],
   },
   landingWind: {
     title: 'Landing wind correction',
     selectors: { flaps: landingFlaps },
-    axes: ['referenceFt', 'headwindKt'],
+    axes: BY_WIND,
     outputs: ['correctedFt'],
   },
 } as const satisfies Record<TableKind, TableDescription>;

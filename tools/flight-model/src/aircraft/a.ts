@@ -1,0 +1,51 @@
+import type { B } from './b.ts';
+import { assumed, fitted, published } from './parameter.ts';
+
+/** Variant A. Every parameter that is left out is assumed to be B's; b.ts gives the meanings. */
+export const A = {
+  spanFt: published(57.92),
+  wingAreaSqFt: published(310),
+  propellerDiameterIn: published(105),
+  takeoffRpm: published(1700),
+  climbRpm: assumed(1600),
+  cruiseRpm: published(1500),
+  singleEngineRpm: assumed(1700),
+
+  engineSize: fitted(1.2),
+  climbRating: fitted(1),
+  takeoffRating: fitted(1.05),
+
+  cleanDrag: fitted(0.027),
+  spanEfficiency: fitted(0.8),
+  featheredDrag: fitted(0.003),
+  yawDrag: fitted(0.3),
+  maxLiftUp: fitted(1.55),
+  maxLiftApproach: assumed(1.82),
+  maxLiftDown: fitted(2.18),
+
+  v1UpKt: published(105),
+  vrUpKt: published(110),
+  v2UpKt: assumed(115.5), // quoted as 115, which is just under 1.2 times the stall speed
+  v1ApproachKt: published(99),
+  vrApproachKt: published(104),
+  v2ApproachKt: published(109),
+  vrefUpKt: assumed(125), // 1.3 times the stall speed
+  vrefDownKt: assumed(105.5),
+  rotationExponent: assumed(0.35),
+  balkedLandingKt: assumed(105.5),
+  bestClimbKt: assumed(140),
+
+  rangeLift: fitted(0.7),
+  holdingTorqueFtLb: assumed(1050),
+  descentWeightLb: assumed(12_500),
+
+  rollThrustShare: fitted(0.98),
+  rotationUpS: assumed(0.5),
+  rotationApproachS: assumed(0.5),
+  pullUpS: assumed(0.5),
+  failureDelayS: assumed(0),
+  airborneGearShare: fitted(0.2),
+  abortDelayS: assumed(1),
+  abortFriction: assumed(0.4),
+  landingFriction: fitted(0.35),
+} satisfies Partial<typeof B>;

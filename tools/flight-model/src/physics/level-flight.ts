@@ -1,0 +1,116 @@
+import type { CruiseMode } from '@turboprop/domain';
+import type { Aircraft } from '../aircraft/aircraft.ts';
+import { calibratedKt, trueKt, type Air } from './air.ts';
+import { ANTI_ICE } from './anti-ice.ts';
+import { slowestClimbKt } from './climb.ts';
+import { availableShp, flowLbPerHr, rpmOf, shpOfTorque, torquePct, type Rating } from './engine.ts';
+import { CLEAN, dragLb, excessThrust, ONE_ENGINE, shpForThrust } from './forces.ts';
+import { clamp, highestWhere } from './numeric.ts';
+import { speedForLiftKt } from './speeds.ts';
+
+const configurationOf = (rating: Rating) => (rating === 'singleEngine' ? ONE_ENGINE : CLEAN);
+
+/** Each running engine's power in level flight. */
+function requiredShp(
+  aircraft: Aircraft,
+  rating: Rating,
+  air: Air,
+  tasKt: number,
+  weightLb: number,
+) {
+  const configuration = configurationOf(rating);
+  let thrust = dragLb(aircraft, configuration, air, tasKt, weightLb);
+  // On one engine the drag depends a little on the thrust, so the two are settled in turn.
+  for (let pass = 0; configuration.engines === 1 && pass < 8; pass++) {
+    thrust = dragLb(aircraft, configuration, air, tasKt, weightLb, thrust);
+  }
+  return shpForThrust(aircraft, air, tasKt, thrust / configuration.engines);
+}
+
+function levelAt(aircraft: Aircraft, rating: Rating, air: Air, tasKt: number, weightLb: number) {
+  const shp = requiredShp(aircraft, rating, air, tasKt, weightLb);
+  const rpm = rpmOf(aircraft, rating);
+  return {
+    torquePct: torquePct(aircraft, shp, rpm),
+    fuelFlowLbPerHr: configurationOf(rating).engines * flowLbPerHr(aircraft, air, tasKt, shp, rpm),
+  };
+}
+
+/** The lesser of VMO and MMO. */
+const fastestKt = ({ airframe: { speeds } }: Aircraft, air: Air): number =>
+  Math.min(trueKt(air, speeds.vmoKt), speeds.mmo * air.soundKt);
+
+const trueOfIndicated = (aircraft: Aircraft, air: Air, iasKt: number): number =>
+  trueKt(air, iasKt + aircraft.positionErrorKt);
+
+const indicatedKt = (aircraft: Aircraft, air: Air, tasKt: number): number =>
+  calibratedKt(air, tasKt) - aircraft.positionErrorKt;
+
+function rangeKt(aircraft: Aircraft, air: Air, weightLb: number): number {
+  const low = aircraft.rangeLowKt * air.sigma ** aircraft.rangeDensity;
+  const high = speedForLiftKt(aircraft, weightLb, aircraft.rangeLift);
+  return (low ** 4 + high ** 4) ** 0.25 / Math.sqrt(air.sigma);
+}
+
+/**
+ * Level flight at a mode's power, or at its speed for maximum range. Close to the ceiling, power is
+ * added to keep the climb speed.
+ */
+export function cruise(
+  aircraft: Aircraft,
+  mode: CruiseMode,
+  air: Air,
+  weightLb: number,
+  antiIce = false,
+) {
+  const rating = mode === 'range' ? 'normal' : mode;
+  const slowest = trueKt(
+    air,
+    mode === 'singleEngine' ? aircraft.airframe.speeds.vyseKt : slowestClimbKt(aircraft),
+  );
+  const fastest = fastestKt(aircraft, air);
+  const cleanKt = highestWhere(
+    (tasKt) => excessThrust(aircraft, configurationOf(rating), rating, air, tasKt, weightLb) >= 0,
+    slowest,
+    mode === 'range' ? clamp(rangeKt(aircraft, air, weightLb), slowest, fastest) : fastest,
+  );
+  const level = levelAt(aircraft, rating, air, cleanKt, weightLb);
+  const { lossKt, torque, flow } = antiIce
+    ? ANTI_ICE.cruise[mode]
+    : { lossKt: 0, torque: 1, flow: 1 };
+  const tasKt = Math.max(slowest, cleanKt - lossKt);
+  return {
+    tasKt,
+    iasKt: indicatedKt(aircraft, air, tasKt),
+    torquePct: level.torquePct * torque,
+    fuelFlowLbPerHr: level.fuelFlowLbPerHr * flow,
+  };
+}
+
+const leastHoldingKt = (aircraft: Aircraft, air: Air): number =>
+  trueOfIndicated(aircraft, air, aircraft.airframe.speeds.leastIcingKt);
+
+/** At the holding torque, with power added where that would not keep the least speed for icing. */
+export function holding(aircraft: Aircraft, air: Air, weightLb: number, antiIce = false) {
+  const shp = shpOfTorque(aircraft.holdingTorqueFtLb, aircraft.cruiseRpm);
+  const tasKt = highestWhere(
+    (speedKt) => requiredShp(aircraft, 'normal', air, speedKt, weightLb) <= shp,
+    leastHoldingKt(aircraft, air),
+    fastestKt(aircraft, air),
+  );
+  const level = levelAt(aircraft, 'normal', air, tasKt, weightLb);
+  return {
+    iasKt: indicatedKt(aircraft, air, tasKt),
+    torquePct: level.torquePct,
+    fuelFlowLbPerHr: level.fuelFlowLbPerHr * (antiIce ? ANTI_ICE.partPowerFlow : 1),
+  };
+}
+
+export function canHold(aircraft: Aircraft, air: Air, weightLb: number, antiIce: boolean): boolean {
+  const tasKt = leastHoldingKt(aircraft, air);
+  const share = antiIce ? ANTI_ICE.cruise.max.torque : 1;
+  return (
+    requiredShp(aircraft, 'max', air, tasKt, weightLb) <=
+    share * availableShp(aircraft, 'max', air, tasKt)
+  );
+}
