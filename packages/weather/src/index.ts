@@ -1,0 +1,2 @@
+export { PLAUSIBLE } from './groups.ts';
+export * from './metar.ts';

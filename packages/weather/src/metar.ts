@@ -1,0 +1,100 @@
+import { convert } from '@turboprop/aero';
+import { invalid, ok, type FieldConditions, type Result } from '@turboprop/domain';
+import {
+  firstMatch,
+  knownWind,
+  MAX_REPORT_CHARS,
+  plausible,
+  readWind,
+  signedTemp,
+  tidyReport,
+  type ReportedWind,
+} from './groups.ts';
+import { issueTime, toIso } from './time.ts';
+
+/** What an observation says about runway performance. `null` is unknown. */
+export interface Metar extends ReportedWind {
+  station: string;
+  observedAt: string | null;
+  visibilityM: number | null;
+  tempC: number | null;
+  altimeterInHg: number | null;
+  raw: string;
+}
+
+const HEADER =
+  /^(?:[\d/-]{10} \d\d:\d\d )?(?:(?:METAR|SPECI|COR) )*([A-Z][A-Z\d]{2,3}) (?:COR )?(?:(\d{6})Z|\d{4}Z)? ?/;
+const ANOTHER_REPORT = / [A-Z][A-Z\d]{3} \d{6}Z /;
+const TAF_VALIDITY = /^\d{4}\/\d{4}\b/;
+/** What follows these is a forecast or a remark, not the observation. */
+const END_OF_OBSERVATION = / (?:RMK|NOSIG|BECMG|TEMPO|INTER|FM\d{4})\b/;
+
+function readVisibilityM(observation: string): number | null {
+  const metres = / (\d{4})(?:NDV)?(?= |$)/.exec(observation);
+  if (metres) return Number(metres[1]);
+  const miles = / [MP]?(?:(\d{1,2})|(?:(\d) )?(\d)\/([1-9]\d?))SM\b/.exec(observation);
+  if (!miles) return observation.includes(' CAVOK') ? 9999 : null;
+  const [, whole, mixed = 0, top, bottom] = miles;
+  const total = whole ? Number(whole) : Number(mixed) + Number(top) / Number(bottom);
+  return convert('length', total, 'sm', 'm');
+}
+
+function readTempC(groups: string[], remarks: string): number | null {
+  const main = firstMatch(groups, /^(M?\d\d)\/(?:M?\d\d?|M|\/\/|XX)?(?:[AQ]\d{4})?$/);
+  const whole = main ? signedTemp(main[1]!) : null;
+  // North American remarks repeat the temperature in tenths of a degree.
+  const remark = / T([01])(\d{3})(?:[01]\d{3}|\/{4})?(?= |$)/.exec(remarks);
+  const tenths = remark ? (remark[1] === '1' ? -1 : 1) * (Number(remark[2]) / 10) + 0 : null;
+  const tempC =
+    tenths !== null && (whole === null || Math.abs(tenths - whole) <= 1) ? tenths : whole;
+  return tempC === null ? null : plausible('tempC', tempC);
+}
+
+function readAltimeterInHg(groups: string[]): number | null {
+  // Where a station gives both, inches are the finer figure.
+  const inches = firstMatch(groups, /(?:^|\/M?\d\d)A(\d{4})$/);
+  const hectopascals = firstMatch(groups, /(?:^|\/M?\d\d)Q(\d{4})$/);
+  return (
+    (inches && plausible('altimeterInHg', Number(inches[1]) / 100)) ??
+    (hectopascals &&
+      plausible('altimeterInHg', convert('pressure', Number(hectopascals[1]), 'hPa', 'inHg'))) ??
+    null
+  );
+}
+
+/** Reads one METAR or SPECI. `now` supplies the month and year, which the report lacks. */
+export function readMetar(text: string, now: Date): Result<Metar> {
+  if (text.length > MAX_REPORT_CHARS) return invalid('This is too long to be one METAR');
+  const raw = tidyReport(text);
+  const header = HEADER.exec(raw);
+  const rest = raw.slice(header?.[0].length);
+  if (raw.startsWith('TAF ') || TAF_VALIDITY.test(rest)) {
+    return invalid('This is a forecast (TAF), not a METAR');
+  }
+  if (ANOTHER_REPORT.test(` ${rest}`)) return invalid('This holds several reports. Give one METAR');
+  const observation = ` ${rest}`.split(END_OF_OBSERVATION)[0]!;
+  const groups = observation.split(' ');
+  const wind = readWind(groups);
+  const tempC = readTempC(groups, rest.slice(observation.length - 1));
+  const altimeterInHg = readAltimeterInHg(groups);
+  const observedMs = header?.[2] ? issueTime(header[2], now.getTime()) : null;
+  if (!header || (observedMs ?? wind.windKt ?? tempC ?? altimeterInHg) === null) {
+    return invalid('This is not a METAR. One starts like "KTEB 061551Z 27010KT"');
+  }
+  return ok({
+    station: header[1]!,
+    observedAt: observedMs === null ? null : toIso(observedMs),
+    ...wind,
+    visibilityM: readVisibilityM(observation),
+    tempC,
+    altimeterInHg,
+    raw,
+  });
+}
+
+/** The runway conditions that a METAR gives, leaving out what it lacks. The wind is true. */
+export const metarConditions = (metar: Metar): Partial<FieldConditions> => ({
+  ...knownWind(metar),
+  ...(metar.tempC !== null && { oatC: metar.tempC }),
+  ...(metar.altimeterInHg !== null && { altimeterInHg: metar.altimeterInHg }),
+});
