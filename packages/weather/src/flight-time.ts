@@ -1,0 +1,24 @@
+import { distanceNm } from '@turboprop/aero';
+import type { LatLon, RoutedPlan } from '@turboprop/domain';
+import { HOUR_MS, MINUTE_MS } from './time.ts';
+
+export type PlanSide = 'departure' | 'arrival';
+
+// Weather is fetched before a level is chosen. These err on the slow side, so that a report that
+// is fresh enough for the estimate is also fresh enough for the planned arrival.
+const GROUND_SPEED_KT = 230;
+const TERMINAL_MS = 10 * MINUTE_MS;
+
+/** Roughly when a flight that leaves at `etd` has covered `nm`. */
+export const roughTimeAt = (etd: string, nm: number): Date =>
+  new Date(Date.parse(etd) + TERMINAL_MS + Math.round((nm / GROUND_SPEED_KT) * HOUR_MS));
+
+export const routeLengthNm = (points: LatLon[]): number =>
+  points.slice(1).reduce((sum, point, index) => sum + distanceNm(points[index]!, point), 0);
+
+/** When the runway at one end of a plan is used: the departure time, or a rough arrival time. */
+export function runwayTime(plan: RoutedPlan, side: PlanSide): Date {
+  if (side === 'departure') return new Date(plan.etd);
+  const route = [plan.departure.airport, ...plan.waypoints, plan.arrival.airport];
+  return roughTimeAt(plan.etd, routeLengthNm(route));
+}

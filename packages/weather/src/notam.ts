@@ -1,0 +1,96 @@
+import { invalid, ok, type Notam, type Result } from '@turboprop/domain';
+import { trailingSchedule } from './notam-schedule.ts';
+import { toIso } from './time.ts';
+
+/** A NOTAM, and what it does to an earlier one. */
+export interface Notice extends Notam {
+  /** The number of the NOTAM that this one replaces or cancels. */
+  supersedes: string | null;
+  cancellation: boolean;
+}
+
+const MAX_NOTAM_CHARS = 50_000;
+const NUMBER = String.raw`[A-Z]?\d{1,4}/\d{2,4}`;
+const ICAO_HEADER = new RegExp(String.raw`(${NUMBER}) +NOTAM([NRC])(?: +(${NUMBER}))?`);
+const DOMESTIC = new RegExp(String.raw`^!\w+ +(${NUMBER}) +(\S+)\s+([\s\S]+)$`);
+const DOMESTIC_TIMES = /\b(\d{10}) ?-\s?(\d{10}\s?(?:EST)?|PERM)(?!\d)/g;
+
+export const oneLine = (text: string): string => text.replace(/\s+/g, ' ').trim();
+
+/** YYMMDDhhmm, in UTC. */
+function readTime(text = ''): string | null {
+  const digits = /^\d{10}(?!\d)/.exec(text)?.[0];
+  if (!digits) return null;
+  const [year = 0, month = 0, day = 0, hour = 0, minute = 0] = digits.match(/\d\d/g)!.map(Number);
+  const date = new Date(Date.UTC(2000 + year, month - 1, day));
+  const real = date.getUTCMonth() === month - 1 && minute < 60 && hour * 60 + minute <= 24 * 60;
+  return real ? toIso(date.setUTCHours(hour, minute)) : null;
+}
+
+function readEnd(text = ''): Pick<Notam, 'validTo' | 'end'> {
+  if (text.startsWith('PERM')) return { validTo: null, end: 'permanent' };
+  const validTo = readTime(text);
+  return {
+    validTo,
+    end: !validTo ? 'unknown' : /^\d{10}\s*EST/.test(text) ? 'estimated' : 'fixed',
+  };
+}
+
+function readDomestic(raw: string): Notice | undefined {
+  const [, id, location, body] = DOMESTIC.exec(raw) ?? [];
+  if (!body) return undefined;
+  const times = [...body.matchAll(DOMESTIC_TIMES)].pop();
+  const text = (
+    times ? body.slice(0, times.index) + body.slice(times.index + times[0].length) : body
+  ).trim();
+  return {
+    id: id!,
+    location: location!,
+    text,
+    raw,
+    validFrom: readTime(times?.[1]),
+    ...readEnd(times?.[2]),
+    schedule: trailingSchedule(text),
+    supersedes: null,
+    cancellation: false,
+  };
+}
+
+function readIcao(raw: string): Notice | undefined {
+  // Item markers can occur inside the text, so only what comes before the first E) holds items.
+  const start = /(?:^|\s)E\)/.exec(raw);
+  const head = raw.slice(0, start?.index);
+  const item = (letter: string) =>
+    new RegExp(String.raw`(?:^|\s)${letter}\)([\s\S]*?)(?=\s[A-D]\)|$)`).exec(head)?.[1]?.trim();
+  const [, id = '', type, supersedes = null] = ICAO_HEADER.exec(head) ?? [];
+  const location = item('A');
+  if (!location || !(start || type === 'C')) return undefined;
+  const text = raw
+    .slice(start ? start.index + start[0].length : raw.length)
+    .replace(/\sF\) ?(?:SFC|GND|FL ?\d+|\d+ ?(?:FT|M)\b)[^)]{0,20}\sG\)[\s\S]*$/, '')
+    .trim();
+  return {
+    id,
+    location: oneLine(location),
+    text: raw.startsWith('(') ? text.replace(/\)$/, '') : text,
+    raw,
+    validFrom: readTime(item('B')),
+    ...readEnd(item('C')),
+    schedule: oneLine(item('D') ?? '') || trailingSchedule(text),
+    supersedes,
+    cancellation: type === 'C',
+  };
+}
+
+/** Reads one NOTAM in ICAO or US domestic form. */
+export function readNotam(text: string): Result<Notice> {
+  if (text.length > MAX_NOTAM_CHARS) return invalid('This is too long to be one NOTAM');
+  const raw = text
+    .replace(/\r\n?/g, '\n')
+    .replace(/\u00a0/g, ' ')
+    .trim();
+  const notice = readDomestic(raw) ?? readIcao(raw);
+  return notice
+    ? ok(notice)
+    : invalid('This is not a NOTAM. One has items A) and E), or starts like "!TEB 01/012 TEB"');
+}
