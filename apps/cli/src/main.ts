@@ -1,7 +1,12 @@
 import { Command } from 'commander';
+import { airportCommand } from './commands/airport.ts';
+import { cycleCommand } from './commands/cycle.ts';
 
 const program = new Command('turboprop').description(
   'Turboprop Planner on the command line. For education only.',
 );
+
+program.addCommand(airportCommand);
+program.addCommand(cycleCommand);
 
 await program.parseAsync();

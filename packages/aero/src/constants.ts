@@ -10,3 +10,4 @@ export const L_PER_US_GAL = 3.785_411_784;
 export const JET_A_LB_PER_US_GAL = 6.7;
 export const RAD_PER_DEG = Math.PI / 180;
 export const EARTH_RADIUS_NM = 6_371_008.8 / M_PER_NM;
+export const NM_PER_DEG = EARTH_RADIUS_NM * RAD_PER_DEG;

@@ -1,0 +1,104 @@
+import { distanceNm, NM_PER_DEG } from '@turboprop/aero';
+import type { Airport, LatLon, Waypoint } from '@turboprop/domain';
+import { z } from 'zod';
+import { formatCoordinates, parseCoordinates } from './coordinates.ts';
+import type { Navdata } from './cycle.ts';
+import { once } from './once.ts';
+import { decodeAirport, decodeNavaid, decodePosition } from './rows.ts';
+import { searchRows, type SearchSource } from './search.ts';
+import { openTermIndex } from './term-index.ts';
+import { codeKey, searchableWords } from './words.ts';
+
+/** Tables of text, one line per entry: see rows.ts and term-index.ts. */
+export const navdataFileSchema = z.object({
+  airports: z.string().min(1),
+  airportCodes: z.string().min(1),
+  airportWords: z.string().min(1),
+  navaids: z.string(),
+  /** Idents and whole names. */
+  navaidKeys: z.string(),
+});
+export type NavdataFile = z.infer<typeof navdataFileSchema>;
+
+const DEFAULT_LIMIT = 20;
+const MOST_WAYPOINTS = 12;
+const LONGEST_WAYPOINT_NAME = 60;
+
+/** The words that find an airport: those of its name and its place, less the country. */
+export const airportWords = ({ name, place }: Airport): string[] =>
+  searchableWords(`${name} ${place.replace(/,?[^,]*$/, '')}`);
+
+function nearestFirst<T extends LatLon>(places: T[], point: LatLon): T[] {
+  return places
+    .map((place) => ({ place, nm: distanceNm(point, place) }))
+    .sort((a, b) => a.nm - b.nm)
+    .map(({ place }) => place);
+}
+
+const waypointAt = ({ lat, lon }: LatLon, name: string): Waypoint => ({
+  lat,
+  lon,
+  name: name.slice(0, LONGEST_WAYPOINT_NAME),
+});
+
+export function openNavdata(file: NavdataFile): Navdata {
+  const lines = file.airports.split('\n');
+  const airports = new Array<Airport | undefined>(lines.length);
+  const wordLists = new Array<string | undefined>(lines.length);
+  const airportAt = (row: number) => (airports[row] ??= decodeAirport(lines[row]!));
+
+  const codes = openTermIndex(file.airportCodes);
+  const source = once((): SearchSource => ({
+    codes,
+    words: openTermIndex(file.airportWords),
+    wordsOf: (row) => (wordLists[row] ??= ` ${airportWords(airportAt(row)).join(' ')} `),
+  }));
+  const latitudes = once(() => lines.map((line) => parseFloat(line)));
+  const navaidLines = once(() => file.navaids.split('\n'));
+  const navaidKeys = once(() => openTermIndex(file.navaidKeys));
+
+  const search = (query: string, limit = DEFAULT_LIMIT) =>
+    searchRows(source(), query, limit).map(airportAt);
+
+  const airportWaypoint = (airport: Airport) =>
+    waypointAt(airport, `${airport.icao} ${airport.name}`);
+
+  function navaidWaypoint(row: number): Waypoint {
+    const navaid = decodeNavaid(navaidLines()[row]!);
+    return waypointAt(navaid, `${navaid.ident} ${navaid.name} ${navaid.type}`);
+  }
+
+  return {
+    search,
+
+    airport(code) {
+      const key = codeKey(code);
+      const matches = codes.rows(key).map(airportAt);
+      return matches.find(({ icao }) => codeKey(icao) === key) ?? matches[0];
+    },
+
+    airportsNear(point, nm) {
+      const reachDeg = nm / NM_PER_DEG;
+      const lats = latitudes();
+      const near: Airport[] = [];
+      for (let row = 0; row < lats.length; row++) {
+        const gapDeg = lats[row]! - point.lat;
+        if (gapDeg > reachDeg || gapDeg < -reachDeg) continue;
+        const position = airports[row] ?? decodePosition(lines[row]!);
+        if (distanceNm(point, position) <= nm) near.push(airportAt(row));
+      }
+      return nearestFirst(near, point);
+    },
+
+    findWaypoints(text, near) {
+      const typed = parseCoordinates(text);
+      if (typed) return [waypointAt(typed, formatCoordinates(typed))];
+
+      const key = codeKey(text);
+      const named = codes.rows(key).map(airportAt);
+      const exact = [...navaidKeys().rows(key).map(navaidWaypoint), ...named.map(airportWaypoint)];
+      const alike = search(text, MOST_WAYPOINTS).filter((airport) => !named.includes(airport));
+      return [...nearestFirst(exact, near), ...alike.map(airportWaypoint)].slice(0, MOST_WAYPOINTS);
+    },
+  };
+}
