@@ -38,7 +38,10 @@ export function pointAlong(from: LatLon, courseDeg: number, nm: number): LatLon 
   const cosArc = Math.cos(nm / EARTH_RADIUS_NM);
   const course = courseDeg * RAD_PER_DEG;
   const sinEnd = sinLat * cosArc + cosLat * sinArc * Math.cos(course);
-  const lonGap = Math.atan2(Math.sin(course) * sinArc * cosLat, cosArc - sinLat * sinEnd);
+  const lonGap = Math.atan2(
+    Math.sin(course) * sinArc,
+    cosLat * cosArc - sinLat * sinArc * Math.cos(course),
+  );
   return {
     lat: Math.asin(Math.max(-1, Math.min(1, sinEnd))) / RAD_PER_DEG,
     lon: wrapSignedDeg(from.lon + lonGap / RAD_PER_DEG),

@@ -78,14 +78,20 @@ export interface Rounding {
   signed?: boolean;
 }
 
-const ROUNDERS = { up: Math.ceil, down: Math.floor, nearest: Math.round };
+const ROUNDERS = {
+  up: Math.ceil,
+  down: Math.floor,
+  nearest: (value: number) => Math.sign(value) * Math.round(Math.abs(value)),
+};
 
 /** Rounds once and groups thousands: 12,500 or −0.5. */
 export function formatNumber(value: number, options: Rounding = {}): string {
   const { round = 'nearest', digits = 0, step = 10 ** -digits, signed } = options;
   // Floating-point dust must not push an exact figure over the next step.
   const rounded = ROUNDERS[round](Number((value / step).toFixed(7))) * step;
-  const [whole, fraction] = Math.abs(rounded).toFixed(digits).split('.');
+  // Showing fewer digits than the step has would round a second time, perhaps the unsafe way.
+  const stepDigits = options.step ? (String(step).split('.')[1]?.length ?? 0) : 0;
+  const [whole, fraction] = Math.abs(rounded).toFixed(Math.max(digits, stepDigits)).split('.');
   const sign = rounded < 0 ? '−' : signed && rounded > 0 ? '+' : '';
   return sign + whole!.replace(/\B(?=(\d{3})+$)/g, ',') + (fraction ? `.${fraction}` : '');
 }

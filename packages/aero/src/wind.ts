@@ -18,10 +18,16 @@ export const fromWindVector = ({ eastKt, northKt }: WindVector) => ({
   windKt: Math.hypot(eastKt, northKt),
 });
 
+/** The cosine of 270° comes out a hair below zero, which would read as a tailwind. */
+const withoutDust = (kt: number): number => (kt > -1e-9 && kt < 1e-9 ? 0 : kt);
+
 /** Both directions must be true, or both magnetic. A crosswind from the right is positive. */
 export function windComponents(headingDeg: number, fromDeg: number, kt: number) {
   const angle = (fromDeg - headingDeg) * RAD_PER_DEG;
-  return { headwindKt: kt * Math.cos(angle), crosswindKt: kt * Math.sin(angle) };
+  return {
+    headwindKt: withoutDust(kt * Math.cos(angle)),
+    crosswindKt: withoutDust(kt * Math.sin(angle)),
+  };
 }
 
 export function windTriangle(
@@ -58,5 +64,8 @@ export function planningWind(runwayDeg: number, wind: SurfaceWind) {
   const head = Math.min(...shares.map((share) => share.headwindKt));
   const cross = Math.max(...shares.map((share) => Math.abs(share.crosswindKt)));
   const peakKt = Math.max(windKt, gustKt);
-  return { headwindKt: head * (head < 0 ? peakKt : windKt), crosswindKt: cross * peakKt };
+  return {
+    headwindKt: withoutDust(head * (head < 0 ? peakKt : windKt)),
+    crosswindKt: cross * peakKt,
+  };
 }

@@ -74,6 +74,16 @@ export function createChart<Output extends string = string>(table: PerfTable): C
     return undefined;
   }
 
+  /** A sum of weights can land a hair past a grid line, which must not bring in a blank beyond it. */
+  function readOrSnap(point: number[], out: number[]): boolean {
+    if (read(point, out)) return true;
+    for (let axis = 0; axis < axes.length; axis++) {
+      const value = point[axis]!;
+      point[axis] = axes[axis]!.values.find((line) => isWithin(value, line, line)) ?? value;
+    }
+    return read(point, out);
+  }
+
   function refuse({ name, min, max }: Range, conditions: Conditions, units: UnitPrefs): Refusal {
     const { label, quantity } = COLUMNS[name as ColumnName];
     const value = valueOf(name, conditions);
@@ -87,11 +97,11 @@ export function createChart<Output extends string = string>(table: PerfTable): C
       max !== undefined && `up to ${show(max, 'down')}`,
     ].filter(Boolean);
     const given = show(value, value < (min ?? -Infinity) ? 'down' : 'up');
-    return outsideChart(`${label} is ${given}; the chart runs ${range.join(' ')}.`, {
-      input: name,
-      min,
-      max,
-    });
+    const charted =
+      min === max
+        ? `is for ${formatQuantity(min!, quantity, units)} only`
+        : `runs ${range.join(' ')}`;
+    return outsideChart(`${label} is ${given}; the chart ${charted}.`, { input: name, min, max });
   }
 
   function lookUp(conditions: Conditions, units = STORED_UNITS): Result<Reading<Output>> {
@@ -100,7 +110,7 @@ export function createChart<Output extends string = string>(table: PerfTable): C
     const outside = locate(conditions, point, heldAxes);
     if (outside) return refuse(outside, conditions, units);
     const out: number[] = [];
-    if (!read(point, out)) {
+    if (!readOrSnap(point, out)) {
       return outsideChart(`${title}: the chart is blank for these conditions.`);
     }
     const values = {} as Record<Output, number>;
@@ -115,7 +125,7 @@ export function createChart<Output extends string = string>(table: PerfTable): C
     const onGrid: number[] = [];
     const byName: Interpolator = (point, out) => {
       for (let index = 0; index < inputs.length; index++) conditions[inputs[index]!] = point[index];
-      return !locate(conditions, onGrid) && read(onGrid, out);
+      return !locate(conditions, onGrid) && readOrSnap(onGrid, out);
     };
     const isBareGrid = bounds.length === 0 && axes.every(({ name }, i) => name === inputs[i]);
     // What the bare grid refuses may still be a hair past an edge, or under the manual's note.
