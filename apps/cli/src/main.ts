@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 import { airportCommand } from './commands/airport.ts';
 import { cycleCommand } from './commands/cycle.ts';
+import { serveCommand } from './commands/serve.ts';
 
 const program = new Command('turboprop').description(
   'Turboprop Planner on the command line. For education only.',
@@ -8,5 +9,6 @@ const program = new Command('turboprop').description(
 
 program.addCommand(airportCommand);
 program.addCommand(cycleCommand);
+program.addCommand(serveCommand);
 
 await program.parseAsync();

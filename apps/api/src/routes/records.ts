@@ -1,0 +1,105 @@
+import { randomUUID } from 'node:crypto';
+import { Router, type Response } from 'express';
+import { z } from 'zod';
+import type { Write } from '@turboprop/db';
+import {
+  MAX_RECORD_CHARS,
+  RECORD_KINDS,
+  idSchema,
+  invalid,
+  ok,
+  pageQuerySchema,
+  parse,
+  pushRequestSchema,
+  recordKinds,
+  type Change,
+  type Outcome,
+  type PushReply,
+  type RecordContent,
+  type RecordKind,
+  type Result,
+  type Revisions,
+} from '@turboprop/domain';
+import { HttpError, checked, notFound, signInNeeded } from '../http.ts';
+import { sessionOf } from '../middleware/require-session.ts';
+import type { Services } from '../services.ts';
+
+const identifiedSchema = z.object({ id: idSchema });
+
+/** The content is kept as it was sent, so that fields from a newer app are not stripped. */
+function toWrite(kind: RecordKind, change: Change): Result<Write> {
+  // The database would answer with the lower-case id, which the device would take for another.
+  if (change.id !== change.id.toLowerCase()) return invalid('id: Expected lower case');
+  if (change.data === null) return ok({ ...change, text: null });
+  try {
+    const record = parse<{ id: string }>(RECORD_KINDS[kind].schema, change.data);
+    if (!record.success) return record;
+    if (record.data.id !== change.id) return invalid('id: The record has another id');
+    const text = JSON.stringify(change.data);
+    return text.length > MAX_RECORD_CHARS
+      ? invalid('The record is too large')
+      : ok({ ...change, text });
+  } catch (error) {
+    if (error instanceof RangeError) return invalid('The record is nested too deeply');
+    throw error;
+  }
+}
+
+export function createRecordsRouter({ db, now }: Services): Router {
+  async function apply(res: Response, kind: RecordKind, changes: Change[]): Promise<Outcome[]> {
+    const writes: Write[] = [];
+    const refusals: Outcome[] = [];
+    for (const change of changes) {
+      const write = toWrite(kind, change);
+      if (write.success) writes.push(write.data);
+      else refusals.push({ status: 'refused', id: change.id, message: write.error.message });
+    }
+    const outcomes = await db.records.write(sessionOf(res).user.id, kind, writes, now());
+    if (!outcomes) throw signInNeeded();
+    return [...outcomes, ...refusals];
+  }
+
+  async function applyOne(
+    res: Response,
+    kind: RecordKind,
+    id: string,
+    baseRevision: number,
+    data: RecordContent,
+  ) {
+    const edit = { id: randomUUID(), count: 1 };
+    const [outcome] = await apply(res, kind, [{ id, baseRevision, edit, data }]);
+    if (outcome?.status === 'saved') return { id, revision: outcome.revision };
+    if (outcome?.status === 'refused') throw new HttpError(400, outcome.message);
+    throw new HttpError(409, 'The server has another version of this record.');
+  }
+
+  const router = Router().get('/revisions', async (_req, res) => {
+    const revisions = await db.records.revisions(sessionOf(res).user.id);
+    res.json({ revisions } satisfies Revisions);
+  });
+
+  for (const kind of recordKinds) {
+    const { path } = RECORD_KINDS[kind];
+    router
+      .get(path, async (req, res) => {
+        const { after, limit } = checked(pageQuerySchema, req.query);
+        res.json(await db.records.page(sessionOf(res).user.id, kind, after, limit));
+      })
+      .put(path, async (req, res) => {
+        const { changes } = checked(pushRequestSchema, req.body);
+        res.json({ outcomes: await apply(res, kind, changes) } satisfies PushReply);
+      })
+      .post(path, async (req, res) => {
+        const { id } = checked(identifiedSchema, req.body);
+        res.status(201).json(await applyOne(res, kind, id, 0, req.body));
+      })
+      .delete(`${path}/:id`, async (req, res) => {
+        const { id } = checked(identifiedSchema, req.params);
+        const record = await db.records.find(sessionOf(res).user.id, kind, id);
+        if (!record) throw notFound();
+        await applyOne(res, kind, record.id, record.revision, null);
+        res.status(204).end();
+      });
+  }
+  return router;
+}

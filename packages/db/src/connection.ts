@@ -1,0 +1,13 @@
+export interface Queryable {
+  query<Row>(sql: string, params?: unknown[]): Promise<Row[]>;
+}
+
+/** A migrated database, embedded or not. */
+export interface Connection extends Queryable {
+  /** `work` may be run more than once, so it must have no effect outside the database. */
+  transaction<T>(work: (tx: Queryable) => Promise<T>): Promise<T>;
+  close(): Promise<void>;
+}
+
+/** A reason not to start that the operator can act on. It is shown without a stack. */
+export class StartupError extends Error {}
