@@ -1,15 +1,24 @@
 import { z } from 'zod';
-import { idSchema, instantSchema } from './common.ts';
+import { idSchema, instantSchema, variantSchema } from './common.ts';
 
 const positive = z.number().positive();
 
-/** One flight as the tables predicted it and as it was flown. */
-export const flightLogSchema = z.object({
-  id: idSchema,
+/** A flight as an aircraft's tables predicted it, from takeoff to landing, with no learned factor. */
+export const flightPredictionSchema = z.object({
+  planId: idSchema,
   configId: idSchema,
+  /** The tables that made the prediction. */
+  variant: variantSchema,
+  tableSetId: idSchema.optional(),
   route: z.string().max(80),
   plannedTimeMin: positive,
   plannedFuelLb: positive,
+});
+export type FlightPrediction = z.infer<typeof flightPredictionSchema>;
+
+/** One flight as it was predicted and as it was flown. */
+export const flightLogSchema = flightPredictionSchema.extend({
+  id: idSchema,
   actualTimeMin: positive,
   actualFuelLb: positive,
   loggedAt: instantSchema,

@@ -27,16 +27,25 @@ export const planEndSchema = z.object({
 });
 export type PlanEnd = z.infer<typeof planEndSchema>;
 
+export const MAX_TYPED_WINDS = 60;
+
+const typedWindsSchema = z
+  .array(windLevelSchema)
+  .max(MAX_TYPED_WINDS)
+  .refine((levels) => new Set(levels.map((level) => level.altitudeFt)).size === levels.length, {
+    message: 'Two winds have the same altitude',
+  });
+
 /** What the pilot sets in the cruise altitude tool. */
 export const cruiseOptionsSchema = z.object({
   mode: planningModeSchema,
   antiIce: z.boolean(),
   extraFuelLb: z.number().min(0),
   /** Raises the highest route elevation. */
-  terrainFt: z.number().optional(),
+  terrainFt: z.number().max(30_000).optional(),
   swapDirections: z.boolean(),
   /** Typed winds for the whole route. They replace the forecast. */
-  winds: z.array(windLevelSchema).optional(),
+  winds: typedWindsSchema.optional(),
 });
 export type CruiseOptions = z.infer<typeof cruiseOptionsSchema>;
 
@@ -47,10 +56,12 @@ export const DEFAULT_CRUISE_OPTIONS: CruiseOptions = {
   swapDirections: false,
 };
 
+const levelFt = z.number().positive().multipleOf(1000);
+
 /** The chosen level, and any step climbs after it, each begun `atNm` from departure. */
 export const cruiseChoiceSchema = z.object({
-  altitudeFt: z.number(),
-  steps: z.array(z.object({ atNm: z.number(), altitudeFt: z.number() })),
+  altitudeFt: levelFt,
+  steps: z.array(z.object({ atNm: z.number().positive(), altitudeFt: levelFt })),
 });
 export type CruiseChoice = z.infer<typeof cruiseChoiceSchema>;
 

@@ -8,6 +8,7 @@ export {
   hasPilot,
   loadingOf,
   seatLoad,
+  totalLb,
   withBaggage,
   withFuel,
   withSeat,

@@ -1,0 +1,154 @@
+import { formatLevel, formatNumber } from '@turboprop/aero';
+import type { CruiseChoice } from '@turboprop/domain';
+import { belowFloor, aboveCeiling, tooHigh, type Exclusion } from './exclusion.ts';
+import { copyOf, createFlyer, type Flyer, type Progress } from './flyer.ts';
+import type { FuelBudget } from './fuel-budget.ts';
+import { tagsOf, type LevelStretch, type LevelTag } from './level-tags.ts';
+import { highestLevelFt, lowestLevelFt, takeoffWeightLb, type Trip } from './trip.ts';
+
+/** What a minute is worth in the score. */
+export const LB_PER_MINUTE = 10;
+
+export const scoreOf = ({ fuelLb, timeMin }: { fuelLb: number; timeMin: number }): number =>
+  fuelLb + LB_PER_MINUTE * timeMin;
+
+export interface Phase {
+  distanceNm: number;
+  timeMin: number;
+  fuelLb: number;
+}
+
+/** A whole trip at one level, or with step climbs. Figures include any learned factors. */
+export interface Flight extends CruiseChoice {
+  timeMin: number;
+  fuelLb: number;
+  score: number;
+  /** By the tables alone. Runway figures and flight logs take these. */
+  tableTimeMin: number;
+  tableFuelLb: number;
+  landingFuelLb: number;
+  /** Fuel to spare beyond the reserve and any extra, by the greater of table and learned burn. */
+  marginLb: number;
+  climb: Phase;
+  /** From top of climb to top of descent, step climbs included. */
+  cruise: Phase;
+  descent: Phase;
+  /** Means over the cruise. The headwind is true airspeed less ground speed. */
+  tasKt: number;
+  headwindKt: number;
+  fuelFlowLbPerHr: number;
+  tags: LevelTag[];
+}
+
+/** The turning points of a flight. `descent` counts back from the destination. */
+export interface Track {
+  topOfClimb: Progress;
+  topOfDescent: Progress;
+  descent: Progress;
+  stretches: LevelStretch[];
+}
+
+/** What learned factors multiply the tables' time and fuel by. */
+export function scalesOf({ factors }: Trip): { time: number; fuel: number } {
+  const { speed = 1, flow = 1 } = factors ?? {};
+  return { time: 1 / speed, fuel: flow / speed };
+}
+
+export function summarise(
+  trip: Trip,
+  budget: FuelBudget,
+  steps: CruiseChoice['steps'],
+  { topOfClimb, topOfDescent, descent, stretches }: Track,
+): Flight {
+  const scale = scalesOf(trip);
+  const phase = (distanceNm: number, timeMin: number, fuelLb: number): Phase => ({
+    distanceNm,
+    timeMin: timeMin * scale.time,
+    fuelLb: fuelLb * scale.fuel,
+  });
+  const cruise = phase(
+    topOfDescent.nm - topOfClimb.nm,
+    topOfDescent.timeMin - topOfClimb.timeMin,
+    topOfDescent.fuelLb - topOfClimb.fuelLb,
+  );
+  const perHour = cruise.timeMin > 0 ? 60 / cruise.timeMin : 0;
+  const airNm = topOfDescent.airNm - topOfClimb.airNm;
+  const tableTimeMin = topOfDescent.timeMin + descent.timeMin;
+  const tableFuelLb = topOfDescent.fuelLb + descent.fuelLb;
+  const timeMin = tableTimeMin * scale.time;
+  const fuelLb = tableFuelLb * scale.fuel;
+  return {
+    altitudeFt: topOfClimb.altitudeFt,
+    steps,
+    timeMin,
+    fuelLb,
+    score: scoreOf({ fuelLb, timeMin }),
+    tableTimeMin,
+    tableFuelLb,
+    landingFuelLb: trip.fuelLb - trip.taxiFuelLb - fuelLb,
+    marginLb: budget.maxTripFuelLb - Math.max(fuelLb, tableFuelLb),
+    climb: phase(topOfClimb.nm, topOfClimb.timeMin, topOfClimb.fuelLb),
+    cruise,
+    descent: phase(trip.survey.route.distanceNm - descent.nm, descent.timeMin, descent.fuelLb),
+    tasKt: airNm * perHour,
+    headwindKt: (airNm - cruise.distanceNm) * perHour,
+    fuelFlowLbPerHr: cruise.fuelLb * perHour,
+    tags: tagsOf(trip, stretches, cruise.timeMin),
+  };
+}
+
+/** The exclusion for a climb that ends after the descent must begin. */
+export function checkOverlap(trip: Trip, top: Progress, descent: Progress): Exclusion | undefined {
+  if (top.nm <= descent.nm) return undefined;
+  const routeNm = trip.survey.route.distanceNm;
+  return tooHigh(top.nm + routeNm - descent.nm, routeNm, trip.units);
+}
+
+function flyTrack(trip: Trip, flyer: Flyer, choice: CruiseChoice): Track | Exclusion {
+  const topFt = choice.steps[choice.steps.length - 1]?.altitudeFt ?? choice.altitudeFt;
+  if (choice.altitudeFt < lowestLevelFt(trip)) return belowFloor(lowestLevelFt(trip));
+  if (topFt > highestLevelFt(trip)) return aboveCeiling(highestLevelFt(trip), trip.units);
+
+  const at = flyer.atDeparture();
+  const stretches: LevelStretch[] = [];
+  const climbTo = (altitudeFt: number, weightLb: number) => {
+    const blocked = flyer.climb(at, altitudeFt, weightLb);
+    return flyer.checkCeiling(at, altitudeFt, weightLb) ?? blocked;
+  };
+  const cruiseTo = (nm: number) => {
+    const firstCell = at.cell;
+    const blocked = flyer.cruise(at, nm);
+    stretches.push({ altitudeFt: at.altitudeFt, firstCell, lastCell: at.cell });
+    return blocked;
+  };
+
+  let blocked = climbTo(choice.altitudeFt, takeoffWeightLb(trip));
+  const topOfClimb = copyOf(at);
+  for (const step of choice.steps) {
+    blocked ??= cruiseTo(step.atNm) ?? climbTo(step.altitudeFt, flyer.weightLb(at));
+  }
+  const descent = flyer.atArrival();
+  blocked ??=
+    flyer.retraceDescent(descent, topFt) ?? checkOverlap(trip, at, descent) ?? cruiseTo(descent.nm);
+  return blocked ?? { topOfClimb, topOfDescent: at, descent, stretches };
+}
+
+export const isExclusion = (outcome: object): outcome is Exclusion => 'reason' in outcome;
+
+/** One choice from takeoff to landing, whether or not it keeps the reserve. */
+export function fly(
+  trip: Trip,
+  budget: FuelBudget,
+  choice: CruiseChoice,
+  flyer = createFlyer(trip),
+): Flight | Exclusion {
+  const track = flyTrack(trip, flyer, choice);
+  return isExclusion(track) ? track : summarise(trip, budget, choice.steps, track);
+}
+
+/** "FL270", or "FL270, then FL290 at 410 nm". */
+export const describeChoice = ({ altitudeFt, steps }: CruiseChoice): string =>
+  [
+    formatLevel(altitudeFt),
+    ...steps.map((step) => `${formatLevel(step.altitudeFt)} at ${formatNumber(step.atNm)} nm`),
+  ].join(', then ');

@@ -1,0 +1,225 @@
+import { formatLevel } from '@turboprop/aero';
+import type { Chart } from '@turboprop/tables';
+import { sheetsOf, valueOn, type Patch } from './chart-sheet.ts';
+import { aboveCeiling, uncharted, windTooStrong, type Exclusion } from './exclusion.ts';
+import { ARRIVAL_FUEL_LB, takeoffWeightLb, type Trip } from './trip.ts';
+import { atAltitude, LEVEL_STEP_FT } from './wind-column.ts';
+
+/** A place on the route, and what it took by the tables to get there. */
+export interface Progress {
+  nm: number;
+  /** The air cell that holds `nm`. */
+  cell: number;
+  altitudeFt: number;
+  timeMin: number;
+  fuelLb: number;
+  /** Distance through the air. */
+  airNm: number;
+}
+
+export const copyOf = (at: Progress): Progress => ({
+  nm: at.nm,
+  cell: at.cell,
+  altitudeFt: at.altitudeFt,
+  timeMin: at.timeMin,
+  fuelLb: at.fuelLb,
+  airNm: at.airNm,
+});
+
+/** Each move advances `at` in place, or says why it cannot be made. */
+export interface Flyer {
+  atDeparture(): Progress;
+  atArrival(): Progress;
+  weightLb(at: Progress): number;
+  /** `weightLb` is the weight at the start of the whole climb, as cumulative tables take it. */
+  climb(at: Progress, toFt: number, weightLb: number): Exclusion | undefined;
+  cruise(at: Progress, toNm: number): Exclusion | undefined;
+  /** Flies the descent backwards from the destination, so that every level shares one. */
+  retraceDescent(at: Progress, toFt: number): Exclusion | undefined;
+  checkCeiling(at: Progress, altitudeFt: number, weightLb: number): Exclusion | undefined;
+  /** The charts whose note for inputs below the chart was used, with the axes. */
+  held: Map<Chart, Set<string>>;
+}
+
+type Cumulative = 'timeMin' | 'fuelLb' | 'distanceNm';
+
+export type PhaseName = 'climb' | 'cruise' | 'descent';
+
+/** Told of the end of each step. Its `cell` is the one in which the step was flown. */
+export type Trace = (end: Progress, phase: PhaseName) => void;
+
+export function createFlyer(trip: Trip, trace?: Trace): Flyer {
+  const { survey, performance, zeroFuelWeightLb, units } = trip;
+  const { cells, warmestDevC } = trip.air;
+  const lastCell = cells.length - 1;
+  const { mode, antiIce } = trip.cruise;
+  const extraHeadKt = trip.forecastError?.headwindKt ?? 0;
+  const extraDevC = trip.forecastError?.isaDevC ?? 0;
+  const takeoffLb = takeoffWeightLb(trip);
+  const held = new Map<Chart, Set<string>>();
+
+  function reader<Output extends string>(chart: Chart<Output>, phase: string) {
+    const sheets = sheetsOf(chart);
+    return {
+      patchAt(altitudeFt: number, isaDevC: number, weightLb: number) {
+        const patch = sheets(altitudeFt)(isaDevC, weightLb);
+        if (patch?.heldAxes.length) {
+          held.set(chart, new Set([...(held.get(chart) ?? []), ...patch.heldAxes]));
+        }
+        return patch;
+      },
+      refusal(pressureAltitudeFt: number, isaDevC: number, weightLb: number): Exclusion {
+        const result = chart.lookUp({ pressureAltitudeFt, isaDevC, weightLb }, units);
+        const detail = !result.success && 'detail' in result.error ? result.error.detail : '';
+        return uncharted(`${phase} at ${formatLevel(pressureAltitudeFt)}. ${detail}`);
+      },
+    };
+  }
+  const climbChart = reader(performance.chart('climb', { antiIce }), 'Climb');
+  const cruiseChart = reader(performance.chart('cruise', { mode, antiIce }), 'Cruise');
+  const descentChart = reader(performance.chart('descent', { antiIce }), 'Descent');
+  const ceilingChart = reader(performance.chart('serviceCeiling', { antiIce }), 'Ceiling');
+
+  /** Goes up in bands of 1,000 ft, each read at the temperature and flown in the wind that it meets. */
+  function goUp(
+    at: Progress,
+    toFt: number,
+    weightLb: number,
+    chart: ReturnType<typeof reader<Cumulative>>,
+    way: 1 | -1,
+  ): Exclusion | undefined {
+    while (at.altitudeFt < toFt) {
+      const bottomFt = at.altitudeFt;
+      const topFt = Math.min(toFt, (Math.floor(bottomFt / LEVEL_STEP_FT) + 1) * LEVEL_STEP_FT);
+      const middleFt = (bottomFt + topFt) / 2;
+      let left = 1;
+      while (left > 0) {
+        const index = at.cell;
+        const cell = cells[index]!;
+        const dev = atAltitude(cell.isaDevC, middleFt) + extraDevC;
+        const bottom = chart.patchAt(bottomFt, dev, weightLb)?.surfaces;
+        const top = chart.patchAt(topFt, dev, weightLb)?.surfaces;
+        if (!bottom || !top) return chart.refusal(bottom ? topFt : bottomFt, dev, weightLb);
+        const minutes =
+          valueOn(top.timeMin, dev, weightLb) - valueOn(bottom.timeMin, dev, weightLb);
+        const fuel = valueOn(top.fuelLb, dev, weightLb) - valueOn(bottom.fuelLb, dev, weightLb);
+        const airNm =
+          valueOn(top.distanceNm, dev, weightLb) - valueOn(bottom.distanceNm, dev, weightLb);
+        const east = atAltitude(cell.eastKt, middleFt);
+        const north = atAltitude(cell.northKt, middleFt);
+        const tailKt = east * cell.trackEast + north * cell.trackNorth - extraHeadKt;
+        const driftNm = ((east * cell.trackNorth - north * cell.trackEast) * minutes) / 60;
+        const groundNm = Math.sqrt(airNm * airNm - driftNm * driftNm) + (tailKt * minutes) / 60;
+        if (!(groundNm >= 0)) return windTooStrong(topFt);
+
+        // Past either end of the route the end cell's air goes on, to measure an overlap.
+        const edgeNm = way > 0 ? cell.toNm : cell.fromNm;
+        const roomNm = (edgeNm - at.nm) * way;
+        const leaves = groundNm * left > roomNm && index !== (way > 0 ? lastCell : 0);
+        const share = leaves ? roomNm / groundNm : left;
+        left -= share;
+        at.nm = leaves ? edgeNm : at.nm + groundNm * share * way;
+        if (leaves) at.cell += way;
+        at.altitudeFt = topFt - (topFt - bottomFt) * left;
+        at.timeMin += minutes * share;
+        at.fuelLb += fuel * share;
+        at.airNm += airNm * share;
+        trace?.({ ...at, cell: index }, way > 0 ? 'climb' : 'descent');
+      }
+    }
+    return undefined;
+  }
+
+  function checkCeiling(altitudeFt: number, dev: number, weightLb: number): Exclusion | undefined {
+    const patch = ceilingChart.patchAt(altitudeFt, dev, weightLb);
+    if (!patch) return ceilingChart.refusal(altitudeFt, dev, weightLb);
+    const ceilingFt = valueOn(patch.surfaces.ceilingFt, dev, weightLb);
+    return altitudeFt > ceilingFt ? aboveCeiling(ceilingFt, units) : undefined;
+  }
+
+  /** Whether a level stays under the ceiling even at its warmest, and with no more fuel burned. */
+  function isWellUnderCeiling({ altitudeFt, fuelLb }: Progress): boolean {
+    const dev = warmestDevC[altitudeFt / LEVEL_STEP_FT]! + extraDevC;
+    const weightLb = takeoffLb - fuelLb;
+    const patch = ceilingChart.patchAt(altitudeFt, dev, weightLb);
+    return !!patch && altitudeFt <= valueOn(patch.surfaces.ceilingFt, dev, weightLb);
+  }
+
+  function cruise(at: Progress, toNm: number): Exclusion | undefined {
+    const { altitudeFt } = at;
+    const level = altitudeFt / LEVEL_STEP_FT;
+    let { nm, cell: index, timeMin, fuelLb, airNm } = at;
+    let patch: Patch<'tasKt' | 'fuelFlowLbPerHr'> | undefined;
+    let lbPerNm = 0;
+    const nearCeiling = !isWellUnderCeiling(at);
+    while (nm < toNm) {
+      while (index < lastCell && cells[index]!.toNm <= nm) index++;
+      const cell = cells[index]!;
+      const endNm = cell.toNm < toNm && index < lastCell ? cell.toNm : toNm;
+      const stepNm = endNm - nm;
+      const dev = cell.isaDevC[level]! + extraDevC;
+      // The weight halfway through the step. With the tanks dry it falls no further, so that a
+      // trip that is short of fuel can still say by how much.
+      const halfwayLb = takeoffLb - fuelLb - (lbPerNm * stepNm) / 2;
+      const weight = halfwayLb > zeroFuelWeightLb ? halfwayLb : zeroFuelWeightLb;
+      const above = nearCeiling && checkCeiling(altitudeFt, dev, weight);
+      if (above) return above;
+      if (
+        !patch ||
+        weight < patch.lightestLb ||
+        weight > patch.heaviestLb ||
+        dev < patch.coldestC ||
+        dev > patch.warmestC
+      ) {
+        patch = cruiseChart.patchAt(altitudeFt, dev, weight);
+        if (!patch) return cruiseChart.refusal(altitudeFt, dev, weight);
+      }
+      const tasKt = valueOn(patch.surfaces.tasKt, dev, weight);
+      const east = cell.eastKt[level]!;
+      const north = cell.northKt[level]!;
+      const crossKt = east * cell.trackNorth - north * cell.trackEast;
+      const tailKt = east * cell.trackEast + north * cell.trackNorth - extraHeadKt;
+      const groundKt = Math.sqrt(tasKt * tasKt - crossKt * crossKt) + tailKt;
+      if (!(groundKt > 0)) return windTooStrong(altitudeFt);
+      const hours = stepNm / groundKt;
+      lbPerNm = valueOn(patch.surfaces.fuelFlowLbPerHr, dev, weight) / groundKt;
+      nm = endNm;
+      timeMin += hours * 60;
+      fuelLb += lbPerNm * stepNm;
+      airNm += tasKt * hours;
+      trace?.({ nm, cell: index, altitudeFt, timeMin, fuelLb, airNm }, 'cruise');
+    }
+    at.nm = nm;
+    at.cell = index;
+    at.timeMin = timeMin;
+    at.fuelLb = fuelLb;
+    at.airNm = airNm;
+    return undefined;
+  }
+
+  const resting = (nm: number, cell: number, altitudeFt: number): Progress => ({
+    nm,
+    cell,
+    altitudeFt,
+    timeMin: 0,
+    fuelLb: 0,
+    airNm: 0,
+  });
+
+  return {
+    held,
+    cruise,
+    atDeparture: () => resting(0, 0, survey.departureFt),
+    atArrival: () => resting(survey.route.distanceNm, lastCell, survey.arrivalFt),
+    weightLb: (at) => Math.max(zeroFuelWeightLb, takeoffLb - at.fuelLb),
+    climb: (at, toFt, weightLb) => goUp(at, toFt, weightLb, climbChart, 1),
+    retraceDescent: (at, toFt) =>
+      goUp(at, toFt, zeroFuelWeightLb + ARRIVAL_FUEL_LB, descentChart, -1),
+    checkCeiling: (at, altitudeFt, weightLb) =>
+      checkCeiling(
+        altitudeFt,
+        atAltitude(cells[at.cell]!.isaDevC, altitudeFt) + extraDevC,
+        weightLb,
+      ),
+  };
+}

@@ -1,0 +1,15 @@
+export { buildAirField, type AirField, type Winds } from './air-field.ts';
+export type { Exclusion } from './exclusion.ts';
+export { describeChoice, LB_PER_MINUTE, type Flight, type Phase } from './flight.ts';
+export { describeReserve, type Reserve } from './fuel-budget.ts';
+export * from './learning.ts';
+export { isAssignable, LEVEL_TAGS, takesOddLevels, type LevelTag } from './level-tags.ts';
+export type { NavLogLeg } from './nav-log.ts';
+export * from './plan-trip.ts';
+export * from './profile.ts';
+export { rankAltitudes, type ExcludedLevel, type Ranking } from './ranking.ts';
+export * from './route.ts';
+export { surveyRoute, terrainProfile, type Survey, type TerrainPoint } from './survey.ts';
+export { describeFactors, tripSources } from './trip-flags.ts';
+export type { Factors, Trip } from './trip.ts';
+export * from './rank-request.ts';

@@ -1,0 +1,71 @@
+import type { AircraftConfig, FlightLog } from '@turboprop/domain';
+import type { Factors } from './trip.ts';
+
+/** Beyond a quarter either way it was another flight, or a slip of the finger. */
+const PLAUSIBLE = Math.log(1.25);
+/** A flight this close to the median is never an outlier, however alike the others are. */
+const ORDINARY = Math.log(1.06);
+/** Three standard deviations, in median absolute deviations. */
+const OUTLIER_SPREADS = 3 * 1.4826;
+/** Two flights cannot outvote each other. */
+const FLIGHTS_FOR_OUTLIERS = 3;
+/** The number of flights that earns half the trust. */
+const HALF_TRUST_FLIGHTS = 2;
+
+export interface Learned {
+  factors: Factors;
+  /** The share of the flights' mean that the factors take, 0 to 1: a fifth after one flight. */
+  trust: number;
+  used: FlightLog[];
+  outliers: FlightLog[];
+  /** Logged against another variant or table set, so they say nothing about these tables. */
+  otherTables: FlightLog[];
+}
+
+/** How one flight compared with its tables. */
+export function factorsOf(log: FlightLog): Factors {
+  const speed = log.plannedTimeMin / log.actualTimeMin;
+  return { speed, flow: (log.actualFuelLb / log.plannedFuelLb) * speed };
+}
+
+function median(values: readonly number[]): number {
+  const sorted = [...values].sort((a, b) => a - b);
+  return (sorted[(sorted.length - 1) >> 1]! + sorted[sorted.length >> 1]!) / 2;
+}
+
+const logOf = (log: FlightLog, factor: keyof Factors): number => Math.log(factorsOf(log)[factor]);
+
+function typical(logs: readonly FlightLog[], factor: keyof Factors): (log: FlightLog) => boolean {
+  if (logs.length < FLIGHTS_FOR_OUTLIERS) return () => true;
+  const values = logs.map((log) => logOf(log, factor));
+  const middle = median(values);
+  const spread = median(values.map((value) => Math.abs(value - middle)));
+  const limit = Math.max(ORDINARY, OUTLIER_SPREADS * spread);
+  return (log) => Math.abs(logOf(log, factor) - middle) <= limit;
+}
+
+/** Fits one aircraft's factors: the mean of its typical flights, drawn toward 1 while they are few. */
+export function learnFactors(
+  aircraft: Pick<AircraftConfig, 'id' | 'variant' | 'tableSetId'>,
+  logs: readonly FlightLog[],
+): Learned {
+  const own = logs.filter((log) => log.configId === aircraft.id);
+  const sameTables = (log: FlightLog) =>
+    log.variant === aircraft.variant && log.tableSetId === aircraft.tableSetId;
+  const comparable = own.filter(sameTables);
+  const plausible = comparable.filter(
+    (log) => Math.max(Math.abs(logOf(log, 'speed')), Math.abs(logOf(log, 'flow'))) <= PLAUSIBLE,
+  );
+  const used = plausible.filter(typical(plausible, 'speed')).filter(typical(plausible, 'flow'));
+  const trust = used.length ** 2 / (used.length ** 2 + HALF_TRUST_FLIGHTS ** 2);
+  const fit = (factor: keyof Factors) =>
+    Math.exp(used.reduce((sum, log) => sum + (trust * logOf(log, factor)) / used.length, 0));
+  const kept = new Set(used);
+  return {
+    factors: { speed: fit('speed'), flow: fit('flow') },
+    trust,
+    used,
+    outliers: comparable.filter((log) => !kept.has(log)),
+    otherTables: own.filter((log) => !sameTables(log)),
+  };
+}

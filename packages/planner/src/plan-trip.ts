@@ -1,0 +1,110 @@
+import { loadingOf, totalLb } from '@turboprop/calculators';
+import {
+  invalid,
+  ok,
+  STORED_UNITS,
+  type FlightLog,
+  type FlightPrediction,
+  type PlanEnd,
+  type Result,
+  type RoutedPlan,
+  type UnitPrefs,
+} from '@turboprop/domain';
+import type { Terrain } from '@turboprop/navdata';
+import type { Performance } from '@turboprop/tables';
+import { buildAirField, type AirField, type Winds } from './air-field.ts';
+import { learnFactors } from './learning.ts';
+import { flyProfile, type FlightProfile } from './profile.ts';
+import { surveyRoute, terrainProfile, type Survey, type TerrainPoint } from './survey.ts';
+import type { Trip } from './trip.ts';
+
+export interface PlanContext {
+  performance: Performance;
+  terrain: Terrain;
+  /** Any aircraft's. They count only if the plan's aircraft has learned factors turned on. */
+  flightLogs: readonly FlightLog[];
+  units?: UnitPrefs;
+}
+
+const toAirfield = ({ airport: { icao, lat, lon, elevFt } }: PlanEnd) => ({
+  name: icao,
+  lat,
+  lon,
+  elevFt,
+});
+
+export const surveyPlan = (
+  plan: Pick<RoutedPlan, 'departure' | 'waypoints' | 'arrival' | 'etd'>,
+  terrain: Terrain,
+): Result<Survey> =>
+  surveyRoute(
+    toAirfield(plan.departure),
+    plan.waypoints,
+    toAirfield(plan.arrival),
+    terrain,
+    new Date(plan.etd),
+  );
+
+/** Typed winds replace the forecast. */
+export function planWinds(
+  { briefing, etd }: Pick<RoutedPlan, 'briefing' | 'etd'>,
+  typed: RoutedPlan['cruise']['winds'],
+): Winds {
+  if (typed?.length) return { kind: 'typed', levels: typed };
+  if (briefing?.winds.status !== 'fetched') return { kind: 'none' };
+  const kind = briefing.sample ? 'sample' : 'forecast';
+  return { kind, columns: briefing.winds.items, departsAt: new Date(etd) };
+}
+
+/** Joins a plan's load and settings to its route and air, which a screen keeps between changes. */
+export function planTrip(
+  { aircraft, load, cruise }: Pick<RoutedPlan, 'aircraft' | 'load' | 'cruise'>,
+  survey: Survey,
+  air: AirField,
+  { performance, flightLogs, units = STORED_UNITS }: Omit<PlanContext, 'terrain'>,
+): Trip {
+  const { items } = loadingOf(performance.airframe, aircraft, load);
+  const learned = aircraft.useLearnedFactors ? learnFactors(aircraft, flightLogs) : undefined;
+  return {
+    survey,
+    air,
+    performance,
+    zeroFuelWeightLb: totalLb(items),
+    fuelLb: load.fuelLb,
+    taxiFuelLb: load.taxiFuelLb,
+    cruise,
+    rvsmApproved: aircraft.rvsmApproved,
+    factors: learned?.used.length ? learned.factors : undefined,
+    units,
+  };
+}
+
+export interface PlannedFlight extends FlightProfile {
+  terrain: TerrainPoint[];
+  /** What the flight log compares the flight with. */
+  prediction: FlightPrediction;
+}
+
+/** A plan's chosen level or step climb, flown in full: what a report and the 3D preview show. */
+export function flyPlan(plan: RoutedPlan, context: PlanContext): Result<PlannedFlight> {
+  if (!plan.choice) return invalid('Choose a cruise level first.', 'choice');
+  const survey = surveyPlan(plan, context.terrain);
+  if (!survey.success) return survey;
+  const air = buildAirField(survey.data.route, planWinds(plan, plan.cruise.winds));
+  const profile = flyProfile(planTrip(plan, survey.data, air, context), plan.choice);
+  if (!profile.success) return profile;
+  const { aircraft, departure, arrival } = plan;
+  return ok({
+    ...profile.data,
+    terrain: terrainProfile(survey.data, context.terrain),
+    prediction: {
+      planId: plan.id,
+      configId: aircraft.id,
+      variant: aircraft.variant,
+      tableSetId: aircraft.tableSetId,
+      route: `${departure.airport.icao}–${arrival.airport.icao}`,
+      plannedTimeMin: profile.data.flight.tableTimeMin,
+      plannedFuelLb: profile.data.flight.tableFuelLb,
+    },
+  });
+}

@@ -1,0 +1,148 @@
+import { fromWindVector, isaTempC } from '@turboprop/aero';
+import {
+  fail,
+  ok,
+  outsideChart,
+  type CruiseChoice,
+  type Flag,
+  type LatLon,
+  type Result,
+  type TableSource,
+} from '@turboprop/domain';
+import type { AirField } from './air-field.ts';
+import { shortOfFuel } from './exclusion.ts';
+import { describeChoice, fly, isExclusion, scalesOf, type Flight } from './flight.ts';
+import { createFlyer, type PhaseName, type Progress } from './flyer.ts';
+import { budgetFuel, type Reserve } from './fuel-budget.ts';
+import { navLog, type NavLogLeg } from './nav-log.ts';
+import { courseAt, positionAt } from './route.ts';
+import { tripFlags, tripSources } from './trip-flags.ts';
+import { highestElevationFt, type Trip } from './trip.ts';
+import { atAltitude } from './wind-column.ts';
+
+export interface ProfilePoint extends LatLon {
+  nm: number;
+  altitudeFt: number;
+  /** Of the stretch that ends here, as are the wind and temperature. A step climb is `climb`. */
+  phase: PhaseName;
+  /** Since takeoff. */
+  timeMin: number;
+  fuelLb: number;
+  fuelRemainingLb: number;
+  weightLb: number;
+  /** The course and the wind are true. */
+  courseDeg: number;
+  windDirDeg: number;
+  windKt: number;
+  oatC: number;
+  isaDevC: number;
+  /** False where zero wind and ISA stand in for a missing forecast. */
+  covered: boolean;
+}
+
+/** A choice as it is flown. Plain data, so that a report can freeze it. */
+export interface FlightProfile {
+  flight: Flight;
+  distanceNm: number;
+  highestElevationFt: number;
+  /** From takeoff to landing: at most 1,000 ft or 30 nm apart, and one at every waypoint. */
+  points: ProfilePoint[];
+  topOfClimb: ProfilePoint;
+  topOfDescent: ProfilePoint;
+  legs: NavLogLeg[];
+  reserve: Reserve;
+  winds: Pick<AirField, 'source' | 'coverage'>;
+  sources: TableSource[];
+  flags: Flag[];
+}
+
+type Step = Progress & { phase: PhaseName };
+
+/** Turns the descent, which was flown back from the destination, the right way round. */
+function inFlightOrder(traced: readonly Step[], arrival: Progress): Step[] {
+  const ahead = traced.filter((step) => step.phase !== 'descent');
+  const back = traced.filter((step) => step.phase === 'descent');
+  const start = ahead[ahead.length - 1]!;
+  const whole = back[back.length - 1]!;
+  const descent = back.map((upper, index) => {
+    const lower = back[index - 1] ?? arrival;
+    return {
+      ...upper,
+      nm: lower.nm,
+      altitudeFt: lower.altitudeFt,
+      timeMin: start.timeMin + whole.timeMin - lower.timeMin,
+      fuelLb: start.fuelLb + whole.fuelLb - lower.fuelLb,
+    };
+  });
+  return [...ahead, ...descent.reverse()];
+}
+
+function toPoint(trip: Trip, { nm, altitudeFt, phase, ...step }: Step): ProfilePoint {
+  const { route } = trip.survey;
+  const scale = scalesOf(trip);
+  const cell = trip.air.cells[step.cell]!;
+  const fuelLb = step.fuelLb * scale.fuel;
+  const fuelRemainingLb = trip.fuelLb - trip.taxiFuelLb - fuelLb;
+  const isaDevC = atAltitude(cell.isaDevC, altitudeFt);
+  return {
+    nm,
+    ...positionAt(route, nm),
+    altitudeFt,
+    phase,
+    timeMin: step.timeMin * scale.time,
+    fuelLb,
+    fuelRemainingLb,
+    weightLb: trip.zeroFuelWeightLb + Math.max(0, fuelRemainingLb),
+    courseDeg: courseAt(route, nm),
+    ...fromWindVector({
+      eastKt: atAltitude(cell.eastKt, altitudeFt),
+      northKt: atAltitude(cell.northKt, altitudeFt),
+    }),
+    oatC: isaTempC(altitudeFt) + isaDevC,
+    isaDevC,
+    covered: cell.covered,
+  };
+}
+
+/** Flies a level or a step climb in full. One that breaks the reserve carries a red flag. */
+export function flyProfile(trip: Trip, choice: CruiseChoice): Result<FlightProfile> {
+  const budget = budgetFuel(trip);
+  if (!budget.success) return budget;
+  const traced: Step[] = [];
+  const flyer = createFlyer(trip, (end, phase) => traced.push({ ...end, phase }));
+  const flight = fly(trip, budget.data, choice, flyer);
+  if (isExclusion(flight)) {
+    return flight.kind === 'uncharted'
+      ? outsideChart(flight.detail)
+      : fail({
+          kind: 'noSolution',
+          message: `${describeChoice(choice)}: ${flight.reason}. ${flight.detail}`,
+        });
+  }
+
+  const takeoff: Step = { ...flyer.atDeparture(), phase: 'climb' };
+  const points = [takeoff, ...inFlightOrder(traced, flyer.atArrival())]
+    .filter((step, index, all) => {
+      const before = all[index - 1];
+      return !before || step.nm > before.nm || step.altitudeFt !== before.altitudeFt;
+    })
+    .map((step) => toPoint(trip, step));
+  const flags = tripFlags(trip, budget.data, flyer);
+  if (flight.marginLb < 0) {
+    const { reason, detail } = shortOfFuel(-flight.marginLb, trip.units);
+    flags.unshift({ level: 'danger', code: 'reserve', message: `${reason}. ${detail}` });
+  }
+  return ok({
+    flight,
+    distanceNm: trip.survey.route.distanceNm,
+    highestElevationFt: highestElevationFt(trip),
+    points,
+    topOfClimb: points.find((point) => point.altitudeFt === choice.altitudeFt)!,
+    topOfDescent: points[points.findIndex((point) => point.phase === 'descent') - 1]!,
+    legs: navLog(trip.survey.route, points),
+    reserve: budget.data.reserve,
+    winds: { source: trip.air.source, coverage: trip.air.coverage },
+    sources: tripSources(trip),
+    flags,
+  });
+}

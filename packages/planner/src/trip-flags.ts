@@ -1,0 +1,83 @@
+import { formatNumber, formatQuantity } from '@turboprop/aero';
+import { SAMPLE_WEATHER, ZERO_WIND, type Flag, type TableSource } from '@turboprop/domain';
+import { heldAxisNotes, sourceLabel } from '@turboprop/tables';
+import type { AirField } from './air-field.ts';
+import type { Flyer } from './flyer.ts';
+import { reserveChart, type FuelBudget } from './fuel-budget.ts';
+import { highestElevationFt, takeoffWeightLb, type Factors, type Trip } from './trip.ts';
+import { atAltitude } from './wind-column.ts';
+
+const caution = (code: string, message: string): Flag => ({ level: 'caution', code, message });
+const note = (code: string, message: string): Flag => ({ level: 'note', code, message });
+
+function windFlags({ source, coverage, lacksTemperatures }: AirField): Flag[] {
+  if (source === 'none') return [caution('zeroWind', ZERO_WIND)];
+  const flags: Flag[] = [];
+  if (source === 'sample') flags.push(caution('sampleWeather', SAMPLE_WEATHER));
+  if (source === 'typed') flags.push(note('typedWinds', 'Typed winds, held along the whole route'));
+  if (coverage < 1) {
+    const share = formatNumber(coverage * 100, { round: 'down' });
+    const message = `Winds cover ${share} % of the route. The rest assumes zero wind and ISA.`;
+    flags.push(caution('partialWinds', message));
+  }
+  if (lacksTemperatures) {
+    flags.push(caution('isaAssumed', 'ISA assumed where the winds have no temperatures'));
+  }
+  return flags;
+}
+
+/** Read at takeoff weight, in the warmest air that the route has at the height of the terrain. */
+function oneEngineFlags(trip: Trip): Flag[] {
+  const { performance, air, cruise, units } = trip;
+  const groundFt = highestElevationFt(trip);
+  const reading = performance.chart('singleEngineCeiling', { antiIce: cruise.antiIce }).lookUp(
+    {
+      pressureAltitudeFt: groundFt,
+      isaDevC: atAltitude(air.warmestDevC, groundFt),
+      weightLb: takeoffWeightLb(trip),
+    },
+    units,
+  );
+  if (!reading.success) {
+    const message = 'The one-engine ceiling is outside charted data: check it against the terrain.';
+    return [caution('oneEngineCeiling', message)];
+  }
+  const { ceilingFt } = reading.data.values;
+  if (ceilingFt >= groundFt) return [];
+  const feet = (ft: number, round: 'up' | 'down') =>
+    formatQuantity(ft, 'altitude', units, { round, step: 100 });
+  const message = `The one-engine ceiling at takeoff weight, ${feet(ceilingFt, 'down')}, is below the highest terrain, ${feet(groundFt, 'up')}.`;
+  return [{ level: 'danger', code: 'oneEngineCeiling', message }];
+}
+
+function heldFlags({ performance, units }: Trip, { reserve }: FuelBudget, { held }: Flyer): Flag[] {
+  const messages = [...held, [reserveChart(performance), reserve.heldAxes] as const].flatMap(
+    ([chart, axes]) =>
+      heldAxisNotes(chart, [...axes], units).map((text) => `${chart.title}. ${text}`),
+  );
+  return [...new Set(messages)].map((message) => note('heldAxis', message));
+}
+
+/** "speed −1.2 %, fuel flow +3.8 %". */
+export function describeFactors({ speed, flow }: Factors): string {
+  const percent = (factor: number) => formatNumber((factor - 1) * 100, { digits: 1, signed: true });
+  return `speed ${percent(speed)} %, fuel flow ${percent(flow)} %`;
+}
+
+/** What a pilot must be told with any figure from this trip. */
+export const tripFlags = (trip: Trip, budget: FuelBudget, flyer: Flyer): Flag[] => [
+  ...oneEngineFlags(trip),
+  ...windFlags(trip.air),
+  ...heldFlags(trip, budget, flyer),
+  ...(trip.factors ? [note('learned', `Learned factors: ${describeFactors(trip.factors)}`)] : []),
+];
+
+/** The sources of the tables that a trip reads, each named once. */
+export function tripSources({ performance, cruise: { mode, antiIce } }: Trip): TableSource[] {
+  const kinds = ['climb', 'cruise', 'descent', 'serviceCeiling', 'singleEngineCeiling'] as const;
+  const sources = [
+    ...kinds.map((kind) => performance.chart(kind, { mode, antiIce })),
+    reserveChart(performance),
+  ].map((chart) => chart.table.source);
+  return [...new Map(sources.map((source) => [sourceLabel(source), source])).values()];
+}

@@ -1,0 +1,45 @@
+import type { CruiseOptions, UnitPrefs } from '@turboprop/domain';
+import type { Performance } from '@turboprop/tables';
+import type { AirField } from './air-field.ts';
+import type { Survey } from './survey.ts';
+import { LEVEL_STEP_FT, TOP_LEVEL_FT } from './wind-column.ts';
+
+/** How one aircraft compares with its tables: 1.04 is 4 % more. */
+export interface Factors {
+  speed: number;
+  flow: number;
+}
+
+/** Everything that a ranking depends on. The survey and the air are the slow parts: reuse them. */
+export interface Trip {
+  survey: Survey;
+  air: AirField;
+  performance: Performance;
+  zeroFuelWeightLb: number;
+  /** On board at the ramp. */
+  fuelLb: number;
+  taxiFuelLb: number;
+  cruise: Omit<CruiseOptions, 'winds'>;
+  rvsmApproved: boolean;
+  /** Learned factors, when the pilot has turned them on. */
+  factors?: Factors;
+  /** Added to the forecast everywhere, to see what an error in it would do. */
+  forecastError?: { headwindKt: number; isaDevC: number };
+  /** For the figures in messages. */
+  units: UnitPrefs;
+}
+
+/** The weight at which the reserve, and a descent table that asks for one, are read. */
+export const ARRIVAL_FUEL_LB = 1000;
+
+export const takeoffWeightLb = (trip: Trip): number =>
+  trip.zeroFuelWeightLb + trip.fuelLb - trip.taxiFuelLb;
+
+export const highestElevationFt = ({ survey, cruise }: Trip): number =>
+  Math.max(survey.highestFt, cruise.terrainFt ?? -Infinity);
+
+export const lowestLevelFt = (trip: Trip): number =>
+  Math.max(1, Math.ceil(highestElevationFt(trip) / LEVEL_STEP_FT) + 1) * LEVEL_STEP_FT;
+
+export const highestLevelFt = (trip: Trip): number =>
+  Math.min(TOP_LEVEL_FT, trip.performance.airframe.ceilingFt);

@@ -1,0 +1,61 @@
+import { isaDeviationC, toWindVector } from '@turboprop/aero';
+import type { WindLevel } from '@turboprop/domain';
+
+export const LEVEL_STEP_FT = 1000;
+/** No level is ever planned above this. */
+export const TOP_LEVEL_FT = 35_000;
+export const LEVEL_COUNT = TOP_LEVEL_FT / LEVEL_STEP_FT + 1;
+
+/** The air above one place at every 1,000 ft from sea level up. */
+export interface AirColumn {
+  eastKt: number[];
+  northKt: number[];
+  /** Missing where the forecast has no temperature at any level. */
+  isaDevC?: number[];
+}
+
+/** Straight lines between the given altitudes; beyond the lowest and the highest, their value. */
+function resample(altitudes: readonly number[], values: readonly number[]): number[] {
+  const last = altitudes.length - 1;
+  const samples: number[] = [];
+  let below = 0;
+  for (let ft = 0; ft <= TOP_LEVEL_FT; ft += LEVEL_STEP_FT) {
+    while (below < last && altitudes[below + 1]! <= ft) below++;
+    const base = altitudes[below]!;
+    const value = values[below]!;
+    samples.push(
+      below === last || ft <= base
+        ? value
+        : value + ((values[below + 1]! - value) * (ft - base)) / (altitudes[below + 1]! - base),
+    );
+  }
+  return samples;
+}
+
+export function toAirColumn(levels: readonly WindLevel[]): AirColumn {
+  const rising = [...levels].sort((a, b) => a.altitudeFt - b.altitudeFt);
+  const altitudes = rising.map((level) => level.altitudeFt);
+  const winds = rising.map((level) => toWindVector(level.windDirDeg, level.windKt));
+  const measured = rising.filter((level) => level.tempC != null);
+  const east = winds.map((wind) => wind.eastKt);
+  const north = winds.map((wind) => wind.northKt);
+  return {
+    eastKt: resample(altitudes, east),
+    northKt: resample(altitudes, north),
+    isaDevC: measured.length
+      ? resample(
+          measured.map((level) => level.altitudeFt),
+          measured.map((level) => isaDeviationC(level.altitudeFt, level.tempC!)),
+        )
+      : undefined,
+  };
+}
+
+/** Reads one row of a column between its levels. */
+export function atAltitude(row: readonly number[], altitudeFt: number): number {
+  if (altitudeFt <= 0) return row[0]!;
+  if (altitudeFt >= TOP_LEVEL_FT) return row[LEVEL_COUNT - 1]!;
+  const level = altitudeFt / LEVEL_STEP_FT;
+  const below = level | 0;
+  return row[below]! + (row[below + 1]! - row[below]!) * (level - below);
+}
