@@ -1,3 +1,5 @@
+export * from './aircraft-file.ts';
+export * from './aircraft-search.ts';
 export * from './aircraft.ts';
 export * from './airframe.ts';
 export * from './airport.ts';

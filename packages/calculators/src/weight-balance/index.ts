@@ -18,3 +18,6 @@ export {
 } from './loading.ts';
 export * from './request.ts';
 export * from './templates.ts';
+export * from './configuration.ts';
+export * from './fix/fix-load.ts';
+export * from './room.ts';

@@ -27,8 +27,6 @@ export interface Exceedance {
   fuelLeftLb?: number;
 }
 
-export const TANK_CAPACITY = 'Tank capacity';
-
 export const weightLimitName = (point: PointName): string =>
   `Maximum ${point === 'zeroFuel' ? 'zero-fuel' : point} weight`;
 
@@ -48,9 +46,19 @@ export function maxWeights({ limits, envelope }: Airframe): Record<PointName, nu
   };
 }
 
+/** The most fuel that the tanks hold and the moment table covers. */
+export const maxFuelLb = ({ limits, fuelMoments }: Airframe): number =>
+  Math.min(limits.usableFuelLb, fuelMoments[fuelMoments.length - 1]!.fuelLb);
+
+/** The limit that `maxFuelLb` comes from. */
+export const fuelLimitName = (airframe: Airframe): string =>
+  maxFuelLb(airframe) < airframe.limits.usableFuelLb
+    ? 'End of the fuel moment table'
+    : 'Tank capacity';
+
 /** Every limit that a load is beyond, at each point and on the way between them. */
 export function exceedancesOf(airframe: Airframe, loading: Loading): Exceedance[] {
-  const { envelope, fuelMoments, limits, compartments } = airframe;
+  const { envelope, fuelMoments, compartments } = airframe;
   const { items } = loading;
   const { lowestLb, highestLb } = weightRangeOf(envelope);
   const zeroFuelLb = totalLb(items);
@@ -102,11 +110,7 @@ export function exceedancesOf(airframe: Airframe, loading: Loading): Exceedance[
     found.push({ code: 'lowestWeight', name, measure: 'weight', limit: lowestLb, by, point });
   }
 
-  checkWeight('tankCapacity', TANK_CAPACITY, loading.fuelLb, limits.usableFuelLb);
-  const chartedLb = fuelMoments[fuelMoments.length - 1]!.fuelLb;
-  if (chartedLb < limits.usableFuelLb) {
-    checkWeight('fuelTable', 'End of the fuel moment table', loading.fuelLb, chartedLb);
-  }
+  checkWeight('tankCapacity', fuelLimitName(airframe), loading.fuelLb, maxFuelLb(airframe));
   for (const { zone, label, maxLb } of compartments) {
     checkWeight(`compartment:${zone}`, `${label} limit`, zoneLb(items, zone), maxLb);
   }

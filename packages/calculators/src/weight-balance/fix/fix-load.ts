@@ -1,0 +1,213 @@
+import { formatQuantity, scaleOf } from '@turboprop/aero';
+import {
+  STORED_UNITS,
+  fail,
+  ok,
+  type AircraftConfig,
+  type Airframe,
+  type Load,
+  type Result,
+  type UnitPrefs,
+} from '@turboprop/domain';
+import { balanceLoading } from '../balance.ts';
+import { DUST } from '../envelope.ts';
+import { exceedancesOf } from '../limits.ts';
+import {
+  CONFIRM_SEAT_ABOVE_LB,
+  baggageLb,
+  loadingOf,
+  seatLoad,
+  totalLb,
+  totalMomentLbIn,
+  withBaggage,
+  withSeat,
+  zoneLb,
+} from '../loading.ts';
+import { walkBagMoves, type BagMove, type Hold } from './bag-moves.ts';
+import { cutFinder, fuelCuts } from './fuel-cuts.ts';
+import { createCabin, type Place } from './reseating.ts';
+
+/** The weight of a standard occupant: the most baggage that a fix straps into an empty seat. */
+export const BAGGAGE_IN_SEAT_LB = 170;
+/** About 45 minutes of cruise. A fix never cuts the fuel at landing below it. */
+export const FIX_RESERVE_LB = 600;
+
+/** Most fixes move one or two people, so small budgets of passenger weight are searched first. */
+const BUDGETS_LB = [0, 250, 500, 1000, Infinity];
+
+export interface LoadFix {
+  load: Load;
+  /** What to do, in the pilot's units. */
+  steps: string[];
+  /** The weight moved or left behind, which is what a fix keeps least. */
+  changedLb: number;
+}
+
+export interface FixOptions {
+  units?: UnitPrefs;
+  /** Baggage and fuel change in steps of this: 10 lb or 5 kg by default. */
+  stepLb?: number;
+}
+
+interface Change {
+  changedLb: number;
+  seatMoves: { from: Place; to: Place }[];
+  bagMoves: BagMove[];
+  cutLb: number;
+}
+
+function applyChange(
+  airframe: Airframe,
+  aircraft: AircraftConfig,
+  load: Load,
+  change: Change,
+): Load {
+  let next = { ...load, fuelLb: load.fuelLb - change.cutLb };
+  for (const { from } of change.seatMoves) next = withSeat(next, from.seat, 0, from.armIn);
+  for (const { from, to } of change.seatMoves)
+    next = withSeat(next, to.seat, from.weightLb, to.armIn);
+
+  const add = ({ kind, id }: Hold, addedLb: number) => {
+    const plus = (lb: number) => (lb + addedLb > DUST ? lb + addedLb : 0);
+    if (kind === 'compartment') {
+      const compartment = airframe.compartments.find(({ zone }) => zone === id)!;
+      return withBaggage(next, compartment, plus(baggageLb(next, id)));
+    }
+    const seat = aircraft.seats.find(({ seatId }) => seatId === id)!;
+    const { weightLb, armIn } = seatLoad(next, seat);
+    return withSeat(next, seat, plus(weightLb), armIn);
+  };
+  for (const { from, to, weightLb } of change.bagMoves) {
+    next = add(from, -weightLb);
+    next = add(to, weightLb);
+  }
+  return next;
+}
+
+function describeChange(
+  { seatMoves, bagMoves, cutLb }: Change,
+  fuelLb: number,
+  units: UnitPrefs,
+): string[] {
+  const weight = (lb: number) => formatQuantity(lb, 'weight', units);
+  const named = ({ seat, weightLb }: Place) => `${seat.label} (${weight(weightLb)})`;
+  const steps = seatMoves.flatMap(({ from, to }, index) => {
+    const back = seatMoves.findIndex((other) => other.from === to && other.to === from);
+    if (back < 0) return [`Move ${named(from)} to ${to.seat.label}`];
+    return back > index ? [`Swap ${named(from)} with ${named(to)}`] : [];
+  });
+  for (const { from, to, weightLb } of bagMoves) {
+    const strapped = to.kind === 'seat' ? ', strapped in' : '';
+    steps.push(`Move ${weight(weightLb)} from ${from.label} to ${to.label}${strapped}`);
+  }
+  if (cutLb > 0)
+    steps.push(`Take ${weight(cutLb)} less fuel, leaving ${weight(fuelLb - cutLb)} on board`);
+  return steps;
+}
+
+/**
+ * The change that brings a load within every limit while moving or leaving behind the least weight.
+ * Passengers change seats, baggage changes holds and fuel is cut. Crew, stretchers and fixed items
+ * stay where they are, and nobody and nothing but fuel is taken off.
+ */
+export function fixLoad(
+  airframe: Airframe,
+  aircraft: AircraftConfig,
+  load: Load,
+  {
+    units = STORED_UNITS,
+    stepLb = units.weight === 'kg' ? scaleOf('weight', units).store(5) : 10,
+  }: FixOptions = {},
+): Result<LoadFix> {
+  const loading = loadingOf(airframe, aircraft, load);
+  const balance = balanceLoading(airframe, loading, units);
+  if (!balance.success) return balance;
+  if (balance.data.withinLimits) return ok({ load, steps: [], changedLb: 0 });
+
+  const none = (advice: string) =>
+    fail({
+      kind: 'noSolution',
+      message: `No change of seats, baggage or fuel brings this load within limits. ${advice}`,
+    });
+  const stuck = exceedancesOf(airframe, loading).find(
+    ({ code }) => code === 'zeroFuelWeight' || code.startsWith('item:'),
+  );
+  if (stuck) {
+    const excess = formatQuantity(stuck.by, 'weight', units, { round: 'up' });
+    return none(`Take at least ${excess} off to meet the ${stuck.name.toLowerCase()}.`);
+  }
+
+  const { items } = loading;
+  const momentLbIn = totalMomentLbIn(items);
+  const cuts = fuelCuts(airframe, totalLb(items), load, { stepLb, reserveLb: FIX_RESERVE_LB });
+  if (cuts.length === 0) return none('Take some payload off.');
+  const cutFor = cutFinder(cuts);
+
+  const places = aircraft.seats.map((seat) => ({ seat, ...seatLoad(load, seat) }));
+  const cabin = createCabin(places.filter(({ seat }) => seat.role === 'passenger'));
+  const holdAt = (
+    { seat, armIn }: Place,
+    kind: Hold['kind'],
+    lb: number,
+    roomLb: number,
+  ): Hold => ({ kind, id: seat.seatId, label: seat.label, armIn, baggageLb: lb, roomLb });
+  const holds = [
+    ...airframe.compartments.map(({ zone, label, armIn, maxLb }): Hold => ({
+      kind: 'compartment',
+      id: zone,
+      label,
+      armIn,
+      baggageLb: baggageLb(load, zone),
+      roomLb: maxLb - zoneLb(items, zone),
+    })),
+    ...places
+      .filter(({ seat }) => seat.role === 'cargo')
+      .map((bay) =>
+        holdAt(bay, 'bay', bay.weightLb, Math.max(0, CONFIRM_SEAT_ABOVE_LB - bay.weightLb)),
+      ),
+  ];
+
+  let best: Change | undefined;
+  const toBeatLb = () => (best?.changedLb ?? Infinity) - DUST;
+  let searchedLb = -1;
+  for (const budgetLb of BUDGETS_LB) {
+    if (searchedLb + cuts[0]!.cutLb >= toBeatLb()) break;
+    for (const direction of [-1, 1] as const) {
+      for (const seating of cabin.seatings(direction, Math.min(budgetLb, toBeatLb()))) {
+        if (seating.movedLb <= searchedLb || seating.movedLb >= toBeatLb()) continue;
+        const { moves: seatMoves, empty } = cabin.arrange(seating);
+        const open = [
+          ...holds,
+          ...empty.map((place) => holdAt(place, 'seat', 0, BAGGAGE_IN_SEAT_LB)),
+        ];
+        for (const bagDirection of [undefined, direction]) {
+          walkBagMoves(open, bagDirection, stepLb, (bagsLb, gainLbIn, bagMoves) => {
+            const movedLb = seating.movedLb + bagsLb;
+            const cutLb = cutFor(momentLbIn + seating.gainLbIn + gainLbIn);
+            if (cutLb !== undefined && movedLb + cutLb < toBeatLb()) {
+              best = {
+                changedLb: movedLb + cutLb,
+                seatMoves,
+                bagMoves: bagMoves.map((move) => ({ ...move })),
+                cutLb,
+              };
+            }
+            return movedLb < toBeatLb();
+          });
+        }
+      }
+    }
+    searchedLb = budgetLb;
+  }
+
+  const fixed = best && applyChange(airframe, aircraft, load, best);
+  // The search assumes an envelope without notches, so its answer faces the full check.
+  if (!best || !fixed || exceedancesOf(airframe, loadingOf(airframe, aircraft, fixed)).length > 0) {
+    return none('Take some payload off, or add ballast.');
+  }
+  return ok({
+    load: fixed,
+    steps: describeChange(best, load.fuelLb, units),
+    changedLb: best.changedLb,
+  });
+}

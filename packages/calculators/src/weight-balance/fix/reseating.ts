@@ -1,0 +1,89 @@
+import type { Seat } from '@turboprop/domain';
+
+/** Which way the CG is being pushed: 1 is aft. */
+export type Direction = 1 | -1;
+
+/** A passenger seat as it is loaded. */
+export interface Place {
+  seat: Seat;
+  armIn: number;
+  weightLb: number;
+}
+
+/** The passengers seated so far, as a chain that ends with the last one. */
+export interface Seating {
+  movedLb: number;
+  gainLbIn: number;
+  /** How many sit in each row, packed into one number. */
+  taken: number;
+  row: number;
+  before?: Seating;
+}
+
+/** Keeps the search quick on a cabin with many more rows than any template has. */
+const MOST_SEATINGS = 4000;
+
+/** Of seatings that fill the same rows, only those that shift more moment for more weight matter. */
+function worthKeeping(seatings: Seating[], direction: Direction): Seating[] {
+  seatings.sort((a, b) => a.movedLb - b.movedLb || direction * (b.gainLbIn - a.gainLbIn));
+  const most = new Map<number, number>();
+  return seatings.filter(({ taken, gainLbIn }) => {
+    if (direction * gainLbIn <= (most.get(taken) ?? -Infinity)) return false;
+    most.set(taken, direction * gainLbIn);
+    return true;
+  });
+}
+
+/** Seats at one arm make a row. Moving along a row changes nothing, so the search deals in rows. */
+export function createCabin(places: Place[]) {
+  let radix = 1;
+  const rows = [...new Set(places.map(({ armIn }) => armIn))].map((armIn) => {
+    const seats = places.filter((place) => place.armIn === armIn);
+    const row = { armIn, seats, unit: radix };
+    radix *= seats.length + 1;
+    return row;
+  });
+  const freeIn = ({ seats, unit }: (typeof rows)[number], taken: number) =>
+    seats.length - (Math.floor(taken / unit) % (seats.length + 1));
+  const passengers = places.filter(({ weightLb }) => weightLb > 0);
+
+  return {
+    /** The best ways to seat everyone that move at most `budgetLb`, least weight moved first. */
+    seatings(direction: Direction, budgetLb: number): Seating[] {
+      let seatings: Seating[] = [{ movedLb: 0, gainLbIn: 0, taken: 0, row: -1 }];
+      for (const { armIn, weightLb } of passengers) {
+        const next: Seating[] = [];
+        for (const before of seatings) {
+          rows.forEach((row, index) => {
+            const movedLb = before.movedLb + (row.armIn === armIn ? 0 : weightLb);
+            if (movedLb > budgetLb || freeIn(row, before.taken) === 0) return;
+            const gainLbIn = before.gainLbIn + weightLb * (row.armIn - armIn);
+            next.push({ movedLb, gainLbIn, taken: before.taken + row.unit, row: index, before });
+          });
+        }
+        seatings = worthKeeping(next, direction).slice(0, MOST_SEATINGS);
+      }
+      return seatings;
+    },
+
+    /** Who goes where, with a straight swap wherever one will do, and the seats left empty. */
+    arrange(seating: Seating): { moves: { from: Place; to: Place }[]; empty: Place[] } {
+      const movers: { from: Place; armIn: number }[] = [];
+      let link = seating;
+      for (const from of [...passengers].reverse()) {
+        const { armIn } = rows[link.row]!;
+        if (armIn !== from.armIn) movers.unshift({ from, armIn });
+        link = link.before!;
+      }
+      const leaving = (place: Place) => movers.find(({ from }) => from === place);
+      const empty = places.filter((place) => place.weightLb === 0 || leaving(place));
+      const moves = movers.map(({ from, armIn }) => {
+        const inRow = empty.filter((place) => place.armIn === armIn);
+        const to = inRow.find((place) => leaving(place)?.armIn === from.armIn) ?? inRow[0]!;
+        empty.splice(empty.indexOf(to), 1);
+        return { from, to };
+      });
+      return { moves, empty };
+    },
+  };
+}
