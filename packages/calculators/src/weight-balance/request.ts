@@ -45,7 +45,9 @@ const letters = (text: string) => text.toLowerCase().replace(/[^a-z]/g, '');
 /** "aftBaggage", "Aft baggage", "aft" and "baggage" all name the same compartment. */
 function findCompartment(compartments: Compartment[], name: string): Compartment | undefined {
   const wanted = letters(name);
-  return compartments.find(({ zone }) => wanted.length >= 3 && letters(zone).includes(wanted));
+  return compartments.find(
+    ({ zone, label }) => wanted.length >= 3 && letters(zone + label).includes(wanted),
+  );
 }
 
 /** Answers the `weightBalance` request of the command line. */

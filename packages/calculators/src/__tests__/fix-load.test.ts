@@ -1,0 +1,212 @@
+import { STORED_UNITS } from '@turboprop/domain';
+import fc from 'fast-check';
+import { describe, expect, it } from 'vitest';
+import {
+  BAGGAGE_IN_SEAT_LB,
+  FIX_RESERVE_LB,
+  SEAT_TEMPLATES,
+  fixLoad,
+  weightAndBalance,
+} from '../weight-balance/index.ts';
+import { exceedancesOf } from '../weight-balance/limits.ts';
+import { loadingOf } from '../weight-balance/loading.ts';
+import { AIRFRAMES, aircraftOf, dataOf, loadOf } from './loading-fixtures.ts';
+
+const { A, B } = AIRFRAMES;
+const fits = (airframe, aircraft, load) =>
+  exceedancesOf(airframe, loadingOf(airframe, aircraft, load)).length === 0;
+const payloadLb = ({ seats, baggage }) =>
+  [...seats, ...baggage].reduce((sum, { weightLb }) => sum + weightLb, 0);
+const sum = (values) => values.reduce((a, b) => a + b, 0);
+
+/** Every way to give `count` people different seats. */
+const seatings = (count, seats) =>
+  count === 0
+    ? [[]]
+    : seats.flatMap((seat) =>
+        seatings(
+          count - 1,
+          seats.filter((other) => other !== seat),
+        ).map((rest) => [seat, ...rest]),
+      );
+
+/** Every way to share `lb` among holds of these capacities, in whole steps. */
+const shares = (lb, [capacity, ...rest], stepLb) =>
+  capacity === undefined
+    ? lb === 0
+      ? [[]]
+      : []
+    : Array.from(
+        { length: Math.floor(Math.min(lb, capacity) / stepLb) + 1 },
+        (_, steps) => steps * stepLb,
+      ).flatMap((here) => shares(lb - here, rest, stepLb).map((others) => [here, ...others]));
+
+/** The least weight changed over every seating, every share of the bags and every fuel cut. */
+function exhaustive(airframe, aircraft, seats, bags, fuel, stepLb) {
+  const cabin = aircraft.seats
+    .filter(({ role }) => role === 'passenger')
+    .map(({ seatId }) => seatId);
+  const people = cabin.filter((id) => seats[id] > 0);
+  const mostCutLb = Math.max(0, fuel.fuelLb - fuel.taxiFuelLb - fuel.tripFuelLb - FIX_RESERVE_LB);
+  let best = Infinity;
+  for (const seating of seatings(people.length, cabin)) {
+    const peopleLb = sum(people.map((id, index) => (seating[index] === id ? 0 : seats[id])));
+    const empty = cabin.filter((id) => !seating.includes(id));
+    const capacities = [
+      ...airframe.compartments.map(({ maxLb }) => maxLb),
+      ...empty.map(() => BAGGAGE_IN_SEAT_LB),
+    ];
+    for (const share of shares(sum(bags), capacities, stepLb)) {
+      const movedLb = peopleLb + sum(bags.map((lb, index) => Math.max(0, lb - share[index])));
+      const weights = Object.fromEntries([
+        ['pilot', seats.pilot],
+        ...people.map((id, index) => [seating[index], seats[id]]),
+        ...empty.map((id, index) => [id, share[bags.length + index]]),
+      ]);
+      for (let cutLb = 0; cutLb <= mostCutLb && movedLb + cutLb < best; cutLb += stepLb) {
+        const load = loadOf(aircraft, weights, share, { ...fuel, fuelLb: fuel.fuelLb - cutLb });
+        if (fits(airframe, aircraft, load)) best = movedLb + cutLb;
+      }
+    }
+  }
+  return best;
+}
+
+describe('fixLoad', () => {
+  it('moves what an overloaded compartment cannot hold to a hold with room', () => {
+    const aircraft = aircraftOf('A', 9000, 195);
+    const load = loadOf(aircraft, { pilot: 200 }, [900]);
+    expect(dataOf(fixLoad(A, aircraft, load)).steps).toEqual([
+      'Move 350 lb from Aft baggage to Wing lockers',
+    ]);
+  });
+
+  it('swaps seats in a full cabin', () => {
+    const aircraft = aircraftOf('B', 8300, 193);
+    const seats = {
+      pilot: 180,
+      '1L': 60,
+      '1R': 160,
+      '2L': 160,
+      '2R': 160,
+      '3L': 160,
+      '3R': 160,
+      toilet: 220,
+    };
+    expect(dataOf(fixLoad(B, aircraft, loadOf(aircraft, seats))).steps).toEqual([
+      'Swap Seat 1L (60 lb) with Toilet seat (220 lb)',
+    ]);
+  });
+
+  it('cuts fuel in round kilograms, but never into the reserve', () => {
+    const aircraft = aircraftOf('B', 9400, 190);
+    const load = (tripFuelLb) =>
+      loadOf(aircraft, { pilot: 200 }, [], { fuelLb: 3200, taxiFuelLb: 90, tripFuelLb });
+    const units = { ...STORED_UNITS, weight: 'kg' };
+    expect(dataOf(fixLoad(B, aircraft, load(1500), { units })).steps).toEqual([
+      'Take 100 kg less fuel, leaving 1,351 kg on board',
+    ]);
+    expect(fixLoad(B, aircraft, load(2400)).error.kind).toBe('noSolution');
+  });
+
+  it('says how much must come off when no rearrangement can help', () => {
+    const aircraft = aircraftOf('B', 10_900, 190);
+    expect(fixLoad(B, aircraft, loadOf(aircraft, { pilot: 250 })).error.message).toContain(
+      'Take at least 150 lb off to meet the maximum zero-fuel weight',
+    );
+  });
+
+  it('changes as little weight as an exhaustive search, and finds a fix whenever one exists', () => {
+    // Each step divides the capacities, so both searches can reach the same loads.
+    const stepLb = 85;
+    const steps = (max) => fc.integer({ min: 0, max }).map((count) => count * stepLb);
+    const person = fc.oneof(
+      { arbitrary: fc.constant(0), weight: 1 },
+      { arbitrary: fc.integer({ min: 40, max: 330 }), weight: 3 },
+    );
+    const outcomes = { fixed: 0, impossible: 0, reseated: 0, defuelled: 0 };
+    fc.assert(
+      fc.property(
+        fc.constantFrom(
+          ['A', 10_300, 194],
+          ['A', 10_800, 198],
+          ['A', 9500, 205],
+          ['B', 8600, 180],
+          ['B', 8900, 193],
+        ),
+        fc.integer({ min: -20, max: 20 }),
+        fc.tuple(person, person, person, person),
+        fc.tuple(steps(5), steps(3)),
+        fc.integer({ min: 1500, max: 3700 }),
+        fc.integer({ min: 600, max: 1300 }),
+        ([variant, emptyLb, armIn], tenths, people, allBags, fuelLb, spareLb) => {
+          const compartments = AIRFRAMES[variant].compartments.map((hold) => ({
+            ...hold,
+            maxLb: 4 * stepLb,
+          }));
+          const airframe = { ...AIRFRAMES[variant], compartments };
+          const ids = ['1L', '2L', '2R', 'toilet'];
+          const aircraft = aircraftOf(variant, emptyLb, armIn + tenths / 10);
+          aircraft.seats = aircraft.seats.filter(({ seatId }) =>
+            ['pilot', ...ids].includes(seatId),
+          );
+          const seats = {
+            pilot: 190,
+            ...Object.fromEntries(ids.map((id, index) => [id, people[index]])),
+          };
+          const bags = allBags.slice(0, compartments.length);
+          const fuel = { fuelLb, taxiFuelLb: 100, tripFuelLb: fuelLb - 100 - spareLb };
+          const load = loadOf(aircraft, seats, bags, fuel);
+          fc.pre(!fits(airframe, aircraft, load));
+
+          const fix = fixLoad(airframe, aircraft, load, { stepLb });
+          expect(fix.success ? fix.data.changedLb : Infinity).toBe(
+            exhaustive(airframe, aircraft, seats, bags, fuel, stepLb),
+          );
+          outcomes[fix.success ? 'fixed' : 'impossible']++;
+          if (fix.data?.steps.some((step) => /^(Swap|Move \D)/.test(step))) outcomes.reseated++;
+          if (fix.data?.load.fuelLb < fuelLb) outcomes.defuelled++;
+        },
+      ),
+      { numRuns: 150 },
+    );
+    for (const count of Object.values(outcomes)) expect(count).toBeGreaterThan(5);
+  });
+
+  it('keeps the payload and the crew, and ends within limits, on every template', () => {
+    const layouts = ['A', 'B'].flatMap((variant) =>
+      SEAT_TEMPLATES[variant].map(({ seats }) => ({ variant, seats })),
+    );
+    fc.assert(
+      fc.property(
+        fc.constantFrom(...layouts),
+        fc.integer({ min: -8, max: 10 }),
+        fc.array(
+          fc.double({ min: 0, max: 220, noNaN: true }).map((lb) => (lb < 30 ? 0 : lb)),
+          { minLength: 13, maxLength: 13 },
+        ),
+        fc.integer({ min: 0, max: 700 }),
+        fc.integer({ min: 800, max: 3600 }),
+        ({ variant, seats }, shiftIn, weights, bagsLb, fuelLb) => {
+          const aircraft = {
+            ...(variant === 'A'
+              ? aircraftOf('A', 9700, 197 + shiftIn)
+              : aircraftOf('B', 8300, 186 + shiftIn)),
+            seats,
+          };
+          const byId = Object.fromEntries(
+            seats.map(({ seatId }, index) => [seatId, weights[index]]),
+          );
+          const load = loadOf(aircraft, { ...byId, pilot: 200 }, [bagsLb], { fuelLb });
+          const fix = fixLoad(AIRFRAMES[variant], aircraft, load);
+          fc.pre(fix.success && fix.data.steps.length > 0);
+          expect(
+            dataOf(weightAndBalance(AIRFRAMES[variant], aircraft, fix.data.load)).flags,
+          ).toEqual([]);
+          expect(payloadLb(fix.data.load)).toBeCloseTo(payloadLb(load), 6);
+          expect(fix.data.load.seats.find(({ seatId }) => seatId === 'pilot').weightLb).toBe(200);
+        },
+      ),
+    );
+  });
+});
