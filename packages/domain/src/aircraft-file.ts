@@ -9,7 +9,9 @@ const VERSION = 1;
 /** Room for about 40,000 configurations. */
 export const MAX_AIRCRAFT_FILE_BYTES = 64_000_000;
 
-const headerSchema = z.object({ format: z.literal(FORMAT), version: z.int().positive() });
+const headerSchema = z.object({ format: z.literal(FORMAT), version: z.coerce.number() });
+// The time of the last edit is not exchanged: an import is itself an edit.
+const entrySchema = aircraftConfigSchema.omit({ updatedAt: true });
 const fileSchema = z.object({
   aircraft: z.array(z.unknown()).min(1, 'The file holds no aircraft'),
 });
@@ -17,13 +19,17 @@ const fileSchema = z.object({
 /** A single configuration is laid out for reading, and a fleet is kept compact. */
 export const writeAircraftFile = (aircraft: readonly AircraftConfig[]): string =>
   JSON.stringify(
-    { format: FORMAT, version: VERSION, aircraft },
+    {
+      format: FORMAT,
+      version: VERSION,
+      aircraft: aircraft.map(({ updatedAt, ...entry }) => entry),
+    },
     null,
     aircraft.length === 1 ? 2 : 0,
   ) + '\n';
 
 /** Reads all of a file or none of it. */
-export function readAircraftFile(text: string): Result<AircraftConfig[]> {
+export function readAircraftFile(text: string, now: Date): Result<AircraftConfig[]> {
   let json: unknown;
   try {
     // Trimming also removes the byte order mark that Windows editors add.
@@ -43,11 +49,11 @@ export function readAircraftFile(text: string): Result<AircraftConfig[]> {
 
   const fleet = new Map<string, AircraftConfig>();
   for (const [index, entry] of file.data.aircraft.entries()) {
-    const aircraft = parse(aircraftConfigSchema, entry);
+    const aircraft = parse(entrySchema, entry);
     const where = `Aircraft ${index + 1} in the file`;
     if (!aircraft.success) return invalid(`${where} cannot be read. ${aircraft.error.message}`);
     if (fleet.has(aircraft.data.id)) return invalid(`${where} has the same id as an earlier one.`);
-    fleet.set(aircraft.data.id, aircraft.data);
+    fleet.set(aircraft.data.id, { ...aircraft.data, updatedAt: now.toISOString() });
   }
   return ok([...fleet.values()]);
 }
@@ -61,8 +67,7 @@ export interface AircraftImport {
   withoutTablesCount: number;
 }
 
-const substance = (aircraft: AircraftConfig) =>
-  JSON.stringify({ ...aircraftConfigSchema.parse(aircraft), updatedAt: undefined });
+const substance = (aircraft: AircraftConfig) => JSON.stringify(entrySchema.parse(aircraft));
 
 /** Sorts a file's configurations against the pilot's own, whose favourites and table sets stay theirs. */
 export function planAircraftImport(

@@ -30,6 +30,7 @@ export const seatSchema = z.object({
   armIn,
   side: z.enum(['left', 'centre', 'right']),
   role: z.enum(['pilot', 'copilot', 'passenger', 'stretcher', 'cargo']),
+  facesAft: z.boolean().optional(),
 });
 export type Seat = z.infer<typeof seatSchema>;
 

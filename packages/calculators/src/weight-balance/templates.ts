@@ -24,6 +24,11 @@ const left = (row: number, armIn: number) => at(`${row}L`, `Seat ${row}L`, armIn
 const right = (row: number, armIn: number) => at(`${row}R`, `Seat ${row}R`, armIn, 'right');
 const rows = (arms: number[]) =>
   arms.flatMap((armIn, index) => [left(index + 1, armIn), right(index + 1, armIn)]);
+/** Every other row faces the one behind it. */
+const club = (arms: number[]) =>
+  rows(arms).map((seat, index) =>
+    index % 4 < 2 && index + 2 < 2 * arms.length ? { ...seat, facesAft: true } : seat,
+  );
 const toilet = (armIn: number) => at('toilet', 'Toilet seat', armIn, 'right');
 const stretchers = (arms: number[]) =>
   arms.map((armIn, index) =>
@@ -47,7 +52,7 @@ const ROWS_B = [176, 215, 259];
 export const SEAT_TEMPLATES: Record<Variant, SeatTemplate[]> = {
   A: [
     template('executive', 'Executive', 'Double club and a belted toilet', [
-      ...rows(ROWS_A),
+      ...club(ROWS_A),
       toilet(327),
     ]),
     template('highDensity', 'High density', 'Five rows and a belted toilet', [
@@ -61,8 +66,8 @@ export const SEAT_TEMPLATES: Record<Variant, SeatTemplate[]> = {
     template('cargo', 'Cargo', 'Four cargo bays', bays([174, 216, 258, 300])),
   ],
   B: [
-    template('executive', 'Executive', 'Six chairs and a belted toilet', [
-      ...rows(ROWS_B),
+    template('executive', 'Executive', 'A club, two chairs and a belted toilet', [
+      ...club(ROWS_B),
       toilet(293),
     ]),
     template('highDensity', 'High density', 'Four rows and a belted toilet', [

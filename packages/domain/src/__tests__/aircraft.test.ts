@@ -9,7 +9,8 @@ import {
 } from '../index.ts';
 
 const sample = readFileSync(new URL('./fixtures/aircraft-v1.json', import.meta.url), 'utf8');
-const [shuttle] = readAircraftFile(sample).data;
+const read = (text) => readAircraftFile(text, new Date('2027-01-06T12:00:00Z'));
+const [shuttle] = read(sample).data;
 const another = (changes) => ({ ...shuttle, id: randomUUID(), ...changes });
 
 describe('the aircraft file', () => {
@@ -19,12 +20,12 @@ describe('the aircraft file', () => {
       emptyWeightLb: 8312.5,
       emptyArmIn: 185.4,
     });
-    expect(readAircraftFile(`\ufeff${sample.replaceAll('\n', '\r\n')}`).data).toEqual([shuttle]);
+    expect(read(`\ufeff${sample.replaceAll('\n', '\r\n')}`).data).toEqual([shuttle]);
   });
 
   it('gives back what was written', () => {
     const fleet = [shuttle, another({ name: '"Quoted" </b>', emptyWeightLb: 3900 / 0.45359237 })];
-    expect(readAircraftFile(writeAircraftFile(fleet)).data).toEqual(fleet);
+    expect(read(writeAircraftFile(fleet)).data).toEqual(fleet);
   });
 
   it.each([
@@ -43,7 +44,7 @@ describe('the aircraft file', () => {
       'Aircraft 2 in the file cannot be read. emptyWeightLb',
     ],
   ])('says why when a file %s', (_, text, cause) => {
-    expect(readAircraftFile(text).error.message).toContain(cause);
+    expect(read(text).error.message).toContain(cause);
   });
 
   it("never takes a changed configuration for the pilot's own", () => {
