@@ -58,10 +58,11 @@ function readPair(text: string): (number | undefined)[] {
 export function parseCoordinates(typed: string): LatLon | undefined {
   if (typed.length > LONGEST_TEXT) return undefined;
   const dotted = typed.toUpperCase().replace(/[−–]/g, '-');
+  const lettered = /[NS]/.test(dotted);
   // Commas are decimal when there is no point and something else parts the two angles.
-  const decimalCommas = !dotted.includes('.') && /[NS]|\d,\d+\D+\d+,\d/.test(dotted);
+  const decimalCommas = !dotted.includes('.') && (lettered || /\d,\d+\D+\d+,\d/.test(dotted));
   const text = (decimalCommas ? dotted.replace(/(\d),(?=\d)/g, '$1.') : dotted)
-    .replace(/(\d)-(?=\d[\d.-]* ?[NSEW])/g, '$1 ')
+    .replace(/(\d)-(?=\d)/g, lettered ? '$1 ' : '$&')
     .replace(/[°º˚'′’"″”:;()\s]+/g, ' ')
     .replace(/ ,/g, ',')
     .trim();

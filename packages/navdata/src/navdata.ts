@@ -73,7 +73,7 @@ export function openNavdata(file: NavdataFile): Navdata {
 
     airport(code) {
       const key = codeKey(code);
-      const matches = codes.rows(key).map(airportAt);
+      const matches = codes.span(key).exact.map(airportAt);
       return matches.find(({ icao }) => codeKey(icao) === key) ?? matches[0];
     },
 
@@ -95,8 +95,11 @@ export function openNavdata(file: NavdataFile): Navdata {
       if (typed) return [waypointAt(typed, formatCoordinates(typed))];
 
       const key = codeKey(text);
-      const named = codes.rows(key).map(airportAt);
-      const exact = [...navaidKeys().rows(key).map(navaidWaypoint), ...named.map(airportWaypoint)];
+      const named = codes.span(key).exact.map(airportAt);
+      const exact = [
+        ...navaidKeys().span(key).exact.map(navaidWaypoint),
+        ...named.map(airportWaypoint),
+      ];
       const alike = search(text, MOST_WAYPOINTS).filter((airport) => !named.includes(airport));
       return [...nearestFirst(exact, near), ...alike.map(airportWaypoint)].slice(0, MOST_WAYPOINTS);
     },

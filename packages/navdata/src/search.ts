@@ -52,8 +52,12 @@ export function searchRows(source: SearchSource, query: string, limit: number): 
   if (typed.length === 0 || limit < 1) return [];
 
   const key = typed.join('');
-  const found = codes.rows(key).slice(0, limit);
+  const codeSpan = codes.span(key);
+  const found = codeSpan.exact.slice(0, limit);
   const { word, span } = rarest(words, typed);
+  // A whole code, the commonest query, usually leaves nothing else to look through.
+  if (span.from === span.to && found.length > 0 && codeSpan.to - codeSpan.from === 1) return found;
+
   const others = typed.filter((other) => other !== word);
   const isNew = (row: number) => !found.includes(row);
   const holds = (row: number, ending: string) =>
@@ -61,7 +65,7 @@ export function searchRows(source: SearchSource, query: string, limit: number): 
 
   // A word of one or two letters is far more often the start of a longer one.
   if (key.length > 2) {
-    for (const row of words.rows(word)) {
+    for (const row of span.exact) {
       if (found.length === limit) break;
       if (holds(row, ' ')) found.push(row);
     }
@@ -71,6 +75,6 @@ export function searchRows(source: SearchSource, query: string, limit: number): 
   if (room === 0) return found;
   const started: number[] = [];
   keepLowest(started, room, words, span, (row) => holds(row, ''));
-  if (typed.length === 1) keepLowest(started, room, codes, codes.span(key), isNew);
+  if (typed.length === 1) keepLowest(started, room, codes, codeSpan, isNew);
   return found.concat(started);
 }

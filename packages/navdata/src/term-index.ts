@@ -3,8 +3,6 @@
  * one "term row row …" line per term, so the first search has no index to build.
  */
 export interface TermIndex {
-  /** The rows that hold exactly this term, in their stored order. */
-  rows(term: string): readonly number[];
   /** The positions of the terms that start with `prefix`, `to` excluded. */
   span(prefix: string): Span;
   rowsAt(position: number): readonly number[];
@@ -15,9 +13,12 @@ export interface TermIndex {
 export interface Span {
   from: number;
   to: number;
+  /** The rows that hold the prefix itself as a term. */
+  exact: readonly number[];
 }
 
 const RADIX = 36;
+const NO_ROWS: readonly number[] = [];
 
 /** Sorts after every letter and digit. */
 const PAST_LAST = '~';
@@ -51,16 +52,20 @@ export function openTermIndex(text: string): TermIndex {
       .slice(1)
       .map((row) => parseInt(row, RADIX)));
 
+  function span(prefix: string): Span {
+    const from = firstAtLeast(prefix, 0);
+    const first = lines[from];
+    if (!first?.startsWith(prefix)) return { from, to: from, exact: NO_ROWS };
+    return {
+      from,
+      to: lines[from + 1]?.startsWith(prefix) ? firstAtLeast(prefix + PAST_LAST, from) : from + 1,
+      exact: first[prefix.length] === ' ' ? rowsAt(from) : NO_ROWS,
+    };
+  }
+
   return {
     rowsAt,
-    rows(term) {
-      const position = firstAtLeast(term, 0);
-      return lines[position]?.startsWith(`${term} `) ? rowsAt(position) : [];
-    },
-    span(prefix) {
-      const from = firstAtLeast(prefix, 0);
-      return { from, to: firstAtLeast(prefix + PAST_LAST, from) };
-    },
+    span,
     weight({ from, to }, enough) {
       let total = 0;
       for (let position = from; position < to && total <= enough; position++) {
