@@ -1,4 +1,3 @@
-import { isaTempC, temperatureRatio } from '@turboprop/aero';
 import type { Aircraft } from '../aircraft/aircraft.ts';
 import { airAt, FPS_PER_KT, isaAir, trueKt, warmer, type Air } from './air.ts';
 import { ANTI_ICE, penaltyC } from './anti-ice.ts';
@@ -39,11 +38,8 @@ export const scheduledClimbKt = (aircraft: Aircraft, altitudeFt: number): number
   aircraft.airframe.climbSchedule.find(({ upToFt }) => altitudeFt <= upToFt)?.iasKt ??
   slowestClimbKt(aircraft);
 
-/** The rate at which the altimeter winds up: in warm air its levels lie further apart. */
-function enRouteFpm(aircraft: Aircraft, air: Air, iasKt: number, weightLb: number): number {
-  const { rateFpm } = steadyClimb(aircraft, CLEAN, 'climb', air, iasKt, weightLb);
-  return (rateFpm * temperatureRatio(isaTempC(air.altitudeFt))) / air.theta;
-}
+const enRouteFpm = (aircraft: Aircraft, air: Air, iasKt: number, weightLb: number): number =>
+  steadyClimb(aircraft, CLEAN, 'climb', air, iasKt, weightLb).rateFpm;
 
 /** On the speed schedule, slowing down where that would not keep the ceiling's rate. */
 export function climbRateFpm(aircraft: Aircraft, day: Air, weightLb: number, antiIce: boolean) {
@@ -101,16 +97,16 @@ const nearRunway = (
   return steadyClimb(aircraft, configuration, 'takeoff', day, iasKt, weightLb);
 };
 
-/** The gross gradient on one engine at V2, gear up. */
-export function secondSegmentPct(
+/** The gross climb on one engine at V2, gear up. */
+export function secondSegment(
   aircraft: Aircraft,
   flaps: TakeoffFlaps,
   air: Air,
   weightLb: number,
   antiIce = false,
-): number {
+) {
   const { v2Kt } = takeoffSpeeds(aircraft, flaps, weightLb);
-  return nearRunway(aircraft, { ...ONE_ENGINE, flaps }, air, v2Kt, weightLb, antiIce).gradientPct;
+  return nearRunway(aircraft, { ...ONE_ENGINE, flaps }, air, v2Kt, weightLb, antiIce);
 }
 
 /** The weight at which the second segment just makes its gradient. It may pass the structural limit. */
@@ -121,7 +117,8 @@ export const climbLimitedWeightLb = (
   antiIce = false,
 ): number =>
   highestWhere(
-    (weightLb) => secondSegmentPct(aircraft, flaps, air, weightLb, antiIce) >= SECOND_SEGMENT_PCT,
+    (weightLb) =>
+      secondSegment(aircraft, flaps, air, weightLb, antiIce).gradientPct >= SECOND_SEGMENT_PCT,
     4000,
     30_000,
   );

@@ -32,7 +32,9 @@ function inlet(aircraft: Aircraft, air: Air, tasKt: number) {
 export function availableShp(aircraft: Aircraft, rating: Rating, air: Air, tasKt: number): number {
   const { delta, theta } = inlet(aircraft, air, tasKt);
   const thermal = Math.min(
-    (aircraft.hotLimitShp * delta ** aircraft.hotLimitPressure) /
+    (aircraft.hotLimitShp *
+      (rating === 'normal' ? aircraft.normalHotRating / aircraft.normalRating : 1) *
+      delta ** (aircraft.hotLimitPressure + aircraft.hotLimitBow * Math.log(delta))) /
       theta ** aircraft.hotLimitTemperature,
     (aircraft.thinLimitShp * delta ** aircraft.thinLimitPressure) /
       theta ** aircraft.thinLimitTemperature,

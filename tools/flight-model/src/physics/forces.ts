@@ -17,7 +17,12 @@ export const ONE_ENGINE: Configuration = { ...CLEAN, engines: 1 };
 
 /** 2ρA of momentum theory, in which thrust is 2ρA·u(u − V) for a speed u through the disc. */
 const discFactor = (aircraft: Aircraft, air: Air): number =>
-  2 * SEA_LEVEL_SLUG_PER_CU_FT * air.sigma * Math.PI * (aircraft.propellerDiameterIn / 24) ** 2;
+  2 *
+  SEA_LEVEL_SLUG_PER_CU_FT *
+  air.sigma *
+  aircraft.discShare *
+  Math.PI *
+  (aircraft.propellerDiameterIn / 24) ** 2;
 
 /** One propeller's thrust at an engine rating. */
 export function thrustLb(aircraft: Aircraft, rating: Rating, air: Air, tasKt: number): number {

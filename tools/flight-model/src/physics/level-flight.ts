@@ -1,3 +1,4 @@
+import { isaTempC, temperatureRatio } from '@turboprop/aero';
 import type { CruiseMode } from '@turboprop/domain';
 import type { Aircraft } from '../aircraft/aircraft.ts';
 import { calibratedKt, trueKt, type Air } from './air.ts';
@@ -47,9 +48,12 @@ const indicatedKt = (aircraft: Aircraft, air: Air, tasKt: number): number =>
   calibratedKt(air, tasKt) - aircraft.positionErrorKt;
 
 function rangeKt(aircraft: Aircraft, air: Air, weightLb: number): number {
-  const low = aircraft.rangeLowKt * air.sigma ** aircraft.rangeDensity;
+  const low = aircraft.rangeLowKt * air.delta ** aircraft.rangePressure;
   const high = speedForLiftKt(aircraft, weightLb, aircraft.rangeLift);
-  return (low ** 4 + high ** 4) ** 0.25 / Math.sqrt(air.sigma);
+  const warmth = air.theta / temperatureRatio(isaTempC(air.altitudeFt));
+  return (
+    ((low ** 4 + high ** 4) ** 0.25 * warmth ** aircraft.rangeTemperature) / Math.sqrt(air.sigma)
+  );
 }
 
 /**

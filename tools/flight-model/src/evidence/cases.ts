@@ -1,0 +1,135 @@
+import { isaDeviationC, isaTempC } from '@turboprop/aero';
+import type { CruiseMode, Flaps } from '@turboprop/domain';
+import type { OutputOf } from '@turboprop/tables';
+import { airAt, isaAir } from '../physics/air.ts';
+import { singleEngineCeilingFt, singleEngineRateFpm, steadyClimb } from '../physics/climb.ts';
+import { CLEAN } from '../physics/forces.ts';
+import { cruise } from '../physics/level-flight.ts';
+import { climbTo, descentFrom, type Totals } from '../physics/profile.ts';
+import { fieldLengthFt, landing } from '../physics/runway.ts';
+import { stallKcas, type LandingFlaps, type TakeoffFlaps } from '../physics/speeds.ts';
+import type { Figure } from './figure.ts';
+import { read, readRunway } from './read-tables.ts';
+
+/** A question that can be put to the model and, where one holds the answer, to a table. */
+export type Case = Pick<Figure, 'unit' | 'model' | 'tables' | 'step'>;
+
+export const figure = (
+  target: Figure['target'],
+  use: Figure['use'],
+  label: string,
+  published: number,
+  question: Case,
+): Figure => ({ target, use, label, published, ...question });
+
+export interface Day {
+  pressureAltitudeFt: number;
+  oatC: number;
+  headwindKt?: number;
+  slopePct?: number;
+}
+
+export const standardDay = (pressureAltitudeFt: number): Day => ({
+  pressureAltitudeFt,
+  oatC: isaTempC(pressureAltitudeFt),
+});
+
+export const airOf = (day: Day) => airAt(day.pressureAltitudeFt, day.oatC);
+
+export const runOf = <F>(day: Day, flaps: F, weightLb: number) => ({
+  ...day,
+  air: airOf(day),
+  flaps,
+  weightLb,
+});
+
+export const fieldLengthCase = (day: Day, flaps: TakeoffFlaps, weightLb: number, antiIce = false) =>
+  ({
+    unit: 'ft',
+    model: (aircraft) => fieldLengthFt(aircraft, runOf(day, flaps, weightLb), antiIce),
+    tables: readRunway('takeoff', 'fieldLengthFt', { flaps, antiIce }, { ...day, weightLb }),
+  }) satisfies Case;
+
+export const landingCase = (
+  day: Day,
+  flaps: LandingFlaps,
+  weightLb: number,
+  output: OutputOf<'landing'> = 'distanceFt',
+) =>
+  ({
+    unit: 'ft',
+    model: (aircraft) => landing(aircraft, runOf(day, flaps, weightLb))[output],
+    tables: readRunway('landing', output, { flaps }, { ...day, weightLb }),
+  }) satisfies Case;
+
+export const stallCase = (flaps: Flaps, weightLb: number): Case => ({
+  unit: 'kt',
+  model: (aircraft) => stallKcas(aircraft, flaps, weightLb),
+  tables: read('stall', 'stallKcas', { flaps }, { weightLb }),
+});
+
+const CRUISE_UNITS = { tasKt: 'kt', iasKt: 'kt', torquePct: '%', fuelFlowLbPerHr: 'lb/h' };
+
+export const cruiseCase = (
+  output: OutputOf<'cruise'>,
+  mode: CruiseMode,
+  pressureAltitudeFt: number,
+  isaDevC: number,
+  weightLb: number,
+) =>
+  ({
+    unit: CRUISE_UNITS[output],
+    model: (aircraft) =>
+      cruise(aircraft, mode, isaAir(pressureAltitudeFt, isaDevC), weightLb)[output],
+    tables: read('cruise', output, { mode }, { pressureAltitudeFt, isaDevC, weightLb }),
+  }) satisfies Case;
+
+export const singleEngineCeilingCase = (isaDevC: number, weightLb: number): Case => ({
+  unit: 'ft',
+  model: (aircraft) => singleEngineCeilingFt(aircraft, isaDevC, weightLb, false),
+  tables: read('singleEngineCeiling', 'ceilingFt', {}, { isaDevC, weightLb }),
+});
+
+export const oneEngineRateCase = (day: Day, weightLb: number): Case => ({
+  unit: 'ft/min',
+  model: (aircraft) => singleEngineRateFpm(aircraft, airOf(day), weightLb),
+});
+
+/** At maximum continuous power and the best-rate speed, which the climb tables do not use. */
+export const bestRateCase = (day: Day, weightLb: number): Case => ({
+  unit: 'ft/min',
+  model: (aircraft) =>
+    steadyClimb(aircraft, CLEAN, 'takeoff', airOf(day), aircraft.bestClimbKt, weightLb).rateFpm,
+});
+
+const TOTALS = {
+  timeMin: { unit: 'min', step: 1 },
+  fuelLb: { unit: 'lb', step: 5 },
+  distanceNm: { unit: 'nm', step: 2 },
+};
+
+/** Between sea level and `top`, at the ISA deviation of the top, as a manual's chart is read. */
+export function profileCase(
+  kind: 'climb' | 'descent',
+  output: keyof Totals,
+  top: Day,
+  weightLb = 0,
+) {
+  const isaDevC = isaDeviationC(top.pressureAltitudeFt, top.oatC);
+  const span = (totalAt: (altitudeFt: number) => number) =>
+    totalAt(top.pressureAltitudeFt) - totalAt(0);
+  return {
+    ...TOTALS[output],
+    model: (aircraft) =>
+      span(
+        (ft) =>
+          (kind === 'climb'
+            ? climbTo(aircraft, ft, isaDevC, weightLb)
+            : descentFrom(aircraft, ft, isaDevC))[output],
+      ),
+    tables: (performance) =>
+      span((pressureAltitudeFt) =>
+        read(kind, output, {}, { pressureAltitudeFt, isaDevC, weightLb })(performance),
+      ),
+  } satisfies Case;
+}

@@ -1,0 +1,71 @@
+import type { Performance } from '@turboprop/tables';
+import type { Aircraft } from '../aircraft/aircraft.ts';
+
+/** How far a figure may lie from the published one: a percentage, or an amount in its own unit. */
+export interface Target {
+  title: string;
+  below: number;
+  above: number;
+  absolute?: true;
+  /** The limit on the root mean square of the errors, where there are enough figures for one. */
+  rms?: number;
+}
+
+const within = (title: string, limit: number, more?: Partial<Target>): Target => ({
+  title,
+  below: limit,
+  above: limit,
+  ...more,
+});
+
+export const TARGETS = {
+  cruiseSpeed: within('B normal, maximum and one-engine cruise: speed', 4, { rms: 0.75 }),
+  cruiseFlow: within('B normal, maximum and one-engine cruise: fuel flow', 4, { rms: 1.5 }),
+  cruiseTorque: within('B normal, maximum and one-engine cruise: torque', 4, { rms: 1.5 }),
+  cruiseIndicated: within('B normal, maximum and one-engine cruise: indicated speed', 4, {
+    rms: 1,
+  }),
+  rangeSpeed: within('B maximum range: speed', 7, { rms: 2 }),
+  rangeFlow: within('B maximum range: fuel flow', 7, { rms: 2.5 }),
+  trip: within('B whole trips: fuel', 2),
+  climb: within('B climb and descent', 7),
+  gradient: within('B net one-engine gradient', 0.4, { absolute: true }),
+  climbWeight: within('B climb-limited weight', 2),
+  oneEngineRate: within('B one-engine rate of climb', 75, { absolute: true }),
+  oneEngineCeiling: within('B one-engine ceiling', 8),
+  vSpeed: within('B V-speeds and stall', 2, { absolute: true }),
+  accelerateGo: within('B accelerate-go', 3, { above: 5 }),
+  runway: within('Other runway distances', 3, { above: 10 }),
+  speedOfA: within('A speeds', 4),
+  highSpeedOfA: within('A speed at FL350', 6),
+  rateOfA: within('A rates, times, flows and ceilings', 8),
+};
+
+/** One published number, and how to get the same number from the model and from its tables. */
+export interface Figure {
+  target: keyof typeof TARGETS;
+  label: string;
+  published: number;
+  unit: string;
+  /** An unverified figure nudges the fit, but is no evidence of accuracy. */
+  use: 'fitted' | 'held out' | 'unverified';
+  /** The chart's reading step: an error no larger than this meets any target. */
+  step?: number;
+  model(aircraft: Aircraft): number;
+  /** Left out where no table holds the figure. */
+  tables?(performance: Performance): number;
+}
+
+/** In the target's terms: per cent, or the figure's own unit. */
+export const errorOf = ({ target, published }: Figure, value: number): number =>
+  TARGETS[target].absolute ? value - published : 100 * (value / published - 1);
+
+export function meetsTarget(figure: Figure, value: number): boolean {
+  const { below, above } = TARGETS[figure.target];
+  const error = errorOf(figure, value);
+  return (
+    (error >= -below && error <= above) || Math.abs(value - figure.published) <= (figure.step ?? 0)
+  );
+}
+
+export const rms = (errors: number[]): number => Math.hypot(...errors) / Math.sqrt(errors.length);
