@@ -25,6 +25,8 @@ CREATE TABLE records (
   kind text NOT NULL,
   id uuid NOT NULL,
   revision int8 NOT NULL,
+  -- The run of edits that made the record, and the last one to change it.
+  first_edit_id uuid NOT NULL,
   edit_id uuid NOT NULL,
   edit_count int4 NOT NULL,
   -- JSON, or NULL once deleted. It is text because jsonb reorders keys and refuses \u0000.

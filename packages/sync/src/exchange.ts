@@ -118,9 +118,10 @@ async function pull(exchange: Exchange, kind: RecordKind, newest: number): Promi
     const stored = await ledger.turn('save', async () => {
       await ledger.update(kind, [...remote.keys()], 'server', (entry, id) => {
         const record = remote.get(id)!;
-        return entry && entry.revision >= record.revision
-          ? entry
-          : applyRemote(kind, entry, record);
+        // Whether an unsent new record conflicts with a deleted one is for the server to say.
+        const madeAnew = entry?.revision === 0 && record.data === null;
+        const stale = entry && entry.revision >= record.revision;
+        return madeAnew || stale ? entry : applyRemote(kind, entry, record);
       });
       await ledger.setCursor(kind, after);
     });

@@ -51,23 +51,29 @@ export function edited(
 }
 
 /**
- * Applies the pilot's edit. `seen` is the version that the pilot was looking at, if known: when
- * another tab or a sync has replaced it since, the replacement is kept as a rival.
+ * Applies the pilot's edit. `seen` holds the versions that the pilot knew of, newest last, or none
+ * for a blind write. One that another tab or a sync has stored since is kept as a rival.
  */
 export function applyEdit(
   kind: RecordKind,
   entry: Entry | undefined,
   data: RecordContent,
-  seen: RecordContent | undefined,
+  seen: RecordContent[],
   newId: () => string,
 ): Entry | undefined {
   const stored = entry?.data ?? null;
   if (sameContent(stored, data)) return entry;
   const current = readRecord(kind, stored);
-  const overtaken = seen !== undefined && current.success && !sameContent(current.data, seen);
+  const overtaken =
+    seen.length > 0 && current.success && !seen.some((known) => sameContent(current.data, known));
   const rivals = entry?.pending?.rivals ?? [];
   if (kind === 'settings') {
-    const next = edited(entry, overtaken ? mergeSettings(seen, data, stored) : data, [], newId);
+    const next = edited(
+      entry,
+      overtaken ? mergeSettings(seen.at(-1), data, stored) : data,
+      [],
+      newId,
+    );
     if (!entry?.pending) next.pending!.base = stored;
     return next;
   }
@@ -93,8 +99,7 @@ export function applyRemote(
     if (sameContent(merged, data)) return settled(revision, data);
     return { ...entry, revision, data: merged, pending: { ...pending, base: data } };
   }
-  const createdAgain = entry.revision === 0 && data === null;
-  if (!agreed && !ownEarlierEdit && !createdAgain) rivals.push({ source: 'account', data });
+  if (!agreed && !ownEarlierEdit) rivals.push({ source: 'account', data });
   return { ...entry, revision, pending: { ...pending, rivals } };
 }
 

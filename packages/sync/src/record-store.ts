@@ -106,14 +106,28 @@ export function openRecordStore({ storage, userId, newId }: RecordStoreOptions):
   const get: RecordStore['get'] = <K extends RecordKind>(kind: K, id: string) =>
     (ledger.view(kind).records.get(id) ?? undefined) as RecordOf<K> | undefined;
 
-  const edit = (kind: RecordKind, contents: Map<string, RecordContent>, basedOn?: RecordContent) =>
-    run('edit', () => {
-      const { records, loaded } = ledger.view(kind);
-      return ledger.update(kind, [...contents.keys()], 'pilot', (entry, id) => {
-        const seen = basedOn ?? (loaded || records.has(id) ? (records.get(id) ?? null) : undefined);
-        return applyEdit(kind, entry, contents.get(id) ?? null, seen, newId);
-      });
+  async function edit(
+    kind: RecordKind,
+    contents: Map<string, RecordContent>,
+    basedOn?: RecordContent,
+  ) {
+    const view = ledger.view(kind);
+    const seen = new Map<string, RecordContent[]>();
+    for (const [id, content] of contents) {
+      seen.set(id, view.versionsKnown(id, basedOn));
+      view.saving.set(id, content);
+    }
+    return run('edit', async () => {
+      try {
+        await ledger.update(kind, [...contents.keys()], 'pilot', (entry, id) =>
+          applyEdit(kind, entry, contents.get(id) ?? null, seen.get(id)!, newId),
+        );
+      } finally {
+        for (const [id, content] of contents)
+          if (view.saving.get(id) === content) view.saving.delete(id);
+      }
     });
+  }
 
   async function saveAll<K extends RecordKind>(
     kind: K,

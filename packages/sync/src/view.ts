@@ -1,4 +1,4 @@
-import type { RecordKind, RecordOf } from '@turboprop/domain';
+import type { RecordContent, RecordKind, RecordOf } from '@turboprop/domain';
 import { readRecord, sameContent, type Entry, type Rival } from './entry.ts';
 
 /** Two versions of one record. `null` is a deletion. */
@@ -42,6 +42,8 @@ export class KindView {
   ids = new Set<string>();
   /** The records read so far. `null` is known to be absent. */
   readonly records = new Map<string, RecordOf<RecordKind> | null>();
+  /** The latest edit of each record that is still on its way to storage. */
+  readonly saving = new Map<string, RecordContent>();
   readonly outbox = new Set<string>();
   /** Ids whose entry holds an unsynced deletion. */
   readonly deleted = new Set<string>();
@@ -58,6 +60,13 @@ export class KindView {
   list(): RecordOf<RecordKind>[] {
     this.listed ??= this.loaded ? [...this.records.values()].filter((item) => item !== null) : [];
     return this.listed;
+  }
+
+  /** The versions of a record that an edit made now can be taken to build on, newest last. */
+  versionsKnown(id: string, basedOn?: RecordContent): RecordContent[] {
+    const shown =
+      basedOn ?? this.records.get(id) ?? (this.loaded || this.records.has(id) ? null : undefined);
+    return [shown, this.saving.get(id)].filter((version) => version !== undefined);
   }
 
   markLoaded(): void {

@@ -19,13 +19,15 @@ type Int8 = string | number;
 interface Head {
   id: string;
   revision: Int8;
+  firstEditId: string;
   editId: string;
   editCount: number;
   chars: number;
   digest: string;
 }
 
-const HEAD = 'id, revision, edit_id AS "editId", edit_count AS "editCount", chars, digest';
+const HEAD = `id, revision, chars, digest,
+  first_edit_id AS "firstEditId", edit_id AS "editId", edit_count AS "editCount"`;
 const OWNED = 'FROM records WHERE user_id = $1 AND kind = $2';
 
 /**
@@ -53,11 +55,14 @@ async function select(
   }));
 }
 
-/** Whether the writer has seen all that the server holds for this record. */
+/**
+ * Whether the change builds on the server's version, continues the run of edits that made it, or
+ * makes a deleted record anew. A late retry of its first making does not.
+ */
 const follows = ({ baseRevision, edit }: Write, head: Head) =>
   baseRevision === Number(head.revision) ||
   (edit.id === head.editId && edit.count > head.editCount) ||
-  (baseRevision === 0 && head.chars === 0);
+  (baseRevision === 0 && head.chars === 0 && edit.id !== head.firstEditId);
 
 /** Deleting a report revokes its link, as does saving it as no longer shared. */
 async function revokeLinks(tx: Queryable, userId: string, writes: Write[]): Promise<void> {
@@ -102,7 +107,7 @@ async function write(tx: Queryable, userId: string, kind: RecordKind, writes: Wr
       conflicting.push(id);
     } else {
       const revision = Number(user.revision) - writes.length + rows.length + 1;
-      rows.push([id, revision, edit.id, edit.count, text, text?.length ?? 0, digest]);
+      rows.push([id, revision, edit.id, edit.id, edit.count, text, text?.length ?? 0, digest]);
       outcomes.push({ status: 'saved', id, revision });
     }
   }
@@ -112,7 +117,8 @@ async function write(tx: Queryable, userId: string, kind: RecordKind, writes: Wr
       (row, r) => `($1, $2, ${row.map((_, c) => `$${3 + r * row.length + c}`).join(', ')})`,
     );
     await tx.query(
-      `INSERT INTO records (user_id, kind, id, revision, edit_id, edit_count, data, chars, digest)
+      `INSERT INTO records
+         (user_id, kind, id, revision, first_edit_id, edit_id, edit_count, data, chars, digest)
        VALUES ${tuples.join(', ')}
        ON CONFLICT (user_id, kind, id) DO UPDATE SET
          revision = excluded.revision, edit_id = excluded.edit_id, edit_count = excluded.edit_count,
