@@ -8,6 +8,7 @@ import { requireSession } from './middleware/require-session.ts';
 import { securityHeaders } from './middleware/security-headers.ts';
 import { createAccountRouter } from './routes/account.ts';
 import { createAuthRouter } from './routes/auth.ts';
+import { createCycleRouter } from './routes/cycle.ts';
 import { createHealthRouter } from './routes/health.ts';
 import { createRecordsRouter } from './routes/records.ts';
 import { createShareRouter, createSharedReportRouter } from './routes/share.ts';
@@ -39,6 +40,7 @@ export function createApp(services: Services): Express {
   // Everything from here on needs a session, and no large body is read without one.
   app.use(requireSession(services), express.json({ limit: BODY_LIMIT }));
   app.use(createAccountRouter(services));
+  app.use(createCycleRouter(services));
   app.use(createRecordsRouter(services));
   app.use(createShareRouter(services));
 

@@ -18,6 +18,8 @@ const configSchema = z.object({
   DATA_DIR: folder.prefault('.data'),
   DATABASE_URL: address(/^postgres(ql)?$/, 'postgres://user:password@host/name').optional(),
   WEB_DIR: folder.optional(),
+  /** A file from `turboprop cycle build`, offered to the app when newer than the bundled cycle. */
+  CYCLE_FILE: z.string().optional(),
   /** Origins besides this server that the web app may call, separated by spaces. */
   WEB_CONNECT_SRC: z.string().default(''),
   SESSION_SECRET: z.string().min(32, 'Expected at least 32 characters').optional(),
