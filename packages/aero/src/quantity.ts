@@ -65,6 +65,7 @@ const SCALES = {
 
 /** What a figure measures. It decides the unit that the pilot sees and types. */
 export type Quantity = keyof typeof SCALES;
+export const QUANTITIES = Object.keys(SCALES) as Quantity[];
 
 export const scaleOf = (quantity: Quantity, units: UnitPrefs): Scale => SCALES[quantity](units);
 

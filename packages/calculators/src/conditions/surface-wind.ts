@@ -1,0 +1,132 @@
+import { planningWind, type SurfaceWind } from '@turboprop/aero';
+import { invalid, ok, type Result } from '@turboprop/domain';
+import { figure, row, type Row } from '../core/answer.ts';
+import { choice, number, toggle, type Input, type InputValues } from '../core/input.ts';
+import type { Notes } from '../core/worksheet.ts';
+
+const NORTH = { magnetic: 'Magnetic', true: 'True' };
+type North = keyof typeof NORTH;
+
+export const COMPASS = { min: 0, max: 360 };
+const WIND_SPEED = { min: 0, max: 200 };
+const steady = (values: InputValues) => !values.windVariable;
+
+const carried = <T extends Input>(input: T): T => ({ ...input, carry: `field.${input.name}` });
+
+export const WIND_BY_DIRECTION: Input[] = [
+  number('runwayHeadingDeg', 'Runway heading', 'angle', { ...COMPASS, when: steady }),
+  choice('runwayNorth', 'Heading is', NORTH, { default: 'magnetic', when: steady }),
+  number('windDirDeg', 'Wind from', 'angle', { ...COMPASS, when: steady }),
+  choice('windNorth', 'Wind is', NORTH, {
+    default: 'magnetic',
+    when: steady,
+    hint: 'Tower and ATIS winds are magnetic. METAR and TAF winds are true.',
+  }),
+  number('variationDeg', 'Magnetic variation', 'angle', {
+    min: -180,
+    max: 180,
+    hint: 'East is positive, west negative',
+    when: (values) => steady(values) && values.runwayNorth !== values.windNorth,
+  }),
+  number('windKt', 'Wind speed', 'speed', WIND_SPEED),
+  number('gustKt', 'Gust', 'speed', { ...WIND_SPEED, optional: true }),
+  ...[
+    number('sectorFromDeg', 'Varying from', 'angle'),
+    number('sectorToDeg', 'Varying to', 'angle'),
+  ].map((input) => ({ ...input, ...COMPASS, optional: true, rare: true, when: steady })),
+  toggle('windVariable', 'Variable direction (VRB)'),
+].map(carried);
+
+export interface WindByDirection {
+  runwayHeadingDeg?: number;
+  runwayNorth: North;
+  windDirDeg?: number;
+  windNorth: North;
+  variationDeg?: number;
+  windKt: number;
+  gustKt?: number;
+  sectorFromDeg?: number;
+  sectorToDeg?: number;
+  windVariable: boolean;
+}
+
+export interface RunwayWind {
+  /** Negative is a tailwind. */
+  headwindKt: number;
+  /** Unknown when the wind was given as a component. */
+  crosswindKt?: number;
+}
+
+/** A reported wind, which is true, as a calculator's inputs. */
+export const trueWindInputs = ({ windDirDeg, windKt, gustKt, sectorDeg }: SurfaceWind) => ({
+  windVariable: windDirDeg === 'VRB',
+  windDirDeg: windDirDeg === 'VRB' ? undefined : windDirDeg,
+  windNorth: 'true',
+  windKt,
+  gustKt,
+  sectorFromDeg: sectorDeg?.[0],
+  sectorToDeg: sectorDeg?.[1],
+});
+
+/** The runway heading from the same north as the wind. */
+export function headingAsWind(inputs: WindByDirection): number {
+  const { runwayHeadingDeg = 0, runwayNorth, windNorth, variationDeg = 0 } = inputs;
+  if (runwayNorth === windNorth) return runwayHeadingDeg;
+  return runwayHeadingDeg + (windNorth === 'true' ? variationDeg : -variationDeg);
+}
+
+/** Trigonometry leaves dust on a wind square to the runway, which must not read as a tailwind. */
+const tidy = (kt: number): number => Number(kt.toFixed(9)) + 0;
+
+export function runwayWindOf(inputs: WindByDirection, notes: Notes): Result<Required<RunwayWind>> {
+  const { windDirDeg, windKt, gustKt, sectorFromDeg: from, sectorToDeg: to } = inputs;
+  if (gustKt !== undefined && gustKt < windKt) {
+    return invalid('The gust cannot be less than the wind speed', 'gustKt');
+  }
+  if ((from === undefined) !== (to === undefined)) {
+    const missing = from === undefined ? 'sectorFromDeg' : 'sectorToDeg';
+    return invalid('A varying wind needs both of its directions', missing);
+  }
+  const variable = inputs.windVariable || windDirDeg === undefined;
+  const components = planningWind(headingAsWind(inputs), {
+    windDirDeg: variable ? 'VRB' : windDirDeg,
+    windKt,
+    gustKt,
+    sectorDeg: from === undefined || to === undefined ? undefined : [from, to],
+  });
+  const wind = {
+    headwindKt: tidy(components.headwindKt),
+    crosswindKt: tidy(components.crosswindKt),
+  };
+  if (variable && (gustKt ?? windKt) > 0) {
+    notes.flag('note', 'variableWind', 'A variable wind is taken as a full tailwind.');
+  }
+  notes.step('Wind components', () =>
+    [
+      `${describeWind(wind, notes)}.`,
+      inputs.runwayNorth !== inputs.windNorth &&
+        !variable &&
+        `The variation puts the runway heading and the wind on the same north.`,
+      gustKt !== undefined && 'The gust counts for tailwind and crosswind, never for headwind.',
+      from !== undefined && 'The worst direction of the varying wind is used.',
+    ]
+      .filter(Boolean)
+      .join(' '),
+  );
+  return ok(wind);
+}
+
+export function windRows({ headwindKt, crosswindKt }: RunwayWind): Row[] {
+  const along =
+    headwindKt < 0
+      ? row('Tailwind', figure(-headwindKt, 'speed', { round: 'up' }))
+      : row('Headwind', figure(headwindKt, 'speed', { round: 'down' }));
+  if (crosswindKt === undefined) return [along];
+  return [along, row('Crosswind', figure(crosswindKt, 'speed', { round: 'up' }))];
+}
+
+/** "Headwind 10 kt, crosswind 6 kt". */
+export const describeWind = (wind: RunwayWind, notes: Notes): string =>
+  windRows(wind)
+    .map(({ label, cell }, index) => `${index ? label.toLowerCase() : label} ${notes.show(cell)}`)
+    .join(', ');

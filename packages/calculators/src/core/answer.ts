@@ -1,0 +1,112 @@
+import {
+  formatDuration,
+  QUANTITIES,
+  quantityParts,
+  type Quantity,
+  type Rounding,
+} from '@turboprop/aero';
+import { flagSchema, type UnitPrefs } from '@turboprop/domain';
+import { tableWorkingSchema } from '@turboprop/tables';
+import { z } from 'zod';
+
+const levelSchema = z.enum(['danger', 'caution']);
+export type Level = z.infer<typeof levelSchema>;
+
+/** A stored figure with the way to round it, so that it can be shown in any units later. */
+const figureSchema = z.object({
+  value: z.number(),
+  quantity: z.enum(QUANTITIES),
+  round: z.enum(['up', 'down', 'nearest']).optional(),
+  step: z.number().optional(),
+  digits: z.number().optional(),
+  signed: z.boolean().optional(),
+  /** A fixed unit, for what no setting converts. */
+  unit: z.string().optional(),
+});
+export type Figure = z.infer<typeof figureSchema>;
+
+const cellSchema = z.union([figureSchema, z.string()]);
+export type Cell = z.infer<typeof cellSchema>;
+
+const rowSchema = z.object({
+  label: z.string(),
+  cell: cellSchema,
+  note: z.string().optional(),
+  level: levelSchema.optional(),
+});
+export type Row = z.infer<typeof rowSchema>;
+
+const sectionSchema = z.object({ title: z.string(), rows: z.array(rowSchema) });
+export type Section = z.infer<typeof sectionSchema>;
+
+const comparisonSchema = z.object({
+  title: z.string(),
+  columns: z.array(z.string()),
+  /** A row with no figures holds one cell: the reason. */
+  rows: z.array(z.object({ label: z.string(), cells: z.array(cellSchema), chosen: z.boolean() })),
+});
+export type Comparison = z.infer<typeof comparisonSchema>;
+
+/** Distance required against distance available. */
+const runwayBarSchema = z.object({
+  label: z.string(),
+  /** Null where the charts give no answer. */
+  requiredFt: z.number().nullable(),
+  availableFt: z.number(),
+  level: levelSchema.optional(),
+  note: z.string().optional(),
+});
+export type RunwayBar = z.infer<typeof runwayBarSchema>;
+
+const stepSchema = z.union([
+  z.object({ table: tableWorkingSchema }),
+  z.object({ title: z.string(), text: z.string() }),
+]);
+export type Step = z.infer<typeof stepSchema>;
+
+/** What every calculator returns: plain JSON, unrounded, in stored units. */
+export const answerSchema = z.object({
+  outputs: z.record(z.string(), z.union([z.number(), z.string(), z.boolean(), z.null()])),
+  /** The figures that the pilot asked for. */
+  headline: z.array(rowSchema),
+  sections: z.array(sectionSchema),
+  comparison: comparisonSchema.optional(),
+  runway: runwayBarSchema.optional(),
+  runwayEnds: z.array(runwayBarSchema).optional(),
+  /** The inputs, in words. */
+  given: z.array(rowSchema),
+  /** Most serious first. */
+  flags: z.array(flagSchema),
+  sources: z.array(z.string()),
+  /** In the order that it was done. Present only when asked for. */
+  working: z.array(stepSchema).optional(),
+});
+export type Answer = z.infer<typeof answerSchema>;
+
+export const figure = (
+  value: number,
+  quantity: Quantity,
+  options?: Rounding & { unit?: string },
+): Figure => ({ value, quantity, ...options });
+
+export const row = (label: string, cell: Cell, more?: Pick<Row, 'note' | 'level'>): Row => ({
+  label,
+  cell,
+  ...more,
+});
+
+/** A cell in the pilot's units, with the figure and its unit apart. */
+export function cellParts(cell: Cell, units: UnitPrefs): { value: string; unit: string } {
+  if (typeof cell === 'string') return { value: cell, unit: '' };
+  const { value, quantity, unit, round } = cell;
+  if (quantity === 'time' && value >= 60) {
+    return { value: formatDuration(round === 'down' ? Math.floor(value) : value), unit: '' };
+  }
+  const parts = quantityParts(value, quantity, units, cell);
+  return { value: parts.value, unit: unit ?? parts.unit };
+}
+
+export function formatCell(cell: Cell, units: UnitPrefs): string {
+  const { value, unit } = cellParts(cell, units);
+  return unit === '' || unit === '°' ? value + unit : `${value} ${unit}`;
+}

@@ -1,0 +1,65 @@
+import { scaleOf } from '@turboprop/aero';
+import { invalid, ok, STORED_UNITS, type Result, type UnitPrefs } from '@turboprop/domain';
+import type { Performance } from '@turboprop/tables';
+import { figure, row, type Answer, type Row } from './answer.ts';
+import { usesAircraft, type Airfield, type Calculator } from './calculator.ts';
+import type { Input, InputValue, InputValues } from './input.ts';
+import { readInputs } from './read-inputs.ts';
+import { createNotes, createWorksheet, type Trail } from './worksheet.ts';
+
+export interface CalculateOptions {
+  /** Needed by all but the flight tools and the converter. */
+  performance?: Performance;
+  /** For the wording of flags, refusals and the working. Figures stay in stored units. */
+  units?: UnitPrefs;
+  /** Build the working too. */
+  explain?: boolean;
+  airfield?: Airfield;
+}
+
+export const NEEDS_VARIANT = invalid('variant: Must be A or B', 'variant');
+
+const SEVERITY = ['danger', 'caution', 'note'];
+
+function echo(input: Input, value: InputValue, units: UnitPrefs): Row[] {
+  if (input.type === 'switch') return input.hidden ? [] : [row(input.label, value ? 'On' : 'Off')];
+  if (input.type === 'choice') {
+    return [row(input.label, input.options.find((option) => option.value === value)!.label)];
+  }
+  if (typeof value !== 'number') return [row(input.label, 'Unknown')];
+  const scale = scaleOf(input.quantity, units);
+  const decimals = String(Number(scale.show(value).toFixed(2))).split('.')[1]?.length ?? 0;
+  const digits = input.quantity === 'altimeter' ? scale.digits : decimals;
+  return [row(input.label, figure(value, input.quantity, { digits, unit: input.unit }))];
+}
+
+/** Checks the inputs, which are in stored units, and runs the calculator. */
+export function calculate(
+  calculator: Calculator,
+  inputs: InputValues,
+  { performance, units = STORED_UNITS, explain, airfield }: CalculateOptions = {},
+): Result<Answer> {
+  const read = readInputs(calculator, inputs, units);
+  if (!read.success) return read;
+  const { values, used } = read.data;
+  // The description has just vouched for the shape that its own function takes.
+  const checked = values as never;
+
+  const trail: Trail = { flags: [], sources: new Set(), working: explain ? [] : undefined };
+  if (!usesAircraft(calculator)) trail.sources.add(calculator.source);
+  const findings = !usesAircraft(calculator)
+    ? calculator.solve(checked, createNotes(trail, units))
+    : performance
+      ? calculator.solve(checked, createWorksheet(performance, trail, units), airfield)
+      : NEEDS_VARIANT;
+  if (!findings.success) return findings;
+
+  return ok({
+    sections: [],
+    ...findings.data,
+    given: used.flatMap((input) => echo(input, values[input.name]!, units)),
+    flags: trail.flags.sort((a, b) => SEVERITY.indexOf(a.level) - SEVERITY.indexOf(b.level)),
+    sources: [...trail.sources],
+    ...(trail.working && { working: trail.working }),
+  });
+}

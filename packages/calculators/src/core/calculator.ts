@@ -1,0 +1,47 @@
+import type { Result, Runway, Selectors, TableKind } from '@turboprop/domain';
+import type { Answer } from './answer.ts';
+import type { InputGroup, InputValues } from './input.ts';
+import type { Notes, Worksheet } from './worksheet.ts';
+
+export type Phase = 'takeoff' | 'enRoute' | 'landing';
+
+/** What a calculator works out. The inputs in words, flags, sources and working are added to it. */
+export type Findings = Pick<Answer, 'outputs' | 'headline'> &
+  Partial<Pick<Answer, 'sections' | 'comparison' | 'runway' | 'runwayEnds'>>;
+
+/** An airport's runway ends, to be compared in the same conditions. */
+export interface Airfield {
+  runways: readonly Runway[];
+  variationDeg: number;
+}
+
+interface Description {
+  kind: string;
+  title: string;
+  /** One line on what it does, for the list and the paywall. */
+  summary: string;
+  form: InputGroup[];
+}
+
+export interface AircraftCalculator<Inputs = never> extends Description {
+  group: Phase;
+  /** The tables that its inputs are read against, which give the charted range of each. */
+  tables: TableKind[];
+  /** Selectors that it sets itself. The rest are inputs of the same name. */
+  selectors?: Selectors;
+  /** What a new form starts with, where that depends on the aircraft. */
+  suggest?: (airframe: Worksheet['airframe']) => InputValues;
+  solve: (inputs: Inputs, sheet: Worksheet, airfield?: Airfield) => Result<Findings>;
+}
+
+export interface Tool<Inputs = never> extends Description {
+  group: 'tools' | 'converter';
+  /** What its figures rest on. */
+  source: string;
+  solve: (inputs: Inputs, notes: Notes) => Result<Findings>;
+}
+
+export type Calculator = AircraftCalculator | Tool;
+
+export const usesAircraft = (calculator: Calculator): calculator is AircraftCalculator =>
+  'tables' in calculator;

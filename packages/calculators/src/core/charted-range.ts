@@ -1,0 +1,53 @@
+import { fieldPressureAltitudeFt, isaTempC } from '@turboprop/aero';
+import type { Selectors, UnitPrefs } from '@turboprop/domain';
+import type { Performance } from '@turboprop/tables';
+import { figure, formatCell } from './answer.ts';
+import type { AircraftCalculator } from './calculator.ts';
+import type { InputValues, NumberInput } from './input.ts';
+
+function altitudeOf({ pressureAltitudeFt, elevationFt, altimeterInHg }: InputValues) {
+  if (typeof pressureAltitudeFt === 'number') return pressureAltitudeFt;
+  if (typeof elevationFt !== 'number' || typeof altimeterInHg !== 'number') return undefined;
+  return fieldPressureAltitudeFt(elevationFt, altimeterInHg);
+}
+
+/** What to add to a figure on the `from` axis to have it on the `to` axis, if that can be done. */
+function offsetBetween(from: string, to: string, altitudeFt: number | undefined) {
+  if (from === to) return 0;
+  if (altitudeFt === undefined) return undefined;
+  if (from === 'isaDevC' && to === 'oatC') return isaTempC(altitudeFt);
+  return from === 'oatC' && to === 'isaDevC' ? -isaTempC(altitudeFt) : undefined;
+}
+
+/** The range of an input that all of a calculator's tables cover, given the other inputs so far. */
+export function chartedRange(
+  calculator: AircraftCalculator,
+  input: NumberInput,
+  inputs: InputValues,
+  performance: Performance,
+): { min: number; max: number } | undefined {
+  const selectors = { antiIce: false, ...calculator.selectors, ...inputs } as Selectors;
+  const altitudeFt = altitudeOf(inputs);
+  let [min, max] = [-Infinity, Infinity];
+  for (const kind of calculator.tables) {
+    const { axes, bounds } = performance.chart(kind, selectors).table;
+    const spans = axes.map(({ name, values }) => ({ name, min: values[0], max: values.at(-1) }));
+    for (const span of [...spans, ...bounds]) {
+      const offset = offsetBetween(span.name, input.axis ?? input.name, altitudeFt);
+      if (offset === undefined) continue;
+      min = Math.max(min, (span.min ?? -Infinity) + offset);
+      max = Math.min(max, (span.max ?? Infinity) + offset);
+    }
+  }
+  return Number.isFinite(min + max) && min <= max ? { min, max } : undefined;
+}
+
+/** "Charted 8,000 to 15,100 lb", rounded inward so that both ends are accepted. */
+export function describeRange(
+  { quantity }: NumberInput,
+  { min, max }: { min: number; max: number },
+  units: UnitPrefs,
+): string {
+  const low = formatCell(figure(min, quantity, { round: 'up', unit: '' }), units);
+  return `Charted ${low} to ${formatCell(figure(max, quantity, { round: 'down' }), units)}`;
+}

@@ -1,0 +1,167 @@
+import { formatNumber, parseTypedNumber, scaleOf, type Quantity } from '@turboprop/aero';
+import { ok, type Result, type UnitPrefs } from '@turboprop/domain';
+import type { Calculator } from './calculator.ts';
+import {
+  applies,
+  inputsOf,
+  isGiven,
+  type ChoiceInput,
+  type Either,
+  type Input,
+  type InputValue,
+  type InputValues,
+  type NumberInput,
+  type Option,
+} from './input.ts';
+import { checkInput, wayTaken } from './read-inputs.ts';
+
+/** What is on the screen: typed text in the pilot's units, choices and switches, by input name. */
+export type FormValues = Record<string, string | boolean>;
+
+/** Stored values under the keys that they carry over by. */
+export type Carried = Record<string, InputValue | undefined>;
+
+const itemsOf = (calculator: Calculator) => calculator.form.flatMap((part) => part.items);
+
+/** Every input, and every choice between ways, whether or not it is showing. */
+const everyField = (calculator: Calculator): (Input | Either)[] =>
+  itemsOf(calculator).flatMap((item) =>
+    item.type === 'either' ? [item, ...inputsOf(item)] : item,
+  );
+
+const LARGE: Quantity[] = ['weight', 'fuelFlow', 'altitude', 'runwayLength', 'verticalSpeed'];
+const EITHER_SIZE: Quantity[] = ['distance', 'time', 'climbGradient'];
+
+/** Whether "12,500" and "12.500" mean thousands in this field. */
+function sizeOf({ quantity, max }: NumberInput, units: UnitPrefs) {
+  if (quantity === 'altimeter') return units.pressure === 'hPa' ? 'large' : 'small';
+  if (EITHER_SIZE.includes(quantity) || (quantity === 'number' && max === undefined))
+    return undefined;
+  return LARGE.includes(quantity) ? 'large' : 'small';
+}
+
+/** A stored figure as a pilot would type it. */
+function typedText(input: NumberInput, stored: number, units: UnitPrefs): string {
+  const size = sizeOf(input, units);
+  // Three decimals could be read as thousands wherever thousands are possible.
+  const digits = size === 'large' ? 0 : input.quantity === 'angle' || !size ? 4 : 2;
+  const text = formatNumber(scaleOf(input.quantity, units).show(stored), { digits });
+  const trimmed = text.replace(/,/g, '').replace('−', '-');
+  return digits > 0 ? trimmed.replace(/\.?0+$/, '') : trimmed;
+}
+
+export const optionsOf = (item: ChoiceInput | Either, values: FormValues): Option[] =>
+  (item.type === 'either' ? item.ways : item.options).filter((option) => applies(option, values));
+
+/** The option chosen, or the first on offer if another choice has withdrawn it. */
+export function chosenOf(item: ChoiceInput | Either, values: FormValues): string {
+  const options = optionsOf(item, values);
+  return (options.find((option) => option.value === values[item.name]) ?? options[0]!).value;
+}
+
+/** The fields that one item of a form shows now, in order. */
+export function fieldsOf(item: Input | Either, values: FormValues): (Input | Either)[] {
+  if (!applies(item, values) || (item.type === 'switch' && item.hidden)) return [];
+  if (item.type !== 'either') return [item];
+  const way = item.ways.find(({ value }) => value === chosenOf(item, values))!;
+  return [item, ...way.inputs.filter((input) => applies(input, values))];
+}
+
+/** Puts stored values on a form. A name that is present but undefined clears its field. */
+export function toForm(calculator: Calculator, stored: InputValues, units: UnitPrefs): FormValues {
+  const values: FormValues = {};
+  for (const field of everyField(calculator)) {
+    const value = stored[field.name];
+    if (field.type === 'either') {
+      const mentioned = inputsOf(field).some(({ name }) => isGiven(stored[name]));
+      const way = value ?? (mentioned ? wayTaken(field, stored)?.value : undefined);
+      if (typeof way === 'string') values[field.name] = way;
+    } else if (!(field.name in stored)) continue;
+    else if (field.type === 'number') {
+      values[field.name] = typeof value === 'number' ? typedText(field, value, units) : '';
+    } else if (typeof value === 'string' || typeof value === 'boolean') values[field.name] = value;
+  }
+  return values;
+}
+
+export function blankForm(calculator: Calculator, units: UnitPrefs): FormValues {
+  const start = (field: Input | Either) => {
+    if (field.type === 'switch') return false;
+    if (field.type === 'either') return field.ways[0]!.value;
+    return field.type === 'number' ? field.default : (field.default ?? field.options[0]!.value);
+  };
+  const stored = Object.fromEntries(
+    everyField(calculator).map((field) => [field.name, start(field)]),
+  );
+  return toForm(calculator, stored, units);
+}
+
+function readNumber(
+  input: NumberInput,
+  text: string,
+  units: UnitPrefs,
+  filled: InputValue | undefined,
+): Result<InputValue | undefined> {
+  if (text.trim() === '' && (input.optional || input.unknowable)) {
+    return ok(input.unknowable ? null : undefined);
+  }
+  // A figure that the app filled in keeps its precision, so that other units never shift it.
+  if (typeof filled === 'number' && typedText(input, filled, units) === text) {
+    return checkInput(input, filled, units);
+  }
+  const typed = parseTypedNumber(text, sizeOf(input, units));
+  if (!typed.success) return typed;
+  return checkInput(input, scaleOf(input.quantity, units).store(typed.data), units);
+}
+
+export interface ReadForm {
+  /** Of the fields that are showing and sound, in stored units. */
+  inputs: InputValues;
+  errors: Record<string, string>;
+}
+
+/** Reads the fields that are showing. `filled` holds the stored values that were put on the form. */
+export function readForm(
+  calculator: Calculator,
+  values: FormValues,
+  units: UnitPrefs,
+  filled: InputValues = {},
+): ReadForm {
+  const read: ReadForm = { inputs: {}, errors: {} };
+  for (const field of itemsOf(calculator).flatMap((item) => fieldsOf(item, values))) {
+    const { name } = field;
+    if (field.type === 'choice') read.inputs[name] = chosenOf(field, values);
+    else if (field.type === 'switch') read.inputs[name] = values[name] === true;
+    else if (field.type === 'number') {
+      const number = readNumber(field, String(values[name] ?? ''), units, filled[name]);
+      if (!number.success) read.errors[name] = number.error.message;
+      else if (number.data !== undefined) read.inputs[name] = number.data;
+    }
+  }
+  return read;
+}
+
+/** What the showing fields pass on to the next calculator. A blank passes on as a blank. */
+export function carryFrom(
+  calculator: Calculator,
+  values: FormValues,
+  inputs: InputValues,
+): Carried {
+  const fields = itemsOf(calculator).flatMap((item) => fieldsOf(item, values));
+  return Object.fromEntries(
+    fields
+      .filter((field) => field.carry)
+      .map((field) => [
+        field.carry,
+        field.type === 'either' ? values[field.name] : inputs[field.name],
+      ]),
+  );
+}
+
+/** The stored values that a calculator takes from what has been carried over. */
+export const carryInto = (calculator: Calculator, carried: Carried): InputValues =>
+  Object.fromEntries(
+    everyField(calculator)
+      .filter(({ carry }) => carry !== undefined && carry in carried)
+      .map(({ name, carry }) => [name, carried[carry!]]),
+  );

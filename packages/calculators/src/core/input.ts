@@ -1,0 +1,123 @@
+import type { Quantity } from '@turboprop/aero';
+import type { ColumnName } from '@turboprop/tables';
+
+export type InputValue = number | string | boolean | null;
+export type InputValues = Record<string, InputValue | undefined>;
+
+/** Whether an input has any effect, given the choices made and which other inputs are present. */
+type Applies = (values: InputValues) => boolean;
+
+interface BaseInput {
+  name: string;
+  label: string;
+  hint?: string;
+  when?: Applies;
+  /** Inputs that share this key carry over from one calculator to the next. */
+  carry?: string;
+}
+
+export interface NumberInput extends BaseInput {
+  type: 'number';
+  quantity: Quantity;
+  /** A fixed unit, for what no setting converts. */
+  unit?: string;
+  /** What is possible at all. The charts set narrower limits of their own. */
+  min?: number;
+  max?: number;
+  positive?: boolean;
+  /** Stands in when a request leaves the input out. A form shows it, and a blank is still refused. */
+  default?: number;
+  optional?: boolean;
+  /** A blank means "unknown", which is null, and the calculator takes the worst case. */
+  unknowable?: boolean;
+  /** The table axis that it is read against, where that is not its name. */
+  axis?: ColumnName;
+  /** A form offers it only when it has a value, or when a table has an axis for it. */
+  rare?: boolean;
+}
+
+export interface Option {
+  value: string;
+  label: string;
+  when?: Applies;
+}
+
+export interface ChoiceInput extends BaseInput {
+  type: 'choice';
+  options: Option[];
+  default?: string;
+}
+
+export interface SwitchInput extends BaseInput {
+  type: 'switch';
+  /** Set by an action, never by a field. */
+  hidden?: boolean;
+}
+
+export type Input = NumberInput | ChoiceInput | SwitchInput;
+
+/** Different ways to give the same thing, of which exactly one is used. */
+export interface Either extends BaseInput {
+  type: 'either';
+  ways: (Option & { inputs: Input[] })[];
+}
+
+export interface InputGroup {
+  title: string;
+  items: (Input | Either)[];
+}
+
+type Rest<T> = Partial<Omit<T, 'type'>>;
+
+export const number = (
+  name: string,
+  label: string,
+  quantity: Quantity,
+  rest?: Rest<NumberInput>,
+): NumberInput => ({ type: 'number', name, label, quantity, ...rest });
+
+export const choice = (
+  name: string,
+  label: string,
+  labels: Record<string, string>,
+  rest?: Rest<ChoiceInput>,
+): ChoiceInput => ({
+  type: 'choice',
+  name,
+  label,
+  options: Object.entries(labels).map(([value, label]) => ({ value, label })),
+  ...rest,
+});
+
+export const toggle = (name: string, label: string, rest?: Rest<SwitchInput>): SwitchInput => ({
+  type: 'switch',
+  name,
+  label,
+  ...rest,
+});
+
+export const either = (
+  name: string,
+  label: string,
+  ways: Record<string, [label: string, ...inputs: Input[]]>,
+  rest?: Rest<Either>,
+): Either => ({
+  type: 'either',
+  name,
+  label,
+  ways: Object.entries(ways).map(([value, [label, ...inputs]]) => ({ value, label, inputs })),
+  ...rest,
+});
+
+export const group = (title: string, ...items: InputGroup['items']): InputGroup => ({
+  title,
+  items,
+});
+
+export const applies = (item: { when?: Applies }, values: InputValues): boolean =>
+  item.when?.(values) ?? true;
+
+export const isGiven = (value: unknown): boolean => value !== undefined && value !== '';
+
+export const inputsOf = (item: Input | Either): Input[] =>
+  item.type === 'either' ? item.ways.flatMap((way) => way.inputs) : [item];
