@@ -1,0 +1,13 @@
+const project = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
+  transform: { '\\.mjs$': 'babel-jest' },
+  setupFilesAfterEnv: ['<rootDir>/src/__tests__/support/setup.ts'],
+  // These ship as ES modules or untranspiled. pnpm keeps each under .pnpm/NAME@VERSION.
+  transformIgnorePatterns: [
+    'node_modules/\\.pnpm/(?!.*(react-native|expo|react-navigation|redux|immer|d3-|internmap|metar-taf-parser|rnmapbox|sentry|standard-navigation))',
+  ],
+});
+
+module.exports = { projects: [project('ios'), project('android')], testTimeout: 60_000 };

@@ -1,0 +1,76 @@
+import { ok, SETTINGS_ID } from '@turboprop/domain';
+import { useCallback, useEffect, useState } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { Provider } from 'react-redux';
+import { FailureBanner } from './components/banner.tsx';
+import { ConfirmProvider } from './components/confirm.tsx';
+import { Screen } from './components/screen.tsx';
+import { ToastHost } from './components/toast.tsx';
+import { AccountProvider, useOptionalAccount } from './hooks/use-account.tsx';
+import { useAsync } from './hooks/use-async.ts';
+import { Navigator } from './navigation/navigator.tsx';
+import { DisclaimerScreen } from './screens/onboarding/disclaimer-screen.tsx';
+import { SignInLinkScreen } from './screens/onboarding/sign-in-link-screen.tsx';
+import { watchConnection } from './services/connection';
+import { recallDevice } from './services/device.ts';
+import { prepareOfflineStart } from './services/offline-start';
+import { useSignInLink } from './services/sign-in-link';
+import { deviceRecalled } from './store/session-slice.ts';
+import { connectionChanged } from './store/status-slice.ts';
+import { createAppStore, useAppDispatch, useAppSelector } from './store/store.ts';
+import { ThemeProvider } from './theme/theme-provider.tsx';
+
+/** The notice comes first, then a magic link if one opened the app, then the screens. */
+function Entrance() {
+  const dispatch = useAppDispatch();
+  const account = useOptionalAccount();
+  const accepted = useAppSelector((state) => state.session.disclaimerAcceptedAt !== null);
+  const [linkToken, dismissLink] = useSignInLink();
+  const device = useAsync(
+    useCallback(async () => ok(dispatch(deviceRecalled(await recallDevice()))), [dispatch]),
+  );
+  // No figure may show before the pilot's units are known.
+  const settings = useAsync<unknown>(
+    useCallback(
+      async () => account?.records.fetchOne('settings', SETTINGS_ID) ?? ok(null),
+      [account],
+    ),
+  );
+
+  for (const { result, retry } of [device, settings]) {
+    if (!result) return null;
+    if (!result.success) {
+      return (
+        <Screen>
+          <FailureBanner error={result.error} onRetry={retry} />
+        </Screen>
+      );
+    }
+  }
+  if (!accepted) return <DisclaimerScreen />;
+  if (linkToken) return <SignInLinkScreen key={linkToken} token={linkToken} onDone={dismissLink} />;
+  return <Navigator signedIn={account !== null} />;
+}
+
+export function App() {
+  const [store] = useState(createAppStore);
+  useEffect(prepareOfflineStart, []);
+  useEffect(() => watchConnection((online) => store.dispatch(connectionChanged(online))), [store]);
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <Provider store={store}>
+          <AccountProvider>
+            <ThemeProvider>
+              <ConfirmProvider>
+                <Entrance />
+              </ConfirmProvider>
+              <ToastHost />
+            </ThemeProvider>
+          </AccountProvider>
+        </Provider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}

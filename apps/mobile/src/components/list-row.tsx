@@ -1,0 +1,63 @@
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { SPACE, usePalette } from '../theme/theme.ts';
+import { Tap } from './action.tsx';
+import { Icon, type IconName } from './icon.tsx';
+import { Card, Grow, Stack } from './layout.tsx';
+import { Words } from './words.tsx';
+
+interface ListRowProps {
+  title: string;
+  detail?: string;
+  icon?: IconName;
+  /** Shown before the chevron. It must not be tappable itself. */
+  trailing?: ReactNode;
+  onPress: () => void;
+  expanded?: boolean;
+}
+
+/** A row that opens something. Put rows in a `flush` card. */
+export function ListRow({ title, detail, icon, trailing, onPress, expanded }: ListRowProps) {
+  const { accent, muted } = usePalette();
+  const chevron = expanded === undefined ? 'right' : expanded ? 'up' : 'down';
+  return (
+    <Tap aria-expanded={expanded} onPress={() => onPress()} style={styles.row}>
+      {icon && <Icon name={icon} color={accent} size={24} />}
+      <Grow>
+        <Words size="strong">{title}</Words>
+        {detail ? <Words size="small">{detail}</Words> : null}
+      </Grow>
+      {trailing}
+      <Icon name={`chevron-${chevron}`} color={muted} />
+    </Tap>
+  );
+}
+
+interface FoldProps extends Omit<ListRowProps, 'onPress' | 'expanded'> {
+  startOpen?: boolean;
+  children: ReactNode;
+}
+
+/** A collapsible card. Its children are mounted only while it is open. */
+export function Fold({ startOpen = false, children, ...row }: FoldProps) {
+  const [open, setOpen] = useState(startOpen);
+  return (
+    <Card flush>
+      <ListRow {...row} expanded={open} onPress={() => setOpen(!open)} />
+      {open && <Stack style={styles.folded}>{children}</Stack>}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.md,
+    minHeight: 56,
+    paddingVertical: SPACE.sm,
+    paddingLeft: SPACE.lg,
+    paddingRight: SPACE.md,
+  },
+  folded: { padding: SPACE.lg, paddingTop: SPACE.xs },
+});

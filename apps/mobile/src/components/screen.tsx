@@ -1,0 +1,69 @@
+import { HeaderHeightContext } from '@react-navigation/elements';
+import { useContext, type ReactNode, type Ref } from 'react';
+import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { CONTENT_WIDTH, SPACE, usePalette } from '../theme/theme.ts';
+
+interface ScreenProps {
+  children: ReactNode;
+  /** The main action. It stays above the keyboard and the home bar. */
+  footer?: ReactNode;
+  /** Turn off when the content is a `FlatList`, which then takes `screenContent` as its container style. */
+  scroll?: boolean;
+  scrollRef?: Ref<ScrollView>;
+}
+
+export function Screen({ children, footer, scroll = true, scrollRef }: ScreenProps) {
+  const { ground, raised } = usePalette();
+  const insets = useSafeAreaInsets();
+  const headerHeight = useContext(HeaderHeightContext) ?? 0;
+  const safeArea = {
+    paddingTop: headerHeight > 0 ? 0 : insets.top,
+    paddingBottom: insets.bottom,
+    paddingLeft: insets.left,
+    paddingRight: insets.right,
+  };
+  return (
+    <View style={[styles.fill, safeArea, { backgroundColor: ground }]}>
+      <KeyboardAvoidingView
+        style={styles.fill}
+        behavior="padding"
+        keyboardVerticalOffset={headerHeight}
+      >
+        {scroll ? (
+          <ScrollView
+            ref={scrollRef}
+            contentContainerStyle={styles.content}
+            keyboardShouldPersistTaps="handled"
+            tabIndex={0}
+          >
+            {children}
+          </ScrollView>
+        ) : (
+          <View style={styles.fill}>{children}</View>
+        )}
+        {footer && (
+          <View style={[styles.footer, { borderTopColor: raised }]}>
+            <View style={styles.footerContent}>{footer}</View>
+          </View>
+        )}
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const column = { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center' } as const;
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+  content: { ...column, flexGrow: 1, padding: SPACE.lg, gap: SPACE.lg },
+  footer: { borderTopWidth: 1 },
+  footerContent: {
+    ...column,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+    gap: SPACE.sm,
+  },
+});
+
+export const screenContent = styles.content;

@@ -1,0 +1,78 @@
+import { authOptionsSchema, emailSchema, type MagicLinkRequest } from '@turboprop/domain';
+import { useFormik } from 'formik';
+import { useCallback, useState } from 'react';
+import { Platform } from 'react-native';
+import { Action } from '../../components/action.tsx';
+import { Banner, FailureBanner } from '../../components/banner.tsx';
+import { Card } from '../../components/layout.tsx';
+import { Screen } from '../../components/screen.tsx';
+import { TextField } from '../../components/text-field.tsx';
+import { Words } from '../../components/words.tsx';
+import { useAsync } from '../../hooks/use-async.ts';
+import { useTask } from '../../hooks/use-task.ts';
+import { publicApi } from '../../services/api-client.ts';
+import { useAppSelector } from '../../store/store.ts';
+import { Brand } from './brand.tsx';
+
+const client = Platform.OS === 'web' ? 'web' : 'phone';
+
+export function SignInScreen() {
+  const knownEmail = useAppSelector((state) => state.session.user?.email);
+  const { result } = useAsync(
+    useCallback(() => publicApi.call(authOptionsSchema, 'GET', '/auth/options'), []),
+  );
+  const options = result?.success ? result.data : undefined;
+  const [sentTo, setSentTo] = useState<string>();
+  const { busy, error, run } = useTask();
+
+  const form = useFormik({
+    initialValues: { email: knownEmail ?? '' },
+    validateOnChange: false,
+    validate: ({ email }) => {
+      const problem = emailSchema.safeParse(email).error?.issues[0]?.message;
+      return problem ? { email: problem } : {};
+    },
+    onSubmit: async (values) => {
+      const request: MagicLinkRequest = { email: emailSchema.parse(values.email), client };
+      const sent = await run(() => publicApi.request('POST', '/auth/magic-link', request));
+      setSentTo(sent.success ? request.email : undefined);
+    },
+  });
+
+  return (
+    <Screen>
+      <Brand />
+      <Card>
+        <Words tone="note">
+          There is no password. We send you a link, and your aircraft and reports follow you to
+          every device.
+        </Words>
+        <TextField
+          label="E-mail address"
+          inputMode="email"
+          autoCapitalize="none"
+          autoComplete="email"
+          autoCorrect={false}
+          returnKeyType="send"
+          value={form.values.email}
+          error={form.errors.email}
+          onChangeText={form.handleChange('email')}
+          onSubmitEditing={form.submitForm}
+        />
+        <Action kind="primary" label="Send sign-in link" busy={busy} onPress={form.submitForm} />
+      </Card>
+      {error && <FailureBanner error={error} onRetry={form.submitForm} />}
+      {sentTo && (
+        <Banner
+          tone="good"
+          message={
+            options?.links === 'terminal'
+              ? 'Your link is in the server’s terminal'
+              : 'Check your e-mail'
+          }
+          detail={`Open the link for ${sentTo} on this device. It works once.`}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,87 @@
+import { unitPrefsSchema, type Settings, type UnitPrefs } from '@turboprop/domain';
+import { FailureBanner } from '../../components/banner.tsx';
+import { Choice } from '../../components/choice.tsx';
+import { Disclaimer } from '../../components/disclaimer.tsx';
+import { Card, Grow, Row, Section } from '../../components/layout.tsx';
+import { ListRow } from '../../components/list-row.tsx';
+import { Screen } from '../../components/screen.tsx';
+import { useEntitlement } from '../../hooks/use-entitlement.ts';
+import { useSyncStatus } from '../../hooks/use-records.ts';
+import { useSettings, useUpdateSettings } from '../../hooks/use-settings.ts';
+import { useTask } from '../../hooks/use-task.ts';
+import type { ScreenProps } from '../../navigation/routes.ts';
+import { describeEntitlement } from '../subscription/describe-entitlement.ts';
+import { AccountSection } from './account-section.tsx';
+
+const THEMES = [
+  { value: 'light', label: 'Light' },
+  { value: 'dark', label: 'Dark' },
+  { value: 'system', label: 'System' },
+] as const;
+
+export function SettingsScreen({ navigation: { navigate } }: ScreenProps<'Settings'>) {
+  const { units, theme } = useSettings();
+  const updateSettings = useUpdateSettings();
+  const entitlement = useEntitlement();
+  const { unsynced } = useSyncStatus();
+  const { error, run } = useTask();
+  const save = (patch: Partial<Settings>) => run(() => updateSettings(patch));
+
+  const unitChoice = (name: keyof UnitPrefs, label: string) => (
+    <Grow>
+      <Choice
+        label={label}
+        options={unitPrefsSchema.shape[name].options.map((value) => ({
+          value,
+          label: name === 'temperature' ? `°${value}` : value,
+        }))}
+        value={units[name]}
+        onChange={(value) => save({ units: { ...units, [name]: value } })}
+      />
+    </Grow>
+  );
+
+  return (
+    <Screen>
+      {error && <FailureBanner error={error} />}
+      <Section label="Display">
+        <Row>
+          {unitChoice('weight', 'Weight')}
+          {unitChoice('temperature', 'Temperature')}
+        </Row>
+        <Row>
+          {unitChoice('pressure', 'Altimeter')}
+          {unitChoice('length', 'Runway length')}
+        </Row>
+        <Choice
+          label="Theme"
+          options={THEMES}
+          value={theme}
+          onChange={(value) => save({ theme: value })}
+        />
+      </Section>
+      <Card flush>
+        <ListRow
+          icon="book-open-variant"
+          title="Your manual’s tables"
+          detail="Calculate from the book’s own numbers"
+          onPress={() => navigate('TableSets')}
+        />
+        <ListRow
+          icon="star-outline"
+          title="Subscription"
+          detail={entitlement && describeEntitlement(entitlement).badge}
+          onPress={() => navigate('Subscription')}
+        />
+        <ListRow
+          icon="sync"
+          title="Sync"
+          detail={unsynced === 0 ? 'No edits waiting' : `Edits waiting: ${unsynced}`}
+          onPress={() => navigate('Sync')}
+        />
+      </Card>
+      <AccountSection />
+      <Disclaimer />
+    </Screen>
+  );
+}

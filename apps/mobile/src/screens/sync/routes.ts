@@ -1,0 +1,3 @@
+import type { ScreenSpec } from '../../navigation/routes.ts';
+
+export const syncScreens: ScreenSpec[] = [];

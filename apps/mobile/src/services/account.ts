@@ -1,0 +1,107 @@
+import type { UnknownAction } from '@reduxjs/toolkit';
+import { fail, type Result, type User } from '@turboprop/domain';
+import { createTransport, openRecordStore, type RecordStore } from '@turboprop/sync';
+import { randomUUID } from 'expo-crypto';
+import { AppState } from 'react-native';
+import { tokenRejected } from '../store/session-slice.ts';
+import { entitlementRead, syncChanged } from '../store/status-slice.ts';
+import type { AppStore } from '../store/store.ts';
+import { CONNECTION_NEEDED, createApi, type Api } from './api-client.ts';
+import { createLocalEntitlementService, type LocalEntitlementService } from './entitlement.ts';
+import { recordStorage } from './record-storage';
+
+/** Everything that belongs to the signed-in pilot. */
+export interface Account {
+  user: User;
+  api: Api;
+  records: RecordStore;
+  subscription: LocalEntitlementService;
+  /** Reads the entitlement again, into the app's state. */
+  checkEntitlement(): Promise<void>;
+  /** Resolves once everything saved before the call has been offered to the server. */
+  syncNow(): Promise<Result<void>>;
+  /** Keeps the account in step in the background, until the returned function is called. */
+  start(): () => void;
+}
+
+const SYNC_AFTER_EDIT_MS = 800;
+const SYNC_EVERY_MS = 60_000;
+
+export function openAccount(user: User, token: string | null, store: AppStore): Account {
+  const records = openRecordStore({ storage: recordStorage, userId: user.id, newId: randomUUID });
+  const subscription = createLocalEntitlementService(user.id);
+  let running = false;
+  let entitlementTimer: ReturnType<typeof setTimeout> | undefined;
+
+  // A reply that arrives after a sign-out must not reach the next account's state.
+  const dispatch = (action: UnknownAction) => running && store.dispatch(action);
+
+  async function checkEntitlement(read = subscription.getEntitlement()): Promise<void> {
+    const result = await read;
+    clearTimeout(entitlementTimer);
+    dispatch(entitlementRead(result));
+    if (running && result.success && result.data.active) {
+      entitlementTimer = setTimeout(
+        () => checkEntitlement(),
+        Math.min(result.data.validForMs, SYNC_EVERY_MS),
+      );
+    }
+  }
+
+  const api = createApi({
+    token: () => token,
+    onReply: (serverTime) => running && void checkEntitlement(subscription.noteContact(serverTime)),
+    onRejected: (rejected) => dispatch(tokenRejected(rejected)),
+  });
+  const transport = createTransport(api.request);
+
+  async function syncNow(): Promise<Result<void>> {
+    const { status, session } = store.getState();
+    if (!status.online) return fail({ kind: 'offline', message: CONNECTION_NEEDED });
+    if (!session.token) return fail({ kind: 'unauthorized', message: 'Sign in again to sync.' });
+    dispatch(syncChanged({ running: true }));
+    const result = await records.sync(transport, (progress) =>
+      dispatch(syncChanged({ running: true, progress })),
+    );
+    const outcome = result.success
+      ? { succeededAt: new Date().toISOString() }
+      : { error: result.error };
+    dispatch(syncChanged({ running: false, ...outcome }));
+    return result;
+  }
+
+  function start(): () => void {
+    running = true;
+    let editTimer: ReturnType<typeof setTimeout> | undefined;
+    let wasOnline = store.getState().status.online;
+    const catchUp = () => void Promise.all([checkEntitlement(), records.refresh(), syncNow()]);
+    const interval = setInterval(catchUp, SYNC_EVERY_MS);
+    const foreground = AppState.addEventListener(
+      'change',
+      (state) => state === 'active' && catchUp(),
+    );
+    const stopEdits = records.subscribe((cause) => {
+      if (cause !== 'edit') return;
+      clearTimeout(editTimer);
+      editTimer = setTimeout(syncNow, SYNC_AFTER_EDIT_MS);
+    });
+    const stopConnection = store.subscribe(() => {
+      const { online } = store.getState().status;
+      const regained = online && !wasOnline;
+      wasOnline = online;
+      if (regained) catchUp();
+    });
+    catchUp();
+    return () => {
+      running = false;
+      clearInterval(interval);
+      clearTimeout(editTimer);
+      clearTimeout(entitlementTimer);
+      foreground.remove();
+      stopEdits();
+      stopConnection();
+    };
+  }
+
+  return { user, api, records, subscription, checkEntitlement, syncNow, start };
+}

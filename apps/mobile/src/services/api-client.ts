@@ -1,0 +1,71 @@
+import { errorReplySchema, fail, ok, type Refusal, type Result } from '@turboprop/domain';
+import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
+import type { z } from 'zod';
+import { API_URL } from './api-url';
+
+export const CONNECTION_NEEDED = 'Connection needed';
+
+export const http = axios.create({ baseURL: API_URL, timeout: 30_000 });
+
+type Call = [
+  method: 'GET' | 'POST' | 'PUT' | 'DELETE',
+  path: string,
+  body?: unknown,
+  config?: AxiosRequestConfig,
+];
+
+export interface Api {
+  request(...call: Call): Promise<Result<unknown>>;
+  /** A request whose reply is checked against `schema`. */
+  call<T>(schema: z.ZodType<T>, ...call: Call): Promise<Result<T>>;
+}
+
+interface Credentials {
+  token(): string | null;
+  onReply(serverTime: number | undefined): void;
+  onRejected(token: string | null): void;
+}
+
+function refusalOf(error: unknown): Refusal {
+  if (!isAxiosError(error)) throw error;
+  if (!error.response) return fail({ kind: 'offline', message: CONNECTION_NEEDED });
+  const { status, data } = error.response;
+  const message =
+    errorReplySchema.safeParse(data).data?.error.message ??
+    `The server could not answer (error ${status}). Try again in a moment.`;
+  return fail(
+    status === 401 ? { kind: 'unauthorized', message } : { kind: 'server', message, status },
+  );
+}
+
+export function createApi(credentials?: Credentials): Api {
+  const request: Api['request'] = async (method, url, data, config) => {
+    const token = credentials?.token() ?? null;
+    const headers = {
+      Accept: 'application/json',
+      ...(token && { Authorization: `Bearer ${token}` }),
+    };
+    try {
+      const reply = await http.request({ ...config, method, url, data, headers });
+      credentials?.onReply(Date.parse(String(reply.headers['date'])) || undefined);
+      return ok(reply.data);
+    } catch (error) {
+      const refusal = refusalOf(error);
+      if (refusal.error.kind === 'unauthorized') credentials?.onRejected(token);
+      return refusal;
+    }
+  };
+  return {
+    request,
+    async call(schema, ...call) {
+      const reply = await request(...call);
+      if (!reply.success) return reply;
+      const parsed = schema.safeParse(reply.data);
+      if (parsed.success) return ok(parsed.data);
+      return fail({ kind: 'server', message: 'The server sent a reply that the app cannot read.' });
+    },
+  };
+}
+
+/** For calls that need no account. */
+export const publicApi = createApi();

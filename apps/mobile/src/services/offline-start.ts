@@ -1,0 +1,2 @@
+/** A phone holds the whole app already; only the web build has anything to do. */
+export function prepareOfflineStart(): void {}

@@ -1,0 +1,15 @@
+import { combineSlices, configureStore } from '@reduxjs/toolkit';
+import { useDispatch, useSelector, useStore } from 'react-redux';
+import { sessionSlice } from './session-slice.ts';
+import { statusSlice } from './status-slice.ts';
+
+const reducer = combineSlices(sessionSlice, statusSlice);
+
+export const createAppStore = () => configureStore({ reducer, devTools: false });
+
+export type AppStore = ReturnType<typeof createAppStore>;
+export type AppState = ReturnType<typeof reducer>;
+
+export const useAppStore = useStore.withTypes<AppStore>();
+export const useAppDispatch = useDispatch.withTypes<AppStore['dispatch']>();
+export const useAppSelector = useSelector.withTypes<AppState>();
