@@ -1,0 +1,43 @@
+// What `npm start` and `npm test` share. It runs before anything is installed, so it uses only Node.
+import { spawnSync } from 'node:child_process';
+import { existsSync, readFileSync } from 'node:fs';
+import { delimiter, join } from 'node:path';
+import { fileURLToPath } from 'node:url';
+
+export const ROOT = fileURLToPath(new URL('..', import.meta.url));
+
+const env = {
+  ...process.env,
+  PATH: join(ROOT, 'node_modules', '.bin') + delimiter + process.env.PATH,
+  EXPO_OFFLINE: '1',
+  EXPO_UNSTABLE_HEADLESS: '1',
+  EXPO_NO_TELEMETRY: '1',
+  TURBO_TELEMETRY_DISABLED: '1',
+  TURBO_NO_UPDATE_NOTIFIER: '1',
+};
+
+/**
+ * Runs one command in the repository's root, and stops everything if it fails.
+ * @param {string} title
+ * @param {string} command
+ */
+export function step(title, command) {
+  console.log(`\n▸ ${title}`);
+  const { status } = spawnSync(command, { cwd: ROOT, env, shell: true, stdio: 'inherit' });
+  if (status !== 0) process.exit(status ?? 1);
+}
+
+/** @param {string} path */
+const read = (path) => (existsSync(join(ROOT, path)) ? readFileSync(join(ROOT, path), 'utf8') : '');
+
+export function installAndBuild() {
+  // pnpm keeps a copy of the lockfile that it last installed.
+  if (read('node_modules/.pnpm/lock.yaml') !== read('pnpm-lock.yaml')) {
+    const { packageManager } = JSON.parse(read('package.json'));
+    step(
+      'Installing packages',
+      `npx --yes ${packageManager} install --frozen-lockfile --config.confirmModulesPurge=false`,
+    );
+  }
+  step('Building the app and the server', 'turbo run build --output-logs=new-only');
+}
