@@ -1,3 +1,4 @@
+export * from './carry.ts';
 export * from './catalogue.ts';
 export { trueWindInputs } from './conditions/surface-wind.ts';
 export * from './core/answer.ts';
@@ -7,5 +8,6 @@ export * from './core/charted-range.ts';
 export { FIGURE } from './core/figures.ts';
 export * from './core/form.ts';
 export type { Either, Input, InputGroup, InputValues, NumberInput } from './core/input.ts';
+export * from './history.ts';
 export * from './request.ts';
 export * from './weight-balance/index.ts';

@@ -58,7 +58,12 @@ export interface RunwayWind {
 }
 
 /** A reported wind, which is true, as a calculator's inputs. */
-export const trueWindInputs = ({ windDirDeg, windKt, gustKt, sectorDeg }: SurfaceWind) => ({
+export const trueWindInputs = ({
+  windDirDeg,
+  windKt,
+  gustKt,
+  sectorDeg,
+}: Partial<SurfaceWind>) => ({
   windVariable: windDirDeg === 'VRB',
   windDirDeg: windDirDeg === 'VRB' ? undefined : windDirDeg,
   windNorth: 'true',

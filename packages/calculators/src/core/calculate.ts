@@ -5,7 +5,7 @@ import { figure, row, type Answer, type Row } from './answer.ts';
 import { usesAircraft, type Airfield, type Calculator } from './calculator.ts';
 import type { Input, InputValue, InputValues } from './input.ts';
 import { readInputs } from './read-inputs.ts';
-import { createNotes, createWorksheet, type Trail } from './worksheet.ts';
+import { createNotes, createWorksheet, type Notes, type Trail } from './worksheet.ts';
 
 export interface CalculateOptions {
   /** Needed by all but the flight tools and the converter. */
@@ -33,6 +33,20 @@ function echo(input: Input, value: InputValue, units: UnitPrefs): Row[] {
   return [row(input.label, figure(value, input.quantity, { digits, unit: input.unit }))];
 }
 
+/** Names the airport, and labels what its data only estimates for as long as that is in use. */
+function noteAirfield({ airport, runway }: Airfield, values: InputValues, notes: Notes): Row {
+  if (!runway || !('runwayNorth' in values || 'surface' in values)) {
+    return row('Filled from', airport.icao);
+  }
+  if (runway.headingEstimated && values.runwayHeadingDeg === runway.headingDeg) {
+    notes.flag('caution', 'headingEstimated', 'The runway heading is estimated from its number.');
+  }
+  if (runway.surface === 'unknown' && 'surface' in values) {
+    notes.flag('caution', 'surfaceUnknown', 'The surface is unknown, and is taken as paved.');
+  }
+  return row('Filled from', `${airport.icao} runway ${runway.ident}`);
+}
+
 /** Checks the inputs, which are in stored units, and runs the calculator. */
 export function calculate(
   calculator: Calculator,
@@ -47,6 +61,7 @@ export function calculate(
 
   const trail: Trail = { flags: [], sources: new Set(), working: explain ? [] : undefined };
   if (!usesAircraft(calculator)) trail.sources.add(calculator.source);
+  const filledFrom = airfield ? [noteAirfield(airfield, values, createNotes(trail, units))] : [];
   const findings = !usesAircraft(calculator)
     ? calculator.solve(checked, createNotes(trail, units))
     : performance
@@ -57,7 +72,7 @@ export function calculate(
   return ok({
     sections: [],
     ...findings.data,
-    given: used.flatMap((input) => echo(input, values[input.name]!, units)),
+    given: [...filledFrom, ...used.flatMap((input) => echo(input, values[input.name]!, units))],
     flags: trail.flags.sort((a, b) => SEVERITY.indexOf(a.level) - SEVERITY.indexOf(b.level)),
     sources: [...trail.sources],
     ...(trail.working && { working: trail.working }),

@@ -1,4 +1,4 @@
-import type { Result, Runway, Selectors, TableKind } from '@turboprop/domain';
+import type { Airport, Result, Runway, Selectors, TableKind } from '@turboprop/domain';
 import type { Answer } from './answer.ts';
 import type { InputGroup, InputValues } from './input.ts';
 import type { Notes, Worksheet } from './worksheet.ts';
@@ -9,9 +9,10 @@ export type Phase = 'takeoff' | 'enRoute' | 'landing';
 export type Findings = Pick<Answer, 'outputs' | 'headline'> &
   Partial<Pick<Answer, 'sections' | 'comparison' | 'runway' | 'runwayEnds'>>;
 
-/** An airport's runway ends, to be compared in the same conditions. */
+/** The airport that a form was filled from. Its runway ends are compared in the same conditions. */
 export interface Airfield {
-  runways: readonly Runway[];
+  airport: Airport;
+  runway?: Runway;
   variationDeg: number;
 }
 

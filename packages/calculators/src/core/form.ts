@@ -18,13 +18,10 @@ import { checkInput, wayTaken } from './read-inputs.ts';
 /** What is on the screen: typed text in the pilot's units, choices and switches, by input name. */
 export type FormValues = Record<string, string | boolean>;
 
-/** Stored values under the keys that they carry over by. */
-export type Carried = Record<string, InputValue | undefined>;
-
 const itemsOf = (calculator: Calculator) => calculator.form.flatMap((part) => part.items);
 
 /** Every input, and every choice between ways, whether or not it is showing. */
-const everyField = (calculator: Calculator): (Input | Either)[] =>
+export const everyField = (calculator: Calculator): (Input | Either)[] =>
   itemsOf(calculator).flatMap((item) =>
     item.type === 'either' ? [item, ...inputsOf(item)] : item,
   );
@@ -66,6 +63,9 @@ export function fieldsOf(item: Input | Either, values: FormValues): (Input | Eit
   const way = item.ways.find(({ value }) => value === chosenOf(item, values))!;
   return [item, ...way.inputs.filter((input) => applies(input, values))];
 }
+
+export const showingFields = (calculator: Calculator, values: FormValues) =>
+  itemsOf(calculator).flatMap((item) => fieldsOf(item, values));
 
 /** Puts stored values on a form. A name that is present but undefined clears its field. */
 export function toForm(calculator: Calculator, stored: InputValues, units: UnitPrefs): FormValues {
@@ -128,7 +128,7 @@ export function readForm(
   filled: InputValues = {},
 ): ReadForm {
   const read: ReadForm = { inputs: {}, errors: {} };
-  for (const field of itemsOf(calculator).flatMap((item) => fieldsOf(item, values))) {
+  for (const field of showingFields(calculator, values)) {
     const { name } = field;
     if (field.type === 'choice') read.inputs[name] = chosenOf(field, values);
     else if (field.type === 'switch') read.inputs[name] = values[name] === true;
@@ -140,28 +140,3 @@ export function readForm(
   }
   return read;
 }
-
-/** What the showing fields pass on to the next calculator. A blank passes on as a blank. */
-export function carryFrom(
-  calculator: Calculator,
-  values: FormValues,
-  inputs: InputValues,
-): Carried {
-  const fields = itemsOf(calculator).flatMap((item) => fieldsOf(item, values));
-  return Object.fromEntries(
-    fields
-      .filter((field) => field.carry)
-      .map((field) => [
-        field.carry,
-        field.type === 'either' ? values[field.name] : inputs[field.name],
-      ]),
-  );
-}
-
-/** The stored values that a calculator takes from what has been carried over. */
-export const carryInto = (calculator: Calculator, carried: Carried): InputValues =>
-  Object.fromEntries(
-    everyField(calculator)
-      .filter(({ carry }) => carry !== undefined && carry in carried)
-      .map(({ name, carry }) => [name, carried[carry!]]),
-  );

@@ -26,14 +26,14 @@ export function runwayEnds(
   airfield: Airfield | undefined,
   weightLb?: number,
 ): RunwayBar[] | undefined {
-  if (!airfield) return undefined;
+  if (!airfield?.airport.runways.length) return undefined;
   if ('headwindKt' in inputs && inputs.headwindKt !== 0) {
     sheet.flag('note', 'endsNeedDirection', 'Give the wind by direction to compare every runway.');
     return undefined;
   }
   const aside = sheet.aside();
 
-  return airfield.runways.map((end): RunwayBar => {
+  return airfield.airport.runways.map((end): RunwayBar => {
     const availableFt = chosen.use === 'takeoff' ? end.lengthFt : end.landingFt;
     const bar = { label: `Runway ${end.ident}`, availableFt };
     const unusable = (note: string) => ({

@@ -1,0 +1,21 @@
+import { invalid, ok, type Calculation, type Result } from '@turboprop/domain';
+import { answerSchema, type Answer } from './core/answer.ts';
+import type { InputValues } from './core/input.ts';
+
+const VERSION = 1;
+
+/** Freezes an answer as a record. Reopening it shows these figures, whatever the tables become. */
+export function freezeCalculation(
+  record: Pick<Calculation, 'id' | 'kind' | 'aircraft' | 'createdAt'>,
+  inputs: InputValues,
+  { outputs, ...shown }: Answer,
+): Calculation {
+  return { ...record, inputs, outputs, shown: { version: VERSION, ...shown } };
+}
+
+export function savedAnswer({ outputs, shown }: Calculation): Result<Answer> {
+  const parsed = answerSchema.safeParse({ ...shown, outputs });
+  return shown?.version === VERSION && parsed.success
+    ? ok(parsed.data)
+    : invalid('This result was saved by another version of the app. Update the app to read it.');
+}
