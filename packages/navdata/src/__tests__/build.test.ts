@@ -160,6 +160,9 @@ XX-1,9000,ASP,0,01,19
     const runways = (text) => build({ ...FILES, 'runways.csv': text }).error.message;
     expect(runways(FILES['airports.csv'])).toBe('runways.csv has no column "airport_ident".');
     expect(runways(`${FILES['runways.csv']}1E2,47`)).toMatch(/^runways.csv, record 5: Too few/);
+    expect(runways(FILES['runways.csv'].replace('4700', '"4,700"'))).toBe(
+      'runways.csv, record 1: length_ft "4,700" is not a plain number.',
+    );
   });
 
   it.each(['1E2', 'TX99'])("prefers the FAA's record, under the identifier %s", (faaId) => {

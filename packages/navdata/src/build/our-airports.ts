@@ -38,9 +38,9 @@ const SHORT_COUNTRY_NAMES = [
   ['AE', 'UAE'],
 ] as const;
 
-function numberIn(cell: string | undefined): number | undefined {
-  return cell && Number.isFinite(Number(cell)) ? Number(cell) : undefined;
-}
+const NUMERIC_COLUMN = /_(degt?|ft|mhz)$/;
+
+const numberIn = (cell: string | undefined) => (cell ? Number(cell) : undefined);
 
 function positionIn(row: Row, prefix = '') {
   const lat = numberIn(row[`${prefix}latitude_deg`]);
@@ -50,15 +50,24 @@ function positionIn(row: Row, prefix = '') {
 }
 
 function readTable(name: FileName, text: string): Result<Row[]> {
-  const { data, meta, errors } = Papa.parse<Row>(text, {
+  const { data, meta, errors } = Papa.parse<Row>(text.replace(/\r\n?/g, '\n'), {
     header: true,
     skipEmptyLines: 'greedy',
+    transformHeader: (column) => column.trim().toLowerCase(),
     transform: (cell) => cell.trim(),
   });
   const missing = COLUMNS[name].find((column) => !meta.fields?.includes(column));
   if (missing) return invalid(`${name} has no column "${missing}".`);
   const [error] = errors;
-  return error ? invalid(`${name}, record ${(error.row ?? 0) + 1}: ${error.message}.`) : ok(data);
+  if (error) return invalid(`${name}, record ${(error.row ?? 0) + 1}: ${error.message}.`);
+  for (const column of meta.fields!.filter((field) => NUMERIC_COLUMN.test(field))) {
+    const index = data.findIndex((row) => !Number.isFinite(Number(row[column])));
+    if (index < 0) continue;
+    return invalid(
+      `${name}, record ${index + 1}: ${column} "${data[index]![column]}" is not a plain number.`,
+    );
+  }
+  return ok(data);
 }
 
 function byAirport(rows: Row[]): Map<string | undefined, Row[]> {
@@ -73,7 +82,7 @@ const readEnd = (row: Row, end: string): SourceEnd => ({
   ident: row[`${end}ident`] ?? '',
   position: positionIn(row, end),
   elevFt: numberIn(row[`${end}elevation_ft`]),
-  headingDeg: numberIn(row[`${end}heading_degT`]),
+  headingDeg: numberIn(row[`${end}heading_degt`]),
   displacedFt: numberIn(row[`${end}displaced_threshold_ft`]),
 });
 
