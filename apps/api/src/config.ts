@@ -41,6 +41,8 @@ const configSchema = z.object({
 });
 export type Config = z.infer<typeof configSchema>;
 
+export const SETTING_NAMES = Object.keys(configSchema.shape);
+
 export type Env = Record<string, string | undefined>;
 
 const NEEDED_IN_PRODUCTION = [

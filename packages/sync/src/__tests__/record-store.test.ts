@@ -7,7 +7,9 @@ import storedV1 from './fixtures/storage-v1.json';
 const KIND = 'flightLog';
 const log = (route, id = randomUUID()) => ({
   id,
+  planId: SETTINGS_ID,
   configId: SETTINGS_ID,
+  variant: 'A',
   route,
   plannedTimeMin: 42,
   plannedFuelLb: 560,
