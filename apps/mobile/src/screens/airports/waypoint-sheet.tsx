@@ -1,0 +1,48 @@
+import { distanceNm, formatQuantity } from '@turboprop/aero';
+import type { LatLon, Waypoint } from '@turboprop/domain';
+import { formatCoordinates, type Navdata } from '@turboprop/navdata';
+import { useCallback } from 'react';
+import { Sheet } from '../../components/sheet.tsx';
+import { useUnits } from '../../hooks/use-settings.ts';
+import { NavdataSearch } from './navdata-search.tsx';
+
+interface WaypointSheetProps {
+  /** The point before it on the route. */
+  near: LatLon;
+  onPick: (waypoint: Waypoint) => void;
+  onClose: () => void;
+}
+
+const FORMS = 'N41 30 W72 54, 4130N07254W or 41.5, -72.9';
+
+/** Finds a navaid or an airport, or reads a typed position. It closes on a pick. */
+export function WaypointSheet({ near, onPick, onClose }: WaypointSheetProps) {
+  const units = useUnits();
+  const find = useCallback(
+    (navdata: Navdata, text: string) => navdata.findWaypoints(text, near),
+    [near],
+  );
+
+  function describe(waypoint: Waypoint) {
+    const position = formatCoordinates(waypoint);
+    const title = waypoint.name ?? position;
+    const away = `${formatQuantity(distanceNm(near, waypoint), 'distance', units)} from the last point`;
+    return { title, detail: title === position ? away : `${position} · ${away}` };
+  }
+
+  return (
+    <Sheet tall title="Add a waypoint" onClose={onClose}>
+      <NavdataSearch
+        label="Navaid, airport or coordinates"
+        help={`Type a navaid such as HFD, an airport, or coordinates such as ${FORMS}.`}
+        advice={`Named fixes are not in the database: type their coordinates, such as ${FORMS}.`}
+        find={find}
+        describe={describe}
+        onPick={(waypoint) => {
+          onPick(waypoint);
+          onClose();
+        }}
+      />
+    </Sheet>
+  );
+}
