@@ -1,51 +1,54 @@
-import { formatLevel, formatQuantity } from '@turboprop/aero';
+import { formatLevel, formatQuantity, type Rounding } from '@turboprop/aero';
 import { OUTSIDE_CHARTED_DATA, type UnitPrefs } from '@turboprop/domain';
 
-/** Why a level cannot be flown. */
-export type Exclusion = { reason: string; detail: string } & (
-  | { kind: 'uncharted' | 'wind' | 'tooHigh' | 'terrain' }
-  | { kind: 'ceiling'; ceilingFt: number }
+/** Why a level cannot be flown. Most are never shown, so they are put into words only on demand. */
+export type Exclusion =
   | { kind: 'fuel'; shortLb: number }
-);
+  | { kind: 'tooHigh'; neededNm: number; routeNm: number }
+  | { kind: 'ceiling'; ceilingFt: number }
+  | { kind: 'terrain'; lowestFt: number }
+  | { kind: 'wind'; nearFt: number }
+  | { kind: 'uncharted'; detail: string };
 
-export const uncharted = (detail: string): Exclusion => ({
-  kind: 'uncharted',
-  reason: OUTSIDE_CHARTED_DATA,
-  detail,
-});
+export const isExclusion = (outcome: object): outcome is Exclusion => 'kind' in outcome;
 
-export const windTooStrong = (altitudeFt: number): Exclusion => ({
-  kind: 'wind',
-  reason: 'The wind is too strong',
-  detail: `Near ${formatLevel(altitudeFt)} the aircraft would make no headway on its course.`,
-});
+export const EXCLUSION_REASONS: Record<Exclusion['kind'], string> = {
+  fuel: 'Not enough fuel to keep the reserve',
+  tooHigh: 'Too high for this distance',
+  ceiling: 'Above the service ceiling',
+  terrain: 'Too low for the terrain',
+  wind: 'The wind is too strong',
+  uncharted: OUTSIDE_CHARTED_DATA,
+};
 
-export function tooHigh(neededNm: number, routeNm: number, units: UnitPrefs): Exclusion {
-  const nm = (value: number, round: 'up' | 'down') =>
-    formatQuantity(value, 'distance', units, { round });
-  return {
-    kind: 'tooHigh',
-    reason: 'Too high for this distance',
-    detail: `Climb and descent need at least ${nm(neededNm, 'up')}; the route is ${nm(routeNm, 'down')}.`,
-  };
+const UP: Rounding = { round: 'up' };
+const DOWN: Rounding = { round: 'down' };
+
+/** The sentence that follows the reason, with the figures. */
+export function exclusionDetail(exclusion: Exclusion, units: UnitPrefs): string {
+  switch (exclusion.kind) {
+    case 'fuel':
+      return `It is ${formatQuantity(exclusion.shortLb, 'weight', units, UP)} short.`;
+    case 'tooHigh': {
+      const needed = formatQuantity(exclusion.neededNm, 'distance', units, UP);
+      const route = formatQuantity(exclusion.routeNm, 'distance', units, DOWN);
+      return `Climb and descent need at least ${needed}; the route is ${route}.`;
+    }
+    case 'ceiling': {
+      const ceiling = formatQuantity(exclusion.ceilingFt, 'altitude', units, {
+        ...DOWN,
+        step: 100,
+      });
+      return `The ceiling at this weight and temperature is ${ceiling}.`;
+    }
+    case 'terrain':
+      return `The lowest level for this route is ${formatLevel(exclusion.lowestFt)}.`;
+    case 'wind':
+      return `Near ${formatLevel(exclusion.nearFt)} the aircraft would make no headway on its course.`;
+    case 'uncharted':
+      return exclusion.detail;
+  }
 }
 
-export const aboveCeiling = (ceilingFt: number, units: UnitPrefs): Exclusion => ({
-  kind: 'ceiling',
-  ceilingFt,
-  reason: 'Above the service ceiling',
-  detail: `The ceiling at this weight and temperature is ${formatQuantity(ceilingFt, 'altitude', units, { round: 'down', step: 100 })}.`,
-});
-
-export const belowFloor = (lowestFt: number): Exclusion => ({
-  kind: 'terrain',
-  reason: 'Too low for the terrain',
-  detail: `The lowest level for this route is ${formatLevel(lowestFt)}.`,
-});
-
-export const shortOfFuel = (shortLb: number, units: UnitPrefs): Exclusion => ({
-  kind: 'fuel',
-  shortLb,
-  reason: 'Not enough fuel to keep the reserve',
-  detail: `It needs ${formatQuantity(shortLb, 'weight', units, { round: 'up' })} more.`,
-});
+export const describeExclusion = (exclusion: Exclusion, units: UnitPrefs): string =>
+  `${EXCLUSION_REASONS[exclusion.kind]}. ${exclusionDetail(exclusion, units)}`;

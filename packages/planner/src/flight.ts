@@ -1,6 +1,6 @@
 import { formatLevel, formatNumber } from '@turboprop/aero';
 import type { CruiseChoice } from '@turboprop/domain';
-import { belowFloor, aboveCeiling, tooHigh, type Exclusion } from './exclusion.ts';
+import { isExclusion, type Exclusion } from './exclusion.ts';
 import { copyOf, createFlyer, type Flyer, type Progress } from './flyer.ts';
 import type { FuelBudget } from './fuel-budget.ts';
 import { tagsOf, type LevelStretch, type LevelTag } from './level-tags.ts';
@@ -101,13 +101,15 @@ export function summarise(
 export function checkOverlap(trip: Trip, top: Progress, descent: Progress): Exclusion | undefined {
   if (top.nm <= descent.nm) return undefined;
   const routeNm = trip.survey.route.distanceNm;
-  return tooHigh(top.nm + routeNm - descent.nm, routeNm, trip.units);
+  return { kind: 'tooHigh', neededNm: top.nm + routeNm - descent.nm, routeNm };
 }
 
 function flyTrack(trip: Trip, flyer: Flyer, choice: CruiseChoice): Track | Exclusion {
   const topFt = choice.steps[choice.steps.length - 1]?.altitudeFt ?? choice.altitudeFt;
-  if (choice.altitudeFt < lowestLevelFt(trip)) return belowFloor(lowestLevelFt(trip));
-  if (topFt > highestLevelFt(trip)) return aboveCeiling(highestLevelFt(trip), trip.units);
+  const lowestFt = lowestLevelFt(trip);
+  const ceilingFt = highestLevelFt(trip);
+  if (choice.altitudeFt < lowestFt) return { kind: 'terrain', lowestFt };
+  if (topFt > ceilingFt) return { kind: 'ceiling', ceilingFt };
 
   const at = flyer.atDeparture();
   const stretches: LevelStretch[] = [];
@@ -132,8 +134,6 @@ function flyTrack(trip: Trip, flyer: Flyer, choice: CruiseChoice): Track | Exclu
     flyer.retraceDescent(descent, topFt) ?? checkOverlap(trip, at, descent) ?? cruiseTo(descent.nm);
   return blocked ?? { topOfClimb, topOfDescent: at, descent, stretches };
 }
-
-export const isExclusion = (outcome: object): outcome is Exclusion => 'reason' in outcome;
 
 /** One choice from takeoff to landing, whether or not it keeps the reserve. */
 export function fly(

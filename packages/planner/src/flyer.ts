@@ -1,7 +1,7 @@
 import { formatLevel } from '@turboprop/aero';
 import type { Chart } from '@turboprop/tables';
 import { sheetsOf, valueOn, type Patch } from './chart-sheet.ts';
-import { aboveCeiling, uncharted, windTooStrong, type Exclusion } from './exclusion.ts';
+import type { Exclusion } from './exclusion.ts';
 import { ARRIVAL_FUEL_LB, takeoffWeightLb, type Trip } from './trip.ts';
 import { atAltitude, LEVEL_STEP_FT } from './wind-column.ts';
 
@@ -71,7 +71,10 @@ export function createFlyer(trip: Trip, trace?: Trace): Flyer {
       refusal(pressureAltitudeFt: number, isaDevC: number, weightLb: number): Exclusion {
         const result = chart.lookUp({ pressureAltitudeFt, isaDevC, weightLb }, units);
         const detail = !result.success && 'detail' in result.error ? result.error.detail : '';
-        return uncharted(`${phase} at ${formatLevel(pressureAltitudeFt)}. ${detail}`);
+        return {
+          kind: 'uncharted',
+          detail: `${phase} at ${formatLevel(pressureAltitudeFt)}. ${detail}`,
+        };
       },
     };
   }
@@ -110,7 +113,7 @@ export function createFlyer(trip: Trip, trace?: Trace): Flyer {
         const tailKt = east * cell.trackEast + north * cell.trackNorth - extraHeadKt;
         const driftNm = ((east * cell.trackNorth - north * cell.trackEast) * minutes) / 60;
         const groundNm = Math.sqrt(airNm * airNm - driftNm * driftNm) + (tailKt * minutes) / 60;
-        if (!(groundNm >= 0)) return windTooStrong(topFt);
+        if (!(groundNm >= 0)) return { kind: 'wind', nearFt: topFt };
 
         // Past either end of the route the end cell's air goes on, to measure an overlap.
         const edgeNm = way > 0 ? cell.toNm : cell.fromNm;
@@ -134,7 +137,7 @@ export function createFlyer(trip: Trip, trace?: Trace): Flyer {
     const patch = ceilingChart.patchAt(altitudeFt, dev, weightLb);
     if (!patch) return ceilingChart.refusal(altitudeFt, dev, weightLb);
     const ceilingFt = valueOn(patch.surfaces.ceilingFt, dev, weightLb);
-    return altitudeFt > ceilingFt ? aboveCeiling(ceilingFt, units) : undefined;
+    return altitudeFt > ceilingFt ? { kind: 'ceiling', ceilingFt } : undefined;
   }
 
   /** Whether a level stays under the ceiling even at its warmest, and with no more fuel burned. */
@@ -180,7 +183,7 @@ export function createFlyer(trip: Trip, trace?: Trace): Flyer {
       const crossKt = east * cell.trackNorth - north * cell.trackEast;
       const tailKt = east * cell.trackEast + north * cell.trackNorth - extraHeadKt;
       const groundKt = Math.sqrt(tasKt * tasKt - crossKt * crossKt) + tailKt;
-      if (!(groundKt > 0)) return windTooStrong(altitudeFt);
+      if (!(groundKt > 0)) return { kind: 'wind', nearFt: altitudeFt };
       const hours = stepNm / groundKt;
       lbPerNm = valueOn(patch.surfaces.fuelFlowLbPerHr, dev, weight) / groundKt;
       nm = endNm;

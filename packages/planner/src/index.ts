@@ -1,5 +1,5 @@
 export { buildAirField, type AirField, type Winds } from './air-field.ts';
-export type { Exclusion } from './exclusion.ts';
+export { describeExclusion, EXCLUSION_REASONS, exclusionDetail } from './exclusion.ts';
 export { describeChoice, LB_PER_MINUTE, type Flight, type Phase } from './flight.ts';
 export { describeReserve, type Reserve } from './fuel-budget.ts';
 export * from './learning.ts';
@@ -13,3 +13,12 @@ export { surveyRoute, terrainProfile, type Survey, type TerrainPoint } from './s
 export { describeFactors, tripSources } from './trip-flags.ts';
 export type { Factors, Trip } from './trip.ts';
 export * from './rank-request.ts';
+export * from './advice/advice.ts';
+export * from './advice/comparison.ts';
+export {
+  checkChoice,
+  describeOutcome,
+  describeOutcomes,
+  type ForecastOutcome,
+} from './advice/forecast-check.ts';
+export { describeHeldLow, describeMargin, spareHeadwindKt } from './advice/margins.ts';

@@ -10,8 +10,8 @@ import {
   type TableSource,
 } from '@turboprop/domain';
 import type { AirField } from './air-field.ts';
-import { shortOfFuel } from './exclusion.ts';
-import { describeChoice, fly, isExclusion, scalesOf, type Flight } from './flight.ts';
+import { describeExclusion, isExclusion } from './exclusion.ts';
+import { describeChoice, fly, scalesOf, type Flight } from './flight.ts';
 import { createFlyer, type PhaseName, type Progress } from './flyer.ts';
 import { budgetFuel, type Reserve } from './fuel-budget.ts';
 import { navLog, type NavLogLeg } from './nav-log.ts';
@@ -116,7 +116,7 @@ export function flyProfile(trip: Trip, choice: CruiseChoice): Result<FlightProfi
       ? outsideChart(flight.detail)
       : fail({
           kind: 'noSolution',
-          message: `${describeChoice(choice)}: ${flight.reason}. ${flight.detail}`,
+          message: `${describeChoice(choice)}: ${describeExclusion(flight, trip.units)}`,
         });
   }
 
@@ -129,8 +129,8 @@ export function flyProfile(trip: Trip, choice: CruiseChoice): Result<FlightProfi
     .map((step) => toPoint(trip, step));
   const flags = tripFlags(trip, budget.data, flyer);
   if (flight.marginLb < 0) {
-    const { reason, detail } = shortOfFuel(-flight.marginLb, trip.units);
-    flags.unshift({ level: 'danger', code: 'reserve', message: `${reason}. ${detail}` });
+    const message = describeExclusion({ kind: 'fuel', shortLb: -flight.marginLb }, trip.units);
+    flags.unshift({ level: 'danger', code: 'reserve', message });
   }
   return ok({
     flight,

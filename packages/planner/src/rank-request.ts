@@ -19,6 +19,7 @@ import type { Navdata, Terrain } from '@turboprop/navdata';
 import { sourceLabel, type Performance } from '@turboprop/tables';
 import { z } from 'zod';
 import { buildAirField } from './air-field.ts';
+import { EXCLUSION_REASONS, exclusionDetail } from './exclusion.ts';
 import { describeReserve } from './fuel-budget.ts';
 import { rankAltitudes, type Ranking } from './ranking.ts';
 import { surveyRoute, type Airfield } from './survey.ts';
@@ -96,10 +97,10 @@ const toAnswer = (trip: Trip, ranking: Ranking) => ({
     descent: flight.descent,
     tags: flight.tags,
   })),
-  excluded: ranking.excluded.map(({ altitudeFt, reason, detail }) => ({
-    altitudeFt,
-    reason,
-    detail,
+  excluded: ranking.excluded.map((level) => ({
+    altitudeFt: level.altitudeFt,
+    reason: EXCLUSION_REASONS[level.kind],
+    detail: exclusionDetail(level, trip.units),
   })),
   shortfall: ranking.shortfall ?? null,
   distanceNm: ranking.distanceNm,

@@ -1,6 +1,6 @@
 import { formatLevel, formatQuantity } from '@turboprop/aero';
 import { ok, type Flag, type Result } from '@turboprop/domain';
-import { shortOfFuel, type Exclusion } from './exclusion.ts';
+import { describeExclusion, type Exclusion } from './exclusion.ts';
 import { checkOverlap, summarise, type Flight } from './flight.ts';
 import { copyOf, createFlyer, type Flyer } from './flyer.ts';
 import { budgetFuel, type FuelBudget } from './fuel-budget.ts';
@@ -79,7 +79,7 @@ function flyLevels(trip: Trip, budget: FuelBudget, flyer: Flyer) {
     const flight = summarise(trip, budget, [], track);
     flights.push(flight);
     if (!keepsReserve(flight)) {
-      excluded.push({ altitudeFt, ...shortOfFuel(-flight.marginLb, trip.units) });
+      excluded.push({ altitudeFt, kind: 'fuel', shortLb: -flight.marginLb });
     }
   }
   return { flights, excluded, ceilingFt };
@@ -94,7 +94,7 @@ function describeShortfall(trip: Trip, levels: ReturnType<typeof flyLevels>): st
   }
   const [lowest] = levels.excluded;
   if (lowest) {
-    return `No level can be flown. The lowest is ${formatLevel(lowest.altitudeFt)}: ${lowest.reason}. ${lowest.detail}`;
+    return `No level can be flown. The lowest is ${formatLevel(lowest.altitudeFt)}: ${describeExclusion(lowest, units)}`;
   }
   const floorFt = lowestLevelFt(trip);
   const gap = formatQuantity(floorFt - levels.ceilingFt!, 'altitude', units, {

@@ -29,7 +29,7 @@ export interface TerrainPoint {
 }
 
 const CORRIDOR_NM = 4;
-const SAMPLE_NM = 2;
+const SAMPLE_NM = 4;
 /** Circles of this radius, one at each sample, leave no gap at the corridor's edge. */
 const SAMPLE_RADIUS_NM = Math.hypot(CORRIDOR_NM, SAMPLE_NM / 2);
 /** Odd, so that one half of the compass always has the majority. */
@@ -90,7 +90,7 @@ export function surveyRoute(
 /** The ground along the route, for drawing. No summit falls between its points. */
 export function terrainProfile(survey: Survey, terrain: Terrain): TerrainPoint[] {
   const { route, departureFt, arrivalFt } = survey;
-  const stretches = Math.min(PROFILE_POINTS, Math.ceil(route.distanceNm / (2 * SAMPLE_NM)));
+  const stretches = Math.min(PROFILE_POINTS, Math.max(1, Math.floor(route.distanceNm / SAMPLE_NM)));
   return highestByStretch(route, terrain, stretches).map((highestFt, index) => {
     const nm = (route.distanceNm * index) / stretches;
     const groundFt =

@@ -17,37 +17,39 @@ export interface AirColumn {
 /** Straight lines between the given altitudes; beyond the lowest and the highest, their value. */
 function resample(altitudes: readonly number[], values: readonly number[]): number[] {
   const last = altitudes.length - 1;
-  const samples: number[] = [];
+  const samples = new Array<number>(LEVEL_COUNT);
   let below = 0;
   for (let ft = 0; ft <= TOP_LEVEL_FT; ft += LEVEL_STEP_FT) {
     while (below < last && altitudes[below + 1]! <= ft) below++;
     const base = altitudes[below]!;
     const value = values[below]!;
-    samples.push(
+    samples[ft / LEVEL_STEP_FT] =
       below === last || ft <= base
         ? value
-        : value + ((values[below + 1]! - value) * (ft - base)) / (altitudes[below + 1]! - base),
-    );
+        : value + ((values[below + 1]! - value) * (ft - base)) / (altitudes[below + 1]! - base);
   }
   return samples;
 }
 
 export function toAirColumn(levels: readonly WindLevel[]): AirColumn {
-  const rising = [...levels].sort((a, b) => a.altitudeFt - b.altitudeFt);
-  const altitudes = rising.map((level) => level.altitudeFt);
-  const winds = rising.map((level) => toWindVector(level.windDirDeg, level.windKt));
-  const measured = rising.filter((level) => level.tempC != null);
-  const east = winds.map((wind) => wind.eastKt);
-  const north = winds.map((wind) => wind.northKt);
+  const altitudes: number[] = [];
+  const east: number[] = [];
+  const north: number[] = [];
+  const measuredAt: number[] = [];
+  const deviations: number[] = [];
+  for (const level of [...levels].sort((a, b) => a.altitudeFt - b.altitudeFt)) {
+    const wind = toWindVector(level.windDirDeg, level.windKt);
+    altitudes.push(level.altitudeFt);
+    east.push(wind.eastKt);
+    north.push(wind.northKt);
+    if (level.tempC == null) continue;
+    measuredAt.push(level.altitudeFt);
+    deviations.push(isaDeviationC(level.altitudeFt, level.tempC));
+  }
   return {
     eastKt: resample(altitudes, east),
     northKt: resample(altitudes, north),
-    isaDevC: measured.length
-      ? resample(
-          measured.map((level) => level.altitudeFt),
-          measured.map((level) => isaDeviationC(level.altitudeFt, level.tempC!)),
-        )
-      : undefined,
+    isaDevC: deviations.length ? resample(measuredAt, deviations) : undefined,
   };
 }
 

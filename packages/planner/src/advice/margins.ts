@@ -1,0 +1,74 @@
+import { formatLevel, formatQuantity } from '@turboprop/aero';
+import type { CruiseChoice, UnitPrefs } from '@turboprop/domain';
+import { isExclusion } from '../exclusion.ts';
+import { fly, type Flight } from '../flight.ts';
+import { keepsReserve, type Ranking } from '../ranking.ts';
+import type { Trip } from '../trip.ts';
+import { describeDifference } from './comparison.ts';
+
+/** The search stops here: a margin this wide needs no figure. */
+const WIDEST_MARGIN_KT = 100;
+
+/** The most extra headwind, in whole knots over the whole trip, at which a choice keeps the reserve. */
+export function spareHeadwindKt(trip: Trip, ranking: Ranking, choice: CruiseChoice): number {
+  const holdsAt = (headwindKt: number) => {
+    const flight = fly({ ...trip, forecastError: { headwindKt, isaDevC: 0 } }, ranking, choice);
+    return !isExclusion(flight) && keepsReserve(flight);
+  };
+  if (holdsAt(WIDEST_MARGIN_KT)) return WIDEST_MARGIN_KT;
+  let holds = 0;
+  let fails = WIDEST_MARGIN_KT;
+  while (fails - holds > 1) {
+    const middle = (holds + fails) >> 1;
+    if (holdsAt(middle)) holds = middle;
+    else fails = middle;
+  }
+  return holds;
+}
+
+/** What is left if ATC holds the flight low. */
+export interface HeldLow {
+  /** The lowest level that keeps the reserve. */
+  flight: Flight;
+  spareHeadwindKt: number;
+  /** Whether the reserve, and not the terrain or the charts, rules out the levels under it. */
+  limitedByFuel: boolean;
+}
+
+export function heldLow(trip: Trip, ranking: Ranking): HeldLow {
+  const flight = ranking.options.reduce((low, each) =>
+    each.altitudeFt < low.altitudeFt ? each : low,
+  );
+  return {
+    flight,
+    spareHeadwindKt: spareHeadwindKt(trip, ranking, flight),
+    limitedByFuel: ranking.excluded.some(
+      (level) => level.kind === 'fuel' && level.altitudeFt < flight.altitudeFt,
+    ),
+  };
+}
+
+/** "180 lb to spare beyond the reserve, which more than 22 kt of extra headwind would use up". */
+export function describeMargin(flight: Flight, spareKt: number, units: UnitPrefs): string {
+  const spare = formatQuantity(flight.marginLb, 'weight', units, { round: 'down' });
+  const wind =
+    spareKt >= WIDEST_MARGIN_KT
+      ? `enough for ${WIDEST_MARGIN_KT} kt of extra headwind`
+      : `which ${spareKt + 1} kt of extra headwind would use up`;
+  return `${spare} to spare beyond the reserve, ${wind}`;
+}
+
+export function describeHeldLow(held: HeldLow, best: Flight, units: UnitPrefs): string {
+  const { flight, limitedByFuel } = held;
+  const level = formatLevel(flight.altitudeFt);
+  const opening = limitedByFuel
+    ? `${level} is the lowest level that keeps the reserve.`
+    : `The reserve holds down to ${level}, the lowest level ranked.`;
+  const margin = describeMargin(flight, held.spareHeadwindKt, units);
+  if (flight === best) return `${opening} It has ${margin}.`;
+  const difference = {
+    timeMin: flight.timeMin - best.timeMin,
+    fuelLb: flight.fuelLb - best.fuelLb,
+  };
+  return `${opening} It ${describeDifference(difference, units)}, and has ${margin}.`;
+}
