@@ -2,6 +2,7 @@ import { Command } from 'commander';
 import { airportCommand } from './commands/airport.ts';
 import { cycleCommand } from './commands/cycle.ts';
 import { serveCommand } from './commands/serve.ts';
+import { tablesCommand } from './commands/tables.ts';
 
 const program = new Command('turboprop').description(
   'Turboprop Planner on the command line. For education only.',
@@ -10,5 +11,6 @@ const program = new Command('turboprop').description(
 program.addCommand(airportCommand);
 program.addCommand(cycleCommand);
 program.addCommand(serveCommand);
+program.addCommand(tablesCommand);
 
 await program.parseAsync();

@@ -1,0 +1,111 @@
+import { parseTypedNumber, type Quantity } from '@turboprop/aero';
+import { ok, STORED_UNITS, type Result } from '@turboprop/domain';
+import { FIELDS, leastPossible } from './fields.ts';
+import { showField } from './grid.ts';
+import { findUnit, toStored, type Heading, type UnitContext } from './headings.ts';
+import { quote, refuseCell, type Row } from './sheet.ts';
+
+const BLANK = /^([-−–—‑]*|n\/?a)$/i;
+/** Nearly every cell is this, and needs no more thought. */
+const WHOLE = /^-?\d{1,9}$/;
+const SCIENTIFIC = /^-?\d+([.,]\d+)?e[-+]?\d{1,2}$/i;
+const WITH_UNIT = /^([-−–+]?[\d\s.,'’]*\d)\s*([^\d\s.,].*)?$/;
+/** "12,500" or "12.500": thousands in one country, a decimal in another. */
+const EITHER_WAY = /^[-−–+]?[1-9]\d{0,2}([.,])\d{3}$/;
+const DECIMAL_MARK = /^[-−–+]?[\d\s.,'’]*\d([.,])\d+$/;
+const GROUPS_ONLY = /^[-−–+]?\d{1,3}([.,])\d{3}(\1\d{3})+$/;
+const LONGEST_NUMBER = 40;
+
+/** Nobody prints these to three decimals, and nobody prints the others in thousands. */
+const LARGE: Quantity[] = [
+  'weight',
+  'altitude',
+  'runwayLength',
+  'fuelFlow',
+  'verticalSpeed',
+  'moment',
+];
+
+export const isBlank = (text: string): boolean => BLANK.test(text);
+
+/** The words that manuals print in place of a figure. */
+function spellOut(text: string, { name }: Heading): string {
+  if (name === 'pressureAltitudeFt') return text.replace(/^(s\.?l\.?|sea level)$/i, '0');
+  if (name === 'isaDevC') return text.replace(/^isa$/i, '0').replace(/^isa\s*([-−–+])\s*/i, '$1');
+  return text;
+}
+
+/** The first cell to use each decimal mark in a way that leaves no doubt. */
+function findDecimalMarks(rows: readonly Row[], columns: readonly number[]) {
+  const marks = new Map<string, string>();
+  for (const row of rows) {
+    for (const column of columns) {
+      const text = row.cells[column] ?? '';
+      const mark = text.length <= LONGEST_NUMBER && DECIMAL_MARK.exec(text)?.[1];
+      if (!mark || marks.has(mark) || EITHER_WAY.test(text) || GROUPS_ONLY.test(text)) continue;
+      marks.set(mark, `${quote(text)} in row ${row.number}`);
+    }
+  }
+  return marks;
+}
+
+export interface CellReader {
+  /** A cell's figure in the stored unit, or null for a blank. */
+  read(row: Row, column: number, heading: Heading): Result<number | null>;
+  /** The columns that were read in the assumed unit, since neither heading nor cell named one. */
+  assumed: Set<Heading['name']>;
+}
+
+/** Reads the numbers of one file, in which `columns` of `rows` show which decimal mark it uses. */
+export function createCellReader(
+  rows: readonly Row[],
+  columns: readonly number[],
+  context: UnitContext,
+): CellReader {
+  const marks = findDecimalMarks(rows, columns);
+  const assumed: CellReader['assumed'] = new Set();
+
+  function toNumber(digits: string, quantity: Quantity): number | undefined {
+    const mark = EITHER_WAY.exec(digits)?.[1];
+    const isThousands = mark && (marks.size > 0 ? !marks.has(mark) : LARGE.includes(quantity));
+    const number = parseTypedNumber(digits, isThousands ? 'large' : 'small');
+    return number.success ? number.data : undefined;
+  }
+
+  function read(row: Row, column: number, heading: Heading): Result<number | null> {
+    const text = row.cells[column] ?? '';
+    const { name } = heading;
+    const { label, quantity } = FIELDS[name];
+    const refuse = (cause: string) => refuseCell(row, column, `${label} ${quote(text)} ${cause}.`);
+    let value: number | undefined;
+    let { unit } = heading;
+
+    if (WHOLE.test(text)) value = Number(text) + 0;
+    else if (isBlank(text)) return ok(null);
+    else if (SCIENTIFIC.test(text)) value = Number(text.replace(',', '.'));
+    else {
+      const parts = text.length <= LONGEST_NUMBER && WITH_UNIT.exec(spellOut(text, heading));
+      const [, digits = '', suffix] = parts || [];
+      const ownUnit = suffix === undefined ? undefined : findUnit(name, suffix);
+      if (suffix !== undefined && !ownUnit) return refuse('is not a number');
+      if (ownUnit && unit && ownUnit !== unit) return refuse('is not in the unit of its heading');
+      if (marks.size > 1 && EITHER_WAY.test(digits)) {
+        const both = [...marks.values()].join(' and ');
+        return refuse(`could be thousands or a decimal, since the file has both ${both}`);
+      }
+      unit ??= ownUnit;
+      value = toNumber(digits, quantity);
+    }
+    if (value === undefined) return refuse('is not a number');
+
+    if (!unit) assumed.add(name);
+    const stored = toStored({ name, unit }, value, context);
+    if (stored >= leastPossible(name)) return ok(stored);
+    const evidence = marks.get(EITHER_WAY.exec(text)?.[1] ?? '');
+    const reading = evidence ? `, as a decimal like ${evidence},` : '';
+    const least = showField(name, leastPossible(name), STORED_UNITS);
+    return refuse(`cannot be right: it${reading} is less than ${least}`);
+  }
+
+  return { read, assumed };
+}

@@ -1,0 +1,131 @@
+import { scaleOf } from '@turboprop/aero';
+import {
+  STORED_UNITS,
+  type Envelope,
+  type TableSet,
+  type Variant,
+  type WeightLimits,
+} from '@turboprop/domain';
+import { FIELDS, type FieldName } from './fields.ts';
+import type { Grid } from './grid.ts';
+import { isPart, shapeOf, slotKey, type Part, type Slot } from './slots.ts';
+
+/** The tables and loading data of a set, or of a cycle. */
+export type Contents = Pick<TableSet, 'tables' | Part>;
+
+/** The least and the greatest arm at which the polygon meets this weight. */
+function limitsAt(envelope: Envelope, weightLb: number): number[] {
+  const arms = envelope.flatMap((from, index) => {
+    const to = envelope[(index + 1) % envelope.length]!;
+    if (from.weightLb === weightLb) return [from.armIn];
+    const share = (weightLb - from.weightLb) / (to.weightLb - from.weightLb);
+    return share > 0 && share < 1 ? [from.armIn + share * (to.armIn - from.armIn)] : [];
+  });
+  return [Math.min(...arms), Math.max(...arms)];
+}
+
+function partRows({ limits, envelope, fuelMoments }: Contents, part: Part) {
+  if (part === 'limits') {
+    const names = shapeOf(part).outputs as (keyof WeightLimits)[];
+    return limits && { values: [], data: names.map((name) => limits[name]) };
+  }
+  if (part === 'fuelMoments') {
+    if (!fuelMoments) return undefined;
+    const values = fuelMoments.map(({ fuelLb }) => fuelLb);
+    return { values, data: fuelMoments.map(({ momentLbIn }) => momentLbIn) };
+  }
+  if (!envelope) return undefined;
+  const values = [...new Set(envelope.map(({ weightLb }) => weightLb))].sort((a, b) => a - b);
+  return { values, data: values.flatMap((weightLb) => limitsAt(envelope, weightLb)) };
+}
+
+/** What the contents hold in a slot, if anything. */
+export function gridOf(contents: Contents, slot: Slot): Grid | undefined {
+  if (isPart(slot.kind)) {
+    const rows = partRows(contents, slot.kind);
+    if (!rows) return undefined;
+    const { usualAxes, outputs } = shapeOf(slot.kind);
+    const axes = usualAxes.map((name) => ({ name, values: rows.values }));
+    return { axes, outputs, data: rows.data, bounds: [], conditions: [] };
+  }
+  const table = contents.tables.find((each) => slotKey(each) === slotKey(slot));
+  if (!table) return undefined;
+  const withoutUnit = <T extends { name: string; unit: string }>({ unit, name, ...rest }: T) => ({
+    name: name as FieldName,
+    ...rest,
+  });
+  return {
+    axes: table.axes.map(withoutUnit),
+    outputs: table.outputs.map(({ name }) => name as FieldName),
+    data: table.data,
+    bounds: table.bounds.map(withoutUnit),
+    conditions: table.conditions,
+  };
+}
+
+/** Up the forward limit and down the aft one, leaving out rows where a limit does not turn. */
+function toEnvelope({ axes, data }: Grid): Envelope {
+  const side = (output: number) =>
+    axes[0]!.values
+      .map((weightLb, row) => ({ weightLb, armIn: data[row * 2 + output]! }))
+      .filter(
+        ({ armIn }, row, all) => armIn !== all[row - 1]?.armIn || armIn !== all[row + 1]?.armIn,
+      );
+  return [...side(0), ...side(1).reverse()];
+}
+
+type Named = Pick<TableSet, 'name' | 'revision'>;
+
+const sourceOf = ({ name, revision }: Named) => ({ kind: 'imported' as const, name, revision });
+
+export function withoutSlot<T extends Contents>(set: T, slot: Slot): T {
+  if (isPart(slot.kind)) return { ...set, [slot.kind]: undefined };
+  return { ...set, tables: set.tables.filter((table) => slotKey(table) !== slotKey(slot)) };
+}
+
+/** The set with this grid in the slot, in place of whatever was there. */
+export function withGrid<T extends Contents & Named & { variant: Variant }>(
+  set: T,
+  slot: Slot,
+  grid: Grid,
+): T {
+  const { kind, selectors } = slot;
+  const { axes, outputs, data, bounds, conditions } = grid;
+  if (kind === 'envelope') return { ...set, envelope: toEnvelope(grid) };
+  if (kind === 'limits') {
+    return { ...set, limits: Object.fromEntries(outputs.map((name, i) => [name, data[i]])) };
+  }
+  if (kind === 'fuelMoments') {
+    const rows = axes[0]!.values.map((fuelLb, row) => ({ fuelLb, momentLbIn: data[row]! }));
+    // Manuals leave out the row for empty tanks.
+    return {
+      ...set,
+      fuelMoments: rows[0]!.fuelLb > 0 ? [{ fuelLb: 0, momentLbIn: 0 }, ...rows] : rows,
+    };
+  }
+  const withUnit = <C extends { name: FieldName }>({ name, ...rest }: C) => ({
+    name,
+    unit: scaleOf(FIELDS[name].quantity, STORED_UNITS).unit,
+    ...rest,
+  });
+  const table = {
+    id: `${set.variant}/${slotKey(slot)}`,
+    variant: set.variant,
+    kind,
+    selectors,
+    axes: axes.map(withUnit),
+    outputs: outputs.map((name) => withUnit({ name })),
+    bounds: bounds.map(withUnit),
+    data,
+    conditions,
+    source: sourceOf(set),
+  };
+  return { ...set, tables: [...withoutSlot(set, slot).tables, table] };
+}
+
+/** Each table names its set, so a new name or revision goes to all of them. */
+export const renamed = (set: TableSet, naming: Named): TableSet => ({
+  ...set,
+  ...naming,
+  tables: set.tables.map((table) => ({ ...table, source: sourceOf(naming) })),
+});

@@ -1,0 +1,116 @@
+import { convert, scaleOf, type Quantity } from '@turboprop/aero';
+import { STORED_UNITS, type UnitPrefs } from '@turboprop/domain';
+import { FIELDS, OTHER_NAMES, type FieldName } from './fields.ts';
+
+/** Keeps letters and digits only, so that "OAT (°C)", "oat_c" and "oatC" are the same. */
+export const squash = (text: string): string =>
+  text
+    .toLowerCase()
+    .replace(/%|percent/g, 'pct')
+    .replace(/deg(rees?)?|[^a-z0-9]/g, '');
+
+/** What it takes to bring a figure in a manual's own unit into the stored one. */
+export interface UnitContext {
+  /** For a column that names no unit. */
+  assumed: UnitPrefs;
+  fullTorqueFtLb: number;
+  engines: number;
+}
+
+interface Unit {
+  /** Matches the squashed spellings of the unit. */
+  spelling: RegExp;
+  store(value: number, context: UnitContext): number;
+}
+
+const unit = (spelling: string, store: Unit['store'] = (value) => value): Unit => ({
+  spelling: new RegExp(`^(${spelling})$`),
+  store,
+});
+
+const LB = '(lbs?|pounds?)';
+const KG = '(kgs?|kilograms?)';
+const PER_HOUR = '(per)?(h|hr|hour)';
+const PER_ENGINE = '(per)?eng(ine)?';
+const fromKg = (kg: number) => convert('weight', kg, 'kg', 'lb');
+const perEngine = (flow: string) => `${PER_ENGINE}(${flow})|(${flow})${PER_ENGINE}`;
+const LENGTHS = [unit('ft|feet'), unit('m|met(re|er)s?', (m) => convert('length', m, 'm', 'ft'))];
+const temperatures = (dimension: 'temperature' | 'temperatureDifference') => [
+  unit('c|celsius'),
+  unit('f|fahrenheit', (f) => convert(dimension, f, 'F', 'C')),
+];
+
+const UNITS: Partial<Record<Quantity, Unit[]>> = {
+  weight: [unit(LB), unit(KG, fromKg)],
+  altitude: LENGTHS,
+  runwayLength: LENGTHS,
+  temperature: temperatures('temperature'),
+  temperatureDifference: temperatures('temperatureDifference'),
+  speed: [unit('kts?|knots?|k[ict]as')],
+  verticalSpeed: [unit('fpm|ft(per)?min')],
+  time: [unit('min(ute)?s?')],
+  distance: [unit('nm|nauticalmiles')],
+  percent: [unit('pct')],
+  arm: [unit('in|inch(es)?')],
+  fuelFlow: [
+    unit(`${LB}${PER_HOUR}|pph`),
+    unit(`${KG}${PER_HOUR}`, fromKg),
+    unit(perEngine(`${LB}${PER_HOUR}|pph`), (flow, { engines }) => flow * engines),
+    unit(perEngine(`${KG}${PER_HOUR}`), (flow, { engines }) => fromKg(flow) * engines),
+  ],
+  moment: [
+    unit(`${LB}in|in${LB}`),
+    unit(`${KG}in`, fromKg),
+    unit(`100(${LB}in|in${LB})?|(${LB}in|in${LB})100`, (moment) => moment * 100),
+  ],
+};
+
+const TORQUE_UNITS = [
+  unit(`(${PER_ENGINE})?pct`),
+  unit(
+    `(${PER_ENGINE})?(ft${LB}|${LB}ft)`,
+    (ftLb, { fullTorqueFtLb }) => (ftLb / fullTorqueFtLb) * 100,
+  ),
+];
+
+/** The unit of this column that the text spells, if it spells one. */
+export function findUnit(name: FieldName, text: string): Unit | undefined {
+  const units = name === 'torquePct' ? TORQUE_UNITS : UNITS[FIELDS[name].quantity]!;
+  const squashed = squash(text);
+  return units.find(({ spelling }) => spelling.test(squashed));
+}
+
+/** A column as a file heads it. */
+export interface Heading {
+  name: FieldName;
+  unit?: Unit;
+  /** What stood in brackets after the name, when that is not a unit of this column. */
+  unknownUnit?: string;
+}
+
+const namesOf = (name: FieldName): string[] =>
+  [FIELDS[name].label, ...(OTHER_NAMES[name] ?? [])].map(squash);
+
+/** Which of `candidates` a heading such as "Weight (kg)" names. */
+export function readHeading(text: string, candidates: readonly FieldName[]): Heading | undefined {
+  const squashed = squash(text);
+  for (const name of candidates) {
+    for (const alias of namesOf(name)) {
+      if (squashed === alias) return { name };
+      const found = squashed.startsWith(alias) && findUnit(name, squashed.slice(alias.length));
+      if (found) return { name, unit: found };
+    }
+  }
+  const [before, unknownUnit] = text.split(/[()[\]]/);
+  const name = unknownUnit && candidates.find((each) => namesOf(each).includes(squash(before!)));
+  return name ? { name, unknownUnit } : undefined;
+}
+
+export const toStored = ({ name, unit }: Heading, value: number, context: UnitContext): number =>
+  unit ? unit.store(value, context) : scaleOf(FIELDS[name].quantity, context.assumed).store(value);
+
+/** "OAT (C)". Plain ASCII, which every spreadsheet opens alike. */
+export function writeHeading(name: FieldName): string {
+  const { label, quantity } = FIELDS[name];
+  return `${label} (${scaleOf(quantity, STORED_UNITS).unit.replace('°', '').replace('·', '-')})`;
+}

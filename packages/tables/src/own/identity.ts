@@ -1,0 +1,112 @@
+import {
+  invalid,
+  ok,
+  VARIANTS,
+  type Result,
+  type Selectors,
+  type Variant,
+} from '@turboprop/domain';
+import { squash } from './headings.ts';
+import { readRemarks } from './remarks.ts';
+import { quote, type Row, type Sheet } from './sheet.ts';
+import { kindTitle, selectorsOf, SLOT_KINDS, type Slot, type SlotKind } from './slots.ts';
+
+/** Which table of which aircraft a file holds. */
+export interface Identity extends Slot {
+  variant: Variant;
+}
+
+const LABELS = {
+  kind: 'Table',
+  variant: 'Variant',
+  flaps: 'Flaps',
+  mode: 'Mode',
+  rating: 'Rating',
+  antiIce: 'Anti-ice',
+};
+type Trait = keyof typeof LABELS;
+type Value = string | boolean;
+
+/** What the pilot has already chosen, on the screen or the command line. */
+export type Chosen = Partial<Record<Trait, Value>>;
+
+const wordFor = (value: Value): string => (value === true ? 'on' : value === false ? 'off' : value);
+
+const spellings = (trait: Trait, value: Value): string[] =>
+  [String(value), wordFor(value), trait === 'kind' ? kindTitle(value as SlotKind) : ''].map(squash);
+
+/** The remarks that `identify` reads back. */
+export const identityRemarks = ({ kind, variant, selectors }: Identity): string[] =>
+  Object.entries({ kind, variant, ...selectors }).map(
+    ([trait, value]) => `${LABELS[trait as Trait]}: ${wordFor(value)}`,
+  );
+
+export const isIdentityColumn = (heading: string): boolean =>
+  Object.values(LABELS).some((label) => squash(label) === squash(heading));
+
+/** Whatever the file says of a trait, in a remark or in a column of that name. */
+function statements(sheet: Sheet, trait: Trait): { row: Row; value: string }[] {
+  const key = squash(LABELS[trait]);
+  const column = sheet.header.cells.findIndex((cell) => squash(cell) === key);
+  const inColumn =
+    column < 0 ? [] : sheet.body.map((row) => ({ row, value: row.cells[column] ?? '' }));
+  return [
+    ...readRemarks(sheet).filter((remark) => remark.key === key),
+    ...inColumn.filter(({ value }) => value !== '' && squash(value) !== key),
+  ];
+}
+
+function settle(
+  trait: Trait,
+  options: readonly Value[],
+  chosen: Chosen,
+  sheet?: Sheet,
+): Result<Value> {
+  const label = LABELS[trait];
+  const listed = options.map(wordFor).join(', ');
+  const find = (text: string) =>
+    options.find((each) => spellings(trait, each).includes(squash(text)));
+  const given = chosen[trait];
+  let settled = given === undefined ? undefined : find(String(given));
+  if (given !== undefined && settled === undefined) {
+    return invalid(`${label} must be one of: ${listed}.`);
+  }
+  for (const { row, value } of sheet ? statements(sheet, trait) : []) {
+    const stated = find(value);
+    if (stated === undefined) {
+      // "Table: 5-12" is a title, which is harmless once the table is known.
+      if (trait === 'kind' && settled !== undefined) continue;
+      return invalid(
+        `Row ${row.number}: ${label} is ${quote(value)}; it must be one of: ${listed}.`,
+      );
+    }
+    if (settled !== undefined && stated !== settled) {
+      return invalid(
+        `Row ${row.number}: ${label} is ${quote(value)}, but this import is for "${wordFor(settled)}".`,
+      );
+    }
+    settled = stated;
+  }
+  if (settled !== undefined) return ok(settled);
+  const example = `# ${label}: ${wordFor(options[0]!)}`;
+  return invalid(`${label} is not stated. Add a line such as "${example}" (one of: ${listed}).`);
+}
+
+/** Settles the table from the pilot's choice and the file's own words, which must agree. */
+export function identify(chosen: Chosen, sheet?: Sheet): Result<Identity> {
+  const kind = settle('kind', SLOT_KINDS, chosen, sheet);
+  if (!kind.success) return kind;
+  const variant = settle('variant', VARIANTS, chosen, sheet);
+  if (!variant.success) return variant;
+  const selectors: Record<string, Value> = {};
+  for (const [trait, options] of Object.entries(selectorsOf(kind.data as SlotKind))) {
+    const value = settle(trait as Trait, options, chosen, sheet);
+    if (!value.success) return value;
+    selectors[trait] = value.data;
+  }
+  return ok({
+    kind: kind.data as SlotKind,
+    variant: variant.data as Variant,
+    selectors: selectors as Selectors,
+  });
+}

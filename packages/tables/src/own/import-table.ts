@@ -1,0 +1,68 @@
+import { scaleOf } from '@turboprop/aero';
+import { ok, STORED_UNITS, type Airframe, type Result, type UnitPrefs } from '@turboprop/domain';
+import { FIELDS, type FieldName } from './fields.ts';
+import type { Finding, Grid } from './grid.ts';
+import { identify, type Chosen, type Identity } from './identity.ts';
+import { readGrid, type ReadGrid } from './read-grid.ts';
+import { applyRemarks, readRemarks } from './remarks.ts';
+import { checkPart } from './rules.ts';
+import { readSheet, type Sheet } from './sheet.ts';
+import { isPart, shapeOf } from './slots.ts';
+
+/** A file that is cut into cells, and known to be for one table of one variant. */
+export interface TableFile extends Identity {
+  sheet: Sheet;
+  /** The manual and its revision, where the file names them. */
+  manual?: { name: string; revision: string };
+}
+
+export function openTableFile(text: string, chosen: Chosen = {}): Result<TableFile> {
+  const sheet = readSheet(text);
+  if (!sheet.success) return sheet;
+  const identity = identify(chosen, sheet.data);
+  if (!identity.success) return identity;
+  const remarks = readRemarks(sheet.data);
+  const stated = (wanted: string) => remarks.find(({ key }) => key === wanted)?.value;
+  const name = stated('source');
+  const manual = name ? { name, revision: stated('revision') ?? '' } : undefined;
+  return ok({ ...identity.data, sheet: sheet.data, manual });
+}
+
+export interface Imported {
+  grid: Grid;
+  /** What was assumed or left out in reading the file. */
+  findings: Finding[];
+  /** The columns that were read in an assumed unit and could be in another. */
+  unitless: FieldName[];
+  placeOf: ReadGrid['placeOf'];
+}
+
+const OTHER_UNITS: UnitPrefs = { weight: 'kg', temperature: 'F', pressure: 'hPa', length: 'm' };
+
+const unitOf = (name: FieldName, units: UnitPrefs) => scaleOf(FIELDS[name].quantity, units).unit;
+
+/** Reads the figures into stored units. A column that names no unit is in the `assumed` one. */
+export function importTable(
+  { sheet, kind, selectors }: TableFile,
+  { fullTorqueFtLb }: Airframe,
+  assumed: UnitPrefs = STORED_UNITS,
+): Result<Imported> {
+  const context = { assumed, fullTorqueFtLb, engines: selectors.mode === 'singleEngine' ? 1 : 2 };
+  const read = readGrid(sheet, shapeOf(kind), context);
+  if (!read.success) return read;
+  const refusal = isPart(kind) && checkPart(kind, read.data);
+  if (refusal) return refusal;
+  const grid = applyRemarks(read.data, readRemarks(sheet), kind, context);
+  if (!grid.success) return grid;
+
+  const { findings, placeOf } = read.data;
+  const unitless = read.data.assumed.filter(
+    (name) => unitOf(name, STORED_UNITS) !== unitOf(name, OTHER_UNITS),
+  );
+  if (unitless.length > 0) {
+    const readings = unitless.map((name) => `${FIELDS[name].label} in ${unitOf(name, assumed)}`);
+    const message = `With no unit in the file, it was read with ${readings.join(', ')}.`;
+    findings.push({ level: 'note', message });
+  }
+  return ok({ grid: grid.data, findings, unitless, placeOf });
+}

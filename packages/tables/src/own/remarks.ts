@@ -1,0 +1,77 @@
+import { parseTypedNumber } from '@turboprop/aero';
+import { invalid, ok, type Result } from '@turboprop/domain';
+import { FIELDS } from './fields.ts';
+import type { Grid } from './grid.ts';
+import { readHeading, squash, toStored, writeHeading, type UnitContext } from './headings.ts';
+import { quote, type Row, type Sheet } from './sheet.ts';
+import { mayUseFirstBelow, shapeOf, type SlotKind } from './slots.ts';
+
+/** A line such as "# Flaps: approach", in one cell or in two. */
+export interface Remark {
+  row: Row;
+  label: string;
+  /** The label, squashed. */
+  key: string;
+  value: string;
+}
+
+export function readRemarks({ remarks }: Sheet): Remark[] {
+  return remarks.flatMap((row) => {
+    const [first, ...rest] = row.cells.filter(Boolean);
+    const [label, ...afterColon] = first!.split(':');
+    const value = [afterColon.join(':').trim(), ...rest].filter(Boolean).join(', ');
+    return value ? [{ row, label: label!, key: squash(label!), value }] : [];
+  });
+}
+
+const USE_FIRST = 'Below the chart use first';
+const EDGES = { min: 'Lowest', max: 'Highest' } as const;
+
+/** The remarks that `applyRemarks` reads back. */
+export const remarksOf = ({ axes, bounds, conditions }: Grid): string[] => [
+  ...conditions.map((condition) => `Condition: ${condition}`),
+  ...bounds.flatMap((bound) =>
+    (['min', 'max'] as const)
+      .filter((edge) => bound[edge] !== undefined)
+      .map((edge) => `${EDGES[edge]} ${writeHeading(bound.name)}: ${bound[edge]}`),
+  ),
+  ...axes
+    .filter(({ useFirstBelow }) => useFirstBelow)
+    .map(({ name }) => `${USE_FIRST}: ${FIELDS[name].label}`),
+];
+
+/** Gives a grid the conditions, the bounds and the manual's notes that its file states. */
+export function applyRemarks(
+  { axes, outputs, data }: Pick<Grid, 'axes' | 'outputs' | 'data'>,
+  remarks: Remark[],
+  kind: SlotKind,
+  context: UnitContext,
+): Result<Grid> {
+  const grid: Grid = { axes, outputs, data, bounds: [], conditions: [] };
+  const { allowedAxes } = shapeOf(kind);
+  for (const { row, label, key, value } of remarks) {
+    const refuse = (cause: string) => invalid(`Row ${row.number}: ${quote(value)} ${cause}.`);
+    if (key === 'condition') grid.conditions.push(value);
+    if (key === squash(USE_FIRST)) {
+      const name = readHeading(value, allowedAxes)?.name;
+      const index = axes.findIndex((axis) => axis.name === name && mayUseFirstBelow(kind, name));
+      if (index < 0) return refuse('is not an altitude, temperature or weight axis of this table');
+      grid.axes = grid.axes.map((axis, i) =>
+        i === index ? { ...axis, useFirstBelow: true } : axis,
+      );
+    }
+    const edge = (['min', 'max'] as const).find((each) => key.startsWith(squash(EDGES[each])));
+    if (edge) {
+      const heading = readHeading(label.replace(new RegExp(EDGES[edge], 'i'), ''), allowedAxes);
+      if (!heading || heading.unknownUnit) {
+        return invalid(`Row ${row.number}: ${quote(label)} names no condition of this table.`);
+      }
+      const number = parseTypedNumber(value);
+      if (!number.success) return refuse('is not a number');
+      let bound = grid.bounds.find(({ name }) => name === heading.name);
+      if (!bound) grid.bounds.push((bound = { name: heading.name }));
+      bound[edge] = toStored(heading, number.data, context);
+    }
+  }
+  return ok(grid);
+}

@@ -1,0 +1,43 @@
+import { invalid, type Refusal } from '@turboprop/domain';
+import { FIELDS, type FieldName } from './fields.ts';
+import type { ReadGrid } from './read-grid.ts';
+import { kindTitle, type Part } from './slots.ts';
+
+/** Pairs of figures in one row, of which the first can never be the greater. */
+const ORDERED_PAIRS: [FieldName, FieldName][] = [
+  ['v1Kt', 'vrKt'],
+  ['vrKt', 'v2Kt'],
+  ['groundRollFt', 'distanceFt'],
+  ['forwardIn', 'aftIn'],
+  ['takeoffLb', 'rampLb'],
+  ['landingLb', 'takeoffLb'],
+  ['zeroFuelLb', 'takeoffLb'],
+  ['usableFuelLb', 'zeroFuelLb'],
+];
+
+/** Each figure that is greater than one that it cannot exceed. */
+export function outOfOrder({ outputs, data }: Pick<ReadGrid, 'outputs' | 'data'>) {
+  const found: { index: number; cause: string }[] = [];
+  for (const [lesser, greater] of ORDERED_PAIRS) {
+    const [a, b] = [outputs.indexOf(lesser), outputs.indexOf(greater)];
+    if (a < 0 || b < 0) continue;
+    for (let start = 0; start < data.length; start += outputs.length) {
+      if ((data[start + a] ?? -Infinity) <= (data[start + b] ?? Infinity)) continue;
+      const cause = `${FIELDS[lesser].label} is greater than ${FIELDS[greater].label}`;
+      found.push({ index: start + a, cause });
+    }
+  }
+  return found;
+}
+
+/** A chart may have gaps and oddities. A limit may not. */
+export function checkPart(part: Part, grid: ReadGrid): Refusal | undefined {
+  const { axes, data, placeOf } = grid;
+  const title = kindTitle(part);
+  if (axes[0] && axes[0].values.length < 2)
+    return invalid(`${title}: at least two rows are needed.`);
+  const blank = data.indexOf(null);
+  if (blank >= 0) return invalid(`${title}: ${placeOf(blank) ?? 'a cell'} must not be blank.`);
+  const [wrong] = outOfOrder(grid);
+  return wrong && invalid(`${title}: in ${placeOf(wrong.index)}, ${wrong.cause}.`);
+}
