@@ -1,0 +1,59 @@
+import { isaTempC } from '@turboprop/aero';
+import { describe, expect, it } from 'vitest';
+import { positionAt } from '../index.ts';
+import { levelOf, rank, tripOf, wind } from './trips.ts';
+
+const { route } = tripOf('KORD', 'KTEB').survey;
+const column = (nm, levels, rest = {}) => ({
+  ...positionAt(route, nm),
+  reachNm: 150,
+  validAt: '2027-01-06T12:00:00Z',
+  levels,
+  ...rest,
+});
+const WESTERLY = [wind(24_000, 270, 80, -30)];
+const tripWith = (columns) => tripOf('KORD', 'KTEB', { columns });
+const messages = (trip) => rank(trip).flags.map((flag) => flag.message);
+
+describe('winds along a route', () => {
+  it('holds the wind and the ISA deviation below and above the forecast', () => {
+    const levels = [wind(3000, 270, 10), wind(9000, 270, 20, 7), wind(18_000, 270, 50, -25)];
+    const [cell] = tripOf('KORD', 'KTEB', { levels }).air.cells;
+    expect(cell.eastKt[0]).toBeCloseTo(10);
+    expect(cell.eastKt[35]).toBeCloseTo(50);
+    expect(cell.isaDevC[0]).toBeCloseTo(7 - isaTempC(9000));
+    expect(cell.isaDevC[35]).toBeCloseTo(-25 - isaTempC(18_000));
+  });
+
+  it('blends components between stations, nearest weighing most', () => {
+    const columns = [column(0, [wind(0, 350, 40)]), column(200, [wind(0, 10, 40)])];
+    const { cells } = tripWith(columns).air;
+    const eastAt = (nm) => cells.find((cell) => cell.toNm > nm).eastKt[24];
+    expect(eastAt(1)).toBeCloseTo(6.95, 1);
+    expect(eastAt(199)).toBeCloseTo(-6.95, 1);
+    expect(cells.find((cell) => cell.toNm > 100).northKt[24]).toBeCloseTo(-39.4, 1);
+  });
+
+  it('takes zero wind and ISA beyond a station’s reach, and gives the share covered', () => {
+    const trip = tripWith([column(300, WESTERLY)]);
+    expect(trip.air.coverage).toBeCloseTo(300 / route.distanceNm, 6);
+    expect(trip.air.cells[0].eastKt[24]).toBe(0);
+    expect(messages(trip)).toEqual([
+      'Winds cover 47 % of the route. The rest assumes zero wind and ISA.',
+    ]);
+    const { headwindKt } = levelOf(rank(trip), 24_000);
+    expect(headwindKt).toBeGreaterThan(-60);
+    expect(headwindKt).toBeLessThan(-35);
+  });
+
+  it('treats a distant station or an expired forecast as missing', () => {
+    const distant = column(0, WESTERLY, { lat: 30 });
+    const expired = column(300, WESTERLY, { validAt: '2027-01-06T00:00:00Z' });
+    expect(rank(tripWith([distant, expired])).zeroWind).toBe(true);
+  });
+
+  it('says when it assumes ISA for winds with no temperature', () => {
+    const trip = tripWith([column(300, [wind(3000, 270, 20)], { reachNm: 400 })]);
+    expect(messages(trip)).toEqual(['ISA assumed where the winds have no temperatures']);
+  });
+});
