@@ -12,6 +12,7 @@ import { createCycleRouter } from './routes/cycle.ts';
 import { createHealthRouter } from './routes/health.ts';
 import { createRecordsRouter } from './routes/records.ts';
 import { createShareRouter, createSharedReportRouter } from './routes/share.ts';
+import { createWeatherRouter } from './routes/weather.ts';
 import { createWebAppRouter } from './routes/web-app.ts';
 import type { Services } from './services.ts';
 
@@ -43,6 +44,7 @@ export function createApp(services: Services): Express {
   app.use(createCycleRouter(services));
   app.use(createRecordsRouter(services));
   app.use(createShareRouter(services));
+  app.use(createWeatherRouter(services));
 
   app.use(() => {
     throw notFound();

@@ -1,6 +1,7 @@
 import { resolve } from 'node:path';
 import { z } from 'zod';
 import { StartupError } from '@turboprop/db';
+import { feedSettings } from './feeds/settings.ts';
 
 const count = (fallback: number, least = 1) => z.coerce.number().int().min(least).default(fallback);
 const folder = z.string().transform((path) => resolve(path));
@@ -37,6 +38,7 @@ const configSchema = z.object({
   SIGN_IN_LIMIT: count(60),
   /** Per e-mail address, per quarter of an hour. */
   MAGIC_LINK_LIMIT: count(5),
+  ...feedSettings,
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).optional(),
 });
 export type Config = z.infer<typeof configSchema>;

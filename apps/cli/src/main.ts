@@ -1,6 +1,7 @@
 import { Command } from 'commander';
 import { airportCommand } from './commands/airport.ts';
 import { cycleCommand } from './commands/cycle.ts';
+import { decodeCommand } from './commands/decode.ts';
 import { serveCommand } from './commands/serve.ts';
 import { tablesCommand } from './commands/tables.ts';
 
@@ -10,6 +11,7 @@ const program = new Command('turboprop').description(
 
 program.addCommand(airportCommand);
 program.addCommand(cycleCommand);
+program.addCommand(decodeCommand);
 program.addCommand(serveCommand);
 program.addCommand(tablesCommand);
 

@@ -4,6 +4,7 @@ export * from './aircraft.ts';
 export * from './airframe.ts';
 export * from './airport.ts';
 export * from './api.ts';
+export * from './briefing-request.ts';
 export * from './calculation.ts';
 export * from './common.ts';
 export * from './flight-log.ts';

@@ -43,7 +43,13 @@ export type Notam = z.infer<typeof notamSchema>;
 
 const fetched = <T extends z.ZodType>(items: T) =>
   z.discriminatedUnion('status', [
-    z.object({ status: z.literal('fetched'), fetchedAt: instantSchema, items: z.array(items) }),
+    z.object({
+      status: z.literal('fetched'),
+      fetchedAt: instantSchema,
+      items: z.array(items),
+      /** What is missing from the items, where only some of the feeds answered. */
+      note: z.string().optional(),
+    }),
     z.object({ status: z.literal('unavailable'), reason: z.string() }),
   ]);
 
@@ -56,3 +62,9 @@ export const briefingSchema = z.object({
   frequencies: fetched(frequencySchema.extend({ airportIcao: z.string() })),
 });
 export type Briefing = z.infer<typeof briefingSchema>;
+
+export const BRIEFING_ITEMS = ['reports', 'notams', 'winds', 'frequencies'] as const;
+export type BriefingItem = (typeof BRIEFING_ITEMS)[number];
+
+/** The longest that the backend spends on an item: two attempts of 15 s. */
+export const BRIEFING_ITEM_MS = 30_000;

@@ -54,9 +54,11 @@ export function readWind(groups: string[]): ReportedWind {
   const windKt = knots(speed!);
   const gustKt = gust ? knots(gust) : null;
   if (windKt === null || (gust && gustKt === null)) return NO_WIND;
+  // North is 360, so 000 with a speed gives no direction.
+  const variable = direction === 'VRB' || (direction === '000' && windKt > 0);
   const sector = firstMatch(groups, SECTOR);
   return {
-    windDirDeg: direction === 'VRB' ? 'VRB' : Number(direction) <= 360 ? Number(direction) : null,
+    windDirDeg: variable ? 'VRB' : Number(direction) <= 360 ? Number(direction) : null,
     windKt,
     gustKt,
     sectorDeg: sector ? [Number(sector[1]), Number(sector[2])] : null,

@@ -51,14 +51,11 @@ function readTempC(groups: string[], remarks: string): number | null {
 }
 
 function readAltimeterInHg(groups: string[]): number | null {
-  // Where a station gives both, inches are the finer figure.
-  const inches = firstMatch(groups, /(?:^|\/M?\d\d)A(\d{4})$/);
-  const hectopascals = firstMatch(groups, /(?:^|\/M?\d\d)Q(\d{4})$/);
-  return (
-    (inches && plausible('altimeterInHg', Number(inches[1]) / 100)) ??
-    (hectopascals &&
-      plausible('altimeterInHg', convert('pressure', Number(hectopascals[1]), 'hPa', 'inHg'))) ??
-    null
+  const [, unit, digits] = firstMatch(groups, /(?:^|\/M?\d\d)([AQ])(\d{4})$/) ?? [];
+  const value = Number(digits);
+  return plausible(
+    'altimeterInHg',
+    unit === 'A' ? value / 100 : convert('pressure', value, 'hPa', 'inHg'),
   );
 }
 

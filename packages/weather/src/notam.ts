@@ -10,8 +10,8 @@ export interface Notice extends Notam {
 }
 
 const MAX_NOTAM_CHARS = 50_000;
-const NUMBER = String.raw`[A-Z]?\d{1,4}/\d{2,4}`;
-const ICAO_HEADER = new RegExp(String.raw`(${NUMBER}) +NOTAM([NRC])(?: +(${NUMBER}))?`);
+export const NUMBER = String.raw`[A-Z]?\d{1,4}/\d{2,4}`;
+export const ICAO_HEADER = new RegExp(String.raw`(${NUMBER}) +NOTAM([NRC])(?: +(${NUMBER}))?`);
 const DOMESTIC = new RegExp(String.raw`^!\w+ +(${NUMBER}) +(\S+)\s+([\s\S]+)$`);
 const DOMESTIC_TIMES = /\b(\d{10}) ?-\s?(\d{10}\s?(?:EST)?|PERM)(?!\d)/g;
 

@@ -35,8 +35,10 @@ interface Span {
 
 const HEADER =
   /^(?:[\d/-]{10} \d\d:\d\d )?(?:(?:TAF|AMD|COR|RTD) )*([A-Z][A-Z\d]{2,3}) (?:(?:AMD|COR) )?(?:(\d{6})Z? ?)?(?:(\d{4})\/(\d{4})\b)?/;
+/** Bulletins sometimes run two forecasts together. */
+export const NEXT_TAF = /(?<!TAF|:\d\d) (?=TAF (?:AMD |COR )?[A-Z\d]{4} \d{6}Z)/;
 const BEFORE_CHANGE = / (?=FM ?\d|BECM|TEMPO|INTER |PROB\d)/;
-const WIND_LIKE = /^(?!WS).*(KTS?|MPS|KMH)$/;
+const WIND_LIKE = /^(?!WS).*(KTS?|MPS|KMH|\dG\d\d)$/;
 const NOT_A_TAF = 'This is not a TAF. One starts like "TAF KTEB 061120Z 0612/0712"';
 
 function readSpan(from: string | undefined, to: string | undefined, nearMs: number): Span | null {
@@ -94,7 +96,7 @@ const readMaxTemps = (forecast: string, nearMs: number): Taf['maxTemps'] =>
 /** Reads one TAF. `now` supplies the month and year, which the report lacks. */
 export function readTaf(text: string, now: Date): Result<Taf> {
   if (text.length > MAX_REPORT_CHARS) return invalid('This is too long to be one TAF');
-  const raw = tidyReport(text);
+  const raw = tidyReport(text).split(NEXT_TAF)[0]!;
   const header = HEADER.exec(raw);
   if (!header) return invalid(NOT_A_TAF);
   const [head, station, issued, from, to] = header;

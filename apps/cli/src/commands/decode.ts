@@ -1,0 +1,35 @@
+import { Argument, Command } from 'commander';
+
+type Kind = 'metar' | 'taf' | 'notam';
+
+async function decode(kind: Kind, text: string, now?: string) {
+  const [{ invalid }, { readMetar, readNotam, readTaf }, { z }] = await Promise.all([
+    import('@turboprop/domain'),
+    import('@turboprop/weather'),
+    import('zod'),
+  ]);
+  const { iso } = z;
+  const instant = z.union([
+    iso.datetime({ offset: true }),
+    iso.datetime({ offset: true, precision: -1 }),
+    iso.date(),
+  ]);
+  if (now !== undefined && !instant.safeParse(now).success) {
+    return invalid('--now must be an ISO time with its zone, such as 2027-01-06T12:00:00Z', 'now');
+  }
+  return { metar: readMetar, taf: readTaf, notam: readNotam }[kind](
+    text,
+    new Date(now ?? Date.now()),
+  );
+}
+
+export const decodeCommand = new Command('decode')
+  .description('read a METAR, TAF or NOTAM and print one result object')
+  .addArgument(new Argument('<kind>').choices(['metar', 'taf', 'notam']))
+  .argument('<text...>', 'the report')
+  .option('--now <iso>', 'when it is read, which gives a METAR or TAF its month and year')
+  .action(async (kind: Kind, words: string[], { now }: { now?: string }) => {
+    const result = await decode(kind, words.join(' '), now);
+    console.log(JSON.stringify(result));
+    if (!result.success) process.exitCode = 1;
+  });

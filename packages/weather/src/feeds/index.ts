@@ -1,0 +1,11 @@
+// Only the server reads whole feeds. Keeping them apart keeps their parsers out of the phone app.
+export { closuresIn } from '../closure.ts';
+export { hasExpired } from '../notam-review.ts';
+export type { Notice } from '../notam.ts';
+export { DAY_MS, HOUR_MS, MINUTE_MS } from '../time.ts';
+export * from './fb.ts';
+export * from './grib2.ts';
+export * from './notam-feed.ts';
+export * from './report-feed.ts';
+export * from './route-points.ts';
+export * from './wind-columns.ts';
