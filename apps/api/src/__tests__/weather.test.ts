@@ -145,7 +145,7 @@ describe('POST /plans/:id/weather', () => {
   });
 
   it('caches a reply with the time that it was fetched, and never a failure', async () => {
-    configure({ ...feed.env, FEED_CACHE_SECONDS: '300' });
+    configure({ ...feed.env, WINDS_FEED: `${feed.url}/winds?unseen`, FEED_CACHE_SECONDS: '300' });
     feed.set('notam', 404);
     await Promise.all([brief(), brief()]);
     feed.set('notam', 'ok');
