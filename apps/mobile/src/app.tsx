@@ -13,9 +13,11 @@ import { Navigator } from './navigation/navigator.tsx';
 import { DisclaimerScreen } from './screens/onboarding/disclaimer-screen.tsx';
 import { SignInLinkScreen } from './screens/onboarding/sign-in-link-screen.tsx';
 import { watchConnection } from './services/connection';
+import { recallDownloadedCycle } from './services/cycle-storage.ts';
 import { recallDevice } from './services/device.ts';
 import { prepareOfflineStart } from './services/offline-start';
 import { useSignInLink } from './services/sign-in-link';
+import { cycleRecalled } from './store/cycle-slice.ts';
 import { deviceRecalled } from './store/session-slice.ts';
 import { connectionChanged } from './store/status-slice.ts';
 import { createAppStore, useAppDispatch, useAppSelector } from './store/store.ts';
@@ -30,6 +32,9 @@ function Entrance() {
   const device = useAsync(
     useCallback(async () => ok(dispatch(deviceRecalled(await recallDevice()))), [dispatch]),
   );
+  const cycle = useAsync(
+    useCallback(async () => ok(dispatch(cycleRecalled(await recallDownloadedCycle()))), [dispatch]),
+  );
   // No figure may show before the pilot's units are known.
   const settings = useAsync<unknown>(
     useCallback(
@@ -38,7 +43,7 @@ function Entrance() {
     ),
   );
 
-  for (const { result, retry } of [device, settings]) {
+  for (const { result, retry } of [device, cycle, settings]) {
     if (!result) return null;
     if (!result.success) {
       return (

@@ -1,9 +1,10 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { useDispatch, useSelector, useStore } from 'react-redux';
+import { cycleSlice } from './cycle-slice.ts';
 import { sessionSlice } from './session-slice.ts';
 import { statusSlice } from './status-slice.ts';
 
-const reducer = combineSlices(sessionSlice, statusSlice);
+const reducer = combineSlices(cycleSlice, sessionSlice, statusSlice);
 
 export const createAppStore = () => configureStore({ reducer, devTools: false });
 

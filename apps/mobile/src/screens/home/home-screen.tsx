@@ -10,6 +10,7 @@ import { useRecord, useRecordCount } from '../../hooks/use-records.ts';
 import { useSettings } from '../../hooks/use-settings.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { useCycle } from '../../services/cycle.ts';
+import { LostCycleBanner } from '../settings/lost-cycle-banner.tsx';
 import { describeEntitlement } from '../subscription/describe-entitlement.ts';
 import { HomeNotices } from './home-notices.tsx';
 import { Tile } from './tile.tsx';
@@ -38,6 +39,7 @@ export function HomeScreen({ navigation: { navigate } }: ScreenProps<'Home'>) {
         <Words size="small">{`Database ${formatDate(effectiveDate)}`}</Words>
       </Row>
       <HomeNotices />
+      <LostCycleBanner />
       {aircraftCount === 0 && (
         <Card>
           <Words tone="note">

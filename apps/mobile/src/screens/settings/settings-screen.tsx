@@ -12,6 +12,7 @@ import { useTask } from '../../hooks/use-task.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { describeEntitlement } from '../subscription/describe-entitlement.ts';
 import { AccountSection } from './account-section.tsx';
+import { DatabaseSection } from './database-section.tsx';
 
 const THEMES = [
   { value: 'light', label: 'Light' },
@@ -80,6 +81,7 @@ export function SettingsScreen({ navigation: { navigate } }: ScreenProps<'Settin
           onPress={() => navigate('Sync')}
         />
       </Card>
+      <DatabaseSection />
       <AccountSection />
       <Disclaimer />
     </Screen>
