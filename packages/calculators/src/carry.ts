@@ -70,24 +70,27 @@ export const carryNoWeather = (): Carried => ({
   ...atField({ windNorth: 'magnetic', headwind: 0 }),
 });
 
-/** With no runway chosen yet, the runway's fields are blanked. */
-export const carryAirport = (airport: Airport, variationDeg: number, runway?: Runway): Carried => ({
-  ...atField({
+export const carryAirport = (airport: Airport, variationDeg: number): Carried =>
+  atField({
     way: 'elevation',
     altitude: undefined,
     elevation: airport.elevFt ?? undefined,
-    windWay: 'direction',
     variationDeg,
+  });
+
+/**
+ * With no runway, its fields are blanked. The runway decides whether the surface is paved, and the
+ * pilot whether it is wet, so `surface` is the one that the form has now.
+ */
+export const carryRunway = (runway: Runway | undefined, surface: InputValues[string]): Carried => ({
+  ...atField({
+    windWay: 'direction',
     runwayHeadingDeg: runway?.headingDeg,
     runwayNorth: runway ? 'true' : 'magnetic',
     slope: runway?.slopePct ?? null,
+    ...(surface === 'unpaved' && { surface: 'dry' }),
+    ...(runway?.surface === 'unpaved' && { surface: 'unpaved' }),
   }),
   'takeoff.length': runway?.lengthFt,
   'landing.length': runway?.landingFt,
 });
-
-/** The runway decides paved or not. The pilot decides wet or dry. */
-export function carrySurface(runway: Runway | undefined, present: InputValues[string]): Carried {
-  if (runway?.surface === 'unpaved') return atField({ surface: 'unpaved' });
-  return present === 'unpaved' ? atField({ surface: 'dry' }) : {};
-}

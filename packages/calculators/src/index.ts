@@ -10,4 +10,5 @@ export * from './core/form.ts';
 export type { Either, Input, InputGroup, InputValues, NumberInput } from './core/input.ts';
 export * from './history.ts';
 export * from './request.ts';
+export { isStrongHeadwind } from './runway/distance.ts';
 export * from './weight-balance/index.ts';

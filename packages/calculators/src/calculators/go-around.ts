@@ -90,6 +90,7 @@ export const approachClimb: AircraftCalculator<GoAroundInputs & { requiredFtPerN
       'Missed approach',
       number('requiredFtPerNm', 'Required gradient', 'climbGradient', {
         positive: true,
+        anySize: true,
         optional: true,
       }),
     ),

@@ -36,7 +36,7 @@ export const holding: AircraftCalculator<HoldingInputs> = {
     group(
       'Hold',
       either('holdWay', 'Known', {
-        time: ['Time', number('timeMin', 'Time in the hold', 'time', { min: 0 })],
+        time: ['Time', number('timeMin', 'Time in the hold', 'time', { min: 0, anySize: true })],
         fuel: ['Fuel', number('fuelLb', 'Fuel for the hold', 'weight', { min: 0 })],
       }),
     ),

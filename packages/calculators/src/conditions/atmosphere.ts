@@ -35,7 +35,7 @@ export const fieldGroup = (altitude = FIELD_ALTITUDE, oat = FIELD_OAT) =>
     either(
       'altitudeWay',
       'Altitude given as',
-      { pressure: ['Pressure alt', altitude], elevation: ['Elevation', ELEVATION, ALTIMETER] },
+      { pressure: ['Pressure altitude', altitude], elevation: ['Elevation', ELEVATION, ALTIMETER] },
       { carry: 'field.way' },
     ),
     oat,

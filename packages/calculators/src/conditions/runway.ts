@@ -14,12 +14,12 @@ const SURFACES = { dry: 'Dry', wet: 'Wet', contaminated: 'Contaminated', unpaved
 
 /** The distance for landing can be shorter, so the two never carry over to each other. */
 export const lengthInput = (use: RunwayUse) =>
-  number(
-    'runwayLengthFt',
-    use === 'takeoff' ? 'Takeoff distance available' : 'Landing distance available',
-    'runwayLength',
-    { positive: true, max: 30_000, optional: true, carry: `${use}.length` },
-  );
+  number('runwayLengthFt', `Runway for ${use}`, 'runwayLength', {
+    positive: true,
+    max: 30_000,
+    optional: true,
+    carry: `${use}.length`,
+  });
 
 /** `when` says whether the wind and the state of the runway matter. */
 export const runwayGroups = (
@@ -32,7 +32,8 @@ export const runwayGroups = (
     number('slopePct', 'Slope', 'percent', {
       default: 0,
       unknowable: true,
-      hint: 'Uphill is positive. Blank takes the worse of ±1 %.',
+      digits: 2,
+      hint: 'Uphill is +. Blank if unknown.',
       carry: 'field.slope',
       when,
     }),

@@ -16,24 +16,24 @@ const carried = <T extends Input>(input: T): T => ({ ...input, carry: `field.${i
 export const WIND_BY_DIRECTION: Input[] = [
   number('runwayHeadingDeg', 'Runway heading', 'angle', { ...COMPASS, when: steady }),
   choice('runwayNorth', 'Heading is', NORTH, { default: 'magnetic', when: steady }),
-  number('windDirDeg', 'Wind from', 'angle', { ...COMPASS, when: steady }),
-  choice('windNorth', 'Wind is', NORTH, {
-    default: 'magnetic',
+  number('windDirDeg', 'Wind from', 'angle', {
+    ...COMPASS,
     when: steady,
-    hint: 'Tower and ATIS winds are magnetic. METAR and TAF winds are true.',
+    hint: 'ATIS: magnetic. METAR: true.',
   }),
-  number('variationDeg', 'Magnetic variation', 'angle', {
-    min: -180,
-    max: 180,
-    hint: 'East is positive, west negative',
-    when: (values) => steady(values) && values.runwayNorth !== values.windNorth,
-  }),
+  choice('windNorth', 'Wind is', NORTH, { default: 'magnetic', when: steady }),
   number('windKt', 'Wind speed', 'speed', WIND_SPEED),
   number('gustKt', 'Gust', 'speed', { ...WIND_SPEED, optional: true }),
   ...[
     number('sectorFromDeg', 'Varying from', 'angle'),
     number('sectorToDeg', 'Varying to', 'angle'),
   ].map((input) => ({ ...input, ...COMPASS, optional: true, rare: true, when: steady })),
+  number('variationDeg', 'Magnetic variation', 'angle', {
+    min: -180,
+    max: 180,
+    hint: 'East is positive, west negative',
+    when: (values) => steady(values) && values.runwayNorth !== values.windNorth,
+  }),
   toggle('windVariable', 'Variable direction (VRB)'),
 ].map(carried);
 

@@ -28,9 +28,21 @@ function echo(input: Input, value: InputValue, units: UnitPrefs): Row[] {
   }
   if (typeof value !== 'number') return [row(input.label, 'Unknown')];
   const scale = scaleOf(input.quantity, units);
-  const decimals = String(Number(scale.show(value).toFixed(2))).split('.')[1]?.length ?? 0;
+  const decimals =
+    String(Number(scale.show(value).toFixed(input.digits ?? 2))).split('.')[1]?.length ?? 0;
   const digits = input.quantity === 'altimeter' ? scale.digits : decimals;
   return [row(input.label, figure(value, input.quantity, { digits, unit: input.unit }))];
+}
+
+/** No altimeter setting in ordinary weather moves the pressure altitude further from the field. */
+const SAME_FIELD_FT = 1500;
+
+/** An airport's runways say nothing once the pilot has typed the altitude of some other place. */
+function isAt({ elevationFt, pressureAltitudeFt }: InputValues, airfield?: Airfield): boolean {
+  const typedFt = elevationFt ?? pressureAltitudeFt;
+  const fieldFt = airfield?.airport.elevFt ?? undefined;
+  if (typeof typedFt !== 'number' || fieldFt === undefined) return true;
+  return Math.abs(typedFt - fieldFt) <= SAME_FIELD_FT;
 }
 
 /** Names the airport, and labels what its data only estimates for as long as that is in use. */
@@ -51,8 +63,9 @@ function noteAirfield({ airport, runway }: Airfield, values: InputValues, notes:
 export function calculate(
   calculator: Calculator,
   inputs: InputValues,
-  { performance, units = STORED_UNITS, explain, airfield }: CalculateOptions = {},
+  options: CalculateOptions = {},
 ): Result<Answer> {
+  const { performance, units = STORED_UNITS, explain } = options;
   const read = readInputs(calculator, inputs, units);
   if (!read.success) return read;
   const { values, used } = read.data;
@@ -61,6 +74,7 @@ export function calculate(
 
   const trail: Trail = { flags: [], sources: new Set(), working: explain ? [] : undefined };
   if (!usesAircraft(calculator)) trail.sources.add(calculator.source);
+  const airfield = isAt(values, options.airfield) ? options.airfield : undefined;
   const filledFrom = airfield ? [noteAirfield(airfield, values, createNotes(trail, units))] : [];
   const findings = !usesAircraft(calculator)
     ? calculator.solve(checked, createNotes(trail, units))

@@ -1,4 +1,4 @@
-import { formatNumber, parseTypedNumber, scaleOf, type Quantity } from '@turboprop/aero';
+import { parseTypedNumber, quantityText, readQuantity } from '@turboprop/aero';
 import { ok, type Result, type UnitPrefs } from '@turboprop/domain';
 import type { Calculator } from './calculator.ts';
 import {
@@ -26,26 +26,8 @@ export const everyField = (calculator: Calculator): (Input | Either)[] =>
     item.type === 'either' ? [item, ...inputsOf(item)] : item,
   );
 
-const LARGE: Quantity[] = ['weight', 'fuelFlow', 'altitude', 'runwayLength', 'verticalSpeed'];
-const EITHER_SIZE: Quantity[] = ['distance', 'time', 'climbGradient'];
-
-/** Whether "12,500" and "12.500" mean thousands in this field. */
-function sizeOf({ quantity, max }: NumberInput, units: UnitPrefs) {
-  if (quantity === 'altimeter') return units.pressure === 'hPa' ? 'large' : 'small';
-  if (EITHER_SIZE.includes(quantity) || (quantity === 'number' && max === undefined))
-    return undefined;
-  return LARGE.includes(quantity) ? 'large' : 'small';
-}
-
-/** A stored figure as a pilot would type it. */
-function typedText(input: NumberInput, stored: number, units: UnitPrefs): string {
-  const size = sizeOf(input, units);
-  // Three decimals could be read as thousands wherever thousands are possible.
-  const digits = size === 'large' ? 0 : input.quantity === 'angle' || !size ? 4 : 2;
-  const text = formatNumber(scaleOf(input.quantity, units).show(stored), { digits });
-  const trimmed = text.replace(/,/g, '').replace('−', '-');
-  return digits > 0 ? trimmed.replace(/\.?0+$/, '') : trimmed;
-}
+const typedText = ({ quantity, digits }: NumberInput, stored: number, units: UnitPrefs) =>
+  quantityText(stored, quantity, units, digits);
 
 export const optionsOf = (item: ChoiceInput | Either, values: FormValues): Option[] =>
   (item.type === 'either' ? item.ways : item.options).filter((option) => applies(option, values));
@@ -109,9 +91,8 @@ function readNumber(
   if (typeof filled === 'number' && typedText(input, filled, units) === text) {
     return checkInput(input, filled, units);
   }
-  const typed = parseTypedNumber(text, sizeOf(input, units));
-  if (!typed.success) return typed;
-  return checkInput(input, scaleOf(input.quantity, units).store(typed.data), units);
+  const typed = input.anySize ? parseTypedNumber(text) : readQuantity(text, input.quantity, units);
+  return typed.success ? checkInput(input, typed.data, units) : typed;
 }
 
 export interface ReadForm {

@@ -21,6 +21,10 @@ export interface NumberInput extends BaseInput {
   quantity: Quantity;
   /** A fixed unit, for what no setting converts. */
   unit?: string;
+  /** Decimals to keep when the app fills it in, where the quantity's own are too few. */
+  digits?: number;
+  /** It may be tiny or run into thousands, so "12,500" is thousands and "12.500" a decimal. */
+  anySize?: boolean;
   /** What is possible at all. The charts set narrower limits of their own. */
   min?: number;
   max?: number;

@@ -1,4 +1,4 @@
-import { fail, ok, type Flaps, type Refusal, type Result } from '@turboprop/domain';
+import { fail, ok, type Failure, type Flaps, type Refusal, type Result } from '@turboprop/domain';
 import type { Air } from '../conditions/atmosphere.ts';
 import type { RunwayState, RunwayUse } from '../conditions/runway.ts';
 import { figure } from '../core/answer.ts';
@@ -50,13 +50,32 @@ function creditedHeadwindKt(sheet: Worksheet, runway: RunwayCase): number {
   return mostKt;
 }
 
-/** A distance past the end of a correction table is no figure to quote. */
-function inPilotsWords(sheet: Worksheet, refusal: Refusal, distanceFt: number): Refusal {
+const CAP_HINT = 'Less headwind is on the safe side, so the charted maximum may be used.';
+
+/** Whether a refusal is of a headwind beyond the chart, which `capHeadwind` gets past. */
+export const isStrongHeadwind = (error: Failure): error is Extract<Failure, { detail: string }> =>
+  error.kind === 'outsideChart' && error.detail.endsWith(CAP_HINT);
+
+/** A correction table's refusal, in the pilot's terms. */
+function reword(
+  sheet: Worksheet,
+  refusal: Refusal,
+  distanceFt: number,
+  headwindKt: number,
+): Refusal {
   const { error } = refusal;
-  if (error.kind !== 'outsideChart' || error.input !== 'referenceFt') return refusal;
-  if (error.max === undefined || distanceFt <= error.max) return refusal;
-  const longest = sheet.show(FIGURE.runwayAvailable(error.max));
-  return fail({ ...error, detail: `The distance needed is beyond the charted ${longest}.` });
+  if (error.kind !== 'outsideChart') return refusal;
+  const { input, min = 0, max = Infinity } = error;
+  if (input === 'referenceFt' && distanceFt > max) {
+    const longest = sheet.show(FIGURE.runwayAvailable(max));
+    return fail({ ...error, detail: `The distance needed is beyond the charted ${longest}.` });
+  }
+  if (input !== 'headwindKt') return refusal;
+  if (headwindKt > max) return fail({ ...error, detail: `${error.detail} ${CAP_HINT}` });
+  if (headwindKt >= 0) return refusal;
+  const tailwind = sheet.show(figure(-headwindKt, 'speed', { round: 'up' }));
+  const most = sheet.show(FIGURE.speed(Math.max(0, -min)));
+  return fail({ ...error, detail: `Tailwind is ${tailwind}; the chart runs up to ${most}.` });
 }
 
 /** Corrects a distance for a dry, level runway in still air: slope, then wind, then wet. */
@@ -85,7 +104,7 @@ function correct(
     const corrected = (idle ? sheet.aside() : sheet).read(kind, runway, conditions, {
       along: axis,
     });
-    if (!corrected.success) return inPilotsWords(sheet, corrected, distanceFt);
+    if (!corrected.success) return reword(sheet, corrected, distanceFt, runway.headwindKt);
     if (idle) continue;
     distanceFt = corrected.data.correctedFt;
     stages.push([`After ${name.toLowerCase()}`, distanceFt]);

@@ -108,7 +108,7 @@ export const densityAltitude: Tool<FieldInputs> = {
   },
 };
 
-const MACH = number('mach', 'Mach', 'number', { positive: true, max: 0.99 });
+const MACH = number('mach', 'Mach', 'number', { positive: true, max: 0.99, digits: 3 });
 const CAS = number('casKt', 'Calibrated airspeed', 'speed', { positive: true });
 export const TAS = number('tasKt', 'True airspeed', 'speed', { positive: true, max: 1000 });
 const SUPERSONIC = 'This is Mach 1 or more, where these formulas do not hold';

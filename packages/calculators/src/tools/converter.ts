@@ -97,7 +97,7 @@ export const converter: Tool<ConverterInputs> = {
           })),
         },
       ),
-      number('value', 'Value', 'number'),
+      number('value', 'Value', 'number', { anySize: true, digits: 6 }),
       { ...FUEL_DENSITY, when: ({ measure }) => measure === 'fuel' },
     ),
   ],

@@ -16,8 +16,12 @@ import { GROUND_SPEED } from './wind-tools.ts';
 
 const common = { group: 'tools', source: 'Arithmetic' } as const;
 
-const DISTANCE = number('distanceNm', 'Distance', 'distance', { min: 0.1, max: 25_000 });
-const TIME = number('timeMin', 'Time', 'time', { min: 0.1, max: 10_000 });
+const DISTANCE = number('distanceNm', 'Distance', 'distance', {
+  min: 0.1,
+  max: 25_000,
+  anySize: true,
+});
+const TIME = number('timeMin', 'Time', 'time', { min: 0.1, max: 10_000, anySize: true });
 
 interface TripInputs {
   distanceNm?: number;
@@ -102,7 +106,10 @@ export const gradient: Tool<GradientInputs> = {
     group(
       'Gradient',
       either('gradientWay', 'Known', {
-        perNm: ['ft/nm', number('ftPerNm', 'Gradient', 'climbGradient', { min: 0, max: 6000 })],
+        perNm: [
+          'ft/nm',
+          number('ftPerNm', 'Gradient', 'climbGradient', { min: 0, max: 6000, anySize: true }),
+        ],
         percent: ['%', number('gradientPct', 'Gradient', 'percent', { min: 0, max: 100 })],
         angle: ['Angle', ANGLE],
         rate: ['ft/min', RATE],
@@ -188,11 +195,13 @@ const place = (end: 'from' | 'to', title: string) =>
     number(`${end}Lat`, `${title} latitude`, 'angle', {
       min: -90,
       max: 90,
+      digits: 5,
       hint: 'Decimal degrees; south is negative.',
     }),
     number(`${end}Lon`, `${title} longitude`, 'angle', {
       min: -180,
       max: 180,
+      digits: 5,
       hint: 'Decimal degrees; west is negative.',
     }),
   );
