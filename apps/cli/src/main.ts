@@ -1,5 +1,6 @@
 import { Command } from 'commander';
 import { airportCommand } from './commands/airport.ts';
+import { calcCommand } from './commands/calc.ts';
 import { cycleCommand } from './commands/cycle.ts';
 import { decodeCommand } from './commands/decode.ts';
 import { serveCommand } from './commands/serve.ts';
@@ -10,6 +11,7 @@ const program = new Command('turboprop').description(
 );
 
 program.addCommand(airportCommand);
+program.addCommand(calcCommand);
 program.addCommand(cycleCommand);
 program.addCommand(decodeCommand);
 program.addCommand(serveCommand);
