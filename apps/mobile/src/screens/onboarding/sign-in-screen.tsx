@@ -12,6 +12,7 @@ import { useAsync } from '../../hooks/use-async.ts';
 import { useTask } from '../../hooks/use-task.ts';
 import { publicApi } from '../../services/api-client.ts';
 import { useAppSelector } from '../../store/store.ts';
+import { AppleSignIn } from './apple-sign-in.tsx';
 import { Brand } from './brand.tsx';
 
 const client = Platform.OS === 'web' ? 'web' : 'phone';
@@ -73,6 +74,7 @@ export function SignInScreen() {
           detail={`Open the link for ${sentTo} on this device. It works once.`}
         />
       )}
+      {options?.apple && <AppleSignIn options={options.apple} />}
     </Screen>
   );
 }

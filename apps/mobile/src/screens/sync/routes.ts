@@ -1,3 +1,6 @@
-import type { ScreenSpec } from '../../navigation/routes.ts';
+import { defineScreen, type ScreenSpec } from '../../navigation/routes.ts';
+import { SyncScreen } from './sync-screen.tsx';
 
-export const syncScreens: ScreenSpec[] = [];
+export const syncScreens: ScreenSpec[] = [
+  defineScreen({ name: 'Sync', path: 'sync', title: 'Sync', component: SyncScreen }),
+];
