@@ -22,15 +22,21 @@ export type NavdataFile = z.infer<typeof navdataFileSchema>;
 
 const DEFAULT_LIMIT = 20;
 const MOST_WAYPOINTS = 12;
+/** In a route, HFD means the VOR and not the nearby airport that shares its code. */
+const NAVAID_HEAD_START_NM = 50;
 const LONGEST_WAYPOINT_NAME = 60;
 
 /** The words that find an airport: those of its name and its place, less the country. */
 export const airportWords = ({ name, place }: Airport): string[] =>
   searchableWords(`${name} ${place.replace(/,?[^,]*$/, '')}`);
 
-function nearestFirst<T extends LatLon>(places: T[], point: LatLon): T[] {
+function nearestFirst<T extends LatLon>(
+  places: T[],
+  point: LatLon,
+  headStartNm = (_place: T): number => 0,
+): T[] {
   return places
-    .map((place) => ({ place, nm: distanceNm(point, place) }))
+    .map((place) => ({ place, nm: distanceNm(point, place) - headStartNm(place) }))
     .sort((a, b) => a.nm - b.nm)
     .map(({ place }) => place);
 }
@@ -96,12 +102,12 @@ export function openNavdata(file: NavdataFile): Navdata {
 
       const key = codeKey(text);
       const named = codes.span(key).exact.map(airportAt);
-      const exact = [
-        ...navaidKeys().span(key).exact.map(navaidWaypoint),
-        ...named.map(airportWaypoint),
-      ];
+      const navaids = navaidKeys().span(key).exact.map(navaidWaypoint);
+      const exact = nearestFirst([...navaids, ...named.map(airportWaypoint)], near, (each) =>
+        navaids.includes(each) ? NAVAID_HEAD_START_NM : 0,
+      );
       const alike = search(text, MOST_WAYPOINTS).filter((airport) => !named.includes(airport));
-      return [...nearestFirst(exact, near), ...alike.map(airportWaypoint)].slice(0, MOST_WAYPOINTS);
+      return [...exact, ...alike.map(airportWaypoint)].slice(0, MOST_WAYPOINTS);
     },
   };
 }

@@ -86,7 +86,8 @@ describe('waypoints', () => {
   const first = (text, code) => navdata.findWaypoints(text, navdata.airport(code))[0];
 
   it('choose among like idents by distance', () => {
-    expect(first('bos', 'KTEB').name).toMatch(/Boston/);
+    expect(first('bos', 'KTEB').name).toMatch(/^BOS Boston VOR/);
+    expect(first('HFD', 'KTEB').name).toMatch(/^HFD Hartford VOR/);
     expect(first('TRA', 'LSZH').name).toMatch(/^TRA Trasadingen/);
     expect(first('TRA', 'RJAA').lon).toBeGreaterThan(100);
   });

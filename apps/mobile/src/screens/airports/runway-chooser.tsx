@@ -42,6 +42,9 @@ export function RunwayChooser({ label, airport, use, value, onChange }: RunwayCh
 
   return (
     <Stack>
+      <Words size="small" aria-hidden style={styles.label}>
+        Runway
+      </Words>
       <Row wrap gap="xs" role="radiogroup" aria-label={label}>
         {airport.runways.map((runway) => {
           const chosen = runway === listed;
@@ -111,6 +114,7 @@ export function RunwayChooser({ label, airport, use, value, onChange }: RunwayCh
 }
 
 const styles = StyleSheet.create({
+  label: { marginBottom: -SPACE.sm },
   end: {
     flexGrow: 1,
     flexBasis: '22%',
