@@ -29,7 +29,6 @@ export const TARGETS = {
   rangeFlow: within('B maximum range: fuel flow', 7, { rms: 2.5 }),
   trip: within('B whole trips: fuel', 2),
   climb: within('B climb and descent', 7),
-  gradient: within('B net one-engine gradient', 0.4, { absolute: true }),
   climbWeight: within('B climb-limited weight', 2),
   oneEngineRate: within('B one-engine rate of climb', 75, { absolute: true }),
   oneEngineCeiling: within('B one-engine ceiling', 8),

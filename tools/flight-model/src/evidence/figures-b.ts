@@ -26,7 +26,6 @@ const DEPARTURE = { pressureAltitudeFt: 5430, oatC: 28, headwindKt: 9.5 };
 const ARRIVAL = { pressureAltitudeFt: 4732, oatC: 32, headwindKt: 4.7 };
 const EN_ROUTE = { pressureAltitudeFt: 18_000, oatC: -6 };
 const SEA_LEVEL = standardDay(0);
-const NET_MARGIN_PCT = 0.8;
 
 const SPEED_WEIGHTS = [12_500, 12_000, 11_000, 10_000, 9000];
 const speedUse = (weightLb: number) => (weightLb % 2000 === 0 ? 'held out' : 'fitted');
@@ -85,10 +84,12 @@ const netGradient = (
   weightLb: number,
   published: number,
 ) =>
-  figure('gradient', use, `Net gradient, flaps ${flaps}, ${weightLb} lb`, published, {
+  figure('climb', use, `Net gradient, flaps ${flaps}, ${weightLb} lb`, published, {
     unit: '%',
+    step: 0.1,
     model: (aircraft) =>
-      secondSegment(aircraft, flaps, airOf(DEPARTURE), weightLb).gradientPct - NET_MARGIN_PCT,
+      secondSegment(aircraft, flaps, airOf(DEPARTURE), weightLb).gradientPct -
+      aircraft.netMarginPct,
   });
 
 const balked = (

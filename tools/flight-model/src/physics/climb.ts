@@ -1,5 +1,5 @@
 import type { Aircraft } from '../aircraft/aircraft.ts';
-import { airAt, FPS_PER_KT, isaAir, trueKt, warmer, type Air } from './air.ts';
+import { FPS_PER_KT, isaAir, trueKt, warmer, type Air } from './air.ts';
 import { ANTI_ICE, penaltyC } from './anti-ice.ts';
 import type { Rating } from './engine.ts';
 import { CLEAN, excessThrust, ONE_ENGINE, type Configuration } from './forces.ts';
@@ -93,7 +93,7 @@ const nearRunway = (
   weightLb: number,
   antiIce: boolean,
 ) => {
-  const day = airAt(air.altitudeFt, air.oatC + penaltyC('takeoff', antiIce));
+  const day = warmer(air, penaltyC('takeoff', antiIce));
   return steadyClimb(aircraft, configuration, 'takeoff', day, iasKt, weightLb);
 };
 
@@ -109,19 +109,26 @@ export function secondSegment(
   return nearRunway(aircraft, { ...ONE_ENGINE, flaps }, air, v2Kt, weightLb, antiIce);
 }
 
-/** The weight at which the second segment just makes its gradient. It may pass the structural limit. */
-export const climbLimitedWeightLb = (
+/**
+ * The heaviest weight at which one engine climbs at lift-off with the gear down, and makes the
+ * second segment's gradient. It may pass the structural limit.
+ */
+export function climbLimitedWeightLb(
   aircraft: Aircraft,
   flaps: TakeoffFlaps,
   air: Air,
   antiIce = false,
-): number =>
-  highestWhere(
-    (weightLb) =>
-      secondSegment(aircraft, flaps, air, weightLb, antiIce).gradientPct >= SECOND_SEGMENT_PCT,
-    4000,
-    30_000,
-  );
+): number {
+  const gearDown = { ...ONE_ENGINE, flaps, gear: 1 };
+  const climbs = (weightLb: number) => {
+    const { vrKt } = takeoffSpeeds(aircraft, flaps, weightLb);
+    return (
+      nearRunway(aircraft, gearDown, air, vrKt, weightLb, antiIce).gradientPct >= 0 &&
+      secondSegment(aircraft, flaps, air, weightLb, antiIce).gradientPct >= SECOND_SEGMENT_PCT
+    );
+  };
+  return highestWhere(climbs, 4000, 30_000);
+}
 
 export function balkedLanding(aircraft: Aircraft, air: Air, weightLb: number, antiIce = false) {
   const configuration = { engines: 2, flaps: 'down', gear: 1 } as const;

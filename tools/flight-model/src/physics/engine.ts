@@ -28,20 +28,26 @@ function inlet(aircraft: Aircraft, air: Air, tasKt: number) {
   return { delta: air.delta * (1 + aircraft.ramRecovery * ramPressure), theta: air.theta * ram };
 }
 
+/** A rating's share of each thermal limit of maximum cruise. */
+function shares(aircraft: Aircraft, rating: Rating): [hot: number, thin: number] {
+  if (rating === 'max') return [1, 1];
+  if (rating === 'normal') return [aircraft.normalHotShare, aircraft.normalThinShare];
+  const boost = rating === 'singleEngine' ? 1 : aircraft[`${rating}Boost`];
+  return [boost * aircraft.highRpmHotShare, boost * aircraft.highRpmThinShare];
+}
+
 /** One flat-rated engine: the least of its torque limit and two thermal limits. */
 export function availableShp(aircraft: Aircraft, rating: Rating, air: Air, tasKt: number): number {
   const { delta, theta } = inlet(aircraft, air, tasKt);
-  const thermal = Math.min(
-    (aircraft.hotLimitShp *
-      (rating === 'normal' ? aircraft.normalHotRating / aircraft.normalRating : 1) *
-      delta ** (aircraft.hotLimitPressure + aircraft.hotLimitBow * Math.log(delta))) /
-      theta ** aircraft.hotLimitTemperature,
+  const [hot, thin] = shares(aircraft, rating);
+  const hotLapse = aircraft.hotLimitTemperature + aircraft.hotLimitBend * (theta - 1);
+  const hotShp =
+    aircraft.hotLimitShp * delta ** aircraft.hotLimitPressure * (1 - hotLapse * (theta - 1));
+  const thinShp =
     (aircraft.thinLimitShp * delta ** aircraft.thinLimitPressure) /
-      theta ** aircraft.thinLimitTemperature,
-  );
-  const share = rating === 'max' ? 1 : aircraft[`${rating}Rating`];
+    theta ** aircraft.thinLimitTemperature;
   return Math.min(
-    thermal * share * aircraft.engineSize,
+    aircraft.engineSize * Math.min(hot * hotShp, thin * thinShp),
     shpOfTorque(aircraft.airframe.fullTorqueFtLb, rpmOf(aircraft, rating)),
   );
 }

@@ -10,6 +10,8 @@ export interface Configuration {
   flaps: Flaps;
   /** The share of the gear's drag that acts: 0 up, 1 down. */
   gear: number;
+  /** The share of the induced drag that the ground takes away. */
+  groundEffect?: number;
 }
 
 export const CLEAN: Configuration = { engines: 2, flaps: 'up', gear: 0 };
@@ -44,7 +46,7 @@ export function shpForThrust(aircraft: Aircraft, air: Air, tasKt: number, thrust
 
 export function dragCoefficient(
   aircraft: Aircraft,
-  { engines, flaps, gear }: Configuration,
+  { engines, flaps, gear, groundEffect = 0 }: Configuration,
   lift: number,
 ): number {
   const aspectRatio = aircraft.spanFt ** 2 / aircraft.wingAreaSqFt;
@@ -53,7 +55,7 @@ export function dragCoefficient(
     (flaps === 'up' ? 0 : flaps === 'down' ? aircraft.fullFlapDrag : aircraft.approachFlapDrag) +
     gear * aircraft.gearDrag +
     (engines === 1 ? aircraft.featheredDrag : 0) +
-    (lift * lift) / (Math.PI * aspectRatio * aircraft.spanEfficiency)
+    ((1 - groundEffect) * lift * lift) / (Math.PI * aspectRatio * aircraft.spanEfficiency)
   );
 }
 

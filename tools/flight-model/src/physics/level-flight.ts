@@ -1,4 +1,3 @@
-import { isaTempC, temperatureRatio } from '@turboprop/aero';
 import type { CruiseMode } from '@turboprop/domain';
 import type { Aircraft } from '../aircraft/aircraft.ts';
 import { calibratedKt, trueKt, type Air } from './air.ts';
@@ -9,27 +8,16 @@ import { CLEAN, dragLb, excessThrust, ONE_ENGINE, shpForThrust } from './forces.
 import { clamp, highestWhere } from './numeric.ts';
 import { speedForLiftKt } from './speeds.ts';
 
+/** On one engine, level flight takes the least power at about this share of VYSE. */
+const LEAST_POWER_OVER_VYSE = 0.85;
+
 const configurationOf = (rating: Rating) => (rating === 'singleEngine' ? ONE_ENGINE : CLEAN);
 
-/** Each running engine's power in level flight. */
-function requiredShp(
-  aircraft: Aircraft,
-  rating: Rating,
-  air: Air,
-  tasKt: number,
-  weightLb: number,
-) {
-  const configuration = configurationOf(rating);
-  let thrust = dragLb(aircraft, configuration, air, tasKt, weightLb);
-  // On one engine the drag depends a little on the thrust, so the two are settled in turn.
-  for (let pass = 0; configuration.engines === 1 && pass < 8; pass++) {
-    thrust = dragLb(aircraft, configuration, air, tasKt, weightLb, thrust);
-  }
-  return shpForThrust(aircraft, air, tasKt, thrust / configuration.engines);
-}
+/** Each engine's power in level flight on both. */
+const requiredShp = (aircraft: Aircraft, air: Air, tasKt: number, weightLb: number): number =>
+  shpForThrust(aircraft, air, tasKt, dragLb(aircraft, CLEAN, air, tasKt, weightLb) / 2);
 
-function levelAt(aircraft: Aircraft, rating: Rating, air: Air, tasKt: number, weightLb: number) {
-  const shp = requiredShp(aircraft, rating, air, tasKt, weightLb);
+function gauges(aircraft: Aircraft, rating: Rating, air: Air, tasKt: number, shp: number) {
   const rpm = rpmOf(aircraft, rating);
   return {
     torquePct: torquePct(aircraft, shp, rpm),
@@ -50,15 +38,12 @@ const indicatedKt = (aircraft: Aircraft, air: Air, tasKt: number): number =>
 function rangeKt(aircraft: Aircraft, air: Air, weightLb: number): number {
   const low = aircraft.rangeLowKt * air.delta ** aircraft.rangePressure;
   const high = speedForLiftKt(aircraft, weightLb, aircraft.rangeLift);
-  const warmth = air.theta / temperatureRatio(isaTempC(air.altitudeFt));
-  return (
-    ((low ** 4 + high ** 4) ** 0.25 * warmth ** aircraft.rangeTemperature) / Math.sqrt(air.sigma)
-  );
+  return (low ** 4 + high ** 4) ** 0.25 / Math.sqrt(air.sigma);
 }
 
 /**
- * Level flight at a mode's power, or at its speed for maximum range. Close to the ceiling, power is
- * added to keep the climb speed.
+ * Level flight at a mode's power, or at its speed for maximum range. Close to the ceiling on both
+ * engines, power is added to keep the climb speed.
  */
 export function cruise(
   aircraft: Aircraft,
@@ -70,7 +55,9 @@ export function cruise(
   const rating = mode === 'range' ? 'normal' : mode;
   const slowest = trueKt(
     air,
-    mode === 'singleEngine' ? aircraft.airframe.speeds.vyseKt : slowestClimbKt(aircraft),
+    mode === 'singleEngine'
+      ? LEAST_POWER_OVER_VYSE * aircraft.airframe.speeds.vyseKt
+      : slowestClimbKt(aircraft),
   );
   const fastest = fastestKt(aircraft, air);
   const cleanKt = highestWhere(
@@ -78,7 +65,11 @@ export function cruise(
     slowest,
     mode === 'range' ? clamp(rangeKt(aircraft, air, weightLb), slowest, fastest) : fastest,
   );
-  const level = levelAt(aircraft, rating, air, cleanKt, weightLb);
+  const shp =
+    mode === 'singleEngine'
+      ? availableShp(aircraft, rating, air, cleanKt)
+      : requiredShp(aircraft, air, cleanKt, weightLb);
+  const level = gauges(aircraft, rating, air, cleanKt, shp);
   const { lossKt, torque, flow } = antiIce
     ? ANTI_ICE.cruise[mode]
     : { lossKt: 0, torque: 1, flow: 1 };
@@ -98,11 +89,11 @@ const leastHoldingKt = (aircraft: Aircraft, air: Air): number =>
 export function holding(aircraft: Aircraft, air: Air, weightLb: number, antiIce = false) {
   const shp = shpOfTorque(aircraft.holdingTorqueFtLb, aircraft.cruiseRpm);
   const tasKt = highestWhere(
-    (speedKt) => requiredShp(aircraft, 'normal', air, speedKt, weightLb) <= shp,
+    (speedKt) => requiredShp(aircraft, air, speedKt, weightLb) <= shp,
     leastHoldingKt(aircraft, air),
     fastestKt(aircraft, air),
   );
-  const level = levelAt(aircraft, 'normal', air, tasKt, weightLb);
+  const level = gauges(aircraft, 'normal', air, tasKt, requiredShp(aircraft, air, tasKt, weightLb));
   return {
     iasKt: indicatedKt(aircraft, air, tasKt),
     torquePct: level.torquePct,
@@ -114,7 +105,6 @@ export function canHold(aircraft: Aircraft, air: Air, weightLb: number, antiIce:
   const tasKt = leastHoldingKt(aircraft, air);
   const share = antiIce ? ANTI_ICE.cruise.max.torque : 1;
   return (
-    requiredShp(aircraft, 'max', air, tasKt, weightLb) <=
-    share * availableShp(aircraft, 'max', air, tasKt)
+    requiredShp(aircraft, air, tasKt, weightLb) <= share * availableShp(aircraft, 'max', air, tasKt)
   );
 }

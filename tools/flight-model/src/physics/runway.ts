@@ -54,7 +54,8 @@ function segments(aircraft: Aircraft, run: Run<Configuration['flaps']>) {
     climbOut(engines: 1 | 2, fromKt: number, toKt: number, screenFt: number): number {
       const meanKt = (fromKt + toKt) / 2;
       const overGround = 1 - windKt / meanKt;
-      const configuration = { engines, flaps, gear: aircraft.airborneGearShare };
+      const { airborneGearShare: gear, groundEffect } = aircraft;
+      const configuration = { engines, flaps, gear, groundEffect };
       const gradient =
         excessThrust(aircraft, configuration, 'takeoff', air, meanKt, weightLb) -
         slope * overGround;
@@ -66,11 +67,12 @@ function segments(aircraft: Aircraft, run: Run<Configuration['flaps']>) {
 
 function takeoffRun(aircraft: Aircraft, run: Run<TakeoffFlaps>) {
   const { v1Kt, vrKt, v2Kt } = takeoffSpeeds(aircraft, run.flaps, run.weightLb);
-  const parts = segments(aircraft, run);
-  const vr = trueKt(run.air, vrKt);
-  const rotationS = run.flaps === 'up' ? aircraft.rotationUpS : aircraft.rotationApproachS;
-  const rotationFt = rotationS * parts.groundFps(vr);
-  return { ...parts, v1: trueKt(run.air, v1Kt), vr, v2: trueKt(run.air, v2Kt), rotationFt };
+  return {
+    ...segments(aircraft, run),
+    v1: trueKt(run.air, v1Kt),
+    vr: trueKt(run.air, vrKt),
+    v2: trueKt(run.air, v2Kt),
+  };
 }
 
 export function allEngineTakeoff(
@@ -78,8 +80,9 @@ export function allEngineTakeoff(
   run: Run<TakeoffFlaps>,
   screenFt = TAKEOFF_SCREEN_FT,
 ) {
-  const { accelerate, climbOut, groundFps, vr, v2, rotationFt } = takeoffRun(aircraft, run);
-  const groundRollFt = accelerate(vr) + rotationFt;
+  const { accelerate, climbOut, groundFps, vr, v2 } = takeoffRun(aircraft, run);
+  const rotationS = run.flaps === 'up' ? aircraft.rotationUpS : aircraft.rotationApproachS;
+  const groundRollFt = accelerate(vr) + rotationS * groundFps(vr);
   const airFt = aircraft.pullUpS * groundFps(vr) + climbOut(2, vr, v2, screenFt);
   return { groundRollFt, distanceFt: groundRollFt + airFt };
 }
@@ -91,11 +94,10 @@ export function accelerateStopFt(aircraft: Aircraft, run: Run<TakeoffFlaps>): nu
 
 /** Infinite where one engine cannot reach the screen. */
 export function accelerateGoFt(aircraft: Aircraft, run: Run<TakeoffFlaps>): number {
-  const { v1, vr, v2, rotationFt, ...parts } = takeoffRun(aircraft, run);
+  const { v1, vr, v2, ...parts } = takeoffRun(aircraft, run);
   return (
     parts.accelerate(v1) +
     parts.continueOnOne(v1, vr) +
-    rotationFt +
     aircraft.failureDelayS * parts.groundFps(vr) +
     parts.climbOut(1, vr, v2, TAKEOFF_SCREEN_FT)
   );

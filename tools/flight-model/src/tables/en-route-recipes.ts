@@ -4,7 +4,6 @@ import { isaAir, trueKt, warmer } from '../physics/air.ts';
 import { ANTI_ICE, penaltyC } from '../physics/anti-ice.ts';
 import {
   climbRateFpm,
-  LOWEST_FT,
   scheduledClimbKt,
   SERVICE_CEILING_FPM,
   serviceCeilingFt,
@@ -14,9 +13,9 @@ import {
 import { availableShp, rpmOf, torquePct } from '../physics/engine.ts';
 import { canHold, cruise, holding } from '../physics/level-flight.ts';
 import { climbTo, DESCENT_FPM, descentFrom } from '../physics/profile.ts';
-import { antiIceNote, HOTTEST_ISA_DEV_C, spaced, weights, type Recipes } from './recipe.ts';
+import { GRIDS } from './grids.ts';
+import { antiIceNote, type Recipes } from './recipe.ts';
 
-const COLDEST_ISA_DEV_C = -40;
 /** Covers what interpolating a ceiling table can add to the model's ceiling. */
 const CEILING_SLACK_FT = 100;
 
@@ -26,12 +25,6 @@ interface Level {
 }
 
 const airOf = ({ pressureAltitudeFt, isaDevC }: Level) => isaAir(pressureAltitudeFt, isaDevC);
-
-const altitudes = ({ airframe }: Aircraft, ...stretches: [number, number][]) =>
-  spaced(LOWEST_FT, ...stretches, [1000, airframe.ceilingFt]);
-
-const deviations = (coldStepC: number, warmStepC: number) =>
-  spaced(COLDEST_ISA_DEV_C, [coldStepC, 0], [warmStepC, HOTTEST_ISA_DEV_C]);
 
 const below =
   (ceilingFt: typeof serviceCeilingFt, aircraft: Aircraft, antiIce: boolean) =>
@@ -66,7 +59,7 @@ export const EN_ROUTE_RECIPES = {
     const engineRating = rating === 'cruise' ? 'max' : rating;
     const rpm = rpmOf(aircraft, engineRating);
     return {
-      grid: { pressureAltitudeFt: altitudes(aircraft), isaDevC: deviations(4, 2) },
+      grid: GRIDS.torque(aircraft),
       at(point) {
         const day = airOf(point);
         const air = rating === 'cruise' ? day : warmer(day, penaltyC(rating, antiIce));
@@ -92,11 +85,7 @@ export const EN_ROUTE_RECIPES = {
     };
   },
   climb: (aircraft, { antiIce }) => ({
-    grid: {
-      pressureAltitudeFt: altitudes(aircraft, [2000, 10_000]),
-      isaDevC: deviations(10, 5),
-      weightLb: weights(aircraft, 800),
-    },
+    grid: GRIDS.climb(aircraft),
     at: ({ pressureAltitudeFt, isaDevC, weightLb }) =>
       climbTo(aircraft, pressureAltitudeFt, isaDevC, weightLb, antiIce),
     charted: below(serviceCeilingFt, aircraft, antiIce),
@@ -106,35 +95,23 @@ export const EN_ROUTE_RECIPES = {
       ...climbConditions(aircraft, antiIce),
     ],
   }),
-  climbRate(aircraft, { antiIce }) {
-    // The rate jumps where the schedule slows, so each step has a grid line on both sides.
-    const steps = aircraft.airframe.climbSchedule.slice(0, -1).map(({ upToFt }) => upToFt + 1);
-    return {
-      grid: {
-        pressureAltitudeFt: [...altitudes(aircraft), ...steps].sort((a, b) => a - b),
-        isaDevC: deviations(10, 5),
-        weightLb: weights(aircraft, 1000),
-      },
-      at: (point) => ({ rateFpm: climbRateFpm(aircraft, airOf(point), point.weightLb, antiIce) }),
-      charted: below(serviceCeilingFt, aircraft, antiIce),
-      conditions: climbConditions(aircraft, antiIce),
-    };
-  },
+  climbRate: (aircraft, { antiIce }) => ({
+    grid: GRIDS.climbRate(aircraft),
+    at: (point) => ({ rateFpm: climbRateFpm(aircraft, airOf(point), point.weightLb, antiIce) }),
+    charted: below(serviceCeilingFt, aircraft, antiIce),
+    conditions: climbConditions(aircraft, antiIce),
+  }),
   cruise(aircraft, { mode, antiIce }) {
     const single = mode === 'singleEngine';
     const { lossKt, torque, flow } = ANTI_ICE.cruise[mode];
     const fuel = flow === 1 ? 'the same' : percentLess(flow);
     return {
-      grid: {
-        pressureAltitudeFt: altitudes(aircraft, [2000, 20_000]),
-        isaDevC: deviations(10, 5),
-        weightLb: weights(aircraft, 1800),
-      },
+      grid: GRIDS.cruise(aircraft, mode),
       at: (point) => cruise(aircraft, mode, airOf(point), point.weightLb, antiIce),
       charted: below(single ? singleEngineCeilingFt : serviceCeilingFt, aircraft, antiIce),
       conditions: [
         `${CRUISE_POWER[mode]} at ${rpmOf(aircraft, single ? mode : 'normal')} rpm, within VMO and MMO`,
-        'Close to the ceiling, power is added to keep the climb speed',
+        ...(single ? [] : ['Close to the ceiling, power is added to keep the climb speed']),
         ...antiIceNote(
           aircraft,
           antiIce,
@@ -144,11 +121,7 @@ export const EN_ROUTE_RECIPES = {
     };
   },
   holding: (aircraft, { antiIce }) => ({
-    grid: {
-      pressureAltitudeFt: altitudes(aircraft, [2000, 35_000]),
-      isaDevC: deviations(20, 13),
-      weightLb: weights(aircraft, 1000),
-    },
+    grid: GRIDS.holding(aircraft),
     at: (point) => holding(aircraft, airOf(point), point.weightLb, antiIce),
     charted: (point) => canHold(aircraft, airOf(point), point.weightLb, antiIce),
     conditions: [
@@ -158,7 +131,7 @@ export const EN_ROUTE_RECIPES = {
     ],
   }),
   serviceCeiling: (aircraft, { antiIce }) => ({
-    grid: { isaDevC: deviations(4, 2), weightLb: weights(aircraft, 250) },
+    grid: GRIDS.ceiling(aircraft),
     at: ({ isaDevC, weightLb }) => ({
       ceilingFt: serviceCeilingFt(aircraft, isaDevC, weightLb, antiIce),
     }),
@@ -168,7 +141,7 @@ export const EN_ROUTE_RECIPES = {
     ],
   }),
   singleEngineCeiling: (aircraft, { antiIce }) => ({
-    grid: { isaDevC: deviations(5, 4), weightLb: weights(aircraft, 500) },
+    grid: GRIDS.ceiling(aircraft),
     at: ({ isaDevC, weightLb }) => ({
       ceilingFt: singleEngineCeilingFt(aircraft, isaDevC, weightLb, antiIce),
     }),
@@ -178,7 +151,7 @@ export const EN_ROUTE_RECIPES = {
     ],
   }),
   descent: (aircraft, { antiIce }) => ({
-    grid: { pressureAltitudeFt: altitudes(aircraft), isaDevC: deviations(20, 13) },
+    grid: GRIDS.descent(aircraft),
     at: ({ pressureAltitudeFt, isaDevC }) =>
       descentFrom(aircraft, pressureAltitudeFt, isaDevC, antiIce),
     conditions: [

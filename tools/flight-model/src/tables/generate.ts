@@ -31,7 +31,6 @@ const DECIMALS: Partial<Record<ColumnName, number>> = {
   gradientPct: 2,
   torquePct: 1,
   tasKt: 1,
-  iasKt: 1,
   v1Kt: 1,
   vrKt: 1,
   v2Kt: 1,
@@ -47,7 +46,11 @@ const column = (name: ColumnName) => ({
   unit: scaleOf(COLUMNS[name].quantity, STORED_UNITS).unit,
 });
 
-function generateTable(aircraft: Aircraft, kind: TableKind, selectors: Selectors): PerfTable {
+export function generateTable(
+  aircraft: Aircraft,
+  kind: TableKind,
+  selectors: Selectors,
+): PerfTable {
   const { variant } = aircraft.airframe;
   const { axes, outputs } = describeKind(kind);
   const { grid, at, charted, bounds = [], conditions } = recipeFor(aircraft, kind, selectors);

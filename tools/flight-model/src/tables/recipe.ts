@@ -31,26 +31,6 @@ export type Recipes = {
 
 export type AnyRecipe = (aircraft: Aircraft, selectors: Selectors) => Recipe;
 
-/** Axis values from `first`, going up to each stop in its own step. */
-export function spaced(first: number, ...stretches: [step: number, stop: number][]): number[] {
-  const values = [first];
-  for (const [step, stop] of stretches) {
-    while (values.at(-1)! < stop) values.push(Math.min(stop, values.at(-1)! + step));
-  }
-  return values;
-}
-
-export const LIGHTEST_LB = 8000;
-export const HOTTEST_ISA_DEV_C = 37;
-
-/** From the lightest weight to the ramp limit. */
-export const weights = ({ airframe: { limits } }: Aircraft, stepLb: number): number[] =>
-  spaced(LIGHTEST_LB, [stepLb, limits.rampLb]);
-
-/** The same, with a grid line on the takeoff limit. */
-export const runwayWeights = ({ airframe: { limits } }: Aircraft, stepLb: number): number[] =>
-  spaced(LIGHTEST_LB, [stepLb, limits.takeoffLb], [stepLb, limits.rampLb]);
-
 /** Says what anti-ice does to a table, and that A's figure is borrowed. */
 export const antiIceNote = ({ airframe }: Aircraft, antiIce: boolean, effect: string): string[] =>
   antiIce

@@ -1,4 +1,4 @@
-import { isaDeviationC, isaTempC } from '@turboprop/aero';
+import { isaDeviationC } from '@turboprop/aero';
 import type { Aircraft } from '../aircraft/aircraft.ts';
 import { airAt } from '../physics/air.ts';
 import { ANTI_ICE } from '../physics/anti-ice.ts';
@@ -7,7 +7,6 @@ import {
   approachClimbPct,
   balkedLanding,
   climbLimitedWeightLb,
-  LOWEST_FT,
   SECOND_SEGMENT_PCT,
 } from '../physics/climb.ts';
 import { highestWhere } from '../physics/numeric.ts';
@@ -19,21 +18,8 @@ import {
   type LandingFlaps,
   type TakeoffFlaps,
 } from '../physics/speeds.ts';
-import {
-  antiIceNote,
-  HOTTEST_ISA_DEV_C,
-  runwayWeights,
-  spaced,
-  weights,
-  type Recipe,
-  type Recipes,
-} from './recipe.ts';
-
-export const LONGEST_RUNWAY_FT = 12_000;
-/** A field at 10,000 ft stays below this at any plausible altimeter setting. */
-const HIGHEST_FT = 12_000;
-const COLDEST_C = -54;
-const HOTTEST_C = 56;
+import { GRIDS, HOTTEST_ISA_DEV_C, LONGEST_RUNWAY_FT } from './grids.ts';
+import { antiIceNote, type Recipe, type Recipes } from './recipe.ts';
 
 interface Day {
   pressureAltitudeFt: number;
@@ -49,11 +35,6 @@ const UP_TO_HOTTEST = {
   charted: withinLimit,
   bounds: [{ name: 'isaDevC', unit: '°C', max: HOTTEST_ISA_DEV_C }],
 };
-
-const days = (stepFt: number, warmStepC: number) => ({
-  pressureAltitudeFt: spaced(LOWEST_FT, [stepFt, HIGHEST_FT]),
-  oatC: spaced(COLDEST_C, [14, -40], [10, -10], [warmStepC, 50], [6, HOTTEST_C]),
-});
 
 const STILL_AND_LEVEL = 'Dry, level, paved runway in still air';
 const asWarmer = (aircraft: Aircraft, antiIce: boolean) =>
@@ -73,11 +54,11 @@ const landingDistance =
 
 const CORRECTIONS = {
   slopePct: {
-    values: spaced(-2, [0.5, 2]),
+    values: [-2, -1.25, -0.6, 0, 0.5, 1, 1.5, 2],
     conditions: ['Uphill is positive', 'Applied before the wind correction'],
   },
   headwindKt: {
-    values: [-10, -5, 0, 15, 30],
+    values: [-10, 0, 15, 30],
     conditions: [
       `Enter the reported wind: the table credits ${WIND_CREDIT.headwind * 100} % of a headwind and ${WIND_CREDIT.tailwind * 100} % of a tailwind`,
       'Applied after the slope correction',
@@ -85,9 +66,12 @@ const CORRECTIONS = {
   },
 };
 
+/** Far wider than real days, so that the corners around a real one continue its trend. */
+const IMAGINED_OAT_C = [-150, 90] as const;
+
 /**
  * Corrects a distance by as much as the model does on the day that needs that distance at this
- * altitude and weight, or on the charted day that comes nearest.
+ * altitude and weight.
  */
 function correction<Cause extends keyof typeof CORRECTIONS>(
   cause: Cause,
@@ -100,9 +84,8 @@ function correction<Cause extends keyof typeof CORRECTIONS>(
     at(point) {
       const { referenceFt, pressureAltitudeFt, weightLb } = point;
       const runAt = (oatC: number) => ({ air: airAt(pressureAltitudeFt, oatC), weightLb });
-      const hottestC = isaTempC(pressureAltitudeFt) + HOTTEST_ISA_DEV_C + ANTI_ICE.warmerC.takeoff;
       const run = runAt(
-        highestWhere((oatC) => distanceFt(runAt(oatC)) <= referenceFt, COLDEST_C, hottestC),
+        highestWhere((oatC) => distanceFt(runAt(oatC)) <= referenceFt, ...IMAGINED_OAT_C),
       );
       const factor = distanceFt({ ...run, [cause]: point[cause] }) / distanceFt(run);
       return { correctedFt: referenceFt * factor };
@@ -111,21 +94,9 @@ function correction<Cause extends keyof typeof CORRECTIONS>(
   };
 }
 
-const takeoffCorrections = (aircraft: Aircraft) => ({
-  referenceFt: spaced(1000, [500, 6000], [1000, LONGEST_RUNWAY_FT]),
-  pressureAltitudeFt: spaced(LOWEST_FT, [3500, HIGHEST_FT]),
-  weightLb: weights(aircraft, 1200),
-});
-
-const landingCorrections = (aircraft: Aircraft) => ({
-  referenceFt: [400, 2000, 3000, 4000, 6000, LONGEST_RUNWAY_FT],
-  pressureAltitudeFt: spaced(LOWEST_FT, [7000, HIGHEST_FT]),
-  weightLb: weights(aircraft, 3600),
-});
-
 export const RUNWAY_RECIPES = {
   takeoffSpeeds: (aircraft, { flaps }) => ({
-    grid: { weightLb: runwayWeights(aircraft, 500) },
+    grid: GRIDS.speeds(aircraft),
     at: ({ weightLb }) => takeoffSpeeds(aircraft, flaps, weightLb),
     conditions: ['Indicated airspeeds, the same at every altitude and temperature'],
   }),
@@ -135,7 +106,7 @@ export const RUNWAY_RECIPES = {
     const { takeoff, accelerateGo } = ANTI_ICE.warmerC;
     return {
       ...UP_TO_HOTTEST,
-      grid: { ...days(1000, 4), weightLb: runwayWeights(aircraft, 500) },
+      grid: GRIDS.takeoff(aircraft),
       at: (point) => ({ fieldLengthFt: lengthFt(point) }),
       charted: (point) => withinLimit(point) && lengthFt(point) <= LONGEST_RUNWAY_FT,
       conditions: [
@@ -151,12 +122,12 @@ export const RUNWAY_RECIPES = {
     };
   },
   takeoffSlope: (aircraft, { flaps }) =>
-    correction('slopePct', takeoffDistance(aircraft, flaps), takeoffCorrections(aircraft)),
+    correction('slopePct', takeoffDistance(aircraft, flaps), GRIDS.takeoffCorrection(aircraft)),
   takeoffWind: (aircraft, { flaps }) =>
-    correction('headwindKt', takeoffDistance(aircraft, flaps), takeoffCorrections(aircraft)),
+    correction('headwindKt', takeoffDistance(aircraft, flaps), GRIDS.takeoffCorrection(aircraft)),
   takeoffClimbWeight: (aircraft, { flaps, antiIce }) => ({
     ...UP_TO_HOTTEST,
-    grid: days(500, 2),
+    grid: GRIDS.takeoffClimbWeight(),
     at: (point) => ({
       maxWeightLb: Math.min(
         aircraft.airframe.limits.rampLb,
@@ -164,19 +135,19 @@ export const RUNWAY_RECIPES = {
       ),
     }),
     conditions: [
-      `A ${SECOND_SEGMENT_PCT} % gradient at V2 on one engine, gear up, propeller feathered`,
+      `On one engine, propeller feathered: a climb at lift-off with the gear down, and ${SECOND_SEGMENT_PCT} % at V2 with it up`,
       'Charted up to the ramp weight; the structural takeoff limit still applies',
       ...asWarmer(aircraft, antiIce),
     ],
   }),
   stall: (aircraft, { flaps }) => ({
-    grid: { weightLb: runwayWeights(aircraft, 500) },
+    grid: GRIDS.speeds(aircraft),
     at: ({ weightLb }) => ({ stallKcas: stallKcas(aircraft, flaps, weightLb) }),
     conditions: ['Calibrated airspeed, power idle, no ice'],
   }),
   balkedLanding: (aircraft, { antiIce }) => ({
     ...UP_TO_HOTTEST,
-    grid: { ...days(1000, 5), weightLb: weights(aircraft, 1000) },
+    grid: GRIDS.goAround(aircraft),
     at: (point) => balkedLanding(aircraft, airOf(point), point.weightLb, antiIce),
     conditions: [
       `Takeoff power on both engines, gear and flaps down, ${Math.ceil(aircraft.balkedLandingKt)} KIAS`,
@@ -185,7 +156,7 @@ export const RUNWAY_RECIPES = {
   }),
   approachClimb: (aircraft, { antiIce }) => ({
     ...UP_TO_HOTTEST,
-    grid: { ...days(1000, 5), weightLb: weights(aircraft, 800) },
+    grid: GRIDS.goAround(aircraft),
     at: (point) => ({
       gradientPct: approachClimbPct(aircraft, airOf(point), point.weightLb, antiIce),
     }),
@@ -195,18 +166,18 @@ export const RUNWAY_RECIPES = {
     ],
   }),
   landingSpeeds: (aircraft, { flaps }) => ({
-    grid: { weightLb: runwayWeights(aircraft, 500) },
+    grid: GRIDS.speeds(aircraft),
     at: ({ weightLb }) => ({ vrefKt: vrefKt(aircraft, flaps, weightLb) }),
     conditions: ['Indicated airspeed at 50 ft, no ice'],
   }),
   landing: (aircraft, { flaps }) => ({
     ...UP_TO_HOTTEST,
-    grid: { ...days(2000, 10), weightLb: runwayWeights(aircraft, 1000) },
+    grid: GRIDS.landing(aircraft),
     at: (point) => landing(aircraft, { air: airOf(point), weightLb: point.weightLb, flaps }),
     conditions: ['From 50 ft at VREF, maximum braking, no reverse, unfactored', STILL_AND_LEVEL],
   }),
   landingSlope: (aircraft, { flaps }) =>
-    correction('slopePct', landingDistance(aircraft, flaps), landingCorrections(aircraft)),
+    correction('slopePct', landingDistance(aircraft, flaps), GRIDS.landingCorrection(aircraft)),
   landingWind: (aircraft, { flaps }) =>
-    correction('headwindKt', landingDistance(aircraft, flaps), landingCorrections(aircraft)),
+    correction('headwindKt', landingDistance(aircraft, flaps), GRIDS.landingCorrection(aircraft)),
 } satisfies Partial<Recipes>;
