@@ -6,7 +6,7 @@ const project = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/src/__tests__/support/setup.ts'],
   // These ship as ES modules or untranspiled. pnpm keeps each under .pnpm/NAME@VERSION.
   transformIgnorePatterns: [
-    'node_modules/\\.pnpm/(?!.*(react-native|expo|react-navigation|redux|immer|d3-|internmap|metar-taf-parser|rnmapbox|sentry|standard-navigation))',
+    'node_modules/\\.pnpm/(?!.*(react-native|expo|react-navigation|redux|immer|d3-|internmap|rnmapbox|sentry|standard-navigation))',
   ],
 });
 

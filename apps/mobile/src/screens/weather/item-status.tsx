@@ -1,0 +1,52 @@
+import type { BriefingItem } from '@turboprop/domain';
+import { ActivityIndicator } from 'react-native';
+import { Tag } from '../../components/figures.tsx';
+import { Grow, Row } from '../../components/layout.tsx';
+import { Words } from '../../components/words.tsx';
+import { usePalette } from '../../theme/theme.ts';
+import type { ItemResult } from './use-briefing.ts';
+
+const ITEMS: Record<BriefingItem, { title: string; one: string; many: string }> = {
+  reports: { title: 'METAR/TAF', one: 'report', many: 'reports' },
+  notams: { title: 'NOTAM', one: 'notice', many: 'notices' },
+  winds: { title: 'Winds aloft', one: 'place on the route', many: 'places on the route' },
+  frequencies: { title: 'Frequencies', one: 'frequency', many: 'frequencies' },
+};
+
+function detailOf(item: BriefingItem, result: ItemResult | undefined): string {
+  if (!result) return 'Fetching…';
+  if (result.status === 'unavailable') return `Unavailable. ${result.reason}`;
+  const count = result.items.length;
+  const found =
+    count === 0 ? 'None found' : `${count} ${ITEMS[item][count === 1 ? 'one' : 'many']}`;
+  return result.note ? `${found}. ${result.note}` : found;
+}
+
+function markOf(result: ItemResult) {
+  if (result.status === 'unavailable') return { label: 'Failed', tone: 'danger' } as const;
+  return result.note
+    ? ({ label: 'Incomplete', tone: 'caution' } as const)
+    : ({ label: 'Fetched', tone: 'good' } as const);
+}
+
+/** One item of a briefing. Without a `result` it is still being fetched. */
+export function ItemStatus({ item, result }: { item: BriefingItem; result?: ItemResult }) {
+  const { accent } = usePalette();
+  const { title } = ITEMS[item];
+  const mark = result && markOf(result);
+  const detail = detailOf(item, result);
+  return (
+    <Row
+      accessible
+      role="group"
+      aria-live="polite"
+      aria-label={`${title}: ${mark ? `${mark.label}. ` : ''}${detail}`}
+    >
+      <Grow>
+        <Words size="strong">{title}</Words>
+        <Words size="small">{detail}</Words>
+      </Grow>
+      {mark ? <Tag {...mark} /> : <ActivityIndicator color={accent} aria-hidden />}
+    </Row>
+  );
+}
