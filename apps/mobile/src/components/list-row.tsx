@@ -35,16 +35,18 @@ export function ListRow({ title, detail, icon, trailing, onPress, expanded }: Li
 
 interface FoldProps extends Omit<ListRowProps, 'onPress' | 'expanded'> {
   startOpen?: boolean;
+  /** Drops the padding, for rows that bring their own. */
+  flush?: boolean;
   children: ReactNode;
 }
 
 /** A collapsible card. Its children are mounted only while it is open. */
-export function Fold({ startOpen = false, children, ...row }: FoldProps) {
+export function Fold({ startOpen = false, flush, children, ...row }: FoldProps) {
   const [open, setOpen] = useState(startOpen);
   return (
     <Card flush>
       <ListRow {...row} expanded={open} onPress={() => setOpen(!open)} />
-      {open && <Stack style={styles.folded}>{children}</Stack>}
+      {open && (flush ? children : <Stack style={styles.folded}>{children}</Stack>)}
     </Card>
   );
 }

@@ -43,6 +43,7 @@ describe('a table as people save it', () => {
       tabs: csv(ROWS, HEADER, '\t'),
       'CRLF and a byte-order mark': `\ufeff${csv().replaceAll('\n', '\r\n')}\r\n`,
       'a title and empty rows': `Takeoff, flaps up; page 5-12\n\n${csv().replaceAll('\n', '\n,,,\n')}`,
+      'a code fence around it': `\`\`\`csv\n${csv()}\n\`\`\``,
       'a footnote': `${csv()}\n* Add 10 % on grass`,
       'a header repeated for a second page': `${csv(ROWS.slice(0, 2))}\n${csv(ROWS.slice(2))}`,
       'headers in capitals': csv(
@@ -146,6 +147,7 @@ describe('what is wrong or ambiguous', () => {
     [withRow('0,30,12500,35O0'), /^Row 6, column D: Field length "35O0" is not a number/],
     [withRow('0,30,12500,=1+1'), /^Row 6, column D: .* is not a number/],
     [withRow('0,30,12500,1000 m'), /^Row 6, column D: .* not in the unit of its heading/],
+    [withRow('#REF!,30,12500,3500'), /^Row 6, column A: .* is not a number/],
     [withRow('0,,12500,3500'), /^Row 6, column B: OAT is empty/],
     [withRow('0,30,12500,-3500'), /^Row 6, column D: .* cannot be right/],
     [withRow('0,30,12.500,3500'), /^Row 6, column C: .* as a decimal like "-5.5" in row 2/],

@@ -42,11 +42,7 @@ function asGrid({ axes, outputs, data }: Grid): Cells[] {
       ...across.values.map((_, i) => data[(first + i * stride) * outputs.length + output] ?? null),
     ]);
   });
-  return [
-    ...(isSingle ? [[`# ${CELLS}: ${writeHeading(outputs[0]!)}`]] : []),
-    [...headings, corner, ...across.values],
-    ...body,
-  ];
+  return [[...headings, corner, ...across.values], ...body];
 }
 
 export interface ExportOptions {
@@ -63,25 +59,29 @@ function originOf({ data }: Grid, set: ExportOptions['set']): string[] {
   return [`Source: ${set.name}`, `Revision: ${set.revision}`, DISCLAIMER];
 }
 
+/**
+ * The pilot's words stay text in a spreadsheet: they follow a #, on one line, and are quoted
+ * wherever a delimiter could cut off a cell that starts like a formula.
+ */
+function remarkLine(text: string): string {
+  const line = `# ${text.replace(/\s+/g, ' ').trim()}`;
+  return /[,;|] ?[-=+@]|"/.test(line) ? Papa.unparse([[line]], { quotes: true }) : line;
+}
+
 export function exportTable(
   identity: Identity,
   grid: Grid,
   { layout, set }: ExportOptions = {},
 ): string {
   const remarks = [...identityRemarks(identity), ...originOf(grid, set), ...remarksOf(grid)];
-  const rows = layout === 'grid' && grid.axes.length > 1 ? asGrid(grid) : asRows(grid);
-  // The pilot's words stay text: they follow a #, on one line, quoted against any delimiter.
-  const csv = Papa.unparse(
-    [...remarks.map((text) => [`# ${text.replace(/\s+/g, ' ').trim()}`]), ...rows],
-    {
-      newline: '\n',
-      quotes: (cell: unknown) => typeof cell === 'string' && /[;|]/.test(cell),
-    },
-  );
-  return `${csv}\n`;
+  const isGrid = layout === 'grid' && grid.axes.length > 1;
+  if (isGrid && grid.outputs.length === 1)
+    remarks.push(`${CELLS}: ${writeHeading(grid.outputs[0]!)}`);
+  const table = Papa.unparse(isGrid ? asGrid(grid) : asRows(grid), { newline: '\n' });
+  return `${[...remarks.map(remarkLine), table].join('\n')}\n`;
 }
 
-/** "takeoff-up-anti-ice-off-B.csv". */
+/** "takeoff-flaps-up-anti-ice-off-B.csv". */
 export const exportFileName = (identity: Identity): string =>
   `${slotKey(identity)
     .replace('antiIce:true', 'anti-ice-on')

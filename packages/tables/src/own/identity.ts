@@ -7,7 +7,6 @@ import {
   type Variant,
 } from '@turboprop/domain';
 import { squash } from './headings.ts';
-import { readRemarks } from './remarks.ts';
 import { quote, type Row, type Sheet } from './sheet.ts';
 import { kindTitle, selectorsOf, SLOT_KINDS, type Slot, type SlotKind } from './slots.ts';
 
@@ -51,9 +50,11 @@ function statements(sheet: Sheet, trait: Trait): { row: Row; value: string }[] {
   const inColumn =
     column < 0 ? [] : sheet.body.map((row) => ({ row, value: row.cells[column] ?? '' }));
   return [
-    ...readRemarks(sheet).filter((remark) => remark.key === key),
-    ...inColumn.filter(({ value }) => value !== '' && squash(value) !== key),
-  ];
+    ...sheet.remarks
+      .filter((remark) => remark.key === key)
+      .map((row) => ({ row, value: row.value })),
+    ...inColumn,
+  ].filter(({ value }) => value !== '' && squash(value) !== key);
 }
 
 function settle(

@@ -4,7 +4,7 @@ import { FIELDS, type FieldName } from './fields.ts';
 import type { Finding, Grid } from './grid.ts';
 import { identify, type Chosen, type Identity } from './identity.ts';
 import { readGrid, type ReadGrid } from './read-grid.ts';
-import { applyRemarks, readRemarks } from './remarks.ts';
+import { applyRemarks } from './remarks.ts';
 import { checkPart } from './rules.ts';
 import { readSheet, type Sheet } from './sheet.ts';
 import { isPart, shapeOf } from './slots.ts';
@@ -21,7 +21,7 @@ export function openTableFile(text: string, chosen: Chosen = {}): Result<TableFi
   if (!sheet.success) return sheet;
   const identity = identify(chosen, sheet.data);
   if (!identity.success) return identity;
-  const remarks = readRemarks(sheet.data);
+  const { remarks } = sheet.data;
   const stated = (wanted: string) => remarks.find(({ key }) => key === wanted)?.value;
   const name = stated('source');
   const manual = name ? { name, revision: stated('revision') ?? '' } : undefined;
@@ -52,7 +52,7 @@ export function importTable(
   if (!read.success) return read;
   const refusal = isPart(kind) && checkPart(kind, read.data);
   if (refusal) return refusal;
-  const grid = applyRemarks(read.data, readRemarks(sheet), kind, context);
+  const grid = applyRemarks(read.data, sheet.remarks, kind, context);
   if (!grid.success) return grid;
 
   const { findings, placeOf } = read.data;

@@ -1,9 +1,8 @@
 import { invalid, ok, type Refusal, type Result } from '@turboprop/domain';
 import { FIELDS, type FieldName } from './fields.ts';
 import type { Finding } from './grid.ts';
-import { readHeading, squash, writeHeading, type Heading } from './headings.ts';
+import { findUnit, readHeading, squash, writeHeading, type Heading } from './headings.ts';
 import { isIdentityColumn } from './identity.ts';
-import { readRemarks } from './remarks.ts';
 import { columnLetter, quote, refuseCell, type Row, type Sheet } from './sheet.ts';
 import { isTemperature, type Shape } from './slots.ts';
 
@@ -38,14 +37,15 @@ export const refuseUnit = (row: Row, index: number, { name, unknownUnit }: Headi
 /** Many spreadsheets keep the units in a row of their own, under the names. */
 function mergeUnitRow({ header, body }: Sheet, names: readonly FieldName[]) {
   const [next, ...rest] = body;
-  const cells = header.cells.map((cell, i) =>
-    next?.cells[i] ? `${cell} (${next.cells[i]})` : cell,
-  );
-  const isUnitRow =
-    next?.cells.every((cell) => !/\d/.test(cell)) &&
-    cells.some(
-      (cell, i) => next.cells[i] && /\w/.test(next.cells[i]) && readHeading(cell, names)?.unit,
-    );
+  if (!next || next.cells.some((cell) => /\d/.test(cell))) return { header, body };
+  const cells = header.cells.map((cell, index) => {
+    const unit = squash(next.cells[index] ?? '') && next.cells[index]!;
+    return unit && !readHeading(cell, names)?.unit ? `${cell} (${unit})` : cell;
+  });
+  const isUnitRow = cells.some((cell, index) => {
+    const heading = readHeading(cell, names);
+    return heading?.unit && heading.unit === findUnit(heading.name, next.cells[index] ?? '');
+  });
   return isUnitRow ? { header: { ...header, cells }, body: rest } : { header, body };
 }
 
@@ -177,10 +177,10 @@ export function readLayout(sheet: Sheet, shape: Shape): Result<Layout> {
       `Row ${header.number}: this grid needs a column "${FIGURE}" that names each row's figure: ${shape.outputs.map(writeHeading).join(', ')}.`,
     );
   }
-  const remark = readRemarks(sheet).find(({ key }) => key === squash(CELLS));
+  const remark = sheet.remarks.find(({ key }) => key === squash(CELLS));
   const output = remark ? readHeading(remark.value, shape.outputs) : { name: shape.outputs[0]! };
   if (output && !output.unknownUnit) return ok({ ...grid, outputs: output });
   return invalid(
-    `Row ${remark!.row.number}: ${quote(remark!.value)} is not a figure of this table, such as "${writeHeading(shape.outputs[0]!)}".`,
+    `Row ${remark!.number}: ${quote(remark!.value)} is not a figure of this table, such as "${writeHeading(shape.outputs[0]!)}".`,
   );
 }

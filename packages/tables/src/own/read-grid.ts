@@ -23,7 +23,7 @@ function figureRows({ body, findings }: Layout, header: Row): Row[] {
   const prose: Row[] = [];
   const rows = body.filter((row) => {
     if (row.cells[0] === header.cells[0] && row.cells.join() === headerText) return false;
-    const isProse = /^[*(]|^[a-z]{3}/i.test(row.cells[0]!) && !row.cells.slice(1).some(Boolean);
+    const isProse = /^[*(`]|^[a-z]{3}/i.test(row.cells[0]!) && !row.cells.slice(1).some(Boolean);
     if (isProse) prose.push(row);
     return !isProse;
   });

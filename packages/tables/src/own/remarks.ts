@@ -3,26 +3,8 @@ import { invalid, ok, type Result } from '@turboprop/domain';
 import { FIELDS } from './fields.ts';
 import type { Grid } from './grid.ts';
 import { readHeading, squash, toStored, writeHeading, type UnitContext } from './headings.ts';
-import { quote, type Row, type Sheet } from './sheet.ts';
+import { quote, type Remark } from './sheet.ts';
 import { mayUseFirstBelow, shapeOf, type SlotKind } from './slots.ts';
-
-/** A line such as "# Flaps: approach", in one cell or in two. */
-export interface Remark {
-  row: Row;
-  label: string;
-  /** The label, squashed. */
-  key: string;
-  value: string;
-}
-
-export function readRemarks({ remarks }: Sheet): Remark[] {
-  return remarks.flatMap((row) => {
-    const [first, ...rest] = row.cells.filter(Boolean);
-    const [label, ...afterColon] = first!.split(':');
-    const value = [afterColon.join(':').trim(), ...rest].filter(Boolean).join(', ');
-    return value ? [{ row, label: label!, key: squash(label!), value }] : [];
-  });
-}
 
 const USE_FIRST = 'Below the chart use first';
 const EDGES = { min: 'Lowest', max: 'Highest' } as const;
@@ -49,8 +31,9 @@ export function applyRemarks(
 ): Result<Grid> {
   const grid: Grid = { axes, outputs, data, bounds: [], conditions: [] };
   const { allowedAxes } = shapeOf(kind);
-  for (const { row, label, key, value } of remarks) {
-    const refuse = (cause: string) => invalid(`Row ${row.number}: ${quote(value)} ${cause}.`);
+  for (const { number: row, label, key, value } of remarks) {
+    if (value === '') continue;
+    const refuse = (cause: string) => invalid(`Row ${row}: ${quote(value)} ${cause}.`);
     if (key === 'condition') grid.conditions.push(value);
     if (key === squash(USE_FIRST)) {
       const name = readHeading(value, allowedAxes)?.name;
@@ -64,7 +47,7 @@ export function applyRemarks(
     if (edge) {
       const heading = readHeading(label.replace(new RegExp(EDGES[edge], 'i'), ''), allowedAxes);
       if (!heading || heading.unknownUnit) {
-        return invalid(`Row ${row.number}: ${quote(label)} names no condition of this table.`);
+        return invalid(`Row ${row}: ${quote(label)} names no condition of this table.`);
       }
       const number = parseTypedNumber(value);
       if (!number.success) return refuse('is not a number');

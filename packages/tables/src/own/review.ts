@@ -10,8 +10,8 @@ import { isPart, isTemperature, shapeOf, type Slot } from './slots.ts';
 import { findTrendBreaks, median } from './trend.ts';
 
 const MOST_CELLS_NAMED = 10;
-/** A manual and the model may differ by this factor. Beyond it, suspect the unit. */
-const FURTHEST_RATIO = 1.6;
+/** A larger table was not typed by hand, and would take a phone many seconds to search. */
+const MOST_CELLS_SEARCHED = 20_000;
 const HOTTEST = { oatC: 65, isaDevC: 50 };
 
 const UNIT_SUSPECTS: Partial<Record<Quantity, string>> = {
@@ -57,8 +57,10 @@ function differencesOf({ outputs, data }: Grid, modelled: Review['modelled']): D
 }
 
 function wrongUnit(name: FieldName, ratio: number): Finding[] {
-  if (ratio < FURTHEST_RATIO && ratio > 1 / FURTHEST_RATIO) return [];
   const { label, quantity } = FIELDS[name];
+  // A manual may differ this much from the model. Manuals define runway lengths in several ways.
+  const furthest = quantity === 'runwayLength' ? 2.2 : 1.6;
+  if (ratio < furthest && ratio > 1 / furthest) return [];
   const suspects = UNIT_SUSPECTS[quantity];
   const times = formatNumber(ratio, { digits: 2 });
   return [
@@ -136,6 +138,9 @@ function suspectCells(
   units: UnitPrefs,
 ): Finding[] {
   const { axes, outputs, data } = grid;
+  if (data.length > MOST_CELLS_SEARCHED) {
+    return [{ level: 'note', message: 'This table is too large to search for typing errors.' }];
+  }
   const points = pointsOf(axes);
   const where = (index: number) => {
     const place = placeOf(index);

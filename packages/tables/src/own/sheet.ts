@@ -3,7 +3,7 @@ import { invalid, ok, type Refusal, type Result } from '@turboprop/domain';
 import Papa from 'papaparse';
 import { FIELDS, type FieldName } from './fields.ts';
 import { MAX_CELLS } from './grid.ts';
-import { readHeading } from './headings.ts';
+import { readHeading, squash } from './headings.ts';
 
 export const MAX_FILE_BYTES = 5 * 1024 * 1024;
 export const FILE_TOO_LARGE = 'This file is larger than 5 MB, which is more than any table needs.';
@@ -20,10 +20,18 @@ export interface Row {
   cells: string[];
 }
 
+/** A title, or a line such as "# Flaps: approach" in one cell or in two. */
+export interface Remark extends Row {
+  label: string;
+  /** The label, squashed. */
+  key: string;
+  value: string;
+}
+
 /** A file or a paste, cut into cells. */
 export interface Sheet {
   /** Titles and notes: all that is above the header, and rows that start with #. */
-  remarks: Row[];
+  remarks: Remark[];
   header: Row;
   /** The rows below the header, without the empty ones. */
   body: Row[];
@@ -41,7 +49,9 @@ export const quote = (text: string): string =>
   `"${text.length > 40 ? `${text.slice(0, 40)}…` : text}"`;
 
 const ALL_FIELDS = Object.keys(FIELDS) as FieldName[];
-const isRemark = (cells: string[]) => cells.find(Boolean)?.startsWith('#');
+/** A spreadsheet's #REF! or ##### stands where a figure should be, so it starts no remark. */
+const isRemark = (cells: string[]) =>
+  /^#(?!#+$|[A-Z/0]+[!?]$|N\/A$)/.test(cells.find(Boolean) ?? '');
 
 const isFigures = (cells: string[]) =>
   cells.filter((cell) => /^[-−]?\d[\d\s.,]*$/.test(cell)).length > Math.max(1, cells.length / 2);
@@ -57,18 +67,28 @@ function headerScore(cells: string[]): number {
   return named > 0 && filled.length > 1 ? named + filled.length / 100 : 0;
 }
 
-const split = (text: string, delimiter: string, rows: number) => {
-  const { data, errors } = Papa.parse<string[]>(text, { delimiter, newline: '\n', preview: rows });
-  const trim = (cell: string) => cell.trim().replace(/^"(.*)"$/, '$1');
-  return { rows: data.map((cells) => cells.map(trim)), errors };
-};
+const split = (text: string, delimiter: string, rows: number) =>
+  Papa.parse<string[]>(text, { delimiter, newline: '\n', preview: rows });
+
+/** A space before a quoted cell hides its quotation marks from the parser. */
+const tidy = (cells: string[]) => cells.map((cell) => cell.trim().replace(/^"(.*)"$/, '$1'));
+
+/** A remark is prose, so it is put together again where the delimiter cut it. */
+function toRemark(row: Row, untidy: string[], delimiter: string): Remark {
+  const filled = row.cells.flatMap((cell, index) => (cell === '' ? [] : [index]));
+  const [first, ...rest] = untidy.slice(filled[0], filled[filled.length - 1]! + 1);
+  const [label, ...afterColon] = first!.split(':');
+  const start = afterColon.join(':');
+  const value = [...(start.trim() ? [start] : []), ...rest].join(delimiter).trim();
+  return { ...row, label: label!, key: squash(label!), value };
+}
 
 /** Titles and decimal commas defeat a guess by counting, so the header decides the delimiter. */
 function findHeader(text: string) {
   let best = { score: 0, delimiter: '', index: 0 };
   for (const delimiter of DELIMITERS) {
-    split(text.slice(0, TOP.characters), delimiter, TOP.rows).rows.forEach((cells, index) => {
-      const score = headerScore(cells);
+    split(text.slice(0, TOP.characters), delimiter, TOP.rows).data.forEach((cells, index) => {
+      const score = headerScore(tidy(cells));
       if (score > best.score) best = { score, delimiter, index };
     });
   }
@@ -90,19 +110,20 @@ export function readSheet(saved: string): Result<Sheet> {
   }
   // Allows for an empty row after each row of the largest table.
   const mostRows = 2 * MAX_CELLS + TOP.rows;
-  const { rows, errors } = split(text, found.delimiter, mostRows + 1);
+  const { data: rows, errors } = split(text, found.delimiter, mostRows + 1);
   if (rows.length > mostRows) return invalid(TOO_MANY_CELLS);
   if (errors[0]) {
     return invalid(`Row ${(errors[0].row ?? 0) + 1}: a quotation mark is misplaced or not closed.`);
   }
-  const header = { number: found.index + 1, cells: rows[found.index]! };
+  const header = { number: found.index + 1, cells: tidy(rows[found.index]!) };
   const sheet: Sheet = { remarks: [], header, body: [] };
-  rows.forEach((cells, index) => {
-    if (index === found.index || !cells.some(Boolean)) return;
-    const list = index < found.index || isRemark(cells) ? sheet.remarks : sheet.body;
-    list.push({ number: index + 1, cells });
+  rows.forEach((untidy, index) => {
+    const row = { number: index + 1, cells: tidy(untidy) };
+    if (index === found.index || !row.cells.some(Boolean)) return;
+    if (index > found.index && !isRemark(row.cells)) sheet.body.push(row);
+    else sheet.remarks.push(toRemark(row, untidy, found.delimiter));
   });
-  const stray = sheet.remarks.find(({ cells }) => isFigures(cells));
+  const stray = sheet.remarks.find(({ cells }) => !isRemark(cells) && isFigures(cells));
   if (stray) {
     return invalid(
       `Row ${stray.number}: figures stand above the header, which is row ${header.number}.`,

@@ -1,10 +1,11 @@
-import { unitPrefsSchema, type Settings, type UnitPrefs } from '@turboprop/domain';
+import { type Settings, type UnitPrefs } from '@turboprop/domain';
 import { FailureBanner } from '../../components/banner.tsx';
 import { Choice } from '../../components/choice.tsx';
 import { Disclaimer } from '../../components/disclaimer.tsx';
 import { Card, Grow, Row, Section } from '../../components/layout.tsx';
 import { ListRow } from '../../components/list-row.tsx';
 import { Screen } from '../../components/screen.tsx';
+import { UnitChoice } from '../../components/unit-choice.tsx';
 import { useEntitlement } from '../../hooks/use-entitlement.ts';
 import { useSyncStatus } from '../../hooks/use-records.ts';
 import { useSettings, useUpdateSettings } from '../../hooks/use-settings.ts';
@@ -30,14 +31,11 @@ export function SettingsScreen({ navigation: { navigate } }: ScreenProps<'Settin
 
   const unitChoice = (name: keyof UnitPrefs, label: string) => (
     <Grow>
-      <Choice
+      <UnitChoice
+        name={name}
         label={label}
-        options={unitPrefsSchema.shape[name].options.map((value) => ({
-          value,
-          label: name === 'temperature' ? `°${value}` : value,
-        }))}
-        value={units[name]}
-        onChange={(value) => save({ units: { ...units, [name]: value } })}
+        units={units}
+        onChange={(next) => save({ units: next })}
       />
     </Grow>
   );

@@ -1,0 +1,106 @@
+import { STORED_UNITS, type UnitPrefs } from '@turboprop/domain';
+import {
+  gridOf,
+  importTable,
+  reviewTable,
+  slotTitle,
+  withGrid,
+  type Grid,
+  type TableFile,
+} from '@turboprop/tables/own';
+import { useMemo, useState } from 'react';
+import { Action } from '../../components/action.tsx';
+import { Banner, FailureBanner } from '../../components/banner.tsx';
+import { Grow, Row, Section, Stack } from '../../components/layout.tsx';
+import { Screen } from '../../components/screen.tsx';
+import { UnitChoice } from '../../components/unit-choice.tsx';
+import { Words } from '../../components/words.tsx';
+import { useAccount } from '../../hooks/use-account.tsx';
+import { useUnits } from '../../hooks/use-settings.ts';
+import { useTask } from '../../hooks/use-task.ts';
+import type { OpenedSet } from './open-set.tsx';
+import { TablePreview } from './table-preview.tsx';
+
+const UNIT_TITLES = { weight: 'Weight', temperature: 'Temperature', length: 'Runway length' };
+
+interface ImportReviewProps extends OpenedSet {
+  file: TableFile;
+  onBack: () => void;
+  onSaved: () => void;
+}
+
+/** The preview of a file, or the reason that it is refused. Nothing is stored until Save. */
+export function ImportReview({ set, modelled, file, onBack, onSaved }: ImportReviewProps) {
+  const { records } = useAccount();
+  const units = useUnits();
+  const { busy, error, run } = useTask();
+  const [assumed, setAssumed] = useState(STORED_UNITS);
+  const [noted, setNoted] = useState<Grid>();
+  const imported = useMemo(
+    () => importTable(file, modelled.airframe, assumed),
+    [file, modelled, assumed],
+  );
+  const review = useMemo(
+    () => imported.success && reviewTable(file, imported.data, modelled, units),
+    [file, imported, modelled, units],
+  );
+  const grid = imported.success ? (noted ?? imported.data.grid) : undefined;
+  const asksUnits =
+    assumed !== STORED_UNITS || (imported.success && imported.data.unitless.length > 0);
+
+  function assume(next: UnitPrefs) {
+    setAssumed(next);
+    setNoted(undefined);
+  }
+
+  async function save(checked: Grid) {
+    const saved = await run(() => records.save('tableSet', withGrid(set, file, checked)));
+    if (saved.success) onSaved();
+  }
+
+  return (
+    <Screen
+      footer={
+        <>
+          {error && <FailureBanner error={error} />}
+          <Row>
+            <Grow>
+              <Action label="Change the input" onPress={onBack} />
+            </Grow>
+            {grid && (
+              <Grow>
+                <Action kind="primary" label="Save table" busy={busy} onPress={() => save(grid)} />
+              </Grow>
+            )}
+          </Row>
+        </>
+      }
+    >
+      <Stack gap="xs">
+        <Words size="heading">{slotTitle(file)}</Words>
+        <Words size="small">
+          {gridOf(set, file) ? `Replaces the table in ${set.name}` : `Goes into ${set.name}`}
+        </Words>
+      </Stack>
+      {!imported.success && (
+        <Banner tone="danger" message={imported.error.message} detail="Nothing was changed." />
+      )}
+      {asksUnits && (
+        <Section label="Columns that name no unit">
+          {(['weight', 'temperature', 'length'] as const).map((name) => (
+            <UnitChoice
+              key={name}
+              name={name}
+              label={UNIT_TITLES[name]}
+              units={assumed}
+              onChange={assume}
+            />
+          ))}
+        </Section>
+      )}
+      {grid && review && (
+        <TablePreview slot={file} grid={grid} review={review} onChange={setNoted} />
+      )}
+    </Screen>
+  );
+}
