@@ -3,6 +3,7 @@ import { airportCommand } from './commands/airport.ts';
 import { calcCommand } from './commands/calc.ts';
 import { cycleCommand } from './commands/cycle.ts';
 import { decodeCommand } from './commands/decode.ts';
+import { rankCommand } from './commands/rank.ts';
 import { serveCommand } from './commands/serve.ts';
 import { tablesCommand } from './commands/tables.ts';
 
@@ -14,6 +15,7 @@ program.addCommand(airportCommand);
 program.addCommand(calcCommand);
 program.addCommand(cycleCommand);
 program.addCommand(decodeCommand);
+program.addCommand(rankCommand);
 program.addCommand(serveCommand);
 program.addCommand(tablesCommand);
 

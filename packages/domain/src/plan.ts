@@ -28,6 +28,7 @@ export const planEndSchema = z.object({
 export type PlanEnd = z.infer<typeof planEndSchema>;
 
 export const MAX_TYPED_WINDS = 60;
+export const MAX_TERRAIN_FT = 30_000;
 
 const typedWindsSchema = z
   .array(windLevelSchema)
@@ -42,7 +43,7 @@ export const cruiseOptionsSchema = z.object({
   antiIce: z.boolean(),
   extraFuelLb: z.number().min(0),
   /** Raises the highest route elevation. */
-  terrainFt: z.number().max(30_000).optional(),
+  terrainFt: z.number().max(MAX_TERRAIN_FT).optional(),
   swapDirections: z.boolean(),
   /** Typed winds for the whole route. They replace the forecast. */
   winds: typedWindsSchema.optional(),

@@ -1,4 +1,4 @@
-import { EARTH_RADIUS_NM } from '@turboprop/aero';
+import { EARTH_RADIUS_NM, fromWindVector, isaTempC } from '@turboprop/aero';
 import type { WindColumn, WindLevel } from '@turboprop/domain';
 import {
   passageOf,
@@ -10,7 +10,7 @@ import {
   type Passage,
 } from './leg-geometry.ts';
 import type { Route, RouteLeg } from './route.ts';
-import { LEVEL_COUNT, toAirColumn, type AirColumn } from './wind-column.ts';
+import { atAltitude, LEVEL_COUNT, toAirColumn, type AirColumn } from './wind-column.ts';
 
 export type Winds =
   | { kind: 'none' }
@@ -201,4 +201,27 @@ export function buildAirField(route: Route, winds: Winds): AirField {
     coverage: any ? 1 - uncoveredNm / route.distanceNm : 0,
     lacksTemperatures,
   };
+}
+
+/** The covered stretches' mean wind and temperature at each altitude, in whole figures. */
+export function meanWinds(air: AirField, altitudesFt: readonly number[]): WindLevel[] {
+  const covered = air.cells.filter((cell) => cell.covered);
+  const lengths = covered.map((cell) => cell.toNm - cell.fromNm);
+  return altitudesFt.map((altitudeFt) => {
+    const mean = (row: 'eastKt' | 'northKt' | 'isaDevC') =>
+      atAltitude(
+        weightedMean(
+          covered.map((cell) => cell[row]),
+          lengths,
+        ),
+        altitudeFt,
+      );
+    const wind = fromWindVector({ eastKt: mean('eastKt'), northKt: mean('northKt') });
+    return {
+      altitudeFt,
+      windDirDeg: Math.round(wind.windDirDeg),
+      windKt: Math.round(wind.windKt),
+      tempC: air.lacksTemperatures ? undefined : Math.round(isaTempC(altitudeFt) + mean('isaDevC')),
+    };
+  });
 }

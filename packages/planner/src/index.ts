@@ -1,6 +1,6 @@
-export { buildAirField, type AirField, type Winds } from './air-field.ts';
+export { buildAirField, meanWinds, type AirField, type Winds } from './air-field.ts';
 export { describeExclusion, EXCLUSION_REASONS, exclusionDetail } from './exclusion.ts';
-export { describeChoice, LB_PER_MINUTE, type Flight, type Phase } from './flight.ts';
+export { describeChoice, type Flight, type Phase } from './flight.ts';
 export { describeReserve, type Reserve } from './fuel-budget.ts';
 export * from './learning.ts';
 export { isAssignable, LEVEL_TAGS, takesOddLevels, type LevelTag } from './level-tags.ts';
@@ -10,7 +10,7 @@ export * from './profile.ts';
 export { rankAltitudes, type ExcludedLevel, type Ranking } from './ranking.ts';
 export * from './route.ts';
 export { surveyRoute, terrainProfile, type Survey, type TerrainPoint } from './survey.ts';
-export { describeFactors, tripSources } from './trip-flags.ts';
+export { tripSources } from './trip-flags.ts';
 export type { Factors, Trip } from './trip.ts';
 export * from './rank-request.ts';
 export * from './advice/advice.ts';
@@ -21,4 +21,4 @@ export {
   describeOutcomes,
   type ForecastOutcome,
 } from './advice/forecast-check.ts';
-export { describeHeldLow, describeMargin, spareHeadwindKt } from './advice/margins.ts';
+export { describeHeldLow, describeMargin, findHeldLow, spareHeadwindKt } from './advice/margins.ts';

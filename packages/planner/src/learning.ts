@@ -1,3 +1,4 @@
+import { formatNumber } from '@turboprop/aero';
 import type { AircraftConfig, FlightLog } from '@turboprop/domain';
 import type { Factors } from './trip.ts';
 
@@ -69,3 +70,10 @@ export function learnFactors(
     otherTables: own.filter((log) => !sameTables(log)),
   };
 }
+
+/** "+3.8" for 1.038. */
+export const percentOff = (factor: number): string =>
+  formatNumber((factor - 1) * 100, { digits: 1, signed: true });
+
+export const describeFactors = ({ speed, flow }: Factors): string =>
+  `speed ${percentOff(speed)} %, fuel flow ${percentOff(flow)} %`;

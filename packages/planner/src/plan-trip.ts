@@ -3,6 +3,7 @@ import {
   invalid,
   ok,
   STORED_UNITS,
+  type Briefing,
   type FlightLog,
   type FlightPrediction,
   type PlanEnd,
@@ -47,8 +48,8 @@ export const surveyPlan = (
 
 /** Typed winds replace the forecast. */
 export function planWinds(
-  { briefing, etd }: Pick<RoutedPlan, 'briefing' | 'etd'>,
-  typed: RoutedPlan['cruise']['winds'],
+  { briefing, etd }: { briefing?: Pick<Briefing, 'sample' | 'winds'>; etd: string },
+  typed?: RoutedPlan['cruise']['winds'],
 ): Winds {
   if (typed?.length) return { kind: 'typed', levels: typed };
   if (briefing?.winds.status !== 'fetched') return { kind: 'none' };

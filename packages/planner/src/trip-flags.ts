@@ -4,7 +4,8 @@ import { heldAxisNotes, sourceLabel } from '@turboprop/tables';
 import type { AirField } from './air-field.ts';
 import type { Flyer } from './flyer.ts';
 import { reserveChart, type FuelBudget } from './fuel-budget.ts';
-import { highestElevationFt, takeoffWeightLb, type Factors, type Trip } from './trip.ts';
+import { describeFactors } from './learning.ts';
+import { highestElevationFt, takeoffWeightLb, type Trip } from './trip.ts';
 import { atAltitude } from './wind-column.ts';
 
 const caution = (code: string, message: string): Flag => ({ level: 'caution', code, message });
@@ -56,12 +57,6 @@ function heldFlags({ performance, units }: Trip, { reserve }: FuelBudget, { held
       heldAxisNotes(chart, [...axes], units).map((text) => `${chart.title}. ${text}`),
   );
   return [...new Set(messages)].map((message) => note('heldAxis', message));
-}
-
-/** "speed −1.2 %, fuel flow +3.8 %". */
-export function describeFactors({ speed, flow }: Factors): string {
-  const percent = (factor: number) => formatNumber((factor - 1) * 100, { digits: 1, signed: true });
-  return `speed ${percent(speed)} %, fuel flow ${percent(flow)} %`;
 }
 
 /** What a pilot must be told with any figure from this trip. */

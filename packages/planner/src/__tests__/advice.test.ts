@@ -10,6 +10,7 @@ import {
   describeComparison,
   describeHeldLow,
   describeOutcomes,
+  findHeldLow,
   highlightsOf,
   isAssignable,
   neighboursOf,
@@ -38,7 +39,7 @@ describe('why the best level wins', () => {
     const replaced = perNm * (a.cruise.distanceNm - b.cruise.distanceNm);
     expect(compareLevels(a, b).parts.climb).toBeCloseTo(slopes - replaced, 6);
     expect(describeComparison(a, b, STORED_UNITS)).toMatch(
-      /^FL240 takes \d+ min longer and burns \d+ lb \w+\. It loses mainly because its wind is 5\d kt worse\.$/,
+      /^FL240 takes \d+ min longer and burns \d+ lb \w+\. It loses mainly because the wind is 5\d kt worse\.$/,
     );
   });
 
@@ -57,7 +58,7 @@ describe('if ATC holds the flight low', () => {
   it('finds the lowest level that keeps the reserve, and the knot of headwind that breaks it', () => {
     const trip = tripOf('KTEB', 'KORD', { fuelLb: 2750 });
     const ranking = rank(trip);
-    const { heldLow } = advise(trip, ranking);
+    const heldLow = findHeldLow(trip, ranking);
     const { altitudeFt } = heldLow.flight;
     const keptAt = (headwindKt) =>
       altitudesOf(rank({ ...trip, forecastError: { headwindKt, isaDevC: 0 } }).options);

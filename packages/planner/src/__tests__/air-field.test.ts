@@ -1,6 +1,6 @@
 import { isaTempC } from '@turboprop/aero';
 import { describe, expect, it } from 'vitest';
-import { positionAt } from '../index.ts';
+import { meanWinds, positionAt } from '../index.ts';
 import { levelOf, rank, tripOf, wind } from './trips.ts';
 
 const { route } = tripOf('KORD', 'KTEB').survey;
@@ -41,6 +41,7 @@ describe('winds along a route', () => {
     expect(messages(trip)).toEqual([
       'Winds cover 47 % of the route. The rest assumes zero wind and ISA.',
     ]);
+    expect(meanWinds(trip.air, [24_000])).toEqual(WESTERLY);
     const { headwindKt } = levelOf(rank(trip), 24_000);
     expect(headwindKt).toBeGreaterThan(-60);
     expect(headwindKt).toBeLessThan(-35);

@@ -1,10 +1,10 @@
+import { formatLevel } from '@turboprop/aero';
 import { planningModeSchema, type PlanningMode } from '@turboprop/domain';
 import type { Flight } from '../flight.ts';
 import { isAssignable } from '../level-tags.ts';
 import { rankAltitudes, type Ranking } from '../ranking.ts';
 import type { Trip } from '../trip.ts';
 import { rankWrongForecasts, type WrongForecast } from './forecast-check.ts';
-import { heldLow, type HeldLow } from './margins.ts';
 import { bestStepClimb } from './step-climb.ts';
 
 /** The levels worth pointing out in a ranking. */
@@ -30,10 +30,7 @@ export function highlightsOf({ options }: Ranking): Highlights | undefined {
 }
 
 /** The same trip in each power mode. Every mode has the same reserve, so none fails alone. */
-export function rankModes(
-  trip: Trip,
-  ranking: Ranking,
-): { mode: PlanningMode; ranking: Ranking }[] {
+function rankModes(trip: Trip, ranking: Ranking): { mode: PlanningMode; ranking: Ranking }[] {
   return planningModeSchema.options.flatMap((mode) => {
     if (mode === trip.cruise.mode) return [{ mode, ranking }];
     const other = rankAltitudes({ ...trip, cruise: { ...trip.cruise, mode } });
@@ -41,11 +38,24 @@ export function rankModes(
   });
 }
 
+const MODE_WORDS: Record<PlanningMode, string> = {
+  normal: 'Normal cruise power',
+  max: 'Maximum cruise power',
+  range: 'Maximum range power',
+};
+
+export function describeModes(modes: Advice['modes']): string {
+  const [winner] = modes
+    .flatMap(({ mode, ranking }) => ranking.options.slice(0, 1).map((flight) => ({ mode, flight })))
+    .sort((a, b) => a.flight.score - b.flight.score);
+  return winner
+    ? `${MODE_WORDS[winner.mode]} at ${formatLevel(winner.flight.altitudeFt)} scores best of all.`
+    : 'No power mode leaves a level.';
+}
+
 /** The advice that takes a search. It costs several rankings, so a screen may show it a moment later. */
 export interface Advice {
   modes: ReturnType<typeof rankModes>;
-  /** Missing when no level is left. */
-  heldLow?: HeldLow;
   /** Present when it beats the best single level. */
   stepClimb?: Flight;
   wrongForecasts: WrongForecast[];
@@ -54,11 +64,9 @@ export interface Advice {
 /** With `assignableOnly`, the step climb uses and must beat only levels that ATC can assign. */
 export function advise(trip: Trip, ranking: Ranking, assignableOnly = false): Advice {
   const rival = assignableOnly ? ranking.options.find(isAssignable) : ranking.options[0];
-  const anyLevel = ranking.options.length > 0;
   return {
     modes: rankModes(trip, ranking),
-    heldLow: anyLevel ? heldLow(trip, ranking) : undefined,
     stepClimb: rival && bestStepClimb(trip, ranking, rival, assignableOnly),
-    wrongForecasts: anyLevel ? rankWrongForecasts(trip) : [],
+    wrongForecasts: rankWrongForecasts(trip),
   };
 }

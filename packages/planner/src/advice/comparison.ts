@@ -1,6 +1,7 @@
 import { formatLevel, formatNumber, formatQuantity } from '@turboprop/aero';
 import type { UnitPrefs } from '@turboprop/domain';
-import { LB_PER_MINUTE, scoreOf, type Flight } from '../flight.ts';
+import { EXCLUSION_REASONS } from '../exclusion.ts';
+import { scoreOf, type Flight } from '../flight.ts';
 import type { Ranking } from '../ranking.ts';
 import { LEVEL_STEP_FT } from '../wind-column.ts';
 
@@ -15,10 +16,7 @@ export type ScorePart = keyof typeof SCORE_PARTS;
 
 /** Why one level scores above another. Positive is worse than the base. The parts add up to the whole. */
 export interface Comparison {
-  altitudeFt: number;
   score: number;
-  timeMin: number;
-  fuelLb: number;
   parts: Record<ScorePart, number>;
 }
 
@@ -42,13 +40,7 @@ export function compareLevels(base: Flight, other: Flight): Comparison {
   const speed = -perKnot * change((flight) => flight.tasKt);
   const flow = bothCruise ? cruiseNm * change(hourlyCost) * mean((each) => 1 / groundKt(each)) : 0;
   const score = other.score - base.score;
-  return {
-    altitudeFt: other.altitudeFt,
-    score,
-    timeMin: other.timeMin - base.timeMin,
-    fuelLb: other.fuelLb - base.fuelLb,
-    parts: { wind, speed, flow, climb: score - wind - speed - flow },
-  };
+  return { score, parts: { wind, speed, flow, climb: score - wind - speed - flow } };
 }
 
 /** The ranked levels 2,000 ft under and over the best, as ATC would offer; failing that, 1,000 ft. */
@@ -60,40 +52,64 @@ export function neighboursOf({ options }: Ranking): Flight[] {
   return [at(-2) ?? at(-1), at(2) ?? at(1)].filter((flight) => flight !== undefined);
 }
 
-/** "takes 3 min longer and burns 40 lb less". */
-export function describeDifference(
-  { timeMin, fuelLb }: { timeMin: number; fuelLb: number },
-  units: UnitPrefs,
-): string {
-  const minutes = Math.abs(timeMin);
-  const time = `${formatNumber(minutes, { digits: minutes < 9.95 ? 1 : 0 })} min`;
-  const fuel = formatQuantity(Math.abs(fuelLb), 'weight', units);
-  const timeWords =
-    minutes < 0.05 ? 'takes as long' : timeMin > 0 ? `takes ${time} longer` : `saves ${time}`;
-  const fuelWords = fuel.startsWith('0 ')
-    ? 'burns the same'
-    : `burns ${fuel} ${fuelLb > 0 ? 'more' : 'less'}`;
-  return `${timeWords} and ${fuelWords}`;
+/** How `other` differs from `base`: "takes 3 min longer and burns 40 lb less". */
+export function describeDifference(base: Flight, other: Flight, units: UnitPrefs): string {
+  const minutes = Math.abs(other.timeMin - base.timeMin);
+  const time = `${formatNumber(minutes, { digits: minutes < 0.95 ? 1 : 0 })} min`;
+  const fuel = formatQuantity(Math.abs(other.fuelLb - base.fuelLb), 'weight', units);
+  const timeChange = other.timeMin > base.timeMin ? `takes ${time} longer` : `saves ${time}`;
+  const fuelChange = `burns ${fuel} ${other.fuelLb > base.fuelLb ? 'more' : 'less'}`;
+  return [
+    minutes < 0.05 ? 'takes as long' : timeChange,
+    fuel.startsWith('0 ') ? 'burns the same' : fuelChange,
+  ].join(' and ');
 }
 
-/** One sentence on why `other` loses to the best level. */
-export function describeComparison(best: Flight, other: Flight, units: UnitPrefs): string {
-  const comparison = compareLevels(best, other);
-  const level = formatLevel(other.altitudeFt);
-  const difference = `${level} ${describeDifference(comparison, units)}`;
-  if (comparison.score < LB_PER_MINUTE / 10) return `${difference}: as good as a tie.`;
+/** Scores closer than this are as good as a tie. */
+const TIE = 1;
+
+/** The part that costs `other` most against the best: "the wind is 12 kt worse". */
+function mainLoss(best: Flight, other: Flight, units: UnitPrefs): string {
+  const { parts } = compareLevels(best, other);
+  const [main] = (Object.keys(parts) as ScorePart[]).sort((a, b) => parts[b] - parts[a]);
   const knots = (value: number) => `${formatNumber(value, { digits: value < 1 ? 1 : 0 })} kt`;
-  const causes: Record<ScorePart, () => string> = {
-    wind: () => `its wind is ${knots(other.headwindKt - best.headwindKt)} worse`,
-    speed: () => `its true airspeed is ${knots(best.tasKt - other.tasKt)} lower`,
-    flow: () =>
-      `its fuel flow is ${formatQuantity(other.fuelFlowLbPerHr - best.fuelFlowLbPerHr, 'fuelFlow', units)} higher`,
-    climb: () =>
+  const flow = other.fuelFlowLbPerHr - best.fuelFlowLbPerHr;
+  return {
+    wind: `the wind is ${knots(other.headwindKt - best.headwindKt)} worse`,
+    speed: `true airspeed is ${knots(best.tasKt - other.tasKt)} lower`,
+    flow: `fuel flow is ${formatQuantity(flow, 'fuelFlow', units)} higher`,
+    climb:
       other.altitudeFt > best.altitudeFt
         ? 'the longer climb does not pay back'
-        : 'its climb and descent gain less',
+        : 'the shorter descent saves less',
+  }[main!];
+}
+
+/** What `other` costs against the best level, and why. */
+export function describeComparison(best: Flight, other: Flight, units: UnitPrefs): string {
+  const difference = `${formatLevel(other.altitudeFt)} ${describeDifference(best, other, units)}`;
+  return other.score - best.score < TIE
+    ? `${difference}: as good as a tie.`
+    : `${difference}. It loses mainly because ${mainLoss(best, other, units)}.`;
+}
+
+/** Why the best level is best, in brief: what holds it up from below, and down from above. */
+export function describeLead(ranking: Ranking, units: UnitPrefs): string {
+  const { options, excluded } = ranking;
+  const best = options[0]!;
+  const neighbours = neighboursOf(ranking);
+  const side = (way: 1 | -1, word: string, limit: string) => {
+    const rival = neighbours.find((flight) => (flight.altitudeFt - best.altitudeFt) * way > 0);
+    if (rival) return `At ${formatLevel(rival.altitudeFt)} ${mainLoss(best, rival, units)}.`;
+    const next = excluded.find(
+      (level) => level.altitudeFt === best.altitudeFt + way * LEVEL_STEP_FT,
+    );
+    return next
+      ? `The next level ${word} is excluded: ${EXCLUSION_REASONS[next.kind].toLowerCase()}.`
+      : limit;
   };
-  const { parts } = comparison;
-  const [main] = (Object.keys(parts) as ScorePart[]).sort((a, b) => parts[b] - parts[a]);
-  return `${difference}. It loses mainly because ${causes[main!]()}.`;
+  return [
+    side(-1, 'down', 'The terrain allows nothing lower.'),
+    side(1, 'up', 'The ceiling allows nothing higher.'),
+  ].join(' ');
 }

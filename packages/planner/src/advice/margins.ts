@@ -35,7 +35,8 @@ export interface HeldLow {
   limitedByFuel: boolean;
 }
 
-export function heldLow(trip: Trip, ranking: Ranking): HeldLow {
+/** The ranking must have a level. */
+export function findHeldLow(trip: Trip, ranking: Ranking): HeldLow {
   const flight = ranking.options.reduce((low, each) =>
     each.altitudeFt < low.altitudeFt ? each : low,
   );
@@ -66,9 +67,5 @@ export function describeHeldLow(held: HeldLow, best: Flight, units: UnitPrefs): 
     : `The reserve holds down to ${level}, the lowest level ranked.`;
   const margin = describeMargin(flight, held.spareHeadwindKt, units);
   if (flight === best) return `${opening} It has ${margin}.`;
-  const difference = {
-    timeMin: flight.timeMin - best.timeMin,
-    fuelLb: flight.fuelLb - best.fuelLb,
-  };
-  return `${opening} It ${describeDifference(difference, units)}, and has ${margin}.`;
+  return `${opening} It ${describeDifference(best, flight, units)}, and has ${margin}.`;
 }

@@ -1,0 +1,26 @@
+import { Command } from 'commander';
+import { openPerformance, tablesOption } from '../performance.ts';
+
+export const rankCommand = new Command('rank')
+  .description('rank cruise altitudes: one JSON request per input line, one result per output line')
+  .addOption(tablesOption)
+  .addHelpText(
+    'after',
+    `
+Example:
+  echo '{"variant":"A","from":"KTEB","to":"KBOS","zeroFuelWeightLb":11000,"fuelLb":2500,"taxiFuelLb":100}' | turboprop rank`,
+  )
+  .action(async ({ tables }: { tables?: string }) => {
+    const [{ bundledCycle }, { answerRanking }, { answerJsonLines }] = await Promise.all([
+      import('@turboprop/bundled-data'),
+      import('@turboprop/planner'),
+      import('../json-lines.ts'),
+    ]);
+    const sources = {
+      performanceOf: await openPerformance(tables),
+      navdata: await bundledCycle.navdata(),
+      terrain: await bundledCycle.terrain(),
+      now: new Date(),
+    };
+    await answerJsonLines((request) => answerRanking(request, sources));
+  });

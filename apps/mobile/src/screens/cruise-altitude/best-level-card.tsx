@@ -1,0 +1,84 @@
+import { formatDuration, formatLevel } from '@turboprop/aero';
+import type { CruiseChoice } from '@turboprop/domain';
+import {
+  describeDifference,
+  describeHeldLow,
+  describeLead,
+  findHeldLow,
+  type Flight,
+  type Highlights,
+  type Ranking,
+  type Trip,
+} from '@turboprop/planner';
+import { useMemo } from 'react';
+import { StyleSheet } from 'react-native';
+import { Stat } from '../../components/figures.tsx';
+import { Card, Row, SectionLabel, Stack } from '../../components/layout.tsx';
+import { Words } from '../../components/words.tsx';
+import { ChooseAction } from './choose-action.tsx';
+import { fuelLeft, fuelUsed, isSameChoice } from './figures.ts';
+import { LevelTags } from './level-tags.tsx';
+
+interface BestLevelCardProps {
+  trip: Trip;
+  ranking: Ranking;
+  highlights: Highlights;
+  choice: CruiseChoice | undefined;
+  onChoose: (flight: Flight) => void;
+}
+
+/** The best level, why it is best, and what it costs if ATC says no. */
+export function BestLevelCard({ trip, ranking, highlights, choice, onChoose }: BestLevelCardProps) {
+  const { best, bestAssignable } = highlights;
+  const { units } = trip;
+  const held = useMemo(() => findHeldLow(trip, ranking), [trip, ranking]);
+  const burn = fuelUsed(best.fuelLb, units);
+  const left = fuelLeft(best.landingFuelLb, units);
+  const chooser = (flight: Flight) => (
+    <ChooseAction
+      name={formatLevel(flight.altitudeFt)}
+      chosen={isSameChoice(flight, choice)}
+      onPress={() => onChoose(flight)}
+    />
+  );
+
+  return (
+    <Card>
+      <Row wrap style={styles.spread}>
+        <Stat hero label="Best level" value={formatLevel(best.altitudeFt)} />
+        <Stack gap="xs" style={styles.figures}>
+          <Words size="heading">
+            {formatDuration(best.timeMin)} · {burn.value} {burn.unit}
+          </Words>
+          <Words size="small">
+            Lands with {left.value} {left.unit}
+          </Words>
+        </Stack>
+      </Row>
+      {best.tags.length > 0 && (
+        <Row wrap gap="xs">
+          <LevelTags flight={best} />
+        </Row>
+      )}
+      <Words>{describeLead(ranking, units)}</Words>
+      {chooser(best)}
+      <Stack gap="xs">
+        <SectionLabel>If ATC says no</SectionLabel>
+        {bestAssignable !== best && (
+          <Words>
+            {bestAssignable
+              ? `${formatLevel(bestAssignable.altitudeFt)} is the best with no direction or RVSM tag. It ${describeDifference(best, bestAssignable, units)}.`
+              : 'Every level that is left has a direction or RVSM tag.'}
+          </Words>
+        )}
+        <Words>{describeHeldLow(held, best, units)}</Words>
+      </Stack>
+      {bestAssignable && bestAssignable !== best && chooser(bestAssignable)}
+    </Card>
+  );
+}
+
+const styles = StyleSheet.create({
+  spread: { justifyContent: 'space-between', alignItems: 'flex-end' },
+  figures: { flexShrink: 1 },
+});

@@ -1,0 +1,41 @@
+import { formatLevel } from '@turboprop/aero';
+import type { UnitPrefs } from '@turboprop/domain';
+import { EXCLUSION_REASONS, exclusionDetail, type ExcludedLevel } from '@turboprop/planner';
+import { StyleSheet } from 'react-native';
+import { Grow, Row, Stack } from '../../components/layout.tsx';
+import { Fold } from '../../components/list-row.tsx';
+import { Words } from '../../components/words.tsx';
+
+interface ExcludedLevelsProps {
+  excluded: readonly ExcludedLevel[];
+  units: UnitPrefs;
+}
+
+export function ExcludedLevels({ excluded, units }: ExcludedLevelsProps) {
+  if (excluded.length === 0) return null;
+  const kinds = [...new Set(excluded.map((level) => level.kind))];
+  return (
+    <Fold
+      title={`${excluded.length} excluded ${excluded.length === 1 ? 'level' : 'levels'}`}
+      detail={kinds.map((kind) => EXCLUSION_REASONS[kind]).join(' · ')}
+    >
+      {kinds.map((kind) => (
+        <Stack key={kind} gap="xs">
+          <Words size="strong">{EXCLUSION_REASONS[kind]}</Words>
+          {excluded
+            .filter((level) => level.kind === kind)
+            .map((level) => (
+              <Row key={level.altitudeFt} accessible style={styles.row}>
+                <Words style={styles.level}>{formatLevel(level.altitudeFt)}</Words>
+                <Grow>
+                  <Words tone="note">{exclusionDetail(level, units)}</Words>
+                </Grow>
+              </Row>
+            ))}
+        </Stack>
+      ))}
+    </Fold>
+  );
+}
+
+const styles = StyleSheet.create({ row: { alignItems: 'flex-start' }, level: { minWidth: 68 } });

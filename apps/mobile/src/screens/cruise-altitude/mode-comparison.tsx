@@ -1,0 +1,50 @@
+import { formatLevel, formatNumber } from '@turboprop/aero';
+import type { UnitPrefs } from '@turboprop/domain';
+import { describeModes, type Advice, type Ranking } from '@turboprop/planner';
+import { DataTable } from '../../components/data-table.tsx';
+import { Fold } from '../../components/list-row.tsx';
+import { Words } from '../../components/words.tsx';
+import { fuelUsed, hoursAndMinutes, MODE_LABELS } from './figures.ts';
+
+function cellOf({ options, excluded }: Ranking, altitudeFt: number, units: UnitPrefs): string {
+  const flight = options.find((each) => each.altitudeFt === altitudeFt);
+  if (!flight) {
+    const { kind } = excluded.find((level) => level.altitudeFt === altitudeFt) ?? {};
+    return kind === 'fuel' ? 'Short of fuel' : 'Excluded';
+  }
+  const mark = flight === options[0] ? 'Best ' : '';
+  return `${hoursAndMinutes(flight.timeMin)} · ${fuelUsed(flight.fuelLb, units).value}\n${mark}${formatNumber(flight.score)}`;
+}
+
+function ModeTable({ modes, units }: { modes: Advice['modes']; units: UnitPrefs }) {
+  const flights = modes.flatMap(({ ranking }) => ranking.options);
+  const altitudes = [...new Set(flights.map((flight) => flight.altitudeFt))].sort((a, b) => b - a);
+  if (altitudes.length === 0) return null;
+  return (
+    <>
+      <Words size="small">Time in h:min and fuel in {units.weight}, over the score.</Words>
+      <DataTable
+        columns={[
+          { title: 'Level', flex: 0.72 },
+          ...modes.map(({ mode }) => ({ title: MODE_LABELS[mode] })),
+        ]}
+        rows={altitudes.map((altitudeFt) => ({
+          strong: modes.some(({ ranking }) => ranking.options[0]?.altitudeFt === altitudeFt),
+          cells: [
+            formatLevel(altitudeFt),
+            ...modes.map(({ ranking }) => cellOf(ranking, altitudeFt, units)),
+          ],
+        }))}
+      />
+    </>
+  );
+}
+
+/** Every level in all three power modes. */
+export function ModeComparison({ modes, units }: { modes?: Advice['modes']; units: UnitPrefs }) {
+  return (
+    <Fold title="All three power modes" detail={modes ? describeModes(modes) : 'Comparing…'}>
+      {modes && <ModeTable modes={modes} units={units} />}
+    </Fold>
+  );
+}

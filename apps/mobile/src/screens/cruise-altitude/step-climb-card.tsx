@@ -1,0 +1,37 @@
+import { formatLevel, formatNumber } from '@turboprop/aero';
+import type { UnitPrefs } from '@turboprop/domain';
+import { describeChoice, describeDifference, type Flight } from '@turboprop/planner';
+import { Row, Section } from '../../components/layout.tsx';
+import { Words } from '../../components/words.tsx';
+import { ChooseAction } from './choose-action.tsx';
+import { LevelTags } from './level-tags.tsx';
+
+interface StepClimbCardProps {
+  flight: Flight;
+  /** The single level that it beats. */
+  rival: Flight;
+  units: UnitPrefs;
+  chosen: boolean;
+  onChoose: (flight: Flight) => void;
+}
+
+export function StepClimbCard({ flight, rival, units, chosen, onChoose }: StepClimbCardProps) {
+  return (
+    <Section label="A step climb does better">
+      <Words size="heading" tone="accent">
+        {describeChoice(flight)}
+      </Words>
+      <Words>
+        Against {formatLevel(rival.altitudeFt)} all the way, it{' '}
+        {describeDifference(rival, flight, units)}, and scores{' '}
+        {formatNumber(rival.score - flight.score)} better.
+      </Words>
+      {flight.tags.length > 0 && (
+        <Row wrap gap="xs">
+          <LevelTags flight={flight} />
+        </Row>
+      )}
+      <ChooseAction name="the step climb" chosen={chosen} onPress={() => onChoose(flight)} />
+    </Section>
+  );
+}
