@@ -10,6 +10,8 @@ const LARGE: Quantity[] = [
   'altitude',
   'runwayLength',
   'distance',
+  'gallons',
+  'litres',
   'verticalSpeed',
   'torque',
 ];

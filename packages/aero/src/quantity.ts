@@ -52,6 +52,8 @@ const SCALES = {
   altitude: fixed('ft'),
   arm: fixed('in', 2),
   distance: fixed('nm'),
+  gallons: fixed('US gal'),
+  litres: fixed('L'),
   speed: fixed('kt'),
   verticalSpeed: fixed('ft/min'),
   time: fixed('min'),

@@ -7,7 +7,7 @@ const FORMAT = 'turboprop-aircraft';
 const VERSION = 1;
 
 /** Room for about 40,000 configurations. */
-export const MAX_AIRCRAFT_FILE_BYTES = 64_000_000;
+export const MAX_AIRCRAFT_FILE_MB = 64;
 
 const headerSchema = z.object({ format: z.literal(FORMAT), version: z.coerce.number() });
 // The time of the last edit is not exchanged: an import is itself an edit.

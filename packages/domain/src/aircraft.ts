@@ -3,16 +3,21 @@ import { idSchema, instantSchema, variantSchema } from './common.ts';
 
 export const MAX_SEATS = 20;
 export const MAX_FIXED_ITEMS = 50;
+export const MAX_WEIGHT_LB = 100_000;
+export const MAX_ARM_IN = 1000;
 
-const weightLb = z.number().min(0, 'A weight cannot be negative').max(100_000, 'This is too heavy');
+const weightLb = z
+  .number()
+  .min(0, 'A weight cannot be negative')
+  .max(MAX_WEIGHT_LB, 'This is too heavy');
 const armIn = z
   .number()
   .min(0, 'An arm is measured aft of the datum')
-  .max(1000, 'This is too far aft');
+  .max(MAX_ARM_IN, 'This is too far aft');
 const label = z.string().trim().min(1, 'Enter a name').max(40, 'Use at most 40 characters');
 
-/** The rules of each kind of figure and label, for forms that ask for one at a time. */
-export const loadingRules = { weightLb, armIn, label };
+/** The rules of any weight and arm on board. */
+export const loadingRules = { weightLb, armIn };
 
 export const fixedItemSchema = z.object({
   id: idSchema,

@@ -13,14 +13,20 @@ import { Words } from './words.tsx';
 /** Anything that can be tapped: large enough for a thumb, and it shows the press. */
 export function Tap({
   style,
+  pressedStyle,
   disabled,
   ...props
-}: Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle> }) {
+}: Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle>; pressedStyle?: ViewStyle }) {
   return (
     <Pressable
       role="button"
       disabled={disabled}
-      style={({ pressed }) => [styles.tap, style, (pressed || disabled) && styles.dimmed]}
+      style={({ pressed }) => [
+        styles.tap,
+        style,
+        (pressed || disabled) && styles.dimmed,
+        pressed && pressedStyle,
+      ]}
       {...props}
     />
   );

@@ -7,6 +7,7 @@ export {
   baggageLb,
   hasPilot,
   loadingOf,
+  sameLoad,
   seatLoad,
   totalLb,
   withBaggage,

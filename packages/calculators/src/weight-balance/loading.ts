@@ -1,4 +1,10 @@
-import type { AircraftConfig, Airframe, Load, Seat } from '@turboprop/domain';
+import {
+  loadSchema,
+  type AircraftConfig,
+  type Airframe,
+  type Load,
+  type Seat,
+} from '@turboprop/domain';
 
 /** A seat weight above this needs confirming. */
 export const CONFIRM_SEAT_ABOVE_LB = 400;
@@ -111,3 +117,7 @@ export const withoutItem = (load: Load, { kind, id }: LoadItem): Load => ({
   seats: load.seats.filter(({ seatId }) => kind !== 'seat' || seatId !== id),
   baggage: load.baggage.filter(({ zone }) => kind !== 'baggage' || zone !== id),
 });
+
+/** Parsing puts the fields in one order and drops those that a load sheet adds. */
+export const sameLoad = (a: Load, b: Load): boolean =>
+  JSON.stringify(loadSchema.parse(a)) === JSON.stringify(loadSchema.parse(b));

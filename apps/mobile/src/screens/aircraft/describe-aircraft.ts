@@ -1,0 +1,8 @@
+import { seatTemplateOf } from '@turboprop/calculators';
+import type { AircraftConfig } from '@turboprop/domain';
+
+/** "N350KA · Variant A · Executive". */
+export const describeAircraft = ({ registration, variant, seatTemplate }: AircraftConfig): string =>
+  [registration, `Variant ${variant}`, seatTemplateOf(variant, seatTemplate).label]
+    .filter(Boolean)
+    .join(' · ');

@@ -1,0 +1,132 @@
+import { SEAT_TEMPLATES, seatTemplateOf } from '@turboprop/calculators';
+import { MAX_SEATS, type SeatTemplateId } from '@turboprop/domain';
+import { randomUUID } from 'expo-crypto';
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Action, IconAction } from '../../../components/action.tsx';
+import { Choice } from '../../../components/choice.tsx';
+import { Grow, Row, Section, Stack } from '../../../components/layout.tsx';
+import { Words } from '../../../components/words.tsx';
+import { SPACE, usePalette } from '../../../theme/theme.ts';
+import { CabinPreview } from '../cabin/cabin-preview.tsx';
+import { BLANK, hasEditedSeats, readableSeats, type SeatRow } from './aircraft-form.ts';
+import { FormFigure, FormText, errorsOf, type Editing } from './form-fields.tsx';
+
+const SIDES = [
+  { value: 'left', label: 'Left' },
+  { value: 'centre', label: 'Centre' },
+  { value: 'right', label: 'Right' },
+] as const;
+
+export function SeatsSection({
+  editing,
+  onTemplate,
+}: {
+  editing: Editing;
+  onTemplate: (id: SeatTemplateId) => void;
+}) {
+  const { values, setFieldValue } = editing.formik;
+  const { variant, seatTemplate, seats } = values;
+  const { raised } = usePalette();
+  const [opened, setOpened] = useState(false);
+  const open = opened || Object.keys(errorsOf(editing)).some((path) => path.startsWith('seats'));
+  const setSeats = (rows: SeatRow[]) => {
+    setOpened(true);
+    void setFieldValue('seats', rows);
+  };
+  const template = seatTemplateOf(variant, seatTemplate);
+  const fromTemplate = ({ seatId }: SeatRow) =>
+    template.seats.some((seat) => seat.seatId === seatId);
+
+  return (
+    <Section label="Cabin">
+      <Choice
+        label="Seat layout"
+        options={SEAT_TEMPLATES[variant].map(({ id, label }) => ({ value: id, label }))}
+        value={seatTemplate}
+        onChange={onTemplate}
+      />
+      <CabinPreview variant={variant} seats={readableSeats(values, editing.units)} />
+      <Words size="small">
+        {`${hasEditedSeats(values, editing.units) ? 'Your own layout' : template.description}. Check the arms against your weighing report.`}
+      </Words>
+      {open &&
+        seats.map((seat, index) => {
+          const name = seat.label.trim() || `Seat ${index + 1}`;
+          return (
+            // Typing in a row that an error opened must not fold it away.
+            <Stack
+              key={seat.seatId}
+              gap="sm"
+              onFocus={() => setOpened(true)}
+              style={[styles.seat, { borderTopColor: raised }]}
+            >
+              <Row gap="sm" style={styles.fields}>
+                <Grow>
+                  <FormText
+                    editing={editing}
+                    path={`seats.${index}.label`}
+                    label="Name"
+                    aria-label={`Name of seat ${index + 1}`}
+                  />
+                </Grow>
+                <View style={styles.arm}>
+                  <FormFigure
+                    editing={editing}
+                    path={`seats.${index}.armIn`}
+                    quantity="arm"
+                    label="Arm"
+                    aria-label={`${name} arm`}
+                  />
+                </View>
+                <View style={styles.remove}>
+                  <IconAction
+                    label={`Remove ${name}`}
+                    icon="trash-can-outline"
+                    disabled={seat.role === 'pilot'}
+                    onPress={() => setSeats(seats.filter((other) => other !== seat))}
+                  />
+                </View>
+              </Row>
+              {!fromTemplate(seat) && (
+                <Choice
+                  label={`Side of ${name}`}
+                  options={SIDES}
+                  value={seat.side}
+                  onChange={(side) => setFieldValue(`seats.${index}.side`, side)}
+                />
+              )}
+            </Stack>
+          );
+        })}
+      {open ? (
+        <Action
+          icon="plus"
+          label="Add a seat"
+          disabled={seats.length >= MAX_SEATS}
+          onPress={() =>
+            setSeats([
+              ...seats,
+              {
+                seatId: randomUUID(),
+                label: 'Extra seat',
+                armIn: BLANK,
+                side: 'left',
+                role: 'passenger',
+              },
+            ])
+          }
+        />
+      ) : (
+        <Action icon="pencil-outline" label="Edit seats and arms" onPress={() => setOpened(true)} />
+      )}
+    </Section>
+  );
+}
+
+const styles = StyleSheet.create({
+  seat: { borderTopWidth: 1, paddingTop: SPACE.sm },
+  fields: { alignItems: 'flex-start' },
+  arm: { width: 112 },
+  remove: { marginTop: 23, marginHorizontal: -SPACE.sm },
+});

@@ -1,0 +1,114 @@
+import { pointFigures, type Balance } from '@turboprop/calculators';
+import { EMPTY_LOAD, type AircraftConfig, type Load } from '@turboprop/domain';
+import type { Performance } from '@turboprop/tables';
+import { useRef, useState, type ReactNode } from 'react';
+import type { ScrollView } from 'react-native';
+import { Action, IconAction } from '../../../components/action.tsx';
+import { FailureBanner } from '../../../components/banner.tsx';
+import { Grow, Row } from '../../../components/layout.tsx';
+import { Screen } from '../../../components/screen.tsx';
+import { Words } from '../../../components/words.tsx';
+import { useAccount } from '../../../hooks/use-account.tsx';
+import { useLeaveGuard } from '../../../hooks/use-leave-guard.ts';
+import { useUnits } from '../../../hooks/use-settings.ts';
+import { useFleet } from '../use-fleet.ts';
+import { LoadEditor } from './load-editor.tsx';
+import { LoadSheets } from './load-sheets.tsx';
+import { useAutosave } from './use-autosave.ts';
+import { useUndo } from './use-undo.tsx';
+
+interface WorkingLoadProps {
+  chooser: ReactNode;
+  stored: { aircraft: AircraftConfig; load: Load };
+  performance: Performance;
+}
+
+/** Keeps the answer in view while the pilot is in the cabin or the fields. */
+function Status({ balance }: { balance: Balance | undefined }) {
+  const units = useUnits();
+  if (!balance)
+    return (
+      <Words size="strong" tone="caution">
+        Check your entries
+      </Words>
+    );
+  const { weight, cg } = pointFigures(balance.points.takeoff, units);
+  const [first] = balance.flags;
+  return (
+    <>
+      <Words size="strong">{`${weight} ${units.weight} · CG ${cg} in`}</Words>
+      <Words size="small" tone={first?.level ?? 'good'} numberOfLines={2}>
+        {first?.message ?? 'Every limit is met'}
+      </Words>
+    </>
+  );
+}
+
+/** The load editor on an aircraft's own working load, which is saved as it changes. */
+export function WorkingLoad({ chooser, stored, performance }: WorkingLoadProps) {
+  const { records } = useAccount();
+  const fleet = useFleet();
+  const { id } = stored.aircraft;
+  const aircraft = useAutosave(stored.aircraft, fleet.save);
+  const load = useAutosave(stored.load, (next) =>
+    records.save('loadSheet', {
+      ...next,
+      id,
+      configId: id,
+      name: 'Working load',
+      updatedAt: new Date().toISOString(),
+    }),
+  );
+  const { replace, undoBanner } = useUndo(load.value, load.set);
+  const [balance, setBalance] = useState<Balance>();
+  const [sheetsOpen, setSheetsOpen] = useState(false);
+  const scroll = useRef<ScrollView>(null);
+  const failed = [load, aircraft].find(({ error }) => error);
+  useLeaveGuard(Boolean(failed));
+
+  function replaceAll(next: Load, message: string) {
+    replace(next, message);
+    scroll.current?.scrollTo({ y: 0 });
+  }
+
+  return (
+    <Screen
+      scrollRef={scroll}
+      footer={
+        <>
+          {failed?.error && <FailureBanner error={failed.error} onRetry={failed.retry} />}
+          <Row gap="xs">
+            <Grow>
+              <Status balance={balance} />
+            </Grow>
+            <Action label="Sheets" spokenLabel="Load sheets" onPress={() => setSheetsOpen(true)} />
+            <IconAction
+              label="Clear the load"
+              icon="eraser"
+              onPress={() => replaceAll(EMPTY_LOAD, 'Load cleared')}
+            />
+          </Row>
+        </>
+      }
+    >
+      {chooser}
+      {undoBanner}
+      <LoadEditor
+        aircraft={aircraft.value}
+        performance={performance}
+        load={load.value}
+        onChange={load.set}
+        onFixedItemsChange={(fixedItems) => aircraft.set({ ...aircraft.value, fixedItems })}
+        onBalance={setBalance}
+      />
+      {sheetsOpen && (
+        <LoadSheets
+          configId={id}
+          load={load.value}
+          onUse={(next, name) => replaceAll(next, `Using ${name}`)}
+          onClose={() => setSheetsOpen(false)}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,77 @@
+import { duplicateAircraft } from '@turboprop/calculators';
+import {
+  SETTINGS_ID,
+  ok,
+  writeAircraftFile,
+  type AircraftConfig,
+  type Result,
+} from '@turboprop/domain';
+import { randomUUID } from 'expo-crypto';
+import { useMemo } from 'react';
+import { useConfirm } from '../../components/confirm.tsx';
+import { useAccount } from '../../hooks/use-account.tsx';
+import { useUpdateSettings } from '../../hooks/use-settings.ts';
+import { saveFile } from '../../services/files.ts';
+
+/** What a pilot can do to their configurations, from any screen. */
+export function useFleet() {
+  const { records } = useAccount();
+  const updateSettings = useUpdateSettings();
+  const confirm = useConfirm();
+
+  return useMemo(() => {
+    const activeId = () => records.get('settings', SETTINGS_ID)?.activeConfigId;
+    const activate = ({ id }: AircraftConfig) => updateSettings({ activeConfigId: id });
+
+    /** Failing to become active is no reason to report a good save as failed. */
+    async function activateFirst(aircraft: AircraftConfig) {
+      if (!activeId()) await activate(aircraft);
+    }
+
+    async function save(aircraft: AircraftConfig, basedOn?: AircraftConfig) {
+      const saved = await records.save(
+        'aircraft',
+        { ...aircraft, updatedAt: new Date().toISOString() },
+        { basedOn },
+      );
+      if (saved.success) await activateFirst(saved.data);
+      return saved;
+    }
+
+    return {
+      activate,
+      save,
+      duplicate: (aircraft: AircraftConfig) => save(duplicateAircraft(aircraft, randomUUID)),
+
+      async saveAll(fleet: AircraftConfig[]) {
+        const saved = await records.saveMany('aircraft', fleet);
+        if (saved.success && fleet[0]) await activateFirst(fleet[0]);
+        return saved;
+      },
+
+      exportFile(fleet: readonly AircraftConfig[]) {
+        const name = fleet.length === 1 ? fleet[0]!.name : 'All';
+        return saveFile(`${name} aircraft.json`, writeAircraftFile(fleet), 'application/json');
+      },
+
+      /** Asks first. The answer is whether the aircraft was deleted. */
+      async remove({ id, name }: AircraftConfig): Promise<Result<boolean>> {
+        const agreed = await confirm({
+          title: `Delete ${name}?`,
+          message: 'Its load sheets go with it. Your plans, reports and history stay as they are.',
+          confirmLabel: 'Delete',
+          destructive: true,
+        });
+        if (!agreed) return ok(false);
+        const removed = await records.remove('aircraft', id);
+        if (!removed.success) return removed;
+        if (activeId() === id) await updateSettings({ activeConfigId: undefined });
+        await records.load('loadSheet');
+        for (const sheet of records.list('loadSheet')) {
+          if (sheet.configId === id) await records.remove('loadSheet', sheet.id);
+        }
+        return ok(true);
+      },
+    };
+  }, [records, updateSettings, confirm]);
+}
