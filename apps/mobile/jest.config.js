@@ -2,7 +2,7 @@ const project = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
-  transform: { '\\.mjs$': 'babel-jest' },
+  transform: { '\\.mjs$': require(`jest-expo/${platform}/jest-preset`).transform['\\.[jt]sx?$'] },
   setupFilesAfterEnv: ['<rootDir>/src/__tests__/support/setup.ts'],
   // These ship as ES modules or untranspiled. pnpm keeps each under .pnpm/NAME@VERSION.
   transformIgnorePatterns: [

@@ -16,6 +16,7 @@ export function controls(page) {
     text: (text) => page.getByText(text).filter({ visible: true }),
     /** A `Stat` or a `Fact`, by its label. */
     figure: (label) => page.getByRole('group', { name: `${label}:` }),
+    within: (name) => page.getByRole('radiogroup', { name, exact }),
     tap: (name) => button(name).last().click(),
     type: (name, text) => field(name).fill(text),
     choose: (name) => page.getByRole('radio', { name, exact }).click(),

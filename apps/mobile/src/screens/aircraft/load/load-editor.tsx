@@ -32,6 +32,8 @@ interface LoadEditorProps {
   /** Both changes must reach the props at once, since they follow each keystroke. */
   onChange: (load: Load) => void;
   onFixedItemsChange: (items: FixedItem[]) => void;
+  /** In a plan the trip fuel comes from the cruise level, so it cannot be typed. */
+  plannedTrip?: boolean;
   /** The result on show. There is none while a field is unreadable or the fuel does not add up. */
   onBalance?: (balance: Balance | undefined) => void;
 }
@@ -43,6 +45,7 @@ export function LoadEditor({
   load,
   onChange,
   onFixedItemsChange,
+  plannedTrip,
   onBalance,
 }: LoadEditorProps) {
   const { airframe } = performance;
@@ -105,6 +108,7 @@ export function LoadEditor({
         onChange={onChange}
         onFixedItemsChange={onFixedItemsChange}
         onUnreadable={onUnreadable}
+        plannedTrip={plannedTrip}
       />
       {balance ? (
         <>

@@ -20,6 +20,7 @@ interface LoadFieldsProps {
   aircraft: AircraftConfig;
   airframe: Airframe;
   load: Load;
+  plannedTrip?: boolean;
   /** What is wrong with the fuel figures, if anything. */
   failure: Failure | undefined;
   onChange: (load: Load) => void;
@@ -93,6 +94,7 @@ export function LoadFields({
   aircraft,
   airframe,
   load,
+  plannedTrip,
   failure,
   onChange,
   onFixedItemsChange,
@@ -168,12 +170,14 @@ export function LoadFields({
             weightLb={load.taxiFuelLb}
             onChange={(taxiFuelLb) => onChange({ ...load, taxiFuelLb })}
           />
-          <WeightField
-            {...field('tripFuelLb')}
-            label="Trip fuel"
-            weightLb={load.tripFuelLb}
-            onChange={(tripFuelLb) => onChange({ ...load, tripFuelLb })}
-          />
+          {!plannedTrip && (
+            <WeightField
+              {...field('tripFuelLb')}
+              label="Trip fuel"
+              weightLb={load.tripFuelLb}
+              onChange={(tripFuelLb) => onChange({ ...load, tripFuelLb })}
+            />
+          )}
         </Grid>
       </Section>
       <Section label="Baggage">

@@ -1,0 +1,100 @@
+import {
+  EMPTY_LOAD,
+  loadSchema,
+  ok,
+  type AircraftConfig,
+  type Load,
+  type Result,
+} from '@turboprop/domain';
+import type { RecordStore } from '@turboprop/sync';
+import { useState } from 'react';
+import { Action } from '../../components/action.tsx';
+import { Grow, Row } from '../../components/layout.tsx';
+import { Banner, FailureBanner } from '../../components/banner.tsx';
+import { Awaiting } from '../../components/states.tsx';
+import { Words } from '../../components/words.tsx';
+import { useAccount } from '../../hooks/use-account.tsx';
+import { usePerformance } from '../../hooks/use-performance.ts';
+import { useRecord } from '../../hooks/use-records.ts';
+import { useTask } from '../../hooks/use-task.ts';
+import { AircraftChooser } from '../aircraft/aircraft-chooser.tsx';
+import { LoadEditor } from '../aircraft/load/load-editor.tsx';
+import { LoadSheets } from '../aircraft/load/load-sheets.tsx';
+import type { StepProps } from './plan-edits.ts';
+
+/** A copy of what the weight and balance screen last held for an aircraft. */
+export async function currentLoad(
+  records: RecordStore,
+  { id }: AircraftConfig,
+): Promise<Result<Load>> {
+  const sheet = await records.fetchOne('loadSheet', id);
+  if (!sheet.success) return sheet;
+  return ok(loadSchema.parse(sheet.data ?? EMPTY_LOAD));
+}
+
+export function LoadStep({
+  plan,
+  onChange,
+  onReadable,
+}: StepProps & { onReadable: (balance: unknown) => void }) {
+  const { aircraft, load } = plan;
+  const { records } = useAccount();
+  const performance = usePerformance(aircraft);
+  const { result } = useRecord('aircraft', aircraft.id);
+  const latest = result?.success ? result.data : undefined;
+  const [sheetsOpen, setSheetsOpen] = useState(false);
+  const { error, run } = useTask();
+
+  async function choose(chosen: AircraftConfig) {
+    if (chosen.id === aircraft.id) return;
+    const loaded = await run(() => currentLoad(records, chosen));
+    if (loaded.success) onChange({ aircraft: chosen, load: loaded.data });
+  }
+
+  return (
+    <>
+      <AircraftChooser value={aircraft} onChange={choose} />
+      {error && <FailureBanner error={error} />}
+      {latest && latest.updatedAt !== aircraft.updatedAt && (
+        <Banner
+          tone="caution"
+          message="This aircraft has been edited since the plan copied it"
+          action={{
+            label: 'Use the edited aircraft',
+            onPress: () => onChange({ aircraft: latest }),
+          }}
+        />
+      )}
+      <Row>
+        <Grow>
+          <Words size="small">
+            This load is the plan’s own copy. The level that you choose sets its trip fuel.
+          </Words>
+        </Grow>
+        <Action label="Sheets" spokenLabel="Load sheets" onPress={() => setSheetsOpen(true)} />
+      </Row>
+      <Awaiting state={performance}>
+        {(tables) => (
+          <LoadEditor
+            key={aircraft.id}
+            aircraft={aircraft}
+            performance={tables}
+            load={load}
+            plannedTrip
+            onChange={(changed) => onChange({ load: changed })}
+            onFixedItemsChange={(fixedItems) => onChange({ aircraft: { ...aircraft, fixedItems } })}
+            onBalance={onReadable}
+          />
+        )}
+      </Awaiting>
+      {sheetsOpen && (
+        <LoadSheets
+          configId={aircraft.id}
+          load={load}
+          onUse={(changed) => onChange({ load: changed })}
+          onClose={() => setSheetsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

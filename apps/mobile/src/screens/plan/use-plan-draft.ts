@@ -1,0 +1,49 @@
+import { ok, type Failure, type FlightPlan, type Result } from '@turboprop/domain';
+import { useCallback, useEffect, useRef, useState } from 'react';
+import { useAccount } from '../../hooks/use-account.tsx';
+import { editPlan, type PlanPatch } from './plan-edits.ts';
+
+const SAVE_AFTER_MS = 300;
+
+/** A plan being edited. Edits show at once, and are stored a moment later and on leaving. */
+export function usePlanDraft(opened: FlightPlan) {
+  const { records } = useAccount();
+  const [plan, setPlan] = useState(opened);
+  const [error, setError] = useState<Failure>();
+  const draft = useRef({
+    plan: opened,
+    stored: records.get('plan', opened.id),
+    unsaved: false,
+    saving: Promise.resolve<Result<unknown>>(ok(null)),
+  }).current;
+
+  const save = useCallback(() => {
+    draft.saving = draft.saving.then(async () => {
+      if (!draft.unsaved) return ok(null);
+      draft.unsaved = false;
+      const saved = await records.save('plan', draft.plan, { basedOn: draft.stored });
+      if (saved.success) draft.stored = saved.data;
+      else draft.unsaved = true;
+      setError(saved.success ? undefined : saved.error);
+      return saved;
+    });
+    return draft.saving;
+  }, [draft, records]);
+
+  const change = useCallback(
+    (patch: PlanPatch) => {
+      draft.plan = editPlan(draft.plan, patch);
+      draft.unsaved = true;
+      setPlan(draft.plan);
+    },
+    [draft],
+  );
+
+  useEffect(() => {
+    const timer = setTimeout(save, SAVE_AFTER_MS);
+    return () => clearTimeout(timer);
+  }, [plan, save]);
+  useEffect(() => () => void save(), [save]);
+
+  return { plan, change, save, error };
+}

@@ -1,0 +1,85 @@
+import { isRouted, type FlightPlan } from '@turboprop/domain';
+import { useEffect, useState } from 'react';
+import { Action } from '../../components/action.tsx';
+import { Banner, FailureBanner } from '../../components/banner.tsx';
+import { Grow, Row } from '../../components/layout.tsx';
+import { Screen } from '../../components/screen.tsx';
+import type { ScreenProps } from '../../navigation/routes.ts';
+import { CruiseAltitudeStep } from '../cruise-altitude/cruise-altitude-step.tsx';
+import { WeatherStep } from '../weather/weather-step.tsx';
+import { AirportsStep } from './airports-step.tsx';
+import { LoadStep } from './load-step.tsx';
+import { OfflineNotice } from './offline-notice.tsx';
+import { StepBar } from './step-bar.tsx';
+import { furthestStep, STEPS } from './steps.ts';
+import { TimeStep } from './time-step.tsx';
+import { usePlanDraft } from './use-plan-draft.ts';
+import { WaypointsStep } from './waypoints-step.tsx';
+
+const TITLES = STEPS.map(({ title }) => title);
+const WEATHER_STEP = TITLES.indexOf('Weather');
+
+export function Wizard({
+  opened,
+  navigation,
+  route,
+}: ScreenProps<'Plan'> & { opened: FlightPlan }) {
+  const { plan, change, save, error } = usePlanDraft(opened);
+  const furthest = furthestStep(plan);
+  const step = Math.min(Math.max(0, Math.floor(Number(route.params.step)) - 1 || 0), furthest);
+  const { title } = STEPS[step]!;
+  const [balance, setBalance] = useState<unknown>();
+  const [refusedAt, setRefusedAt] = useState<number>();
+  const missing =
+    STEPS[step]!.missing(plan) ??
+    (step === 0 && !balance ? 'Correct the field marked in red.' : undefined);
+
+  useEffect(
+    () => navigation.setOptions({ title: `${step + 1} of ${STEPS.length} · ${title}` }),
+    [navigation, step, title],
+  );
+
+  function goTo(target: number) {
+    const refused = target > step && missing !== undefined;
+    setRefusedAt(refused ? step : undefined);
+    void save();
+    if (!refused) navigation.setParams({ step: String(target + 1) });
+  }
+
+  const props = { plan, onChange: change };
+  const routed = isRouted(plan) && { plan, onChange: change };
+  const body = [
+    <LoadStep {...props} onReadable={setBalance} />,
+    <AirportsStep {...props} />,
+    <WaypointsStep {...props} />,
+    <TimeStep {...props} />,
+    routed && <WeatherStep {...routed} />,
+    routed && <CruiseAltitudeStep {...routed} />,
+  ][step];
+
+  return (
+    <Screen
+      key={step}
+      footer={
+        <>
+          {error && <FailureBanner error={error} onRetry={save} />}
+          {refusedAt === step && missing && <Banner tone="danger" message={missing} />}
+          <Row>
+            {step > 0 && (
+              <Action icon="chevron-left" label="Previous" onPress={() => goTo(step - 1)} />
+            )}
+            <Grow>
+              {step < STEPS.length - 1 && (
+                <Action kind="primary" label="Next" onPress={() => goTo(step + 1)} />
+              )}
+            </Grow>
+          </Row>
+        </>
+      }
+    >
+      <StepBar titles={TITLES} current={step} furthest={furthest} onPick={goTo} />
+      {step < WEATHER_STEP && <OfflineNotice />}
+      {body}
+    </Screen>
+  );
+}

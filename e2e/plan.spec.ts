@@ -1,0 +1,65 @@
+import { DEFAULT_SETTINGS } from '@turboprop/domain';
+import { aircraftRecord, enterLoad } from './support/aircraft.ts';
+import { expect, goOffline, test } from './support/fixtures.ts';
+import { pickAirport, planToWeather } from './support/plan.ts';
+
+test.beforeEach(async ({ pilot }) => {
+  const aircraft = aircraftRecord();
+  await pilot.seed('aircraft', [aircraft]);
+  await pilot.seed('settings', [{ ...DEFAULT_SETTINGS, activeConfigId: aircraft.id }]);
+  await pilot.signIn();
+});
+
+test('acceptance 7: with weather fetched, exactly one ranked level is recommended', async ({
+  page,
+  ui,
+}) => {
+  await planToWeather(ui);
+  await ui.tap('Use sample weather');
+  await expect(ui.button('Use real weather')).toBeVisible();
+  await ui.tap('Next');
+  await expect(page.getByRole('radio', { name: /Recommended/ })).toHaveCount(1);
+  expect(await page.getByRole('radio', { name: /^(FL\d+|[\d,]+ ft),/ }).count()).toBeGreaterThan(3);
+});
+
+test('a draft survives a restart, on the step where it was left', async ({ page, ui }) => {
+  await ui.tap('Plan Flight');
+  await ui.tap('New flight');
+  await ui.tap('Next');
+  await expect(page.getByRole('alert')).toContainText('The pilot’s seat is empty');
+  await enterLoad(ui);
+  await ui.tap('Next');
+  await pickAirport(ui, 'Departure', 'KTEB');
+  await pickAirport(ui, 'Destination', 'KTEB');
+  await ui.tap('Next');
+  await ui.tap('Next');
+  await expect(page.getByRole('alert')).toContainText('needs a waypoint');
+  await ui.tap('Add a waypoint');
+  await ui.type('Navaid, airport or coordinates', 'HFD');
+  await ui.tap(/HFD Hartford/);
+  await ui.tap('Next');
+  await ui.type('Date, UTC', '2031-02-30');
+  await expect(ui.text('Type it as 2027-03-21')).toBeVisible();
+  await ui.type('Date, UTC', '2031-02-28');
+  await ui.type('Time, UTC', '0905z');
+  await ui.tap('Previous');
+  await expect(ui.figure('Route distance')).toBeVisible();
+
+  await page.reload();
+  await expect(ui.text('HFD Hartford')).toBeVisible();
+  await ui.tap('Next');
+  await expect(ui.figure('Departure')).toContainText('09:05');
+});
+
+test.describe(() => {
+  test.use({ serviceWorkers: 'allow' });
+
+  test('acceptance 10: offline, Plan Flight says that a connection is needed', async ({
+    page,
+    ui,
+  }) => {
+    await goOffline(page);
+    await ui.tap('Plan Flight');
+    await expect(ui.text('Connection needed')).toBeVisible();
+  });
+});
