@@ -26,14 +26,21 @@ const xml = new XMLParser({
   isArray: (name) => name === 'METAR' || name === 'TAF',
 });
 
-/** A line carries on the report above it when it is indented or starts with a change group. */
-const BETWEEN_REPORTS = /=|\n(?![ \t]+\S|FM\d|BECMG|TEMPO|PROB\d|INTER |RMK )/;
-
-function entriesOf(kind: Kind, text: string): Entry[] | undefined {
-  if (text.startsWith('<')) {
+function xmlEntries(kind: Kind, text: string): Entry[] | undefined {
+  try {
     const data = xml.parse(text).response?.data;
     return data === undefined ? undefined : ((data[kind] ?? []) as Row[]).map(fromRow);
+  } catch {
+    return undefined;
   }
+}
+
+/** A line carries on the report above it when it is indented or starts with a change group. */
+const BETWEEN_REPORTS =
+  /=|\n(?<!TAF(?: AMD| COR)?\s{1,4})(?![ \t]+\S|FM\d|BECMG|TEMPO|PROB\d|INTER |RMK )/;
+
+function entriesOf(kind: Kind, text: string): Entry[] | undefined {
+  if (text.startsWith('<')) return xmlEntries(kind, text);
   // Older bulk files have status lines above the header.
   const header = text.search(/^"?raw_text"?,/m);
   if (header >= 0) {

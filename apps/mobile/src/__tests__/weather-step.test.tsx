@@ -1,0 +1,145 @@
+import { act, screen } from '@testing-library/react-native';
+import { changeDevice, renderApp, tap, type } from './support/render-app.tsx';
+import { standInApi } from './support/stand-in-api.ts';
+
+let mockPlan;
+
+// The step alone, on a screen that holds its plan as the wizard does.
+jest.mock('../screens/plan/routes.ts', () => {
+  const { useState } = require('react');
+  const { WeatherStep } = require('../screens/weather/weather-step.tsx');
+  function Holder() {
+    const [plan, setPlan] = useState(mockPlan);
+    const onChange = (patch) => setPlan((mockPlan = { ...mockPlan, ...patch }));
+    return <WeatherStep plan={plan} onChange={onChange} />;
+  }
+  return { planScreens: [{ name: 'Plans', path: 'step', title: 'Weather', component: Holder }] };
+});
+
+jest.mock('../components/toast.tsx', () => ({ showToast: jest.fn(), ToastHost: () => null }));
+
+const HOUR_MS = 3_600_000;
+const end = (icao, lat, lon, ident, headingDeg) => ({
+  airport: { icao, lat, lon, elevFt: 10 },
+  runway: { ident, headingDeg },
+});
+const dayTime = () => new Date().toISOString().slice(8, 16).replace(/\D/g, '');
+const fetched = (items) => ({ status: 'fetched', fetchedAt: new Date().toISOString(), items });
+const unavailable = (reason) => ({ status: 'unavailable', reason });
+const metars = () =>
+  fetched(
+    ['KTEB', 'KBOS'].map((station) => ({
+      station,
+      kind: 'METAR',
+      raw: `${station} ${dayTime()}Z 23012KT 10SM 21/10 A3001`,
+      observedAt: new Date().toISOString(),
+    })),
+  );
+
+/** `answers` gives an item's result; the others are fetched and empty. */
+async function open(answers = {}, { inHours = 0, ...options } = {}) {
+  mockPlan = {
+    id: 'plan',
+    departure: end('KTEB', 40.85, -74.06, '24', 230),
+    arrival: end('KBOS', 42.36, -71.01, '27', 257),
+    waypoints: [],
+    etd: new Date(Date.now() + inHours * HOUR_MS).toISOString(),
+  };
+  const asked = [];
+  const api = standInApi();
+  api.on(
+    'POST /plans/:id/weather',
+    async ({
+      body: {
+        items: [item],
+        sample,
+      },
+    }) => {
+      asked.push(item);
+      const answer = { reports: metars, ...answers }[item];
+      return [200, { sample, [item]: answer ? await answer(sample) : fetched([]) }];
+    },
+  );
+  await renderApp({ path: 'step', api, ...options });
+  return asked;
+}
+const withoutFeeds = { reports: (sample) => (sample ? metars() : unavailable('No feed is set')) };
+
+it('marks each item as it arrives, and retries only the one that failed', async () => {
+  let answer;
+  const asked = await open({ notams: () => new Promise((resolve) => (answer = resolve)) });
+  await screen.findByLabelText('METAR/TAF: Fetched. 2 reports');
+  screen.getByLabelText('NOTAM: Fetching…');
+
+  await act(async () => answer(unavailable('The feed answered 503')));
+  await screen.findByLabelText('NOTAM: Failed. Unavailable. The feed answered 503');
+  screen.getByLabelText('Headwind: 12 kt');
+  expect(mockPlan).toMatchObject({ status: 'weatherFetched', briefing: { sample: false } });
+
+  await tap('Retry');
+  await act(async () => answer(fetched([])));
+  await screen.findByLabelText('NOTAM: Fetched. None found');
+  expect(asked.slice(4)).toEqual(['notams']);
+
+  await tap('Refresh');
+  await act(async () => answer(unavailable('The feed answered 503')));
+  await screen.findByLabelText(/NOTAM: Incomplete.*Not updated/);
+});
+
+it('needs a connection, and fetches when it returns', async () => {
+  const asked = await open({}, { online: false });
+  await screen.findByText('Connection needed');
+  expect(asked).toEqual([]);
+  await changeDevice({ online: true });
+  await screen.findByLabelText('METAR/TAF: Fetched. 2 reports');
+});
+
+it('uses sample weather only when asked, and keeps it out of a real briefing', async () => {
+  await open(withoutFeeds, { inHours: 5 });
+  await screen.findByLabelText(/METAR\/TAF: Failed/);
+  expect(screen.queryByText('Sample weather')).toBeNull();
+
+  await tap('Use sample weather');
+  await screen.findByText('Sample weather');
+  expect(screen.getAllByText(/The METAR was observed 5 h/)).toHaveLength(2);
+  expect(mockPlan.departure.conditions).toBeUndefined();
+  await tap('Confirm departure conditions');
+  expect(mockPlan.departure.conditions).toMatchObject({ oatC: 21, windDirDeg: 230 });
+
+  await tap('Use real weather');
+  await screen.findByLabelText(/METAR\/TAF: Failed/);
+  expect(mockPlan.departure.conditions).toBeUndefined();
+});
+
+it('takes a typed wind as magnetic and a pasted one as true', async () => {
+  await open(withoutFeeds);
+  await tap('Enter departure conditions');
+  await type('Wind direction', '240');
+  await type('Wind speed', '10');
+  await type('Altimeter', '2992');
+  await tap('Use these conditions');
+  await screen.findByText('Enter a number');
+  screen.getByText('Enter 25.00 inHg to 32.50 inHg');
+
+  await tap('Close');
+  await tap('Enter departure conditions');
+  await type('Temperature', '-5');
+  await type('Altimeter', '29,92');
+  await tap('Use these conditions');
+  expect(mockPlan.departure.conditions).toEqual({
+    windDirDeg: expect.closeTo(228, -0.5),
+    windKt: 10,
+    oatC: -5,
+    altimeterInHg: 29.92,
+  });
+
+  await tap('Enter arrival conditions');
+  await type('Paste a METAR', `KBED ${dayTime()}Z 27006MPS 240V300 9999 10/05 Q1013`);
+  screen.getByText(/This report is for KBED, not KBOS/);
+  await tap('Use these conditions');
+  expect(mockPlan.arrival.conditions).toMatchObject({
+    windDirDeg: 270,
+    windKt: expect.closeTo(11.663, 3),
+    sectorDeg: [240, 300],
+  });
+});
