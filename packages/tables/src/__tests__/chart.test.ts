@@ -73,6 +73,21 @@ describe('a chart', () => {
     expect(noted.lookUp(at(0, 10, 12_000)).success).toBe(false);
   });
 
+  it('answers exactly inside its axes and its bound', () =>
+    fc.assert(
+      fc.property(
+        fc.integer({ min: -500, max: 4000 }),
+        fc.integer({ min: 8, max: 32 }),
+        fc.integer({ min: 12_900, max: 15_100 }),
+        (ft, oatC, lb) => {
+          const onAxes = ft >= 0 && oatC >= 10 && oatC <= 30 && lb >= 13_000 && lb <= 15_000;
+          const inBound = oatC - (15 - 0.0019812 * ft) <= 20;
+          expect(bounded.lookUp(at(ft, oatC, lb)).success).toBe(onAxes && inBound);
+        },
+      ),
+      { numRuns: 500 },
+    ));
+
   it('gives inner loops the answers and refusals of a look-up, in any order of inputs', () =>
     fc.assert(
       fc.property(

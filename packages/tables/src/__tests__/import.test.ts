@@ -168,6 +168,14 @@ describe('what is wrong or ambiguous', () => {
       'Altitude,Weight \\ OAT,0,l0,20\n0,12500,3000,3100,3200',
       /^Row 1, column D: "l0" is not a value of OAT/,
     ],
+    [
+      'Altitude,Weight \\ OAT,(10),0,10\n0,12500,2900,3000,3100',
+      /^Row 1, column C: "\(10\)" is not a value of OAT/,
+    ],
+    [
+      'Altitude,OAT,Weight,Wind,Field length\n0,0,12500,0,3000\n0,0,12500,10,2800',
+      /second value.* Column D, "Wind", is not part/,
+    ],
     [`# Flaps: approach\n${csv()}`, /^Row 1: Flaps is "approach", but this import is for "up"/],
     [`# Variant: A\n${csv()}`, /^Row 1: Variant is "A"/],
     ['1,2,3\n4,5,6', /^No header row/],
@@ -194,7 +202,7 @@ describe('what is wrong or ambiguous', () => {
 
   it('includes more than 5 MB or 200,000 cells, also from a few scattered rows', () => {
     expect(refusal(csv().padEnd(5 * 1024 * 1024 + 1), TAKEOFF)).toMatch(/5 MB/);
-    expect(refusal(csv() + '\n0,0,9000,3000'.repeat(200_001), TAKEOFF)).toMatch(/200,000 cells/);
+    expect(refusal(csv() + '\n0,0,9000,3000'.repeat(200_100), TAKEOFF)).toMatch(/200,000 cells/);
     const diagonal = Array.from({ length: 2000 }, (_, n) => [n, n, 9000 + n, 3000]);
     expect(refusal(csv(diagonal), TAKEOFF)).toMatch(/200,000 cells. This one has 2000 values/);
   });

@@ -88,21 +88,28 @@ export interface Heading {
   unknownUnit?: string;
 }
 
-const namesOf = (name: FieldName): string[] =>
-  [FIELDS[name].label, ...(OTHER_NAMES[name] ?? [])].map(squash);
+const LONGEST_HEADING = 80;
+
+const NAMES = Object.fromEntries(
+  Object.entries(FIELDS).map(([name, { label }]) => [
+    name,
+    [label, ...(OTHER_NAMES[name as FieldName] ?? [])].map(squash),
+  ]),
+) as Record<FieldName, string[]>;
 
 /** Which of `candidates` a heading such as "Weight (kg)" names. */
 export function readHeading(text: string, candidates: readonly FieldName[]): Heading | undefined {
+  if (text.length > LONGEST_HEADING) return undefined;
   const squashed = squash(text);
   for (const name of candidates) {
-    for (const alias of namesOf(name)) {
+    for (const alias of NAMES[name]) {
       if (squashed === alias) return { name };
       const found = squashed.startsWith(alias) && findUnit(name, squashed.slice(alias.length));
       if (found) return { name, unit: found };
     }
   }
-  const [before, unknownUnit] = text.split(/[()[\]]/);
-  const name = unknownUnit && candidates.find((each) => namesOf(each).includes(squash(before!)));
+  const [, before, unknownUnit] = /^([^([]*)[([]([^]*?)[)\]]?$/.exec(text.trim()) ?? [];
+  const name = unknownUnit && candidates.find((each) => NAMES[each].includes(squash(before!)));
   return name ? { name, unknownUnit } : undefined;
 }
 

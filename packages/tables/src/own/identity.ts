@@ -90,7 +90,9 @@ function settle(
   }
   if (settled !== undefined) return ok(settled);
   const example = `# ${label}: ${wordFor(options[0]!)}`;
-  return invalid(`${label} is not stated. Add a line such as "${example}" (one of: ${listed}).`);
+  return invalid(
+    `${label} is not stated. Choose it, or add a line such as "${example}" (one of: ${listed}).`,
+  );
 }
 
 /** Settles the table from the pilot's choice and the file's own words, which must agree. */

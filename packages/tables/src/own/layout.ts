@@ -145,10 +145,10 @@ export function readLayout(sheet: Sheet, shape: Shape): Result<Layout> {
 
   for (const index of ignored) {
     const cell = header.cells[index]!;
-    const filledRow = body.find(({ cells }) => cells[index]);
-    if (!filledRow || isIdentityColumn(cell)) continue;
-    // In a grid it is more likely a mistyped value than a column of notes.
-    if (across && index > indices[0]! && (cell === '' || /\d/.test(cell))) {
+    if (!body.some(({ cells }) => cells[index]) || isIdentityColumn(cell)) continue;
+    // In a grid, figures under a heading that is not understood are those of a mistyped value.
+    const holdsFigures = body.some(({ cells }) => isAcrossValue(cells[index] ?? ''));
+    if (across && index > 0 && holdsFigures && !readHeading(cell, names)) {
       return refuseCell(
         header,
         index,

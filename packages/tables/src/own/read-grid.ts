@@ -161,7 +161,8 @@ export function readGrid(sheet: Sheet, shape: Shape, context: UnitContext): Resu
     if (earlier && earlier.value !== value) {
       const at = point.length > 0 ? ` at ${showPoint(inFile, point, STORED_UNITS)}` : '';
       const cause = `a second value for ${FIELDS[output].label}${at}. The first is in ${placeOf(earlier)}.`;
-      return refuseCell(row, column, cause);
+      const leftOut = findings.find(({ level }) => level === 'caution');
+      return refuseCell(row, column, leftOut ? `${cause} ${leftOut.message}` : cause);
     }
     placed[index] = entry;
   }

@@ -139,7 +139,7 @@ function suspectCells(
 ): Finding[] {
   const { axes, outputs, data } = grid;
   if (data.length > MOST_CELLS_SEARCHED) {
-    return [{ level: 'note', message: 'This table is too large to search for typing errors.' }];
+    return [caution('This table is too large to search for typing errors.')];
   }
   const points = pointsOf(axes);
   const where = (index: number) => {

@@ -12,7 +12,6 @@ export const TOO_MANY_CELLS = `A table may have at most ${formatNumber(MAX_CELLS
 const DELIMITERS = ['\t', ';', ',', '|'];
 /** The header is looked for in this much of the top. */
 const TOP = { rows: 60, characters: 200_000, columns: 40 };
-const LONGEST_HEADING = 80;
 
 export interface Row {
   /** As a spreadsheet numbers it. */
@@ -46,7 +45,7 @@ export const refuseCell = (row: Row, column: number, cause: string): Refusal =>
 
 /** A cell's text in quotation marks, cut short for a message. */
 export const quote = (text: string): string =>
-  `"${text.length > 40 ? `${text.slice(0, 40)}…` : text}"`;
+  JSON.stringify(text.length > 40 ? `${text.slice(0, 40)}…` : text);
 
 const ALL_FIELDS = Object.keys(FIELDS) as FieldName[];
 /** A spreadsheet's #REF! or ##### stands where a figure should be, so it starts no remark. */
@@ -61,7 +60,6 @@ function headerScore(cells: string[]): number {
   if (isRemark(cells)) return 0;
   const filled = cells.slice(0, TOP.columns).filter(Boolean);
   const named = filled
-    .filter((cell) => cell.length <= LONGEST_HEADING)
     .flatMap((cell) => cell.split('\\'))
     .filter((part) => readHeading(part, ALL_FIELDS)).length;
   return named > 0 && filled.length > 1 ? named + filled.length / 100 : 0;
@@ -95,6 +93,8 @@ function findHeader(text: string) {
   return best.score > 0 ? best : undefined;
 }
 
+const linesWithFigures = (text: string): number => text.match(/\d.*/g)?.length ?? 0;
+
 export function readSheet(saved: string): Result<Sheet> {
   if (saved.length > MAX_FILE_BYTES) return invalid(FILE_TOO_LARGE);
   if (saved.trim() === '') return invalid('There is nothing to read: the file is empty.');
@@ -102,6 +102,7 @@ export function readSheet(saved: string): Result<Sheet> {
     return invalid('This is not UTF-8 text. In the spreadsheet, save it as "CSV UTF-8".');
   }
   const text = saved.replace(/\r\n?/g, '\n');
+  if (linesWithFigures(text) > MAX_CELLS + TOP.rows) return invalid(TOO_MANY_CELLS);
   const found = findHeader(text);
   if (!found) {
     return invalid(
@@ -116,6 +117,7 @@ export function readSheet(saved: string): Result<Sheet> {
     return invalid(`Row ${(errors[0].row ?? 0) + 1}: a quotation mark is misplaced or not closed.`);
   }
   const header = { number: found.index + 1, cells: tidy(rows[found.index]!) };
+  if (header.cells.length * rows.length > MAX_FILE_BYTES) return invalid(TOO_MANY_CELLS);
   const sheet: Sheet = { remarks: [], header, body: [] };
   rows.forEach((untidy, index) => {
     const row = { number: index + 1, cells: tidy(untidy) };
