@@ -1,4 +1,4 @@
-import type { UnitPrefs } from '@turboprop/domain';
+import type { Quantity, UnitPrefs } from '@turboprop/domain';
 import { convert } from './units.ts';
 
 interface Scale {
@@ -31,7 +31,7 @@ const byTemperature =
     store: (shown) => convert(dimension, shown, temperature, 'C'),
   });
 
-const SCALES = {
+const SCALES: Record<Quantity, (units: UnitPrefs) => Scale> = {
   weight: byWeight(''),
   fuelFlow: byWeight('/h'),
   moment: byWeight('·in'),
@@ -65,9 +65,7 @@ const SCALES = {
   number: fixed('', 2),
 };
 
-/** What a figure measures. It decides the unit that the pilot sees and types. */
-export type Quantity = keyof typeof SCALES;
-export const QUANTITIES = Object.keys(SCALES) as Quantity[];
+export { QUANTITIES, type Quantity } from '@turboprop/domain';
 
 export const scaleOf = (quantity: Quantity, units: UnitPrefs): Scale => SCALES[quantity](units);
 

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createMemoryStorage, openRecordStore } from '@turboprop/sync';
+import sampleReport from '../../../../test-data/report-v1.json';
 
 const AT = '2027-01-05T18:00:00Z';
 
@@ -20,11 +21,9 @@ export const aircraft = (fields = {}) => ({
 });
 
 export const report = (fields = {}) => ({
+  ...sampleReport,
   id: randomUUID(),
   planId: randomUUID(),
-  title: 'KTEB to KBOS',
-  generatedAt: AT,
-  sections: [],
   ...fields,
 });
 

@@ -1,40 +1,19 @@
+import { formatDuration, quantityParts, type Quantity, type Rounding } from '@turboprop/aero';
 import {
-  formatDuration,
-  QUANTITIES,
-  quantityParts,
-  type Quantity,
-  type Rounding,
-} from '@turboprop/aero';
-import { flagSchema, type UnitPrefs } from '@turboprop/domain';
+  cellSchema,
+  flagSchema,
+  levelSchema,
+  rowSchema,
+  type Cell,
+  type Figure,
+  type Level,
+  type Row,
+  type UnitPrefs,
+} from '@turboprop/domain';
 import { tableWorkingSchema } from '@turboprop/tables';
 import { z } from 'zod';
 
-const levelSchema = z.enum(['danger', 'caution']);
-export type Level = z.infer<typeof levelSchema>;
-
-/** A stored figure with the way to round it, so that it can be shown in any units later. */
-const figureSchema = z.object({
-  value: z.number(),
-  quantity: z.enum(QUANTITIES),
-  round: z.enum(['up', 'down', 'nearest']).optional(),
-  step: z.number().optional(),
-  digits: z.number().optional(),
-  signed: z.boolean().optional(),
-  /** A fixed unit, for what no setting converts. */
-  unit: z.string().optional(),
-});
-export type Figure = z.infer<typeof figureSchema>;
-
-const cellSchema = z.union([figureSchema, z.string()]);
-export type Cell = z.infer<typeof cellSchema>;
-
-const rowSchema = z.object({
-  label: z.string(),
-  cell: cellSchema,
-  note: z.string().optional(),
-  level: levelSchema.optional(),
-});
-export type Row = z.infer<typeof rowSchema>;
+export type { Cell, Figure, Level, Row };
 
 const sectionSchema = z.object({ title: z.string(), rows: z.array(rowSchema) });
 export type Section = z.infer<typeof sectionSchema>;
