@@ -21,7 +21,10 @@ function describe(group: Exceedance[], units: UnitPrefs): string {
     digits,
     round: 'up',
   });
-  const limit = formatQuantity(worst.limit, measure, units, { digits });
+  const limit = formatQuantity(worst.limit, measure, units, {
+    digits,
+    round: measure === 'weight' ? 'down' : 'nearest',
+  });
 
   if (worst.code === 'lowestWeight')
     return `The aircraft is ${by} below the envelope's lowest weight (${limit})`;

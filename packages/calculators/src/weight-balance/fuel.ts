@@ -4,7 +4,7 @@ import { DUST } from './envelope.ts';
 /** The moment of the fuel on board. Beyond the table there is none: it is never extrapolated. */
 export function fuelMomentLbIn(table: FuelMoments, fuelLb: number): number | undefined {
   let below = { fuelLb: 0, momentLbIn: 0 };
-  if (fuelLb <= 0) return 0;
+  if (fuelLb <= DUST) return 0;
   for (const row of table) {
     if (fuelLb <= row.fuelLb + DUST) {
       const share = (fuelLb - below.fuelLb) / (row.fuelLb - below.fuelLb);

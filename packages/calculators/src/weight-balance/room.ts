@@ -15,6 +15,8 @@ import { loadingOf, totalLb, zoneLb, type Loading } from './loading.ts';
 export interface Room {
   weightLb: number;
   limit: string;
+  /** When the CG is already out, nothing fits, and this is what the weight limits would allow. */
+  onceBalancedLb?: number;
 }
 
 export interface RoomLeft {
@@ -43,7 +45,7 @@ export function roomLeft(airframe: Airframe, aircraft: AircraftConfig, load: Loa
   /** The weight limits allow `most`. Halving finds, to the pound, whether a CG limit comes first. */
   const withinCg = (most: Room, adding: (lb: number) => Loading): Room => {
     if (most.weightLb <= 0) return most;
-    if (cgLimitNow) return { weightLb: 0, limit: cgLimitNow };
+    if (cgLimitNow) return { weightLb: 0, limit: cgLimitNow, onceBalancedLb: most.weightLb };
     let limit = cgLimitOf(adding(most.weightLb));
     if (!limit) return most;
     let [fits, fails] = [0, Math.ceil(most.weightLb)];

@@ -7,14 +7,15 @@ const SIDES = [1, -1];
 
 /** The wings, which run out of the picture, each with its nacelle and propeller. */
 export function Wings() {
-  const { ground, raised, outline } = usePalette();
+  const { raised, outline } = usePalette();
   const [leading, trailing, propeller] = [stationY(172), stationY(262), stationY(108)];
   const nacelle = `M${NACELLE_X},${propeller - 16} c7,4 9,12 10,18 c12,14 15,44 15,${leading - propeller} V${trailing - 34} q0,34 -25,52 q-25,-18 -25,-52 V${leading + 2} c0,-${leading - propeller - 44} 3,-${leading - propeller - 14} 15,-${leading - propeller} c1,-6 3,-14 10,-18z`;
   return SIDES.map((side) => (
     <G key={side} transform={`scale(${side} 1)`}>
       <Path
         d={`M${W},${leading - 12} q6,12 24,12 H150 L400,${leading + 22} V${trailing - 44} L150,${trailing} H${W + 30} q-24,2 -30,30z`}
-        fill={ground}
+        fill={raised}
+        fillOpacity={0.45}
         stroke={raised}
         strokeWidth={1.5}
       />

@@ -35,8 +35,8 @@ import { TablesChoice } from './tables-choice.tsx';
 
 const VARIANT_OPTIONS = VARIANTS.map((value) => ({ value, label: `Variant ${value}` }));
 const VARIANT_HINTS = {
-  A: 'The long cabin: 15,000 lb at takeoff.',
-  B: 'The short cabin: 12,500 lb at takeoff.',
+  A: 'The longer, heavier model, with wing lockers.',
+  B: 'The shorter, lighter model.',
 };
 
 /** `stored` is read once: if a sync changes it meanwhile, saving keeps both versions. */

@@ -28,12 +28,10 @@ export function SeatsSection({
   const { values, setFieldValue } = editing.formik;
   const { variant, seatTemplate, seats } = values;
   const { raised } = usePalette();
-  const [opened, setOpened] = useState(false);
-  const open = opened || Object.keys(errorsOf(editing)).some((path) => path.startsWith('seats'));
-  const setSeats = (rows: SeatRow[]) => {
-    setOpened(true);
-    void setFieldValue('seats', rows);
-  };
+  const [open, setOpen] = useState(false);
+  if (!open && Object.keys(errorsOf(editing)).some((path) => path.startsWith('seats')))
+    setOpen(true);
+  const setSeats = (rows: SeatRow[]) => setFieldValue('seats', rows);
   const template = seatTemplateOf(variant, seatTemplate);
   const fromTemplate = ({ seatId }: SeatRow) =>
     template.seats.some((seat) => seat.seatId === seatId);
@@ -54,11 +52,10 @@ export function SeatsSection({
         seats.map((seat, index) => {
           const name = seat.label.trim() || `Seat ${index + 1}`;
           return (
-            // Typing in a row that an error opened must not fold it away.
             <Stack
               key={seat.seatId}
               gap="sm"
-              onFocus={() => setOpened(true)}
+
               style={[styles.seat, { borderTopColor: raised }]}
             >
               <Row gap="sm" style={styles.fields}>
@@ -109,7 +106,7 @@ export function SeatsSection({
               ...seats,
               {
                 seatId: randomUUID(),
-                label: 'Extra seat',
+                label: `Extra ${seats.filter((seat) => !fromTemplate(seat)).length + 1}`,
                 armIn: BLANK,
                 side: 'left',
                 role: 'passenger',
@@ -118,7 +115,7 @@ export function SeatsSection({
           }
         />
       ) : (
-        <Action icon="pencil-outline" label="Edit seats and arms" onPress={() => setOpened(true)} />
+        <Action icon="pencil-outline" label="Edit seats and arms" onPress={() => setOpen(true)} />
       )}
     </Section>
   );

@@ -7,7 +7,7 @@ import { Card, Grow, Row } from '../../../components/layout.tsx';
 import { ListRow } from '../../../components/list-row.tsx';
 import { Screen, screenContent } from '../../../components/screen.tsx';
 import { Awaiting, EmptyState } from '../../../components/states.tsx';
-import { useRecord, useRecords } from '../../../hooks/use-records.ts';
+import { useRecords } from '../../../hooks/use-records.ts';
 import { useSettings } from '../../../hooks/use-settings.ts';
 import { useTask } from '../../../hooks/use-task.ts';
 import type { ScreenProps } from '../../../navigation/routes.ts';
@@ -19,9 +19,8 @@ import { useImport, type ImportOutcome } from './use-import.ts';
 export function AircraftListScreen({ navigation: { navigate } }: ScreenProps<'AircraftList'>) {
   const state = useRecords('aircraft');
   const { activeConfigId } = useSettings();
-  const { result: activeResult } = useRecord('aircraft', activeConfigId);
-  const active = activeResult?.success ? activeResult.data : undefined;
   const all = state.result?.success ? state.result.data : [];
+  const active = all.find(({ id }) => id === activeConfigId);
   const fleet = useFleet();
   const importFile = useImport();
   const { error, busy, run } = useTask();
@@ -111,13 +110,13 @@ export function AircraftListScreen({ navigation: { navigate } }: ScreenProps<'Ai
             action={{ label: 'Dismiss', onPress: () => setImported(undefined) }}
           />
         )}
-        {active && (
+        {all.length > 0 && (
           <Card flush>
             <ListRow
               icon="scale-balance"
               title="Weight and balance"
-              detail="Load the active aircraft"
-              onPress={() => navigate('WeightBalance', { configId: active.id })}
+              detail={active ? 'Load the active aircraft' : 'Choose an aircraft to load'}
+              onPress={() => navigate('WeightBalance')}
             />
           </Card>
         )}

@@ -12,6 +12,7 @@ import {
 import type { AircraftConfig, FixedItem, Load, Seat } from '@turboprop/domain';
 import type { Performance } from '@turboprop/tables';
 import { useCallback, useEffect, useMemo, useState } from 'react';
+import { View, useWindowDimensions } from 'react-native';
 import { Banner } from '../../../components/banner.tsx';
 import { Disclaimer } from '../../../components/disclaimer.tsx';
 import { Section } from '../../../components/layout.tsx';
@@ -50,6 +51,7 @@ export function LoadEditor({
 }: LoadEditorProps) {
   const { airframe } = performance;
   const units = useUnits();
+  const { height } = useWindowDimensions();
   const [sheet, setSheet] = useState<WeightSheetProps>();
   const [unreadable, setUnreadable] = useState<string[]>([]);
   const onUnreadable = useCallback(
@@ -125,10 +127,13 @@ export function LoadEditor({
           </Section>
         </>
       ) : (
-        <Banner
-          tone="caution"
-          message="Correct the field marked in red to see the envelope and the table."
-        />
+        // A page that shrank would scroll the field away from under the typing.
+        <View style={{ minHeight: height }}>
+          <Banner
+            tone="caution"
+            message="Correct the field marked in red to see the envelope and the table."
+          />
+        </View>
       )}
       <Disclaimer sources={[balanceSource(performance)]} />
       {sheet && <WeightSheet {...sheet} onClose={() => setSheet(undefined)} />}

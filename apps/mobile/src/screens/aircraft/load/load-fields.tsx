@@ -120,7 +120,7 @@ export function LoadFields({
                 key={item.id}
                 {...field(item.id)}
                 label={item.label}
-                hint={`At ${formatQuantity(item.armIn, 'arm', units, { digits: 1 })}`}
+                hint={`At ${formatQuantity(item.armIn, 'arm', units, { digits: 1 })}${item.maxLb ? `, up to ${weight(item.maxLb, 'down')}` : ''}`}
                 weightLb={item.weightLb}
                 onChange={(weightLb) =>
                   onFixedItemsChange(

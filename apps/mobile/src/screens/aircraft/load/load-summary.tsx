@@ -7,7 +7,7 @@ import { useUnits } from '../../../hooks/use-settings.ts';
 
 const UNKNOWN = { weight: '—', cg: '—', macPct: '—' };
 
-export function VerdictTag({ balance }: { balance: Balance | undefined }) {
+function VerdictTag({ balance }: { balance: Balance | undefined }) {
   if (!balance) return <Tag tone="caution" label="Check your entries" />;
   return balance.withinLimits ? (
     <Tag tone="good" label="Within limits" />
@@ -21,12 +21,19 @@ export function LoadSummary({ balance }: { balance: Balance | undefined }) {
   const units = useUnits();
   const takeoff = balance?.points.takeoff;
   const { weight, cg, macPct } = takeoff ? pointFigures(takeoff, units) : UNKNOWN;
-  const tone = takeoff?.withinLimits === false ? 'danger' : 'accent';
+  const heavy = balance?.flags.some(({ code }) => code === 'takeoffWeight');
+  const unbalanced = balance?.flags.some(({ code }) => code.endsWith('Cg'));
   return (
     <Card>
       <Row wrap style={styles.apart}>
-        <Stat hero label="Total weight at takeoff" value={weight} unit={units.weight} tone={tone} />
-        <Stat label="CG" value={cg} unit="in" tone={tone} />
+        <Stat
+          hero
+          label="Total weight at takeoff"
+          value={weight}
+          unit={units.weight}
+          tone={heavy ? 'danger' : 'accent'}
+        />
+        <Stat label="CG" value={cg} unit="in" tone={unbalanced ? 'danger' : 'accent'} />
       </Row>
       <Row style={styles.apart}>
         <VerdictTag balance={balance} />

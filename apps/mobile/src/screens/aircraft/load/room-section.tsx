@@ -5,22 +5,32 @@ import { Grow, Row, Section } from '../../../components/layout.tsx';
 import { Words } from '../../../components/words.tsx';
 import { useUnits } from '../../../hooks/use-settings.ts';
 
-function RoomRow({ label, room: { weightLb, limit } }: { label: string; room: Room }) {
+function RoomRow({
+  label,
+  room: { weightLb, limit, onceBalancedLb },
+}: {
+  label: string;
+  room: Room;
+}) {
   const units = useUnits();
   const over = weightLb < -1e-6;
   const amount = formatQuantity(Math.abs(weightLb), 'weight', units, {
     round: over ? 'up' : 'down',
   });
   const figure = over ? `${amount} over` : amount;
+  const reason =
+    onceBalancedLb === undefined
+      ? limit
+      : `${limit}. Up to ${formatQuantity(onceBalancedLb, 'weight', units, { round: 'down' })} once the CG is in.`;
   return (
     <Row
       accessible
       role="group"
-      aria-label={`Room for ${label.toLowerCase()}: ${figure}. ${limit}`}
+      aria-label={`Room for ${label.toLowerCase()}: ${figure}. ${reason}`}
     >
       <Grow>
         <Words>{label}</Words>
-        <Words size="small">{limit}</Words>
+        <Words size="small">{reason}</Words>
       </Grow>
       <Words size="heading" tone={over ? 'danger' : 'accent'}>
         {figure}
