@@ -102,7 +102,11 @@ const outcomeSchema = z.discriminatedUnion('status', [
 ]);
 export type Outcome = z.infer<typeof outcomeSchema>;
 
-export const pushReplySchema = z.object({ outcomes: z.array(outcomeSchema) });
+export const pushReplySchema = z.object({
+  outcomes: z.array(outcomeSchema),
+  /** The kind's newest revision before and after, when something was written. */
+  moved: z.object({ from: revisionSchema, to: revisionSchema }).optional(),
+});
 export type PushReply = z.infer<typeof pushReplySchema>;
 
 /** `GET /aircraft?after=REVISION&limit=COUNT` and its siblings. */

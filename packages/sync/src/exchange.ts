@@ -33,14 +33,16 @@ const blamesContent = (error: Failure) =>
   error.kind === 'invalidInput' ||
   (error.kind === 'server' && (error.status === 400 || error.status === 413));
 
-function applyOutcome(kind: RecordKind, entry: Entry | undefined, sent: Change, outcome: Outcome) {
-  // Another tab may have dealt with this edit while the request was under way.
-  if (entry?.pending?.edit.id !== sent.edit.id || entry.revision !== sent.baseRevision)
-    return entry;
+/** Another tab may have dealt with the edit while the request was under way. */
+const awaits = (entry: Entry | undefined, sent: Change): entry is Required<Entry> =>
+  entry?.pending?.edit.id === sent.edit.id && entry.revision === sent.baseRevision;
+
+function applyOutcome(kind: RecordKind, entry: Required<Entry>, sent: Change, outcome: Outcome) {
   if (outcome.status === 'conflict') return applyRemote(kind, entry, outcome.current);
   if (outcome.status === 'saved') {
     return applyRemote(kind, entry, { ...sent, revision: outcome.revision });
   }
+  if (entry.pending.refusal === outcome.message) return entry;
   return { ...entry, pending: { ...entry.pending, refusal: outcome.message } };
 }
 
@@ -63,12 +65,17 @@ async function send(
     : [{ status: 'refused', id: changes[0]!.id, message: reply.error.message }];
   const outcomeOf = new Map(outcomes.map((outcome) => [outcome.id, outcome]));
   const sent = new Map(changes.map((change) => [change.id, change]));
-  return ledger.turn('save', () =>
-    ledger.update(kind, [...sent.keys()], 'server', (entry, id) => {
-      const outcome = outcomeOf.get(id);
-      return outcome ? applyOutcome(kind, entry, sent.get(id)!, outcome) : entry;
-    }),
-  );
+  let moved = reply.success ? reply.data.moved : undefined;
+  return ledger.turn('save', async () => {
+    await ledger.update(kind, [...sent.keys()], 'server', (entry, id) => {
+      const [change, outcome] = [sent.get(id)!, outcomeOf.get(id)];
+      if (outcome && awaits(entry, change)) return applyOutcome(kind, entry, change, outcome);
+      moved = undefined;
+      return entry;
+    });
+    // A device that was up to date need not fetch what it has just sent.
+    if (moved && moved.from === (await ledger.cursor(kind))) await ledger.setCursor(kind, moved.to);
+  });
 }
 
 async function push(exchange: Exchange, kind: RecordKind): Promise<Result<void>> {

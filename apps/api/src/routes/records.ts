@@ -46,7 +46,7 @@ function toWrite(kind: RecordKind, change: Change): Result<Write> {
 }
 
 export function createRecordsRouter({ db, now }: Services): Router {
-  async function apply(res: Response, kind: RecordKind, changes: Change[]): Promise<Outcome[]> {
+  async function apply(res: Response, kind: RecordKind, changes: Change[]): Promise<PushReply> {
     const writes: Write[] = [];
     const refusals: Outcome[] = [];
     for (const change of changes) {
@@ -54,9 +54,9 @@ export function createRecordsRouter({ db, now }: Services): Router {
       if (write.success) writes.push(write.data);
       else refusals.push({ status: 'refused', id: change.id, message: write.error.message });
     }
-    const outcomes = await db.records.write(sessionOf(res).user.id, kind, writes, now());
-    if (!outcomes) throw signInNeeded();
-    return [...outcomes, ...refusals];
+    const reply = await db.records.write(sessionOf(res).user.id, kind, writes, now());
+    if (!reply) throw signInNeeded();
+    return { ...reply, outcomes: [...reply.outcomes, ...refusals] };
   }
 
   async function applyOne(
@@ -67,7 +67,7 @@ export function createRecordsRouter({ db, now }: Services): Router {
     data: RecordContent,
   ) {
     const edit = { id: randomUUID(), count: 1 };
-    const [outcome] = await apply(res, kind, [{ id, baseRevision, edit, data }]);
+    const [outcome] = (await apply(res, kind, [{ id, baseRevision, edit, data }])).outcomes;
     if (outcome?.status === 'saved') return { id, revision: outcome.revision };
     if (outcome?.status === 'refused') throw new HttpError(400, outcome.message);
     throw new HttpError(409, 'The server has another version of this record.');
@@ -87,7 +87,7 @@ export function createRecordsRouter({ db, now }: Services): Router {
       })
       .put(path, async (req, res) => {
         const { changes } = checked(pushRequestSchema, req.body);
-        res.json({ outcomes: await apply(res, kind, changes) } satisfies PushReply);
+        res.json(await apply(res, kind, changes));
       })
       .post(path, async (req, res) => {
         const { id } = checked(identifiedSchema, req.body);

@@ -5,6 +5,7 @@ import {
   type Change,
   type Outcome,
   type Page,
+  type PushReply,
   type RecordKind,
   type RemoteRecord,
 } from '@turboprop/domain';
@@ -85,6 +86,7 @@ async function write(tx: Queryable, userId: string, kind: RecordKind, writes: Wr
     [userId, now.getTime(), writes.length],
   );
   if (!user) return undefined;
+  const firstRevision = Number(user.revision) - writes.length + 1;
   const heads = await tx.query<Head>(`SELECT ${HEAD} ${OWNED} AND id = ANY($3::uuid[])`, [
     userId,
     kind,
@@ -106,16 +108,22 @@ async function write(tx: Queryable, userId: string, kind: RecordKind, writes: Wr
     } else if (head && !follows(change, head)) {
       conflicting.push(id);
     } else {
-      const revision = Number(user.revision) - writes.length + rows.length + 1;
+      const revision = firstRevision + rows.length;
       rows.push([id, revision, edit.id, edit.id, edit.count, text, text?.length ?? 0, digest]);
       outcomes.push({ status: 'saved', id, revision });
     }
   }
 
+  let moved: PushReply['moved'];
   if (rows.length > 0) {
     const tuples = rows.map(
       (row, r) => `($1, $2, ${row.map((_, c) => `$${3 + r * row.length + c}`).join(', ')})`,
     );
+    const [newest] = await tx.query<{ max: Int8 | null }>(`SELECT max(revision) ${OWNED}`, [
+      userId,
+      kind,
+    ]);
+    moved = { from: Number(newest!.max), to: firstRevision + rows.length - 1 };
     await tx.query(
       `INSERT INTO records
          (user_id, kind, id, revision, first_edit_id, edit_id, edit_count, data, chars, digest)
@@ -134,7 +142,7 @@ async function write(tx: Queryable, userId: string, kind: RecordKind, writes: Wr
       outcomes.push({ status: 'conflict', id: current.id, current });
     }
   }
-  return outcomes;
+  return { outcomes, moved };
 }
 
 const NEWEST_OF_EACH_KIND = `SELECT ${recordKinds
@@ -154,7 +162,7 @@ export const createRecordRepository = (db: Connection) => ({
     kind: RecordKind,
     writes: Write[],
     now: Date,
-  ): Promise<Outcome[] | undefined> => db.transaction((tx) => write(tx, userId, kind, writes, now)),
+  ): Promise<PushReply | undefined> => db.transaction((tx) => write(tx, userId, kind, writes, now)),
 
   /** A deleted record is found too, with `null` data. */
   async find(userId: string, kind: RecordKind, id: string): Promise<RemoteRecord | undefined> {

@@ -3,6 +3,7 @@ import { Banner } from '../../components/banner.tsx';
 import { useOnline } from '../../hooks/use-account.tsx';
 import { useSyncStatus } from '../../hooks/use-records.ts';
 import { useAppSelector } from '../../store/store.ts';
+import { SyncProgressNotice } from '../sync/sync-progress.tsx';
 
 /** Whatever about the connection or the pilot's records needs their attention. */
 export function HomeNotices() {
@@ -28,6 +29,7 @@ export function HomeNotices() {
           action={{ label: 'Sign in again', onPress: () => navigate('SignIn') }}
         />
       )}
+      <SyncProgressNotice />
       {troubled > 0 && (
         <Banner
           tone="caution"

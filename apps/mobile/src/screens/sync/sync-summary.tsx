@@ -7,7 +7,7 @@ import { Words } from '../../components/words.tsx';
 import { useOnline } from '../../hooks/use-account.tsx';
 import { useSyncStatus } from '../../hooks/use-records.ts';
 import { useAppSelector } from '../../store/store.ts';
-import { KIND_NAMES } from './record-names.ts';
+import { describeProgress } from './sync-progress.tsx';
 
 export function SyncSummary() {
   const { navigate } = useNavigation();
@@ -17,11 +17,7 @@ export function SyncSummary() {
   const { unsynced } = useSyncStatus();
 
   function headline(): string {
-    if (progress) {
-      const { direction, kind, done, total } = progress;
-      const verb = direction === 'up' ? 'Sending' : 'Fetching';
-      return `${verb} ${KIND_NAMES[kind].many}: ${formatNumber(done)} of ${formatNumber(total)}`;
-    }
+    if (progress) return describeProgress(progress);
     if (unsynced === 1) return 'One edit is only on this device';
     if (unsynced > 1) return `${formatNumber(unsynced)} edits are only on this device`;
     if (succeededAt && !error) return 'Everything is synced';
