@@ -1,6 +1,6 @@
 import { authOptionsSchema, emailSchema, type MagicLinkRequest } from '@turboprop/domain';
 import { useFormik } from 'formik';
-import { useCallback, useState } from 'react';
+import { useCallback, useEffect, useState } from 'react';
 import { Platform } from 'react-native';
 import { Action } from '../../components/action.tsx';
 import { Banner, FailureBanner } from '../../components/banner.tsx';
@@ -10,6 +10,7 @@ import { TextField } from '../../components/text-field.tsx';
 import { Words } from '../../components/words.tsx';
 import { useAsync } from '../../hooks/use-async.ts';
 import { useTask } from '../../hooks/use-task.ts';
+import type { ScreenProps } from '../../navigation/routes.ts';
 import { publicApi } from '../../services/api-client.ts';
 import { useAppSelector } from '../../store/store.ts';
 import { AppleSignIn } from './apple-sign-in.tsx';
@@ -17,7 +18,12 @@ import { Brand } from './brand.tsx';
 
 const client = Platform.OS === 'web' ? 'web' : 'phone';
 
-export function SignInScreen() {
+export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
+  const signedIn = useAppSelector((state) => state.session.token !== null);
+  // Apple signs in without leaving this screen, whose address a browser then opens again.
+  useEffect(() => {
+    if (signedIn) navigation.popTo('Home');
+  }, [signedIn, navigation]);
   const knownEmail = useAppSelector((state) => state.session.user?.email);
   const { result } = useAsync(
     useCallback(() => publicApi.call(authOptionsSchema, 'GET', '/auth/options'), []),

@@ -68,8 +68,8 @@ export function ConflictCard({ conflict }: { conflict: Conflict }) {
       )}
       {error && <FailureBanner error={error} />}
       <Row gap="sm">
-        <Grow>{choice('mine', mine ? 'Keep this edit' : 'Delete it')}</Grow>
-        <Grow>{choice('theirs', theirs === null ? 'Delete it' : 'Keep other edit')}</Grow>
+        <Grow>{choice('mine', mine ? 'Keep this edit' : 'Keep it deleted')}</Grow>
+        <Grow>{choice('theirs', theirs === null ? 'Keep it deleted' : 'Keep other edit')}</Grow>
       </Row>
       {canKeepBoth && choice('both', 'Keep both')}
     </Card>
