@@ -76,7 +76,7 @@ describe('turboprop tables', () => {
     ]) {
       const { status, stdout, stderr } = turboprop(args, request);
       expect({ status, stdout }).toEqual({ status: 1, stdout: '' });
-      expect(stderr).toContain('takeoff.csv: Row 12, column D');
+      expect(stderr).toContain('takeoff.csv: Row 13, column D');
     }
   });
 });

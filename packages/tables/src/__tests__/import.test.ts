@@ -178,6 +178,7 @@ describe('what is wrong or ambiguous', () => {
     ],
     [`# Flaps: approach\n${csv()}`, /^Row 1: Flaps is "approach", but this import is for "up"/],
     [`# Variant: A\n${csv()}`, /^Row 1: Variant is "A"/],
+    [`# CSV format: 2\n${csv()}`, /newer version/],
     ['1,2,3\n4,5,6', /^No header row/],
     [' \n', /empty/],
     ['P\0r\0e\0', /not UTF-8/],

@@ -21,7 +21,7 @@ describe('the review of an import', () => {
   it('names a cell that breaks the trend, and not its neighbours', () => {
     expect(messages(TAKEOFF_CSV.replace('3290,3490', '3920,3490'))).toEqual([
       expect.stringMatching(
-        /^Field length 3,920 ft breaks the trend at .*2,000 ft, OAT 10 °C, Weight 11,500 lb \(row 16, column E\).* about 3,3\d\d ft/,
+        /^Field length 3,920 ft breaks the trend at .*2,000 ft, OAT 10 °C, Weight 11,500 lb \(row 17, column E\).* about 3,3\d\d ft/,
       ),
     ]);
   });

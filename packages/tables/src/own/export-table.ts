@@ -5,7 +5,7 @@ import { pointCount, pointsOf, strideOf, type Grid } from './grid.ts';
 import { writeHeading } from './headings.ts';
 import { identityRemarks, type Identity } from './identity.ts';
 import { CELLS, FIGURE } from './layout.ts';
-import { remarksOf } from './remarks.ts';
+import { FORMAT, remarksOf } from './remarks.ts';
 import { isTemperature, shapeOf, slotKey, type SlotKind } from './slots.ts';
 
 /** One row per point, or a grid with one axis across the top. */
@@ -73,7 +73,12 @@ export function exportTable(
   grid: Grid,
   { layout, set }: ExportOptions = {},
 ): string {
-  const remarks = [...identityRemarks(identity), ...originOf(grid, set), ...remarksOf(grid)];
+  const remarks = [
+    ...identityRemarks(identity),
+    `${FORMAT.label}: ${FORMAT.version}`,
+    ...originOf(grid, set),
+    ...remarksOf(grid),
+  ];
   const isGrid = layout === 'grid' && grid.axes.length > 1;
   if (isGrid && grid.outputs.length === 1)
     remarks.push(`${CELLS}: ${writeHeading(grid.outputs[0]!)}`);

@@ -1,10 +1,18 @@
 import { scaleOf } from '@turboprop/aero';
-import { ok, STORED_UNITS, type Airframe, type Result, type UnitPrefs } from '@turboprop/domain';
+import {
+  invalid,
+  ok,
+  STORED_UNITS,
+  type Airframe,
+  type Result,
+  type UnitPrefs,
+} from '@turboprop/domain';
 import { FIELDS, type FieldName } from './fields.ts';
 import type { Finding, Grid } from './grid.ts';
+import { squash } from './headings.ts';
 import { identify, type Chosen, type Identity } from './identity.ts';
 import { readGrid, type ReadGrid } from './read-grid.ts';
-import { applyRemarks } from './remarks.ts';
+import { applyRemarks, FORMAT } from './remarks.ts';
 import { checkPart } from './rules.ts';
 import { readSheet, type Sheet } from './sheet.ts';
 import { isPart, shapeOf } from './slots.ts';
@@ -19,10 +27,13 @@ export interface TableFile extends Identity {
 export function openTableFile(text: string, chosen: Chosen = {}): Result<TableFile> {
   const sheet = readSheet(text);
   if (!sheet.success) return sheet;
-  const identity = identify(chosen, sheet.data);
-  if (!identity.success) return identity;
   const { remarks } = sheet.data;
   const stated = (wanted: string) => remarks.find(({ key }) => key === wanted)?.value;
+  if (Number(stated(squash(FORMAT.label))) > FORMAT.version) {
+    return invalid('This file is from a newer version of the app. Update the app to read it.');
+  }
+  const identity = identify(chosen, sheet.data);
+  if (!identity.success) return identity;
   const name = stated('source');
   const manual = name ? { name, revision: stated('revision') ?? '' } : undefined;
   return ok({ ...identity.data, sheet: sheet.data, manual });

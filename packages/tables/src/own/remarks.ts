@@ -6,6 +6,9 @@ import { readHeading, squash, toStored, writeHeading, type UnitContext } from '.
 import { quote, type Remark } from './sheet.ts';
 import { mayUseFirstBelow, shapeOf, type SlotKind } from './slots.ts';
 
+/** Exports name the version of this format. A file that names none is read as the first. */
+export const FORMAT = { label: 'CSV format', version: 1 };
+
 const USE_FIRST = 'Below the chart use first';
 const EDGES = { min: 'Lowest', max: 'Highest' } as const;
 
