@@ -5,7 +5,7 @@ export async function pickAirport(ui, end, code, runway = undefined) {
   await ui.tap(new RegExp(`^${end} airport`));
   await ui.type('Airport code or name', code);
   await ui
-    .button(new RegExp(`\\b${code}\\b`))
+    .button(new RegExp(`^\\W*${code}\\b`))
     .first()
     .click();
   await expect(ui.button(new RegExp(`^${end} airport: ${code}`))).toBeVisible();

@@ -34,7 +34,7 @@ export function Drawing({
 
 /** Text inside a drawing. */
 export function DrawnText(props: TextProps) {
-  const fontFamily = Platform.select({ web: 'system-ui, Roboto, sans-serif' });
+  const fontFamily = Platform.select({ web: '-apple-system, "Segoe UI", Roboto, sans-serif' });
   return <Text fontSize={11} fontFamily={fontFamily} fill={usePalette().muted} {...props} />;
 }
 

@@ -1,0 +1,151 @@
+import { randomUUID } from 'node:crypto';
+import { act, fireEvent, screen } from '@testing-library/react-native';
+import { bundledCycle } from '@turboprop/bundled-data';
+import { createAircraft } from '@turboprop/calculators';
+import { EMPTY_LOAD } from '@turboprop/domain';
+import { Platform } from 'react-native';
+import { editPlan, newPlan } from '../screens/plan/plan-edits.ts';
+import { launch, renderApp, tap, type } from './support/render-app.tsx';
+import { standInApi } from './support/stand-in-api.ts';
+
+const NOW = new Date().toISOString();
+const aircraft = createAircraft(
+  { name: 'Test aircraft', variant: 'A', emptyWeightLb: 9000, emptyArmIn: 195, updatedAt: NOW },
+  randomUUID,
+);
+const { seatId, armIn } = aircraft.seats.find(({ role }) => role === 'pilot');
+const load = {
+  ...EMPTY_LOAD,
+  seats: [{ seatId, armIn, weightLb: 200 }],
+  fuelLb: 2000,
+  taxiFuelLb: 100,
+};
+const workingLoad = {
+  ...load,
+  id: aircraft.id,
+  configId: aircraft.id,
+  name: 'Working load',
+  updatedAt: NOW,
+};
+const setup = {
+  records: { aircraft: [aircraft], loadSheet: [workingLoad] },
+  settings: { activeConfigId: aircraft.id },
+};
+
+const nothing = { status: 'fetched', fetchedAt: NOW, items: [] };
+const westerly = { altitudeFt: 24_000, windDirDeg: 270, windKt: 60, tempC: -33 };
+const briefing = {
+  sample: false,
+  reports: nothing,
+  notams: nothing,
+  frequencies: nothing,
+  winds: {
+    ...nothing,
+    items: [{ lat: 41.6, lon: -72.5, reachNm: 200, validAt: NOW, levels: [westerly] }],
+  },
+};
+
+async function pickAirport(end, code) {
+  await tap(`${end} airport`);
+  await type('Airport code or name', code);
+  await tap(new RegExp(`^${code}`));
+}
+
+test('acceptance 7: with weather fetched, exactly one ranked level is recommended', async () => {
+  const api = standInApi();
+  api.on('POST /plans/:id/weather', () => [200, briefing]);
+  await renderApp({ ...setup, api });
+  await tap('Plan Flight');
+  await tap('New flight');
+  await screen.findByLabelText('Fuel on board');
+  await tap('Next');
+  await pickAirport('Departure', 'KTEB');
+  await pickAirport('Destination', 'KBOS');
+  await tap('Next');
+  await tap('Next');
+
+  if (Platform.OS === 'android') await tap('Time');
+  const picker = await screen.findByTestId('utc-picker');
+  expect(picker.props.timeZoneName).toBe('UTC');
+  await act(async () => fireEvent(picker, 'valueChange', {}, new Date(NOW)));
+  expect(screen.getByLabelText(`Departure: ${NOW.slice(11, 16)} UTC`)).toBeOnTheScreen();
+  await tap('Next');
+  await screen.findByRole('button', { name: 'Refresh' });
+  await tap('Next');
+
+  expect(await screen.findAllByRole('radio', { name: /Recommended/ })).toHaveLength(1);
+  expect(screen.getAllByRole('radio', { name: /^(FL\d+|[\d,]+ ft),/ }).length).toBeGreaterThan(3);
+  expect(screen.queryByText(/Zero wind/)).toBeNull();
+
+  screen.unmount();
+  await launch('plans');
+  await tap(/Next: Cruise altitude/);
+  expect(await screen.findAllByRole('radio', { name: /Recommended/ })).toHaveLength(1);
+});
+
+test('acceptance 10: offline, Plan Flight says that a connection is needed', async () => {
+  await renderApp({ ...setup, online: false });
+  await tap('Plan Flight');
+  expect(await screen.findByText('Connection needed')).toBeOnTheScreen();
+});
+
+test('a link into a plan meets the paywall, and a purchase leads on to the tool', async () => {
+  await renderApp({ ...setup, subscribed: false, path: 'plans' });
+  expect(await screen.findByText('Unlock Plan Flight')).toBeOnTheScreen();
+  expect(screen.queryByText('New flight')).toBeNull();
+
+  await tap(/Simulated store/);
+  await tap('Decline purchases', 'switch');
+  await tap(/Yearly/);
+  expect(await screen.findByText(/was declined/)).toBeOnTheScreen();
+  await tap('Decline purchases', 'switch');
+  await tap(/Yearly/);
+  expect(await screen.findByRole('button', { name: 'New flight' })).toBeOnTheScreen();
+});
+
+describe('an edit drops what depended on it', () => {
+  const choice = { altitudeFt: 21_000, steps: [] };
+  const conditions = { oatC: 10, altimeterInHg: 29.92, windDirDeg: 240, windKt: 8 };
+  let planned;
+
+  beforeAll(async () => {
+    const navdata = await bundledCycle.navdata();
+    const end = (code) => {
+      const airport = navdata.airport(code);
+      return { airport, runway: airport.runways[0], flaps: 'up', wet: false, conditions };
+    };
+    planned = [
+      { etd: NOW },
+      { departure: end('KTEB'), arrival: end('KBOS') },
+      { briefing },
+      { choice, load: { ...load, tripFuelLb: 600 } },
+    ].reduce(editPlan, newPlan(randomUUID(), aircraft, load));
+  });
+
+  test('another runway keeps the level', () => {
+    const next = editPlan(planned, { departure: { ...planned.departure, wet: true } });
+    expect(next).toMatchObject({ status: 'planned', choice, load: { tripFuelLb: 600 } });
+  });
+
+  test.each([
+    ['load', () => ({ load: { ...planned.load, fuelLb: 2500 } })],
+    ['mode', () => ({ cruise: { ...planned.cruise, mode: 'max' } })],
+    ['weather', () => ({ briefing: { ...briefing } })],
+  ])('a change of %s clears the level', (_name, patch) => {
+    const next = editPlan(planned, patch());
+    expect(next).toMatchObject({
+      status: 'weatherFetched',
+      choice: undefined,
+      load: { tripFuelLb: 0 },
+    });
+  });
+
+  test.each([
+    ['route', { waypoints: [{ lat: 41.5, lon: -72.9 }] }, conditions],
+    ['time', { etd: '2031-01-01T00:00:00.000Z' }, undefined],
+  ])('a change of %s clears the weather too', (_name, patch, kept) => {
+    const next = editPlan(planned, patch);
+    expect(next).toMatchObject({ status: 'draft', choice: undefined, briefing: undefined });
+    expect(next.departure.conditions).toEqual(kept);
+  });
+});
