@@ -21,4 +21,10 @@ export {
   describeOutcomes,
   type ForecastOutcome,
 } from './advice/forecast-check.ts';
-export { describeHeldLow, describeMargin, findHeldLow, spareHeadwindKt } from './advice/margins.ts';
+export {
+  describeHeldLow,
+  describeMargin,
+  fallbacksOf,
+  findHeldLow,
+  spareHeadwindKt,
+} from './advice/margins.ts';

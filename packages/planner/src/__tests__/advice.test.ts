@@ -10,6 +10,7 @@ import {
   describeComparison,
   describeHeldLow,
   describeOutcomes,
+  fallbacksOf,
   findHeldLow,
   highlightsOf,
   isAssignable,
@@ -39,7 +40,7 @@ describe('why the best level wins', () => {
     const replaced = perNm * (a.cruise.distanceNm - b.cruise.distanceNm);
     expect(compareLevels(a, b).parts.climb).toBeCloseTo(slopes - replaced, 6);
     expect(describeComparison(a, b, STORED_UNITS)).toMatch(
-      /^FL240 takes \d+ min longer and burns \d+ lb \w+\. It loses mainly because the wind is 5\d kt worse\.$/,
+      /^FL240 takes \d+ min longer (and|but) burns \d+ lb \w+\. It loses mainly because the wind is 5\d kt worse\.$/,
     );
   });
 
@@ -60,12 +61,13 @@ describe('if ATC holds the flight low', () => {
     const ranking = rank(trip);
     const heldLow = findHeldLow(trip, ranking);
     const { altitudeFt } = heldLow.flight;
+    expect(altitudesOf(fallbacksOf(ranking))).toEqual([28_000, 26_000, altitudeFt]);
     const keptAt = (headwindKt) =>
       altitudesOf(rank({ ...trip, forecastError: { headwindKt, isaDevC: 0 } }).options);
     expect(altitudeFt).toBe(Math.min(...altitudesOf(ranking.options)));
     expect(keptAt(heldLow.spareHeadwindKt)).toContain(altitudeFt);
     expect(keptAt(heldLow.spareHeadwindKt + 1)).not.toContain(altitudeFt);
-    expect(describeHeldLow(heldLow, ranking.options[0], STORED_UNITS)).toMatch(
+    expect(describeHeldLow(heldLow, STORED_UNITS)).toMatch(
       /is the lowest level that keeps the reserve\..* kt of extra headwind would use up\.$/,
     );
   });

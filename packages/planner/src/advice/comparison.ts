@@ -59,10 +59,11 @@ export function describeDifference(base: Flight, other: Flight, units: UnitPrefs
   const fuel = formatQuantity(Math.abs(other.fuelLb - base.fuelLb), 'weight', units);
   const timeChange = other.timeMin > base.timeMin ? `takes ${time} longer` : `saves ${time}`;
   const fuelChange = `burns ${fuel} ${other.fuelLb > base.fuelLb ? 'more' : 'less'}`;
-  return [
-    minutes < 0.05 ? 'takes as long' : timeChange,
-    fuel.startsWith('0 ') ? 'burns the same' : fuelChange,
-  ].join(' and ');
+  if (minutes < 0.05)
+    return `takes as long and ${fuel.startsWith('0 ') ? 'burns the same' : fuelChange}`;
+  if (fuel.startsWith('0 ')) return `${timeChange} and burns the same`;
+  const agree = other.timeMin > base.timeMin === other.fuelLb > base.fuelLb;
+  return `${timeChange} ${agree ? 'and' : 'but'} ${fuelChange}`;
 }
 
 /** Scores closer than this are as good as a tie. */

@@ -2,6 +2,7 @@ import { formatLevel, formatQuantity } from '@turboprop/aero';
 import type { CruiseChoice, UnitPrefs } from '@turboprop/domain';
 import { describeExclusion, isExclusion, type Exclusion } from '../exclusion.ts';
 import { fly, type Flight } from '../flight.ts';
+import { isAssignable } from '../level-tags.ts';
 import { keepsReserve, rankAltitudes, type Ranking } from '../ranking.ts';
 import type { Trip } from '../trip.ts';
 
@@ -43,7 +44,7 @@ function labelOf({ forecastError, units }: Trip): string {
     : `${formatQuantity(Math.abs(isaDevC), 'temperatureDifference', units)} ${isaDevC > 0 ? 'warmer' : 'colder'}`;
 }
 
-/** How one choice fares under each wrong forecast. */
+/** How one choice fares under each wrong forecast. A level that ATC can assign is compared only with such levels. */
 export const checkChoice = (forecasts: WrongForecast[], choice: CruiseChoice): ForecastOutcome[] =>
   forecasts.map(({ trip, ranking }) => {
     const label = labelOf(trip);
@@ -52,7 +53,8 @@ export const checkChoice = (forecasts: WrongForecast[], choice: CruiseChoice): F
     if (!keepsReserve(flight)) {
       return { label, verdict: 'fails', exclusion: { kind: 'fuel', shortLb: -flight.marginLb } };
     }
-    const [best = flight] = ranking.options;
+    const best =
+      ranking.options.find((each) => isAssignable(each) || !isAssignable(flight)) ?? flight;
     const verdict = flight.score <= best.score * (1 + NEAR_ENOUGH) ? 'holds' : 'beaten';
     return { label, verdict, flight, best };
   });
@@ -63,7 +65,9 @@ export function describeOutcome(outcome: ForecastOutcome, units: UnitPrefs): str
   const spare = formatQuantity(flight.marginLb, 'weight', units, { round: 'down' });
   const behind = flight.score - best.score;
   const standing =
-    behind <= 0 ? 'Best' : `${formatLevel(best.altitudeFt)} scores ${Math.ceil(behind)} better`;
+    behind <= 0
+      ? 'No better level'
+      : `${formatLevel(best.altitudeFt)} scores ${Math.ceil(behind)} better`;
   return `${standing}. ${spare} to spare.`;
 }
 
@@ -76,6 +80,6 @@ export function describeOutcomes(outcomes: readonly ForecastOutcome[]): string {
       .join(', or ');
   if (labels('fails')) return `It does not hold with ${labels('fails')}.`;
   if (labels('beaten'))
-    return 'It keeps the reserve in every case, but is not always near the best.';
-  return 'It keeps the reserve, and scores within 0.5 % of the best, in every case.';
+    return 'It keeps the reserve in every case, but another level can do better.';
+  return 'In every case it keeps the reserve, and no change of level gains more than 0.5 %.';
 }

@@ -2,9 +2,9 @@ import { formatLevel, formatQuantity } from '@turboprop/aero';
 import type { CruiseChoice, UnitPrefs } from '@turboprop/domain';
 import { isExclusion } from '../exclusion.ts';
 import { fly, type Flight } from '../flight.ts';
+import { isAssignable } from '../level-tags.ts';
 import { keepsReserve, type Ranking } from '../ranking.ts';
 import type { Trip } from '../trip.ts';
-import { describeDifference } from './comparison.ts';
 
 /** The search stops here: a margin this wide needs no figure. */
 const WIDEST_MARGIN_KT = 100;
@@ -35,11 +35,20 @@ export interface HeldLow {
   limitedByFuel: boolean;
 }
 
+const highestFirst = ({ options }: Ranking): Flight[] =>
+  [...options].sort((a, b) => b.altitudeFt - a.altitudeFt);
+
+/** What ATC is likely to give in place of the best: the two assignable levels under it, and the lowest of all. */
+export function fallbacksOf(ranking: Ranking): Flight[] {
+  const lower = highestFirst(ranking).filter(
+    (flight) => flight.altitudeFt < ranking.options[0]!.altitudeFt,
+  );
+  return [...new Set([...lower.filter(isAssignable).slice(0, 2), ...lower.slice(-1)])];
+}
+
 /** The ranking must have a level. */
 export function findHeldLow(trip: Trip, ranking: Ranking): HeldLow {
-  const flight = ranking.options.reduce((low, each) =>
-    each.altitudeFt < low.altitudeFt ? each : low,
-  );
+  const flight = highestFirst(ranking).pop()!;
   return {
     flight,
     spareHeadwindKt: spareHeadwindKt(trip, ranking, flight),
@@ -59,13 +68,10 @@ export function describeMargin(flight: Flight, spareKt: number, units: UnitPrefs
   return `${spare} to spare beyond the reserve, ${wind}`;
 }
 
-export function describeHeldLow(held: HeldLow, best: Flight, units: UnitPrefs): string {
-  const { flight, limitedByFuel } = held;
-  const level = formatLevel(flight.altitudeFt);
-  const opening = limitedByFuel
+export function describeHeldLow(held: HeldLow, units: UnitPrefs): string {
+  const level = formatLevel(held.flight.altitudeFt);
+  const opening = held.limitedByFuel
     ? `${level} is the lowest level that keeps the reserve.`
     : `The reserve holds down to ${level}, the lowest level ranked.`;
-  const margin = describeMargin(flight, held.spareHeadwindKt, units);
-  if (flight === best) return `${opening} It has ${margin}.`;
-  return `${opening} It ${describeDifference(best, flight, units)}, and has ${margin}.`;
+  return `${opening} It has ${describeMargin(held.flight, held.spareHeadwindKt, units)}.`;
 }

@@ -4,7 +4,6 @@ import {
   ZERO_WIND,
   type CruiseOptions,
   type FlightLog,
-  type FlightPlan,
   type RoutedPlan,
 } from '@turboprop/domain';
 import {
@@ -24,18 +23,17 @@ import { Section, Stack } from '../../components/layout.tsx';
 import { ListRow } from '../../components/list-row.tsx';
 import { Words } from '../../components/words.tsx';
 import { SPACE } from '../../theme/theme.ts';
+import type { StepProps } from '../plan/plan-edits.ts';
 import { fuelLeft, fuelUsed } from './figures.ts';
 import { FigureSheet } from './figure-sheet.tsx';
 import { WindsSheet } from './winds-sheet.tsx';
 
-interface AssumptionsProps {
-  plan: RoutedPlan;
+interface AssumptionsProps extends StepProps<RoutedPlan> {
   trip: Trip;
   ranking: Ranking | undefined;
   /** The briefing's winds, even while typed ones replace them. */
   forecast: AirField;
   flightLogs: readonly FlightLog[];
-  onRevise: (patch: Partial<FlightPlan>) => void;
 }
 
 function describeWinds({ source, coverage }: AirField): string {
@@ -61,13 +59,13 @@ export function Assumptions({
   ranking,
   forecast,
   flightLogs,
-  onRevise,
+  onChange,
 }: AssumptionsProps) {
   const { aircraft, cruise } = plan;
   const { units, survey } = trip;
   const [sheet, setSheet] = useState<'winds' | 'terrain' | 'extra'>();
   const close = () => setSheet(undefined);
-  const set = (patch: Partial<CruiseOptions>) => onRevise({ cruise: { ...cruise, ...patch } });
+  const set = (patch: Partial<CruiseOptions>) => onChange({ cruise: { ...cruise, ...patch } });
   const feet = (ft: number, round: 'up' | 'down') =>
     formatQuantity(ft, 'altitude', units, { round });
   const estimate = feet(survey.highestFt, 'up');
@@ -125,7 +123,7 @@ export function Assumptions({
             detail={`From the flight log: ${describeFactors(learned.factors)}`}
             value={aircraft.useLearnedFactors}
             onChange={(useLearnedFactors) =>
-              onRevise({ aircraft: { ...aircraft, useLearnedFactors } })
+              onChange({ aircraft: { ...aircraft, useLearnedFactors } })
             }
           />
         )}
@@ -157,14 +155,14 @@ export function Assumptions({
           onClose={close}
         />
       )}
-      {sheet === 'winds' && (
-        <WindsSheet
-          winds={cruise.winds}
-          forecast={forecast}
-          onSave={(winds) => set({ winds })}
-          onClose={close}
-        />
-      )}
+      <WindsSheet
+        key={JSON.stringify(cruise.winds)}
+        open={sheet === 'winds'}
+        winds={cruise.winds}
+        forecast={forecast}
+        onSave={(winds) => set({ winds })}
+        onClose={close}
+      />
     </Section>
   );
 }

@@ -1,19 +1,23 @@
-import { formatDuration, formatLevel } from '@turboprop/aero';
+import { formatDuration, formatLevel, formatQuantity } from '@turboprop/aero';
 import type { CruiseChoice } from '@turboprop/domain';
 import {
   describeDifference,
   describeHeldLow,
   describeLead,
+  fallbacksOf,
   findHeldLow,
+  tripSources,
   type Flight,
   type Highlights,
   type Ranking,
   type Trip,
 } from '@turboprop/planner';
+import { sourceLabel } from '@turboprop/tables';
 import { useMemo } from 'react';
 import { StyleSheet } from 'react-native';
+import { DataTable } from '../../components/data-table.tsx';
 import { Stat } from '../../components/figures.tsx';
-import { Card, Row, SectionLabel, Stack } from '../../components/layout.tsx';
+import { Card, Row, Stack } from '../../components/layout.tsx';
 import { Words } from '../../components/words.tsx';
 import { ChooseAction } from './choose-action.tsx';
 import { fuelLeft, fuelUsed, isSameChoice } from './figures.ts';
@@ -32,6 +36,7 @@ export function BestLevelCard({ trip, ranking, highlights, choice, onChoose }: B
   const { best, bestAssignable } = highlights;
   const { units } = trip;
   const held = useMemo(() => findHeldLow(trip, ranking), [trip, ranking]);
+  const fallbacks = fallbacksOf(ranking);
   const burn = fuelUsed(best.fuelLb, units);
   const left = fuelLeft(best.landingFuelLb, units);
   const chooser = (flight: Flight) => (
@@ -62,18 +67,36 @@ export function BestLevelCard({ trip, ranking, highlights, choice, onChoose }: B
       )}
       <Words>{describeLead(ranking, units)}</Words>
       {chooser(best)}
-      <Stack gap="xs">
-        <SectionLabel>If ATC says no</SectionLabel>
-        {bestAssignable !== best && (
-          <Words>
-            {bestAssignable
-              ? `${formatLevel(bestAssignable.altitudeFt)} is the best with no direction or RVSM tag. It ${describeDifference(best, bestAssignable, units)}.`
-              : 'Every level that is left has a direction or RVSM tag.'}
-          </Words>
-        )}
-        <Words>{describeHeldLow(held, best, units)}</Words>
-      </Stack>
+      {bestAssignable !== best && (
+        <Words>
+          {bestAssignable
+            ? `${formatLevel(bestAssignable.altitudeFt)} is the best with no direction or RVSM tag. It ${describeDifference(best, bestAssignable, units)}.`
+            : 'Every level that is left has a direction or RVSM tag.'}
+        </Words>
+      )}
       {bestAssignable && bestAssignable !== best && chooser(bestAssignable)}
+      <Stack gap="xs">
+        {fallbacks.length > 0 && (
+          <DataTable
+            columns={[
+              { title: 'If ATC says no', flex: 1.4 },
+              ...['Time', 'Fuel', 'To spare'].map((title) => ({ title })),
+            ]}
+            rows={fallbacks.map((flight) => ({
+              cells: [
+                formatLevel(flight.altitudeFt),
+                formatQuantity(flight.timeMin - best.timeMin, 'time', units, { signed: true }),
+                formatQuantity(flight.fuelLb - best.fuelLb, 'weight', units, { signed: true }),
+                formatQuantity(flight.marginLb, 'weight', units, { round: 'down' }),
+              ],
+            }))}
+          />
+        )}
+        <Words size="small">{describeHeldLow(held, units)}</Words>
+        <Words size="small" tone="caution">
+          {tripSources(trip).map(sourceLabel).join(' · ')}
+        </Words>
+      </Stack>
     </Card>
   );
 }

@@ -94,6 +94,10 @@ export function ChoiceDetail({ trip, ranking, ground, choice, chosen, advice }: 
       <Section label={chosen ? 'Your profile' : 'Profile at the best level'}>
         <Words size="heading">{describeChoice(choice)}</Words>
         <SideProfile profile={{ ...profile.data, terrain: ground }} />
+        <Words size="small">
+          The ground is drawn at its mean and its estimated highest. The climb and descent are not
+          checked against it.
+        </Words>
         <PhaseTable flight={flight} units={units} />
         {flight.marginLb >= 0 ? (
           <Words>It has {describeMargin(flight, spareKt, units)}.</Words>

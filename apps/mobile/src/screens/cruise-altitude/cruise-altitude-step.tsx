@@ -1,4 +1,4 @@
-import type { FlightPlan, RoutedPlan } from '@turboprop/domain';
+import type { RoutedPlan } from '@turboprop/domain';
 import {
   buildAirField,
   planTrip,
@@ -18,16 +18,12 @@ import { Disclaimer } from '../../components/disclaimer.tsx';
 import { Stack } from '../../components/layout.tsx';
 import { Awaiting } from '../../components/states.tsx';
 import { usePlanContext } from '../../hooks/use-plan-context.ts';
+import type { StepProps } from '../plan/plan-edits.ts';
 import { Assumptions } from './assumptions.tsx';
 import { PowerCard } from './power-card.tsx';
 import { RankingView } from './ranking-view.tsx';
 
-interface StepProps {
-  plan: RoutedPlan;
-  onChange: (patch: Partial<FlightPlan>) => void;
-}
-
-interface ToolProps extends StepProps {
+interface ToolProps extends StepProps<RoutedPlan> {
   context: Required<PlanContext>;
 }
 
@@ -62,19 +58,18 @@ function Tool({ plan, onChange, context, survey }: ToolProps & { survey: Survey 
   );
   const ranking = useMemo(() => rankAltitudes(trip), [trip]);
 
-  /** Any change to what was ranked takes the choice back. */
-  const revise = (patch: Partial<FlightPlan>) =>
-    onChange({ ...patch, choice: undefined, status: briefing ? 'weatherFetched' : 'draft' });
   const choose = ({ altitudeFt, steps, tableFuelLb }: Flight) =>
     onChange({
       choice: { altitudeFt, steps },
       // The landing weight follows from this, and learned factors never touch runway figures.
       load: { ...load, tripFuelLb: tableFuelLb },
-      status: 'planned',
     });
 
   const power = (
-    <PowerCard cruise={cruise} onChange={(patch) => revise({ cruise: { ...cruise, ...patch } })} />
+    <PowerCard
+      cruise={cruise}
+      onChange={(patch) => onChange({ cruise: { ...cruise, ...patch } })}
+    />
   );
   return (
     <Stack gap="lg">
@@ -96,7 +91,7 @@ function Tool({ plan, onChange, context, survey }: ToolProps & { survey: Survey 
         ranking={ranking.success ? ranking.data : undefined}
         forecast={forecast}
         flightLogs={context.flightLogs}
-        onRevise={revise}
+        onChange={onChange}
       />
       <Disclaimer sources={tripSources(trip).map(sourceLabel)} />
     </Stack>
@@ -116,7 +111,7 @@ function SurveyedTool(props: ToolProps) {
 }
 
 /** The cruise altitude tool. It edits `plan.cruise`, and sets `plan.choice` and the trip fuel. */
-export function CruiseAltitudeStep(props: StepProps) {
+export function CruiseAltitudeStep(props: StepProps<RoutedPlan>) {
   return (
     <Awaiting state={usePlanContext(props.plan.aircraft)} label="Ranking levels">
       {(context) => <SurveyedTool {...props} context={context} />}

@@ -10,7 +10,7 @@ import {
   type Trip,
 } from '@turboprop/planner';
 import { useState } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Action, Tap } from '../../components/action.tsx';
 import { Toggle } from '../../components/choice.tsx';
 import { Tag } from '../../components/figures.tsx';
@@ -29,6 +29,8 @@ import {
 import { LevelTags } from './level-tags.tsx';
 
 const FIRST_ROWS = 6;
+/** Text scaled beyond this no longer fits six columns, so each level becomes a sentence. */
+const LARGEST_COLUMN_TEXT = 1.15;
 const COLUMN_WIDTHS = [1.5, 0.9, 1.05, 1.05, 0.95, 1.15];
 
 const column = (index: number) =>
@@ -39,10 +41,11 @@ interface LevelRowProps {
   highlights: Highlights;
   units: UnitPrefs;
   chosen: boolean;
+  inColumns: boolean;
   onChoose: (flight: Flight) => void;
 }
 
-function LevelRow({ flight, highlights, units, chosen, onChoose }: LevelRowProps) {
+function LevelRow({ flight, highlights, units, chosen, inColumns, onChoose }: LevelRowProps) {
   const { accent, accentSoft, outline, raised } = usePalette();
   const { best, fastest, leastFuel } = highlights;
   const level = formatLevel(flight.altitudeFt);
@@ -55,16 +58,14 @@ function LevelRow({ flight, highlights, units, chosen, onChoose }: LevelRowProps
     ...(flight === fastest ? ['Fastest'] : []),
     ...(flight === leastFuel ? ['Least fuel'] : []),
   ];
-  const spoken = [
-    level,
-    ...marks,
+  const figures = [
     formatDuration(flight.timeMin),
     `${burn.value} ${burn.unit}`,
     `lands with ${left.value} ${left.unit}`,
     wind.full,
     `score ${score}`,
-    ...flight.tags.map((tag) => LEVEL_TAGS[tag]),
   ];
+  const spoken = [level, ...marks, ...figures, ...flight.tags.map((tag) => LEVEL_TAGS[tag])];
   const cells = [level, hoursAndMinutes(flight.timeMin), burn.value, left.value, wind.brief, score];
 
   return (
@@ -81,17 +82,23 @@ function LevelRow({ flight, highlights, units, chosen, onChoose }: LevelRowProps
         color={chosen ? accent : outline}
       />
       <Stack gap="xs" style={styles.fill}>
-        <View style={styles.cells}>
-          {cells.map((cell, index) => (
-            <Words
-              key={index}
-              size={index === 0 ? 'strong' : 'body'}
-              style={[styles.cell, column(index)]}
-            >
-              {cell}
-            </Words>
-          ))}
-        </View>
+        {inColumns ? (
+          <View style={styles.cells}>
+            {cells.map((cell, index) => (
+              <Words
+                key={index}
+                size={index === 0 ? 'strong' : 'body'}
+                style={[styles.cell, column(index)]}
+              >
+                {cell}
+              </Words>
+            ))}
+          </View>
+        ) : (
+          <Words>
+            <Words size="strong">{level}</Words> {figures.join(', ')}
+          </Words>
+        )}
         {marks.length + flight.tags.length > 0 && (
           <Row wrap gap="xs">
             {marks.map((mark) => (
@@ -120,6 +127,7 @@ export function LevelList(props: LevelListProps) {
   const { trip, ranking, highlights, assignableOnly, onFilter, choice, onChoose } = props;
   const [showAll, setShowAll] = useState(false);
   const { units } = trip;
+  const inColumns = useWindowDimensions().fontScale <= LARGEST_COLUMN_TEXT;
   const isChosen = (flight: Flight) => isSameChoice(flight, choice);
   const listed = ranking.options.filter(
     (flight) => !assignableOnly || isAssignable(flight) || isChosen(flight),
@@ -139,13 +147,15 @@ export function LevelList(props: LevelListProps) {
 
   return (
     <Section flush label="Levels, best first">
-      <View aria-hidden style={[styles.cells, styles.header]}>
-        {titles.map((title, index) => (
-          <Words key={index} size="small" style={column(index)}>
-            {title}
-          </Words>
-        ))}
-      </View>
+      {inColumns && (
+        <View aria-hidden style={[styles.cells, styles.header]}>
+          {titles.map((title, index) => (
+            <Words key={index} size="small" style={column(index)}>
+              {title}
+            </Words>
+          ))}
+        </View>
+      )}
       <View role="radiogroup" aria-label="Cruise level">
         {(showAll ? listed : brief).map((flight) => (
           <LevelRow
@@ -154,6 +164,7 @@ export function LevelList(props: LevelListProps) {
             highlights={highlights}
             units={units}
             chosen={isChosen(flight)}
+            inColumns={inColumns}
             onChoose={onChoose}
           />
         ))}
@@ -169,7 +180,7 @@ export function LevelList(props: LevelListProps) {
         )}
         <Toggle
           label="Hide tagged levels"
-          detail={`Keeps the ${takesOddLevels(trip) ? 'odd' : 'even'} thousands${trip.rvsmApproved ? '' : ' below FL290'}`}
+          detail={`Direction and RVSM: keeps the ${takesOddLevels(trip) ? 'odd' : 'even'} thousands${trip.rvsmApproved ? '' : ' below FL290'}`}
           value={assignableOnly}
           onChange={onFilter}
         />

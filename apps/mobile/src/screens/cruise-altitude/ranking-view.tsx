@@ -72,6 +72,15 @@ export function RankingView({
         <Banner tone="danger" message="No level to recommend" detail={ranking.shortfall} />
       )}
       {controls}
+      {advice?.stepClimb && rival && (
+        <StepClimbCard
+          flight={advice.stepClimb}
+          rival={rival}
+          units={units}
+          chosen={isSameChoice(advice.stepClimb, choice)}
+          onChoose={onChoose}
+        />
+      )}
       {highlights && (
         <LevelList
           trip={trip}
@@ -84,15 +93,6 @@ export function RankingView({
         />
       )}
       <ExcludedLevels excluded={ranking.excluded} units={units} />
-      {advice?.stepClimb && rival && (
-        <StepClimbCard
-          flight={advice.stepClimb}
-          rival={rival}
-          units={units}
-          chosen={isSameChoice(advice.stepClimb, choice)}
-          onChoose={onChoose}
-        />
-      )}
       {shown && (
         <ChoiceDetail
           trip={trip}

@@ -33,6 +33,8 @@ const toDrafts = (levels: readonly Partial<WindLevel>[], firstKey = 0): Draft[] 
   levels.map((values, index) => ({ key: firstKey + index, values, faults: {} }));
 
 interface WindsSheetProps {
+  /** It stays mounted while closed, so that a stray tap loses no typing. */
+  open: boolean;
   winds: WindLevel[] | undefined;
   forecast: AirField;
   /** No winds returns to the forecast. */
@@ -41,9 +43,10 @@ interface WindsSheetProps {
 }
 
 /** One column of winds, typed by the pilot, that replaces the forecast along the whole route. */
-export function WindsSheet({ winds, forecast, onSave, onClose }: WindsSheetProps) {
+export function WindsSheet({ open, winds, forecast, onSave, onClose }: WindsSheetProps) {
   const [drafts, setDrafts] = useState(() => toDrafts(winds?.length ? winds : [{}]));
   const [tried, setTried] = useState(false);
+  if (!open) return null;
   const nextKey = Math.max(...drafts.map((draft) => draft.key)) + 1;
   const isBlank = drafts.every((draft) => Object.keys(draft.values).length === 0);
 
