@@ -2,12 +2,12 @@ import { STORED_UNITS } from '@turboprop/domain';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import {
-  BAGGAGE_IN_SEAT_LB,
   FIX_RESERVE_LB,
   SEAT_TEMPLATES,
   fixLoad,
   weightAndBalance,
 } from '../weight-balance/index.ts';
+import { BAGGAGE_IN_SEAT_LB } from '../weight-balance/fix/search.ts';
 import { exceedancesOf } from '../weight-balance/limits.ts';
 import { loadingOf } from '../weight-balance/loading.ts';
 import { AIRFRAMES, aircraftOf, dataOf, loadOf } from './loading-fixtures.ts';

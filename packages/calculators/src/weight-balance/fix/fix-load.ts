@@ -23,17 +23,13 @@ import {
   withSeat,
   zoneLb,
 } from '../loading.ts';
-import { walkBagMoves, type BagMove, type Hold } from './bag-moves.ts';
-import { cutFinder, fuelCuts } from './fuel-cuts.ts';
-import { createCabin, type Place } from './reseating.ts';
+import type { Hold } from './bag-moves.ts';
+import { fuelCuts } from './fuel-cuts.ts';
+import type { Place } from './reseating.ts';
+import { smallestChange, type Change } from './search.ts';
 
-/** The weight of a standard occupant: the most baggage that a fix straps into an empty seat. */
-export const BAGGAGE_IN_SEAT_LB = 170;
 /** About 45 minutes of cruise. A fix never cuts the fuel at landing below it. */
 export const FIX_RESERVE_LB = 600;
-
-/** Most fixes move one or two people, so small budgets of passenger weight are searched first. */
-const BUDGETS_LB = [0, 250, 500, 1000, Infinity];
 
 export interface LoadFix {
   load: Load;
@@ -47,13 +43,6 @@ export interface FixOptions {
   units?: UnitPrefs;
   /** Baggage and fuel change in steps of this: 10 lb or 5 kg by default. */
   stepLb?: number;
-}
-
-interface Change {
-  changedLb: number;
-  seatMoves: { from: Place; to: Place }[];
-  bagMoves: BagMove[];
-  cutLb: number;
 }
 
 function applyChange(
@@ -138,19 +127,10 @@ export function fixLoad(
   }
 
   const { items } = loading;
-  const momentLbIn = totalMomentLbIn(items);
   const cuts = fuelCuts(airframe, totalLb(items), load, { stepLb, reserveLb: FIX_RESERVE_LB });
   if (cuts.length === 0) return none('Take some payload off.');
-  const cutFor = cutFinder(cuts);
 
   const places = aircraft.seats.map((seat) => ({ seat, ...seatLoad(load, seat) }));
-  const cabin = createCabin(places.filter(({ seat }) => seat.role === 'passenger'));
-  const holdAt = (
-    { seat, armIn }: Place,
-    kind: Hold['kind'],
-    lb: number,
-    roomLb: number,
-  ): Hold => ({ kind, id: seat.seatId, label: seat.label, armIn, baggageLb: lb, roomLb });
   const holds = [
     ...airframe.compartments.map(({ zone, label, armIn, maxLb }): Hold => ({
       kind: 'compartment',
@@ -162,44 +142,23 @@ export function fixLoad(
     })),
     ...places
       .filter(({ seat }) => seat.role === 'cargo')
-      .map((bay) =>
-        holdAt(bay, 'bay', bay.weightLb, Math.max(0, CONFIRM_SEAT_ABOVE_LB - bay.weightLb)),
-      ),
+      .map(({ seat, armIn, weightLb }): Hold => ({
+        kind: 'bay',
+        id: seat.seatId,
+        label: seat.label,
+        armIn,
+        baggageLb: weightLb,
+        roomLb: Math.max(0, CONFIRM_SEAT_ABOVE_LB - weightLb),
+      })),
   ];
 
-  let best: Change | undefined;
-  const toBeatLb = () => (best?.changedLb ?? Infinity) - DUST;
-  let searchedLb = -1;
-  for (const budgetLb of BUDGETS_LB) {
-    if (searchedLb + cuts[0]!.cutLb >= toBeatLb()) break;
-    for (const direction of [-1, 1] as const) {
-      for (const seating of cabin.seatings(direction, Math.min(budgetLb, toBeatLb()))) {
-        if (seating.movedLb <= searchedLb || seating.movedLb >= toBeatLb()) continue;
-        const { moves: seatMoves, empty } = cabin.arrange(seating);
-        const open = [
-          ...holds,
-          ...empty.map((place) => holdAt(place, 'seat', 0, BAGGAGE_IN_SEAT_LB)),
-        ];
-        for (const bagDirection of [undefined, direction]) {
-          walkBagMoves(open, bagDirection, stepLb, (bagsLb, gainLbIn, bagMoves) => {
-            const movedLb = seating.movedLb + bagsLb;
-            const cutLb = cutFor(momentLbIn + seating.gainLbIn + gainLbIn);
-            if (cutLb !== undefined && movedLb + cutLb < toBeatLb()) {
-              best = {
-                changedLb: movedLb + cutLb,
-                seatMoves,
-                bagMoves: bagMoves.map((move) => ({ ...move })),
-                cutLb,
-              };
-            }
-            return movedLb < toBeatLb();
-          });
-        }
-      }
-    }
-    searchedLb = budgetLb;
-  }
-
+  const best = smallestChange({
+    momentLbIn: totalMomentLbIn(items),
+    places: places.filter(({ seat }) => seat.role === 'passenger'),
+    holds,
+    cuts,
+    stepLb,
+  });
   const fixed = best && applyChange(airframe, aircraft, load, best);
   // The search assumes an envelope without notches, so its answer faces the full check.
   if (!best || !fixed || exceedancesOf(airframe, loadingOf(airframe, aircraft, fixed)).length > 0) {

@@ -45,24 +45,52 @@ export function createCabin(places: Place[]) {
   });
   const freeIn = ({ seats, unit }: (typeof rows)[number], taken: number) =>
     seats.length - (Math.floor(taken / unit) % (seats.length + 1));
-  const passengers = places.filter(({ weightLb }) => weightLb > 0);
+  const passengers = places
+    .filter(({ weightLb }) => weightLb > 0)
+    .sort((a, b) => b.weightLb - a.weightLb);
+
+  /** The most that those from `first` on can shift: the heaviest take the furthest free seats. */
+  function reachFrom(first: number, direction: Direction): (taken: number) => number {
+    const furthest = [...rows].sort((a, b) => direction * (b.armIn - a.armIn));
+    const known = new Map<number, number>();
+    return (taken) => {
+      let reach = known.get(taken);
+      if (reach !== undefined) return reach;
+      reach = 0;
+      let next = first;
+      for (const row of furthest) {
+        for (let free = freeIn(row, taken); free > 0 && next < passengers.length; free--) {
+          const { weightLb, armIn } = passengers[next++]!;
+          reach += direction * weightLb * (row.armIn - armIn);
+        }
+      }
+      known.set(taken, reach);
+      return reach;
+    };
+  }
 
   return {
-    /** The best ways to seat everyone that move at most `budgetLb`, least weight moved first. */
-    seatings(direction: Direction, budgetLb: number): Seating[] {
+    /**
+     * The best ways to seat everyone that move at most `budgetLb` and shift at least `leastGain`
+     * in the direction, least weight moved first.
+     */
+    seatings(direction: Direction, budgetLb: number, leastGain: number): Seating[] {
       let seatings: Seating[] = [{ movedLb: 0, gainLbIn: 0, taken: 0, row: -1 }];
-      for (const { armIn, weightLb } of passengers) {
+      passengers.forEach(({ armIn, weightLb }, seated) => {
+        const reachOfRest = reachFrom(seated + 1, direction);
         const next: Seating[] = [];
         for (const before of seatings) {
           rows.forEach((row, index) => {
             const movedLb = before.movedLb + (row.armIn === armIn ? 0 : weightLb);
             if (movedLb > budgetLb || freeIn(row, before.taken) === 0) return;
             const gainLbIn = before.gainLbIn + weightLb * (row.armIn - armIn);
-            next.push({ movedLb, gainLbIn, taken: before.taken + row.unit, row: index, before });
+            const taken = before.taken + row.unit;
+            if (direction * gainLbIn + reachOfRest(taken) < leastGain) return;
+            next.push({ movedLb, gainLbIn, taken, row: index, before });
           });
         }
         seatings = worthKeeping(next, direction).slice(0, MOST_SEATINGS);
-      }
+      });
       return seatings;
     },
 
@@ -72,9 +100,10 @@ export function createCabin(places: Place[]) {
       let link = seating;
       for (const from of [...passengers].reverse()) {
         const { armIn } = rows[link.row]!;
-        if (armIn !== from.armIn) movers.unshift({ from, armIn });
+        if (armIn !== from.armIn) movers.push({ from, armIn });
         link = link.before!;
       }
+      movers.sort((a, b) => a.from.armIn - b.from.armIn);
       const leaving = (place: Place) => movers.find(({ from }) => from === place);
       const empty = places.filter((place) => place.weightLb === 0 || leaving(place));
       const moves = movers.map(({ from, armIn }) => {

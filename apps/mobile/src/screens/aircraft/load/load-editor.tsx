@@ -117,7 +117,7 @@ export function LoadEditor({
           {balance.flags.map(({ code, level, message }) => (
             <Banner key={code} tone={level} message={message} action={takeOffAction(code)} />
           ))}
-          <FixSection {...shared} onChange={onChange} />
+          <FixSection {...shared} needed={!balance.withinLimits} onChange={onChange} />
           <Section label="CG envelope">
             <EnvelopeView envelope={airframe.envelope} balance={balance} units={units} />
           </Section>
