@@ -1,6 +1,5 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
-import { bundledCycle } from '@turboprop/bundled-data';
 import { airAloft } from '../stand-ins/sample-air.ts';
 import {
   padded,
@@ -12,16 +11,18 @@ import {
 
 const FEEDS = ['metar', 'taf', 'notam', 'winds'];
 const HOUR_MS = 3_600_000;
+/** Every station reports the weather of this one place. */
+const PLACE = { lat: 41, lon: -74, elevFt: 0 };
 const FB_LEVELS = [6000, 12_000, 18_000, 24_000, 30_000, 39_000];
 const FB_STATIONS = 'BOS JFK ALB BDL PSB CLE IND STL MKC GLD DEN GJT LAS ONT SFO ATL'.split(' ');
 
 /** A bulletin that is for use from two hours ago until ten hours from now. */
-function fbBulletin(navdata, nowMs) {
+function fbBulletin(nowMs) {
   const time = (hours) => stamp(nowMs - (nowMs % HOUR_MS) + hours * HOUR_MS).slice(4);
   const row = (name, cells) =>
     name.padEnd(3) + cells.map((cell) => String(cell).padStart(8)).join('');
-  const group = (place, altitudeFt) => {
-    const { windDirDeg, windKt, tempC } = airAloft(place, altitudeFt, nowMs);
+  const group = (altitudeFt) => {
+    const { windDirDeg, windKt, tempC } = airAloft(PLACE, altitudeFt, nowMs);
     const sign = altitudeFt > 24_000 ? '' : tempC < 0 ? '-' : '+';
     return padded(windDirDeg / 10, 2) + padded(windKt, 2) + sign + padded(tempC, 2);
   };
@@ -30,13 +31,7 @@ function fbBulletin(navdata, nowMs) {
     `DATA BASED ON ${time(-4)}Z`,
     `VALID ${time(3)}Z   FOR USE ${time(-2).slice(2)}-${time(10).slice(2)}Z. TEMPS NEG ABV 24000`,
     row('FT', FB_LEVELS),
-    ...FB_STATIONS.map((name) => {
-      const [place] = navdata.findWaypoints(name, { lat: 39, lon: -97 });
-      return row(
-        name,
-        FB_LEVELS.map((altitudeFt) => group(place, altitudeFt)),
-      );
-    }),
+    ...FB_STATIONS.map((name) => row(name, FB_LEVELS.map(group))),
   ].join('\n');
 }
 
@@ -46,7 +41,6 @@ function fbBulletin(navdata, nowMs) {
  * another process, `PUT {url}/notam/503` does the same, and `PUT {url}/all/ok` resets them all.
  */
 export async function startStandInFeed(now = () => new Date()) {
-  const navdata = await bundledCycle.navdata();
   const modes = new Map();
   const requests = [];
   const set = (feed, mode) =>
@@ -54,14 +48,12 @@ export async function startStandInFeed(now = () => new Date()) {
 
   function content(feed, url) {
     const nowMs = now().getTime();
-    if (feed === 'winds') return fbBulletin(navdata, nowMs);
+    if (feed === 'winds') return fbBulletin(nowMs);
     const write = { metar: sampleMetar, taf: sampleTaf, notam: sampleNotams }[feed];
-    const airports = url.searchParams
+    return url.searchParams
       .get('ids')
       .split(',')
-      .flatMap((code) => navdata.airport(code) ?? []);
-    return airports
-      .flatMap((airport) => write(airport, nowMs))
+      .flatMap((icao) => write({ ...PLACE, icao }, nowMs))
       .join('\n')
       .replace(/ RMK SAMPLE WEATHER|SAMPLE NOTAM\. /g, '');
   }

@@ -25,6 +25,13 @@ describe('winds along a route', () => {
     expect(cell.isaDevC[35]).toBeCloseTo(-25 - isaTempC(18_000));
   });
 
+  it('finds north halfway from 359° to 001°', () => {
+    const levels = [wind(10_000, 359, 40), wind(20_000, 1, 40)];
+    const [cell] = tripOf('KORD', 'KTEB', { levels }).air.cells;
+    expect(cell.eastKt[15]).toBeCloseTo(0);
+    expect(cell.northKt[15]).toBeCloseTo(-40, 1);
+  });
+
   it('blends components between stations, nearest weighing most', () => {
     const columns = [column(0, [wind(0, 350, 40)]), column(200, [wind(0, 10, 40)])];
     const { cells } = tripWith(columns).air;

@@ -25,7 +25,7 @@ const LATER = bulletin('FD5US5', 'VALID 070000Z   FOR USE 1800-0600Z.', 'FT  300
 const HIGH = bulletin('FD8US7', 'VALID 060600Z   FOR USE 0200-0900Z.', 'FT   45000', 'BOS 268060');
 
 describe('readFbBulletins', () => {
-  const [{ stations, region }] = readFbBulletins(LOW, NOW).data;
+  const [{ stations, region }] = readFbBulletins(`\ufeff${LOW}`, NOW).data;
   const cells = (name) => stations.get(name).map(Object.values);
 
   it('reads light winds, winds over 100 kt and unsigned temperatures', () => {

@@ -12,7 +12,7 @@ export interface FbBulletin {
   stations: Map<string, WindLevel[]>;
 }
 
-const BEFORE_BULLETIN = /(?=^FD\w{4}\s*$)|(?<!^FD\w{4}\s*)(?=^DATA BASED ON)/m;
+const BEFORE_BULLETIN = /(?=^FD\w{4}\s*$)|(?=^DATA BASED ON)(?<!^FD\w{4}\s*)/m;
 const TIMES = /DATA BASED ON (\d{6})Z\s+VALID (\d{6})Z\s+FOR USE (\d{4})-(\d{4})Z/;
 
 function readGroup(group: string, altitudeFt: number): WindLevel | undefined {
@@ -75,6 +75,7 @@ function readBulletin(text: string, nowMs: number): FbBulletin[] {
 /** Reads one FB bulletin, or several in a row. `now` supplies the month and year. */
 export function readFbBulletins(text: string, now: Date): Result<FbBulletin[]> {
   const bulletins = text
+    .trim()
     .split(BEFORE_BULLETIN)
     .flatMap((part) => readBulletin(part, now.getTime()));
   return bulletins.length > 0 ? ok(bulletins) : invalid('The reply holds no readable winds aloft');
