@@ -7,7 +7,7 @@ require('workbox-build').generateSW({
   maximumFileSizeToCacheInBytes: 16 * 1024 * 1024,
   swDest: 'dist/web/service-worker.js',
   navigateFallback: '/index.html',
-  navigateFallbackAllowlist: [/^\/(app\/.*)?$/],
+  navigateFallbackAllowlist: [/^\/(app(\/.*)?)?$/],
   inlineWorkboxRuntime: true,
   clientsClaim: true,
   skipWaiting: true,

@@ -85,13 +85,18 @@ const ROUNDERS = {
   nearest: (value: number) => Math.sign(value) * Math.round(Math.abs(value)),
 };
 
+export function roundNumber(value: number, options: Rounding = {}): number {
+  const { round = 'nearest', digits = 0, step = 10 ** -digits } = options;
+  // Floating-point dust must not push an exact figure over the next step.
+  return ROUNDERS[round](Number((value / step).toFixed(7))) * step;
+}
+
 /** Rounds once and groups thousands: 12,500 or −0.5. */
 export function formatNumber(value: number, options: Rounding = {}): string {
-  const { round = 'nearest', digits = 0, step = 10 ** -digits, signed } = options;
-  // Floating-point dust must not push an exact figure over the next step.
-  const rounded = ROUNDERS[round](Number((value / step).toFixed(7))) * step;
+  const { digits = 0, step, signed } = options;
+  const rounded = roundNumber(value, options);
   // Showing fewer digits than the step has would round a second time, perhaps the unsafe way.
-  const stepDigits = options.step ? (String(step).split('.')[1]?.length ?? 0) : 0;
+  const stepDigits = step ? (String(step).split('.')[1]?.length ?? 0) : 0;
   const [whole, fraction] = Math.abs(rounded).toFixed(Math.max(digits, stepDigits)).split('.');
   const sign = rounded < 0 ? '−' : signed && rounded > 0 ? '+' : '';
   return sign + whole!.replace(/\B(?=(\d{3})+$)/g, ',') + (fraction ? `.${fraction}` : '');

@@ -40,7 +40,7 @@ export const carryInto = (calculator: Calculator, carried: Carried): InputValues
 /** What a calculator can be filled from. */
 export function fillSources(calculator: Calculator) {
   const keys = everyField(calculator)
-    .filter((field) => !(field.type === 'number' && field.rare))
+    .filter((field) => !(field.type === 'number' && field.ifCharted))
     .map((field) => field.carry);
   const runway = keys.includes('field.runwayHeadingDeg');
   return {

@@ -1,10 +1,11 @@
 import { combineSlices, configureStore } from '@reduxjs/toolkit';
 import { useDispatch, useSelector, useStore } from 'react-redux';
+import { conditionsSlice } from './conditions-slice.ts';
 import { cycleSlice } from './cycle-slice.ts';
 import { sessionSlice } from './session-slice.ts';
 import { statusSlice } from './status-slice.ts';
 
-const reducer = combineSlices(cycleSlice, sessionSlice, statusSlice);
+const reducer = combineSlices(conditionsSlice, cycleSlice, sessionSlice, statusSlice);
 
 export const createAppStore = () => configureStore({ reducer, devTools: false });
 

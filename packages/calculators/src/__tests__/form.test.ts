@@ -15,11 +15,12 @@ import {
   readForm,
   savedAnswer,
   toForm,
+  withWays,
 } from '../index.ts';
 import { answer, BUNDLED, ORDINARY, shown } from './calculator-fixtures.ts';
 import saved from './fixtures/calculation-v1.json' with { type: 'json' };
 
-const { takeoff, landing, cruise, climb, converter } = CALCULATORS;
+const { takeoff, landing, cruise, climb, holding, converter } = CALCULATORS;
 const METRIC = { weight: 'kg', temperature: 'F', pressure: 'hPa', length: 'm' };
 const read = (calculator, typed, units = STORED_UNITS, filled = {}) =>
   readForm(calculator, { ...blankForm(calculator, units), ...typed }, units, filled);
@@ -84,7 +85,7 @@ describe('typed figures', () => {
 it('narrows the charted OAT as the altitude rises', () => {
   const oat = everyField(takeoff).find(({ name }) => name === 'oatC');
   const range = chartedRange(takeoff, oat, { flaps: 'up', pressureAltitudeFt: 5000 }, BUNDLED.A);
-  expect(describeRange(oat, range, STORED_UNITS)).toBe('Charted −54 to 42 °C');
+  expect(describeRange(oat, range, STORED_UNITS)).toBe('Chart −54 to 42 °C');
 });
 
 describe('carrying over', () => {
@@ -140,6 +141,12 @@ describe('a saved calculation', () => {
     expect(savedAnswer(calculationSchema.parse(JSON.parse(JSON.stringify(record)))).data).toEqual(
       result,
     );
+  });
+
+  it('reopens with each input given the way that it was', () => {
+    const inputs = { ...ORDINARY.holding, timeMin: undefined, fuelLb: 400, antiIce: true };
+    const values = toForm(holding, withWays(holding, inputs), STORED_UNITS);
+    expect(read(holding, values)).toEqual({ inputs, errors: {} });
   });
 
   it('opens in format 1, and says so when it is of a later one', () => {

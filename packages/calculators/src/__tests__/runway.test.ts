@@ -78,6 +78,15 @@ describe('takeoff', () => {
     expect(takeoff().sources).toEqual(['Test manual', 'Modelled data, not from a flight manual']);
   });
 
+  it('gives a margin that agrees with the two figures as they are shown', () => {
+    const margin = (runwayLengthFt) => takeoff({ weightLb: 12_004, runwayLengthFt }).runway.note;
+    expect([8006, 3605, 3600].map(margin)).toEqual([
+      '4,396 ft to spare',
+      '0 ft to spare',
+      '10 ft short',
+    ]);
+  });
+
   it('keeps V1 at or below VR', () => {
     expect(takeoff({ weightLb: 12_000 }).outputs.v1Kt).toBeCloseTo(96);
     expect(takeoff({ weightLb: 14_000 }).outputs.v1Kt).toBeCloseTo(100.4);
@@ -275,13 +284,20 @@ describe('go-around', () => {
 });
 
 it('puts a takeoff, an immediate return and the controller on one card', () => {
-  const inputs = { ...DAY, flaps: 'up', runwayLengthFt: 6000, landingLengthFt: 2500 };
+  const inputs = {
+    ...DAY,
+    flaps: 'up',
+    runwayLengthFt: 6000,
+    landingLengthFt: 2500,
+    cruiseAltitudeFt: 9000,
+  };
   const card = answer('card', inputs, manual);
   expect(shown(card)).toMatchObject({
     'Field length': '3,600 ft',
     V1: '96 kt',
     'Return VREF': '102 kt',
     'For a return': '2,500 ft',
+    'For the cruise': '2,500 ft',
   });
   expect(card.flags[0].message).toBe(
     'Landing distance exceeds the 2,500 ft available: 100 ft short.',

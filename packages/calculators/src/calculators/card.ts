@@ -55,7 +55,9 @@ export const card: AircraftCalculator<CardInputs> = {
 
     const settingFt = landingSettingFt(runway.pressureAltitudeFt, sheet);
     const cruise =
-      cruiseAltitudeFt === undefined ? ok(null) : cruiseSettingFt(cruiseAltitudeFt, sheet);
+      cruiseAltitudeFt === undefined
+        ? ok(null)
+        : cruiseSettingFt(cruiseAltitudeFt, sheet, runway.pressureAltitudeFt);
     if (!cruise.success) return cruise;
 
     return ok({

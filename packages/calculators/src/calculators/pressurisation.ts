@@ -115,16 +115,27 @@ export function landingSettingFt(fieldAltitudeFt: number, sheet: Worksheet): num
   return settingFt;
 }
 
-export function cruiseSettingFt(levelFt: number, sheet: Worksheet): Result<number> {
+/** `fieldFt` is the pressure altitude of the departure field, where it is known. */
+export function cruiseSettingFt(
+  levelFt: number,
+  sheet: Worksheet,
+  fieldFt?: number,
+): Result<number> {
   const refusal = refuseAltitude(CRUISE_LEVEL.name, levelFt, sheet);
   if (refusal) return refusal;
   sheet.step('Controller for the cruise', () => {
     const margin = sheet.show(FIGURE.altitude(CRUISE_MARGIN_FT));
     return `Set the cabin altitude for ${margin} above the cruise level, at the normal differential.`;
   });
-  const message = `Set the cruise cabin no lower than ${LANDING_MARGIN_FT} ft above the pressure altitude of the departure field.`;
-  sheet.flag('note', 'cabinAboveField', message);
-  return ok(cabinAt(levelFt + CRUISE_MARGIN_FT, sheet.airframe.cabin.differentialPsi, sheet));
+  const cabinFt = cabinAt(levelFt + CRUISE_MARGIN_FT, sheet.airframe.cabin.differentialPsi, sheet);
+  const rule = `at least ${LANDING_MARGIN_FT} ft above the pressure altitude of the departure field`;
+  if (fieldFt === undefined) {
+    sheet.flag('note', 'cabinAboveField', `For takeoff, keep the setting ${rule}.`);
+    return ok(cabinFt);
+  }
+  if (cabinFt >= fieldFt + LANDING_MARGIN_FT) return ok(cabinFt);
+  sheet.step('Controller at takeoff', () => `The setting is raised to be ${rule}.`);
+  return ok(fieldFt + LANDING_MARGIN_FT);
 }
 
 export const CRUISE_LEVEL = number('cruiseAltitudeFt', 'Cruise level', 'altitude', {

@@ -43,7 +43,7 @@ export const singleEngineCeiling: AircraftCalculator<CeilingInputs> = {
       ...AIR_OAT,
       label: 'OAT at the ceiling',
       optional: true,
-      rare: true,
+      ifCharted: true,
       carry: undefined,
     }),
     group('Aircraft', WEIGHT, ANTI_ICE),

@@ -27,11 +27,11 @@ export const stall: AircraftCalculator<StallInputs> = {
       'Aircraft',
       WEIGHT,
       choice('flaps', 'Flaps', FLAP_LABELS),
-      number('bankDeg', 'Bank', 'angle', { default: 0, hint: `Charted 0° to ${STEEPEST_DEG}°` }),
+      number('bankDeg', 'Bank', 'angle', { default: 0, hint: `Chart 0° to ${STEEPEST_DEG}°` }),
     ),
     group(
       'Air',
-      ...[AIR_ALTITUDE, AIR_OAT].map((input) => ({ ...input, optional: true, rare: true })),
+      ...[AIR_ALTITUDE, AIR_OAT].map((input) => ({ ...input, optional: true, ifCharted: true })),
     ),
   ],
   solve({ flaps, bankDeg, ...conditions }, sheet) {

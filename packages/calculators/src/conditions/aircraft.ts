@@ -5,8 +5,7 @@ import type { Worksheet } from '../core/worksheet.ts';
 import type { Air } from './atmosphere.ts';
 
 export const WEIGHT = number('weightLb', 'Weight', 'weight', { positive: true, carry: 'weight' });
-/** The bundled tables do without it, but a manual's may have a weight axis. */
-export const WEIGHT_IF_CHARTED = { ...WEIGHT, optional: true, rare: true };
+export const WEIGHT_IF_CHARTED = { ...WEIGHT, optional: true, ifCharted: true };
 export const ANTI_ICE = toggle('antiIce', 'Engine anti-ice', { carry: 'antiIce' });
 
 export const FLAP_LABELS = { up: 'Up', approach: 'Approach', down: 'Down' };

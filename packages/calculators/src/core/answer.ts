@@ -1,4 +1,11 @@
-import { formatDuration, quantityParts, type Quantity, type Rounding } from '@turboprop/aero';
+import {
+  formatDuration,
+  quantityParts,
+  roundNumber,
+  scaleOf,
+  type Quantity,
+  type Rounding,
+} from '@turboprop/aero';
 import {
   cellSchema,
   flagSchema,
@@ -83,6 +90,12 @@ export function cellParts(cell: Cell, units: UnitPrefs): { value: string; unit: 
   }
   const parts = quantityParts(value, quantity, units, cell);
   return { value: parts.value, unit: unit ?? parts.unit };
+}
+
+/** A figure after its rounding for display, back in stored units. */
+export function asShown(shown: Figure, units: UnitPrefs): number {
+  const scale = scaleOf(shown.quantity, units);
+  return scale.store(roundNumber(scale.show(shown.value), { digits: scale.digits, ...shown }));
 }
 
 export function formatCell(cell: Cell, units: UnitPrefs): string {

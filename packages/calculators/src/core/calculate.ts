@@ -3,6 +3,7 @@ import { invalid, ok, STORED_UNITS, type Result, type UnitPrefs } from '@turbopr
 import type { Performance } from '@turboprop/tables';
 import { figure, row, type Answer, type Row } from './answer.ts';
 import { usesAircraft, type Airfield, type Calculator } from './calculator.ts';
+import { chartedRange } from './charted-range.ts';
 import type { Input, InputValue, InputValues } from './input.ts';
 import { readInputs } from './read-inputs.ts';
 import { createNotes, createWorksheet, type Notes, type Trail } from './worksheet.ts';
@@ -83,10 +84,17 @@ export function calculate(
       : NEEDS_VARIANT;
   if (!findings.success) return findings;
 
+  const isRead = (input: Input) =>
+    input.type !== 'number' ||
+    !input.ifCharted ||
+    chartedRange(calculator, input, values, performance) !== undefined;
   return ok({
     sections: [],
     ...findings.data,
-    given: [...filledFrom, ...used.flatMap((input) => echo(input, values[input.name]!, units))],
+    given: [
+      ...filledFrom,
+      ...used.filter(isRead).flatMap((input) => echo(input, values[input.name]!, units)),
+    ],
     flags: trail.flags.sort((a, b) => SEVERITY.indexOf(a.level) - SEVERITY.indexOf(b.level)),
     sources: [...trail.sources],
     ...(trail.working && { working: trail.working }),

@@ -2,7 +2,7 @@ import { fieldPressureAltitudeFt, isaTempC } from '@turboprop/aero';
 import type { Selectors, UnitPrefs } from '@turboprop/domain';
 import type { Performance } from '@turboprop/tables';
 import { figure, formatCell } from './answer.ts';
-import type { AircraftCalculator } from './calculator.ts';
+import { usesAircraft, type Calculator } from './calculator.ts';
 import type { InputValues, NumberInput } from './input.ts';
 
 function altitudeOf({ pressureAltitudeFt, elevationFt, altimeterInHg }: InputValues) {
@@ -21,11 +21,12 @@ function offsetBetween(from: string, to: string, altitudeFt: number | undefined)
 
 /** The range of an input that all of a calculator's tables cover, given the other inputs so far. */
 export function chartedRange(
-  calculator: AircraftCalculator,
+  calculator: Calculator,
   input: NumberInput,
   inputs: InputValues,
-  performance: Performance,
+  performance: Performance | undefined,
 ): { min: number; max: number } | undefined {
+  if (!performance || !usesAircraft(calculator)) return undefined;
   const selectors = { antiIce: false, ...calculator.selectors, ...inputs } as Selectors;
   const altitudeFt = altitudeOf(inputs);
   let [min, max] = [-Infinity, Infinity];
@@ -42,12 +43,12 @@ export function chartedRange(
   return Number.isFinite(min + max) && min <= max ? { min, max } : undefined;
 }
 
-/** "Charted 8,000 to 15,100 lb", rounded inward so that both ends are accepted. */
+/** "Chart 8,000 to 15,100 lb", rounded inward so that both ends are accepted. */
 export function describeRange(
   { quantity }: NumberInput,
   { min, max }: { min: number; max: number },
   units: UnitPrefs,
 ): string {
   const low = formatCell(figure(min, quantity, { round: 'up', unit: '' }), units);
-  return `Charted ${low} to ${formatCell(figure(max, quantity, { round: 'down' }), units)}`;
+  return `Chart ${low} to ${formatCell(figure(max, quantity, { round: 'down' }), units)}`;
 }

@@ -8,7 +8,6 @@ const shown = (quantity: Quantity, rounding?: Rounding) => (value: number) =>
 export const FIGURE = {
   runwayRequired: shown('runwayLength', { round: 'up', step: 10 }),
   runwayAvailable: shown('runwayLength', { round: 'down' }),
-  runwaySpare: shown('runwayLength', { round: 'down', step: 10 }),
   limitingWeight: shown('weight', { round: 'down', step: 10 }),
   excessWeight: shown('weight', { round: 'up' }),
   fuelRequired: shown('weight', { round: 'up' }),

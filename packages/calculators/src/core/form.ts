@@ -4,7 +4,6 @@ import type { Calculator } from './calculator.ts';
 import {
   applies,
   inputsOf,
-  isGiven,
   type ChoiceInput,
   type Either,
   type Input,
@@ -54,16 +53,20 @@ export function toForm(calculator: Calculator, stored: InputValues, units: UnitP
   const values: FormValues = {};
   for (const field of everyField(calculator)) {
     const value = stored[field.name];
-    if (field.type === 'either') {
-      const mentioned = inputsOf(field).some(({ name }) => isGiven(stored[name]));
-      const way = value ?? (mentioned ? wayTaken(field, stored)?.value : undefined);
-      if (typeof way === 'string') values[field.name] = way;
-    } else if (!(field.name in stored)) continue;
-    else if (field.type === 'number') {
+    if (!(field.name in stored)) continue;
+    if (field.type === 'number') {
       values[field.name] = typeof value === 'number' ? typedText(field, value, units) : '';
     } else if (typeof value === 'string' || typeof value === 'boolean') values[field.name] = value;
   }
   return values;
+}
+
+/** A request's inputs with the way that each was given, which is what a form needs to show them. */
+export function withWays(calculator: Calculator, inputs: InputValues): InputValues {
+  const ways = itemsOf(calculator)
+    .filter((item) => item.type === 'either')
+    .map((item) => [item.name, wayTaken(item, inputs)?.value]);
+  return { ...Object.fromEntries(ways), ...inputs };
 }
 
 export function blankForm(calculator: Calculator, units: UnitPrefs): FormValues {

@@ -36,8 +36,10 @@ export interface NumberInput extends BaseInput {
   unknowable?: boolean;
   /** The table axis that it is read against, where that is not its name. */
   axis?: ColumnName;
-  /** A form offers it only when it has a value, or when a table has an axis for it. */
+  /** A form offers it only once something else has filled it in. */
   rare?: boolean;
+  /** The bundled tables do without it. It is asked for when a manual's table has such an axis. */
+  ifCharted?: boolean;
 }
 
 export interface Option {

@@ -1,6 +1,6 @@
 import { exceeds } from '../conditions/aircraft.ts';
 import type { RunwayUse } from '../conditions/runway.ts';
-import { row, type Level, type Row, type RunwayBar } from '../core/answer.ts';
+import { asShown, figure, row, type Level, type Row, type RunwayBar } from '../core/answer.ts';
 import { FIGURE } from '../core/figures.ts';
 import type { Notes } from '../core/worksheet.ts';
 
@@ -12,11 +12,17 @@ export function marginLevel(requiredFt: number, availableFt: number): Level | un
   return availableFt - requiredFt <= THIN_MARGIN * availableFt ? 'caution' : undefined;
 }
 
-/** "420 ft to spare" or "130 ft short". */
-export const describeMargin = (notes: Notes, requiredFt: number, availableFt: number): string =>
-  exceeds(requiredFt, availableFt)
-    ? `${notes.show(FIGURE.runwayRequired(requiredFt - availableFt))} short`
-    : `${notes.show(FIGURE.runwaySpare(Math.max(0, availableFt - requiredFt)))} to spare`;
+/** "420 ft to spare" or "130 ft short": the gap between the two figures as they are shown. */
+export function describeMargin(notes: Notes, requiredFt: number, availableFt: number): string {
+  const [required, available] = [
+    FIGURE.runwayRequired(requiredFt),
+    FIGURE.runwayAvailable(availableFt),
+  ].map((shown) => asShown(shown, notes.units)) as [number, number];
+  const gap = (ft: number) => notes.show(figure(Math.max(0, ft), 'runwayLength'));
+  return exceeds(requiredFt, availableFt)
+    ? `${gap(required - available)} short`
+    : `${gap(available - required)} to spare`;
+}
 
 /** A distance, with how it stands against the runway where its length is known. */
 export function distanceRow(

@@ -26,8 +26,8 @@ export const fuelOrder: Tool<{ requiredLb: number; onBoardLb: number; lbPerUsGal
     const upliftLb = Math.max(0, requiredLb - onBoardLb);
     const usGal = upliftLb / lbPerUsGal;
     const litres = convert('volume', usGal, 'US gal', 'L');
-    const volume = (value: number, unit: string) =>
-      figure(value, 'number', { digits: 0, round: 'up', unit });
+    const volume = (value: number, quantity: 'gallons' | 'litres') =>
+      figure(value, quantity, { round: 'up' });
     if (upliftLb === 0) notes.flag('note', 'enoughFuel', 'There is already enough fuel on board.');
     notes.step('Volume', () => {
       const gallons = formatNumber(usGal, { digits: 1 });
@@ -36,16 +36,16 @@ export const fuelOrder: Tool<{ requiredLb: number; onBoardLb: number; lbPerUsGal
     return ok({
       outputs: { upliftLb, usGal, litres },
       headline: [
-        row('Order', volume(usGal, 'US gal')),
-        row('In litres', volume(litres, 'L')),
+        row('Order', volume(usGal, 'gallons')),
+        row('In litres', volume(litres, 'litres')),
         row('Weight', FIGURE.fuelRequired(upliftLb)),
       ],
       sections: [
         {
           title: 'Per side',
           rows: [
-            row('Gallons', volume(usGal / 2, 'US gal')),
-            row('Litres', volume(litres / 2, 'L')),
+            row('Gallons', volume(usGal / 2, 'gallons')),
+            row('Litres', volume(litres / 2, 'litres')),
           ],
         },
       ],

@@ -60,6 +60,7 @@ export async function tap(name, role = 'button') {
 }
 
 export async function type(label, text) {
-  const field = await screen.findByLabelText(label);
+  // A choice may have the same name as the field that it brings up.
+  const field = (await screen.findAllByLabelText(label)).find((node) => node.type === 'TextInput');
   await act(async () => void fireEvent.changeText(field, text));
 }

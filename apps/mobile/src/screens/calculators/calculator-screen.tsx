@@ -1,0 +1,75 @@
+import { findCalculator, usesAircraft, type Calculator } from '@turboprop/calculators';
+import type { AircraftConfig } from '@turboprop/domain';
+import { useLayoutEffect } from 'react';
+import { Screen } from '../../components/screen.tsx';
+import { Awaiting, EmptyState } from '../../components/states.tsx';
+import { usePerformance } from '../../hooks/use-performance.ts';
+import { useRecord, useRecords } from '../../hooks/use-records.ts';
+import { useSettings, useUnits } from '../../hooks/use-settings.ts';
+import type { ScreenProps } from '../../navigation/routes.ts';
+import { useAppSelector } from '../../store/store.ts';
+import { CalculatorForm, type CalculatorFormProps } from './form/calculator-form.tsx';
+
+function FormFor({ config, ...form }: CalculatorFormProps & { config?: AircraftConfig }) {
+  const variant = useAppSelector((state) => state.conditions.variant);
+  const performance = usePerformance(config ?? { variant });
+  return (
+    <CalculatorForm
+      {...form}
+      aircraft={{ config, variant: config?.variant ?? variant, performance }}
+    />
+  );
+}
+
+function AircraftForm(form: CalculatorFormProps) {
+  const fleet = useRecords('aircraft');
+  const { activeConfigId } = useSettings();
+  if (!fleet.result?.success) return <Pending state={fleet} />;
+  const all = fleet.result.data;
+  return <FormFor {...form} config={all.find(({ id }) => id === activeConfigId) ?? all[0]} />;
+}
+
+function Pending({ state }: Pick<Parameters<typeof Awaiting>[0], 'state'>) {
+  return (
+    <Screen>
+      <Awaiting state={state}>{() => null}</Awaiting>
+    </Screen>
+  );
+}
+
+function OpenCalculator(props: { calculator: Calculator; mode?: string; savedId?: string }) {
+  const { calculator, mode, savedId } = props;
+  const units = useUnits();
+  const saved = useRecord('calculation', savedId);
+  if (savedId && !saved.result?.success) return <Pending state={saved} />;
+  const record = saved.result?.success ? saved.result.data : undefined;
+  const Form = usesAircraft(calculator) ? AircraftForm : CalculatorForm;
+  return (
+    <Form
+      // Text typed in one set of units must never be read in another.
+      key={[calculator.kind, mode, savedId, ...Object.values(units)].join()}
+      calculator={calculator}
+      mode={mode}
+      reopened={record?.kind === calculator.kind ? record : undefined}
+    />
+  );
+}
+
+export function CalculatorScreen({ navigation, route }: ScreenProps<'Calculator'>) {
+  const { kind, mode, savedId } = route.params;
+  const calculator = findCalculator(kind);
+  useLayoutEffect(() => {
+    if (calculator) navigation.setOptions({ title: calculator.title });
+  }, [navigation, calculator]);
+
+  if (calculator) return <OpenCalculator calculator={calculator} mode={mode} savedId={savedId} />;
+  return (
+    <Screen>
+      <EmptyState
+        icon="calculator-variant-outline"
+        title="No such calculator"
+        message="Go back and choose one from the list."
+      />
+    </Screen>
+  );
+}

@@ -1,0 +1,125 @@
+import { scaleOf } from '@turboprop/aero';
+import {
+  chartedRange,
+  chosenOf,
+  describeRange,
+  fieldsOf,
+  optionsOf,
+  type Calculator,
+  type Either,
+  type Input,
+  type InputGroup,
+  type NumberInput,
+} from '@turboprop/calculators';
+import type { Failure } from '@turboprop/domain';
+import type { Performance } from '@turboprop/tables';
+import type { ReactNode, Ref } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Choice, Toggle } from '../../../components/choice.tsx';
+import { Row, Section } from '../../../components/layout.tsx';
+import { NumberField } from '../../../components/number-field.tsx';
+import { useUnits } from '../../../hooks/use-settings.ts';
+import type { CalculatorFormState } from './use-calculator-form.ts';
+
+interface InputFieldsProps {
+  calculator: Calculator;
+  group: InputGroup;
+  form: CalculatorFormState;
+  performance?: Performance;
+  /** Why the calculator refused these inputs, which may name one of them. */
+  refusal?: Failure;
+  onSubmit: () => void;
+  ref: Ref<View>;
+}
+
+const canBeNegative = ({ positive, min = -1 }: NumberInput) => !positive && min < 0;
+
+function refusalAt(name: string, refusal?: Failure): string | undefined {
+  if (refusal?.kind === 'invalidInput' && refusal.field === name) return refusal.message;
+  return refusal?.kind === 'outsideChart' && refusal.input === name ? refusal.detail : undefined;
+}
+
+/** One group of a calculator's inputs, two to a line where they fit. */
+export function InputFields(props: InputFieldsProps) {
+  const { calculator, group, form, performance, refusal, onSubmit, ref } = props;
+  const units = useUnits();
+  const { values, touched, submitCount, setFieldValue, setFieldTouched } = form.formik;
+
+  function numberField(input: NumberInput): ReactNode {
+    const { name, label } = input;
+    const text = String(values[name] ?? '');
+    const range = chartedRange(calculator, input, form.inputs, performance);
+    if (input.rare && text === '' && !touched[name] && !refusalAt(name, refusal)) return null;
+    if (input.ifCharted && !range && !form.errors[name]) return null;
+    const charted = range && describeRange(input, range, units);
+    const refused = refusalAt(name, refusal);
+    // A blank field is an error only once the pilot has asked for the answer.
+    const shows = submitCount > 0 || (touched[name] && text !== '');
+    return (
+      <NumberField
+        label={label}
+        unit={input.unit ?? scaleOf(input.quantity, units).unit}
+        signed={canBeNegative(input)}
+        placeholder={input.optional ? 'Optional' : input.unknowable ? 'Unknown' : undefined}
+        hint={[charted, input.hint].filter(Boolean).join('\n')}
+        error={
+          (shows ? form.errors[name] : undefined) ??
+          (refused && refusal?.kind === 'outsideChart' ? (charted ?? 'Off the chart') : refused)
+        }
+        value={text}
+        onChangeText={(typed) => void setFieldValue(name, typed)}
+        onFocus={() => input.rare && void setFieldTouched(name)}
+        onBlur={() => void setFieldTouched(name)}
+        onSubmitEditing={onSubmit}
+      />
+    );
+  }
+
+  function control(field: Input | Either): ReactNode {
+    const { name, label } = field;
+    const onChange = (value: string | boolean) => void setFieldValue(name, value);
+    if (field.type === 'number') return numberField(field);
+    if (field.type === 'switch') {
+      return (
+        <Toggle
+          label={label}
+          detail={field.hint}
+          value={values[name] === true}
+          onChange={onChange}
+        />
+      );
+    }
+    const options = optionsOf(field, values);
+    return (
+      <Choice label={label} options={options} value={chosenOf(field, values)} onChange={onChange} />
+    );
+  }
+
+  const cells = group.items
+    .flatMap((item) => fieldsOf(item, values))
+    .map((field) => ({ field, node: control(field) }))
+    .filter(({ node }) => node);
+  if (cells.length === 0) return null;
+  return (
+    <View ref={ref} collapsable={false}>
+      <Section label={group.title}>
+        <Row wrap style={styles.grid}>
+          {cells.map(({ field, node }) => (
+            <View key={field.name} style={isNarrow(field) ? styles.half : styles.whole}>
+              {node}
+            </View>
+          ))}
+        </Row>
+      </Section>
+    </View>
+  );
+}
+
+const isNarrow = (field: Input | Either) =>
+  field.type === 'number' || (field.type === 'choice' && field.options.length === 2);
+
+const styles = StyleSheet.create({
+  grid: { alignItems: 'flex-start' },
+  half: { flexGrow: 1, flexBasis: '40%', minWidth: 150 },
+  whole: { width: '100%' },
+});

@@ -1,0 +1,86 @@
+import { findCalculator, formatCell, savedAnswer } from '@turboprop/calculators';
+import { MODELLED_DATA, type Calculation } from '@turboprop/domain';
+import { useMemo } from 'react';
+import { FlatList } from 'react-native';
+import { Action } from '../../components/action.tsx';
+import { formatInstant } from '../../components/dates.ts';
+import { Disclaimer } from '../../components/disclaimer.tsx';
+import { Tag } from '../../components/figures.tsx';
+import { Card } from '../../components/layout.tsx';
+import { ListRow } from '../../components/list-row.tsx';
+import { Screen, screenContent } from '../../components/screen.tsx';
+import { Awaiting, EmptyState } from '../../components/states.tsx';
+import { useRecords } from '../../hooks/use-records.ts';
+import { useUnits } from '../../hooks/use-settings.ts';
+import type { ScreenProps } from '../../navigation/routes.ts';
+import { SPACE } from '../../theme/theme.ts';
+
+export const titleOf = ({ kind }: Calculation): string => findCalculator(kind)?.title ?? kind;
+
+export const describeSaved = ({ aircraft, createdAt }: Calculation): string =>
+  [aircraft?.name, formatInstant(createdAt)].filter(Boolean).join(' · ');
+
+function HistoryRow({ calculation, onPress }: { calculation: Calculation; onPress: () => void }) {
+  const units = useUnits();
+  const read = useMemo(() => savedAnswer(calculation), [calculation]);
+  const answer = read.success ? read.data : undefined;
+  const main = answer?.headline[0];
+  const lines = [
+    main && `${main.label} ${formatCell(main.cell, units)}`,
+    describeSaved(calculation),
+    answer?.sources.includes(MODELLED_DATA) && 'Modelled data',
+  ];
+  const red = answer?.flags.some((flag) => flag.level === 'danger');
+  return (
+    <Card flush>
+      <ListRow
+        title={titleOf(calculation)}
+        detail={lines.filter(Boolean).join('\n')}
+        trailing={red && <Tag label="Over a limit" tone="danger" />}
+        onPress={onPress}
+      />
+    </Card>
+  );
+}
+
+export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
+  const history = useRecords('calculation');
+  const saved = history.result?.success ? history.result.data : undefined;
+  const newestFirst = useMemo(
+    () => [...(saved ?? [])].sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt)),
+    [saved],
+  );
+  if (newestFirst.length === 0) {
+    return (
+      <Screen>
+        <Awaiting state={history}>
+          {() => (
+            <EmptyState
+              icon="history"
+              title="Nothing saved yet"
+              message="After Calculate, tap Save to history. The result is kept just as it was."
+            >
+              <Action label="Choose a calculator" onPress={() => navigation.popTo('Calculators')} />
+            </EmptyState>
+          )}
+        </Awaiting>
+      </Screen>
+    );
+  }
+  return (
+    <Screen scroll={false}>
+      <FlatList
+        data={newestFirst}
+        keyExtractor={({ id }) => id}
+        contentContainerStyle={[screenContent, { gap: SPACE.sm }]}
+        renderItem={({ item }) => (
+          <HistoryRow
+            calculation={item}
+            onPress={() => navigation.navigate('SavedCalculation', { id: item.id })}
+          />
+        )}
+        ListFooterComponent={<Disclaimer />}
+      />
+    </Screen>
+  );
+}
