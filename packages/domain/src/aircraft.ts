@@ -19,7 +19,7 @@ const label = z.string().trim().min(1, 'Enter a name').max(40, 'Use at most 40 c
 /** The rules of any weight and arm on board. */
 export const loadingRules = { weightLb, armIn };
 
-export const fixedItemSchema = z.object({
+const fixedItemSchema = z.object({
   id: idSchema,
   label,
   weightLb,
@@ -29,7 +29,7 @@ export const fixedItemSchema = z.object({
 });
 export type FixedItem = z.infer<typeof fixedItemSchema>;
 
-export const seatSchema = z.object({
+const seatSchema = z.object({
   seatId: z.string().min(1).max(40),
   label,
   armIn,
@@ -39,7 +39,7 @@ export const seatSchema = z.object({
 });
 export type Seat = z.infer<typeof seatSchema>;
 
-export const seatTemplateSchema = z.enum(['executive', 'highDensity', 'medevac', 'cargo']);
+const seatTemplateSchema = z.enum(['executive', 'highDensity', 'medevac', 'cargo']);
 export type SeatTemplateId = z.infer<typeof seatTemplateSchema>;
 
 const unique =

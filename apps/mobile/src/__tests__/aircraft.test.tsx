@@ -135,6 +135,38 @@ test('the editor asks about odd figures and unsaved edits, and never drifts in k
   );
 });
 
+test("an aircraft takes a table set of its own variant, and is loaded against that set's limits", async () => {
+  const aircraft = config();
+  const limits = {
+    rampLb: 15_100,
+    takeoffLb: 15_000,
+    landingLb: 15_000,
+    zeroFuelLb: 12_000,
+    usableFuelLb: 3611,
+  };
+  const tableSet = (name, variant) => ({
+    id: randomUUID(),
+    name,
+    revision: '',
+    variant,
+    tables: [],
+    limits,
+  });
+  await renderApp({
+    records: {
+      aircraft: [aircraft],
+      tableSet: [tableSet('Our manual', 'A'), tableSet('Other type', 'B')],
+    },
+    path: `aircraft/edit?id=${aircraft.id}`,
+  });
+  await tap('Our manual', 'radio');
+  expect(screen.queryByRole('radio', { name: 'Other type' })).toBeNull();
+  await tap('Save');
+  await tap(/^Weight and balance/);
+  expect(await figure('Room for payload: 3,000 lb. Maximum zero-fuel weight')).toBeOnTheScreen();
+  expect(screen.getByText(/^Our manual\. The rest: Modelled data/)).toBeOnTheScreen();
+});
+
 test('a load that cannot be saved stays on the screen until a retry works', async () => {
   await open('weight-balance', config());
   await screen.findByLabelText('Aft baggage');

@@ -41,6 +41,9 @@ export function useFleet() {
     return {
       activate,
       save,
+      /** This is no edit of the aircraft, so a plan's copy of it stays current. */
+      toggleFavourite: (aircraft: AircraftConfig) =>
+        records.save('aircraft', { ...aircraft, favourite: !aircraft.favourite }),
       duplicate: (aircraft: AircraftConfig) => save(duplicateAircraft(aircraft, randomUUID)),
 
       async saveAll(fleet: AircraftConfig[]) {

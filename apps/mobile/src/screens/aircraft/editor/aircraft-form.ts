@@ -33,7 +33,7 @@ export type FormErrors = Record<string, string>;
 
 export const BLANK: Figure = { text: '' };
 
-export const figureOf = (stored: number, quantity: 'weight' | 'arm', units: UnitPrefs): Figure => ({
+const figureOf = (stored: number, quantity: 'weight' | 'arm', units: UnitPrefs): Figure => ({
   text: quantityText(stored, quantity, units),
   stored,
 });

@@ -11,6 +11,7 @@ import { useRecords } from '../../../hooks/use-records.ts';
 import { useSettings } from '../../../hooks/use-settings.ts';
 import { useTask } from '../../../hooks/use-task.ts';
 import type { ScreenProps } from '../../../navigation/routes.ts';
+import { SyncProgressNotice } from '../../sync/sync-progress.tsx';
 import { AircraftFinder } from '../aircraft-finder.tsx';
 import { useFleet } from '../use-fleet.ts';
 import { Menu, type MenuProps } from './menu.tsx';
@@ -66,7 +67,7 @@ export function AircraftListScreen({ navigation: { navigate } }: ScreenProps<'Ai
       <IconAction
         label={`${aircraft.favourite ? 'Remove from' : 'Add to'} favourites: ${aircraft.name}`}
         icon={aircraft.favourite ? 'star' : 'star-outline'}
-        onPress={() => run(() => fleet.save({ ...aircraft, favourite: !aircraft.favourite }))}
+        onPress={() => run(() => fleet.toggleFavourite(aircraft))}
       />
       <IconAction
         label={`More for ${aircraft.name}`}
@@ -102,6 +103,7 @@ export function AircraftListScreen({ navigation: { navigate } }: ScreenProps<'Ai
       }
     >
       <View style={[screenContent, styles.content]}>
+        <SyncProgressNotice />
         {error && <FailureBanner error={error} />}
         {imported && (
           <Banner
