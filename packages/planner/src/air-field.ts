@@ -1,5 +1,6 @@
 import { EARTH_RADIUS_NM, fromWindVector, isaTempC } from '@turboprop/aero';
 import type { WindColumn, WindLevel } from '@turboprop/domain';
+import { roughTimeAt } from '@turboprop/weather';
 import {
   passageOf,
   rangeNm,
@@ -19,7 +20,7 @@ export type Winds =
   | { kind: 'forecast' | 'sample'; columns: readonly WindColumn[]; departsAt: Date };
 
 /** A stretch of one leg over which the air is taken as constant. */
-export interface AirCell {
+interface AirCell {
   fromNm: number;
   toNm: number;
   /** The true course, as the east and north parts of a unit vector. */
@@ -49,19 +50,19 @@ const SHORTEST_CELL_NM = 3;
 const LONGEST_CELL_NM = 30;
 
 /** The widest period of use of a forecast is 6 h each way; an hour more allows for the estimate. */
-const FORECAST_LIFE_H = 7;
-const NOMINAL_SPEED_KT = 250;
-const MS_PER_HOUR = 3_600_000;
+const FORECAST_LIFE_MS = 7 * 3_600_000;
 
 /** Stands for calm air, and for ISA. */
 const ZEROS = new Array<number>(LEVEL_COUNT).fill(0);
 
 function toStations(columns: readonly WindColumn[], departsAt: Date) {
+  const etd = departsAt.toISOString();
   return columns.map((column) => ({
     column,
     place: toVector(column),
     cosReach: Math.cos(Math.min(Math.PI, column.reachNm / EARTH_RADIUS_NM)),
-    validAfterH: (Date.parse(column.validAt) - departsAt.getTime()) / MS_PER_HOUR,
+    isInDateAt: (nm: number) =>
+      Math.abs(Date.parse(column.validAt) - roughTimeAt(etd, nm).getTime()) <= FORECAST_LIFE_MS,
     /** Filled in only if the route comes within reach. */
     air: undefined as AirColumn | undefined,
   }));
@@ -80,7 +81,7 @@ function sourcesOf(leg: RouteLeg, circle: Circle, stations: ReturnType<typeof to
     const passage = passageOf(circle, station.place, station.cosReach);
     if (!passage || passage.toNm <= 0 || passage.fromNm >= leg.distanceNm) continue;
     const nearestNm = leg.startNm + Math.min(leg.distanceNm, Math.max(0, passage.abeamNm));
-    if (Math.abs(station.validAfterH - nearestNm / NOMINAL_SPEED_KT) > FORECAST_LIFE_H) continue;
+    if (!station.isInDateAt(nearestNm)) continue;
     station.air ??= toAirColumn(station.column.levels);
     sources.push({ passage, reachNm: station.column.reachNm, air: station.air });
   }

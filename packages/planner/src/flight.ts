@@ -41,7 +41,7 @@ export interface Flight extends CruiseChoice {
 }
 
 /** The turning points of a flight. `descent` counts back from the destination. */
-export interface Track {
+interface Track {
   topOfClimb: Progress;
   topOfDescent: Progress;
   descent: Progress;

@@ -46,7 +46,7 @@ type Cumulative = 'timeMin' | 'fuelLb' | 'distanceNm';
 export type PhaseName = 'climb' | 'cruise' | 'descent';
 
 /** Told of the end of each step. Its `cell` is the one in which the step was flown. */
-export type Trace = (end: Progress, phase: PhaseName) => void;
+type Trace = (end: Progress, phase: PhaseName) => void;
 
 export function createFlyer(trip: Trip, trace?: Trace): Flyer {
   const { survey, performance, zeroFuelWeightLb, units } = trip;

@@ -3,7 +3,7 @@ import type { LatLon } from '@turboprop/domain';
 import type { RouteLeg } from './route.ts';
 
 /** A direction from the Earth's centre; z points north. */
-export interface Vector {
+interface Vector {
   x: number;
   y: number;
   z: number;

@@ -44,7 +44,7 @@ const rankRequestSchema = z.strictObject({
 });
 type RankRequest = z.infer<typeof rankRequestSchema>;
 
-export interface RankSources {
+interface RankSources {
   performanceOf(variant: Variant): Promise<Performance>;
   navdata: Navdata;
   terrain: Terrain;

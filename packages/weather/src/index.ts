@@ -1,5 +1,5 @@
 export * from './describe-wind.ts';
-export { runwayTime, type PlanSide } from './flight-time.ts';
+export { roughTimeAt, runwayTime, type PlanSide } from './flight-time.ts';
 export { PLAUSIBLE } from './groups.ts';
 export * from './metar.ts';
 export { reviewNotams } from './notam-review.ts';

@@ -27,7 +27,7 @@ export function spareHeadwindKt(trip: Trip, ranking: Ranking, choice: CruiseChoi
 }
 
 /** What is left if ATC holds the flight low. */
-export interface HeldLow {
+interface HeldLow {
   /** The lowest level that keeps the reserve. */
   flight: Flight;
   spareHeadwindKt: number;
