@@ -2,7 +2,7 @@ import { formatNumber } from '@turboprop/aero';
 import { Action, Tap } from '../../components/action.tsx';
 import { formatDate } from '../../components/dates.ts';
 import { Tag } from '../../components/figures.tsx';
-import { Card, Row, Stack } from '../../components/layout.tsx';
+import { Row, Stack } from '../../components/layout.tsx';
 import { Screen } from '../../components/screen.tsx';
 import { Words } from '../../components/words.tsx';
 import { useEntitlement } from '../../hooks/use-entitlement.ts';
@@ -26,8 +26,23 @@ export function HomeScreen({ navigation: { navigate } }: ScreenProps<'Home'>) {
   const entitlement = useEntitlement();
   const status = entitlement && describeEntitlement(entitlement);
 
+  // In the footer, so that it moves no tile when the count arrives.
+  const firstAircraft = aircraftCount === 0 && (
+    <>
+      <Words tone="note">
+        Loading and flight plans start from your aircraft’s empty weight and cabin layout.
+      </Words>
+      <Action
+        kind="primary"
+        icon="plus"
+        label="Add your first aircraft"
+        onPress={() => navigate('AircraftEditor')}
+      />
+    </>
+  );
+
   return (
-    <Screen>
+    <Screen footer={firstAircraft}>
       <Row wrap style={{ justifyContent: 'space-between', marginVertical: -12 }}>
         <Tap
           aria-label={`Subscription: ${status?.badge ?? 'checking'}`}
@@ -40,18 +55,6 @@ export function HomeScreen({ navigation: { navigate } }: ScreenProps<'Home'>) {
       </Row>
       <HomeNotices />
       <LostCycleBanner />
-      {aircraftCount === 0 && (
-        <Card>
-          <Words tone="note">
-            Loading and flight plans start from your aircraft’s empty weight and cabin layout.
-          </Words>
-          <Action
-            icon="plus"
-            label="Add your first aircraft"
-            onPress={() => navigate('AircraftEditor')}
-          />
-        </Card>
-      )}
       <Stack>
         <Tile
           lead
