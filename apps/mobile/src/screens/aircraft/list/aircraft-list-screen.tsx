@@ -48,6 +48,11 @@ export function AircraftListScreen({ navigation: { navigate } }: ScreenProps<'Ai
           onPress: () => navigate('WeightBalance', { configId: aircraft.id }),
         },
         {
+          label: 'Flight log and learned factors',
+          icon: 'notebook-outline',
+          onPress: () => navigate('FlightLog', { configId: aircraft.id }),
+        },
+        {
           label: 'Make active',
           icon: 'check-circle-outline',
           onPress: () => run(() => fleet.activate(aircraft)),
