@@ -7,3 +7,4 @@ export * from './quantity.ts';
 export * from './typed-number.ts';
 export * from './units.ts';
 export * from './wind.ts';
+export * from './dates.ts';

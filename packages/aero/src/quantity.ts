@@ -65,7 +65,7 @@ const SCALES: Record<Quantity, (units: UnitPrefs) => Scale> = {
   number: fixed('', 2),
 };
 
-export { QUANTITIES, type Quantity } from '@turboprop/domain';
+export { type Quantity } from '@turboprop/domain';
 
 export const scaleOf = (quantity: Quantity, units: UnitPrefs): Scale => SCALES[quantity](units);
 

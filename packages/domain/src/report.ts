@@ -115,7 +115,7 @@ export const flightReportSchema = z.object({
   labels: z.array(z.string()),
   /** Every red flag of every section, then the amber ones. */
   flags: z.array(flagSchema),
-  summary: z.array(rowSchema),
+  summary: partSchema,
   profile: reportProfileSchema,
   prediction: flightPredictionSchema,
   sections: z.array(sectionSchema),

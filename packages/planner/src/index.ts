@@ -28,3 +28,4 @@ export {
   findHeldLow,
   spareHeadwindKt,
 } from './advice/margins.ts';
+export { buildReport } from './report/build-report.ts';

@@ -7,6 +7,7 @@ import {
   type FlightLog,
   type FlightPrediction,
   type PlanEnd,
+  type ReportProfile,
   type Result,
   type RoutedPlan,
   type UnitPrefs,
@@ -16,8 +17,10 @@ import type { Performance } from '@turboprop/tables';
 import { buildAirField, type AirField, type Winds } from './air-field.ts';
 import { learnFactors } from './learning.ts';
 import { flyProfile, type FlightProfile } from './profile.ts';
+import type { Route } from './route.ts';
 import { surveyRoute, terrainProfile, type Survey, type TerrainPoint } from './survey.ts';
 import type { Trip } from './trip.ts';
+import { atAltitude } from './wind-column.ts';
 
 export interface PlanContext {
   performance: Performance;
@@ -82,9 +85,24 @@ export function planTrip(
 
 export interface PlannedFlight extends FlightProfile {
   terrain: TerrainPoint[];
+  /** The departure, each waypoint and the destination. */
+  stops: ReportProfile['stops'];
+  /** The warmest air that the route has at the height of its highest terrain. */
+  terrainIsaDevC: number;
   /** What the flight log compares the flight with. */
   prediction: FlightPrediction;
 }
+
+const stopsOf = ({ legs }: Route) =>
+  [
+    { place: legs[0]!.from, nm: 0 },
+    ...legs.map(({ to, startNm, distanceNm }) => ({ place: to, nm: startNm + distanceNm })),
+  ].map(({ place: { name, lat, lon }, nm }, index) => ({
+    name: name ?? `Waypoint ${index}`,
+    lat,
+    lon,
+    nm,
+  }));
 
 /** A plan's chosen level or step climb, flown in full: what a report and the 3D preview show. */
 export function flyPlan(plan: RoutedPlan, context: PlanContext): Result<PlannedFlight> {
@@ -98,6 +116,8 @@ export function flyPlan(plan: RoutedPlan, context: PlanContext): Result<PlannedF
   return ok({
     ...profile.data,
     terrain: terrainProfile(survey.data, context.terrain),
+    stops: stopsOf(survey.data.route),
+    terrainIsaDevC: atAltitude(air.warmestDevC, profile.data.highestElevationFt),
     prediction: {
       planId: plan.id,
       configId: aircraft.id,

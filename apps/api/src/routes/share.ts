@@ -7,6 +7,7 @@ import {
   type ShareLink,
   type SharedReport,
 } from '@turboprop/domain';
+import { renderNotFound, renderReport } from '@turboprop/report';
 import { newToken } from '../auth/tokens.ts';
 import { checked, notFound } from '../http.ts';
 import { sessionOf } from '../middleware/require-session.ts';
@@ -29,8 +30,8 @@ export function createShareRouter({ db, publicUrl }: Services): Router {
     });
 }
 
-/** Opening a link, for anyone who has it. */
-export function createSharedReportRouter({ db }: Services): Router {
+/** Opening a link, for anyone who has it: a page for a browser, and JSON for the app. */
+export function createSharedReportRouter({ db, now }: Services): Router {
   async function findReport(token: string): Promise<FlightReport | undefined> {
     if (!shareTokenSchema.safeParse(token).success) return undefined;
     const stored = await db.shares.findReport(token);
@@ -38,9 +39,13 @@ export function createSharedReportRouter({ db }: Services): Router {
   }
 
   return Router().get('/share/:token', async (req, res) => {
-    res.set('X-Robots-Tag', 'noindex');
-    const report = await findReport(req.params.token);
-    if (!report) throw notFound();
-    res.json({ report } satisfies SharedReport);
+    res.set('X-Robots-Tag', 'noindex').vary('Accept');
+    const { token } = req.params;
+    const report = await findReport(token);
+    if (req.accepts('json', 'html') !== 'html') {
+      if (!report) throw notFound();
+      res.json({ report } satisfies SharedReport);
+    } else if (report) res.send(renderReport(report, { now: now(), shareToken: token }));
+    else res.status(404).send(renderNotFound());
   });
 }

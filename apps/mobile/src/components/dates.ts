@@ -1,11 +1,1 @@
-import dayjs from 'dayjs';
-import utc from 'dayjs/plugin/utc';
-
-dayjs.extend(utc);
-
-/** "6 Jan 2027", in UTC. */
-export const formatDate = (iso: string): string => dayjs.utc(iso).format('D MMM YYYY');
-
-/** "6 Jan 2027, 14:05 UTC". */
-export const formatInstant = (iso: string): string =>
-  dayjs.utc(iso).format('D MMM YYYY, HH:mm [UTC]');
+export { formatDate, formatInstant } from '@turboprop/aero';

@@ -1,8 +1,7 @@
-import { formatNumber } from '@turboprop/aero';
-import { extent, nice, ticks } from 'd3-array';
-import { Fragment, useState, type ReactNode } from 'react';
+import { layOutPlot, type PlotAxis, type PlotScales, type Shape } from '@turboprop/report/drawing';
+import { createElement, useState, type ElementType, type ReactNode } from 'react';
 import { Platform, View } from 'react-native';
-import Svg, { Line, Text, type TextProps } from 'react-native-svg';
+import Svg, { Circle, Line, Path, Polygon, Polyline, Text, type TextProps } from 'react-native-svg';
 import { usePalette } from '../theme/theme.ts';
 
 /** A drawing as wide as its parent. */
@@ -38,32 +37,23 @@ export function DrawnText(props: TextProps) {
   return <Text fontSize={11} fontFamily={fontFamily} fill={usePalette().muted} {...props} />;
 }
 
-export interface PlotAxis {
-  title: string;
-  /** The axis grows to round figures that hold all of these. */
-  values: readonly number[];
-  format?: (value: number) => string;
+const ELEMENTS = {
+  circle: Circle,
+  line: Line,
+  path: Path,
+  polygon: Polygon,
+  polyline: Polyline,
+  text: DrawnText,
+};
+
+/** Shapes that the report's page draws too. */
+export function Shapes({ shapes }: { shapes: Shape[] }) {
+  return shapes.map(({ tag, text, ...attributes }, index) =>
+    createElement(ELEMENTS[tag] as ElementType, { key: index, ...attributes }, text),
+  );
 }
 
-export interface PlotScales {
-  x: (value: number) => number;
-  y: (value: number) => number;
-  /** Pairs of values as an SVG `points` attribute. */
-  points: (pairs: readonly (readonly [number, number])[]) => string;
-}
-
-const MARGIN = { left: 48, right: 18, top: 24, bottom: 36 };
-
-function layOut({ values, format }: PlotAxis, from: number, to: number) {
-  const [least = 0, most = 1] = extent(values);
-  const count = 4;
-  const [low, high] = least === most ? [least - 1, most + 1] : nice(least, most, count * 2);
-  const marks = ticks(low, high, count);
-  const digits = Math.max(0, -Math.floor(Math.log10((marks[1] ?? 1) - (marks[0] ?? 0)) + 1e-9));
-  const scale = (value: number) => from + ((value - low) / (high - low)) * (to - from);
-  const text = format ?? ((value: number) => formatNumber(value, { digits }));
-  return { scale, marks: marks.map((value) => ({ at: scale(value), text: text(value) })) };
-}
+export type { PlotScales };
 
 interface PlotProps {
   /** What the plot says, for a screen reader. */
@@ -76,44 +66,15 @@ interface PlotProps {
 
 /** Axes and a grid, in the units that the pilot sees. The children draw the SVG shapes. */
 export function Plot({ label, x, y, height = 200, children }: PlotProps) {
-  const { raised } = usePalette();
-  const bottom = height - MARGIN.bottom;
+  const palette = usePalette();
   return (
     <Drawing label={label} height={height}>
       {(width) => {
-        const right = width - MARGIN.right;
-        const across = layOut(x, MARGIN.left, right);
-        const up = layOut(y, bottom, MARGIN.top);
+        const { frame, scales } = layOutPlot(x, y, { width, height, palette });
         return (
           <>
-            {up.marks.map(({ at, text }) => (
-              <Fragment key={at}>
-                <Line x1={MARGIN.left} x2={right} y1={at} y2={at} stroke={raised} />
-                <DrawnText x={MARGIN.left - 6} y={at + 4} textAnchor="end">
-                  {text}
-                </DrawnText>
-              </Fragment>
-            ))}
-            {across.marks.map(({ at, text }) => (
-              <Fragment key={at}>
-                <Line x1={at} x2={at} y1={MARGIN.top} y2={bottom} stroke={raised} />
-                <DrawnText x={at} y={bottom + 15} textAnchor="middle">
-                  {text}
-                </DrawnText>
-              </Fragment>
-            ))}
-            <DrawnText x={0} y={11}>
-              {y.title}
-            </DrawnText>
-            <DrawnText x={(MARGIN.left + right) / 2} y={height - 3} textAnchor="middle">
-              {x.title}
-            </DrawnText>
-            {children({
-              x: across.scale,
-              y: up.scale,
-              points: (pairs) =>
-                pairs.map(([a, b]) => `${across.scale(a)},${up.scale(b)}`).join(' '),
-            })}
+            <Shapes shapes={frame} />
+            {children(scales)}
           </>
         );
       }}

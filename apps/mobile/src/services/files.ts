@@ -1,6 +1,7 @@
 import { fail, invalid, ok, type Result } from '@turboprop/domain';
 import { getDocumentAsync } from 'expo-document-picker';
 import { offerFile, readPickedFile } from './file-access';
+import { offerPdf } from './pdf';
 
 export interface PickedFile {
   name: string;
@@ -21,16 +22,19 @@ export async function pickFile(maxMegabytes: number): Promise<Result<PickedFile 
   }
 }
 
-/** Opens the share sheet on a phone, and downloads in a browser. */
-export async function saveFile(
-  name: string,
-  text: string,
-  mimeType: string,
-): Promise<Result<null>> {
+async function offer(name: string, as: (safeName: string) => Promise<void>): Promise<Result<null>> {
   try {
-    await offerFile(name.replace(/[\\/:*?"<>|#%\s]+/g, '-'), text, mimeType);
+    await as(name.replace(/[\\/:*?"<>|#%\s]+/g, '-'));
     return ok(null);
   } catch {
     return fail({ kind: 'storage', message: 'The file could not be saved.' });
   }
 }
+
+/** Opens the share sheet on a phone, and downloads in a browser. */
+export const saveFile = (name: string, text: string, mimeType: string) =>
+  offer(name, (safeName) => offerFile(safeName, text, mimeType));
+
+/** Opens the share sheet on a phone, and the print dialog in a browser. */
+export const savePdf = (name: string, html: string) =>
+  offer(name, (safeName) => offerPdf(safeName, html));

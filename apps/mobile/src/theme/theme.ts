@@ -1,3 +1,4 @@
+import { DARK, LIGHT, type Palette } from '@turboprop/report/drawing';
 import { MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper';
 
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
@@ -5,47 +6,7 @@ export const RADIUS = 12;
 export const TOUCH_TARGET = 44;
 export const CONTENT_WIDTH = 720;
 
-const DARK = {
-  ground: '#14172b',
-  card: '#22263f',
-  raised: '#343958',
-  outline: '#7c83a6',
-  text: '#eceef8',
-  muted: '#aab0cb',
-  accent: '#7ab4f7',
-  onAccent: '#0b1d33',
-  accentSoft: '#1d3a5f',
-  danger: '#ff9188',
-  dangerSoft: '#451f26',
-  caution: '#f5c35b',
-  cautionSoft: '#3d321a',
-  good: '#6bd6a0',
-  goodSoft: '#17392f',
-  terrain: '#5d6250',
-  scrim: 'rgba(4, 6, 16, 0.7)',
-};
-
-export type Palette = typeof DARK;
-
-const LIGHT: Palette = {
-  ground: '#f1f3f9',
-  card: '#ffffff',
-  raised: '#dfe3ef',
-  outline: '#7a819c',
-  text: '#161a2e',
-  muted: '#545b77',
-  accent: '#1759a8',
-  onAccent: '#ffffff',
-  accentSoft: '#dce9fb',
-  danger: '#b3261e',
-  dangerSoft: '#fce4e1',
-  caution: '#7d5200',
-  cautionSoft: '#fcefcd',
-  good: '#14683f',
-  goodSoft: '#d9f2e4',
-  terrain: '#b3b79c',
-  scrim: 'rgba(20, 23, 43, 0.5)',
-};
+export type { Palette };
 
 export interface AppTheme extends MD3Theme {
   palette: Palette;

@@ -1,6 +1,6 @@
 import { formatNumber, quantityParts, scaleOf } from '@turboprop/aero';
-import type { UnitPrefs } from '@turboprop/domain';
-import type { Balance, LoadingPoint } from './balance.ts';
+import type { ReportLoading, UnitPrefs } from '@turboprop/domain';
+import type { LoadingPoint } from './balance.ts';
 import { POINT_LABELS } from './limits.ts';
 
 /** A line of the loading table, ready to show. A figure that is not charted reads "—". */
@@ -32,7 +32,7 @@ export function pointFigures(point: LoadingPoint, units: UnitPrefs) {
 
 /** Each item, then the fuel added and burned, with a total at each loading point. */
 export function balanceTable(
-  { items, points }: Pick<Balance, 'items' | 'points'>,
+  { items, points }: Pick<ReportLoading, 'items' | 'points'>,
   units: UnitPrefs,
 ): BalanceTable {
   const moment = (lbIn: number | null) =>

@@ -4,6 +4,7 @@ import { Action } from '../../components/action.tsx';
 import { Banner, FailureBanner } from '../../components/banner.tsx';
 import { Grow, Row } from '../../components/layout.tsx';
 import { Screen } from '../../components/screen.tsx';
+import { useTask } from '../../hooks/use-task.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { CruiseAltitudeStep } from '../cruise-altitude/cruise-altitude-step.tsx';
 import { WeatherStep } from '../weather/weather-step.tsx';
@@ -12,6 +13,7 @@ import { LoadStep } from './load-step.tsx';
 import { OfflineNotice } from './offline-notice.tsx';
 import { StepBar } from './step-bar.tsx';
 import { furthestStep, STEPS } from './steps.ts';
+import { GenerateAction, SummaryStep } from './summary-step.tsx';
 import { TimeStep } from './time-step.tsx';
 import { usePlanDraft } from './use-plan-draft.ts';
 import { WaypointsStep } from './waypoints-step.tsx';
@@ -28,6 +30,7 @@ export function Wizard({
   const furthest = furthestStep(plan);
   const step = Math.min(Math.max(0, Math.floor(Number(route.params.step)) - 1 || 0), furthest);
   const { title } = STEPS[step]!;
+  const generating = useTask();
   const [balance, setBalance] = useState<unknown>();
   const [refusedAt, setRefusedAt] = useState<number>();
   const missing =
@@ -46,6 +49,17 @@ export function Wizard({
     if (!refused) navigation.setParams({ step: String(target + 1) });
   }
 
+  async function openReport(id: string) {
+    change({ status: 'reported' });
+    await save();
+    const routes = [
+      { name: 'Home' },
+      { name: 'Reports' },
+      { name: 'Report', params: { id } },
+    ] as const;
+    navigation.reset({ index: routes.length - 1, routes: [...routes] });
+  }
+
   const props = { plan, onChange: change };
   const routed = isRouted(plan) && { plan, onChange: change };
   const body = [
@@ -55,6 +69,7 @@ export function Wizard({
     <TimeStep {...props} />,
     routed && <WeatherStep {...routed} />,
     routed && <CruiseAltitudeStep {...routed} />,
+    routed && <SummaryStep plan={routed.plan} />,
   ][step];
 
   return (
@@ -63,13 +78,18 @@ export function Wizard({
       footer={
         <>
           {error && <FailureBanner error={error} onRetry={save} />}
+          {step === STEPS.length - 1 && generating.error && (
+            <FailureBanner error={generating.error} />
+          )}
           {refusedAt === step && missing && <Banner tone="danger" message={missing} />}
           <Row>
             {step > 0 && (
               <Action icon="chevron-left" label="Previous" onPress={() => goTo(step - 1)} />
             )}
             <Grow>
-              {step < STEPS.length - 1 && (
+              {routed && step === STEPS.length - 1 ? (
+                <GenerateAction plan={routed.plan} task={generating} onGenerated={openReport} />
+              ) : (
                 <Action kind="primary" label="Next" onPress={() => goTo(step + 1)} />
               )}
             </Grow>

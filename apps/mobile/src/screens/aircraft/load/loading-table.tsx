@@ -1,28 +1,21 @@
-import { balanceTable, type Balance } from '@turboprop/calculators';
-import type { UnitPrefs } from '@turboprop/domain';
+import type { ReportLoading, UnitPrefs } from '@turboprop/domain';
+import { showLoading } from '@turboprop/report';
 import { DataTable } from '../../../components/data-table.tsx';
+
+const WIDTHS = [1.6, 1, 1, 1.45];
 
 export function LoadingTable({
   balance,
   units,
 }: {
-  balance: Pick<Balance, 'items' | 'points'>;
+  balance: Pick<ReportLoading, 'items' | 'points'>;
   units: UnitPrefs;
 }) {
-  const table = balanceTable(balance, units);
+  const { columns, rows } = showLoading(balance, units);
   return (
     <DataTable
-      columns={[
-        { title: 'Item', flex: 1.6 },
-        { title: `Weight (${table.units.weight})` },
-        { title: `Arm or CG (${table.units.arm})` },
-        { title: `Moment (${table.units.moment})`, flex: 1.45 },
-      ]}
-      rows={table.rows.map(({ label, weight, arm, moment, total }) => ({
-        cells: [label, weight, arm, moment],
-        strong: Boolean(total),
-        tone: total?.withinLimits === false ? 'danger' : undefined,
-      }))}
+      columns={columns.map((title, index) => ({ title, flex: WIDTHS[index] }))}
+      rows={rows}
     />
   );
 }

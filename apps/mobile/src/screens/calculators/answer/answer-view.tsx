@@ -27,7 +27,7 @@ function Note({ note, level }: AnswerRow) {
   ) : null;
 }
 
-function Figure({ row, hero, tone }: { row: AnswerRow; hero?: boolean; tone?: Tone }) {
+export function Figure({ row, hero, tone }: { row: AnswerRow; hero?: boolean; tone?: Tone }) {
   const parts = cellParts(row.cell, useUnits());
   return (
     <View style={!hero && styles.figure}>
@@ -65,7 +65,7 @@ function Headline({ answer, caption }: Pick<AnswerViewProps, 'answer' | 'caption
   );
 }
 
-function Facts({ rows }: { rows: AnswerRow[] }) {
+export function Facts({ rows }: { rows: AnswerRow[] }) {
   const units = useUnits();
   return rows.map((row, index) => (
     <View key={index}>

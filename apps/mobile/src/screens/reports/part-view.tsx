@@ -1,0 +1,114 @@
+import type { ReportPart } from '@turboprop/domain';
+import { isWarning, showTable } from '@turboprop/report';
+import { useState } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import { Action } from '../../components/action.tsx';
+import { Banner, FlagList } from '../../components/banner.tsx';
+import { DataTable } from '../../components/data-table.tsx';
+import { Row, Stack } from '../../components/layout.tsx';
+import { Words } from '../../components/words.tsx';
+import { useUnits } from '../../hooks/use-settings.ts';
+import { EnvelopeView } from '../aircraft/load/envelope-view.tsx';
+import { LoadingTable } from '../aircraft/load/loading-table.tsx';
+import { Facts, Figure } from '../calculators/answer/answer-view.tsx';
+
+function PartWorking({ part: { title, given = [], working } }: { part: ReportPart }) {
+  const [open, setOpen] = useState(false);
+  const label = open ? 'Hide the working' : 'Show the working';
+  return (
+    <>
+      <Action
+        kind="quiet"
+        label={label}
+        spokenLabel={`${label}: ${title}`}
+        onPress={() => setOpen(!open)}
+      />
+      {open && <Facts rows={given} />}
+      {open &&
+        working?.map((step, index) => (
+          <View key={index}>
+            <Words size="strong">{`${index + 1}. ${step.title}`}</Words>
+            <Words size="small">{step.text}</Words>
+          </View>
+        ))}
+    </>
+  );
+}
+
+/** One result of a report, whatever its kind. */
+export function PartView({ part }: { part: ReportPart }) {
+  const units = useUnits();
+  const {
+    title,
+    missing,
+    flags = [],
+    headline,
+    raw,
+    groups,
+    table,
+    loading,
+    given,
+    sources,
+  } = part;
+  const red = flags.some(({ level }) => level === 'danger');
+  const shown = table && showTable(table, units);
+  return (
+    <>
+      <Words size="heading" role="heading" aria-level={3}>
+        {title}
+      </Words>
+      {missing && (
+        <Banner tone={missing.level ?? 'note'} message={missing.message} detail={missing.detail} />
+      )}
+      <FlagList flags={flags} />
+      {headline && (
+        <Row wrap style={styles.headline}>
+          {headline.map((row, index) => (
+            <Figure key={index} row={row} tone={index === 0 && red ? 'danger' : undefined} />
+          ))}
+        </Row>
+      )}
+      {raw ? (
+        <Words selectable style={styles.raw}>
+          {raw}
+        </Words>
+      ) : null}
+      {groups?.map((group, index) => (
+        <Stack key={index} gap="sm">
+          {group.title ? <Words size="label">{group.title}</Words> : null}
+          <Facts rows={group.rows} />
+        </Stack>
+      ))}
+      {shown && (
+        <DataTable
+          columns={shown.columns.map((column, index) => ({
+            title: column,
+            flex: index === 0 ? 1.4 : 1,
+          }))}
+          rows={shown.rows}
+        />
+      )}
+      {loading && (
+        <>
+          <EnvelopeView envelope={loading.envelope} balance={loading} units={units} />
+          <LoadingTable balance={loading} units={units} />
+        </>
+      )}
+      {sources?.length ? (
+        <View>
+          {sources.map((source) => (
+            <Words key={source} size="small" tone={isWarning(source) ? 'caution' : undefined}>
+              {source}
+            </Words>
+          ))}
+        </View>
+      ) : null}
+      {given && <PartWorking part={part} />}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  headline: { alignItems: 'flex-start' },
+  raw: { fontFamily: Platform.select({ ios: 'Menlo', default: 'monospace' }), fontSize: 14 },
+});

@@ -1,0 +1,45 @@
+import type { FlightReport } from '@turboprop/domain';
+import { describeGist, LEVEL_WORDS } from '@turboprop/report';
+import type { ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
+import { Disclaimer } from '../../components/disclaimer.tsx';
+import { Tag } from '../../components/figures.tsx';
+import { Stack } from '../../components/layout.tsx';
+import { Fold } from '../../components/list-row.tsx';
+import { useUnits } from '../../hooks/use-settings.ts';
+import { SPACE, usePalette } from '../../theme/theme.ts';
+import { PartView } from './part-view.tsx';
+import { ReportOverview } from './report-overview.tsx';
+
+/** A whole report, for its owner and for whoever has its link. The children stand above the disclaimer. */
+export function ReportView({ report, children }: { report: FlightReport; children?: ReactNode }) {
+  const units = useUnits();
+  const { raised } = usePalette();
+  return (
+    <>
+      <ReportOverview report={report} />
+      <Stack gap="sm">
+        {report.sections.map((section) => (
+          <Fold
+            key={section.title}
+            title={section.title}
+            detail={describeGist(section, units)}
+            trailing={
+              section.level && <Tag tone={section.level} label={LEVEL_WORDS[section.level]} />
+            }
+          >
+            {section.parts.map((part, index) => (
+              <Stack key={index} style={[styles.part, { borderTopColor: raised }]}>
+                <PartView part={part} />
+              </Stack>
+            ))}
+          </Fold>
+        ))}
+      </Stack>
+      {children}
+      <Disclaimer sources={report.labels} />
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ part: { borderTopWidth: 1, paddingTop: SPACE.md } });

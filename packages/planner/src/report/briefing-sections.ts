@@ -1,0 +1,196 @@
+import { formatInstant, formatLevel, formatNumber } from '@turboprop/aero';
+import { FIGURE, figure, row } from '@turboprop/calculators';
+import {
+  ZERO_WIND,
+  type Briefing,
+  type BriefingItem,
+  type Frequency,
+  type Notam,
+  type ReportPart,
+  type ReportSection,
+} from '@turboprop/domain';
+import { reviewNotams } from '@turboprop/weather';
+import type { NavLogLeg } from '../nav-log.ts';
+import { flightSources } from './climb-descent-sections.ts';
+import { briefingLabels, isAboutAir, type FlightFacts } from './flight-facts.ts';
+import { NONE_FOUND, noneFoundPart, section, UNAVAILABLE, unavailablePart } from './parts.ts';
+
+function itemOf<K extends BriefingItem>({ plan }: FlightFacts, item: K): Briefing[K] {
+  return plan.briefing?.[item] ?? { status: 'unavailable', reason: 'It was not fetched.' };
+}
+
+const endsOf = ({ plan: { departure, arrival } }: FlightFacts) =>
+  departure.airport.icao === arrival.airport.icao
+    ? [departure.airport]
+    : [departure.airport, arrival.airport];
+
+const countOf = (count: number, one: string, many: string) =>
+  count === 0 ? NONE_FOUND : `${count} ${count === 1 ? one : many}`;
+
+/** Says what is lacking where only some of the feeds answered. */
+const gapParts = (title: string, note?: string): ReportPart[] =>
+  note ? [{ title, missing: { message: 'incomplete', detail: note, level: 'caution' } }] : [];
+
+const unavailableSection = (title: string, reason: string, rest: ReportPart[] = []) =>
+  section(title, [[UNAVAILABLE]], [unavailablePart(title, reason), ...rest]);
+
+export function reportsSection(facts: FlightFacts): ReportSection {
+  const title = 'METAR/TAF';
+  const reports = itemOf(facts, 'reports');
+  if (reports.status === 'unavailable') return unavailableSection(title, reports.reason);
+  const { items, note } = reports;
+  const sources = briefingLabels(facts);
+  const issued = items.map(({ station, kind, raw, observedAt }) => ({
+    title: `${station} ${kind}${observedAt ? `, ${formatInstant(observedAt)}` : ''}`,
+    raw,
+    sources,
+  }));
+  // With a feed down, a report that is not here may still exist.
+  const absent = (note ? [] : endsOf(facts)).flatMap(({ icao }) =>
+    ['METAR', 'TAF']
+      .filter((kind) => !items.some((item) => item.station === icao && item.kind === kind))
+      .map((kind) => noneFoundPart(`${icao} ${kind}`)),
+  );
+  const count = [countOf(items.length, 'report', 'reports')];
+  const gist = note ? [...(items.length ? [count] : []), ['incomplete']] : [count];
+  return section(title, gist, [...gapParts(title, note), ...absent, ...issued]);
+}
+
+function validityRows({ validFrom, validTo, end, schedule }: Notam) {
+  const until = validTo ? formatInstant(validTo) : 'Unknown';
+  return [
+    row('From', validFrom ? formatInstant(validFrom) : 'Unknown'),
+    row('Until', end === 'permanent' ? 'Permanent' : until, {
+      note: end === 'estimated' ? 'Estimated: it stands until it is cancelled' : undefined,
+    }),
+    ...(schedule ? [row('Schedule', schedule)] : []),
+  ];
+}
+
+export function notamSection(facts: FlightFacts): ReportSection {
+  const title = 'NOTAM';
+  const notams = itemOf(facts, 'notams');
+  if (notams.status === 'unavailable') return unavailableSection(title, notams.reason);
+  const sources = briefingLabels(facts);
+  const notices = reviewNotams(facts.plan, facts.arrivesAt).map(({ notam, flags }) => ({
+    title: `${notam.location} ${notam.id}`.trim(),
+    flags,
+    raw: notam.raw,
+    groups: [{ rows: validityRows(notam) }],
+    sources,
+  }));
+  const quiet = endsOf(facts)
+    .filter(({ icao }) => !notams.items.some(({ location }) => location === icao))
+    .map(({ icao }) => ({ ...noneFoundPart(icao), sources }));
+  const scope = {
+    title: 'Along the route',
+    sources: ['Only closures are listed for airports other than the two ends.'],
+  };
+  return section(
+    title,
+    [[countOf(notices.length, 'notice', 'notices')]],
+    [...gapParts(title, notams.note), ...notices, ...quiet, scope],
+  );
+}
+
+function windCell({ coverage, windDirDeg, windKt }: NavLogLeg): string {
+  if (coverage === 0) return 'Zero wind';
+  const wind =
+    windKt < 0.5 ? 'Calm' : `${FIGURE.bearing(windDirDeg)} ${formatNumber(windKt)}\u00a0kt`;
+  return coverage < 1 ? `${wind}, partly zero wind` : wind;
+}
+
+function legParts(facts: FlightFacts): ReportPart[] {
+  const { legs, flags } = facts.flown;
+  const sources = flightSources(facts);
+  return [
+    {
+      title: 'Winds and temperatures',
+      flags: flags.filter(({ code }) => code === 'partialWinds' || code === 'isaAssumed'),
+      table: {
+        columns: ['Leg to', 'Mean wind, true', 'Mean OAT', 'ISA', 'Fuel left'],
+        rows: legs.map((leg) => ({
+          cells: [
+            `${leg.to}\n${formatLevel(leg.altitudeFt)}`,
+            windCell(leg),
+            FIGURE.temperature(leg.oatC),
+            FIGURE.isaDeviation(leg.isaDevC),
+            figure(leg.fuelRemainingLb, 'weight', { round: 'down' }),
+          ],
+        })),
+      },
+      sources,
+    },
+    {
+      title: 'Navigation log',
+      table: {
+        columns: ['Leg to', 'Course, true', 'Distance', 'Ground speed', 'Time'],
+        rows: legs.map((leg) => ({
+          cells: [
+            leg.to,
+            FIGURE.bearing(leg.courseDeg),
+            FIGURE.distance(leg.distanceNm),
+            FIGURE.speed(leg.groundSpeedKt),
+            FIGURE.time(leg.timeMin),
+          ],
+        })),
+      },
+      sources,
+    },
+  ];
+}
+
+export function windsSection(facts: FlightFacts): ReportSection {
+  const title = 'Winds/Temps';
+  const { winds, flags, legs } = facts.flown;
+  const forecast = itemOf(facts, 'winds');
+  if (winds.source === 'none') {
+    const reason =
+      forecast.status === 'unavailable' ? forecast.reason : 'No forecast covers this flight.';
+    return section(
+      title,
+      [[UNAVAILABLE], [ZERO_WIND]],
+      [unavailablePart(title, reason), ...legParts(facts)],
+    );
+  }
+  const note =
+    winds.source !== 'typed' && forecast.status === 'fetched' ? forecast.note : undefined;
+  return section(
+    title,
+    [
+      [countOf(legs.length, 'leg', 'legs')],
+      ...flags.filter(isAboutAir).map(({ message }) => [message]),
+    ],
+    [...gapParts(title, note), ...legParts(facts)],
+  );
+}
+
+function frequencyPart(title: string, frequencies: Frequency[]): ReportPart {
+  if (frequencies.length === 0) return noneFoundPart(title);
+  const rows = frequencies.map(({ type, mhz }) => row(type, `${mhz.toFixed(3)} MHz`));
+  return { title, groups: [{ rows }] };
+}
+
+export function frequencySection(facts: FlightFacts): ReportSection {
+  const title = 'Frequencies';
+  const result = itemOf(facts, 'frequencies');
+  const ends = endsOf(facts);
+  if (result.status === 'unavailable') {
+    const kept = ends.map(({ icao, name, frequencies }) => ({
+      ...frequencyPart(`${icao} ${name}`, frequencies),
+      sources: ['From the database on the device'],
+    }));
+    return unavailableSection(title, result.reason, kept);
+  }
+  const parts = ends.map(({ icao, name }) =>
+    frequencyPart(
+      `${icao} ${name}`,
+      result.items.filter(({ airportIcao }) => airportIcao === icao),
+    ),
+  );
+  return section(
+    title,
+    [[countOf(result.items.length, 'frequency', 'frequencies')]],
+    [...gapParts(title, result.note), ...parts],
+  );
+}

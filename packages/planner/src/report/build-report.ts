@@ -1,0 +1,137 @@
+import { formatInstant, formatLevel } from '@turboprop/aero';
+import { FIGURE, figure, row } from '@turboprop/calculators';
+import {
+  flightReportSchema,
+  MODELLED_DATA,
+  parse,
+  REPORT_VERSION,
+  SAMPLE_WEATHER,
+  STORED_UNITS,
+  ZERO_WIND,
+  type Flag,
+  type FlightReport,
+  type ReportPart,
+  type ReportSection,
+  type Result,
+  type RoutedPlan,
+} from '@turboprop/domain';
+import { briefingTime } from '@turboprop/weather';
+import { describeChoice } from '../flight.ts';
+import { flyPlan, type PlanContext } from '../plan-trip.ts';
+import { balanceSection } from './balance-section.ts';
+import {
+  frequencySection,
+  notamSection,
+  reportsSection,
+  windsSection,
+} from './briefing-sections.ts';
+import { climbSection, descentSection } from './climb-descent-sections.ts';
+import { cruiseSection, spareFuelRow } from './cruise-section.ts';
+import { gatherFacts, type FlightFacts } from './flight-facts.ts';
+import { flagsOf } from './parts.ts';
+import { landingSection, takeoffSection } from './runway-sections.ts';
+
+const SECTIONS = [
+  takeoffSection,
+  climbSection,
+  cruiseSection,
+  descentSection,
+  landingSection,
+  balanceSection,
+  reportsSection,
+  notamSection,
+  windsSection,
+  frequencySection,
+];
+
+/** Red, then amber. Each is said once, after the names of the parts that raised it. */
+function leadingFlags(sections: ReportSection[]): Flag[] {
+  const parts = sections.flatMap((section) => section.parts);
+  return (['danger', 'caution'] as const).flatMap((level) => {
+    const raised = new Map<string, { code: string; by: string[] }>();
+    for (const part of parts) {
+      for (const { code, message } of flagsOf(part).filter((flag) => flag.level === level)) {
+        raised.set(message, { code, by: [...(raised.get(message)?.by ?? []), part.title] });
+      }
+    }
+    return [...raised].map(([message, { code, by }]) => ({
+      level,
+      code,
+      message: `${[...new Set(by)].join(', ')}: ${message}`,
+    }));
+  });
+}
+
+function labelsOf({ plan, flown }: FlightFacts, sections: ReportSection[]): string[] {
+  const sources = sections.flatMap(({ parts }) => parts.flatMap((part) => part.sources ?? []));
+  const modelled = sources.some((source) => source.includes(MODELLED_DATA));
+  return [
+    ...(plan.briefing?.sample ? [SAMPLE_WEATHER] : []),
+    ...(flown.winds.source === 'none' ? [ZERO_WIND] : []),
+    ...(modelled ? [MODELLED_DATA] : []),
+  ];
+}
+
+function summaryOf(facts: FlightFacts): ReportPart {
+  const { plan, flown, arrivesAt } = facts;
+  const { flight } = flown;
+  const endRow = (label: string, side: 'departure' | 'arrival', at: string) => {
+    const { airport, runway } = plan[side];
+    return row(label, `${airport.icao} runway ${runway.ident}`, { note: formatInstant(at) });
+  };
+  const via = flown.stops.slice(1, -1).map(({ name }) => name);
+  return {
+    title: 'Summary',
+    headline: [
+      row('Level', formatLevel(flight.altitudeFt)),
+      row('Time en route', FIGURE.time(flight.timeMin)),
+      row('Trip fuel', FIGURE.fuelRequired(flight.fuelLb)),
+    ],
+    groups: [
+      {
+        rows: [
+          endRow('Departure', 'departure', plan.etd),
+          endRow('Arrival', 'arrival', arrivesAt.toISOString()),
+          ...(via.length > 0 ? [row('Via', via.join(', '))] : []),
+          ...(flight.steps.length > 0 ? [row('Step climb', describeChoice(flight))] : []),
+          row('Distance', FIGURE.distance(flown.distanceNm)),
+          row('Fuel at landing', figure(flight.landingFuelLb, 'weight', { round: 'down' })),
+          spareFuelRow(facts),
+        ],
+      },
+    ],
+  };
+}
+
+/** Works out every section of a plan's report. It fails only if the chosen level cannot be flown. */
+export function buildReport(
+  plan: RoutedPlan,
+  context: PlanContext,
+  { id, generatedAt }: Pick<FlightReport, 'id' | 'generatedAt'>,
+): Result<FlightReport> {
+  const { performance, units = STORED_UNITS } = context;
+  const flown = flyPlan(plan, context);
+  if (!flown.success) return flown;
+  const facts = gatherFacts(plan, flown.data, { performance, units });
+  const sections = SECTIONS.map((build) => build(facts));
+  const { name, registration, variant } = plan.aircraft;
+  // The schema drops what a report does not keep, and copies the rest.
+  return parse(flightReportSchema, {
+    version: REPORT_VERSION,
+    id,
+    planId: plan.id,
+    title: `${plan.departure.airport.icao} to ${plan.arrival.airport.icao}`,
+    aircraft: [...new Set([name, registration, `Variant ${variant}`])].filter(Boolean).join(' · '),
+    generatedAt,
+    etd: plan.etd,
+    eta: facts.arrivesAt.toISOString(),
+    fetchedAt: (plan.briefing && briefingTime(plan.briefing)) ?? null,
+    units,
+    labels: labelsOf(facts, sections),
+    flags: leadingFlags(sections),
+    summary: summaryOf(facts),
+    profile: flown.data,
+    prediction: flown.data.prediction,
+    sections,
+  } satisfies FlightReport);
+}

@@ -1,0 +1,213 @@
+import { formatLevel } from '@turboprop/aero';
+import {
+  calculate,
+  CALCULATORS,
+  FIGURE,
+  figure,
+  row,
+  type CalculatorKind,
+  type InputValues,
+} from '@turboprop/calculators';
+import {
+  planningModeSchema,
+  type CruiseMode,
+  type Flag,
+  type Level,
+  type ReportPart,
+  type ReportSection,
+} from '@turboprop/domain';
+import { describeChoice } from '../flight.ts';
+import { describeReserve } from '../fuel-budget.ts';
+import { LEVEL_TAGS } from '../level-tags.ts';
+import type { ProfilePoint } from '../profile.ts';
+import { LEVEL_STEP_FT } from '../wind-column.ts';
+import { flightSources, phaseRows } from './climb-descent-sections.ts';
+import { isAboutAir, type FlightFacts } from './flight-facts.ts';
+import { calculatorPart, section } from './parts.ts';
+
+const MODE_TITLES: Record<CruiseMode, string> = {
+  normal: 'Normal cruise',
+  max: 'Maximum cruise',
+  range: 'Maximum range',
+  singleEngine: 'Single-engine cruise',
+};
+
+const HOLD_MIN = 30;
+const HOLD_HEIGHT_FT = 5000;
+
+/** The air where a stretch of the profile comes closest to an altitude. */
+function airAt(points: readonly ProfilePoint[], pressureAltitudeFt: number) {
+  const gap = ({ altitudeFt }: ProfilePoint) => Math.abs(altitudeFt - pressureAltitudeFt);
+  const nearest = points.reduce((best, point) => (gap(point) < gap(best) ? point : best));
+  return { pressureAltitudeFt, isaDevC: nearest.isaDevC };
+}
+
+function aloftPart(
+  { plan, tables, airLabels }: FlightFacts,
+  title: string,
+  kind: CalculatorKind,
+  inputs: InputValues,
+  ifRefused?: Level,
+): ReportPart {
+  const options = { ...tables, labels: airLabels, ifRefused };
+  return calculatorPart(title, kind, { ...inputs, antiIce: plan.cruise.antiIce }, options);
+}
+
+/** A case that is not planned warns whoever reads it, and not the whole flight. */
+const unplanned = (part: ReportPart): ReportPart => ({
+  ...part,
+  flags: part.flags?.map((flag) => ({ ...flag, level: 'note' })),
+});
+
+function plannedPart(facts: FlightFacts): ReportPart {
+  const { flight, flags, highestElevationFt } = facts.flown;
+  const tags = flight.tags
+    .filter((tag) => tag !== 'cabin')
+    .map((tag): Flag => {
+      const level = tag === 'shortCruise' ? 'note' : 'caution';
+      return { level, code: tag, message: LEVEL_TAGS[tag] };
+    });
+  const wind = flight.headwindKt < 0 ? 'Mean tailwind' : 'Mean headwind';
+  return {
+    title: `Cruise at ${describeChoice(flight)}`,
+    flags: [...tags, ...flags.filter(({ code }) => code === 'heldAxis')],
+    headline: phaseRows(flight.cruise),
+    groups: [
+      {
+        rows: [
+          row('Power', MODE_TITLES[facts.plan.cruise.mode]),
+          row('Mean true airspeed', FIGURE.speed(flight.tasKt)),
+          row(wind, FIGURE.speed(Math.abs(flight.headwindKt))),
+          row(
+            'Highest terrain',
+            figure(highestElevationFt, 'altitude', { round: 'up', step: 100 }),
+            {
+              note: 'An estimate, without obstacles',
+            },
+          ),
+        ],
+      },
+    ],
+    sources: flightSources(facts),
+  };
+}
+
+export const spareFuelRow = ({ flown: { flight } }: FlightFacts) =>
+  row('Fuel to spare', figure(flight.marginLb, 'weight', { round: 'down' }), {
+    level: flight.marginLb < 0 ? 'danger' : undefined,
+    note: 'Beyond the reserve and any extra',
+  });
+
+function fuelPart(facts: FlightFacts): ReportPart {
+  const { plan, flown, tables } = facts;
+  const shownElsewhere = ['heldAxis', 'learned', 'oneEngineCeiling'];
+  return {
+    title: 'Fuel',
+    flags: flown.flags.filter((flag) => !isAboutAir(flag) && !shownElsewhere.includes(flag.code)),
+    groups: [
+      {
+        rows: [
+          row('On board', FIGURE.weight(plan.load.fuelLb)),
+          row('Taxi', FIGURE.fuelRequired(plan.load.taxiFuelLb)),
+          row('Trip', FIGURE.fuelRequired(flown.flight.fuelLb)),
+          row('Reserve', FIGURE.fuelRequired(flown.reserve.fuelLb), {
+            note: describeReserve(flown.reserve, tables.units),
+          }),
+          row('Alternate or extra', FIGURE.fuelRequired(plan.cruise.extraFuelLb)),
+          spareFuelRow(facts),
+        ],
+      },
+    ],
+    sources: flightSources(facts),
+  };
+}
+
+/** A mode at the weight of the top of climb. The modes stand side by side as parts, so it has no table. */
+function modePart(facts: FlightFacts, mode: CruiseMode, altitudeFt: number): ReportPart {
+  const { points, topOfClimb } = facts.flown;
+  const planned = mode === facts.plan.cruise.mode;
+  const { table, ...part } = aloftPart(
+    facts,
+    `${MODE_TITLES[mode]} at ${formatLevel(altitudeFt)}`,
+    'cruise',
+    { ...airAt(points, altitudeFt), weightLb: topOfClimb.weightLb, mode },
+    planned ? 'caution' : undefined,
+  );
+  return planned ? part : unplanned(part);
+}
+
+/** The cruise level, or the highest whole level below it that one engine holds. */
+function oneEngineLevelFt({ plan, flown, tables }: FlightFacts): number {
+  const { altitudeFt, weightLb } = flown.topOfClimb;
+  const holds = (ft: number) => {
+    const inputs = { ...airAt(flown.points, ft), weightLb, antiIce: plan.cruise.antiIce };
+    return calculate(CALCULATORS.cruise, { ...inputs, mode: 'singleEngine' }, tables).success;
+  };
+  for (let ft = altitudeFt; ft > 0; ft -= LEVEL_STEP_FT) if (holds(ft)) return ft;
+  return altitudeFt;
+}
+
+function holdingPart(facts: FlightFacts): ReportPart {
+  const { airport } = facts.plan.arrival;
+  const altitudeFt = Math.round((airport.elevFt + HOLD_HEIGHT_FT) / LEVEL_STEP_FT) * LEVEL_STEP_FT;
+  const descent = facts.flown.points.filter(({ phase }) => phase === 'descent');
+  return unplanned(
+    aloftPart(
+      facts,
+      `Holding, ${HOLD_MIN} min at ${formatLevel(altitudeFt)} over ${airport.icao}`,
+      'holding',
+      { ...airAt(descent, altitudeFt), weightLb: facts.landingLb, timeMin: HOLD_MIN },
+    ),
+  );
+}
+
+export function cruiseSection(facts: FlightFacts): ReportSection {
+  const { plan, flown, tables, takeoffLb, landingLb } = facts;
+  const { flight, points, topOfClimb, topOfDescent } = flown;
+  const modes = new Set([plan.cruise.mode, ...planningModeSchema.options]);
+  const stall = (title: string, weightLb: number, flaps: string, at: ProfilePoint) =>
+    calculatorPart(
+      title,
+      'stall',
+      { weightLb, flaps, pressureAltitudeFt: at.altitudeFt, oatC: at.oatC },
+      tables,
+    );
+  return section(
+    'Cruise',
+    [
+      [describeChoice(flight)],
+      ['TAS', FIGURE.speed(flight.tasKt)],
+      [FIGURE.fuelFlow(flight.fuelFlowLbPerHr)],
+    ],
+    [
+      plannedPart(facts),
+      fuelPart(facts),
+      ...[...modes].map((mode) => modePart(facts, mode, topOfClimb.altitudeFt)),
+      modePart(facts, 'singleEngine', oneEngineLevelFt(facts)),
+      aloftPart(
+        facts,
+        'Single-engine ceiling at takeoff weight',
+        'singleEngineCeiling',
+        { weightLb: takeoffLb, isaDevC: flown.terrainIsaDevC, terrainFt: flown.highestElevationFt },
+        'caution',
+      ),
+      holdingPart(facts),
+      calculatorPart(
+        `Cabin at ${formatLevel(topOfDescent.altitudeFt)}`,
+        'cabinAltitude',
+        {
+          pressureAltitudeFt: topOfDescent.altitudeFt,
+          differentialPsi: tables.performance.airframe.cabin.differentialPsi,
+        },
+        tables,
+      ),
+      stall('Stall speeds at takeoff weight', takeoffLb, plan.departure.flaps, points[0]!),
+      stall(
+        'Stall speeds at landing weight',
+        landingLb,
+        plan.arrival.flaps,
+        points[points.length - 1]!,
+      ),
+    ],
+  );
+}

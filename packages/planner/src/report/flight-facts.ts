@@ -1,0 +1,51 @@
+import { loadingOf, totalLb } from '@turboprop/calculators';
+import { SAMPLE_WEATHER, type Flag, type RoutedPlan, type UnitPrefs } from '@turboprop/domain';
+import type { Performance } from '@turboprop/tables';
+import { runwayWeather, type PlanSide, type RunwayWeather } from '@turboprop/weather';
+import type { PlannedFlight } from '../plan-trip.ts';
+
+/** What every section of a report is worked out from. */
+export interface FlightFacts {
+  plan: RoutedPlan;
+  flown: PlannedFlight;
+  tables: { performance: Performance; units: UnitPrefs };
+  arrivesAt: Date;
+  takeoffLb: number;
+  landingLb: number;
+  weather: Record<PlanSide, RunwayWeather>;
+  /** The labels of any figure that rests on the winds and temperatures aloft. */
+  airLabels: string[];
+}
+
+const AIR_CODES = ['zeroWind', 'sampleWeather', 'typedWinds', 'partialWinds', 'isaAssumed'];
+
+export const isAboutAir = ({ code }: Flag): boolean => AIR_CODES.includes(code);
+
+export function gatherFacts(
+  plan: RoutedPlan,
+  flown: PlannedFlight,
+  tables: FlightFacts['tables'],
+): FlightFacts {
+  const { aircraft, load } = plan;
+  const zeroFuelLb = totalLb(loadingOf(tables.performance.airframe, aircraft, load).items);
+  const takeoffLb = zeroFuelLb + load.fuelLb - load.taxiFuelLb;
+  const arrivesAt = new Date(Date.parse(plan.etd) + Math.round(flown.flight.timeMin) * 60_000);
+  return {
+    plan,
+    flown,
+    tables,
+    arrivesAt,
+    takeoffLb,
+    // Learned factors never reach a runway figure.
+    landingLb: Math.max(zeroFuelLb, takeoffLb - flown.flight.tableFuelLb),
+    weather: {
+      departure: runwayWeather(plan, 'departure'),
+      arrival: runwayWeather(plan, 'arrival', arrivesAt),
+    },
+    airLabels: flown.flags.filter(isAboutAir).map(({ message }) => message),
+  };
+}
+
+/** Conditions that the pilot confirms in a practice flight were offered by the sample too. */
+export const briefingLabels = ({ plan }: FlightFacts): string[] =>
+  plan.briefing?.sample ? [SAMPLE_WEATHER] : [];

@@ -1,0 +1,136 @@
+import { fieldPressureAltitudeFt, formatInstant } from '@turboprop/aero';
+import {
+  FIGURE,
+  figure,
+  row,
+  trueWindInputs,
+  type CalculatorKind,
+  type InputValues,
+} from '@turboprop/calculators';
+import {
+  OUTSIDE_CHARTED_DATA,
+  type FieldConditions,
+  type PlanEnd,
+  type ReportPart,
+  type ReportSection,
+} from '@turboprop/domain';
+import { magneticVariationDeg } from '@turboprop/navdata';
+import { describeWind, type PlanSide, type RunwayWeather } from '@turboprop/weather';
+import { briefingLabels, type FlightFacts } from './flight-facts.ts';
+import { calculatorPart, gistOf, section, unavailablePart } from './parts.ts';
+
+type Ready = Extract<RunwayWeather, { status: 'ready' }>;
+
+const TITLES = { departure: 'Takeoff', arrival: 'Landing' };
+
+const availableFt = ({ runway }: PlanEnd, side: PlanSide) =>
+  side === 'departure' ? runway.lengthFt : runway.landingFt;
+
+const fieldInputs = ({ airport }: PlanEnd, { altimeterInHg, oatC }: FieldConditions) => ({
+  elevationFt: airport.elevFt,
+  altimeterInHg,
+  oatC,
+});
+
+const runwayInputs = (end: PlanEnd, side: PlanSide, conditions: FieldConditions) => ({
+  ...fieldInputs(end, conditions),
+  ...trueWindInputs(conditions),
+  runwayHeadingDeg: end.runway.headingDeg,
+  runwayNorth: 'true',
+  runwayLengthFt: availableFt(end, side),
+  slopePct: end.runway.slopePct,
+  surface: end.runway.surface === 'unpaved' ? 'unpaved' : end.wet ? 'wet' : 'dry',
+  capHeadwind: true,
+  flaps: end.flaps,
+});
+
+function runwayPart(facts: FlightFacts, side: PlanSide): ReportPart {
+  const end = facts.plan[side];
+  const weather = facts.weather[side];
+  const leaving = side === 'departure';
+  const rows = [
+    row('Time', formatInstant(leaving ? facts.plan.etd : facts.arrivesAt.toISOString())),
+    row('Weight', FIGURE.weight(leaving ? facts.takeoffLb : facts.landingLb)),
+    row('Distance available', FIGURE.runwayAvailable(availableFt(end, side))),
+    row('Elevation', FIGURE.altitude(end.airport.elevFt)),
+  ];
+  const title = `${end.airport.icao} runway ${end.runway.ident}`;
+  if (weather.status !== 'ready') return { title, groups: [{ rows }] };
+  const { conditions, crosswindKt, source } = weather;
+  rows.push(
+    row('Wind', describeWind(conditions)),
+    row('Strongest crosswind', figure(crosswindKt, 'speed', { round: 'up' })),
+    row('Temperature', FIGURE.temperature(conditions.oatC)),
+    row('Altimeter', figure(conditions.altimeterInHg, 'altimeter')),
+  );
+  const labels = briefingLabels(facts).filter((label) => !source.includes(label));
+  return { title, groups: [{ rows }], sources: [source, ...labels] };
+}
+
+/** The part that stands in for figures which need one end's conditions. Nothing is assumed. */
+export const lackOfConditions = (title: string, side: PlanSide, { reason }: { reason: string }) =>
+  unavailablePart(title, `${reason} Enter the ${side} conditions in the weather step.`);
+
+type Calculate = (title: string, kind: CalculatorKind, inputs: InputValues) => ReportPart;
+
+function runwaySection(
+  facts: FlightFacts,
+  side: PlanSide,
+  partsIn: (weather: Ready, part: Calculate) => ReportPart[],
+): ReportSection {
+  const { airport, runway } = facts.plan[side];
+  const weather = facts.weather[side];
+  const title = TITLES[side];
+  const variationDeg = magneticVariationDeg(airport, new Date(facts.plan.etd));
+  const part: Calculate = (name, kind, inputs) =>
+    calculatorPart(
+      name,
+      kind,
+      { ...inputs, antiIce: facts.plan.cruise.antiIce },
+      {
+        ...facts.tables,
+        airfield: { airport, runway, variationDeg },
+        ifRefused: 'danger',
+        labels: briefingLabels(facts),
+      },
+    );
+  const unpaved: ReportPart = {
+    title,
+    missing: { message: OUTSIDE_CHARTED_DATA, detail: 'The runway is unpaved.', level: 'danger' },
+  };
+  const [main, ...rest] =
+    weather.status === 'ready'
+      ? partsIn(weather, part)
+      : [runway.surface === 'unpaved' ? unpaved : lackOfConditions(title, side, weather)];
+  return section(title, gistOf(main!), [main!, runwayPart(facts, side), ...rest]);
+}
+
+export const takeoffSection = (facts: FlightFacts): ReportSection =>
+  runwaySection(facts, 'departure', ({ conditions }, part) => {
+    const end = facts.plan.departure;
+    const weightLb = facts.takeoffLb;
+    return [
+      part('Takeoff', 'takeoff', { ...runwayInputs(end, 'departure', conditions), weightLb }),
+      part('Takeoff torque', 'torque', {
+        pressureAltitudeFt: fieldPressureAltitudeFt(end.airport.elevFt, conditions.altimeterInHg),
+        oatC: conditions.oatC,
+        weightLb,
+      }),
+    ];
+  });
+
+export const landingSection = (facts: FlightFacts): ReportSection =>
+  runwaySection(facts, 'arrival', ({ conditions }, part) => {
+    const end = facts.plan.arrival;
+    const weightLb = facts.landingLb;
+    const onRunway = runwayInputs(end, 'arrival', conditions);
+    const goingAround = { ...fieldInputs(end, conditions), weightLb };
+    const heaviest = part('Maximum landing weight', 'maxLandingWeight', onRunway);
+    return [
+      part('Landing', 'landing', { ...onRunway, weightLb }),
+      // Its margin is that of the heaviest weight, and says nothing about this landing.
+      { ...heaviest, flags: heaviest.flags?.filter(({ code }) => code !== 'thinMargin') },
+      part('Balked landing', 'balkedLanding', goingAround),
+      part('Approach climb', 'approachClimb', goingAround),
+    ];
+  });

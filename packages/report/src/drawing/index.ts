@@ -1,0 +1,5 @@
+export * from './envelope.ts';
+export * from './palette.ts';
+export { layOutPlot, type PlotAxis, type PlotScales } from './plot.ts';
+export type { Shape } from './shape.ts';
+export * from './side-profile.ts';

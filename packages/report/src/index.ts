@@ -1,0 +1,2 @@
+export { renderNotFound, renderReport } from './html/page.ts';
+export * from './wording.ts';
