@@ -64,7 +64,7 @@ export function heldAxisNotes(
 }
 
 /** One output at each charted value of one axis, with the other axes as they are at `point`. */
-export function traceCurve(
+function traceCurve(
   { table, read }: Chart,
   point: readonly number[],
   axis: number,

@@ -50,8 +50,10 @@ describe.each(VARIANTS)('the bundled data of variant %s', async (variant) => {
   });
 
   it('raises no false alarm of a typing error where it is smooth', () => {
-    // Near the one-engine limit these two steepen or step as no printed chart does.
-    const smooth = SLOTS.filter((slot) => !/takeoffSlope|mode:singleEngine/.test(slotKey(slot)));
+    // Near the ceiling or the climb limit, the model does kink in these.
+    const smooth = SLOTS.filter(
+      (slot) => !/takeoffSlope|mode:(singleEngine|range)/.test(slotKey(slot)),
+    );
     const alarms = smooth.flatMap((slot) =>
       cautions(slot, modelled(slot))
         .filter((message) => !message.startsWith('These are the modelled figures'))

@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { openTableFile, reviewTable, withGrid } from '../own/index.ts';
+import { findTrendBreaks } from '../own/trend.ts';
 import { gridFrom, read, TAKEOFF_CSV } from './own-helpers.ts';
 
 const slot = openTableFile(TAKEOFF_CSV).data;
@@ -39,6 +40,13 @@ describe('the review of an import', () => {
       return !findings[0]?.message.includes(`(cell ${index})`);
     });
     expect(missed.length / filled.length).toBeLessThan(0.05);
+  });
+
+  it('takes the fall of torque past its limit for a knee', () => {
+    const axes = [{ name: 'pressureAltitudeFt', values: [0, 10_000, 20_000] }];
+    const breaks = (data) => findTrendBreaks({ axes, outputs: ['torquePct'], data }, 1);
+    expect(breaks([100, 100, 85])).toEqual([]);
+    expect(breaks([100, 100, 8.5])).toHaveLength(1);
   });
 
   it('suspects the unit of a column', () => {

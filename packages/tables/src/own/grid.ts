@@ -4,7 +4,7 @@ import { FIELDS, type FieldName } from './fields.ts';
 
 export const MAX_CELLS = 200_000;
 
-export interface GridAxis {
+interface GridAxis {
   name: FieldName;
   values: number[];
   useFirstBelow?: boolean;

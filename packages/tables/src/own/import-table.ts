@@ -43,14 +43,22 @@ export interface Imported {
   grid: Grid;
   /** What was assumed or left out in reading the file. */
   findings: Finding[];
-  /** The columns that were read in an assumed unit and could be in another. */
-  unitless: FieldName[];
+  /** The choices of unit that bear on columns which name none. */
+  openUnits: OpenUnit[];
   placeOf: ReadGrid['placeOf'];
 }
 
-const OTHER_UNITS: UnitPrefs = { weight: 'kg', temperature: 'F', pressure: 'hPa', length: 'm' };
+const OTHER_UNITS = { weight: 'kg', temperature: 'F', length: 'm' } as const;
+type OpenUnit = keyof typeof OTHER_UNITS;
 
 const unitOf = (name: FieldName, units: UnitPrefs) => scaleOf(FIELDS[name].quantity, units).unit;
+
+const choicesFor = (name: FieldName) =>
+  (Object.keys(OTHER_UNITS) as OpenUnit[]).filter(
+    (choice) =>
+      unitOf(name, { ...STORED_UNITS, [choice]: OTHER_UNITS[choice] }) !==
+      unitOf(name, STORED_UNITS),
+  );
 
 /** Reads the figures into stored units. A column that names no unit is in the `assumed` one. */
 export function importTable(
@@ -67,13 +75,12 @@ export function importTable(
   if (!grid.success) return grid;
 
   const { findings, placeOf } = read.data;
-  const unitless = read.data.assumed.filter(
-    (name) => unitOf(name, STORED_UNITS) !== unitOf(name, OTHER_UNITS),
-  );
+  const unitless = read.data.assumed.filter((name) => choicesFor(name).length > 0);
   if (unitless.length > 0) {
     const readings = unitless.map((name) => `${FIELDS[name].label} in ${unitOf(name, assumed)}`);
     const message = `With no unit in the file, it was read with ${readings.join(', ')}.`;
     findings.push({ level: 'note', message });
   }
-  return ok({ grid: grid.data, findings, unitless, placeOf });
+  const openUnits = [...new Set(unitless.flatMap(choicesFor))];
+  return ok({ grid: grid.data, findings, openUnits, placeOf });
 }

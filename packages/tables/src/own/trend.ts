@@ -4,10 +4,12 @@ import { strideOf, type Grid } from './grid.ts';
 const TOLERANCE = 0.04;
 /** The last cell of a line may rise by this many times the step before it. */
 const STEEPEST_END = 2.5;
+/** After a level run, such as torque at its limit, the last cell may fall to this share. */
+const PAST_A_KNEE = 0.75;
 /** A line may rise by this many times as much as the line beside it. */
 const STEEPEST_BESIDE = 2;
 
-export interface TrendBreak {
+interface TrendBreak {
   /** In the grid's data. */
   index: number;
   expected: number;
@@ -39,6 +41,7 @@ function alongLine({ x, offset }: Line, neighbour: Neighbour): number[] {
   const beside = known([y(-1), y(1)]);
   if (beside.length === 2) return [through(-1, 1), ...(sides.length > 0 ? sides : beside)];
   const [onward, last] = [sides[0], beside[0]!];
+  if (onward === last) return [last, last * PAST_A_KNEE];
   return onward === undefined ? [] : [onward, last, last + (onward - last) * STEEPEST_END];
 }
 

@@ -45,8 +45,8 @@ export function ImportReview({ set, modelled, file, onBack, onSaved }: ImportRev
     [file, imported, modelled, units],
   );
   const grid = imported.success ? (noted ?? imported.data.grid) : undefined;
-  const asksUnits =
-    assumed !== STORED_UNITS || (imported.success && imported.data.unitless.length > 0);
+  // The choices stay when one of them gets the file refused, so that it can be undone.
+  const [openUnits] = useState(imported.success ? imported.data.openUnits : []);
 
   function assume(next: UnitPrefs) {
     setAssumed(next);
@@ -85,9 +85,9 @@ export function ImportReview({ set, modelled, file, onBack, onSaved }: ImportRev
       {!imported.success && (
         <Banner tone="danger" message={imported.error.message} detail="Nothing was changed." />
       )}
-      {asksUnits && (
+      {openUnits.length > 0 && (
         <Section label="Columns that name no unit">
-          {(['weight', 'temperature', 'length'] as const).map((name) => (
+          {openUnits.map((name) => (
             <UnitChoice
               key={name}
               name={name}
