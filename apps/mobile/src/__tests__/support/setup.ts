@@ -44,6 +44,11 @@ jest.mock('@expo/vector-icons/MaterialCommunityIcons', () => ({
   default: () => null,
 }));
 
+// A toast slides away on a timer, also outside any act().
+jest.mock('react-native-toast-message/lib/src/components/AnimatedContainer', () => ({
+  AnimatedContainer: ({ children }) => children,
+}));
+
 configure({ asyncUtilTimeout: 15_000 });
 
 beforeEach(async () => {
