@@ -4,7 +4,7 @@ export { trueWindInputs } from './conditions/surface-wind.ts';
 export * from './core/answer.ts';
 export { calculate, type CalculateOptions } from './core/calculate.ts';
 export * from './core/calculator.ts';
-export * from './core/charted-range.ts';
+export { chartedRange, describeRange } from './core/charted-range.ts';
 export { FIGURE } from './core/figures.ts';
 export * from './core/form.ts';
 export type { Either, Input, InputGroup, InputValues, NumberInput } from './core/input.ts';

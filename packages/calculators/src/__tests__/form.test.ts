@@ -17,7 +17,7 @@ import {
   toForm,
   withWays,
 } from '../index.ts';
-import { answer, BUNDLED, ORDINARY, shown } from './calculator-fixtures.ts';
+import { answer, BUNDLED, ORDINARY, run, shown } from './calculator-fixtures.ts';
 import saved from './fixtures/calculation-v1.json' with { type: 'json' };
 
 const { takeoff, landing, cruise, climb, holding, converter } = CALCULATORS;
@@ -86,6 +86,16 @@ it('narrows the charted OAT as the altitude rises', () => {
   const oat = everyField(takeoff).find(({ name }) => name === 'oatC');
   const range = chartedRange(takeoff, oat, { flaps: 'up', pressureAltitudeFt: 5000 }, BUNDLED.A);
   expect(describeRange(oat, range, STORED_UNITS)).toBe('Chart −54 to 42 °C');
+  for (const oatC of [43, 70]) {
+    const { error } = run(
+      'takeoff',
+      { ...ORDINARY.takeoff, pressureAltitudeFt: 5000, oatC },
+      BUNDLED.A,
+    );
+    expect(error.detail).toBe(
+      `OAT is ${oatC} °C; at this altitude the chart runs from −54 °C up to 42 °C.`,
+    );
+  }
 });
 
 describe('carrying over', () => {

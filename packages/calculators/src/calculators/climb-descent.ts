@@ -12,10 +12,9 @@ import { ISA_DEVIATION, type Air } from '../conditions/atmosphere.ts';
 import { readAloft } from '../conditions/ceiling.ts';
 import { figure, row, type Section } from '../core/answer.ts';
 import type { AircraftCalculator, Findings } from '../core/calculator.ts';
-import { FIGURE } from '../core/figures.ts';
+import { FIGURE, NOT_CHARTED } from '../core/figures.ts';
 import { group, isGiven, number } from '../core/input.ts';
 import type { Worksheet } from '../core/worksheet.ts';
-import { NOT_CHARTED } from '../runway/what-can-i-take.ts';
 
 interface SegmentInputs {
   fromAltitudeFt: number;

@@ -18,9 +18,8 @@ import {
 import { readAloft } from '../conditions/ceiling.ts';
 import { figure, row } from '../core/answer.ts';
 import type { AircraftCalculator } from '../core/calculator.ts';
-import { FIGURE } from '../core/figures.ts';
+import { FIGURE, NOT_CHARTED } from '../core/figures.ts';
 import { choice, group } from '../core/input.ts';
-import { NOT_CHARTED } from '../runway/what-can-i-take.ts';
 import { torqueFtLb, torqueRow } from './torque.ts';
 
 const MODES: Record<CruiseMode, string> = {

@@ -4,9 +4,8 @@ import { checkTakeoffWeight, FLAP_LABELS, WEIGHT } from '../conditions/aircraft.
 import { AIR_ALTITUDE, AIR_OAT, type Air } from '../conditions/atmosphere.ts';
 import { figure, row } from '../core/answer.ts';
 import type { AircraftCalculator } from '../core/calculator.ts';
-import { FIGURE } from '../core/figures.ts';
+import { FIGURE, NOT_CHARTED } from '../core/figures.ts';
 import { choice, group, number } from '../core/input.ts';
-import { NOT_CHARTED } from '../runway/what-can-i-take.ts';
 
 const STEEPEST_DEG = 60;
 const COMPARED_BANKS_DEG = [0, 30, 45, STEEPEST_DEG];

@@ -5,7 +5,7 @@ import { lengthInput, runwayGroups } from '../conditions/runway.ts';
 import { windRows } from '../conditions/surface-wind.ts';
 import { row } from '../core/answer.ts';
 import type { AircraftCalculator, Findings } from '../core/calculator.ts';
-import { FIGURE } from '../core/figures.ts';
+import { FIGURE, NOT_CHARTED } from '../core/figures.ts';
 import { group } from '../core/input.ts';
 import type { Worksheet } from '../core/worksheet.ts';
 import { conditionsOf, requiredFt, type RunwayCase } from '../runway/distance.ts';
@@ -14,7 +14,7 @@ import { checkRunway, distanceRow } from '../runway/margin.ts';
 import { runwayCaseOf, runwayOutputs, type RunwayCaseInputs } from '../runway/runway-case.ts';
 import { runwayEnds } from '../runway/runway-ends.ts';
 import { checkWeight } from '../runway/weight-limits.ts';
-import { NOT_CHARTED, otherFlaps, whatCanITake } from '../runway/what-can-i-take.ts';
+import { otherFlaps, whatCanITake } from '../runway/what-can-i-take.ts';
 import { torqueRow } from './torque.ts';
 
 /** A blank cell means too heavy for the day, so the refusal says what would do. */

@@ -1,4 +1,5 @@
 import { isaDeviationC } from '@turboprop/aero';
+import { asShown, type Figure } from '../core/answer.ts';
 import { FIGURE } from '../core/figures.ts';
 import { choice, number, toggle } from '../core/input.ts';
 import type { Worksheet } from '../core/worksheet.ts';
@@ -33,12 +34,11 @@ export const exceeds = (value: number, limit: number): boolean => value > limit 
 export function flagOverweight(
   sheet: Worksheet,
   weightLb: number,
-  limit: { code: string; name: string; lb: number },
+  { code, name, limit }: { code: string; name: string; limit: Figure },
 ): boolean {
-  if (!exceeds(weightLb, limit.lb)) return false;
-  const excess = sheet.show(FIGURE.excessWeight(weightLb - limit.lb));
-  const most = sheet.show(FIGURE.limitingWeight(limit.lb));
-  sheet.flag('danger', limit.code, `Weight is ${excess} above the ${limit.name} of ${most}.`);
+  if (!exceeds(weightLb, limit.value)) return false;
+  const excess = sheet.show(FIGURE.excessWeight(weightLb - asShown(limit, sheet.units)));
+  sheet.flag('danger', code, `Weight is ${excess} above the ${name} of ${sheet.show(limit)}.`);
   return true;
 }
 
@@ -46,14 +46,14 @@ export const checkTakeoffWeight = (sheet: Worksheet, weightLb: number) =>
   flagOverweight(sheet, weightLb, {
     code: 'aboveMaxTakeoffWeight',
     name: 'maximum takeoff weight',
-    lb: sheet.airframe.limits.takeoffLb,
+    limit: FIGURE.structuralWeight(sheet.airframe.limits.takeoffLb),
   });
 
 export const checkLandingWeight = (sheet: Worksheet, weightLb: number) =>
   flagOverweight(sheet, weightLb, {
     code: 'aboveMaxLandingWeight',
     name: 'maximum landing weight',
-    lb: sheet.airframe.limits.landingLb,
+    limit: FIGURE.structuralWeight(sheet.airframe.limits.landingLb),
   });
 
 /** The highest ISA deviation that the aircraft may be flown in at this altitude. */

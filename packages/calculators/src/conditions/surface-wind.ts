@@ -19,7 +19,7 @@ export const WIND_BY_DIRECTION: Input[] = [
   number('windDirDeg', 'Wind from', 'angle', {
     ...COMPASS,
     when: steady,
-    hint: 'ATIS: magnetic. METAR: true.',
+    hint: 'ATIS winds are magnetic.',
   }),
   choice('windNorth', 'Wind is', NORTH, { default: 'magnetic', when: steady }),
   number('windKt', 'Wind speed', 'speed', WIND_SPEED),

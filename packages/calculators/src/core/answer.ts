@@ -98,6 +98,10 @@ export function asShown(shown: Figure, units: UnitPrefs): number {
   return scale.store(roundNumber(scale.show(shown.value), { digits: scale.digits, ...shown }));
 }
 
+/** How many decimals show a figure as it was typed, up to `most`. */
+export const decimalsOf = (value: number, most: number): number =>
+  String(Number(value.toFixed(most))).split('.')[1]?.length ?? 0;
+
 export function formatCell(cell: Cell, units: UnitPrefs): string {
   const { value, unit } = cellParts(cell, units);
   return unit === '' || unit === '°' ? value + unit : `${value} ${unit}`;

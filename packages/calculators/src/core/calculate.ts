@@ -1,9 +1,9 @@
 import { scaleOf } from '@turboprop/aero';
 import { invalid, ok, STORED_UNITS, type Result, type UnitPrefs } from '@turboprop/domain';
 import type { Performance } from '@turboprop/tables';
-import { figure, row, type Answer, type Row } from './answer.ts';
+import { decimalsOf, figure, row, type Answer, type Row } from './answer.ts';
 import { usesAircraft, type Airfield, type Calculator } from './calculator.ts';
-import { chartedRange } from './charted-range.ts';
+import { chartedRange, restateTemperature } from './charted-range.ts';
 import type { Input, InputValue, InputValues } from './input.ts';
 import { readInputs } from './read-inputs.ts';
 import { createNotes, createWorksheet, type Notes, type Trail } from './worksheet.ts';
@@ -29,8 +29,7 @@ function echo(input: Input, value: InputValue, units: UnitPrefs): Row[] {
   }
   if (typeof value !== 'number') return [row(input.label, 'Unknown')];
   const scale = scaleOf(input.quantity, units);
-  const decimals =
-    String(Number(scale.show(value).toFixed(input.digits ?? 2))).split('.')[1]?.length ?? 0;
+  const decimals = decimalsOf(scale.show(value), input.digits ?? 2);
   const digits = input.quantity === 'altimeter' ? scale.digits : decimals;
   return [row(input.label, figure(value, input.quantity, { digits, unit: input.unit }))];
 }
@@ -82,7 +81,8 @@ export function calculate(
     : performance
       ? calculator.solve(checked, createWorksheet(performance, trail, units), airfield)
       : NEEDS_VARIANT;
-  if (!findings.success) return findings;
+  if (!findings.success)
+    return restateTemperature(findings, calculator, read.data, performance, units);
 
   const isRead = (input: Input) =>
     input.type !== 'number' ||

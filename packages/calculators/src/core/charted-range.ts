@@ -1,9 +1,10 @@
 import { fieldPressureAltitudeFt, isaTempC } from '@turboprop/aero';
-import type { Selectors, UnitPrefs } from '@turboprop/domain';
+import { outsideChart, type Refusal, type Selectors, type UnitPrefs } from '@turboprop/domain';
 import type { Performance } from '@turboprop/tables';
 import { figure, formatCell } from './answer.ts';
 import { usesAircraft, type Calculator } from './calculator.ts';
 import type { InputValues, NumberInput } from './input.ts';
+import type { ReadInputs } from './read-inputs.ts';
 
 function altitudeOf({ pressureAltitudeFt, elevationFt, altimeterInHg }: InputValues) {
   if (typeof pressureAltitudeFt === 'number') return pressureAltitudeFt;
@@ -51,4 +52,34 @@ export function describeRange(
 ): string {
   const low = formatCell(figure(min, quantity, { round: 'up', unit: '' }), units);
   return `Chart ${low} to ${formatCell(figure(max, quantity, { round: 'down' }), units)}`;
+}
+
+const TEMPERATURES = ['oatC', 'isaDevC'];
+
+/**
+ * A table refuses a temperature by whichever of its edges it meets first, which may be stated the
+ * other way. This restates the refusal as the pilot gave the temperature, with the form's range.
+ */
+export function restateTemperature(
+  refusal: Refusal,
+  calculator: Calculator,
+  { used, values }: ReadInputs,
+  performance: Performance | undefined,
+  units: UnitPrefs,
+): Refusal {
+  const { error } = refusal;
+  if (error.kind !== 'outsideChart' || !TEMPERATURES.includes(error.input ?? '')) return refusal;
+  const input = used.find(({ name }) => TEMPERATURES.includes(name));
+  if (input?.type !== 'number' || altitudeOf(values) === undefined) return refusal;
+  const range = chartedRange(calculator, input, values, performance);
+  const value = values[input.name] as number;
+  if (!range || (value >= range.min && value <= range.max)) return refusal;
+  const show = (celsius: number, round: 'up' | 'down') =>
+    formatCell(figure(celsius, input.quantity, { round }), units);
+  const given = show(value, value < range.min ? 'down' : 'up');
+  const span = `from ${show(range.min, 'up')} up to ${show(range.max, 'down')}`;
+  return outsideChart(`${input.label} is ${given}; at this altitude the chart runs ${span}.`, {
+    input: input.name,
+    ...range,
+  });
 }

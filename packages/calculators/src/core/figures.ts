@@ -9,6 +9,7 @@ export const FIGURE = {
   runwayRequired: shown('runwayLength', { round: 'up', step: 10 }),
   runwayAvailable: shown('runwayLength', { round: 'down' }),
   limitingWeight: shown('weight', { round: 'down', step: 10 }),
+  structuralWeight: shown('weight', { round: 'down' }),
   excessWeight: shown('weight', { round: 'up' }),
   fuelRequired: shown('weight', { round: 'up' }),
   /** VREF and stall speeds. */
@@ -35,3 +36,6 @@ export const FIGURE = {
   /** Three digits, with north as 360. */
   bearing: (deg: number) => `${String(Math.round(deg) % 360 || 360).padStart(3, '0')}°`,
 };
+
+/** Stands for a side figure that the charts have no answer for. */
+export const NOT_CHARTED = 'Not charted';

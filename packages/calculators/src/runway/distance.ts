@@ -53,7 +53,7 @@ function creditedHeadwindKt(sheet: Worksheet, runway: RunwayCase): number {
 const CAP_HINT = 'Less headwind is on the safe side, so the charted maximum may be used.';
 
 /** Whether a refusal is of a headwind beyond the chart, which `capHeadwind` gets past. */
-export const isStrongHeadwind = (error: Failure): error is Extract<Failure, { detail: string }> =>
+export const isStrongHeadwind = (error: Failure): boolean =>
   error.kind === 'outsideChart' && error.detail.endsWith(CAP_HINT);
 
 /** A correction table's refusal, in the pilot's terms. */

@@ -5,7 +5,7 @@ import { FIGURE } from '../core/figures.ts';
 import type { Notes } from '../core/worksheet.ts';
 
 const THIN_MARGIN = 0.15;
-export const DISTANCE_NAMES = { takeoff: 'Takeoff field length', landing: 'Landing distance' };
+const DISTANCE_NAMES = { takeoff: 'Takeoff field length', landing: 'Landing distance' };
 
 export function marginLevel(requiredFt: number, availableFt: number): Level | undefined {
   if (exceeds(requiredFt, availableFt)) return 'danger';

@@ -36,7 +36,10 @@ export function checkWeight(sheet: Worksheet, runway: RunwayCase, weightLb: numb
     const limit = heaviest(sheet, runway, [requirement]);
     const { value = null, by = 'chart' } = limit.success ? limit.data : {};
     if (value === null) sheet.flag('danger', code, `Every charted weight is above the ${name}.`);
-    else if (by === 'structural' || !flagOverweight(sheet, weightLb, { code, name, lb: value })) {
+    else if (
+      by === 'structural' ||
+      !flagOverweight(sheet, weightLb, { code, name, limit: FIGURE.limitingWeight(value) })
+    ) {
       sheet.flag('danger', code, `Weight is above the ${name}.`);
     }
   }

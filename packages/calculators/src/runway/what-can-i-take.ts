@@ -1,13 +1,12 @@
 import type { Flaps, Result } from '@turboprop/domain';
 import { FLAP_WORDS } from '../conditions/aircraft.ts';
 import { row, type Figure, type Row, type Section } from '../core/answer.ts';
-import { FIGURE } from '../core/figures.ts';
+import { FIGURE, NOT_CHARTED } from '../core/figures.ts';
 import type { Worksheet } from '../core/worksheet.ts';
 import { requiredFt, type RunwayCase } from './distance.ts';
 import { CLIMBS, heaviest, hottest, LIMIT_NAMES, meets, type Limit } from './limits.ts';
 import { distanceRow } from './margin.ts';
 
-export const NOT_CHARTED = 'Not charted';
 const HOTTER_C = 5;
 const MORE_TAILWIND_KT = 5;
 

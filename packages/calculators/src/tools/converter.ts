@@ -1,6 +1,6 @@
 import { convert, JET_A_LB_PER_US_GAL, KELVIN, type Dimension, type UnitOf } from '@turboprop/aero';
 import { invalid, ok } from '@turboprop/domain';
-import { figure, row } from '../core/answer.ts';
+import { decimalsOf, figure, row } from '../core/answer.ts';
 import type { Tool } from '../core/calculator.ts';
 import { choice, group, number } from '../core/input.ts';
 
@@ -125,7 +125,7 @@ export const converter: Tool<ConverterInputs> = {
             )
             .join('\n'),
     );
-    const given = notes.show(shown(value, from));
+    const given = notes.show({ ...shown(value, from), digits: decimalsOf(value, 6) });
     return ok({
       outputs: Object.fromEntries(measure.units.map((unit) => [unit, inUnit(unit)])),
       headline: others.map((unit, index) =>

@@ -26,7 +26,7 @@ function HistoryRow({ calculation, onPress }: { calculation: Calculation; onPres
   const answer = read.success ? read.data : undefined;
   const main = answer?.headline[0];
   const lines = [
-    main && `${main.label} ${formatCell(main.cell, units)}`,
+    main && `${main.label}: ${formatCell(main.cell, units)}`,
     describeSaved(calculation),
     answer?.sources.includes(MODELLED_DATA) && 'Modelled data',
   ];

@@ -130,7 +130,14 @@ export function AnswerView({ answer, caption, explain, showInputs }: AnswerViewP
         {!showInputs && <Facts rows={given} />}
         <Working explain={explain} />
       </Fold>
-      <Disclaimer sources={sources} />
+      <Stack gap="xs">
+        {sources
+          .filter((source) => source !== MODELLED_DATA)
+          .map((source) => (
+            <Words key={source} size="small">{`Source: ${source}`}</Words>
+          ))}
+        <Disclaimer sources={sources.filter((source) => source === MODELLED_DATA)} />
+      </Stack>
     </Stack>
   );
 }

@@ -3,7 +3,6 @@ import {
   fieldsOf,
   fillSources,
   freezeCalculation,
-  isStrongHeadwind,
   usesAircraft,
   withWays,
   type Answer,
@@ -16,7 +15,7 @@ import { randomUUID } from 'expo-crypto';
 import { useEffect, useMemo, useRef, useState } from 'react';
 import { Keyboard, View, type ScrollView } from 'react-native';
 import { Action } from '../../../components/action.tsx';
-import { Banner, FailureBanner } from '../../../components/banner.tsx';
+import { FailureBanner } from '../../../components/banner.tsx';
 import { Grow, Row } from '../../../components/layout.tsx';
 import { Screen } from '../../../components/screen.tsx';
 import { showToast } from '../../../components/toast.tsx';
@@ -30,6 +29,7 @@ import { AnswerView } from '../answer/answer-view.tsx';
 import { AircraftInView, nameOf, type AircraftState } from './aircraft-in-view.tsx';
 import { FillBar } from './fill-bar.tsx';
 import { InputFields } from './input-fields.tsx';
+import { inputAtFault, RefusalBanner } from './refusal-banner.tsx';
 import { useCalculatorForm } from './use-calculator-form.ts';
 
 export interface CalculatorFormProps {
@@ -189,18 +189,12 @@ export function CalculatorForm({ calculator, mode, reopened, aircraft }: Calcula
                 caption={aircraft && nameOf(aircraft)}
                 explain={explained}
               />
-            ) : isStrongHeadwind(result.error) ? (
-              <Banner
-                tone="danger"
-                message={result.error.message}
-                detail={result.error.detail}
-                action={{
-                  label: 'Use the charted maximum',
-                  onPress: () => setRequest({ values, context, capHeadwind: true }),
-                }}
-              />
             ) : (
-              <FailureBanner error={result.error} />
+              <RefusalBanner
+                error={result.error}
+                onEdit={() => revealField((name) => name === inputAtFault(result.error))}
+                onCapHeadwind={() => setRequest({ values, context, capHeadwind: true })}
+              />
             )}
           </View>
         )}

@@ -59,8 +59,10 @@ export function FillBar({ calculator, form, airfield, aircraft }: FillBarProps) 
     const variationDeg = magneticVariationDeg(airport, new Date());
     dispatch(airfieldChosen({ airport, variationDeg }));
     setMetarNotes([]);
+    const earlierFt = store.getState().conditions.carried['field.elevation'];
+    const moved = airfield || (earlierFt !== undefined && earlierFt !== airport.elevFt);
     form.fill({
-      ...(airfield && carryNoWeather()),
+      ...(moved && carryNoWeather()),
       ...(keepRunway ? {} : runwayFields()),
       ...carryAirport(airport, variationDeg),
     });

@@ -19,6 +19,7 @@ import { Choice, Toggle } from '../../../components/choice.tsx';
 import { Row, Section } from '../../../components/layout.tsx';
 import { NumberField } from '../../../components/number-field.tsx';
 import { useUnits } from '../../../hooks/use-settings.ts';
+import { inputAtFault } from './refusal-banner.tsx';
 import type { CalculatorFormState } from './use-calculator-form.ts';
 
 interface InputFieldsProps {
@@ -34,10 +35,7 @@ interface InputFieldsProps {
 
 const canBeNegative = ({ positive, min = -1 }: NumberInput) => !positive && min < 0;
 
-function refusalAt(name: string, refusal?: Failure): string | undefined {
-  if (refusal?.kind === 'invalidInput' && refusal.field === name) return refusal.message;
-  return refusal?.kind === 'outsideChart' && refusal.input === name ? refusal.detail : undefined;
-}
+const describeFault = (charted?: string) => ['Out of range', charted].filter(Boolean).join('\n');
 
 /** One group of a calculator's inputs, two to a line where they fit. */
 export function InputFields(props: InputFieldsProps) {
@@ -49,10 +47,10 @@ export function InputFields(props: InputFieldsProps) {
     const { name, label } = input;
     const text = String(values[name] ?? '');
     const range = chartedRange(calculator, input, form.inputs, performance);
-    if (input.rare && text === '' && !touched[name] && !refusalAt(name, refusal)) return null;
+    const refused = inputAtFault(refusal) === name ? refusal : undefined;
+    if (input.rare && text === '' && !touched[name] && !refused) return null;
     if (input.ifCharted && !range && !form.errors[name]) return null;
     const charted = range && describeRange(input, range, units);
-    const refused = refusalAt(name, refusal);
     // A blank field is an error only once the pilot has asked for the answer.
     const shows = submitCount > 0 || (touched[name] && text !== '');
     return (
@@ -64,7 +62,7 @@ export function InputFields(props: InputFieldsProps) {
         hint={[charted, input.hint].filter(Boolean).join('\n')}
         error={
           (shows ? form.errors[name] : undefined) ??
-          (refused && refusal?.kind === 'outsideChart' ? (charted ?? 'Off the chart') : refused)
+          (refused?.kind === 'outsideChart' ? describeFault(charted) : refused?.message)
         }
         value={text}
         onChangeText={(typed) => void setFieldValue(name, typed)}

@@ -1,5 +1,5 @@
 import { formatQuantity } from '@turboprop/aero';
-import { POINT_LABELS, weightAndBalance } from '@turboprop/calculators';
+import { hasPilot, POINT_LABELS, weightAndBalance } from '@turboprop/calculators';
 import type { AircraftConfig, Airframe, LoadSheet } from '@turboprop/domain';
 import { FlatList } from 'react-native';
 import { Action } from '../../../components/action.tsx';
@@ -30,6 +30,7 @@ function LoadRow({ sheet, ...props }: LoadSheetPickerProps & { sheet: LoadSheet 
         <Grow>
           <Words size="strong">{name}</Words>
         </Grow>
+        {!hasPilot(config, sheet) && <Tag label="No pilot" tone="caution" />}
         {balance.success && !balance.data.withinLimits && (
           <Tag label="Over a limit" tone="danger" />
         )}
