@@ -1,21 +1,14 @@
 import { performanceDataSchema, type PerformanceData, type Variant } from '@turboprop/domain';
+import { loadOnce } from '@turboprop/navdata';
+
+const validated = (file: { default: unknown }) => performanceDataSchema.parse(file.default);
 
 // Bundlers need each path spelled out.
-const FILES: Record<Variant, () => Promise<{ default: unknown }>> = {
-  A: () => import('../data/performance-a.json'),
-  B: () => import('../data/performance-b.json'),
+const LOADERS = {
+  A: loadOnce(() => import('../data/performance-a.json').then(validated)),
+  B: loadOnce(() => import('../data/performance-b.json').then(validated)),
 };
 
-const loaded: Partial<Record<Variant, Promise<PerformanceData>>> = {};
-
 /** One variant's limits and modelled tables, read and validated the first time they are needed. */
-export function loadBundledPerformance(variant: Variant): Promise<PerformanceData> {
-  return (loaded[variant] ??= FILES[variant]().then(
-    (file) => performanceDataSchema.parse(file.default),
-    (error: unknown) => {
-      // The web build fetches the file, so a later call may succeed.
-      delete loaded[variant];
-      throw error;
-    },
-  ));
-}
+export const loadBundledPerformance = (variant: Variant): Promise<PerformanceData> =>
+  LOADERS[variant]();

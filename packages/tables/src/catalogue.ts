@@ -46,7 +46,8 @@ export const CATALOGUE = {
   takeoffWind: {
     title: 'Takeoff wind correction',
     selectors: { flaps: takeoffFlaps },
-    axes: BY_WIND,
+    // The slope decides whether stopping or going governs, and wind acts on the two differently.
+    axes: [...BY_WIND, 'slopePct'],
     outputs: ['correctedFt'],
   },
   takeoffClimbWeight: {

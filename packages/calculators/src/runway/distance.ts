@@ -85,8 +85,9 @@ function correct(
   weightLb: number,
   levelFt: number,
 ): Result<number> {
+  const slopePct = runway.slopePct ?? worseSlopePct(sheet, runway, weightLb, levelFt);
   const corrections = [
-    ['Slope', 'slopePct', runway.slopePct ?? worseSlopePct(sheet, runway, weightLb, levelFt)],
+    ['Slope', 'slopePct', slopePct],
     ['Wind', 'headwindKt', creditedHeadwindKt(sheet, runway)],
   ] as const;
   const stages: [string, number][] = [['Level, dry, no wind', levelFt]];
@@ -99,6 +100,7 @@ function correct(
     const conditions = {
       ...conditionsOf(runway, weightLb),
       referenceFt: distanceFt,
+      slopePct,
       [axis]: value,
     };
     const corrected = (idle ? sheet.aside() : sheet).read(kind, runway, conditions, {

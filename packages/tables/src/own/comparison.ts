@@ -4,7 +4,7 @@ import { pointsOf, type Grid } from './grid.ts';
 
 /**
  * The modelled figure for each cell of the pilot's grid, or null where the model has none. An axis
- * that only the model has is taken at ISA, sea level and its middle weight.
+ * that only the model has is taken at ISA, sea level, no slope and its middle weight.
  */
 export function modelledCells(own: Grid, modelled: Grid): (number | null)[] {
   const read = createInterpolator(
@@ -16,6 +16,7 @@ export function modelledCells(own: Grid, modelled: Grid): (number | null)[] {
   const hasOat = own.axes.some(({ name }) => name === 'oatC');
   const usual: Conditions = {
     pressureAltitudeFt: 0,
+    slopePct: 0,
     isaDevC: hasOat ? undefined : 0,
     weightLb: weights && (weights[0]! + weights[weights.length - 1]!) / 2,
   };

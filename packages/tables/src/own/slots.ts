@@ -58,7 +58,7 @@ const CORRECTION = ['pressureAltitudeFt', 'weightLb'] as const;
 
 const OPTIONAL_AXES: Partial<Record<TableKind, readonly FieldName[]>> = {
   takeoffSlope: CORRECTION,
-  takeoffWind: CORRECTION,
+  takeoffWind: [...CORRECTION, 'slopePct'],
   landingSlope: CORRECTION,
   landingWind: CORRECTION,
   cruise: ['weightLb'],

@@ -13,13 +13,15 @@ import {
 import { randomShares } from './interpolation.ts';
 
 export const CHAINS = {
-  'Takeoff, flaps up': (day: Day, weightLb: number, antiIce: boolean) =>
+  'takeoff, flaps up': (day: Day, weightLb: number, antiIce: boolean) =>
     fieldLengthCase(day, 'up', weightLb, antiIce),
-  'Takeoff, approach flap': (day: Day, weightLb: number, antiIce: boolean) =>
+  'takeoff, approach flap': (day: Day, weightLb: number, antiIce: boolean) =>
     fieldLengthCase(day, 'approach', weightLb, antiIce),
-  'Landing, flaps up': (day: Day, weightLb: number) => landingCase(day, 'up', weightLb),
-  'Landing, flaps down': (day: Day, weightLb: number) => landingCase(day, 'down', weightLb),
+  'landing, flaps up': (day: Day, weightLb: number) => landingCase(day, 'up', weightLb),
+  'landing, flaps down': (day: Day, weightLb: number) => landingCase(day, 'down', weightLb),
 };
+
+export type Chain = keyof typeof CHAINS;
 
 /** Interpolation can carry a distance this close to the chart's end over it. */
 const SURELY_CHARTED_FT = 0.95 * LONGEST_RUNWAY_FT;
@@ -31,7 +33,7 @@ const SURELY_CHARTED_FT = 0.95 * LONGEST_RUNWAY_FT;
 export function chainErrors(
   aircraft: Aircraft,
   performance: Performance,
-  chain: keyof typeof CHAINS,
+  chain: Chain,
   count: number,
 ): number[] {
   return randomShares(6, count).flatMap((shares) => {

@@ -1,5 +1,5 @@
-import type { PerfTable } from '@turboprop/domain';
-import { createChart, type ColumnName } from '@turboprop/tables';
+import type { PerfTable, TableKind } from '@turboprop/domain';
+import { createChart, describeKind, type ColumnName } from '@turboprop/tables';
 import fc from 'fast-check';
 import type { Aircraft } from '../aircraft/aircraft.ts';
 import { recipeFor } from '../tables/generate.ts';
@@ -10,9 +10,16 @@ export const INTERPOLATION_LIMIT_PCT = 1;
 export const NEAR_ZERO: Partial<Record<ColumnName, number>> = {
   rateFpm: 2000,
   gradientPct: 10,
+  timeMin: 2,
+  fuelLb: 30,
+  distanceNm: 6,
 };
 
-export type Point = Record<ColumnName, number>;
+/** The slope and wind tables, which are measured as a chain. */
+export const isCorrection = (kind: TableKind): boolean =>
+  describeKind(kind).outputs.includes('correctedFt');
+
+type Point = Record<ColumnName, number>;
 
 const RESOLUTION = 1e6;
 

@@ -9,7 +9,7 @@ import { climbTo, descentFrom, type Totals } from '../physics/profile.ts';
 import { fieldLengthFt, landing } from '../physics/runway.ts';
 import { stallKcas, type LandingFlaps, type TakeoffFlaps } from '../physics/speeds.ts';
 import type { Figure } from './figure.ts';
-import { read, readRunway } from './read-tables.ts';
+import { calculated, read } from './read-tables.ts';
 
 /** A question that can be put to the model and, where one holds the answer, to a table. */
 export type Case = Pick<Figure, 'unit' | 'model' | 'tables' | 'step'>;
@@ -43,11 +43,19 @@ export const runOf = <F>(day: Day, flaps: F, weightLb: number) => ({
   weightLb,
 });
 
+const STILL_AND_LEVEL = { headwindKt: 0, slopePct: 0 };
+
 export const fieldLengthCase = (day: Day, flaps: TakeoffFlaps, weightLb: number, antiIce = false) =>
   ({
     unit: 'ft',
     model: (aircraft) => fieldLengthFt(aircraft, runOf(day, flaps, weightLb), antiIce),
-    tables: readRunway('takeoff', 'fieldLengthFt', { flaps, antiIce }, { ...day, weightLb }),
+    tables: calculated('takeoff', 'fieldLengthFt', {
+      ...STILL_AND_LEVEL,
+      ...day,
+      flaps,
+      antiIce,
+      weightLb,
+    }),
   }) satisfies Case;
 
 export const landingCase = (
@@ -59,7 +67,7 @@ export const landingCase = (
   ({
     unit: 'ft',
     model: (aircraft) => landing(aircraft, runOf(day, flaps, weightLb))[output],
-    tables: readRunway('landing', output, { flaps }, { ...day, weightLb }),
+    tables: calculated('landing', output, { ...STILL_AND_LEVEL, ...day, flaps, weightLb }),
   }) satisfies Case;
 
 export const stallCase = (flaps: Flaps, weightLb: number): Case => ({

@@ -24,7 +24,7 @@ export const readCruiseRows = (referenceDir: string): CruiseRow[] =>
   readCsv(join(referenceDir, 'aircraft', 'b-cruise.csv'), rowSchema);
 
 /** The fit sees nothing of one temperature, one weight and two altitudes. */
-export const isHeldOut = (row: CruiseRow): boolean =>
+const isHeldOut = (row: CruiseRow): boolean =>
   row.isa_dev_c === 20 || row.weight_lb === 10_000 || [4000, 28_000].includes(row.pressure_alt_ft);
 
 export function cruiseFigures(row: CruiseRow): Figure[] {

@@ -19,16 +19,16 @@ const within = (title: string, limit: number, more?: Partial<Target>): Target =>
 });
 
 export const TARGETS = {
-  cruiseSpeed: within('B normal, maximum and one-engine cruise: speed', 4, { rms: 0.75 }),
-  cruiseFlow: within('B normal, maximum and one-engine cruise: fuel flow', 4, { rms: 1.5 }),
-  cruiseTorque: within('B normal, maximum and one-engine cruise: torque', 4, { rms: 1.5 }),
-  cruiseIndicated: within('B normal, maximum and one-engine cruise: indicated speed', 4, {
+  cruiseSpeed: within('B cruise: speed', 4, { rms: 0.75 }),
+  cruiseFlow: within('B cruise: fuel flow', 4, { rms: 1.5 }),
+  cruiseTorque: within('B cruise: torque', 4, { rms: 1.5 }),
+  cruiseIndicated: within('B cruise: indicated speed', 4, {
     rms: 1,
   }),
   rangeSpeed: within('B maximum range: speed', 7, { rms: 2 }),
   rangeFlow: within('B maximum range: fuel flow', 7, { rms: 2.5 }),
   trip: within('B whole trips: fuel', 2),
-  climb: within('B climb and descent', 7),
+  climb: within('B climb, descent and gradients', 7),
   climbWeight: within('B climb-limited weight', 2),
   oneEngineRate: within('B one-engine rate of climb', 75, { absolute: true }),
   oneEngineCeiling: within('B one-engine ceiling', 8),

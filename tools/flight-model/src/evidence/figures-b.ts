@@ -1,7 +1,7 @@
 import { isaDeviationC, RAD_PER_DEG } from '@turboprop/aero';
 import { balkedLanding, climbLimitedWeightLb, secondSegment } from '../physics/climb.ts';
 import type { Totals } from '../physics/profile.ts';
-import { accelerateStopFt, allEngineTakeoff } from '../physics/runway.ts';
+import { takeoff } from '../physics/runway.ts';
 import { takeoffSpeeds, vrefKt, type TakeoffFlaps } from '../physics/speeds.ts';
 import {
   airOf,
@@ -48,9 +48,13 @@ const vref = (flaps: 'up' | 'down', speeds: number[]) =>
     }),
   );
 
-const allEngine = (day: Day, flaps: TakeoffFlaps, output: 'groundRollFt' | 'distanceFt'): Case => ({
+const allEngine = (
+  day: Day,
+  flaps: TakeoffFlaps,
+  output: 'groundRollFt' | 'allEngineFt',
+): Case => ({
   unit: 'ft',
-  model: (aircraft) => allEngineTakeoff(aircraft, runOf(day, flaps, 12_500), 50)[output],
+  model: (aircraft) => takeoff(aircraft, runOf(day, flaps, 12_500), 50)[output],
 });
 
 const accelerateStop = (
@@ -61,7 +65,7 @@ const accelerateStop = (
 ) =>
   figure('runway', use, `Accelerate-stop, flaps ${flaps}, ${weightLb} lb`, published, {
     unit: 'ft',
-    model: (aircraft) => accelerateStopFt(aircraft, runOf(DEPARTURE, flaps, weightLb)),
+    model: (aircraft) => takeoff(aircraft, runOf(DEPARTURE, flaps, weightLb)).accelerateStopFt,
   });
 
 const accelerateGo = (
@@ -104,16 +108,37 @@ const balked = (
     tables: read('balkedLanding', output, {}, { ...ARRIVAL, weightLb: 10_937 }),
   });
 
-const profile = (use: Figure['use'], kind: 'climb' | 'descent', top: Day, totals: Totals) =>
-  (['timeMin', 'fuelLb', 'distanceNm'] as const).map((output) =>
-    figure(
-      'climb',
-      use,
-      `${kind === 'climb' ? 'Climb to' : 'Descent from'} ${top.pressureAltitudeFt} ft`,
-      totals[output],
-      profileCase(kind, output, top, 12_500),
-    ),
+export interface Leg {
+  kind: 'climb' | 'descent';
+  top: Day;
+  totals: Totals;
+}
+
+const leg = (
+  kind: Leg['kind'],
+  top: Day,
+  timeMin: number,
+  fuelLb: number,
+  distanceNm: number,
+): Leg => ({ kind, top, totals: { timeMin, fuelLb, distanceNm } });
+
+/** Each runs between sea level and its top. */
+export const LEGS = {
+  climbToField: leg('climb', { pressureAltitudeFt: 5433, oatC: 28 }, 3, 47, 8),
+  climbToCruise: leg('climb', { pressureAltitudeFt: 26_000, oatC: -10 }, 21, 250, 62),
+  descentFromCruise: leg('descent', standardDay(26_000), 17, 164, 82),
+  descentFromField: leg('descent', standardDay(4732), 3, 36, 13),
+};
+
+export const legCase = ({ kind, top }: Leg, output: keyof Totals) =>
+  profileCase(kind, output, top, 12_500);
+
+function profile(use: Figure['use'], flown: Leg): Figure[] {
+  const label = `${flown.kind === 'climb' ? 'Climb to' : 'Descent from'} ${flown.top.pressureAltitudeFt} ft`;
+  return (['timeMin', 'fuelLb', 'distanceNm'] as const).map((output) =>
+    figure('climb', use, label, flown.totals[output], legCase(flown, output)),
   );
+}
 
 export const FIGURES_B: Figure[] = [
   ...v2('up', [121, 119, 115, 111, 108]),
@@ -140,7 +165,7 @@ export const FIGURES_B: Figure[] = [
     'fitted',
     'Takeoff to 50 ft, flaps up',
     4900,
-    allEngine(DEPARTURE, 'up', 'distanceFt'),
+    allEngine(DEPARTURE, 'up', 'allEngineFt'),
   ),
   figure(
     'runway',
@@ -154,14 +179,14 @@ export const FIGURES_B: Figure[] = [
     'held out',
     'Takeoff to 50 ft, flaps approach',
     3750,
-    allEngine(DEPARTURE, 'approach', 'distanceFt'),
+    allEngine(DEPARTURE, 'approach', 'allEngineFt'),
   ),
   figure(
     'runway',
     'unverified',
     'Takeoff to 50 ft, flaps approach, sea level',
     2579,
-    allEngine(SEA_LEVEL, 'approach', 'distanceFt'),
+    allEngine(SEA_LEVEL, 'approach', 'allEngineFt'),
   ),
   accelerateStop('fitted', 'up', 12_500, 4375),
   accelerateStop('held out', 'approach', 12_300, 4370),
@@ -199,24 +224,10 @@ export const FIGURES_B: Figure[] = [
   balked('fitted', 'rateFpm', 'ft/min', 1450),
   balked('fitted', 'gradientPct', '%', 12.8),
 
-  ...profile(
-    'held out',
-    'climb',
-    { pressureAltitudeFt: 5433, oatC: 28 },
-    { timeMin: 3, fuelLb: 47, distanceNm: 8 },
-  ),
-  ...profile(
-    'fitted',
-    'climb',
-    { pressureAltitudeFt: 26_000, oatC: -10 },
-    { timeMin: 21, fuelLb: 250, distanceNm: 62 },
-  ),
-  ...profile('fitted', 'descent', standardDay(26_000), {
-    timeMin: 17,
-    fuelLb: 164,
-    distanceNm: 82,
-  }),
-  ...profile('held out', 'descent', standardDay(4732), { timeMin: 3, fuelLb: 36, distanceNm: 13 }),
+  ...profile('held out', LEGS.climbToField),
+  ...profile('fitted', LEGS.climbToCruise),
+  ...profile('fitted', LEGS.descentFromCruise),
+  ...profile('held out', LEGS.descentFromField),
   figure('climb', 'fitted', 'Best rate of climb at 18000 ft', 1400, bestRateCase(EN_ROUTE, 12_405)),
   figure(
     'climb',

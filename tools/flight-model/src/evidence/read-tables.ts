@@ -1,7 +1,8 @@
+import { calculate, CALCULATORS, type InputValues } from '@turboprop/calculators';
 import type { Selectors, TableKind } from '@turboprop/domain';
 import type { Conditions, OutputOf, Performance } from '@turboprop/tables';
 
-/** One reading, with NaN for each output where the chart refuses. */
+/** One reading, or NaN where the chart refuses. */
 export const read =
   <K extends TableKind>(kind: K, output: OutputOf<K>, selectors: Selectors, at: Conditions) =>
   (performance: Performance): number => {
@@ -9,22 +10,10 @@ export const read =
     return reading.success ? reading.data.values[output] : NaN;
   };
 
-/** A runway distance through its chain: the still-air table, then slope, then wind. */
-export const readRunway =
-  <K extends 'takeoff' | 'landing'>(
-    kind: K,
-    output: OutputOf<K>,
-    selectors: Selectors,
-    at: Conditions,
-  ) =>
-  (performance: Performance): number =>
-    ([`${kind}Slope`, `${kind}Wind`] as const).reduce(
-      (referenceFt, correction) =>
-        read<'takeoffSlope' | 'takeoffWind' | 'landingSlope' | 'landingWind'>(
-          correction,
-          'correctedFt',
-          selectors,
-          { slopePct: 0, headwindKt: 0, ...at, referenceFt },
-        )(performance),
-      read(kind, output, selectors, at)(performance),
-    );
+/** An output of a calculator, as a pilot gets it, or NaN where it refuses. */
+export const calculated =
+  (kind: 'takeoff' | 'landing', output: string, inputs: InputValues) =>
+  (performance: Performance): number => {
+    const answer = calculate(CALCULATORS[kind], inputs, { performance });
+    return answer.success ? Number(answer.data.outputs[output]) : NaN;
+  };

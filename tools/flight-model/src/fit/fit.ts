@@ -4,7 +4,7 @@ import { errorOf, TARGETS, type Figure } from '../evidence/figure.ts';
 import { clamp } from '../physics/numeric.ts';
 
 /** An unverified figure counts this many times less than a published one. */
-const UNVERIFIED_DOUBT = 2;
+const UNVERIFIED_DOUBT = 1.5;
 /** Stands in for the miss of a trial aircraft that cannot fly a case at all. */
 const WORST_MISS = 50;
 const SIGNIFICANT_DIGITS = 4;

@@ -14,5 +14,5 @@ export const ANTI_ICE = {
   partPowerFlow: 1 / 0.85,
 };
 
-export const penaltyC = (chart: keyof typeof ANTI_ICE.warmerC, antiIce: boolean): number =>
+export const penaltyC = (chart: 'takeoff' | 'climb', antiIce: boolean): number =>
   antiIce ? ANTI_ICE.warmerC[chart] : 0;

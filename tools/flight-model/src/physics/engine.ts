@@ -32,7 +32,12 @@ function inlet(aircraft: Aircraft, air: Air, tasKt: number) {
 function shares(aircraft: Aircraft, rating: Rating): [hot: number, thin: number] {
   if (rating === 'max') return [1, 1];
   if (rating === 'normal') return [aircraft.normalHotShare, aircraft.normalThinShare];
-  const boost = rating === 'singleEngine' ? 1 : aircraft[`${rating}Boost`];
+  const boost =
+    rating === 'singleEngine'
+      ? 1
+      : rating === 'climb'
+        ? aircraft.climbBoost
+        : aircraft.takeoffBoost;
   return [boost * aircraft.highRpmHotShare, boost * aircraft.highRpmThinShare];
 }
 

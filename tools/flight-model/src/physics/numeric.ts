@@ -1,4 +1,4 @@
-const BISECTIONS = 28;
+const BISECTIONS = 22;
 
 /**
  * The highest value from `low` to `high` at which `holds` is true, for a test that is true up to
@@ -15,7 +15,7 @@ export function highestWhere(holds: (x: number) => boolean, low: number, high: n
 }
 
 /** Simpson's rule, which is ample for the smooth runs of a takeoff or a landing. */
-export function integrate(f: (x: number) => number, from: number, to: number): number {
+export function integrate(from: number, to: number, f: (x: number) => number): number {
   const step = (to - from) / 4;
   const inner = 4 * f(from + step) + 2 * f(from + 2 * step) + 4 * f(to - step);
   return ((f(from) + inner + f(to)) * step) / 3;

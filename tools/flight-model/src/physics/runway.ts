@@ -1,8 +1,9 @@
 import { RAD_PER_DEG } from '@turboprop/aero';
+import type { Flaps } from '@turboprop/domain';
 import type { Aircraft } from '../aircraft/aircraft.ts';
 import { dynamicPressurePsf, FPS_PER_KT, GRAVITY_FPS2, trueKt, warmer, type Air } from './air.ts';
-import { penaltyC } from './anti-ice.ts';
-import { dragCoefficient, excessThrust, thrustLb, type Configuration } from './forces.ts';
+import { ANTI_ICE } from './anti-ice.ts';
+import { dragCoefficient, excessThrust, thrustLb } from './forces.ts';
 import { integrate } from './numeric.ts';
 import { takeoffSpeeds, vrefKt, type LandingFlaps, type TakeoffFlaps } from './speeds.ts';
 
@@ -12,113 +13,115 @@ const TAKEOFF_SCREEN_FT = 35;
 const LANDING_SCREEN_FT = 50;
 
 /** One use of a dry, paved runway. Uphill is positive, and the wind is as reported. */
-export interface Run<Flaps> {
+export interface Run<Setting> {
   air: Air;
   weightLb: number;
-  flaps: Flaps;
+  flaps: Setting;
   headwindKt?: number;
   slopePct?: number;
 }
 
 /** The pieces that takeoffs and landings are made of. Speeds are true airspeeds; lengths are ft. */
-function segments(aircraft: Aircraft, run: Run<Configuration['flaps']>) {
-  const { air, weightLb, flaps, headwindKt = 0, slopePct = 0 } = run;
-  const windKt = headwindKt * (headwindKt > 0 ? WIND_CREDIT.headwind : WIND_CREDIT.tailwind);
-  const slope = slopePct / 100;
-  const groundFps = (tasKt: number) => (tasKt - windKt) * FPS_PER_KT;
+class Segments {
+  private readonly windKt: number;
+  private readonly slope: number;
 
-  function roll(fromKt: number, toKt: number, engines: 0 | 1 | 2, friction: number): number {
-    const wheels = { engines: engines === 1 ? 1 : 2, flaps, gear: 1 } as const;
-    const drag = dragCoefficient(aircraft, wheels, aircraft.rollLift);
-    const perKnot = (tasKt: number) => {
+  constructor(
+    private readonly aircraft: Aircraft,
+    private readonly run: Run<Flaps>,
+  ) {
+    const { headwindKt = 0, slopePct = 0 } = run;
+    this.windKt = headwindKt * (headwindKt > 0 ? WIND_CREDIT.headwind : WIND_CREDIT.tailwind);
+    this.slope = slopePct / 100;
+  }
+
+  /** The ground covered in a time at a steady airspeed. */
+  coast(tasKt: number, seconds: number): number {
+    return (tasKt - this.windKt) * FPS_PER_KT * seconds;
+  }
+
+  roll(fromKt: number, toKt: number, engines: 0 | 1 | 2, friction = this.aircraft.rollingFriction) {
+    if (fromKt === toKt) return 0;
+    const { aircraft } = this;
+    const { air, weightLb, flaps } = this.run;
+    const drag = dragCoefficient(
+      aircraft,
+      { engines: engines === 1 ? 1 : 2, flaps, gear: 1 },
+      aircraft.rollLift,
+    );
+    return integrate(fromKt, toKt, (tasKt) => {
       const force = dynamicPressurePsf(air, tasKt) * aircraft.wingAreaSqFt;
       const thrust = engines && engines * thrustLb(aircraft, 'takeoff', air, Math.max(0, tasKt));
       const net =
         thrust * aircraft.rollThrustShare -
         force * drag -
         friction * (weightLb - force * aircraft.rollLift) -
-        weightLb * slope;
+        weightLb * this.slope;
       if (engines && net <= 0) return Infinity;
-      return (groundFps(tasKt) * FPS_PER_KT * weightLb) / (GRAVITY_FPS2 * net);
-    };
-    return fromKt === toKt ? 0 : integrate(perKnot, fromKt, toKt);
+      const secondsPerKt = (FPS_PER_KT * weightLb) / (GRAVITY_FPS2 * net);
+      return this.coast(tasKt, secondsPerKt);
+    });
   }
 
-  return {
-    groundFps,
-    accelerate: (toKt: number) => roll(windKt, toKt, 2, aircraft.rollingFriction),
-    continueOnOne: (fromKt: number, toKt: number) =>
-      roll(fromKt, toKt, 1, aircraft.rollingFriction),
-    brake: (fromKt: number, friction: number) => roll(fromKt, windKt, 0, friction),
-    /** Excess thrust buys both the speed and the height above the runway's own plane. */
-    climbOut(engines: 1 | 2, fromKt: number, toKt: number, screenFt: number): number {
-      const meanKt = (fromKt + toKt) / 2;
-      const overGround = 1 - windKt / meanKt;
-      const { airborneGearShare: gear, groundEffect } = aircraft;
-      const configuration = { engines, flaps, gear, groundEffect };
-      const gradient =
-        excessThrust(aircraft, configuration, 'takeoff', air, meanKt, weightLb) -
-        slope * overGround;
-      const speedHeightFt = ((toKt ** 2 - fromKt ** 2) * FPS_PER_KT ** 2) / (2 * GRAVITY_FPS2);
-      return gradient > 0 ? ((screenFt + speedHeightFt) * overGround) / gradient : Infinity;
-    },
-  };
+  accelerate(toKt: number): number {
+    return this.roll(this.windKt, toKt, 2);
+  }
+
+  brake(fromKt: number, friction: number): number {
+    return this.roll(fromKt, this.windKt, 0, friction);
+  }
+
+  /** Excess thrust buys both the speed and the height above the runway's own plane. */
+  climbOut(engines: 1 | 2, fromKt: number, toKt: number, screenFt: number): number {
+    const { air, weightLb, flaps } = this.run;
+    const { airborneGearShare: gear, groundEffect } = this.aircraft;
+    const configuration = { engines, flaps, gear, groundEffect };
+    const meanKt = (fromKt + toKt) / 2;
+    const overGround = 1 - this.windKt / meanKt;
+    const gradient =
+      excessThrust(this.aircraft, configuration, 'takeoff', air, meanKt, weightLb) -
+      this.slope * overGround;
+    const speedHeightFt = ((toKt ** 2 - fromKt ** 2) * FPS_PER_KT ** 2) / (2 * GRAVITY_FPS2);
+    return gradient > 0 ? ((screenFt + speedHeightFt) * overGround) / gradient : Infinity;
+  }
 }
 
-function takeoffRun(aircraft: Aircraft, run: Run<TakeoffFlaps>) {
+/** Accelerate-go is infinite where one engine cannot reach the screen. */
+export function takeoff(aircraft: Aircraft, run: Run<TakeoffFlaps>, screenFt = TAKEOFF_SCREEN_FT) {
+  const path = new Segments(aircraft, run);
   const { v1Kt, vrKt, v2Kt } = takeoffSpeeds(aircraft, run.flaps, run.weightLb);
-  return {
-    ...segments(aircraft, run),
-    v1: trueKt(run.air, v1Kt),
-    vr: trueKt(run.air, vrKt),
-    v2: trueKt(run.air, v2Kt),
-  };
-}
-
-export function allEngineTakeoff(
-  aircraft: Aircraft,
-  run: Run<TakeoffFlaps>,
-  screenFt = TAKEOFF_SCREEN_FT,
-) {
-  const { accelerate, climbOut, groundFps, vr, v2 } = takeoffRun(aircraft, run);
+  const [v1, vr, v2] = [trueKt(run.air, v1Kt), trueKt(run.air, vrKt), trueKt(run.air, v2Kt)];
   const rotationS = run.flaps === 'up' ? aircraft.rotationUpS : aircraft.rotationApproachS;
-  const groundRollFt = accelerate(vr) + rotationS * groundFps(vr);
-  const airFt = aircraft.pullUpS * groundFps(vr) + climbOut(2, vr, v2, screenFt);
-  return { groundRollFt, distanceFt: groundRollFt + airFt };
-}
-
-export function accelerateStopFt(aircraft: Aircraft, run: Run<TakeoffFlaps>): number {
-  const { accelerate, brake, groundFps, v1 } = takeoffRun(aircraft, run);
-  return accelerate(v1) + aircraft.abortDelayS * groundFps(v1) + brake(v1, aircraft.abortFriction);
-}
-
-/** Infinite where one engine cannot reach the screen. */
-export function accelerateGoFt(aircraft: Aircraft, run: Run<TakeoffFlaps>): number {
-  const { v1, vr, v2, ...parts } = takeoffRun(aircraft, run);
-  return (
-    parts.accelerate(v1) +
-    parts.continueOnOne(v1, vr) +
-    aircraft.failureDelayS * parts.groundFps(vr) +
-    parts.climbOut(1, vr, v2, TAKEOFF_SCREEN_FT)
-  );
+  const toV1Ft = path.accelerate(v1);
+  const groundRollFt = toV1Ft + path.roll(v1, vr, 2) + path.coast(vr, rotationS);
+  return {
+    groundRollFt,
+    allEngineFt:
+      groundRollFt + path.coast(vr, aircraft.pullUpS) + path.climbOut(2, vr, v2, screenFt),
+    accelerateStopFt:
+      toV1Ft + path.coast(v1, aircraft.abortDelayS) + path.brake(v1, aircraft.abortFriction),
+    accelerateGoFt:
+      toV1Ft +
+      path.roll(v1, vr, 1) +
+      path.coast(vr, aircraft.failureDelayS) +
+      path.climbOut(1, vr, v2, screenFt),
+  };
 }
 
 export function fieldLengthFt(aircraft: Aircraft, run: Run<TakeoffFlaps>, antiIce = false): number {
-  const takeoff = { ...run, air: warmer(run.air, penaltyC('takeoff', antiIce)) };
-  return Math.max(
-    accelerateStopFt(aircraft, takeoff),
-    accelerateGoFt(aircraft, { ...run, air: warmer(run.air, penaltyC('accelerateGo', antiIce)) }),
-    ALL_ENGINE_FACTOR * allEngineTakeoff(aircraft, takeoff).distanceFt,
-  );
+  const { takeoff: takeoffC, accelerateGo: goC } = ANTI_ICE.warmerC;
+  const both = takeoff(aircraft, antiIce ? { ...run, air: warmer(run.air, takeoffC) } : run);
+  const one = antiIce ? takeoff(aircraft, { ...run, air: warmer(run.air, goC) }) : both;
+  return Math.max(both.accelerateStopFt, one.accelerateGoFt, ALL_ENGINE_FACTOR * both.allEngineFt);
 }
 
 /** From 50 ft, with brakes and no reverse. Slope acts on the roll alone. */
 export function landing(aircraft: Aircraft, run: Run<LandingFlaps>) {
-  const { brake, groundFps } = segments(aircraft, run);
+  const path = new Segments(aircraft, run);
   const vref = trueKt(run.air, vrefKt(aircraft, run.flaps, run.weightLb));
   const glideFt = LANDING_SCREEN_FT / Math.tan(aircraft.glidePathDeg * RAD_PER_DEG);
-  const airFt = (glideFt / (vref * FPS_PER_KT) + aircraft.flareS) * groundFps(vref);
+  const airFt = path.coast(vref, glideFt / (vref * FPS_PER_KT) + aircraft.flareS);
   const share = run.flaps === 'up' ? aircraft.touchdownUpShare : aircraft.touchdownDownShare;
-  const groundRollFt = brake(share * vref, aircraft.landingFriction);
+  const groundRollFt = path.brake(share * vref, aircraft.landingFriction);
   return { distanceFt: airFt + groundRollFt, groundRollFt };
 }

@@ -26,10 +26,14 @@ interface Level {
 
 const airOf = ({ pressureAltitudeFt, isaDevC }: Level) => isaAir(pressureAltitudeFt, isaDevC);
 
-const below =
-  (ceilingFt: typeof serviceCeilingFt, aircraft: Aircraft, antiIce: boolean) =>
-  ({ pressureAltitudeFt, isaDevC, weightLb }: Level & { weightLb: number }) =>
-    pressureAltitudeFt <= ceilingFt(aircraft, isaDevC, weightLb, antiIce) + CEILING_SLACK_FT;
+function below(ceilingFt: typeof serviceCeilingFt, aircraft: Aircraft, antiIce: boolean) {
+  const ceilings = new Map<string, number>();
+  return ({ pressureAltitudeFt, isaDevC, weightLb }: Level & { weightLb: number }) => {
+    const key = `${isaDevC} ${weightLb}`;
+    if (!ceilings.has(key)) ceilings.set(key, ceilingFt(aircraft, isaDevC, weightLb, antiIce));
+    return pressureAltitudeFt <= ceilings.get(key)! + CEILING_SLACK_FT;
+  };
+}
 
 const percentLess = (share: number) => `${Math.round(100 * (1 - share))} % less`;
 

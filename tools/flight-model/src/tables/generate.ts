@@ -15,11 +15,12 @@ import {
   type ColumnName,
 } from '@turboprop/tables';
 import type { Aircraft } from '../aircraft/aircraft.ts';
+import { CORRECTION_RECIPES } from './correction-recipes.ts';
 import { EN_ROUTE_RECIPES } from './en-route-recipes.ts';
 import type { AnyRecipe, Recipe, Recipes } from './recipe.ts';
 import { RUNWAY_RECIPES } from './runway-recipes.ts';
 
-const RECIPES: Recipes = { ...RUNWAY_RECIPES, ...EN_ROUTE_RECIPES };
+const RECIPES: Recipes = { ...RUNWAY_RECIPES, ...CORRECTION_RECIPES, ...EN_ROUTE_RECIPES };
 
 const SOURCE = { kind: 'modelled', name: 'Turboprop Planner flight model', revision: '1' } as const;
 
@@ -46,11 +47,7 @@ const column = (name: ColumnName) => ({
   unit: scaleOf(COLUMNS[name].quantity, STORED_UNITS).unit,
 });
 
-export function generateTable(
-  aircraft: Aircraft,
-  kind: TableKind,
-  selectors: Selectors,
-): PerfTable {
+function generateTable(aircraft: Aircraft, kind: TableKind, selectors: Selectors): PerfTable {
   const { variant } = aircraft.airframe;
   const { axes, outputs } = describeKind(kind);
   const { grid, at, charted, bounds = [], conditions } = recipeFor(aircraft, kind, selectors);

@@ -59,15 +59,23 @@ const isB = ({ airframe }: Aircraft) => airframe.variant === 'B';
 export const GRIDS = {
   speeds: (aircraft: Aircraft) => ({ weightLb: limitWeights(aircraft, 500) }),
   takeoff: (aircraft: Aircraft) => ({
-    ...days(1000, [12, -30], [5, 50]),
+    ...days(1000, [isB(aircraft) ? 24 : 12, -30], [5, 50]),
     weightLb: limitWeights(aircraft, isB(aircraft) ? 250 : 500),
   }),
-  takeoffCorrection: (aircraft: Aircraft) => ({
-    referenceFt: spaced(1000, [1000, 2000], [500, 5000], [1000, 8000], [2000, LONGEST_RUNWAY_FT]),
+  takeoffWind: (aircraft: Aircraft) => ({
+    referenceFt: [1000, 2000, 2600, 3300, 4200, 5500, 7500, 9500, LONGEST_RUNWAY_FT],
+    headwindKt: [-10, 0, 30],
     pressureAltitudeFt: fieldAltitudes(4700),
     weightLb: weights(aircraft, 1000),
+    slopePct: [-2, 0, 2],
   }),
-  takeoffClimbWeight: () => days(1000, [12, -30], [4, 50]),
+  takeoffSlope: (aircraft: Aircraft) => ({
+    slopePct: [-2, -1, 0, 0.5, 1, 1.5, 2],
+    referenceFt: spaced(1000, [1000, 2000], [500, 5000], [1000, 8000], [2000, LONGEST_RUNWAY_FT]),
+    pressureAltitudeFt: fieldAltitudes(4700),
+    weightLb: weights(aircraft, isB(aircraft) ? 750 : 1000),
+  }),
+  takeoffClimbWeight: () => days(1000, [24, -30], [4, 50]),
   goAround: (aircraft: Aircraft) => ({
     ...days(1000, [12, -30], [5, 45]),
     weightLb: weights(aircraft, 900),
@@ -82,11 +90,11 @@ export const GRIDS = {
     weightLb: weights(aircraft, 2400),
   }),
   torque: (aircraft: Aircraft) => ({
-    pressureAltitudeFt: levels(aircraft, 1000),
+    pressureAltitudeFt: levels(aircraft, 2000, [1000, 27_000]),
     isaDevC: deviations(5),
   }),
   climb: (aircraft: Aircraft) => ({
-    pressureAltitudeFt: levels(aircraft, 1000, [2000, 22_000]),
+    pressureAltitudeFt: levels(aircraft, 500, [2000, 22_000], [1000, 30_000]),
     isaDevC: deviations(5, [10, -10]),
     weightLb: weights(aircraft, isB(aircraft) ? 1000 : 1500, 500),
   }),
@@ -110,25 +118,25 @@ export const GRIDS = {
     }
     if (mode === 'singleEngine') {
       return {
-        pressureAltitudeFt: levels(aircraft, 2000, [2000, 18_000], [1000, 28_000]),
+        pressureAltitudeFt: levels(aircraft, 1500, [2000, 16_000], [1000, 32_000]),
         isaDevC: deviations(5, [10, 0]),
         weightLb: weights(aircraft, 1000),
       };
     }
     return {
       pressureAltitudeFt: levels(aircraft, 1000, [2000, 14_000], [1000, 22_000], [2000, 32_000]),
-      isaDevC: deviations(5, [8, 0]),
+      isaDevC: deviations(5, [isB(aircraft) ? 5 : 8, 0]),
       weightLb: weights(aircraft, 1600),
     };
   },
   holding: (aircraft: Aircraft) => ({
     pressureAltitudeFt: levels(aircraft, 2000, [3000, 10_000]),
-    isaDevC: deviations(20),
+    isaDevC: deviations(isB(aircraft) ? 20 : 26),
     weightLb: weights(aircraft, 500),
   }),
   ceiling: (aircraft: Aircraft) => ({ isaDevC: deviations(4), weightLb: weights(aircraft, 400) }),
   descent: (aircraft: Aircraft) => ({
-    pressureAltitudeFt: levels(aircraft, 1000),
+    pressureAltitudeFt: levels(aircraft, 1000, [2000, 10_000]),
     isaDevC: deviations(20),
   }),
 };

@@ -9,17 +9,10 @@ import {
   climbLimitedWeightLb,
   SECOND_SEGMENT_PCT,
 } from '../physics/climb.ts';
-import { highestWhere } from '../physics/numeric.ts';
-import { fieldLengthFt, landing, WIND_CREDIT, type Run } from '../physics/runway.ts';
-import {
-  stallKcas,
-  takeoffSpeeds,
-  vrefKt,
-  type LandingFlaps,
-  type TakeoffFlaps,
-} from '../physics/speeds.ts';
+import { fieldLengthFt, landing } from '../physics/runway.ts';
+import { stallKcas, takeoffSpeeds, vrefKt } from '../physics/speeds.ts';
 import { GRIDS, HOTTEST_ISA_DEV_C, LONGEST_RUNWAY_FT } from './grids.ts';
-import { antiIceNote, type Recipe, type Recipes } from './recipe.ts';
+import { antiIceNote, type Recipes } from './recipe.ts';
 
 interface Day {
   pressureAltitudeFt: number;
@@ -39,60 +32,6 @@ const UP_TO_HOTTEST = {
 const STILL_AND_LEVEL = 'Dry, level, paved runway in still air';
 const asWarmer = (aircraft: Aircraft, antiIce: boolean) =>
   antiIceNote(aircraft, antiIce, `as a day ${ANTI_ICE.warmerC.takeoff} °C warmer`);
-
-type Distance = (run: Omit<Run<never>, 'flaps'>) => number;
-
-const takeoffDistance =
-  (aircraft: Aircraft, flaps: TakeoffFlaps): Distance =>
-  (run) =>
-    fieldLengthFt(aircraft, { ...run, flaps });
-
-const landingDistance =
-  (aircraft: Aircraft, flaps: LandingFlaps): Distance =>
-  (run) =>
-    landing(aircraft, { ...run, flaps }).distanceFt;
-
-const CORRECTIONS = {
-  slopePct: {
-    values: [-2, -1.25, -0.6, 0, 0.5, 1, 1.5, 2],
-    conditions: ['Uphill is positive', 'Applied before the wind correction'],
-  },
-  headwindKt: {
-    values: [-10, 0, 15, 30],
-    conditions: [
-      `Enter the reported wind: the table credits ${WIND_CREDIT.headwind * 100} % of a headwind and ${WIND_CREDIT.tailwind * 100} % of a tailwind`,
-      'Applied after the slope correction',
-    ],
-  },
-};
-
-/** Far wider than real days, so that the corners around a real one continue its trend. */
-const IMAGINED_OAT_C = [-150, 90] as const;
-
-/**
- * Corrects a distance by as much as the model does on the day that needs that distance at this
- * altitude and weight.
- */
-function correction<Cause extends keyof typeof CORRECTIONS>(
-  cause: Cause,
-  distanceFt: Distance,
-  grid: Record<'referenceFt' | 'pressureAltitudeFt' | 'weightLb', number[]>,
-): Recipe<Cause | keyof typeof grid, 'correctedFt'> {
-  const { values, conditions } = CORRECTIONS[cause];
-  return {
-    grid: { ...grid, [cause]: values } as Record<Cause | keyof typeof grid, number[]>,
-    at(point) {
-      const { referenceFt, pressureAltitudeFt, weightLb } = point;
-      const runAt = (oatC: number) => ({ air: airAt(pressureAltitudeFt, oatC), weightLb });
-      const run = runAt(
-        highestWhere((oatC) => distanceFt(runAt(oatC)) <= referenceFt, ...IMAGINED_OAT_C),
-      );
-      const factor = distanceFt({ ...run, [cause]: point[cause] }) / distanceFt(run);
-      return { correctedFt: referenceFt * factor };
-    },
-    conditions,
-  };
-}
 
 export const RUNWAY_RECIPES = {
   takeoffSpeeds: (aircraft, { flaps }) => ({
@@ -121,10 +60,6 @@ export const RUNWAY_RECIPES = {
       ],
     };
   },
-  takeoffSlope: (aircraft, { flaps }) =>
-    correction('slopePct', takeoffDistance(aircraft, flaps), GRIDS.takeoffCorrection(aircraft)),
-  takeoffWind: (aircraft, { flaps }) =>
-    correction('headwindKt', takeoffDistance(aircraft, flaps), GRIDS.takeoffCorrection(aircraft)),
   takeoffClimbWeight: (aircraft, { flaps, antiIce }) => ({
     ...UP_TO_HOTTEST,
     grid: GRIDS.takeoffClimbWeight(),
@@ -176,8 +111,4 @@ export const RUNWAY_RECIPES = {
     at: (point) => landing(aircraft, { air: airOf(point), weightLb: point.weightLb, flaps }),
     conditions: ['From 50 ft at VREF, maximum braking, no reverse, unfactored', STILL_AND_LEVEL],
   }),
-  landingSlope: (aircraft, { flaps }) =>
-    correction('slopePct', landingDistance(aircraft, flaps), GRIDS.landingCorrection(aircraft)),
-  landingWind: (aircraft, { flaps }) =>
-    correction('headwindKt', landingDistance(aircraft, flaps), GRIDS.landingCorrection(aircraft)),
 } satisfies Partial<Recipes>;
