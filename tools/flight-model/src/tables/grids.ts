@@ -7,7 +7,7 @@ import { LOWEST_FT } from '../physics/climb.ts';
 
 export const LIGHTEST_LB = 8000;
 export const COLDEST_OAT_C = -54;
-export const COLDEST_ISA_DEV_C = -40;
+const COLDEST_ISA_DEV_C = -40;
 export const HOTTEST_ISA_DEV_C = 37;
 export const LONGEST_RUNWAY_FT = 12_000;
 /** A field at 10,000 ft stays below this at any plausible altimeter setting. */
