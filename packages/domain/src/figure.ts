@@ -35,7 +35,7 @@ const figureSchema = z.object({
   quantity: z.enum(QUANTITIES),
   round: z.enum(['up', 'down', 'nearest']).optional(),
   step: z.number().optional(),
-  digits: z.number().optional(),
+  digits: z.int().min(0).max(20).optional(),
   signed: z.boolean().optional(),
   /** A fixed unit, for what no setting converts. */
   unit: z.string().optional(),

@@ -29,8 +29,11 @@ export const STALE_ADVICE =
 export const isReportStale = ({ fetchedAt, generatedAt }: FlightReport, now: Date): boolean =>
   isStale(fetchedAt ?? generatedAt, now);
 
-export const describeFetch = ({ fetchedAt, generatedAt }: FlightReport): string =>
-  `${fetchedAt ? `Fetched ${formatInstant(fetchedAt)}` : 'Nothing was fetched'} · Generated ${formatInstant(generatedAt)}`;
+export const describeFetch = ({ fetchedAt }: FlightReport): string =>
+  fetchedAt ? `Fetched ${formatInstant(fetchedAt)}` : 'Nothing was fetched';
+
+export const describeGeneration = ({ generatedAt }: FlightReport): string =>
+  `Generated ${formatInstant(generatedAt)}`;
 
 export const describeGist = ({ gist }: ReportSection, units: UnitPrefs): string =>
   gist.map((cells) => cells.map((cell) => formatCell(cell, units)).join(' ')).join(' · ');

@@ -51,10 +51,11 @@ function axis(values: number[], fromPx: number, toPx: number) {
   const step = Math.max(1, decade * [1, 2, 5, 10].find((size) => size * decade >= rough)!);
   const place = (value: number) =>
     Math.round((fromPx + ((value - low) / (high - low)) * (toPx - fromPx)) * 10) / 10;
-  const ticks = [];
-  for (let value = Math.ceil(low / step) * step; value <= high; value += step) {
-    ticks.push({ at: place(value), label: formatNumber(value) });
-  }
+  const first = Math.ceil(low / step);
+  const ticks = Array.from({ length: Math.floor(high / step) - first + 1 }, (_, index) => {
+    const value = (first + index) * step;
+    return { at: place(value), label: formatNumber(value) };
+  });
   return { place, ticks };
 }
 

@@ -248,6 +248,14 @@ describe('missing weather', () => {
     }
   });
 
+  it('says that zero wind aloft is behind the landing weight, and not behind the takeoff', () => {
+    const calm = reportOf(briefed({ winds: unavailable() }));
+    expect(partOf(calm, 'Landing').sources).toContain(
+      `Trip fuel, and so this weight: ${ZERO_WIND}`,
+    );
+    expect(partOf(calm, 'Takeoff').sources).toEqual([MODELLED_DATA]);
+  });
+
   it('is as old as its oldest successful fetch', () => {
     const fetchedAt = '2027-01-06T11:20:00.000Z';
     expect(

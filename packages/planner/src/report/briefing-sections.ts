@@ -105,10 +105,10 @@ function legParts(facts: FlightFacts): ReportPart[] {
   const sources = flightSources(facts);
   return [
     {
-      title: 'Winds and temperatures',
+      title: 'Winds and temperatures, averaged over each leg',
       flags: flags.filter(({ code }) => code === 'partialWinds' || code === 'isaAssumed'),
       table: {
-        columns: ['Leg to', 'Mean wind, true', 'Mean OAT', 'ISA', 'Fuel left'],
+        columns: ['Leg to', 'Wind, true', 'OAT', 'ISA dev.', 'Fuel left'],
         rows: legs.map((leg) => ({
           cells: [
             `${leg.to}\n${formatLevel(leg.altitudeFt)}`,

@@ -46,14 +46,16 @@ function phasePart(facts: FlightFacts, kind: 'climb' | 'descent'): ReportPart {
   return {
     ...checked,
     headline: phaseRows(flown.flight[kind]),
-    working: checked.working && [AS_FLOWN, ...checked.working],
+    // The check's one speed is its still air, which the figures were not flown in.
+ given: checked.given?.filter(({ cell }) => typeof cell === 'string' || cell.quantity !== 'speed'),
+ working: checked.working && [AS_FLOWN, ...checked.working],
     sources: [...new Set([...(checked.sources ?? []), ...flightSources(facts)])],
   };
 }
 
 export function climbSection(facts: FlightFacts): ReportSection {
   const climb = phasePart(facts, 'climb');
-  return section('Climb', gistOf(climb, 3), [
+  return section('Climb', gistOf(climb), [
     climb,
     calculatorPart(
       'Pressure controller for the cruise',
@@ -69,7 +71,7 @@ export function descentSection(facts: FlightFacts): ReportSection {
   const weather = facts.weather.arrival;
   const title = 'Pressure controller for landing';
   const elevationFt = facts.plan.arrival.airport.elevFt;
-  return section('Descent', gistOf(descent, 3), [
+  return section('Descent', gistOf(descent), [
     descent,
     weather.status === 'ready'
       ? calculatorPart(

@@ -16,13 +16,14 @@ import {
   type ReportPart,
   type ReportSection,
 } from '@turboprop/domain';
+import type { PlanSide } from '@turboprop/weather';
 import { describeChoice } from '../flight.ts';
 import { describeReserve } from '../fuel-budget.ts';
 import { LEVEL_TAGS } from '../level-tags.ts';
 import type { ProfilePoint } from '../profile.ts';
 import { LEVEL_STEP_FT } from '../wind-column.ts';
 import { flightSources, phaseRows } from './climb-descent-sections.ts';
-import { isAboutAir, type FlightFacts } from './flight-facts.ts';
+import { isAboutAir, landingWeightLabels, type FlightFacts } from './flight-facts.ts';
 import { calculatorPart, section } from './parts.ts';
 
 const MODE_TITLES: Record<CruiseMode, string> = {
@@ -95,7 +96,7 @@ function plannedPart(facts: FlightFacts): ReportPart {
 export const spareFuelRow = ({ flown: { flight } }: FlightFacts) =>
   row('Fuel to spare', figure(flight.marginLb, 'weight', { round: 'down' }), {
     level: flight.marginLb < 0 ? 'danger' : undefined,
-    note: 'Beyond the reserve and any extra',
+    note: 'Beyond reserve and extra',
   });
 
 function fuelPart(facts: FlightFacts): ReportPart {
@@ -161,17 +162,38 @@ function holdingPart(facts: FlightFacts): ReportPart {
   );
 }
 
+function stallPart(facts: FlightFacts, side: PlanSide): ReportPart {
+  const { plan, flown, tables } = facts;
+  const leaving = side === 'departure';
+  const { flaps } = plan[side];
+  // The air matters only to a manual's table that has an axis for it.
+  const { altitudeFt, oatC } = flown.points[leaving ? 0 : flown.points.length - 1]!;
+  const part = calculatorPart(
+    `Stall speeds at ${leaving ? 'takeoff' : 'landing'} weight`,
+    'stall',
+    {
+      weightLb: leaving ? facts.takeoffLb : facts.landingLb,
+      flaps,
+      pressureAltitudeFt: altitudeFt,
+      oatC,
+    },
+    { ...tables, labels: leaving ? [] : landingWeightLabels(facts) },
+  );
+  const label = `Wings level, flaps ${flaps}`;
+  return {
+    ...part,
+    headline: part.headline?.slice(0, 1).map((speed) => ({ ...speed, label })),
+    table: part.table && {
+      ...part.table,
+      columns: ['Flaps, by bank', ...part.table.columns.slice(1)],
+    },
+  };
+}
+
 export function cruiseSection(facts: FlightFacts): ReportSection {
-  const { plan, flown, tables, takeoffLb, landingLb } = facts;
-  const { flight, points, topOfClimb, topOfDescent } = flown;
+  const { plan, flown, tables, takeoffLb } = facts;
+  const { flight, topOfClimb, topOfDescent } = flown;
   const modes = new Set([plan.cruise.mode, ...planningModeSchema.options]);
-  const stall = (title: string, weightLb: number, flaps: string, at: ProfilePoint) =>
-    calculatorPart(
-      title,
-      'stall',
-      { weightLb, flaps, pressureAltitudeFt: at.altitudeFt, oatC: at.oatC },
-      tables,
-    );
   return section(
     'Cruise',
     [
@@ -201,13 +223,8 @@ export function cruiseSection(facts: FlightFacts): ReportSection {
         },
         tables,
       ),
-      stall('Stall speeds at takeoff weight', takeoffLb, plan.departure.flaps, points[0]!),
-      stall(
-        'Stall speeds at landing weight',
-        landingLb,
-        plan.arrival.flaps,
-        points[points.length - 1]!,
-      ),
+      stallPart(facts, 'departure'),
+      stallPart(facts, 'arrival'),
     ],
   );
 }

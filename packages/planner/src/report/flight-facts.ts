@@ -46,6 +46,12 @@ export function gatherFacts(
   };
 }
 
+/** Whatever the winds aloft lack reaches the landing weight, through the trip fuel. */
+export const landingWeightLabels = ({ flown }: FlightFacts): string[] =>
+  flown.flags
+    .filter((flag) => isAboutAir(flag) && flag.level !== 'note')
+    .map(({ message }) => `Trip fuel, and so this weight: ${message}`);
+
 /** Conditions that the pilot confirms in a practice flight were offered by the sample too. */
 export const briefingLabels = ({ plan }: FlightFacts): string[] =>
   plan.briefing?.sample ? [SAMPLE_WEATHER] : [];

@@ -59,10 +59,15 @@ function describeStep(step: Step, units: UnitPrefs) {
 /** In a report, red is kept for the flight as planned. The rows below an answer are what-ifs. */
 const atMostAmber = (row: Row): Row => (row.level ? { ...row, level: 'caution' } : row);
 
+/** A calculator echoes decimals as if they had been typed, but a plan's come from its sums. */
+function withoutFractions({ cell, ...row }: Row): Row {
+  const whole = typeof cell !== 'string' && ['weight', 'altitude'].includes(cell.quantity);
+  return { ...row, cell: whole ? { ...cell, digits: 0 } : cell };
+}
+
 function partOf(answer: Answer, units: UnitPrefs): Omit<ReportPart, 'title'> {
-  const { flags, headline, sections, comparison, given, working, sources } = answer;
+  const { headline, sections, comparison, given, working, sources } = answer;
   return {
-    flags,
     headline,
     groups: sections.map(({ title, rows }) => ({ title, rows: rows.map(atMostAmber) })),
     table: comparison && {
@@ -72,8 +77,8 @@ function partOf(answer: Answer, units: UnitPrefs): Omit<ReportPart, 'title'> {
         strong: chosen,
       })),
     },
-    given,
-    working: working?.map((step) => describeStep(step, units)),
+    given: given.map(withoutFractions),
+ working: working?.map((step) => describeStep(step, units)),
     sources,
   };
 }
@@ -97,8 +102,17 @@ export function calculatorPart(
   if (!answer.success) {
     return { title, missing: refusalOf(answer.error, ifRefused), sources: labels };
   }
-  const part = partOf(answer.data, options.units);
-  return { title, ...part, sources: [...answer.data.sources, ...labels] };
+
+  // Every calculator checks the takeoff weight, but only the takeoff need say so.
+  const flags = answer.data.flags.filter(
+    ({ code }) => kind === 'takeoff' || code !== 'aboveMaxTakeoffWeight',
+  );
+  return {
+    title,
+    ...partOf(answer.data, options.units),
+    flags,
+    sources: [...answer.data.sources, ...labels],
+  };
 }
 
 /** A part's flags, with the lack of an answer counted as one. */
@@ -127,9 +141,13 @@ function withoutRepeats(parts: ReportPart[]): ReportPart[] {
   );
 }
 
-/** A part's leading figures, or why it has none. */
-export const gistOf = ({ missing, headline }: ReportPart, count = 2): Cell[][] =>
-  headline?.slice(0, count).map(({ label, cell }) => [label, cell]) ?? [[missing!.message]];
+const SPEED_NAME = /^V[A-Z\d]+$/;
+
+/** A part's leading figures, or why it has none. Units tell them apart, except for the V-speeds. */
+export const gistOf = ({ missing, headline }: ReportPart): Cell[][] =>
+  headline?.map(({ label, cell }) => (SPEED_NAME.test(label) ? [label, cell] : [cell])) ?? [
+    [missing!.message],
+  ];
 
 export function section(title: string, gist: Cell[][], parts: ReportPart[]): ReportSection {
   const levels = parts.flatMap(flagsOf).map(({ level }) => level);

@@ -16,7 +16,7 @@ import {
 } from '@turboprop/domain';
 import { magneticVariationDeg } from '@turboprop/navdata';
 import { describeWind, type PlanSide, type RunwayWeather } from '@turboprop/weather';
-import { briefingLabels, type FlightFacts } from './flight-facts.ts';
+import { briefingLabels, landingWeightLabels, type FlightFacts } from './flight-facts.ts';
 import { calculatorPart, gistOf, section, unavailablePart } from './parts.ts';
 
 type Ready = Extract<RunwayWeather, { status: 'ready' }>;
@@ -69,7 +69,10 @@ function runwayPart(facts: FlightFacts, side: PlanSide): ReportPart {
 
 /** The part that stands in for figures which need one end's conditions. Nothing is assumed. */
 export const lackOfConditions = (title: string, side: PlanSide, { reason }: { reason: string }) =>
-  unavailablePart(title, `${reason} Enter the ${side} conditions in the weather step.`);
+  unavailablePart(
+    title,
+    `${reason} The pilot can enter the ${side} conditions in the weather step.`,
+  );
 
 type Calculate = (title: string, kind: CalculatorKind, inputs: InputValues) => ReportPart;
 
@@ -82,6 +85,10 @@ function runwaySection(
   const weather = facts.weather[side];
   const title = TITLES[side];
   const variationDeg = magneticVariationDeg(airport, new Date(facts.plan.etd));
+  const labels =
+    side === 'arrival' && !facts.plan.briefing?.sample
+      ? landingWeightLabels(facts)
+      : briefingLabels(facts);
   const part: Calculate = (name, kind, inputs) =>
     calculatorPart(
       name,
@@ -91,7 +98,7 @@ function runwaySection(
         ...facts.tables,
         airfield: { airport, runway, variationDeg },
         ifRefused: 'danger',
-        labels: briefingLabels(facts),
+        labels,
       },
     );
   const unpaved: ReportPart = {
@@ -102,7 +109,9 @@ function runwaySection(
     weather.status === 'ready'
       ? partsIn(weather, part)
       : [runway.surface === 'unpaved' ? unpaved : lackOfConditions(title, side, weather)];
-  return section(title, gistOf(main!), [main!, runwayPart(facts, side), ...rest]);
+  // A landing's third figure, the ground roll, would pass for its distance.
+  const gist = gistOf(main!).slice(0, side === 'arrival' ? 2 : undefined);
+  return section(title, gist, [main!, runwayPart(facts, side), ...rest]);
 }
 
 export const takeoffSection = (facts: FlightFacts): ReportSection =>

@@ -8,6 +8,7 @@ import {
 import { describeSideProfile, drawSideProfile } from '../drawing/side-profile.ts';
 import {
   describeFetch,
+  describeGeneration,
   describeGist,
   isReportStale,
   LEVEL_WORDS,
@@ -59,7 +60,7 @@ export function renderReport(report: FlightReport, options: PageOptions): string
       markup`</section><section class="card summary"><h2 hidden>Summary</h2>${renderPart(summary, units)}<figure>${svg(drawSideProfile(profile, canvas), canvas, describeSideProfile(profile))}</figure></section>`,
       markup`<nav>${sections.map((section, index) => markup`<a href="#section-${index + 1}">${section.title}</a>`)}${shareToken && markup`<a class="open" href="${APP_SCHEME}://app/${SHARED_REPORT_PATH}/${shareToken}">Open in the app</a>`}</nav>`,
       sections.map((section, index) => renderSection(section, index, units)),
-      markup`<footer>${labels.map((label) => markup`<p class="aside caution">${label}</p>`)}<p>${DISCLAIMER}</p></footer>`,
+      markup`<footer><p class="aside">${describeGeneration(report)}</p>${labels.map((label) => markup`<p class="aside caution">${label}</p>`)}<p>${DISCLAIMER}</p></footer>`,
     ]}`,
   );
 }

@@ -9,7 +9,7 @@ export const STYLE = `
 ${variables(LIGHT)}
 @media screen and (prefers-color-scheme: dark) { ${variables(DARK)} }
 * { box-sizing: border-box; margin: 0; }
-body { background: var(--ground); color: var(--text); font: 15px/1.4 system-ui, Roboto, sans-serif;
+body { background: var(--ground); color: var(--text); font: 15px/1.4 -apple-system, "Segoe UI", Roboto, sans-serif;
   font-variant-numeric: tabular-nums; overflow-wrap: break-word; -webkit-text-size-adjust: 100%; }
 main { max-width: 720px; margin: auto; padding: 1em; }
 main > * + * { margin-top: 1em; }
@@ -62,7 +62,7 @@ nav { display: flex; flex-wrap: wrap; gap: .5em; }
 nav a { padding: .8em; border-radius: 12px; background: var(--accentSoft); color: var(--accent);
   font-weight: 600; text-decoration: none; }
 nav .open { width: 100%; background: var(--accent); color: var(--onAccent); text-align: center; }
-@page { margin: 14mm; }
+@page { margin: 14mm; @bottom-right { content: counter(page) ' of ' counter(pages); font: 8pt sans-serif; } }
 @media print {
   body { background: none; font-size: 8.5pt; line-height: 1.3; -webkit-print-color-adjust: exact; print-color-adjust: exact; }
   main { max-width: none; padding: 0; }
@@ -70,13 +70,18 @@ nav .open { width: 100%; background: var(--accent); color: var(--onAccent); text
   .card { padding: 0; }
   .card > summary { min-height: 0; padding: .3em 0; border-bottom: 1.5pt solid var(--text); break-after: avoid; break-inside: avoid; }
   .card > summary small { width: auto; margin-left: auto; }
-  .summary, .parts { display: grid; grid-template-columns: 1fr 1fr; gap: 0 2.5em; }
-  .parts > .part { min-width: 0; margin: 0; padding: .6em 0; border: 0; }
+  .summary, .part:only-child > figure { display: grid; grid-template-columns: 1fr 1fr; gap: 2.5em; }
+  .parts { columns: 2; column-gap: 2.5em; }
+  .parts:has(figure) { columns: auto; }
+  .parts > .part { margin: 0; padding: .6em 0; border: 0; }
   .part, .banner, footer { break-inside: avoid; }
-  .parts > .part:only-child { grid-column: span 2; }
-  .part:only-child > figure { display: grid; grid-template-columns: 1fr 1fr; gap: 2.5em; align-items: center; }
+  .facts > div { padding: 0; }
+  .facts dd { display: flex; flex-direction: row-reverse; gap: .6em; align-items: baseline; max-width: 70%; }
+  .facts dd:has(small) b { flex-shrink: 0; }
+  figure > svg { max-width: 300px; }
   .banner { padding: .3em .6em; }
   th, td { padding-top: .2em; padding-bottom: .2em; }
-  footer { padding-top: .6em; border-top: 1.5pt solid var(--text); }
+  footer { padding-top: .4em; border-top: 1.5pt solid var(--text); break-before: avoid; }
+  footer .aside { display: inline; margin-right: 1.5em; }
 }
 `;

@@ -1,4 +1,4 @@
-import type { ReportPart } from '@turboprop/domain';
+import type { ReportPart, Row as FigureRow } from '@turboprop/domain';
 import { isWarning, showTable } from '@turboprop/report';
 import { useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
@@ -35,6 +35,23 @@ function PartWorking({ part: { title, given = [], working } }: { part: ReportPar
   );
 }
 
+const FIGURES_IN_LINE = 3;
+
+/** What does not fit on one line goes above it, so that V1, VR and V2 stay together. */
+function Headline({ rows, red }: { rows: FigureRow[]; red: boolean }) {
+  const figures = rows.map((row, index) => (
+    <Figure key={index} row={row} tone={index === 0 && red ? 'danger' : undefined} />
+  ));
+  return (
+    <>
+      {figures.slice(0, -FIGURES_IN_LINE)}
+      <Row wrap style={styles.headline}>
+        {figures.slice(-FIGURES_IN_LINE)}
+      </Row>
+    </>
+  );
+}
+
 /** One result of a report, whatever its kind. */
 export function PartView({ part }: { part: ReportPart }) {
   const units = useUnits();
@@ -61,13 +78,7 @@ export function PartView({ part }: { part: ReportPart }) {
         <Banner tone={missing.level ?? 'note'} message={missing.message} detail={missing.detail} />
       )}
       <FlagList flags={flags} />
-      {headline && (
-        <Row wrap style={styles.headline}>
-          {headline.map((row, index) => (
-            <Figure key={index} row={row} tone={index === 0 && red ? 'danger' : undefined} />
-          ))}
-        </Row>
-      )}
+      {headline && <Headline rows={headline} red={red} />}
       {raw ? (
         <Words selectable style={styles.raw}>
           {raw}

@@ -1,11 +1,12 @@
 import type { FlightReport } from '@turboprop/domain';
-import { describeGist, LEVEL_WORDS } from '@turboprop/report';
+import { describeGeneration, describeGist, LEVEL_WORDS } from '@turboprop/report';
 import type { ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
 import { Disclaimer } from '../../components/disclaimer.tsx';
 import { Tag } from '../../components/figures.tsx';
 import { Stack } from '../../components/layout.tsx';
 import { Fold } from '../../components/list-row.tsx';
+import { Words } from '../../components/words.tsx';
 import { useUnits } from '../../hooks/use-settings.ts';
 import { SPACE, usePalette } from '../../theme/theme.ts';
 import { PartView } from './part-view.tsx';
@@ -37,7 +38,10 @@ export function ReportView({ report, children }: { report: FlightReport; childre
         ))}
       </Stack>
       {children}
-      <Disclaimer sources={report.labels} />
+      <Stack gap="xs">
+        <Words size="small">{describeGeneration(report)}</Words>
+        <Disclaimer sources={report.labels} />
+      </Stack>
     </>
   );
 }
