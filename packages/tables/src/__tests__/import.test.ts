@@ -44,6 +44,8 @@ describe('a table as people save it', () => {
       'CRLF and a byte-order mark': `\ufeff${csv().replaceAll('\n', '\r\n')}\r\n`,
       'a title and empty rows': `Takeoff, flaps up; page 5-12\n\n${csv().replaceAll('\n', '\n,,,\n')}`,
       'a code fence around it': `\`\`\`csv\n${csv()}\n\`\`\``,
+      'a row commented out': `${csv()}\n#0,30,12500,3500`,
+      'units after "in"': csv().replace('(°C)', 'in °C').replace('(lb)', 'in pounds'),
       'a footnote': `${csv()}\n* Add 10 % on grass`,
       'a header repeated for a second page': `${csv(ROWS.slice(0, 2))}\n${csv(ROWS.slice(2))}`,
       'headers in capitals': csv(
@@ -92,6 +94,36 @@ describe('a table as people save it', () => {
     const { data } = read(`Altitude,OAT,Weight,Field length${row}`, TAKEOFF, metric);
     expect(data.grid).toEqual(declared);
     expect(data.findings[0].message).toContain('OAT in °F, Weight in kg, Field length in m');
+  });
+
+  it('reads thousands in a torque in ft-lb, and three decimals in a column that has decimals', () => {
+    const torque = { ...TAKEOFF, kind: 'torque', rating: 'takeoff' };
+    expect(gridFrom('Altitude\tOAT\tTorque (ft-lb)\n0\t0\t1,500', torque).data).toEqual([75]);
+    const descent = 'Altitude,Time,Fuel,Distance\n1000,1,12.345,5\n2000,2,24.5,10';
+    expect(gridFrom(descent, { ...TAKEOFF, kind: 'descent' }).data[1]).toBe(12.345);
+  });
+
+  it('takes the unit of a grid from its title, and thousands in a bound', () => {
+    const text =
+      'Field length (m)\n# Lowest Weight: 12.000\nAltitude;Weight \\ OAT;0\n0;12.500;1.000';
+    const { data, bounds } = gridFrom(text, TAKEOFF);
+    expect(data[0]).toBeCloseTo(3280.84, 2);
+    expect(bounds).toEqual([{ name: 'weightLb', min: 12_000 }]);
+  });
+
+  it('draws a caution when its title is that of another table', () => {
+    const cautions = (title) => read(`${title}\n${csv()}`, TAKEOFF).data.findings;
+    expect(cautions('TAKEOFF - FLAPS APPROACH, engine anti-ice ON')).toEqual([
+      {
+        level: 'caution',
+        message: 'Row 1 says "FLAPS APPROACH", but this import is for "Flaps: up".',
+      },
+      {
+        level: 'caution',
+        message: 'Row 1 says "anti-ice ON", but this import is for "Anti-ice: off".',
+      },
+    ]);
+    expect(cautions('Takeoff, flaps up\n# Condition: Add 5 % with anti-ice on')).toEqual([]);
   });
 
   it('may be a cruise page: both temperatures, ft-lb, flow per engine, and no weight', () => {
@@ -150,7 +182,22 @@ describe('what is wrong or ambiguous', () => {
     [withRow('#REF!,30,12500,3500'), /^Row 6, column A: .* is not a number/],
     [withRow('0,,12500,3500'), /^Row 6, column B: OAT is empty/],
     [withRow('0,30,12500,-3500'), /^Row 6, column D: .* cannot be right/],
-    [withRow('0,30,12.500,3500'), /^Row 6, column C: .* as a decimal like "-5.5" in row 2/],
+    [withRow('0,30,12.500,3500'), /^Row 6, column C: .* or a decimal like "-5.5" in row 2/],
+    [withRow('6.000,20,12500,4500'), /^Row 6, column A: .* could be thousands, or a decimal/],
+    ['OAT,Weight \\ Altitude,0,4.000\n0,12500,3000.5,3800.5', /^Row 1, column D: .* could be thou/],
+    [withRow('#NV,30,12500,3500'), /^Row 6, column A: .* is not a number/],
+    [withRow('#¡REF!,30,12500,3500'), /^Row 6, column A: .* is not a number/],
+    [csv().replace('°C', '℉'), /^Row 1, column B: "℉" is not a unit of OAT/],
+    ['Altitude,Weight,32 °F,50\n0,12500,3000,3100', /^Row 1, column D: .* unit in the heading/],
+    ['Altitude,Weight,0,50 °F\n0,12500,3000,3100', /^Row 1, column D: .* unit in the heading/],
+    [
+      `${TAKEOFF_CSV}# Cells: Field length (m)`,
+      /^Row 25: Field length has another unit here than in row 11/,
+    ],
+    [
+      `${TAKEOFF_CSV}Pressure altitude (ft),Weight (lb) \\ OAT (C),-20,-10,0,10,20,30`,
+      /^Row 25: this header differs from the one in row 12/,
+    ],
     [withRow('0,"30,5","12,500",3500'), /^Row 6, column C: .* could be thousands or a decimal/],
     [withRow('0,30,12,500,3,500'), /^Row 6, column E: this cell has no heading/],
     [withRow('0;30;12500;3500'), /^Row 6, column B: the row ends early/],
@@ -194,6 +241,13 @@ describe('what is wrong or ambiguous', () => {
     expect(refusal('Altitude,Figure,-10,0\n0,TAS,240,242', CRUISE)).toMatch(
       /say what the values across/,
     );
+  });
+
+  it('includes a slope in degrees, and a negative time', () => {
+    const slope = 'Reference,Slope (°),Corrected\n3000,1,3300';
+    expect(refusal(slope, { ...TAKEOFF, kind: 'takeoffSlope' })).toMatch(/"°" is not a unit/);
+    const descent = 'Altitude,Time,Fuel,Distance\n1000,-1,12,5';
+    expect(refusal(descent, { ...TAKEOFF, kind: 'descent' })).toMatch(/Time "-1" cannot be right/);
   });
 
   it('includes the note of a manual on a wind axis', () => {

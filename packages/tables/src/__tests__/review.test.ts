@@ -74,6 +74,21 @@ describe('the review of an import', () => {
     );
   });
 
+  it('notices altitudes typed in thousands', () => {
+    expect(messages(TAKEOFF_CSV.replaceAll(/^(\d)000,/gm, '$1,'))[0]).toMatch(
+      /^Pressure altitude reaches only 6 ft/,
+    );
+  });
+
+  it('notices an envelope that stops at the weight which the manual marks "or less"', () => {
+    const part = { kind: 'envelope', selectors: {}, variant: 'B' };
+    const grid = gridFrom('Weight (lb),Fwd,Aft\n11279,181,196\n12500,185,196', part);
+    const airframe = withGrid({ tables: [] }, part, grid);
+    expect(reviewTable(part, { grid }, { airframe, tables: [] }).findings[0].message).toMatch(
+      /^Any load under 11,279 lb will be outside/,
+    );
+  });
+
   it('warns when the figures are those of the model', () => {
     const { findings } = reviewOf({ grid: { ...clean, data: tables[0].data } });
     expect(findings[0].message).toMatch(/^These are the modelled figures/);

@@ -1,8 +1,8 @@
-import { parseTypedNumber, type Quantity } from '@turboprop/aero';
+import { parseTypedNumber } from '@turboprop/aero';
 import { ok, STORED_UNITS, type Result } from '@turboprop/domain';
 import { FIELDS, leastPossible } from './fields.ts';
 import { showField } from './grid.ts';
-import { findUnit, toStored, type Heading, type UnitContext } from './headings.ts';
+import { findUnit, isLarge, toStored, type Heading, type UnitContext } from './headings.ts';
 import { quote, refuseCell, type Row } from './sheet.ts';
 
 const BLANK = /^([-−–—‑]*|n\/?a)$/i;
@@ -16,17 +16,7 @@ const DECIMAL_MARK = /^[-−–+]?[\d\s.,'’]*\d([.,])\d+$/;
 const GROUPS_ONLY = /^[-−–+]?\d{1,3}([.,])\d{3}(\1\d{3})+$/;
 const LONGEST_NUMBER = 40;
 
-/** Nobody prints these to three decimals, and nobody prints the others in thousands. */
-const LARGE: Quantity[] = [
-  'weight',
-  'altitude',
-  'runwayLength',
-  'fuelFlow',
-  'verticalSpeed',
-  'moment',
-];
-
-export const isBlank = (text: string): boolean => BLANK.test(text);
+const isBlank = (text: string): boolean => BLANK.test(text);
 
 /** The words that manuals print in place of a figure. */
 function spellOut(text: string, { name }: Heading): string {
@@ -56,28 +46,46 @@ export interface CellReader {
   assumed: Set<Heading['name']>;
 }
 
-/** Reads the numbers of one file, in which `columns` of `rows` show which decimal mark it uses. */
+/** Reads the numbers of one file, whose `columns` of `rows`, header first, show its decimal mark. */
 export function createCellReader(
   rows: readonly Row[],
   columns: readonly number[],
   context: UnitContext,
 ): CellReader {
   const marks = findDecimalMarks(rows, columns);
+  const marksByColumn = new Map<number, typeof marks>();
   const assumed: CellReader['assumed'] = new Set();
+  /** For each column whose heading names no unit, what 1 was worth in its last cell. */
+  const worthOfOne = new Map<Heading['name'], number>();
 
-  function toNumber(digits: string, quantity: Quantity): number | undefined {
-    const mark = EITHER_WAY.exec(digits)?.[1];
-    const isThousands = mark && (marks.size > 0 ? !marks.has(mark) : LARGE.includes(quantity));
-    const number = parseTypedNumber(digits, isThousands ? 'large' : 'small');
-    return number.success ? number.data : undefined;
+  /** Why "12.500" cannot be read here, if it cannot. */
+  function doubtAbout(mark: string, row: Row, column: number, large: boolean) {
+    if (marks.size > 1) {
+      const both = [...marks.values()].join(' and ');
+      return `could be thousands or a decimal, since the file has both ${both}`;
+    }
+    if (!large || !marks.has(mark)) return undefined;
+    // Decimals in the time column are no proof that an altitude of "5.000" is five feet.
+    if (!marksByColumn.has(column)) marksByColumn.set(column, findDecimalMarks(rows, [column]));
+    if (row !== rows[0] && marksByColumn.get(column)!.has(mark)) return undefined;
+    return `could be thousands, or a decimal like ${marks.get(mark)}. Type it without a thousands separator`;
+  }
+
+  /** A unit beside only some cells, as in "32 °F, 50, 68", leaves that of the others in doubt. */
+  function changesUnit({ name, unit }: Heading, value: number): boolean {
+    if (value === 0 && name !== 'oatC') return false;
+    const worth = toStored({ name, unit }, 1, context);
+    const before = worthOfOne.get(name) ?? worth;
+    worthOfOne.set(name, worth);
+    return worth !== before;
   }
 
   function read(row: Row, column: number, heading: Heading): Result<number | null> {
     const text = row.cells[column] ?? '';
     const { name } = heading;
-    const { label, quantity } = FIELDS[name];
+    const { label } = FIELDS[name];
     const refuse = (cause: string) => refuseCell(row, column, `${label} ${quote(text)} ${cause}.`);
-    let value: number | undefined;
+    let value: number;
     let { unit } = heading;
 
     if (WHOLE.test(text)) value = Number(text) + 0;
@@ -89,22 +97,25 @@ export function createCellReader(
       const ownUnit = suffix === undefined ? undefined : findUnit(name, suffix);
       if (suffix !== undefined && !ownUnit) return refuse('is not a number');
       if (ownUnit && unit && ownUnit !== unit) return refuse('is not in the unit of its heading');
-      if (marks.size > 1 && EITHER_WAY.test(digits)) {
-        const both = [...marks.values()].join(' and ');
-        return refuse(`could be thousands or a decimal, since the file has both ${both}`);
-      }
       unit ??= ownUnit;
-      value = toNumber(digits, quantity);
+      const mark = EITHER_WAY.exec(digits)?.[1];
+      const large = isLarge({ name, unit });
+      const doubt = mark && doubtAbout(mark, row, column, large);
+      if (doubt) return refuse(doubt);
+      const isThousands = mark && (marks.size > 0 ? !marks.has(mark) : large);
+      const number = parseTypedNumber(digits, isThousands ? 'large' : 'small');
+      if (!number.success) return refuse('is not a number');
+      value = number.data;
     }
-    if (value === undefined) return refuse('is not a number');
+    if (!heading.unit && changesUnit({ name, unit }, value)) {
+      return refuse('may not be in the unit of the cells before it. Put the unit in the heading');
+    }
 
     if (!unit) assumed.add(name);
     const stored = toStored({ name, unit }, value, context);
     if (stored >= leastPossible(name)) return ok(stored);
-    const evidence = marks.get(EITHER_WAY.exec(text)?.[1] ?? '');
-    const reading = evidence ? `, as a decimal like ${evidence},` : '';
     const least = showField(name, leastPossible(name), STORED_UNITS);
-    return refuse(`cannot be right: it${reading} is less than ${least}`);
+    return refuse(`cannot be right: it is less than ${least}`);
   }
 
   return { read, assumed };

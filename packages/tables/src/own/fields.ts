@@ -53,6 +53,8 @@ const LEAST_BY_QUANTITY: Partial<Record<Quantity, number>> = {
   fuelFlow: 20,
   arm: 20,
   moment: 0,
+  time: 0,
+  distance: 0,
 };
 
 const LEAST_BY_NAME: Partial<Record<FieldName, number>> = {

@@ -21,10 +21,12 @@ interface Unit {
   /** Matches the squashed spellings of the unit. */
   spelling: RegExp;
   store(value: number, context: UnitContext): number;
+  /** Its figures run to thousands, although those of the stored unit do not. */
+  large?: boolean;
 }
 
 const unit = (spelling: string, store: Unit['store'] = (value) => value): Unit => ({
-  spelling: new RegExp(`^(${spelling})$`),
+  spelling: new RegExp(`^(in)?(${spelling})$`),
   store,
 });
 
@@ -67,10 +69,13 @@ const UNITS: Partial<Record<Quantity, Unit[]>> = {
 
 const TORQUE_UNITS = [
   unit(`(${PER_ENGINE})?pct`),
-  unit(
-    `(${PER_ENGINE})?(ft${LB}|${LB}ft)`,
-    (ftLb, { fullTorqueFtLb }) => (ftLb / fullTorqueFtLb) * 100,
-  ),
+  {
+    ...unit(
+      `(${PER_ENGINE})?(ft${LB}|${LB}ft)`,
+      (ftLb, { fullTorqueFtLb }) => (ftLb / fullTorqueFtLb) * 100,
+    ),
+    large: true,
+  },
 ];
 
 /** The unit of this column that the text spells, if it spells one. */
@@ -88,6 +93,19 @@ export interface Heading {
   unknownUnit?: string;
 }
 
+const LARGE: Quantity[] = [
+  'weight',
+  'altitude',
+  'runwayLength',
+  'fuelFlow',
+  'verticalSpeed',
+  'moment',
+];
+
+/** Nobody prints these columns to three decimals, and nobody prints the others in thousands. */
+export const isLarge = ({ name, unit }: Heading): boolean =>
+  unit?.large ?? LARGE.includes(FIELDS[name].quantity);
+
 const LONGEST_HEADING = 80;
 
 const NAMES = Object.fromEntries(
@@ -103,14 +121,17 @@ export function readHeading(text: string, candidates: readonly FieldName[]): Hea
   const squashed = squash(text);
   for (const name of candidates) {
     for (const alias of NAMES[name]) {
-      if (squashed === alias) return { name };
       const found = squashed.startsWith(alias) && findUnit(name, squashed.slice(alias.length));
       if (found) return { name, unit: found };
     }
   }
   const [, before, unknownUnit] = /^([^([]*)[([]([^]*?)[)\]]?$/.exec(text.trim()) ?? [];
-  const name = unknownUnit && candidates.find((each) => NAMES[each].includes(squash(before!)));
-  return name ? { name, unknownUnit } : undefined;
+  const named = (words: string) => candidates.find((each) => NAMES[each].includes(words));
+  // Tried first, since squashing leaves nothing of a unit such as "°" or "кг".
+  const inOtherUnit = unknownUnit && named(squash(before!));
+  if (inOtherUnit) return { name: inOtherUnit, unknownUnit };
+  const name = named(squashed);
+  return name && { name };
 }
 
 export const toStored = ({ name, unit }: Heading, value: number, context: UnitContext): number =>

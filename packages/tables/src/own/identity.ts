@@ -6,6 +6,7 @@ import {
   type Selectors,
   type Variant,
 } from '@turboprop/domain';
+import type { Finding } from './grid.ts';
 import { squash } from './headings.ts';
 import { quote, type Row, type Sheet } from './sheet.ts';
 import { kindTitle, selectorsOf, SLOT_KINDS, type Slot, type SlotKind } from './slots.ts';
@@ -111,5 +112,38 @@ export function identify(chosen: Chosen, sheet?: Sheet): Result<Identity> {
     kind: kind.data as SlotKind,
     variant: variant.data as Variant,
     selectors: selectors as Selectors,
+  });
+}
+
+/** How the title of a manual's page names each selector. */
+const IN_A_TITLE: { [S in keyof Selectors]: Record<string, RegExp> } = {
+  flaps: {
+    up: /flaps?\W+up\b/i,
+    approach: /flaps?\W+approach|approach flap/i,
+    down: /flaps?\W+down\b/i,
+  },
+  antiIce: { on: /anti.?ice\W+on\b/i, off: /anti.?ice\W+off\b/i },
+  mode: {
+    normal: /normal (cruise|power)/i,
+    max: /max(imum)? (cruise|power)/i,
+    range: /max(imum)? range/i,
+    singleEngine: /(one|single).engine/i,
+  },
+};
+
+/** A title is prose, so one that seems to be of another table is a caution and not a refusal. */
+export function titleCautions({ remarks }: Sheet, selectors: Selectors): Finding[] {
+  const titles = remarks.filter(({ key }) => key !== 'condition');
+  return Object.entries(IN_A_TITLE).flatMap(([trait, patterns]): Finding[] => {
+    const chosen = selectors[trait as keyof Selectors];
+    if (chosen === undefined) return [];
+    for (const { number, cells } of titles) {
+      const text = cells.join(' ');
+      const said = Object.values(patterns).find((pattern) => pattern.test(text));
+      if (!said || patterns[wordFor(chosen)]!.test(text)) continue;
+      const message = `Row ${number} says ${quote(said.exec(text)![0])}, but this import is for "${LABELS[trait as Trait]}: ${wordFor(chosen)}".`;
+      return [{ level: 'caution', message }];
+    }
+    return [];
   });
 }

@@ -10,7 +10,7 @@ import {
 import { FIELDS, type FieldName } from './fields.ts';
 import type { Finding, Grid } from './grid.ts';
 import { squash } from './headings.ts';
-import { identify, type Chosen, type Identity } from './identity.ts';
+import { identify, titleCautions, type Chosen, type Identity } from './identity.ts';
 import { readGrid, type ReadGrid } from './read-grid.ts';
 import { applyRemarks, FORMAT } from './remarks.ts';
 import { checkPart } from './rules.ts';
@@ -74,7 +74,8 @@ export function importTable(
   const grid = applyRemarks(read.data, sheet.remarks, kind, context);
   if (!grid.success) return grid;
 
-  const { findings, placeOf } = read.data;
+  const { placeOf } = read.data;
+  const findings = [...titleCautions(sheet, selectors), ...read.data.findings];
   const unitless = read.data.assumed.filter((name) => choicesFor(name).length > 0);
   if (unitless.length > 0) {
     const readings = unitless.map((name) => `${FIELDS[name].label} in ${unitOf(name, assumed)}`);

@@ -57,6 +57,28 @@ function findAcross({ header, remarks }: Sheet, unused: FieldName[]): Heading | 
   return texts.map((text) => readHeading(text, unused)).find(Boolean);
 }
 
+/** The unit of a grid's one figure is stated in a remark, or in a title that names the figure. */
+function findFilling({ remarks }: Sheet, name: FieldName): Result<Heading> {
+  let stated: { heading: Heading; number: number } | undefined;
+  for (const { key, label, value, number } of remarks) {
+    const isCells = key === squash(CELLS);
+    const heading = readHeading(isCells ? value : label, [name]);
+    if (isCells && (!heading || heading.unknownUnit)) {
+      return invalid(
+        `Row ${number}: ${quote(value)} is not a figure of this table, such as "${writeHeading(name)}".`,
+      );
+    }
+    if (!heading?.unit) continue;
+    if (stated && stated.heading.unit !== heading.unit) {
+      return invalid(
+        `Row ${number}: ${FIELDS[name].label} has another unit here than in row ${stated.number}.`,
+      );
+    }
+    stated = { heading, number };
+  }
+  return ok(stated?.heading ?? { name });
+}
+
 function missingAxes({ requiredAxes, allowedAxes }: Shape, found: FieldName[]): FieldName[] {
   const has = (name: FieldName) =>
     found.some((each) => each === name || (isTemperature(name) && isTemperature(each)));
@@ -177,10 +199,6 @@ export function readLayout(sheet: Sheet, shape: Shape): Result<Layout> {
       `Row ${header.number}: this grid needs a column "${FIGURE}" that names each row's figure: ${shape.outputs.map(writeHeading).join(', ')}.`,
     );
   }
-  const remark = sheet.remarks.find(({ key }) => key === squash(CELLS));
-  const output = remark ? readHeading(remark.value, shape.outputs) : { name: shape.outputs[0]! };
-  if (output && !output.unknownUnit) return ok({ ...grid, outputs: output });
-  return invalid(
-    `Row ${remark!.number}: ${quote(remark!.value)} is not a figure of this table, such as "${writeHeading(shape.outputs[0]!)}".`,
-  );
+  const output = findFilling(sheet, shape.outputs[0]!);
+  return output.success ? ok({ ...grid, outputs: output.data }) : output;
 }

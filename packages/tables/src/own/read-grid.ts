@@ -49,6 +49,11 @@ function checkLength(row: Row, { axes, across }: Layout, header: Row, lastUsed: 
   return refuseCell(row, cells.length, 'the row ends early. Type a dash for a blank cell.');
 }
 
+const refuseOtherHeader = (row: Row, header: Row) =>
+  invalid(
+    `Row ${row.number}: this header differs from the one in row ${header.number}. Give every page the same columns, with a dash where it has no figure.`,
+  );
+
 function readAxisValue(cells: CellReader, row: Row, axis: Column): Result<number> {
   const value = cells.read(row, axis.index, axis);
   if (!value.success) return value;
@@ -97,7 +102,10 @@ function readEntries(
     const down: number[] = [];
     for (const axis of axes) {
       const value = readAxisValue(cells, row, axis);
-      if (!value.success) return value;
+      if (!value.success) {
+        const isHeader = row.cells[axis.index] === header.cells[axis.index];
+        return isHeader ? refuseOtherHeader(row, header) : value;
+      }
       down.push(value.data);
     }
     const named = 'namedIn' in outputs ? readFigureName(row, outputs.namedIn, shape) : ok(outputs);

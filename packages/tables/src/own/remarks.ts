@@ -2,7 +2,14 @@ import { parseTypedNumber } from '@turboprop/aero';
 import { invalid, ok, type Result } from '@turboprop/domain';
 import { FIELDS } from './fields.ts';
 import type { Grid } from './grid.ts';
-import { readHeading, squash, toStored, writeHeading, type UnitContext } from './headings.ts';
+import {
+  isLarge,
+  readHeading,
+  squash,
+  toStored,
+  writeHeading,
+  type UnitContext,
+} from './headings.ts';
 import { quote, type Remark } from './sheet.ts';
 import { mayUseFirstBelow, shapeOf, type SlotKind } from './slots.ts';
 
@@ -52,7 +59,7 @@ export function applyRemarks(
       if (!heading || heading.unknownUnit) {
         return invalid(`Row ${row}: ${quote(label)} names no condition of this table.`);
       }
-      const number = parseTypedNumber(value);
+      const number = parseTypedNumber(value, isLarge(heading) ? 'large' : 'small');
       if (!number.success) return refuse('is not a number');
       let bound = grid.bounds.find(({ name }) => name === heading.name);
       if (!bound) grid.bounds.push((bound = { name: heading.name }));

@@ -14,6 +14,9 @@ const MOST_CELLS_NAMED = 10;
 const MOST_CELLS_SEARCHED = 20_000;
 const HOTTEST = { oatC: 65, isaDevC: 50 };
 
+const LOWEST_TOP_FT = 500;
+const LIGHTEST_LOAD_LB = 9000;
+
 const UNIT_SUSPECTS: Partial<Record<Quantity, string>> = {
   weight: 'lb or kg',
   runwayLength: 'ft or m',
@@ -77,6 +80,13 @@ function suspectAxes(grid: Grid, model: Grid, units: UnitPrefs): Finding[] {
       return [
         caution(
           `${FIELDS[name].label} reaches ${showField(name, last, units)}. Check its unit: °C or °F.`,
+        ),
+      ];
+    }
+    if (name === 'pressureAltitudeFt' && last > 0 && last < LOWEST_TOP_FT) {
+      return [
+        caution(
+          `${FIELDS[name].label} reaches only ${showField(name, last, units)}. Type it in full, not in thousands or as a flight level.`,
         ),
       ];
     }
@@ -169,6 +179,17 @@ function suspectCells(
   ];
 }
 
+/** Manuals give the lowest corner as "11,000 lb or less", and a polygon has no "or less". */
+function shortEnvelope({ kind }: Slot, { axes }: Grid, units: UnitPrefs): Finding[] {
+  const lowest = axes[0]?.values[0];
+  if (kind !== 'envelope' || lowest! <= LIGHTEST_LOAD_LB) return [];
+  return [
+    caution(
+      `Any load under ${showField('weightLb', lowest!, units)} will be outside this envelope. If the manual says "or less", add a row for a weight below the empty weight.`,
+    ),
+  ];
+}
+
 function axisNotes({ kind }: Slot, { axes }: Grid, units: UnitPrefs): Finding[] {
   const has = (name: FieldName) =>
     axes.some((axis) => axis.name === name || (isTemperature(axis.name) && isTemperature(name)));
@@ -214,6 +235,7 @@ export function reviewTable(
     ...reversedAxes(grid, modelled),
     ...emptyLines(grid, units),
     ...suspectCells({ grid, placeOf }, units),
+    ...shortEnvelope(slot, grid, units),
     ...axisNotes(slot, grid, units),
     ...findings,
   ];

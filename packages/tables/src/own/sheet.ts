@@ -48,9 +48,15 @@ export const quote = (text: string): string =>
   JSON.stringify(text.length > 40 ? `${text.slice(0, 40)}…` : text);
 
 const ALL_FIELDS = Object.keys(FIELDS) as FieldName[];
-/** A spreadsheet's #REF! or ##### stands where a figure should be, so it starts no remark. */
-const isRemark = (cells: string[]) =>
-  /^#(?!#+$|[A-Z/0]+[!?]$|N\/A$)/.test(cells.find(Boolean) ?? '');
+/** A spreadsheet's error in any language: #REF!, #NV or #####. */
+const ERROR_CELL = /^#[^\s\d:a-z-][^\s:a-z]+$/;
+
+/** An error stands where a figure should be, so a row that starts with one is no remark. */
+function isRemark(cells: string[]): boolean {
+  if (!cells.find(Boolean)?.startsWith('#')) return false;
+  const [first, second] = cells.filter(Boolean);
+  return !(ERROR_CELL.test(first!) && /\d/.test(second ?? ''));
+}
 
 const isFigures = (cells: string[]) =>
   cells.filter((cell) => /^[-−]?\d[\d\s.,]*$/.test(cell)).length > Math.max(1, cells.length / 2);
