@@ -178,6 +178,16 @@ describe('red flags', () => {
     expect(valueOf(partOf(refused, 'Normal cruise'), 'True airspeed')).toBeGreaterThan(200);
   });
 
+  it('include a one-engine ceiling below the terrain', () => {
+    const high = reportOf({
+      load: { ...plan.load, fuelLb: 3600 },
+      aircraft: { ...plan.aircraft, emptyWeightLb: 10_600 },
+      cruise: { ...plan.cruise, terrainFt: 25_000 },
+      choice: { altitudeFt: 27_000, steps: [] },
+    });
+    expect(redOf(high)).toContainEqual(expect.stringContaining('cannot stay above the terrain'));
+  });
+
   it('include fuel that runs out, and the loading is still checked', () => {
     const dry = reportOf({ load: { ...plan.load, fuelLb: 300 } });
     expect(dry.flags[0]).toMatchObject({ level: 'danger', code: 'reserve' });

@@ -97,7 +97,7 @@ function runwaySection(
       {
         ...facts.tables,
         airfield: { airport, runway, variationDeg },
-        ifRefused: 'danger',
+        ifRefused: kind === 'torque' ? 'caution' : 'danger',
         labels,
       },
     );
