@@ -103,10 +103,32 @@ test('an airport and a METAR fill a takeoff, and carry over to the landing', asy
   await ui.tap('Calculate');
   await expect(ui.figure('Headwind')).toContainText(/(9|10) kt/);
   await expect(ui.text(/exceeds/)).toBeHidden();
+  await expect(ui.field('Varying from')).toBeHidden();
+
+  await ui.tap('Forget this airport');
+  await expect(ui.field('Runway for landing')).toHaveValue('');
+  await ui.tap('Back');
+  await open(ui, 'Takeoff');
+  await expect(ui.field('Runway heading')).toHaveValue('');
+});
+
+test('a great circle runs between two airports', async ({ pilot, ui }) => {
+  await pilot.signIn();
+  await ui.tap('Calculators');
+  await open(ui, 'Great Circle');
+  for (const [end, code] of Object.entries({ Start: 'KTEB', End: 'KBOS' })) {
+    await ui.tap(`${end} airport`);
+    await ui.type('Airport code or name', code);
+    await ui.tap(new RegExp(`^${code}`));
+    await expect(ui.button(`${end}: ${code}`)).toBeVisible();
+  }
+  await ui.tap('Calculate');
+  await expect(ui.figure('Distance')).toContainText(/16[45] nm/);
+  await ui.type('End latitude', '40');
+  await expect(ui.button('End airport')).toBeVisible();
 });
 
 const FIELD = { 'Pressure altitude': '2000', OAT: '20' };
-const AIR = { 'Pressure altitude': '12000', OAT: '-5' };
 const Weight = '12000';
 const Speed = { 'Ground speed': '240' };
 
@@ -115,8 +137,8 @@ const TOUR = [
   ['Takeoff and Landing Card', { ...FIELD, Weight }, 'Return VREF', /\d kt/],
   ['Takeoff', {}, 'Field length', /0 ft/],
   ['What Can I Take?', {}, 'Maximum takeoff weight', '15,000 lb'],
-  ['Maximum Torque', AIR, 'Maximum torque', /\d %/],
-  ['Climb', { 'ISA deviation': '0' }, 'Time', /\d min/],
+  ['Maximum Torque', {}, 'Maximum torque', /\d %/],
+  ['Climb', { 'To altitude': '12000', 'ISA deviation': '0' }, 'Time', /\d min/],
   ['Normal Cruise', {}, 'True airspeed', /\d kt/],
   ['Maximum Cruise', {}, 'True airspeed', /\d kt/],
   ['Maximum Range Cruise', {}, 'True airspeed', /\d kt/],
@@ -137,7 +159,7 @@ const TOUR = [
     '51 ft',
   ],
   ['Pressure Altitude', {}, 'Pressure altitude', '−449 ft'],
-  ['ISA Deviation', { 'Pressure altitude': '28000', OAT: '-30' }, 'ISA deviation', '+10.5 °C'],
+  ['ISA Deviation', { 'Pressure altitude': '28000', 'ISA deviation': '10.5' }, 'OAT', '−30.0 °C'],
   ['Density Altitude', { OAT: '-5' }, 'Density altitude', '−3,044 ft'],
   ['CAS, TAS and Mach', { 'Calibrated airspeed': '195' }, 'True airspeed', '308 kt'],
   [

@@ -1,4 +1,4 @@
-import { fieldPressureAltitudeFt } from '@turboprop/aero';
+import { fieldPressureAltitudeFt, isaDeviationC } from '@turboprop/aero';
 import type { Airport, FieldConditions, Runway } from '@turboprop/domain';
 import { trueWindInputs } from './conditions/surface-wind.ts';
 import type { Calculator } from './core/calculator.ts';
@@ -11,6 +11,12 @@ import type { InputValues } from './core/input.ts';
  */
 export type Carried = InputValues;
 
+/** The ISA deviation that the altitude and OAT aloft come to. */
+function deviationAloft({ 'air.altitude': altitudeFt, 'air.oat': oatC }: Carried) {
+  const known = typeof altitudeFt === 'number' && typeof oatC === 'number';
+  return known ? isaDeviationC(altitudeFt, oatC) : undefined;
+}
+
 /** What the showing fields pass on. */
 export function carryFrom(
   calculator: Calculator,
@@ -18,37 +24,51 @@ export function carryFrom(
   inputs: InputValues,
 ): Carried {
   const carried: Carried = {};
-  for (const { carry, type, name } of showingFields(calculator, values)) {
-    if (carry) carried[carry] = type === 'either' ? values[name] : inputs[name];
+  for (const { carry, passesTo, type, name } of showingFields(calculator, values)) {
+    for (const key of passesTo ?? (carry ? [carry] : [])) {
+      carried[key] = type === 'either' ? values[name] : inputs[name];
+    }
   }
   const { elevationFt, altimeterInHg } = inputs;
   if (typeof elevationFt === 'number' && typeof altimeterInHg === 'number') {
     carried['field.altitude'] = fieldPressureAltitudeFt(elevationFt, altimeterInHg);
     carried['field.way'] = 'elevation';
   }
+  if ('air.oat' in carried) carried['air.isaDev'] = deviationAloft(carried);
   return carried;
 }
 
 /** The stored values that a calculator takes from what has been carried over. */
-export const carryInto = (calculator: Calculator, carried: Carried): InputValues =>
-  Object.fromEntries(
+export function carryInto(calculator: Calculator, carried: Carried): InputValues {
+  // An OAT belongs to the level that it was given for. At another, it is the deviation that holds.
+  const isaDevC = carried['air.isaDev'];
+  const stale = isaDevC !== undefined && isaDevC !== deviationAloft(carried);
+  const current: Carried = stale
+    ? { ...carried, 'air.way': 'isaDev', 'air.oat': undefined }
+    : carried;
+  return Object.fromEntries(
     everyField(calculator)
-      .filter(({ carry }) => carry !== undefined && carry in carried)
-      .map(({ name, carry }) => [name, carried[carry!]]),
+      .filter(({ carry }) => carry !== undefined && carry in current)
+      .map(({ name, carry }) => [name, current[carry!]]),
   );
+}
 
 /** What a calculator can be filled from. */
 export function fillSources(calculator: Calculator) {
-  const keys = everyField(calculator)
+  const names = everyField(calculator)
     .filter((field) => !(field.type === 'number' && field.ifCharted))
-    .map((field) => field.carry);
-  const runway = keys.includes('field.runwayHeadingDeg');
+    .map((field) => field.name);
+  const runway = names.includes('runwayHeadingDeg');
   return {
-    airport: runway || keys.includes('field.elevation'),
+    airport: runway || names.includes('elevationFt'),
     runway,
-    load: keys.includes('weight'),
+    load: names.includes('weightLb'),
+    places: names.includes('fromLat'),
   };
 }
+
+/** For a change of aircraft, whose weight is its own. */
+export const NO_WEIGHT: Carried = { weight: undefined, 'takeoff.weight': undefined };
 
 const atField = (values: InputValues): Carried =>
   Object.fromEntries(Object.entries(values).map(([name, value]) => [`field.${name}`, value]));

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { screen } from '@testing-library/react-native';
+import { screen, waitFor } from '@testing-library/react-native';
 import { loadBundledPerformance } from '@turboprop/bundled-data';
 import { calculate, CALCULATORS, createAircraft, formatCell } from '@turboprop/calculators';
 import { DISCLAIMER, EMPTY_LOAD, MODELLED_DATA, STORED_UNITS } from '@turboprop/domain';
@@ -103,4 +103,27 @@ test('a weight from the load sheet is saved, frozen, reopened and deleted', asyn
   await tap('Delete result');
   expect(await screen.findByText('Nothing saved yet')).toBeOnTheScreen();
   expect(await storedRecords().count('calculation')).toMatchObject({ data: 0 });
+});
+
+test("another aircraft does not inherit a load's weight, but keeps one typed for it", async () => {
+  const other = { ...aircraft, id: randomUUID(), name: 'Charter', variant: 'A' };
+  const loadSheet = { ...EMPTY_LOAD, id: randomUUID(), configId: aircraft.id, name: 'Solo' };
+  await renderApp({
+    path: 'calculators/stall',
+    records: { aircraft: [aircraft, other], loadSheet: [{ ...loadSheet, updatedAt }] },
+    settings: { activeConfigId: aircraft.id },
+  });
+  async function change(from, to) {
+    await tap(new RegExp(from));
+    await tap(new RegExp(to));
+    await screen.findByRole('button', { name: 'Calculate', disabled: false });
+  }
+  await tap('Fill from a load sheet');
+  await tap('Solo: Takeoff 8,500 lb');
+  await change('Trainer', 'Charter');
+  await waitFor(() => expect(screen.getByLabelText('Weight')).toHaveDisplayValue(''));
+
+  await type('Weight', '12000');
+  await change('Charter', 'Trainer');
+  expect(screen.getByLabelText('Weight')).toHaveDisplayValue('12000');
 });

@@ -1,5 +1,5 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Airfield, Carried } from '@turboprop/calculators';
+import { carryRunway, type Airfield, type Carried } from '@turboprop/calculators';
 import type { Variant } from '@turboprop/domain';
 import { sessionChanged } from './session-slice.ts';
 
@@ -7,6 +7,8 @@ import { sessionChanged } from './session-slice.ts';
 interface Conditions {
   carried: Carried;
   airfield?: Airfield;
+  /** The aircraft that the carried weights are for. */
+  configId?: string;
   /** For a pilot with no aircraft set up. */
   variant: Variant;
 }
@@ -21,13 +23,20 @@ export const conditionsSlice = createSlice({
       ...state,
       carried: { ...state.carried, ...payload },
     }),
-    airfieldChosen: (state, { payload }: PayloadAction<Airfield | undefined>) => ({
+    airfieldChosen: (state, { payload }: PayloadAction<Airfield>) => ({
       ...state,
       airfield: payload,
     }),
+    /** Its runway goes with it, or those figures would pass for another airport's. */
+    airfieldForgotten: ({ airfield, carried, ...rest }) => ({
+      ...rest,
+      carried: { ...carried, ...(airfield && carryRunway(undefined, carried['field.surface'])) },
+    }),
+    aircraftSeen: (state, { payload }: PayloadAction<string>) => ({ ...state, configId: payload }),
     variantChosen: (state, { payload }: PayloadAction<Variant>) => ({ ...state, variant: payload }),
   },
   extraReducers: (builder) => builder.addCase(sessionChanged, () => initialState),
 });
 
-export const { airfieldChosen, conditionsCarried, variantChosen } = conditionsSlice.actions;
+export const { aircraftSeen, airfieldChosen, airfieldForgotten, conditionsCarried, variantChosen } =
+  conditionsSlice.actions;

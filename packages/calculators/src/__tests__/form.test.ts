@@ -20,7 +20,8 @@ import {
 import { answer, BUNDLED, ORDINARY, run, shown } from './calculator-fixtures.ts';
 import saved from './fixtures/calculation-v1.json' with { type: 'json' };
 
-const { takeoff, landing, cruise, climb, holding, converter } = CALCULATORS;
+const { takeoff, landing, cruise, climb, descent, holding, torque, cabinAltitude, converter } =
+  CALCULATORS;
 const METRIC = { weight: 'kg', temperature: 'F', pressure: 'hPa', length: 'm' };
 const read = (calculator, typed, units = STORED_UNITS, filled = {}) =>
   readForm(calculator, { ...blankForm(calculator, units), ...typed }, units, filled);
@@ -113,7 +114,37 @@ describe('carrying over', () => {
 
   it('never takes the temperature aloft for that of the airfield', () => {
     const carried = carry(cruise, { pressureAltitudeFt: '24000', oatC: '-30', weightLb: '11000' });
-    expect(carryInto(takeoff, carried)).toEqual({ weightLb: 11_000, antiIce: false });
+    expect(carryInto(takeoff, carried)).toEqual({ antiIce: false });
+    expect(carryInto(torque, carried)).toEqual({ weightLb: 11_000, antiIce: false });
+  });
+
+  it('lets no other phase move the airfield or lighten the takeoff', () => {
+    const day = { pressureAltitudeFt: 7800, oatC: 25 };
+    const departure = carry(takeoff, { ...day, weightLb: '14000' });
+    expect(carryInto(climb, departure)).toMatchObject({ fromAltitudeFt: 7800, weightLb: 14_000 });
+    expect(carryInto(torque, departure)).toMatchObject(day);
+    const later = {
+      ...departure,
+      ...carry(landing, { ...day, weightLb: '11000' }),
+      ...carry(climb, { fromAltitudeFt: '0', weightLb: '13000' }),
+      ...carry(descent, { toAltitudeFt: '3000' }),
+      ...carry(torque, { pressureAltitudeFt: '20000', oatC: '-20' }),
+    };
+    expect(carryInto(takeoff, later)).toMatchObject({ ...day, weightLb: 14_000 });
+  });
+
+  it('keeps an OAT for its own level, and takes its ISA deviation to any other', () => {
+    const carried = carry(cruise, { pressureAltitudeFt: '10000', oatC: '5' });
+    const isaDevC = expect.closeTo(9.812);
+    expect(carryInto(holding, carried)).toMatchObject({ temperatureWay: 'oat', oatC: 5 });
+    expect(carryInto(climb, carried)).toMatchObject({ isaDevC });
+    const higher = { ...carried, ...carry(cabinAltitude, { pressureAltitudeFt: '28000' }) };
+    expect(carryInto(cruise, higher)).toMatchObject({
+      pressureAltitudeFt: 28_000,
+      temperatureWay: 'isaDev',
+      oatC: undefined,
+      isaDevC,
+    });
   });
 
   it('fills a runway and a report, blanking what the report lacks', () => {

@@ -207,7 +207,16 @@ describe('what can I take?', () => {
 
   it("does not move one runway's headwind to another, or an airport's runways to another place", () => {
     expect(takeoff({ headwindKt: 10 }, { airfield }).runwayEnds).toBeUndefined();
-    expect(takeoff({ pressureAltitudeFt: 7000 }, { airfield }).runwayEnds).toBeUndefined();
+    const elsewhere = takeoff({ pressureAltitudeFt: 7000 }, { airfield });
+    expect(elsewhere.runwayEnds).toBeUndefined();
+    expect(flagsOf(elsewhere).otherPlace).toBe('caution');
+  });
+
+  it('compares no runway ends in a wind that the form has not asked for', () => {
+    const day = { pressureAltitudeFt: 2000, oatC: 20 };
+    const ends = (inputs) => answer('maxLandingWeight', inputs, manual, { airfield }).runwayEnds;
+    expect(ends(day)).toBeUndefined();
+    expect(ends({ ...day, runwayLengthFt: 2500 })).toHaveLength(3);
   });
 
   it.each(['A', 'B'])(

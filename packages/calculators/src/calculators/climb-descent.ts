@@ -29,8 +29,12 @@ interface SegmentInputs {
 
 type End = 'from' | 'to';
 
-const altitude = (end: End, label: string, carry: string) =>
-  number(`${end}AltitudeFt`, label, 'altitude', { axis: 'pressureAltitudeFt', carry });
+const TOP = { carry: 'air.altitude' };
+/** It starts at the airfield, but any altitude may be typed, which says nothing of a runway. */
+const BOTTOM = { carry: 'field.altitude', passesTo: [] };
+
+const altitude = (end: End, label: string, carried: typeof TOP) =>
+  number(`${end}AltitudeFt`, label, 'altitude', { axis: 'pressureAltitudeFt', ...carried });
 
 const HEADWIND = number('headwindKt', 'Average headwind', 'speed', {
   default: 0,
@@ -145,8 +149,8 @@ export const climb: AircraftCalculator<SegmentInputs & { weightLb: number }> = {
   form: [
     group(
       'Pressure altitude',
-      altitude('from', 'From altitude', 'field.altitude'),
-      altitude('to', 'To altitude', 'air.altitude'),
+      altitude('from', 'From altitude', BOTTOM),
+      altitude('to', 'To altitude', TOP),
     ),
     group(
       'Air',
@@ -188,8 +192,8 @@ export const descent: AircraftCalculator<SegmentInputs> = {
   form: [
     group(
       'Pressure altitude',
-      altitude('from', 'From altitude', 'air.altitude'),
-      altitude('to', 'To altitude', 'field.altitude'),
+      altitude('from', 'From altitude', TOP),
+      altitude('to', 'To altitude', BOTTOM),
     ),
     group('Air', { ...ISA_DEVIATION, default: 0 }, HEADWIND),
     group('Aircraft', WEIGHT_IF_CHARTED, ANTI_ICE),

@@ -26,7 +26,8 @@ const solveFor =
     if (!limit.success) return limit;
     const { maxWeightLb, limitedBy, section } = limit.data;
     const required = requiredFt(sheet.aside(), runway, maxWeightLb);
-    const flapsMatter = use === 'takeoff' || runway.availableFt !== undefined;
+    // With no length, a landing's form has not asked for the flaps, the wind or the surface.
+    const runwayMatters = use === 'takeoff' || runway.availableFt !== undefined;
     const other = { ...runway, flaps: otherFlaps(runway) };
     const otherLabel = `Heaviest, ${FLAP_WORDS[other.flaps]}`;
     const alternative = {
@@ -45,10 +46,10 @@ const solveFor =
         : undefined,
       sections: [
         section,
-        ...(flapsMatter ? [alternative, { title: 'Wind', rows: windRows(runway) }] : []),
+        ...(runwayMatters ? [alternative, { title: 'Wind', rows: windRows(runway) }] : []),
         airSection(runway),
       ],
-      runwayEnds: runwayEnds(sheet, inputs, runway, airfield),
+      runwayEnds: runwayMatters ? runwayEnds(sheet, inputs, runway, airfield) : undefined,
     });
   };
 

@@ -1,10 +1,10 @@
 import { ok } from '@turboprop/domain';
 import { ANTI_ICE, checkTakeoffWeight, WEIGHT } from '../conditions/aircraft.ts';
-import { AIR_OAT, ISA_DEVIATION } from '../conditions/atmosphere.ts';
+import { ISA_DEVIATION } from '../conditions/atmosphere.ts';
 import { figure, row, type Level, type Row } from '../core/answer.ts';
 import type { AircraftCalculator } from '../core/calculator.ts';
 import { FIGURE } from '../core/figures.ts';
-import { group, number } from '../core/input.ts';
+import { group, ifCharted, number } from '../core/input.ts';
 import type { Worksheet } from '../core/worksheet.ts';
 
 const MOUNTAIN_CLEARANCE_FT = 2000;
@@ -39,13 +39,7 @@ export const singleEngineCeiling: AircraftCalculator<CeilingInputs> = {
   group: 'enRoute',
   tables: ['singleEngineCeiling'],
   form: [
-    group('Air', ISA_DEVIATION, {
-      ...AIR_OAT,
-      label: 'OAT at the ceiling',
-      optional: true,
-      ifCharted: true,
-      carry: undefined,
-    }),
+    group('Air', ISA_DEVIATION, ifCharted(number('oatC', 'OAT at the ceiling', 'temperature'))),
     group('Aircraft', WEIGHT, ANTI_ICE),
     group(
       'Terrain',

@@ -5,7 +5,7 @@ import { AIR_ALTITUDE, AIR_OAT, type Air } from '../conditions/atmosphere.ts';
 import { figure, row } from '../core/answer.ts';
 import type { AircraftCalculator } from '../core/calculator.ts';
 import { FIGURE, NOT_CHARTED } from '../core/figures.ts';
-import { choice, group, number } from '../core/input.ts';
+import { choice, group, ifCharted, number } from '../core/input.ts';
 
 const STEEPEST_DEG = 60;
 const COMPARED_BANKS_DEG = [0, 30, 45, STEEPEST_DEG];
@@ -28,10 +28,7 @@ export const stall: AircraftCalculator<StallInputs> = {
       choice('flaps', 'Flaps', FLAP_LABELS),
       number('bankDeg', 'Bank', 'angle', { default: 0, hint: `Chart 0° to ${STEEPEST_DEG}°` }),
     ),
-    group(
-      'Air',
-      ...[AIR_ALTITUDE, AIR_OAT].map((input) => ({ ...input, optional: true, ifCharted: true })),
-    ),
+    group('Air', ifCharted(AIR_ALTITUDE), ifCharted(AIR_OAT)),
   ],
   solve({ flaps, bankDeg, ...conditions }, sheet) {
     if (bankDeg < 0 || bankDeg > STEEPEST_DEG) {

@@ -1,5 +1,5 @@
 import { ok, outsideChart, type Refusal, type Result } from '@turboprop/domain';
-import { ANTI_ICE, FLAP_WORDS, TAKEOFF_FLAPS, WEIGHT } from '../conditions/aircraft.ts';
+import { ANTI_ICE, FLAP_WORDS, TAKEOFF_FLAPS, TAKEOFF_WEIGHT } from '../conditions/aircraft.ts';
 import { airSection, fieldGroup } from '../conditions/atmosphere.ts';
 import { lengthInput, runwayGroups } from '../conditions/runway.ts';
 import { windRows } from '../conditions/surface-wind.ts';
@@ -75,7 +75,7 @@ export const takeoff: AircraftCalculator<RunwayCaseInputs & { weightLb: number }
   tables: ['takeoff', 'takeoffSpeeds', 'takeoffSlope', 'takeoffWind'],
   form: [
     fieldGroup(),
-    group('Aircraft', WEIGHT, TAKEOFF_FLAPS, ANTI_ICE),
+    group('Aircraft', TAKEOFF_WEIGHT, TAKEOFF_FLAPS, ANTI_ICE),
     ...runwayGroups([lengthInput('takeoff')]),
   ],
   solve(inputs, sheet, airfield): Result<Findings> {

@@ -10,6 +10,9 @@ import {
   airOf,
   airOutputs,
   airSection,
+  FIELD_ALTITUDE,
+  FIELD_OAT,
+  ISA_DEVIATION,
   type AirInputs,
 } from '../conditions/atmosphere.ts';
 import { figure, row, type Row } from '../core/answer.ts';
@@ -44,7 +47,12 @@ export const torque: AircraftCalculator<TorqueInputs> = {
   group: 'takeoff',
   tables: ['torque'],
   form: [
-    airGroup(),
+    // It opens on the takeoff rating, so it starts from the airfield, but it may be used aloft.
+    airGroup(
+      { ...FIELD_ALTITUDE, passesTo: [] },
+      { ...FIELD_OAT, passesTo: [] },
+      { ...ISA_DEVIATION, carry: undefined },
+    ),
     group(
       'Aircraft',
       choice('rating', 'Rating', RATINGS, { default: 'takeoff' }),

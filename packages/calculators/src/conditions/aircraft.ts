@@ -1,12 +1,18 @@
 import { isaDeviationC } from '@turboprop/aero';
 import { asShown, type Figure } from '../core/answer.ts';
 import { FIGURE } from '../core/figures.ts';
-import { choice, number, toggle } from '../core/input.ts';
+import { choice, ifCharted, number, toggle } from '../core/input.ts';
 import type { Worksheet } from '../core/worksheet.ts';
 import type { Air } from './atmosphere.ts';
 
 export const WEIGHT = number('weightLb', 'Weight', 'weight', { positive: true, carry: 'weight' });
-export const WEIGHT_IF_CHARTED = { ...WEIGHT, optional: true, ifCharted: true };
+/** A takeoff never starts from the lighter weight of a later phase. */
+export const TAKEOFF_WEIGHT = {
+  ...WEIGHT,
+  carry: 'takeoff.weight',
+  passesTo: ['takeoff.weight', 'weight'],
+};
+export const WEIGHT_IF_CHARTED = ifCharted(WEIGHT);
 export const ANTI_ICE = toggle('antiIce', 'Engine anti-ice', { carry: 'antiIce' });
 
 export const FLAP_LABELS = { up: 'Up', approach: 'Approach', down: 'Down' };

@@ -57,7 +57,7 @@ export const airGroup = (altitude = AIR_ALTITUDE, oat = AIR_OAT, isaDev = ISA_DE
       'temperatureWay',
       'Temperature given as',
       { oat: ['OAT', oat], isaDev: ['ISA deviation', isaDev] },
-      { carry: 'air.way' },
+      { carry: isaDev.carry && 'air.way' },
     ),
   );
 

@@ -45,6 +45,11 @@ function isAt({ elevationFt, pressureAltitudeFt }: InputValues, airfield?: Airfi
   return Math.abs(typedFt - fieldFt) <= SAME_FIELD_FT;
 }
 
+function noteOtherPlace({ airport }: Airfield, notes: Notes): void {
+  const message = `This altitude is not that of ${airport.icao}: check the figures filled in from it.`;
+  notes.flag('caution', 'otherPlace', message);
+}
+
 /** Names the airport, and labels what its data only estimates for as long as that is in use. */
 function noteAirfield({ airport, runway }: Airfield, values: InputValues, notes: Notes): Row {
   if (!runway || !('runwayNorth' in values || 'surface' in values)) {
@@ -73,11 +78,13 @@ export function calculate(
   const checked = values as never;
 
   const trail: Trail = { flags: [], sources: new Set(), working: explain ? [] : undefined };
-  if (!usesAircraft(calculator)) trail.sources.add(calculator.source);
+  const notes = createNotes(trail, units);
+  if (!usesAircraft(calculator)) notes.cite(calculator.source);
   const airfield = isAt(values, options.airfield) ? options.airfield : undefined;
-  const filledFrom = airfield ? [noteAirfield(airfield, values, createNotes(trail, units))] : [];
+  if (options.airfield && !airfield) noteOtherPlace(options.airfield, notes);
+  const filledFrom = airfield ? [noteAirfield(airfield, values, notes)] : [];
   const findings = !usesAircraft(calculator)
-    ? calculator.solve(checked, createNotes(trail, units))
+    ? calculator.solve(checked, notes)
     : performance
       ? calculator.solve(checked, createWorksheet(performance, trail, units), airfield)
       : NEEDS_VARIANT;

@@ -14,6 +14,8 @@ interface BaseInput {
   when?: Applies;
   /** Inputs that share this key carry over from one calculator to the next. */
   carry?: string;
+  /** The keys that it passes its value to, where these are not just the one that it starts from. */
+  passesTo?: string[];
 }
 
 export interface NumberInput extends BaseInput {
@@ -81,6 +83,13 @@ export const number = (
   quantity: Quantity,
   rest?: Rest<NumberInput>,
 ): NumberInput => ({ type: 'number', name, label, quantity, ...rest });
+
+export const ifCharted = (input: NumberInput): NumberInput => ({
+  ...input,
+  optional: true,
+  ifCharted: true,
+  passesTo: [],
+});
 
 export const choice = (
   name: string,

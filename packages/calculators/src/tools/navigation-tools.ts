@@ -214,7 +214,7 @@ export const greatCircle: Tool<Record<`${'from' | 'to'}${'Lat' | 'Lon'}`, number
   source: 'A spherical Earth of mean radius',
   kind: 'greatCircle',
   title: 'Great Circle',
-  summary: 'The distance and true course between two points',
+  summary: 'The distance and true course between two airports or points',
   form: [place('from', 'Start'), place('to', 'End')],
   solve({ fromLat, fromLon, toLat, toLon }, notes) {
     const [from, to] = [

@@ -22,7 +22,7 @@ import { showToast } from '../../../components/toast.tsx';
 import { useAccount } from '../../../hooks/use-account.tsx';
 import { useUnits } from '../../../hooks/use-settings.ts';
 import { useTask } from '../../../hooks/use-task.ts';
-import { airfieldChosen } from '../../../store/conditions-slice.ts';
+import { airfieldForgotten } from '../../../store/conditions-slice.ts';
 import { useAppDispatch, useAppSelector } from '../../../store/store.ts';
 import { SPACE } from '../../../theme/theme.ts';
 import { AnswerView } from '../answer/answer-view.tsx';
@@ -66,6 +66,7 @@ export function CalculatorForm({ calculator, mode, reopened, aircraft }: Calcula
     calculator,
     preset: reopened ? withWays(calculator, reopened.inputs as InputValues) : mode ? { mode } : {},
     isolated: Boolean(reopened),
+    configId,
     onSubmit: () => setRequest({ values, context }),
   });
   const values: FormValues = form.formik.values;
@@ -86,7 +87,7 @@ export function CalculatorForm({ calculator, mode, reopened, aircraft }: Calcula
   const isReopened = Boolean(reopened);
   useEffect(() => {
     // A saved calculation has nothing to do with the airport that was last chosen.
-    if (isReopened) dispatch(airfieldChosen(undefined));
+    if (isReopened) dispatch(airfieldForgotten());
   }, [dispatch, isReopened]);
 
   const [suggested, setSuggested] = useState(isReopened);

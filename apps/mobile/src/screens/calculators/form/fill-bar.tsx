@@ -16,13 +16,14 @@ import { FlagList } from '../../../components/banner.tsx';
 import { Choice } from '../../../components/choice.tsx';
 import { Card, Grow, Row, SectionLabel, Stack } from '../../../components/layout.tsx';
 import { Words } from '../../../components/words.tsx';
-import { airfieldChosen } from '../../../store/conditions-slice.ts';
+import { airfieldChosen, airfieldForgotten } from '../../../store/conditions-slice.ts';
 import { useAppDispatch, useAppStore } from '../../../store/store.ts';
 import { AirportSheet } from '../../airports/airport-sheet.tsx';
 import type { AircraftState } from './aircraft-in-view.tsx';
 import { LoadSheetPicker } from './load-sheet-picker.tsx';
 import { describeMetar, servesAirport } from './metar-notes.ts';
 import { MetarSheet } from './metar-sheet.tsx';
+import { PlaceFill } from './place-fill.tsx';
 import type { CalculatorFormState } from './use-calculator-form.ts';
 
 interface FillBarProps {
@@ -47,6 +48,7 @@ export function FillBar({ calculator, form, airfield, aircraft }: FillBarProps) 
       config: aircraft.config,
       airframe: loaded.data.airframe,
     };
+  if (sources.places) return <PlaceFill form={form} />;
   if (!sources.airport && !loadOf) return null;
 
   const runwayFields = (runway?: Runway) =>
@@ -66,6 +68,12 @@ export function FillBar({ calculator, form, airfield, aircraft }: FillBarProps) 
       ...(keepRunway ? {} : runwayFields()),
       ...carryAirport(airport, variationDeg),
     });
+  }
+
+  function forgetAirport() {
+    dispatch(airfieldForgotten());
+    setMetarNotes([]);
+    form.fill(runwayFields());
   }
 
   function chooseRunway(runway: Runway) {
@@ -101,11 +109,7 @@ export function FillBar({ calculator, form, airfield, aircraft }: FillBarProps) 
             <Grow>
               <Words size="strong">{`${airfield.airport.icao} ${airfield.airport.name}`}</Words>
             </Grow>
-            <IconAction
-              label="Forget this airport"
-              icon="close"
-              onPress={() => dispatch(airfieldChosen(undefined))}
-            />
+            <IconAction label="Forget this airport" icon="close" onPress={forgetAirport} />
           </Row>
           {sources.runway && (
             <Choice
@@ -123,7 +127,11 @@ export function FillBar({ calculator, form, airfield, aircraft }: FillBarProps) 
       )}
       {open === 'metar' && <MetarSheet onRead={takeMetar} onClose={close} />}
       {open === 'load' && loadOf && (
-        <LoadSheetPicker {...loadOf} onPick={(weight) => form.fill({ weight })} onClose={close} />
+        <LoadSheetPicker
+          {...loadOf}
+          onPick={(weightLb) => form.put({ weightLb })}
+          onClose={close}
+        />
       )}
     </Stack>
   );

@@ -13,7 +13,7 @@ import {
 } from '@turboprop/calculators';
 import type { Failure } from '@turboprop/domain';
 import type { Performance } from '@turboprop/tables';
-import type { ReactNode, Ref } from 'react';
+import { useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Choice, Toggle } from '../../../components/choice.tsx';
 import { Row, Section } from '../../../components/layout.tsx';
@@ -42,13 +42,15 @@ export function InputFields(props: InputFieldsProps) {
   const { calculator, group, form, performance, refusal, onSubmit, ref } = props;
   const units = useUnits();
   const { values, touched, submitCount, setFieldValue, setFieldTouched } = form.formik;
+  // A rare field must not vanish under the pilot who is clearing it.
+  const [editedRare, setEditedRare] = useState(false);
 
   function numberField(input: NumberInput): ReactNode {
     const { name, label } = input;
     const text = String(values[name] ?? '');
     const range = chartedRange(calculator, input, form.inputs, performance);
     const refused = inputAtFault(refusal) === name ? refusal : undefined;
-    if (input.rare && text === '' && !touched[name] && !refused) return null;
+    if (input.rare && text === '' && !editedRare && !refused) return null;
     if (input.ifCharted && !range && !form.errors[name]) return null;
     const charted = range && describeRange(input, range, units);
     // A blank field is an error only once the pilot has asked for the answer.
@@ -66,7 +68,7 @@ export function InputFields(props: InputFieldsProps) {
         }
         value={text}
         onChangeText={(typed) => void setFieldValue(name, typed)}
-        onFocus={() => input.rare && void setFieldTouched(name)}
+        onFocus={() => input.rare && setEditedRare(true)}
         onBlur={() => void setFieldTouched(name)}
         onSubmitEditing={onSubmit}
       />

@@ -2,6 +2,7 @@ import {
   blankForm,
   carryFrom,
   carryInto,
+  NO_WEIGHT,
   readForm,
   toForm,
   type Calculator,
@@ -12,7 +13,7 @@ import {
 import { useFormik } from 'formik';
 import { useEffect, useMemo, useState } from 'react';
 import { useUnits } from '../../../hooks/use-settings.ts';
-import { conditionsCarried } from '../../../store/conditions-slice.ts';
+import { aircraftSeen, conditionsCarried } from '../../../store/conditions-slice.ts';
 import { useAppStore } from '../../../store/store.ts';
 
 interface Options {
@@ -21,11 +22,13 @@ interface Options {
   preset: InputValues;
   /** Starts from the preset alone. */
   isolated: boolean;
+  /** The pilot's aircraft that is in view. */
+  configId?: string;
   onSubmit: () => void;
 }
 
 /** The form of any calculator. It starts from the conditions carried over, and passes its own on. */
-export function useCalculatorForm({ calculator, preset, isolated, onSubmit }: Options) {
+export function useCalculatorForm({ calculator, preset, isolated, configId, onSubmit }: Options) {
   const store = useAppStore();
   const units = useUnits();
   const [filled, setFilled] = useState<InputValues>(() => ({
@@ -50,10 +53,22 @@ export function useCalculatorForm({ calculator, preset, isolated, onSubmit }: Op
     [calculator, values, units, filled],
   );
 
+  useEffect(() => {
+    const before = store.getState().conditions.configId;
+    if (configId === undefined || configId === before) return;
+    store.dispatch(aircraftSeen(configId));
+    if (before === undefined) return;
+    // A weight that was carried over or taken from a load is the other aircraft's. One typed here stays.
+    store.dispatch(conditionsCarried(NO_WEIGHT));
+    if (!isolated && inputs.weightLb && inputs.weightLb === filled.weightLb) {
+      put({ weightLb: undefined });
+    }
+  });
+
   const used = values !== initialValues || formik.submitCount > 0;
   useEffect(() => {
     if (used) store.dispatch(conditionsCarried(carryFrom(calculator, values, inputs)));
-  }, [used, store, calculator, values, inputs]);
+  }, [used, store, calculator, values, inputs, configId]);
 
   function put(stored: InputValues) {
     setFilled((before) => ({ ...before, ...stored }));
