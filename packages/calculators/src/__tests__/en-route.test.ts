@@ -66,6 +66,7 @@ describe('climb and descent', () => {
     const { isaDevC: _, ...bare } = CLIMB;
     expect(run('climb', { ...bare, toOatC }, manual).error.field).toBe('isaDevC');
     expect(run('climb', { ...bare, toOatC, fromOatC: 7 }, manual).success).toBe(true);
+    expect(run('climb', { ...CLIMB, toOatC: 30 }, manual).error.input).toBe('toOatC');
   });
 
   it('refuses a climb that goes down, a descent that goes up, and flying backward', () => {
@@ -106,6 +107,16 @@ describe('cruise', () => {
   it('is red where a chart runs past the temperature limit', () => {
     const hot = { ...CRUISE, pressureAltitudeFt: 26_000, isaDevC: 32 };
     expect(flagsOf(answer('cruise', hot, manual)).tooHot).toBe('danger');
+  });
+
+  it('is red above MMO, but not where a table is held to it', () => {
+    const cold = { pressureAltitudeFt: 28_875, isaDevC: -40, weightLb: 8400, mode: 'max' };
+    const held = answer('cruise', cold, BUNDLED.B);
+    expect(held.outputs.mach).toBeCloseTo(0.52, 3);
+    expect(flagsOf(held)).toEqual({});
+    const cells = () => ({ tasKt: 360, iasKt: 250, torquePct: 80, fuelFlowLbPerHr: 600 });
+    const fast = withTables(table('cruise', { mode: 'normal', antiIce }, AIR, cells));
+    expect(flagsOf(answer('cruise', CRUISE, fast)).overspeed).toBe('danger');
   });
 
   it('ends a modelled table at the ceiling', () => {

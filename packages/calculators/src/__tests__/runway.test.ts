@@ -73,6 +73,19 @@ describe('takeoff', () => {
     );
   });
 
+  it('shows the sum behind each wind component', () => {
+    const wind = { runwayHeadingDeg: 80, runwayNorth: 'true', variationDeg: -10, windKt: 6 };
+    const sum = (windDirDeg) =>
+      takeoff({ ...wind, windDirDeg, gustKt: 9 }, { explain: true }).working[0].text.split('\n');
+    expect(sum(120).slice(0, 4)).toEqual([
+      'With the variation, the runway heading is 90° magnetic, as the wind is.',
+      'The wind is 30° off the runway heading.',
+      'Headwind = 6.0 kt × cos 30° = 5.2 kt',
+      'Crosswind = 9.0 kt × sin 30° = 4.5 kt',
+    ]);
+    expect(sum(330)[2]).toBe('Tailwind = 9.0 kt × cos 60° = 4.5 kt');
+  });
+
   it('builds the working only on request, and names every source', () => {
     expect(takeoff().working).toBeUndefined();
     expect(takeoff().sources).toEqual(['Test manual', 'Modelled data, not from a flight manual']);
@@ -162,6 +175,11 @@ describe('what can I take?', () => {
       'Distance, 5 °C hotter': '3,700 ft',
       'Distance, 5 kt more tailwind': '3,700 ft',
     });
+  });
+
+  it("finds a hottest day that is barely above the chart's coldest", () => {
+    const result = takeoff({ oatC: 0, runwayLengthFt: 3201 });
+    expect(shown(result)['Hottest OAT at this weight']).toBe('0 °C');
   });
 
   it('says when no charted weight fits', () => {

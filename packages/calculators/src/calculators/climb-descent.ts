@@ -54,10 +54,15 @@ function readEnd(kind: 'climb' | 'descent', end: End, inputs: SegmentInputs, she
   const air = airAt(end, inputs);
   const read = readAloft(sheet, kind, inputs, { ...air, weightLb: inputs.weightLb });
   if (read.success) checkOperatingLimits(sheet, air);
-  else if (read.error.kind === 'outsideChart' && read.error.input === 'pressureAltitudeFt') {
-    return fail({ ...read.error, input: `${end}AltitudeFt` });
-  }
-  return read;
+  if (read.success || read.error.kind !== 'outsideChart') return read;
+  const temperature = inputs[`${end}OatC`] === undefined ? 'isaDevC' : `${end}OatC`;
+  const fields: Record<string, string> = {
+    pressureAltitudeFt: `${end}AltitudeFt`,
+    isaDevC: temperature,
+    oatC: temperature,
+  };
+  const { input } = read.error;
+  return fail({ ...read.error, input: input && (fields[input] ?? input) });
 }
 
 /** The tables are cumulative, so a segment is its top less its bottom. */

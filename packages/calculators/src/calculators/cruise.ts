@@ -5,7 +5,6 @@ import {
   checkIcingSpeed,
   checkOperatingLimits,
   checkTakeoffWeight,
-  exceeds,
   WEIGHT,
 } from '../conditions/aircraft.ts';
 import {
@@ -29,6 +28,9 @@ const MODES: Record<CruiseMode, string> = {
   singleEngine: 'One engine',
 };
 
+/** A table that is held to a limiting speed can still print it this much higher. */
+const TABLE_ROUNDING_KT = 0.5;
+
 const nmPer100Lb = (cruise: { tasKt: number; fuelFlowLbPerHr: number }) =>
   (100 * cruise.tasKt) / cruise.fuelFlowLbPerHr;
 
@@ -51,14 +53,15 @@ export const cruise: AircraftCalculator<CruiseInputs> = {
     const read = readAloft(sheet, 'cruise', inputs, conditions);
     if (!read.success) return read;
     const { tasKt, iasKt, torquePct, fuelFlowLbPerHr } = read.data;
-    const mach = tasKt / speedOfSoundKt(air.oatC);
+    const soundKt = speedOfSoundKt(air.oatC);
+    const mach = tasKt / soundKt;
     const perEngine = fuelFlowLbPerHr / (mode === 'singleEngine' ? 1 : 2);
 
     checkTakeoffWeight(sheet, weightLb);
     checkOperatingLimits(sheet, air);
     checkIcingSpeed(sheet, iasKt, antiIce);
     const { vmoKt, mmo } = sheet.airframe.speeds;
-    if (exceeds(iasKt, vmoKt) || exceeds(mach, mmo)) {
+    if (iasKt > vmoKt + TABLE_ROUNDING_KT || tasKt > mmo * soundKt + TABLE_ROUNDING_KT) {
       sheet.flag('danger', 'overspeed', `Faster than VMO ${vmoKt} kt or MMO ${mmo}: reduce power.`);
     }
 

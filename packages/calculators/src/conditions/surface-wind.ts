@@ -1,6 +1,6 @@
-import { planningWind, type SurfaceWind } from '@turboprop/aero';
+import { planningWind, wrapDeg, wrapSignedDeg, type SurfaceWind } from '@turboprop/aero';
 import { invalid, ok, type Result } from '@turboprop/domain';
-import { figure, row, type Row } from '../core/answer.ts';
+import { decimalsOf, figure, row, type Row } from '../core/answer.ts';
 import { choice, number, toggle, type Input, type InputValues } from '../core/input.ts';
 import type { Notes } from '../core/worksheet.ts';
 
@@ -80,8 +80,36 @@ export function headingAsWind(inputs: WindByDirection): number {
   return runwayHeadingDeg + (windNorth === 'true' ? variationDeg : -variationDeg);
 }
 
-/** Trigonometry leaves dust on a wind square to the runway, which must not read as a tailwind. */
-const tidy = (kt: number): number => Number(kt.toFixed(9)) + 0;
+/** The sum behind the components, with figures fine enough to carry into the wind table. */
+function explainWind(inputs: WindByDirection, wind: Required<RunwayWind>, notes: Notes): string {
+  const { windDirDeg = 0, windKt, gustKt, windNorth, runwayNorth, windVariable } = inputs;
+  const fine = (kt: number) => notes.show(figure(Math.abs(kt), 'speed', { digits: 1 }));
+  const degrees = (deg: number) => notes.show(figure(deg, 'angle', { digits: decimalsOf(deg, 1) }));
+  const [along, across] = [wind.headwindKt, wind.crosswindKt].map(fine);
+  const alongName = wind.headwindKt < 0 ? 'Tailwind' : 'Headwind';
+  const headingDeg = wrapDeg(headingAsWind(inputs));
+  const offDeg = Math.abs(wrapSignedDeg(windDirDeg - headingDeg));
+  const peak = fine(gustKt ?? windKt);
+  const sums =
+    windVariable || inputs.sectorFromDeg !== undefined
+      ? [`From its worst directions: ${alongName.toLowerCase()} ${along}, crosswind ${across}.`]
+      : [
+          `The wind is ${degrees(offDeg)} off the runway heading.`,
+          wind.headwindKt < 0
+            ? `Tailwind = ${peak} × cos ${degrees(180 - offDeg)} = ${along}`
+            : `Headwind = ${fine(windKt)} × cos ${degrees(offDeg)} = ${along}`,
+          `Crosswind = ${peak} × sin ${degrees(offDeg)} = ${across}`,
+        ];
+  return [
+    runwayNorth !== windNorth &&
+      !windVariable &&
+      `With the variation, the runway heading is ${degrees(headingDeg)} ${windNorth}, as the wind is.`,
+    ...sums,
+    gustKt !== undefined && 'The gust counts for tailwind and crosswind, never for headwind.',
+  ]
+    .filter(Boolean)
+    .join('\n');
+}
 
 export function runwayWindOf(inputs: WindByDirection, notes: Notes): Result<Required<RunwayWind>> {
   const { windDirDeg, windKt, gustKt, sectorFromDeg: from, sectorToDeg: to } = inputs;
@@ -93,31 +121,16 @@ export function runwayWindOf(inputs: WindByDirection, notes: Notes): Result<Requ
     return invalid('A varying wind needs both of its directions', missing);
   }
   const variable = inputs.windVariable || windDirDeg === undefined;
-  const components = planningWind(headingAsWind(inputs), {
+  const wind = planningWind(headingAsWind(inputs), {
     windDirDeg: variable ? 'VRB' : windDirDeg,
     windKt,
     gustKt,
     sectorDeg: from === undefined || to === undefined ? undefined : [from, to],
   });
-  const wind = {
-    headwindKt: tidy(components.headwindKt),
-    crosswindKt: tidy(components.crosswindKt),
-  };
   if (variable && (gustKt ?? windKt) > 0) {
     notes.flag('note', 'variableWind', 'A variable wind is taken as a full tailwind.');
   }
-  notes.step('Wind components', () =>
-    [
-      `${describeWind(wind, notes)}.`,
-      inputs.runwayNorth !== inputs.windNorth &&
-        !variable &&
-        `The variation puts the runway heading and the wind on the same north.`,
-      gustKt !== undefined && 'The gust counts for tailwind and crosswind, never for headwind.',
-      from !== undefined && 'The worst direction of the varying wind is used.',
-    ]
-      .filter(Boolean)
-      .join(' '),
-  );
+  notes.step('Wind components', () => explainWind(inputs, wind, notes));
   return ok(wind);
 }
 

@@ -138,8 +138,15 @@ export function landingDistances(sheet: Worksheet, runway: RunwayCase, weightLb:
       : level.data.groundRollFt * (distanceFt / level.data.distanceFt);
   if (addedFt !== 0) {
     sheet.step('Ground roll', () => {
-      const how = addedFt > 0 ? 'takes the whole increase' : 'shortens in the same proportion';
-      return `The ground roll ${how}: ${sheet.show(figure(groundRollFt, 'runwayLength'))}.`;
+      const [roll, before, after, result] = [
+        level.data.groundRollFt,
+        level.data.distanceFt,
+        distanceFt,
+        groundRollFt,
+      ].map((ft) => sheet.show(figure(ft, 'runwayLength')));
+      return addedFt > 0
+        ? `It takes the whole increase: ${roll} + ${after} − ${before} = ${result}`
+        : `It shortens in proportion: ${roll} × ${after} ÷ ${before} = ${result}`;
     });
   }
   return ok({ distanceFt, groundRollFt });

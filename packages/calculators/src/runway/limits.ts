@@ -107,9 +107,9 @@ function highest(
   return named ? ok({ value: null, by: named }) : (above as Refusal);
 }
 
-function lightestChartedLb(sheet: Worksheet, runway: RunwayCase): number {
+function lowestCharted(sheet: Worksheet, runway: RunwayCase, name: 'weightLb' | 'oatC') {
   const { axes } = sheet.performance.chart(runway.use, runway).table;
-  return axes.find((axis) => axis.name === 'weightLb')?.values[0] ?? structuralLb(sheet, runway);
+  return axes.find((axis) => axis.name === name)?.values[0];
 }
 
 /** The heaviest weight that meets the requirements, and the limit that sets it. */
@@ -119,14 +119,15 @@ export function heaviest(
   requirements: readonly Requirement[] = requirementsOf(runway),
 ): Result<Limit> {
   const aside = sheet.aside();
+  const mostLb = structuralLb(sheet, runway);
   return highest(
-    [lightestChartedLb(sheet, runway), structuralLb(sheet, runway)],
+    [lowestCharted(sheet, runway, 'weightLb') ?? mostLb, mostLb],
     'structural',
     (weightLb) => obstacleOf(aside, runway, weightLb, requirements),
   );
 }
 
-/** Below any runway chart. */
+/** Below any runway chart, for one that is drawn by ISA deviation. */
 const COLDEST_C = -60;
 
 /** The highest OAT at which this weight meets every requirement, and the limit that sets it. */
@@ -136,7 +137,8 @@ export function hottest(sheet: Worksheet, runway: RunwayCase, weightLb: number):
   const { pressureAltitudeFt } = runway;
   const limitC = isaTempC(pressureAltitudeFt) + isaLimitC(sheet, pressureAltitudeFt);
   const requirements = requirementsOf(runway);
-  return highest([COLDEST_C, limitC], 'temperature', (oatC) =>
+  const coldestC = lowestCharted(sheet, runway, 'oatC') ?? COLDEST_C;
+  return highest([coldestC, limitC], 'temperature', (oatC) =>
     obstacleOf(aside, { ...runway, oatC }, weightLb, requirements),
   );
 }

@@ -1,6 +1,7 @@
 import { formatNumber, formatQuantity, quantityParts, scaleOf } from '@turboprop/aero';
 import { COLUMNS, sourceLabel, type ColumnName, type TableWorking } from '@turboprop/tables';
 import { useState } from 'react';
+import { Action } from '../../../components/action.tsx';
 import { Choice } from '../../../components/choice.tsx';
 import { DataTable } from '../../../components/data-table.tsx';
 import { Fact } from '../../../components/figures.tsx';
@@ -8,11 +9,15 @@ import { Words } from '../../../components/words.tsx';
 import { useUnits } from '../../../hooks/use-settings.ts';
 import { CurveChart } from './curve-chart.tsx';
 
+/** A correction can rest on 32 cells, which would bury the steps after it. */
+const CELLS_SHOWN = 8;
+
 /** One look-up: where the inputs fall, the cells around them, and the curve with the point on it. */
 export function TableStep({ working }: { working: TableWorking }) {
   const { source, conditions, notes, axes, outputs, corners, curve } = working;
   const units = useUnits();
   const [shown, setShown] = useState(outputs.findIndex(({ name }) => name === curve.output));
+  const [cellsOpen, setCellsOpen] = useState(corners.length <= CELLS_SHOWN);
 
   /** A decimal where the figure is small enough for it to matter. */
   const fine = (name: ColumnName, value: number) => {
@@ -66,22 +71,30 @@ export function TableStep({ working }: { working: TableWorking }) {
           onChange={setShown}
         />
       )}
-      <DataTable
-        columns={[{ title: 'Cell', flex: 3.2 }, { title: 'Share' }, { title: 'Value', flex: 1.4 }]}
-        rows={[
-          ...corners.map(({ at, weight, values }) => ({
-            cells: [
-              nameCell(at),
-              formatNumber(weight, { digits: 3 }),
-              withUnit(output.name, values[shown]!),
-            ],
-          })),
-          {
-            cells: ['Each value times its share', '', withUnit(output.name, output.value)],
-            strong: true,
-          },
-        ]}
-      />
+      {cellsOpen ? (
+        <DataTable
+          columns={[
+            { title: 'Cell', flex: 3.2 },
+            { title: 'Share', flex: 1.2 },
+            { title: 'Value', flex: 1.7 },
+          ]}
+          rows={[
+            ...corners.map(({ at, weight, values }) => ({
+              cells: [
+                nameCell(at),
+                formatNumber(weight, { digits: 4 }),
+                withUnit(output.name, values[shown]!),
+              ],
+            })),
+            {
+              cells: ['Each value times its share', '', withUnit(output.name, output.value)],
+              strong: true,
+            },
+          ]}
+        />
+      ) : (
+        <Action label={`Show the ${corners.length} cells`} onPress={() => setCellsOpen(true)} />
+      )}
     </>
   );
 }
