@@ -13,12 +13,21 @@ export const PLAUSIBLE = {
 export const plausible = (name: keyof typeof PLAUSIBLE, value: number): number | null =>
   value >= PLAUSIBLE[name].min && value <= PLAUSIBLE[name].max ? value : null;
 
-/** One line in upper case, without the "=" that ends a report on the wire. */
+/** One line in upper case, without the "=" that ends a report, or a message's punctuation. */
 export const tidyReport = (text: string): string =>
   text
     .toUpperCase()
-    .replace(/[\s=]+/g, ' ')
-    .trim();
+    .replace(/[\s="'‘’“”\u200b]+/g, ' ')
+    .trim()
+    .replace(/[.,]$/, '');
+
+const STATION_AND_TIME = /\b[A-Z][A-Z\d]{2,3} (?:(?:AMD|COR) )?\d{6}Z/;
+
+/** Skips a heading that was copied with a report, such as "METAR for KTEB:". One has no wind. */
+export function withoutHeading(report: string): string {
+  const start = Math.max(0, report.search(STATION_AND_TIME));
+  return /\d(?:KT|MPS)/.test(report.slice(0, start)) ? report : report.slice(start);
+}
 
 export function firstMatch(groups: string[], pattern: RegExp): RegExpExecArray | undefined {
   for (const group of groups) {

@@ -8,6 +8,7 @@ import {
   readWind,
   signedTemp,
   tidyReport,
+  withoutHeading,
   type ReportedWind,
 } from './groups.ts';
 import { issueTime, toIso } from './time.ts';
@@ -63,8 +64,9 @@ function readAltimeterInHg(groups: string[]): number | null {
 export function readMetar(text: string, now: Date): Result<Metar> {
   if (text.length > MAX_REPORT_CHARS) return invalid('This is too long to be one METAR');
   const raw = tidyReport(text);
-  const header = HEADER.exec(raw);
-  const rest = raw.slice(header?.[0].length);
+  const report = withoutHeading(raw);
+  const header = HEADER.exec(report);
+  const rest = report.slice(header?.[0].length);
   if (raw.startsWith('TAF ') || TAF_VALIDITY.test(rest)) {
     return invalid('This is a forecast (TAF), not a METAR');
   }

@@ -12,8 +12,11 @@ export interface Notice extends Notam {
 const MAX_NOTAM_CHARS = 50_000;
 export const NUMBER = String.raw`[A-Z]?\d{1,4}/\d{2,4}`;
 export const ICAO_HEADER = new RegExp(String.raw`(${NUMBER}) +NOTAM([NRC])(?: +(${NUMBER}))?`);
-const DOMESTIC = new RegExp(String.raw`^!\w+ +(${NUMBER}) +(\S+)\s+([\s\S]+)$`);
-const DOMESTIC_TIMES = /\b(\d{10}) ?-\s?(\d{10}\s?(?:EST)?|PERM)(?!\d)/g;
+// Briefings put the notice's ICAO number after its own: "!TEB 01/012 (KTEB A0012/27) TEB".
+const DOMESTIC = new RegExp(
+  String.raw`^!\w+ +(${NUMBER}) +(?:\([^)]{1,20}\) +)?(\S+)\s+([\s\S]+)$`,
+);
+const DOMESTIC_TIMES = /\b(\d{10}) ?[-–]\s?(\d{10}\s?(?:EST)?|PERM)(?!\d)/g;
 
 export const oneLine = (text: string): string => text.replace(/\s+/g, ' ').trim();
 
@@ -85,10 +88,11 @@ function readIcao(raw: string): Notice | undefined {
 /** Reads one NOTAM in ICAO or US domestic form. */
 export function readNotam(text: string): Result<Notice> {
   if (text.length > MAX_NOTAM_CHARS) return invalid('This is too long to be one NOTAM');
-  const raw = text
+  const raw = (/[A-Z]/.test(text) ? text : text.toUpperCase())
     .replace(/\r\n?/g, '\n')
     .replace(/\u00a0/g, ' ')
-    .trim();
+    .trim()
+    .replace(/^["“]([\s\S]*)["”]$/, '$1');
   const notice = readDomestic(raw) ?? readIcao(raw);
   return notice
     ? ok(notice)

@@ -7,6 +7,7 @@ import {
   readWind,
   signedTemp,
   tidyReport,
+  withoutHeading,
 } from './groups.ts';
 import { DAY_MS, forecastTime, issueTime, toIso } from './time.ts';
 
@@ -97,11 +98,12 @@ const readMaxTemps = (forecast: string, nearMs: number): Taf['maxTemps'] =>
 export function readTaf(text: string, now: Date): Result<Taf> {
   if (text.length > MAX_REPORT_CHARS) return invalid('This is too long to be one TAF');
   const raw = tidyReport(text).split(NEXT_TAF)[0]!;
-  const header = HEADER.exec(raw);
+  const report = withoutHeading(raw);
+  const header = HEADER.exec(report);
   if (!header) return invalid(NOT_A_TAF);
   const [head, station, issued, from, to] = header;
   if (!from && !(issued && /\bTAF\b|\bNIL\b/.test(raw))) return invalid(NOT_A_TAF);
-  const forecast = raw.slice(head.length).split(' RMK')[0]!;
+  const forecast = report.slice(head.length).split(' RMK')[0]!;
   if (/ \d{6}Z \d{4}\/\d{4} /.test(forecast)) {
     return invalid('This holds several forecasts. Give one TAF');
   }

@@ -91,6 +91,9 @@ describe('readMetar', () => {
     for (const text of [
       '\ufeff metar kteb 081151z\u00a027010kt\r\n  10sm 12/m01 a3001=\n',
       '2025/03/08 11:51\nSPECI COR KTEB 081151Z 27010KT 10SM 12/M01 A3001',
+      '“KTEB COR 081151Z 27010KT 10SM 12/M01 A3001.”',
+      'METAR for KTEB (Teterboro):\nVFR KTEB 081151Z 27010KT 10SM 12/M01 A3001',
+      '202503081151 METAR KTEB 081151Z 27010KT 10SM 12/M01 A3001=',
     ]) {
       expect(readMetar(text, NOW).data).toEqual({ ...clean, raw: expect.any(String) });
     }
@@ -101,6 +104,7 @@ describe('readMetar', () => {
     ['nice day today', 'not a METAR'],
     ['KTEB 081120Z 0812/0912 27010KT P6SM', 'TAF'],
     ['KTEB 081151Z 27010KT\nKBOS 081154Z 09005KT 10/05 A3001', 'several'],
+    ['KTEB 27010KT 12/M01\nKBOS 081154Z 09005KT 10/05 A3001', 'several'],
     ['KTEB '.repeat(1000), 'too long'],
   ])('refuses text that is not one METAR (%#)', (text, cause) => {
     expect(readMetar(text, NOW).error.message).toContain(cause);

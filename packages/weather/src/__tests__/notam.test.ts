@@ -45,6 +45,15 @@ describe('readNotam', () => {
     });
   });
 
+  it.each([
+    '!ASE 07/029 (KASE A0012/25) ASE RWY 15/33 CLSD 2507181100-2507312000EST',
+    '!ase 07/029 ase rwy 15/33 clsd 2507181100-2507312000est',
+    '“!ASE 07/029 ASE RWY 15/33 CLSD 2507181100–2507312000EST”',
+  ])('reads %s as it does the clean text', (text) => {
+    const clean = readNotam('!ASE 07/029 ASE RWY 15/33 CLSD 2507181100-2507312000EST').data;
+    expect(readNotam(text).data).toEqual({ ...clean, raw: expect.any(String) });
+  });
+
   it('leaves an impossible time unknown, and refuses other text', () => {
     expect(icao('TEXT', 'B) 2502300000 C) 2513010000')).toMatchObject({
       validFrom: null,

@@ -62,3 +62,11 @@ describe('tafWindsAt', () => {
     expect(directionsAt('CNL', '08T13:00')).toEqual([]);
   });
 });
+
+it.each(['"TAF AMD %"', 'TAF: %', 'FT 081100 %'])('reads a TAF pasted as %s', (form) => {
+  const text = 'KTEB 081120Z 0812/0912 27010KT P6SM FM081800 30015G25KT';
+  expect(readTaf(form.replace('%', text), NOW).data).toEqual({
+    ...readTaf(text, NOW).data,
+    raw: expect.any(String),
+  });
+});
