@@ -14,6 +14,8 @@ export const fieldConditionsSchema = z.object({
   windKt: z.number().min(0),
   gustKt: z.number().min(0).optional(),
   sectorDeg: z.tuple([z.number(), z.number()]).optional(),
+  /** The pilot left the wind as it was offered, so the reports overrule it whenever they give one. */
+  windFromReports: z.boolean().optional(),
 });
 export type FieldConditions = z.infer<typeof fieldConditionsSchema>;
 

@@ -5,7 +5,7 @@ import { HOUR_MS, MINUTE_MS } from './time.ts';
 export type PlanSide = 'departure' | 'arrival';
 
 // Weather is fetched before a level is chosen. These err on the slow side, so that a report that
-// is fresh enough for the estimate is also fresh enough for the planned arrival.
+// is fresh enough for the estimate is nearly always fresh enough for the planned arrival.
 const GROUND_SPEED_KT = 230;
 const TERMINAL_MS = 10 * MINUTE_MS;
 

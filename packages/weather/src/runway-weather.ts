@@ -45,6 +45,26 @@ function latest<T>(
 const gapMs = (metar: Metar | undefined, ms: number): number =>
   metar?.observedAt ? Math.abs(ms - Date.parse(metar.observedAt)) : Infinity;
 
+const nameOf = (metar: Metar): string => `METAR of ${clockZ(metar.observedAt!)}`;
+
+/** An airport's latest reports, and every wind that they give for a time. */
+function reportsAt({ briefing }: RoutedPlan, icao: string, at: Date) {
+  if (briefing?.reports.status !== 'fetched') return { winds: [] };
+  const { fetchedAt } = briefing.reports;
+  const items = briefing.reports.items.filter(({ station }) => station === icao);
+  const metar = latest(items, 'METAR', readMetar, fetchedAt);
+  const taf = latest(items, 'TAF', readTaf, fetchedAt);
+  const fetchedMs = Date.parse(fetchedAt);
+  const observed =
+    metar &&
+    gapMs(metar, fetchedMs) <= METAR_WIND_MAX_AGE_MS &&
+    Math.abs(at.getTime() - fetchedMs) <= METAR_WIND_AHEAD_MS &&
+    knownWind(metar);
+  if (observed) return { metar, taf, winds: [observed], windSource: nameOf(metar) };
+  const windSource = `Worst TAF wind at ${clockZ(at.toISOString())}`;
+  return { metar, taf, winds: taf ? tafWindsAt(taf, at) : [], windSource };
+}
+
 /** The least headwind lengthens the runway most; a tie goes to the stronger crosswind. */
 const worstWind = (winds: SurfaceWind[], headingDeg: number): SurfaceWind | undefined =>
   winds
@@ -90,36 +110,32 @@ export function runwayWeather(
   at: Date = runwayTime(plan, side),
 ): RunwayWeather {
   const { airport, runway, conditions } = plan[side];
+  const { metar, taf, winds, windSource } = reportsAt(plan, airport.icao, at);
+  const wind = worstWind(winds, runway.headingDeg);
+  const reported = (all: FieldConditions, source: string) => {
+    const label = plan.briefing?.sample ? `${SAMPLE_WEATHER}: ${source}` : source;
+    return ready(all, label, winds, runway.headingDeg);
+  };
+  if (conditions?.windFromReports && wind) {
+    const { oatC, altimeterInHg } = conditions;
+    const source = `${windSource}; temperature and altimeter from the pilot`;
+    return reported({ ...wind, oatC, altimeterInHg }, source);
+  }
   if (conditions) return ready(conditions, 'Entered by the pilot', [conditions], runway.headingDeg);
-
-  const reports = plan.briefing?.reports;
-  const unavailable = { status: 'unavailable', reason: `No report for ${airport.icao}.` } as const;
-  if (reports?.status !== 'fetched') return unavailable;
-  const items = reports.items.filter(({ station }) => station === airport.icao);
-  const metar = latest(items, 'METAR', readMetar, reports.fetchedAt);
-  const taf = latest(items, 'TAF', readTaf, reports.fetchedAt);
-  if (!metar && !taf) return unavailable;
+  if (!metar && !taf) return { status: 'unavailable', reason: `No report for ${airport.icao}.` };
 
   const atMs = at.getTime();
-  const fetchedMs = Date.parse(reports.fetchedAt);
-  const observedWind =
-    metar &&
-    gapMs(metar, fetchedMs) <= METAR_WIND_MAX_AGE_MS &&
-    Math.abs(atMs - fetchedMs) <= METAR_WIND_AHEAD_MS &&
-    knownWind(metar);
-  const winds = observedWind ? [observedWind] : taf ? tafWindsAt(taf, at) : [];
-  const wind = worstWind(winds, runway.headingDeg);
   const observed = metar ? metarConditions(metar) : {};
   const { oatC, altimeterInHg } = observed;
   const problem = airProblem(metar, atMs);
 
   if (wind && !problem && oatC !== undefined && altimeterInHg !== undefined) {
-    const observation = `METAR of ${clockZ(metar!.observedAt!)}`;
-    const source = observedWind
-      ? observation
-      : `Worst TAF wind at ${clockZ(at.toISOString())}; temperature and altimeter from the ${observation}`;
-    const label = plan.briefing?.sample ? `${SAMPLE_WEATHER}: ${source}` : source;
-    return ready({ ...wind, oatC, altimeterInHg }, label, winds, runway.headingDeg);
+    const observation = nameOf(metar!);
+    const source =
+      windSource === observation
+        ? observation
+        : `${windSource}; temperature and altimeter from the ${observation}`;
+    return reported({ ...wind, oatC, altimeterInHg }, source);
   }
 
   const needsTemp = oatC === undefined || gapMs(metar, atMs) > METAR_AIR_SERVES_MS;

@@ -105,6 +105,14 @@ it('uses sample weather only when asked, and keeps it out of a real briefing', a
   expect(mockPlan.departure.conditions).toBeUndefined();
   await tap('Confirm departure conditions');
   expect(mockPlan.departure.conditions).toMatchObject({ oatC: 21, windDirDeg: 230 });
+  await tap('Change departure conditions');
+  await type('Temperature', '25');
+  await tap('Use these conditions');
+  expect(mockPlan.departure.conditions).toMatchObject({ oatC: 25, windFromReports: true });
+  await tap('Change departure conditions');
+  await type('Wind speed', '4');
+  await tap('Use these conditions');
+  expect(mockPlan.departure.conditions).toMatchObject({ windKt: 4, windFromReports: undefined });
 
   await tap('Use real weather');
   await screen.findByLabelText(/METAR\/TAF: Failed/);

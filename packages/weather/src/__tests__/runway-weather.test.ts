@@ -78,6 +78,21 @@ describe('runwayWeather', () => {
     expect(runwayWeather(plan, 'departure').conditions).toBe(plan.departure.conditions);
   });
 
+  it('keeps a wind that the pilot only confirmed in step with the reports and the time', () => {
+    const plan = planWith({ reports: fetched([metar('1153'), TAF]) }, '2025-07-10T17:00:00.000Z');
+    const { prefill } = runwayWeather(plan, 'departure');
+    expect(prefill.windDirDeg).toBe(330);
+    plan.departure.conditions = { ...prefill, oatC: 31, windFromReports: true };
+    expect(runwayWeather(plan, 'departure', new Date('2025-07-10T18:30:00Z'))).toEqual({
+      status: 'ready',
+      conditions: { windDirDeg: 160, windKt: 8, gustKt: 15, oatC: 31, altimeterInHg: 30.2 },
+      source: 'Worst TAF wind at 1830Z; temperature and altimeter from the pilot',
+      crosswindKt: 25,
+    });
+    const pastTheTaf = runwayWeather(plan, 'departure', new Date('2025-07-11T13:00:00Z'));
+    expect(pastTheTaf.conditions).toBe(plan.departure.conditions);
+  });
+
   it('labels sample weather', () => {
     expect(depart([metar('1153')], '12:15', true).source).toBe('Sample weather: METAR of 1153Z');
   });

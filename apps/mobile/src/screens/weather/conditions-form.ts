@@ -67,11 +67,14 @@ export function readConditions(values: ConditionsValues, units: UnitPrefs, varia
       ? 'VRB'
       : wrapDeg(figure('windDirDeg') + offsetDeg);
   const sameDirection = values.north === filled.north && values.windDirDeg === filled.windDirDeg;
+  const sameWind =
+    sameDirection && values.windKt === filled.windKt && values.gustKt === filled.gustKt;
   const conditions: FieldConditions = {
     windDirDeg,
     windKt,
     gustKt,
     sectorDeg: sameDirection ? values.filledFrom.sectorDeg : undefined,
+    windFromReports: sameWind ? values.filledFrom.windFromReports : undefined,
     oatC: figure('oatC'),
     altimeterInHg: figure('altimeterInHg'),
   };

@@ -20,27 +20,35 @@ import { ConditionsSheet } from './conditions-sheet.tsx';
 interface RunwayConditionsProps {
   plan: RoutedPlan;
   side: PlanSide;
+  /** When the runway is used, if that is known better than the estimate. */
+  at?: Date;
   /** While the reports are on their way, their absence is no fault. */
-  waiting: boolean;
+  waiting?: boolean;
   onChange: (patch: Partial<FlightPlan>) => void;
 }
 
 const PHASES = { departure: 'Takeoff', arrival: 'Landing' };
 
 /** The conditions that one end's runway will be planned with, and the ways to confirm or replace them. */
-export function RunwayConditions({ plan, side, waiting, onChange }: RunwayConditionsProps) {
+export function RunwayConditions({
+  plan,
+  side,
+  at = runwayTime(plan, side),
+  waiting,
+  onChange,
+}: RunwayConditionsProps) {
   const units = useUnits();
   const [editing, setEditing] = useState(false);
   const end = plan[side];
   const { airport, runway } = end;
-  const at = runwayTime(plan, side);
   const weather = runwayWeather(plan, side, at);
   const known =
-    weather.status === 'ready'
-      ? weather.conditions
-      : weather.status === 'confirm'
-        ? weather.prefill
-        : {};
+    weather.status === 'unavailable'
+      ? {}
+      : {
+          ...(weather.status === 'ready' ? weather.conditions : weather.prefill),
+          windFromReports: end.conditions ? end.conditions.windFromReports : true,
+        };
   const complete = fieldConditionsSchema.safeParse(known).data;
   const reports = plan.briefing?.reports.status === 'fetched' ? plan.briefing.reports.items : [];
 
