@@ -83,6 +83,37 @@ test('acceptance 7: with weather fetched, exactly one ranked level is recommende
   expect(await screen.findAllByRole('radio', { name: /Recommended/ })).toHaveLength(1);
 });
 
+test('the summary asks for the arrival conditions when a headwind outlasts the METAR', async () => {
+  const navdata = await bundledCycle.navdata();
+  const end = (code) => {
+    const airport = navdata.airport(code);
+    return { airport, runway: airport.runways[0], flaps: 'up', wet: false };
+  };
+  const issued = `KCLE ${NOW.slice(8, 16).replace(/\D/g, '')}Z`;
+  const [from, to] = [0, 1].map((days) =>
+    new Date(Date.parse(NOW) + days * 86_400_000).toISOString().slice(8, 13).replace('T', ''),
+  );
+  const items = [
+    { kind: 'METAR', raw: `${issued} 24010KT 10SM 12/05 A3001` },
+    { kind: 'TAF', raw: `${issued} ${from}/${to} 25012KT P6SM` },
+  ].map((item) => ({ ...item, station: 'KCLE', observedAt: NOW }));
+  const plan = {
+    ...newPlan(randomUUID(), aircraft, { ...load, fuelLb: 3400 }),
+    departure: end('KTEB'),
+    arrival: end('KCLE'),
+    etd: NOW,
+    briefing: { ...briefing, reports: { ...nothing, items } },
+    choice: { altitudeFt: 24_000, steps: [] },
+  };
+  plan.cruise = { ...plan.cruise, mode: 'range', winds: [{ ...westerly, windKt: 110 }] };
+  await renderApp({ records: { plan: [plan] }, path: `plans/${plan.id}?step=7` });
+
+  await screen.findByText(/Enter the arrival conditions/);
+  await tap('Confirm arrival conditions');
+  expect(screen.queryByText(/the arrival conditions/)).toBeNull();
+  expect(screen.getByRole('button', { name: 'Generate Report' })).toBeEnabled();
+});
+
 test('acceptance 10: offline, Plan Flight says that a connection is needed', async () => {
   await renderApp({ ...setup, online: false });
   await tap('Plan Flight');
@@ -147,5 +178,11 @@ describe('an edit drops what depended on it', () => {
     const next = editPlan(planned, patch);
     expect(next).toMatchObject({ status: 'draft', choice: undefined, briefing: undefined });
     expect(next.departure.conditions).toEqual(kept);
+  });
+
+  test('conditions from sample weather do not outlive its label', () => {
+    const practice = editPlan(planned, { briefing: { ...briefing, sample: true } });
+    const { departure, arrival } = editPlan(practice, { waypoints: [{ lat: 41.5, lon: -72.9 }] });
+    expect([departure.conditions, arrival.conditions]).toEqual([undefined, undefined]);
   });
 });

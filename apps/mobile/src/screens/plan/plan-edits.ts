@@ -46,7 +46,8 @@ export function editPlan(plan: FlightPlan, patch: PlanPatch): FlightPlan {
   const next = { ...plan, ...patch, updatedAt: new Date().toISOString() };
   const retimed = next.etd !== plan.etd;
   const moved = retimed || routeOf(next) !== routeOf(plan);
-  if (retimed) {
+  // A new route drops the briefing, and with it the label on conditions taken from sample weather.
+  if (retimed || (moved && plan.briefing?.sample)) {
     next.departure = withoutConditions(next.departure);
     next.arrival = withoutConditions(next.arrival);
   }

@@ -1,5 +1,6 @@
 import type { RoutedPlan } from '@turboprop/domain';
 import { buildReport, type PlanContext } from '@turboprop/planner';
+import { runwayWeather } from '@turboprop/weather';
 import { randomUUID } from 'expo-crypto';
 import { useMemo } from 'react';
 import { Action } from '../../components/action.tsx';
@@ -10,15 +11,22 @@ import { useAccount } from '../../hooks/use-account.tsx';
 import { usePlanContext } from '../../hooks/use-plan-context.ts';
 import type { useTask } from '../../hooks/use-task.ts';
 import { ReportOverview } from '../reports/report-overview.tsx';
+import { RunwayConditions } from '../weather/runway-conditions.tsx';
+import type { StepProps } from './plan-edits.ts';
 
 const newReport = (plan: RoutedPlan, context: PlanContext) =>
   buildReport(plan, context, { id: randomUUID(), generatedAt: new Date().toISOString() });
 
-function Summary({ plan, context }: { plan: RoutedPlan; context: PlanContext }) {
+function Summary({ plan, onChange, context }: StepProps<RoutedPlan> & { context: PlanContext }) {
   const report = useMemo(() => newReport(plan, context), [plan, context]);
   if (!report.success) return <FailureBanner error={report.error} />;
+  // The weather step had only an estimate of this, and a headwind can outlast its reports.
+  const arrivesAt = new Date(report.data.eta);
   return (
     <>
+      {runwayWeather(plan, 'arrival', arrivesAt).status === 'confirm' && (
+        <RunwayConditions plan={plan} side="arrival" at={arrivesAt} onChange={onChange} />
+      )}
       <ReportOverview report={report.data} />
       <Disclaimer sources={report.data.labels} />
     </>
@@ -26,10 +34,10 @@ function Summary({ plan, context }: { plan: RoutedPlan; context: PlanContext }) 
 }
 
 /** The top of the report that the plan would make now, with all of its flags. */
-export function SummaryStep({ plan }: { plan: RoutedPlan }) {
+export function SummaryStep(props: StepProps<RoutedPlan>) {
   return (
-    <Awaiting state={usePlanContext(plan.aircraft)}>
-      {(context) => <Summary plan={plan} context={context} />}
+    <Awaiting state={usePlanContext(props.plan.aircraft)}>
+      {(context) => <Summary {...props} context={context} />}
     </Awaiting>
   );
 }

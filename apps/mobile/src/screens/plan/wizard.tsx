@@ -69,7 +69,7 @@ export function Wizard({
     <TimeStep {...props} />,
     routed && <WeatherStep {...routed} />,
     routed && <CruiseAltitudeStep {...routed} />,
-    routed && <SummaryStep plan={routed.plan} />,
+    routed && <SummaryStep {...routed} />,
   ][step];
 
   return (
