@@ -3,7 +3,13 @@ export { describeExclusion, EXCLUSION_REASONS, exclusionDetail } from './exclusi
 export { describeChoice, type Flight, type Phase } from './flight.ts';
 export { describeReserve, type Reserve } from './fuel-budget.ts';
 export * from './learning.ts';
-export { isAssignable, LEVEL_TAGS, takesOddLevels, type LevelTag } from './level-tags.ts';
+export {
+  describeAssignable,
+  isAssignable,
+  LEVEL_TAGS,
+  takesOddLevels,
+  type LevelTag,
+} from './level-tags.ts';
 export type { NavLogLeg } from './nav-log.ts';
 export * from './plan-trip.ts';
 export * from './profile.ts';

@@ -1,4 +1,4 @@
-import { cabinAltitudeFt, isaTempC } from '@turboprop/aero';
+import { cabinAltitudeFt, formatLevel, isaTempC } from '@turboprop/aero';
 import { isEastbound } from './survey.ts';
 import { highestElevationFt, type Trip } from './trip.ts';
 import { LEVEL_STEP_FT } from './wind-column.ts';
@@ -38,6 +38,10 @@ export function clearanceTags(trip: Trip, altitudeFt: number): LevelTag[] {
 /** Whether a level is right for the direction of flight and the aircraft's approval. */
 export const isAssignable = ({ tags }: { tags: readonly LevelTag[] }): boolean =>
   !tags.includes('direction') && !tags.includes('rvsm');
+
+/** "even levels below FL290". */
+export const describeAssignable = (trip: Trip): string =>
+  `${takesOddLevels(trip) ? 'odd' : 'even'} levels${trip.rvsmApproved ? '' : ` below ${formatLevel(RVSM_FROM_FT)}`}`;
 
 /** A stretch of cruise at one level, by its first and last air cells. */
 export interface LevelStretch {

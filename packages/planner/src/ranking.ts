@@ -94,7 +94,9 @@ function describeShortfall(trip: Trip, levels: ReturnType<typeof flyLevels>): st
   }
   const [lowest] = levels.excluded;
   if (lowest) {
-    return `No level can be flown. The lowest is ${formatLevel(lowest.altitudeFt)}: ${describeExclusion(lowest, units)}`;
+    const remedy =
+      lowest.kind === 'tooHigh' ? ' Add waypoints for the route that you will fly.' : '';
+    return `No level can be flown. The lowest is ${formatLevel(lowest.altitudeFt)}: ${describeExclusion(lowest, units)}${remedy}`;
   }
   const floorFt = lowestLevelFt(trip);
   const gap = formatQuantity(floorFt - levels.ceilingFt!, 'altitude', units, {

@@ -73,7 +73,7 @@ it('ranks in zero wind, takes the chosen burn as trip fuel, and clears it on a c
   const stored = await open();
   expect(screen.getAllByText('Zero wind, ISA assumed')).not.toEqual([]);
   expect(screen.getAllByText('Recommended')).toHaveLength(1);
-  screen.getByText(/^FL280 is the best with no direction or RVSM tag/);
+  screen.getByText(/^You can file even levels below FL290\. The best is FL280, which /);
   screen.getByLabelText(/^Side profile\. Top of climb at FL3/);
   await screen.findByText(/power at FL\d+ scores best of all/);
 
@@ -86,7 +86,7 @@ it('ranks in zero wind, takes the chosen burn as trip fuel, and clears it on a c
   );
   expect(Math.ceil((await stored()).load.tripFuelLb).toLocaleString('en')).toBe(burn);
 
-  await tap('Hide tagged levels', 'switch');
+  await tap('Only levels I can file', 'switch');
   expect(levels().some((row) => /direction|RVSM/.test(row.props.accessibilityLabel))).toBe(false);
 
   await tap('Range', 'radio');

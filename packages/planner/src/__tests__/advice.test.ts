@@ -9,6 +9,7 @@ import {
   compareLevels,
   describeComparison,
   describeHeldLow,
+  describeLead,
   describeOutcomes,
   fallbacksOf,
   findHeldLow,
@@ -44,6 +45,16 @@ describe('why the best level wins', () => {
     );
   });
 
+  it('blames nothing for a tie', () => {
+    const [best] = rank(tripOf('KTEB', 'KCLE')).options;
+    const twin = { ...best, altitudeFt: 18_000, score: best.score + 0.5 };
+    const options = [{ ...best, altitudeFt: 20_000 }, twin];
+    const excluded = [{ altitudeFt: 21_000, kind: 'tooHigh' }];
+    expect(describeLead({ options, excluded }, STORED_UNITS)).toBe(
+      'FL180 does as well. The trip is too short to go higher.',
+    );
+  });
+
   it('marks the fastest, the least fuel, the neighbours and the best that ATC can assign', () => {
     const ranking = rank(tripOf('KTEB', 'KORD'));
     const { best, fastest, leastFuel, bestAssignable } = highlightsOf(ranking);
@@ -67,8 +78,22 @@ describe('if ATC holds the flight low', () => {
     expect(altitudeFt).toBe(Math.min(...altitudesOf(ranking.options)));
     expect(keptAt(heldLow.spareHeadwindKt)).toContain(altitudeFt);
     expect(keptAt(heldLow.spareHeadwindKt + 1)).not.toContain(altitudeFt);
-    expect(describeHeldLow(heldLow, STORED_UNITS)).toMatch(
-      /is the lowest level that keeps the reserve\..* kt of extra headwind would use up\.$/,
+    const words = (spareHeadwindKt) =>
+      describeHeldLow({ ...heldLow, spareHeadwindKt }, STORED_UNITS);
+    expect(words(21)).toMatch(/lowest level that keeps the reserve\..* more than 21 kt of extra/);
+    expect(words(0)).toMatch(/which any extra headwind would use up\.$/);
+  });
+
+  it('offers the level above as well, which may be the only way out', () => {
+    const levels = [wind(6000, 280, 0), wind(18_000, 280, 140)];
+    const ranking = rank(tripOf('KTEB', 'KCLE', { levels }));
+    expect(ranking.options[0].altitudeFt).toBe(Math.min(...altitudesOf(ranking.options)));
+    const [over, ...others] = fallbacksOf(ranking);
+    expect(others).toEqual([]);
+    expect(isAssignable(over)).toBe(true);
+    expect(over.altitudeFt - ranking.options[0].altitudeFt).toBeOneOf([1000, 2000]);
+    expect(describeLead(ranking, STORED_UNITS)).toMatch(
+      /^The terrain allows nothing lower\. Up at [\d,]+ ft the wind is \d+ kt worse\.$/,
     );
   });
 
@@ -102,7 +127,9 @@ describe('a wrong forecast', () => {
     const outcomes = verdicts(tripOf('KTEB', 'KORD', { fuelLb: 2750 }), tightest);
     expect(outcomes[0]).toMatchObject({ verdict: 'fails', exclusion: { kind: 'fuel' } });
     expect(outcomes[1].verdict).toBe('beaten');
-    expect(describeOutcomes(outcomes)).toMatch(/^It does not hold with 20 kt more headwind/);
+    expect(describeOutcomes(outcomes)).toMatch(
+      /^20 kt more headwind.*: not enough fuel to keep the reserve\.$/,
+    );
   });
 });
 

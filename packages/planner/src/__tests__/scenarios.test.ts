@@ -109,3 +109,9 @@ describe('trips that pilots fly', () => {
     expect(bestFt('KCLE', 'KTEB', { levels })).toBeGreaterThanOrEqual(calmFt - 1000);
   });
 });
+
+it('says what to do when a hop is too short to climb over its mountains', () => {
+  const { options, shortfall } = rank(tripOf('KASE', 'KEGE'));
+  expect(options).toEqual([]);
+  expect(shortfall).toMatch(/Too high for this distance\..* the route is 25 nm\. Add waypoints/);
+});

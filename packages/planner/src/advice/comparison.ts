@@ -1,8 +1,10 @@
 import { formatLevel, formatNumber, formatQuantity } from '@turboprop/aero';
 import type { UnitPrefs } from '@turboprop/domain';
-import { EXCLUSION_REASONS } from '../exclusion.ts';
+import type { Exclusion } from '../exclusion.ts';
 import { scoreOf, type Flight } from '../flight.ts';
+import { describeAssignable } from '../level-tags.ts';
 import type { Ranking } from '../ranking.ts';
+import type { Trip } from '../trip.ts';
 import { LEVEL_STEP_FT } from '../wind-column.ts';
 
 export const SCORE_PARTS = {
@@ -82,7 +84,7 @@ function mainLoss(best: Flight, other: Flight, units: UnitPrefs): string {
     climb:
       other.altitudeFt > best.altitudeFt
         ? 'the longer climb does not pay back'
-        : 'the shorter descent saves less',
+        : 'less of the trip is spent in the descent',
   }[main!];
 }
 
@@ -94,23 +96,44 @@ export function describeComparison(best: Flight, other: Flight, units: UnitPrefs
     : `${difference}. It loses mainly because ${mainLoss(best, other, units)}.`;
 }
 
+/** Why there is nothing to compare with on one side of the best level. */
+const LIMITS: Record<Exclusion['kind'], (way: string) => string> = {
+  fuel: (way) => `Any ${way} would eat into the reserve.`,
+  tooHigh: (way) => `The trip is too short to go ${way}.`,
+  ceiling: (way) => `The ceiling allows nothing ${way}.`,
+  terrain: (way) => `The terrain allows nothing ${way}.`,
+  wind: (way) => `Any ${way}, the wind is too strong.`,
+  uncharted: (way) => `Any ${way} is outside charted data.`,
+};
+
+const SIDES = [
+  { sign: -1, place: 'Down', way: 'lower', end: 'terrain' },
+  { sign: 1, place: 'Up', way: 'higher', end: 'ceiling' },
+] as const;
+
 /** Why the best level is best, in brief: what holds it up from below, and down from above. */
 export function describeLead(ranking: Ranking, units: UnitPrefs): string {
-  const { options, excluded } = ranking;
-  const best = options[0]!;
+  const best = ranking.options[0]!;
   const neighbours = neighboursOf(ranking);
-  const side = (way: 1 | -1, word: string, limit: string) => {
-    const rival = neighbours.find((flight) => (flight.altitudeFt - best.altitudeFt) * way > 0);
-    if (rival) return `At ${formatLevel(rival.altitudeFt)} ${mainLoss(best, rival, units)}.`;
-    const next = excluded.find(
-      (level) => level.altitudeFt === best.altitudeFt + way * LEVEL_STEP_FT,
-    );
-    return next
-      ? `The next level ${word} is excluded: ${EXCLUSION_REASONS[next.kind].toLowerCase()}.`
-      : limit;
-  };
-  return [
-    side(-1, 'down', 'The terrain allows nothing lower.'),
-    side(1, 'up', 'The ceiling allows nothing higher.'),
-  ].join(' ');
+  return SIDES.map(({ sign, place, way, end }) => {
+    const rival = neighbours.find((flight) => (flight.altitudeFt - best.altitudeFt) * sign > 0);
+    if (!rival) {
+      const nextFt = best.altitudeFt + sign * LEVEL_STEP_FT;
+      return LIMITS[ranking.excluded.find((level) => level.altitudeFt === nextFt)?.kind ?? end](
+        way,
+      );
+    }
+    const level = formatLevel(rival.altitudeFt);
+    return rival.score - best.score < TIE
+      ? `${level} does as well.`
+      : `${place} at ${level} ${mainLoss(best, rival, units)}.`;
+  }).join(' ');
+}
+
+/** Why the best level cannot be filed, and what the best that can be costs against it. */
+export function describeFiling(trip: Trip, best: Flight, fileable: Flight | undefined): string {
+  const rule = `You can file ${describeAssignable(trip)}`;
+  return fileable
+    ? `${rule}. The best is ${formatLevel(fileable.altitudeFt)}, which ${describeDifference(best, fileable, trip.units)}.`
+    : `${rule}, but none of them works for this trip.`;
 }

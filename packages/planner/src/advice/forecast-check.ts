@@ -1,10 +1,11 @@
 import { formatLevel, formatQuantity } from '@turboprop/aero';
 import type { CruiseChoice, UnitPrefs } from '@turboprop/domain';
-import { describeExclusion, isExclusion, type Exclusion } from '../exclusion.ts';
+import { describeExclusion, EXCLUSION_REASONS, isExclusion, type Exclusion } from '../exclusion.ts';
 import { fly, type Flight } from '../flight.ts';
 import { isAssignable } from '../level-tags.ts';
 import { keepsReserve, rankAltitudes, type Ranking } from '../ranking.ts';
 import type { Trip } from '../trip.ts';
+import { describeDifference } from './comparison.ts';
 
 const WIND_ERROR_KT = 20;
 const TEMPERATURE_ERROR_C = 10;
@@ -63,23 +64,27 @@ export function describeOutcome(outcome: ForecastOutcome, units: UnitPrefs): str
   if (outcome.verdict === 'fails') return describeExclusion(outcome.exclusion, units);
   const { flight, best } = outcome;
   const spare = formatQuantity(flight.marginLb, 'weight', units, { round: 'down' });
-  const behind = flight.score - best.score;
   const standing =
-    behind <= 0
-      ? 'No better level'
-      : `${formatLevel(best.altitudeFt)} scores ${Math.ceil(behind)} better`;
-  return `${standing}. ${spare} to spare.`;
+    outcome.verdict === 'holds'
+      ? 'No level does clearly better'
+      : `${formatLevel(best.altitudeFt)} does better: it ${describeDifference(flight, best, units)}`;
+  return `${spare} to spare. ${standing}.`;
 }
 
-/** One sentence for all four. */
+/** The worst of all four, in a sentence or two. */
 export function describeOutcomes(outcomes: readonly ForecastOutcome[]): string {
-  const labels = (verdict: ForecastOutcome['verdict']) =>
-    outcomes
-      .filter((outcome) => outcome.verdict === verdict)
-      .map((outcome) => outcome.label)
-      .join(', or ');
-  if (labels('fails')) return `It does not hold with ${labels('fails')}.`;
-  if (labels('beaten'))
-    return 'It keeps the reserve in every case, but another level can do better.';
-  return 'In every case it keeps the reserve, and no change of level gains more than 0.5 %.';
+  const failures = new Map<string, string[]>();
+  for (const outcome of outcomes) {
+    if (outcome.verdict !== 'fails') continue;
+    const reason = EXCLUSION_REASONS[outcome.exclusion.kind];
+    failures.set(reason, [...(failures.get(reason) ?? []), outcome.label]);
+  }
+  if (failures.size > 0) {
+    return [...failures]
+      .map(([reason, labels]) => `${labels.join(', or ')}: ${reason.toLowerCase()}.`)
+      .join(' ');
+  }
+  return outcomes.some(({ verdict }) => verdict === 'beaten')
+    ? 'You keep the reserve, but another level can do better.'
+    : 'You keep the reserve, and no level does clearly better.';
 }

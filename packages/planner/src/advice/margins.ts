@@ -38,12 +38,16 @@ interface HeldLow {
 const highestFirst = ({ options }: Ranking): Flight[] =>
   [...options].sort((a, b) => b.altitudeFt - a.altitudeFt);
 
-/** What ATC is likely to give in place of the best: the two assignable levels under it, and the lowest of all. */
+/**
+ * What ATC is likely to give in place of the best, highest first: the assignable level over it, the
+ * two under it, and the lowest of all.
+ */
 export function fallbacksOf(ranking: Ranking): Flight[] {
-  const lower = highestFirst(ranking).filter(
-    (flight) => flight.altitudeFt < ranking.options[0]!.altitudeFt,
-  );
-  return [...new Set([...lower.filter(isAssignable).slice(0, 2), ...lower.slice(-1)])];
+  const levels = highestFirst(ranking);
+  const place = levels.indexOf(ranking.options[0]!);
+  const over = levels.slice(0, place).filter(isAssignable).slice(-1);
+  const lower = levels.slice(place + 1);
+  return [...new Set([...over, ...lower.filter(isAssignable).slice(0, 2), ...lower.slice(-1)])];
 }
 
 /** The ranking must have a level. */
@@ -64,7 +68,7 @@ export function describeMargin(flight: Flight, spareKt: number, units: UnitPrefs
   const wind =
     spareKt >= WIDEST_MARGIN_KT
       ? `enough for ${WIDEST_MARGIN_KT} kt of extra headwind`
-      : `which ${spareKt + 1} kt of extra headwind would use up`;
+      : `which ${spareKt ? `more than ${spareKt} kt of` : 'any'} extra headwind would use up`;
   return `${spare} to spare beyond the reserve, ${wind}`;
 }
 
@@ -72,6 +76,6 @@ export function describeHeldLow(held: HeldLow, units: UnitPrefs): string {
   const level = formatLevel(held.flight.altitudeFt);
   const opening = held.limitedByFuel
     ? `${level} is the lowest level that keeps the reserve.`
-    : `The reserve holds down to ${level}, the lowest level ranked.`;
+    : `Even ${level} keeps the reserve.`;
   return `${opening} It has ${describeMargin(held.flight, held.spareHeadwindKt, units)}.`;
 }

@@ -1,7 +1,7 @@
 import { formatDuration, formatLevel, formatQuantity } from '@turboprop/aero';
 import type { CruiseChoice } from '@turboprop/domain';
 import {
-  describeDifference,
+  describeFiling,
   describeHeldLow,
   describeLead,
   fallbacksOf,
@@ -67,13 +67,7 @@ export function BestLevelCard({ trip, ranking, highlights, choice, onChoose }: B
       )}
       <Words>{describeLead(ranking, units)}</Words>
       {chooser(best)}
-      {bestAssignable !== best && (
-        <Words>
-          {bestAssignable
-            ? `${formatLevel(bestAssignable.altitudeFt)} is the best with no direction or RVSM tag. It ${describeDifference(best, bestAssignable, units)}.`
-            : 'Every level that is left has a direction or RVSM tag.'}
-        </Words>
-      )}
+      {bestAssignable !== best && <Words>{describeFiling(trip, best, bestAssignable)}</Words>}
       {bestAssignable && bestAssignable !== best && chooser(bestAssignable)}
       <Stack gap="xs">
         {fallbacks.length > 0 && (

@@ -1,9 +1,9 @@
 import { formatDuration, formatLevel, formatNumber } from '@turboprop/aero';
 import type { CruiseChoice, UnitPrefs } from '@turboprop/domain';
 import {
+  describeAssignable,
   isAssignable,
   LEVEL_TAGS,
-  takesOddLevels,
   type Flight,
   type Highlights,
   type Ranking,
@@ -52,7 +52,8 @@ function LevelRow({ flight, highlights, units, chosen, inColumns, onChoose }: Le
   const burn = fuelUsed(flight.fuelLb, units);
   const left = fuelLeft(flight.landingFuelLb, units);
   const wind = windWords(flight.headwindKt);
-  const score = flight === best ? formatNumber(best.score) : scoreChange(flight.score - best.score);
+  const behind = scoreChange(flight.score - best.score);
+  const score = flight === best ? formatNumber(best.score) : behind === '0' ? 'Tie' : behind;
   const marks = [
     ...(flight === best ? ['Recommended'] : []),
     ...(flight === fastest ? ['Fastest'] : []),
@@ -170,7 +171,9 @@ export function LevelList(props: LevelListProps) {
         ))}
       </View>
       <Stack gap="xs" style={styles.footer}>
-        {listed.length === 0 && <Words tone="note">Every level has a direction or RVSM tag.</Words>}
+        {listed.length === 0 && (
+          <Words tone="note">No level that you can file works for this trip.</Words>
+        )}
         {brief.length < listed.length && (
           <Action
             kind="quiet"
@@ -179,14 +182,14 @@ export function LevelList(props: LevelListProps) {
           />
         )}
         <Toggle
-          label="Hide tagged levels"
-          detail={`Direction and RVSM: keeps the ${takesOddLevels(trip) ? 'odd' : 'even'} thousands${trip.rvsmApproved ? '' : ' below FL290'}`}
+          label="Only levels I can file"
+          detail={`Shows the ${describeAssignable(trip)}`}
           value={assignableOnly}
           onChange={onFilter}
         />
         <Words size="small">
-          The score is fuel in lb plus 10 for each minute, and the lowest wins. Wind is the cruise’s
-          mean head (H) or tail (T) component.
+          The score is fuel in lb plus 10 for each minute, and the lowest wins; the others show how
+          far behind they are. Wind is the cruise’s mean head (H) or tail (T) component.
         </Words>
       </Stack>
     </Section>

@@ -33,7 +33,7 @@ export function WhyBest({ ranking, choice, units }: WhyBestProps) {
   return (
     <Section label={`Why ${formatLevel(best.altitudeFt)} wins`}>
       <ScoreChart options={ranking.options} choice={choice} />
-      <Words size="small">Hollow points have a direction or RVSM tag.</Words>
+      <Words size="small">Hollow points are in the wrong direction or need RVSM.</Words>
       <DataTable
         columns={[
           { title: 'Score added by', flex: 1.8 },
