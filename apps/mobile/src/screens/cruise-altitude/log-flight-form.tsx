@@ -7,6 +7,7 @@ import { FailureBanner } from '../../components/banner.tsx';
 import { Section } from '../../components/layout.tsx';
 import { QuantityField } from '../../components/quantity-field.tsx';
 import { showToast } from '../../components/toast.tsx';
+import { Words } from '../../components/words.tsx';
 import { useAccount } from '../../hooks/use-account.tsx';
 import { useLeaveGuard } from '../../hooks/use-leave-guard.ts';
 import { useUnits } from '../../hooks/use-settings.ts';
@@ -71,6 +72,10 @@ export function LogFlightForm({ prediction, logged, onSaved }: LogFlightFormProp
         error={missing(actualFuelLb)}
         onChange={setFuel}
       />
+      <Words size="small">
+        Log only a flight that was flown as planned, in about the winds that the plan used. Any
+        other difference would be put down to the aircraft.
+      </Words>
       {error && <FailureBanner error={error} />}
       <Action
         kind="primary"
