@@ -5,10 +5,17 @@ import { startServer } from './server.ts';
 
 export { expect };
 
+/** Home's tiles are named by all of their text, which starts with these. */
+const TILES = ['Plan Flight', 'Aircraft', 'Calculators', 'Reports', 'Settings'];
+
 /** The ways that a pilot touches a page. Screens lower in the stack are hidden, so these skip them. */
 export function controls(page) {
   const exact = true;
-  const button = (name) => page.getByRole('button', { name, exact });
+  const button = (name) =>
+    page.getByRole('button', {
+      name: TILES.includes(name) ? new RegExp(`^${name} `) : name,
+      exact,
+    });
   const field = (name) => page.getByRole('textbox', { name, exact });
   return {
     button,

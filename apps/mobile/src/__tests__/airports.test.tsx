@@ -29,7 +29,7 @@ function Arrival() {
 
 it('finds an airport by name, and lets the pilot correct its runway', async () => {
   show(<Arrival />);
-  await tap('Destination');
+  await tap(/^Destination/);
   await type('Airport code or name', 'qqqq');
   await screen.findByText(/^Nothing matches/);
   await type('Airport code or name', 'aspen');
@@ -55,7 +55,7 @@ it('asks for an elevation that the database lacks', async () => {
   const navdata = await bundledCycle.navdata();
   const { icao } = navdata.search('airport', 20_000).find(({ elevFt }) => elevFt === null);
   show(<Arrival />);
-  await tap('Destination');
+  await tap(/^Destination/);
   await type('Airport code or name', icao);
   await tap(new RegExp(`^${icao} `));
   expect(screen.getByRole('button', { name: 'Use this airport' })).toBeDisabled();

@@ -46,7 +46,7 @@ const briefing = {
 };
 
 async function pickAirport(end, code) {
-  await tap(`${end} airport`);
+  await tap(new RegExp(`^${end} airport`));
   await type('Airport code or name', code);
   await tap(new RegExp(`^${code}`));
 }

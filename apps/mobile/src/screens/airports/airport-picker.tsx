@@ -16,14 +16,20 @@ interface AirportPickerProps {
   onChange: (airport: ChosenAirport) => void;
 }
 
+const PROMPT = 'Search by code or name';
+
 export function AirportPicker({ label, value, onChange }: AirportPickerProps) {
   const { accent, ground, outline } = usePalette();
   const units = useUnits();
   const [open, setOpen] = useState(false);
+  const detail =
+    value && `${value.place} · elevation ${formatQuantity(value.elevFt, 'altitude', units)}`;
   return (
     <>
       <Tap
-        aria-label={value ? `${label}: ${value.icao} ${value.name}` : label}
+        aria-label={
+          value ? `${label}: ${value.icao} ${value.name} ${detail}` : `${label}: ${PROMPT}`
+        }
         onPress={() => setOpen(true)}
         style={[styles.box, { backgroundColor: ground, borderColor: outline }]}
       >
@@ -34,12 +40,10 @@ export function AirportPicker({ label, value, onChange }: AirportPickerProps) {
                 {value.icao}
               </Words>
               <Words size="strong">{value.name}</Words>
-              <Words size="small">
-                {`${value.place} · elevation ${formatQuantity(value.elevFt, 'altitude', units)}`}
-              </Words>
+              <Words size="small">{detail}</Words>
             </>
           ) : (
-            <Words tone="note">Search by code or name</Words>
+            <Words tone="note">{PROMPT}</Words>
           )}
         </Grow>
         <Icon name="magnify" size={24} color={accent} />

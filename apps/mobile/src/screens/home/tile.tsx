@@ -20,11 +20,17 @@ export function Tile({ title, detail, icon, figure, lead, onPress }: TileProps) 
   const ink = lead && { color: onAccent };
   return (
     <Tap
-      aria-label={title}
-      accessibilityHint={detail}
       onPress={onPress}
       style={[styles.tile, !lead && styles.half, { backgroundColor: lead ? accent : card }]}
     >
+      <Stack gap="xs">
+        <Words size={lead ? 'title' : 'heading'} style={ink}>
+          {title}
+        </Words>
+        <Words size={lead ? 'body' : 'small'} style={ink}>
+          {detail}
+        </Words>
+      </Stack>
       <Row style={styles.top}>
         <Grow>
           <Icon name={icon} size={30} color={lead ? onAccent : accent} />
@@ -36,20 +42,19 @@ export function Tile({ title, detail, icon, figure, lead, onPress }: TileProps) 
         )}
         {lead && <Icon name="arrow-right" size={26} color={onAccent} />}
       </Row>
-      <Stack gap="xs">
-        <Words size={lead ? 'title' : 'heading'} style={ink}>
-          {title}
-        </Words>
-        <Words size={lead ? 'body' : 'small'} style={ink}>
-          {detail}
-        </Words>
-      </Stack>
     </Tap>
   );
 }
 
 const styles = StyleSheet.create({
-  tile: { borderRadius: RADIUS, padding: SPACE.lg, gap: SPACE.sm },
+  // Reversed, so that a screen reader starts with the title.
+  tile: {
+    flexDirection: 'column-reverse',
+    justifyContent: 'flex-end',
+    borderRadius: RADIUS,
+    padding: SPACE.lg,
+    gap: SPACE.sm,
+  },
   half: { flex: 1, alignSelf: 'stretch' },
   top: { minHeight: 46 },
 });
