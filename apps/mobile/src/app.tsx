@@ -5,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import { FailureBanner } from './components/banner.tsx';
 import { ConfirmProvider } from './components/confirm.tsx';
+import { ErrorBoundary } from './components/error-boundary.tsx';
 import { Screen } from './components/screen.tsx';
 import { ToastHost } from './components/toast.tsx';
 import { AccountProvider, useOptionalAccount } from './hooks/use-account.tsx';
@@ -68,9 +69,11 @@ export function App() {
         <Provider store={store}>
           <AccountProvider>
             <ThemeProvider>
-              <ConfirmProvider>
-                <Entrance />
-              </ConfirmProvider>
+              <ErrorBoundary>
+                <ConfirmProvider>
+                  <Entrance />
+                </ConfirmProvider>
+              </ErrorBoundary>
               <ToastHost />
             </ThemeProvider>
           </AccountProvider>

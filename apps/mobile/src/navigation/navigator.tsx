@@ -2,7 +2,9 @@ import { DefaultTheme, NavigationContainer, type LinkingOptions } from '@react-n
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import { APP_SCHEME } from '@turboprop/domain';
 import { useMemo } from 'react';
+import { ErrorBoundary } from '../components/error-boundary.tsx';
 import { SubscriptionGate } from '../screens/subscription/subscription-gate.tsx';
+import { noteScreen } from '../services/crash-reports/crash-reports.ts';
 import { usePalette } from '../theme/theme.ts';
 import { Header } from './header.tsx';
 import type { RouteParams } from './routes.ts';
@@ -37,7 +39,10 @@ export function Navigator({ signedIn }: { signedIn: boolean }) {
 
   return (
     <NavigationContainer linking={linking} theme={{ ...DefaultTheme, colors }}>
-      <Stack.Navigator screenOptions={{ header: (props) => <Header {...props} /> }}>
+      <Stack.Navigator
+        screenListeners={({ route }) => ({ focus: () => noteScreen(route.name) })}
+        screenOptions={{ header: (props) => <Header {...props} /> }}
+      >
         {screens.map((screen) => (
           <Stack.Screen
             key={screen.name}
@@ -45,7 +50,9 @@ export function Navigator({ signedIn }: { signedIn: boolean }) {
             component={screen.component}
             options={{ title: screen.title }}
             layout={({ route, children }) => (
-              <SubscriptionGate tool={screen.lock?.(route.params)}>{children}</SubscriptionGate>
+              <ErrorBoundary>
+                <SubscriptionGate tool={screen.lock?.(route.params)}>{children}</SubscriptionGate>
+              </ErrorBoundary>
             )}
           />
         ))}

@@ -4,6 +4,7 @@ import { cruiseAltitudeScreens } from '../screens/cruise-altitude/routes.ts';
 import { HomeScreen } from '../screens/home/home-screen.tsx';
 import { SignInScreen } from '../screens/onboarding/sign-in-screen.tsx';
 import { planScreens } from '../screens/plan/routes.ts';
+import { previewScreens } from '../screens/preview/routes.ts';
 import { reportsScreens } from '../screens/reports/routes.ts';
 import { SettingsScreen } from '../screens/settings/settings-screen.tsx';
 import { SubscriptionScreen } from '../screens/subscription/paywall.tsx';
@@ -38,6 +39,7 @@ export const SCREENS: ScreenSpec[] = [
   ...planScreens,
   ...cruiseAltitudeScreens,
   ...reportsScreens,
+  ...previewScreens,
   ...tableSetsScreens,
   ...syncScreens,
 ];

@@ -1,0 +1,35 @@
+import { Component, type ReactNode } from 'react';
+import { reportCrash } from '../services/crash-reports/crash-reports.ts';
+import { Action } from './action.tsx';
+import { Screen } from './screen.tsx';
+import { EmptyState } from './states.tsx';
+
+/** Around each screen, so that a fault in one leaves its Back button and the others working. */
+export class ErrorBoundary extends Component<{ children: ReactNode }, { failed: boolean }> {
+  override state = { failed: false };
+
+  static getDerivedStateFromError = () => ({ failed: true });
+
+  override componentDidCatch(error: unknown) {
+    reportCrash(error);
+  }
+
+  override render() {
+    if (!this.state.failed) return this.props.children;
+    return (
+      <Screen>
+        <EmptyState
+          icon="alert-circle-outline"
+          title="Something went wrong"
+          message="This screen could not be shown. Everything that you saved is still on this device."
+        >
+          <Action
+            kind="primary"
+            label="Try again"
+            onPress={() => this.setState({ failed: false })}
+          />
+        </EmptyState>
+      </Screen>
+    );
+  }
+}

@@ -1,0 +1,67 @@
+import { ok } from '@turboprop/domain';
+import { useCallback, useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Action } from '../../components/action.tsx';
+import { Grow, Row } from '../../components/layout.tsx';
+import { Awaiting, Loading } from '../../components/states.tsx';
+import { Words } from '../../components/words.tsx';
+import { useOnline } from '../../hooks/use-account.tsx';
+import { useAsync } from '../../hooks/use-async.ts';
+import { useCycle } from '../../services/cycle.ts';
+import { SPACE } from '../../theme/theme.ts';
+import type { FlightViewProps } from './flight-path.ts';
+import { loadMapView } from './mapbox/load-map-view';
+import { ReliefView } from './relief/relief-view.tsx';
+
+function BundledTerrain(props: FlightViewProps) {
+  const cycle = useCycle();
+  const terrain = useAsync(useCallback(() => cycle.terrain().then(ok), [cycle]));
+  return (
+    <Awaiting state={terrain} label="Loading terrain">
+      {(data) => <ReliefView {...props} terrain={data} />}
+    </Awaiting>
+  );
+}
+
+/** The map where there is one and it loads; otherwise the terrain that the app carries. */
+export function FlightView(props: FlightViewProps) {
+  const online = useOnline();
+  const { result, retry } = useAsync(loadMapView);
+  const [tilesFailed, setTilesFailed] = useState(false);
+  const onFailure = useCallback(() => setTilesFailed(true), []);
+  const MapView = result?.success && online && !tilesFailed ? result.data : null;
+  const failed = tilesFailed || result?.success === false;
+  return (
+    <>
+      <View style={[styles.view, { height: props.height }]}>
+        {!result ? (
+          <Loading label="Loading terrain" />
+        ) : MapView ? (
+          <MapView {...props} onFailure={onFailure} />
+        ) : (
+          <BundledTerrain {...props} />
+        )}
+      </View>
+      {failed && (
+        <Row style={styles.notice}>
+          <Grow>
+            <Words size="small">The map did not load. This is the app’s own terrain.</Words>
+          </Grow>
+          <Action
+            kind="quiet"
+            label="Retry"
+            onPress={() => {
+              setTilesFailed(false);
+              retry();
+            }}
+          />
+        </Row>
+      )}
+    </>
+  );
+}
+
+const styles = StyleSheet.create({
+  view: { justifyContent: 'center' },
+  notice: { paddingLeft: SPACE.md },
+});
