@@ -2,12 +2,12 @@ import { STORED_UNITS } from '@turboprop/domain';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import {
+  BAGGAGE_IN_SEAT_LB,
   FIX_RESERVE_LB,
   SEAT_TEMPLATES,
   fixLoad,
   weightAndBalance,
 } from '../weight-balance/index.ts';
-import { BAGGAGE_IN_SEAT_LB } from '../weight-balance/fix/search.ts';
 import { exceedancesOf } from '../weight-balance/limits.ts';
 import { loadingOf } from '../weight-balance/loading.ts';
 import { AIRFRAMES, aircraftOf, dataOf, loadOf } from './loading-fixtures.ts';
@@ -106,7 +106,9 @@ describe('fixLoad', () => {
     expect(dataOf(fixLoad(B, aircraft, load(1500), { units })).steps).toEqual([
       'Take 100 kg less fuel, leaving 1,351 kg on board',
     ]);
-    expect(fixLoad(B, aircraft, load(2400)).error.kind).toBe('noSolution');
+    expect(fixLoad(B, aircraft, load(2400)).error.message).toMatch(
+      /^The fuel cannot be cut enough while leaving 600 lb at landing/,
+    );
   });
 
   it('says how much must come off when no rearrangement can help', () => {
@@ -114,6 +116,56 @@ describe('fixLoad', () => {
     expect(fixLoad(B, aircraft, loadOf(aircraft, { pilot: 250 })).error.message).toContain(
       'Take at least 150 lb off to meet the maximum zero-fuel weight',
     );
+  });
+
+  it('does not advise taking payload off an aircraft that is too light', () => {
+    const aircraft = aircraftOf('B', 3800, 186);
+    expect(fixLoad(B, aircraft, loadOf(aircraft, { pilot: 200 })).error.message).toContain(
+      'too light for the envelope: check the empty weight',
+    );
+  });
+
+  it.each([
+    ['lb', 550.3, 1, 'Move 1 lb from Aft baggage to Wing lockers'],
+    ['kg', 299.9, 1 / 0.45359237, 'Move 51 kg from Aft baggage to Wing lockers'],
+  ])(
+    'moves whole %s, enough to empty an overload as the step reads',
+    (weight, bags, lbEach, step) => {
+      const aircraft = aircraftOf('A', 9000, 195);
+      const load = loadOf(aircraft, { pilot: 200 }, [bags * lbEach]);
+      const units = { ...STORED_UNITS, weight };
+      expect(dataOf(fixLoad(A, aircraft, load, { units })).steps).toEqual([step]);
+    },
+  );
+
+  describe('in a cabin of 18 rows', () => {
+    const cabin = Array.from({ length: 18 }, (_, row) => ({
+      seatId: `s${row}`,
+      label: `Seat ${row}`,
+      armIn: 165 + 8 * row,
+      side: 'left',
+      role: 'passenger',
+    }));
+    const fixAt = (emptyArmIn, weights, bagsLb) => {
+      const aircraft = { ...aircraftOf('A', 8900, emptyArmIn), seats: cabin };
+      const seats = Object.fromEntries(weights.map((lb, row) => [`s${row}`, lb]));
+      return fixLoad(A, aircraft, loadOf(aircraft, seats, [bagsLb]));
+    };
+    /** The empty arm that puts these weights, front row first, on the aft limit. */
+    const armOnLimit = (weights) =>
+      (208 * (8900 + sum(weights)) - sum(weights.map((lb, row) => lb * cabin[row].armIn))) / 8900;
+
+    it('finds a fix that needs nearly everyone to move', () => {
+      const weights = cabin.map((_, row) => 70 + 8 * row);
+      const fix = fixAt(armOnLimit([...weights].reverse()) - 0.3, weights, 0);
+      expect(dataOf(fix).changedLb).toBeGreaterThan(1000);
+    });
+
+    it('says that no fix exists only when it has ruled every seating out', () => {
+      const weights = cabin.map((_, row) => (row % 4 === 0 ? 0 : 70 + 8 * row));
+      expect(fixAt(209, weights, 400).error.message).toMatch(/^No fix was found, though/);
+      expect(fixAt(215, weights, 400).error.message).toMatch(/^No move of passengers/);
+    });
   });
 
   it('changes as little weight as an exhaustive search, and finds a fix whenever one exists', () => {

@@ -1,4 +1,4 @@
-import { formatQuantity, scaleOf } from '@turboprop/aero';
+import { formatQuantity, roundNumber, scaleOf } from '@turboprop/aero';
 import {
   STORED_UNITS,
   fail,
@@ -25,11 +25,14 @@ import {
 } from '../loading.ts';
 import type { Hold } from './bag-moves.ts';
 import { fuelCuts } from './fuel-cuts.ts';
-import type { Place } from './reseating.ts';
+import type { Place, Stepwise } from './reseating.ts';
 import { smallestChange, type Change } from './search.ts';
 
 /** About 45 minutes of cruise. A fix never cuts the fuel at landing below it. */
 export const FIX_RESERVE_LB = 600;
+
+/** The weight of a standard occupant: the most baggage that a fix straps into an empty seat. */
+export const BAGGAGE_IN_SEAT_LB = 170;
 
 export interface LoadFix {
   load: Load;
@@ -99,7 +102,7 @@ function describeChange(
  * Passengers change seats, baggage changes holds and fuel is cut. Crew, stretchers and fixed items
  * stay where they are, and nobody and nothing but fuel is taken off.
  */
-export function fixLoad(
+export function* searchForFix(
   airframe: Airframe,
   aircraft: AircraftConfig,
   load: Load,
@@ -107,18 +110,20 @@ export function fixLoad(
     units = STORED_UNITS,
     stepLb = units.weight === 'kg' ? scaleOf('weight', units).store(5) : 10,
   }: FixOptions = {},
-): Result<LoadFix> {
+): Stepwise<Result<LoadFix>> {
   const loading = loadingOf(airframe, aircraft, load);
   const balance = balanceLoading(airframe, loading, units);
   if (!balance.success) return balance;
   if (balance.data.withinLimits) return ok({ load, steps: [], changedLb: 0 });
 
+  const refuse = (message: string) => fail({ kind: 'noSolution', message });
   const none = (advice: string) =>
-    fail({
-      kind: 'noSolution',
-      message: `No change of seats, baggage or fuel brings this load within limits. ${advice}`,
-    });
-  const stuck = exceedancesOf(airframe, loading).find(
+    refuse(`No change of seats, baggage or fuel brings this load within limits. ${advice}`);
+  const exceedances = exceedancesOf(airframe, loading);
+  if (exceedances.some(({ code }) => code === 'lowestWeight')) {
+    return none('It is too light for the envelope: check the empty weight.');
+  }
+  const stuck = exceedances.find(
     ({ code }) => code === 'zeroFuelWeight' || code.startsWith('item:'),
   );
   if (stuck) {
@@ -128,7 +133,16 @@ export function fixLoad(
 
   const { items } = loading;
   const cuts = fuelCuts(airframe, totalLb(items), load, { stepLb, reserveLb: FIX_RESERVE_LB });
-  if (cuts.length === 0) return none('Take some payload off.');
+  const reserve = formatQuantity(FIX_RESERVE_LB, 'weight', units);
+  if (cuts.length === 0) {
+    return refuse(
+      `The fuel cannot be cut enough while leaving ${reserve} at landing. Take some payload off, or plan a fuel stop.`,
+    );
+  }
+
+  // The pilot moves what the steps say, so no step may rest on a fraction that they do not show.
+  const { show, store } = scaleOf('weight', units);
+  const whole = (lb: number) => store(roundNumber(show(lb), { round: 'down' }));
 
   const places = aircraft.seats.map((seat) => ({ seat, ...seatLoad(load, seat) }));
   const holds = [
@@ -138,7 +152,7 @@ export function fixLoad(
       label,
       armIn,
       baggageLb: baggageLb(load, zone),
-      roomLb: maxLb - zoneLb(items, zone),
+      roomLb: whole(maxLb - zoneLb(items, zone)),
     })),
     ...places
       .filter(({ seat }) => seat.role === 'cargo')
@@ -148,25 +162,41 @@ export function fixLoad(
         label: seat.label,
         armIn,
         baggageLb: weightLb,
-        roomLb: Math.max(0, CONFIRM_SEAT_ABOVE_LB - weightLb),
+        roomLb: whole(Math.max(0, CONFIRM_SEAT_ABOVE_LB - weightLb)),
       })),
   ];
 
-  const best = smallestChange({
+  const { best, complete } = yield* smallestChange({
     momentLbIn: totalMomentLbIn(items),
     places: places.filter(({ seat }) => seat.role === 'passenger'),
     holds,
     cuts,
     stepLb,
+    seatRoomLb: whole(BAGGAGE_IN_SEAT_LB),
   });
+  const advice = 'Take some payload off, or add ballast.';
+  if (!best && complete) {
+    return refuse(
+      `No move of passengers or baggage, and no fuel cut that leaves ${reserve} at landing, brings this load within limits. ${advice}`,
+    );
+  }
   const fixed = best && applyChange(airframe, aircraft, load, best);
   // The search assumes an envelope without notches, so its answer faces the full check.
   if (!best || !fixed || exceedancesOf(airframe, loadingOf(airframe, aircraft, fixed)).length > 0) {
-    return none('Take some payload off, or add ballast.');
+    return refuse(`No fix was found, though not every seating could be tried. ${advice}`);
   }
   return ok({
     load: fixed,
     steps: describeChange(best, load.fuelLb, units),
     changedLb: best.changedLb,
   });
+}
+
+/** `searchForFix`, without its pauses. */
+export function fixLoad(...problem: Parameters<typeof searchForFix>): Result<LoadFix> {
+  const search = searchForFix(...problem);
+  for (;;) {
+    const step = search.next();
+    if (step.done) return step.value;
+  }
 }

@@ -14,14 +14,26 @@ export interface Place {
 export interface Seating {
   movedLb: number;
   gainLbIn: number;
+  /** The most that could be shifted in the search's direction once everyone is seated. */
+  reachLbIn: number;
   /** How many sit in each row, packed into one number. */
   taken: number;
   row: number;
   before?: Seating;
 }
 
-/** Keeps the search quick on a cabin with many more rows than any template has. */
-const MOST_SEATINGS = 4000;
+/** Work that pauses often, so that a screen can spread it over frames. */
+export type Stepwise<T> = Generator<void, T>;
+
+/** Keeps each step short on a cabin with many more rows than any template has. */
+const MOST_SEATINGS = 400;
+
+/** Half that move the least weight, for a small fix, and half that reach furthest, for a hard one. */
+function shortlist(leastMovedFirst: Seating[]): Seating[] {
+  const half = MOST_SEATINGS / 2;
+  const furthest = leastMovedFirst.slice(half).sort((a, b) => b.reachLbIn - a.reachLbIn);
+  return [...leastMovedFirst.slice(0, half), ...furthest.slice(0, half)];
+}
 
 /** Of seatings that fill the same rows, only those that shift more moment for more weight matter. */
 function worthKeeping(seatings: Seating[], direction: Direction): Seating[] {
@@ -72,11 +84,16 @@ export function createCabin(places: Place[]) {
   return {
     /**
      * The best ways to seat everyone that move at most `budgetLb` and shift at least `leastGain`
-     * in the direction, least weight moved first.
+     * in the direction. They are not `complete` if there were too many to follow.
      */
-    seatings(direction: Direction, budgetLb: number, leastGain: number): Seating[] {
-      let seatings: Seating[] = [{ movedLb: 0, gainLbIn: 0, taken: 0, row: -1 }];
-      passengers.forEach(({ armIn, weightLb }, seated) => {
+    *seatings(
+      direction: Direction,
+      budgetLb: number,
+      leastGain: number,
+    ): Stepwise<{ seatings: Seating[]; complete: boolean }> {
+      let seatings: Seating[] = [{ movedLb: 0, gainLbIn: 0, reachLbIn: 0, taken: 0, row: -1 }];
+      let complete = true;
+      for (const [seated, { armIn, weightLb }] of passengers.entries()) {
         const reachOfRest = reachFrom(seated + 1, direction);
         const next: Seating[] = [];
         for (const before of seatings) {
@@ -85,13 +102,19 @@ export function createCabin(places: Place[]) {
             if (movedLb > budgetLb || freeIn(row, before.taken) === 0) return;
             const gainLbIn = before.gainLbIn + weightLb * (row.armIn - armIn);
             const taken = before.taken + row.unit;
-            if (direction * gainLbIn + reachOfRest(taken) < leastGain) return;
-            next.push({ movedLb, gainLbIn, taken, row: index, before });
+            const reachLbIn = direction * gainLbIn + reachOfRest(taken);
+            if (reachLbIn < leastGain) return;
+            next.push({ movedLb, gainLbIn, reachLbIn, taken, row: index, before });
           });
+          yield;
         }
-        seatings = worthKeeping(next, direction).slice(0, MOST_SEATINGS);
-      });
-      return seatings;
+        seatings = worthKeeping(next, direction);
+        if (seatings.length <= MOST_SEATINGS) continue;
+        yield;
+        seatings = shortlist(seatings);
+        complete = false;
+      }
+      return { seatings, complete };
     },
 
     /** Who goes where, with a straight swap wherever one will do, and the seats left empty. */

@@ -1,10 +1,7 @@
 import { DUST } from '../envelope.ts';
 import { walkBagMoves, type BagMove, type Hold } from './bag-moves.ts';
 import { cutFinder, type FuelCut } from './fuel-cuts.ts';
-import { createCabin, type Direction, type Place } from './reseating.ts';
-
-/** The weight of a standard occupant: the most baggage that a fix straps into an empty seat. */
-export const BAGGAGE_IN_SEAT_LB = 170;
+import { createCabin, type Direction, type Place, type Stepwise } from './reseating.ts';
 
 /** Most fixes move one or two people, so small budgets of passenger weight are searched first. */
 const BUDGETS_LB = [0, 250, 500, 1000, Infinity];
@@ -16,6 +13,8 @@ export interface Problem {
   holds: Hold[];
   cuts: FuelCut[];
   stepLb: number;
+  /** The baggage that an empty seat takes. */
+  seatRoomLb: number;
 }
 
 export interface Change {
@@ -25,18 +24,19 @@ export interface Change {
   cutLb: number;
 }
 
-const seatAsHold = ({ seat, armIn }: Place): Hold => ({
-  kind: 'seat',
-  id: seat.seatId,
-  label: seat.label,
-  armIn,
-  baggageLb: 0,
-  roomLb: BAGGAGE_IN_SEAT_LB,
-});
+const seatsAsHolds = (places: Place[], roomLb: number): Hold[] =>
+  places.map(({ seat, armIn }) => ({
+    kind: 'seat',
+    id: seat.seatId,
+    label: seat.label,
+    armIn,
+    baggageLb: 0,
+    roomLb,
+  }));
 
 /** The most that moving up to `mostLb` of baggage could shift, were the best seats the empty ones. */
 function baggageReach(
-  { places, holds, stepLb }: Problem,
+  { places, holds, stepLb, seatRoomLb }: Problem,
   direction: Direction,
   mostLb: number,
 ): number {
@@ -44,24 +44,35 @@ function baggageReach(
     .sort((a, b) => direction * (b.armIn - a.armIn))
     .slice(0, places.filter(({ weightLb }) => weightLb === 0).length);
   let reach = -Infinity;
-  walkBagMoves([...holds, ...best.map(seatAsHold)], direction, stepLb, (movedLb, gainLbIn) => {
-    reach = direction * gainLbIn;
-    return movedLb < mostLb;
-  });
+  walkBagMoves(
+    [...holds, ...seatsAsHolds(best, seatRoomLb)],
+    direction,
+    stepLb,
+    (movedLb, gainLbIn) => {
+      reach = direction * gainLbIn;
+      return movedLb < mostLb;
+    },
+  );
   return reach;
 }
 
-/** The change that moves or leaves behind the least weight, if any puts the moment in a cut's range. */
-export function smallestChange(problem: Problem): Change | undefined {
-  const { momentLbIn, places, holds, cuts, stepLb } = problem;
+/**
+ * The change that moves or leaves behind the least weight, if any puts the moment in a cut's range.
+ * Unless the search is `complete`, a smaller one, or the only one, may have been missed.
+ */
+export function* smallestChange(
+  problem: Problem,
+): Stepwise<{ best: Change | undefined; complete: boolean }> {
+  const { momentLbIn, places, holds, cuts, stepLb, seatRoomLb } = problem;
   const cabin = createCabin(places);
   const cutFor = cutFinder(cuts);
   const overloaded = holds.some(({ roomLb }) => roomLb < 0);
   let best: Change | undefined;
+  let complete = true;
   const toBeatLb = () => (best?.changedLb ?? Infinity) - DUST;
 
   /** Tries the seatings that move more than `searchedLb` and at most `budgetLb`. */
-  function search(direction: Direction, searchedLb: number, budgetLb: number): void {
+  function* search(direction: Direction, searchedLb: number, budgetLb: number): Stepwise<void> {
     const shortfalls = cuts
       .filter(({ cutLb }) => cutLb < toBeatLb())
       .map(({ lowLbIn, highLbIn }) =>
@@ -72,10 +83,12 @@ export function smallestChange(problem: Problem): Change | undefined {
     if (budgetLb > 0 && shortfalls.every((shortfall) => shortfall + setBack <= 0)) return;
     const leastGain = Math.min(...shortfalls) - baggageReach(problem, direction, toBeatLb());
 
-    for (const seating of cabin.seatings(direction, Math.min(budgetLb, toBeatLb()), leastGain)) {
+    const found = yield* cabin.seatings(direction, Math.min(budgetLb, toBeatLb()), leastGain);
+    complete &&= found.complete;
+    for (const seating of found.seatings) {
       if (seating.movedLb <= searchedLb || seating.movedLb >= toBeatLb()) continue;
       const { moves: seatMoves, empty } = cabin.arrange(seating);
-      const open = [...holds, ...empty.map(seatAsHold)];
+      const open = [...holds, ...seatsAsHolds(empty, seatRoomLb)];
       const visit = (bagsLb: number, gainLbIn: number, moves: readonly BagMove[]) => {
         const movedLb = seating.movedLb + bagsLb;
         const cutLb = cutFor(momentLbIn + seating.gainLbIn + gainLbIn);
@@ -87,14 +100,15 @@ export function smallestChange(problem: Problem): Change | undefined {
       };
       if (overloaded) walkBagMoves(open, undefined, stepLb, visit);
       walkBagMoves(open, direction, stepLb, visit);
+      yield;
     }
   }
 
   let searchedLb = -1;
   for (const budgetLb of BUDGETS_LB) {
-    for (const direction of [-1, 1] as const) search(direction, searchedLb, budgetLb);
+    for (const direction of [-1, 1] as const) yield* search(direction, searchedLb, budgetLb);
     searchedLb = budgetLb;
     if (searchedLb + cuts[0]!.cutLb >= toBeatLb()) break;
   }
-  return best;
+  return { best, complete };
 }

@@ -1,4 +1,4 @@
-import { fixLoad, type LoadFix } from '@turboprop/calculators';
+import { searchForFix, type LoadFix } from '@turboprop/calculators';
 import type { AircraftConfig, Airframe, Load, Result } from '@turboprop/domain';
 import { useCallback, useEffect, useState } from 'react';
 import { Action } from '../../../components/action.tsx';
@@ -16,21 +16,30 @@ interface FixSectionProps {
   onChange: (load: Load) => void;
 }
 
-/** A hard search takes a few frames, so it waits for a pause in the typing. */
+/** The search waits for a pause in the typing, then runs in slices so that the screen keeps answering. */
 const PAUSE_MS = 250;
+const SLICE_MS = 10;
 
 /** Offers the smallest fix for a load that is out of limits, and then its undoing. */
 export function FixSection({ airframe, aircraft, load, needed, onChange }: FixSectionProps) {
   const units = useUnits();
   const { replace, undoBanner } = useUndo(load, onChange);
   const search = useCallback(
-    () => fixLoad(airframe, aircraft, load, { units }),
+    () => searchForFix(airframe, aircraft, load, { units }),
     [airframe, aircraft, load, units],
   );
   const [found, setFound] = useState<{ by: unknown; fix: Result<LoadFix> }>();
   useEffect(() => {
     if (!needed) return;
-    const timer = setTimeout(() => setFound({ by: search, fix: search() }), PAUSE_MS);
+    const steps = search();
+    function advance() {
+      const until = Date.now() + SLICE_MS;
+      let step = steps.next();
+      while (!step.done && Date.now() < until) step = steps.next();
+      if (step.done) setFound({ by: search, fix: step.value });
+      else timer = setTimeout(advance, 1);
+    }
+    let timer = setTimeout(advance, PAUSE_MS);
     return () => clearTimeout(timer);
   }, [needed, search]);
 
