@@ -29,11 +29,10 @@ export const writeAircraftFile = (aircraft: readonly AircraftConfig[]): string =
   ) + '\n';
 
 /** Reads all of a file or none of it. */
-export function readAircraftFile(text: string, now: Date): Result<AircraftConfig[]> {
+export function readAircraftFile(bytes: Uint8Array, now: Date): Result<AircraftConfig[]> {
   let json: unknown;
   try {
-    // Trimming also removes the byte order mark that Windows editors add.
-    json = JSON.parse(text.trim());
+    json = JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
   } catch (error) {
     return invalid(
       `This is not an aircraft file, or it is damaged. It should be JSON saved as UTF-8 (${(error as Error).message}).`,

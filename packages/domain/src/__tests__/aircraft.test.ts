@@ -9,11 +9,19 @@ import {
 } from '../index.ts';
 
 const sample = readFileSync(new URL('./fixtures/aircraft-v1.json', import.meta.url), 'utf8');
-const read = (text) => readAircraftFile(text, new Date('2027-01-06T12:00:00Z'));
+const read = (text, encoding) =>
+  readAircraftFile(Buffer.from(text, encoding), new Date('2027-01-06T12:00:00Z'));
 const [shuttle] = read(sample).data;
 const another = (changes) => ({ ...shuttle, id: randomUUID(), ...changes });
 
 describe('the aircraft file', () => {
+  it.each(['latin1', 'utf16le'])(
+    'asks for UTF-8 rather than mangle a name saved as %s',
+    (encoding) => {
+      expect(read(sample, encoding).error.message).toContain('saved as UTF-8');
+    },
+  );
+
   it('opens version 1, also as Windows saves it', () => {
     expect(shuttle).toMatchObject({
       name: 'Zürich shuttle',

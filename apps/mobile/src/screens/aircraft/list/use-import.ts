@@ -37,7 +37,7 @@ export function useImport(): () => Promise<Result<ImportOutcome | undefined>> {
     const file = await pickFile(MAX_AIRCRAFT_FILE_MB);
     if (!file.success) return file;
     if (!file.data) return ok(undefined);
-    const incoming = readAircraftFile(new TextDecoder().decode(file.data.bytes), new Date());
+    const incoming = readAircraftFile(file.data.bytes, new Date());
     if (!incoming.success) return incoming;
     for (const kind of ['aircraft', 'tableSet'] as const) {
       const loaded = await records.load(kind);
