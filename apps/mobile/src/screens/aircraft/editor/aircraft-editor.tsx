@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { createAircraft, implausibleFigures } from '@turboprop/calculators';
 import { VARIANTS, type AircraftConfig } from '@turboprop/domain';
-import dayjs from 'dayjs';
 import { randomUUID } from 'expo-crypto';
 import { useFormik } from 'formik';
 import { useState } from 'react';
@@ -21,6 +20,7 @@ import type { ScreenProps } from '../../../navigation/routes.ts';
 import { useFleet } from '../use-fleet.ts';
 import {
   BLANK,
+  dayOf,
   formOf,
   hasEditedSeats,
   readForm,
@@ -32,6 +32,7 @@ import { FixedItemsSection } from './fixed-items-section.tsx';
 import { FormFigure, FormText, errorsOf } from './form-fields.tsx';
 import { SeatsSection } from './seats-section.tsx';
 import { TablesChoice } from './tables-choice.tsx';
+import { WeighingDate } from './weighing-date';
 
 const VARIANT_OPTIONS = VARIANTS.map((value) => ({ value, label: `Variant ${value}` }));
 const VARIANT_HINTS = {
@@ -56,7 +57,7 @@ export function AircraftEditor({ stored }: { stored: AircraftConfig | undefined 
     );
     return { ...formOf(blank, units), emptyWeightLb: BLANK, emptyArmIn: BLANK };
   });
-  const read = (form: AircraftForm) => readForm(form, units, dayjs().format('YYYY-MM-DD'));
+  const read = (form: AircraftForm) => readForm(form, units, dayOf(new Date()));
 
   const formik = useFormik({
     initialValues,
@@ -101,14 +102,21 @@ export function AircraftEditor({ stored }: { stored: AircraftConfig | undefined 
     navigation.replace('AircraftEditor', { id: copy.data.id });
   }
 
-  async function replaceSeats(next: AircraftForm) {
+  /** A new variant or template asks first if it would undo something that the pilot set. */
+  async function refit(next: AircraftForm) {
+    const losses = [
+      hasEditedSeats(values, units) &&
+        'The seats and arms that you edited give way to the template’s.',
+      values.tableSetId !== next.tableSetId &&
+        'Your table set is for the other variant, so the modelled tables and limits take its place.',
+    ].filter(Boolean);
     const question = {
-      title: 'Replace your seats?',
-      message: 'The seats and arms that you edited give way to the template’s.',
+      title: next.variant === values.variant ? 'Replace your seats?' : 'Change the variant?',
+      message: losses.join('\n\n'),
       confirmLabel: 'Replace',
       destructive: true,
     };
-    if (!hasEditedSeats(values, units) || (await confirm(question))) await setValues(next);
+    if (losses.length === 0 || (await confirm(question))) await setValues(next);
   }
 
   const errorCount = Object.keys(errorsOf(editing)).length;
@@ -142,7 +150,7 @@ export function AircraftEditor({ stored }: { stored: AircraftConfig | undefined 
           options={VARIANT_OPTIONS}
           value={values.variant}
           onChange={(variant) =>
-            variant !== values.variant && replaceSeats(withVariant(values, variant, units))
+            variant !== values.variant && refit(withVariant(values, variant, units))
           }
         />
         <Words size="small">{VARIANT_HINTS[values.variant]}</Words>
@@ -161,19 +169,9 @@ export function AircraftEditor({ stored }: { stored: AircraftConfig | undefined 
             <FormFigure editing={editing} path="emptyArmIn" quantity="arm" label="Empty arm" />
           </Grow>
         </Row>
-        <FormText
-          editing={editing}
-          path="weighedOn"
-          label="Weighing date"
-          placeholder="YYYY-MM-DD (optional)"
-          keyboardType="numbers-and-punctuation"
-          autoCorrect={false}
-        />
+        <WeighingDate editing={editing} />
       </Section>
-      <SeatsSection
-        editing={editing}
-        onTemplate={(id) => replaceSeats(withTemplate(values, id, units))}
-      />
+      <SeatsSection editing={editing} onTemplate={(id) => refit(withTemplate(values, id, units))} />
       <FixedItemsSection editing={editing} />
       <Section label="Performance">
         <Toggle

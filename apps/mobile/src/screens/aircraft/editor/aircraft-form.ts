@@ -8,6 +8,7 @@ import {
   type UnitPrefs,
   type Variant,
 } from '@turboprop/domain';
+import dayjs from 'dayjs';
 import { quantityText, readQuantity } from '../../../components/quantity-text.ts';
 
 /** A figure as typed. Until it is edited it keeps its stored value, so that saving in kg never drifts. */
@@ -32,6 +33,9 @@ export interface AircraftForm extends Omit<
 export type FormErrors = Record<string, string>;
 
 export const BLANK: Figure = { text: '' };
+
+/** The day on this device's calendar, as it is stored. */
+export const dayOf = (date: Date): string => dayjs(date).format('YYYY-MM-DD');
 
 const figureOf = (stored: number, quantity: 'weight' | 'arm', units: UnitPrefs): Figure => ({
   text: quantityText(stored, quantity, units),
