@@ -53,6 +53,9 @@ test.describe(() => {
       ]);
     });
 
+    await ui.button('Pilot: 200 lb').scrollIntoViewIfNeeded();
+    await ui.tap(/2 limits exceeded/);
+    await expect(page.getByRole('alert').first()).toBeInViewport();
     await ui.tap('Apply fix');
     await expect(marker).not.toHaveAttribute('fill', RED);
     await ui.tap('Load sheets');

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createAircraft } from '@turboprop/calculators';
 import { STORED_UNITS } from '@turboprop/domain';
 import { processColor } from 'react-native';
@@ -118,6 +118,23 @@ test('more than 400 lb in a seat asks first, and a blank or an impossible burn s
   expect((await stored('aircraft'))[0].fixedItems[0].weightLb).toBe(20);
 });
 
+test('the tanks’ 539 gallons fill them, and a figure deleted key by key is not saved in part', async () => {
+  const aircraft = config();
+  aircraft.fixedItems[0].weightLb = 40;
+  await open('weight-balance', aircraft);
+  await tap('US gal', 'radio');
+  await type('Fuel on board', '539');
+  await figure('Total weight at takeoff: 12,551 lb');
+  expect(screen.getByText('Every limit is met')).toBeOnTheScreen();
+  await type('Fuel on board', '539.1');
+  expect(screen.getAllByText('Tank capacity (3,611 lb) exceeded by 1 lb')).not.toEqual([]);
+
+  await type('Chart cases', '4');
+  await type('Chart cases', '');
+  expect(screen.getByLabelText('Chart cases')).toHaveDisplayValue('');
+  await waitFor(async () => expect((await stored('aircraft'))[0].fixedItems[0].weightLb).toBe(40));
+});
+
 test('the editor asks about odd figures and unsaved edits, and never drifts in kg', async () => {
   const aircraft = config({ emptyWeightLb: 9001 });
   await open(`aircraft/edit?id=${aircraft.id}`, aircraft, {
@@ -125,13 +142,19 @@ test('the editor asks about odd figures and unsaved edits, and never drifts in k
   });
   expect(await screen.findByLabelText('Basic empty weight')).toHaveDisplayValue('4082.8');
   await type('Empty arm', '19,5');
+  await tap('Weighing date: Choose a date');
+  const picker = await screen.findByTestId('weighing-date-picker');
+  await act(async () => fireEvent(picker, 'valueChange', {}, new Date(2024, 2, 31, 23, 30)));
+  expect(screen.getByRole('button', { name: 'Weighing date: 31 Mar 2024' })).toBeOnTheScreen();
   await tap('Back');
   await tap('Keep editing');
   await tap('Save');
   expect(await screen.findByText(/The empty arm is 19.50 in/)).toBeOnTheScreen();
   await tap('Save anyway');
   await waitFor(async () =>
-    expect(await stored('aircraft')).toMatchObject([{ emptyWeightLb: 9001, emptyArmIn: 19.5 }]),
+    expect(await stored('aircraft')).toMatchObject([
+      { emptyWeightLb: 9001, emptyArmIn: 19.5, weighedOn: '2024-03-31' },
+    ]),
   );
 });
 
@@ -161,6 +184,9 @@ test("an aircraft takes a table set of its own variant, and is loaded against th
   });
   await tap('Our manual', 'radio');
   expect(screen.queryByRole('radio', { name: 'Other type' })).toBeNull();
+  await tap('Variant B', 'radio');
+  expect(await screen.findByText(/^Your table set is for the other variant/)).toBeOnTheScreen();
+  await tap('Cancel');
   await tap('Save');
   await tap(/^Weight and balance/);
   expect(await figure('Room for payload: 3,000 lb. Maximum zero-fuel weight')).toBeOnTheScreen();

@@ -15,7 +15,7 @@ import { useCallback, useEffect, useMemo, useState } from 'react';
 import { View, useWindowDimensions } from 'react-native';
 import { Banner } from '../../../components/banner.tsx';
 import { Disclaimer } from '../../../components/disclaimer.tsx';
-import { Section } from '../../../components/layout.tsx';
+import { Section, Stack } from '../../../components/layout.tsx';
 import { useUnits } from '../../../hooks/use-settings.ts';
 import { CabinDiagram } from '../cabin/cabin-diagram.tsx';
 import { EnvelopeView } from './envelope-view.tsx';
@@ -37,6 +37,8 @@ interface LoadEditorProps {
   plannedTrip?: boolean;
   /** The result on show. There is none while a field is unreadable or the fuel does not add up. */
   onBalance?: (balance: Balance | undefined) => void;
+  /** How far down the page the banners, the fix and the envelope start. */
+  onResultsAt?: (y: number) => void;
 }
 
 /** The whole of weight and balance, as a run of sections for a scrolling `Screen`. */
@@ -48,6 +50,7 @@ export function LoadEditor({
   onFixedItemsChange,
   plannedTrip,
   onBalance,
+  onResultsAt,
 }: LoadEditorProps) {
   const { airframe } = performance;
   const units = useUnits();
@@ -113,7 +116,7 @@ export function LoadEditor({
         plannedTrip={plannedTrip}
       />
       {balance ? (
-        <>
+        <Stack gap="lg" onLayout={({ nativeEvent }) => onResultsAt?.(nativeEvent.layout.y)}>
           {balance.flags.map(({ code, level, message }) => (
             <Banner key={code} tone={level} message={message} action={takeOffAction(code)} />
           ))}
@@ -125,7 +128,7 @@ export function LoadEditor({
           <Section label="Weight, arm and moment">
             <LoadingTable balance={balance} units={units} />
           </Section>
-        </>
+        </Stack>
       ) : (
         // A page that shrank would scroll the field away from under the typing.
         <View style={{ minHeight: height }}>

@@ -1,22 +1,21 @@
-import { JET_A_LB_PER_US_GAL, L_PER_US_GAL, formatQuantity } from '@turboprop/aero';
+import { JET_A_LB_PER_US_GAL, formatQuantity } from '@turboprop/aero';
 import { baggageLb, withBaggage, withFuel } from '@turboprop/calculators';
 import {
-  MAX_WEIGHT_LB,
   type AircraftConfig,
   type Airframe,
   type Failure,
   type FixedItem,
   type Load,
 } from '@turboprop/domain';
-import { useEffect, useState, type ReactNode } from 'react';
+import { Children, useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Action } from '../../../components/action.tsx';
 import { Choice } from '../../../components/choice.tsx';
 import { Row, Section } from '../../../components/layout.tsx';
-import { QuantityField } from '../../../components/quantity-field.tsx';
 import { useUnits } from '../../../hooks/use-settings.ts';
+import { WeightField, type Measure, type WeightFieldProps } from './weight-field.tsx';
 
-interface LoadFieldsProps {
+interface LoadFieldsProps extends Pick<WeightFieldProps, 'onUnreadable'> {
   aircraft: AircraftConfig;
   airframe: Airframe;
   load: Load;
@@ -25,67 +24,12 @@ interface LoadFieldsProps {
   failure: Failure | undefined;
   onChange: (load: Load) => void;
   onFixedItemsChange: (items: FixedItem[]) => void;
-  /** Told whenever a field starts or stops holding text that is not a figure. */
-  onUnreadable: (name: string, unreadable: boolean) => void;
 }
 
-const FUEL_MEASURES = {
-  weight: 1,
-  gallons: JET_A_LB_PER_US_GAL,
-  litres: JET_A_LB_PER_US_GAL / L_PER_US_GAL,
-};
-type FuelMeasure = keyof typeof FUEL_MEASURES;
-
-interface WeightFieldProps extends Pick<LoadFieldsProps, 'onUnreadable'> {
-  name: string;
-  label: string;
-  hint?: string;
-  error?: string;
-  measure?: FuelMeasure;
-  weightLb: number;
-  onChange: (weightLb: number) => void;
-}
-
-/** Bad text leaves the load's figure as it was, and stands until that figure is replaced. */
-function WeightField({
-  name,
-  measure = 'weight',
-  weightLb,
-  onChange,
-  onUnreadable,
-  ...field
-}: WeightFieldProps) {
-  const [badAt, setBadAt] = useState<number>();
-  const unreadable = badAt === weightLb;
-  if (badAt !== undefined && !unreadable) setBadAt(undefined);
-  useEffect(() => {
-    if (!unreadable) return;
-    onUnreadable(name, true);
-    return () => onUnreadable(name, false);
-  }, [name, unreadable, onUnreadable]);
-
-  const lbEach = FUEL_MEASURES[measure];
-  return (
-    <View style={styles.cell}>
-      <QuantityField
-        {...field}
-        quantity={measure}
-        min={0}
-        max={MAX_WEIGHT_LB / lbEach}
-        // A volume must come back from pounds as exactly the figure that was typed.
-        value={lbEach === 1 ? weightLb : Number((weightLb / lbEach).toFixed(6))}
-        onChange={(typed) => {
-          setBadAt(typed === undefined ? weightLb : undefined);
-          if (typed !== undefined) onChange(typed * lbEach);
-        }}
-      />
-    </View>
-  );
-}
-
+/** Two to a row. */
 const Grid = ({ children }: { children: ReactNode }) => (
   <Row wrap style={styles.grid}>
-    {children}
+    {Children.map(children, (child) => child && <View style={styles.cell}>{child}</View>)}
   </Row>
 );
 
@@ -101,7 +45,7 @@ export function LoadFields({
   onUnreadable,
 }: LoadFieldsProps) {
   const units = useUnits();
-  const [measure, setMeasure] = useState<FuelMeasure>('weight');
+  const [measure, setMeasure] = useState<Measure>('weight');
   const { fixedItems } = aircraft;
   const { usableFuelLb } = airframe.limits;
   const weight = (lb: number, round?: 'down') => formatQuantity(lb, 'weight', units, { round });
@@ -133,7 +77,7 @@ export function LoadFields({
         </Section>
       )}
       <Section label="Fuel">
-        <Choice<FuelMeasure>
+        <Choice<Measure>
           label="Enter fuel in"
           options={[
             { value: 'weight', label: units.weight },
@@ -154,10 +98,11 @@ export function LoadFields({
                 : `${weight(load.fuelLb)} at ${JET_A_LB_PER_US_GAL} lb/gal`
             }
             measure={measure}
+            fullLb={usableFuelLb}
             weightLb={load.fuelLb}
             onChange={setFuel}
           />
-          <View style={[styles.cell, styles.besideField]}>
+          <View style={styles.besideField}>
             <Action
               icon="gas-station-outline"
               label="Full tanks"

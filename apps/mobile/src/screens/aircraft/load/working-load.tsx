@@ -2,15 +2,17 @@ import { pointFigures, type Balance } from '@turboprop/calculators';
 import { EMPTY_LOAD, type AircraftConfig, type Load } from '@turboprop/domain';
 import type { Performance } from '@turboprop/tables';
 import { useRef, useState, type ReactNode } from 'react';
-import type { ScrollView } from 'react-native';
-import { Action, IconAction } from '../../../components/action.tsx';
+import { StyleSheet, type ScrollView } from 'react-native';
+import { Action, IconAction, Tap } from '../../../components/action.tsx';
 import { FailureBanner } from '../../../components/banner.tsx';
+import { Icon } from '../../../components/icon.tsx';
 import { Grow, Row } from '../../../components/layout.tsx';
 import { Screen } from '../../../components/screen.tsx';
 import { Words } from '../../../components/words.tsx';
 import { useAccount } from '../../../hooks/use-account.tsx';
 import { useLeaveGuard } from '../../../hooks/use-leave-guard.ts';
 import { useUnits } from '../../../hooks/use-settings.ts';
+import { SPACE, usePalette } from '../../../theme/theme.ts';
 import { useFleet } from '../use-fleet.ts';
 import { LoadEditor } from './load-editor.tsx';
 import { LoadSheets } from './load-sheets.tsx';
@@ -23,9 +25,10 @@ interface WorkingLoadProps {
   performance: Performance;
 }
 
-/** Keeps the answer in view while the pilot is in the cabin or the fields. */
-function Status({ balance }: { balance: Balance | undefined }) {
+/** Keeps the answer in view while the pilot is in the cabin or the fields, and leads to the rest of it. */
+function Status({ balance, onPress }: { balance: Balance | undefined; onPress: () => void }) {
   const units = useUnits();
+  const { muted } = usePalette();
   if (!balance)
     return (
       <Words size="strong" tone="caution">
@@ -34,13 +37,19 @@ function Status({ balance }: { balance: Balance | undefined }) {
     );
   const { weight, cg } = pointFigures(balance.points.takeoff, units);
   const [first] = balance.flags;
+  const exceeded = balance.flags.filter(({ level }) => level === 'danger').length;
+  const verdict =
+    exceeded > 1 ? `${exceeded} limits exceeded` : (first?.message ?? 'Every limit is met');
   return (
-    <>
-      <Words size="strong">{`${weight} ${units.weight} · CG ${cg} in`}</Words>
-      <Words size="small" tone={first?.level ?? 'good'} numberOfLines={2}>
-        {first?.message ?? 'Every limit is met'}
-      </Words>
-    </>
+    <Tap onPress={onPress} style={styles.status}>
+      <Grow>
+        <Words size="strong">{`${weight} ${units.weight} · CG ${cg} in`}</Words>
+        <Words size="small" tone={first?.level ?? 'good'} numberOfLines={2}>
+          {verdict}
+        </Words>
+      </Grow>
+      <Icon name="chevron-right" color={muted} />
+    </Tap>
   );
 }
 
@@ -63,6 +72,7 @@ export function WorkingLoad({ chooser, stored, performance }: WorkingLoadProps) 
   const [balance, setBalance] = useState<Balance>();
   const [sheetsOpen, setSheetsOpen] = useState(false);
   const scroll = useRef<ScrollView>(null);
+  const resultsY = useRef(0);
   const failed = [load, aircraft].find(({ error }) => error);
   useLeaveGuard(Boolean(failed));
 
@@ -79,7 +89,10 @@ export function WorkingLoad({ chooser, stored, performance }: WorkingLoadProps) 
           {failed?.error && <FailureBanner error={failed.error} onRetry={failed.retry} />}
           <Row gap="xs">
             <Grow>
-              <Status balance={balance} />
+              <Status
+                balance={balance}
+                onPress={() => scroll.current?.scrollTo({ y: resultsY.current - SPACE.sm })}
+              />
             </Grow>
             <Action label="Sheets" spokenLabel="Load sheets" onPress={() => setSheetsOpen(true)} />
             <IconAction
@@ -100,6 +113,7 @@ export function WorkingLoad({ chooser, stored, performance }: WorkingLoadProps) 
         onChange={load.set}
         onFixedItemsChange={(fixedItems) => aircraft.set({ ...aircraft.value, fixedItems })}
         onBalance={setBalance}
+        onResultsAt={(y) => (resultsY.current = y)}
       />
       {sheetsOpen && (
         <LoadSheets
@@ -112,3 +126,5 @@ export function WorkingLoad({ chooser, stored, performance }: WorkingLoadProps) 
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ status: { flexDirection: 'row', alignItems: 'center' } });
