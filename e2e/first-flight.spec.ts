@@ -36,6 +36,9 @@ test('a new pilot goes from the printed link to a saved report for KTEB to KBOS'
   await expect(ui.text(MODELLED_DATA).first()).toBeVisible();
   await expect(ui.text(DISCLAIMER)).toBeVisible();
 
+  await ui.tap('3D Preview');
+  await expect(page.getByRole('img', { name: /in 3D/ })).toBeVisible();
+  await ui.tap('Back');
   await ui.tap('Log this flight');
   await expect(page.getByRole('heading', { name: 'Flight log', level: 1 })).toBeVisible();
 });

@@ -48,6 +48,13 @@ function OwnReport({ report, navigation }: Props) {
           <Row>
             <Grow>
               <Action
+                icon="cube-outline"
+                label="3D Preview"
+                onPress={() => navigation.navigate('Preview', { id: report.id })}
+              />
+            </Grow>
+            <Grow>
+              <Action
                 kind="primary"
                 icon="share-variant"
                 label="Share"
