@@ -15,6 +15,12 @@ type Area = 'record' | 'outbox' | 'kept' | 'cursor' | 'stamp';
 
 export type Rewrite = (entry: Entry | undefined, id: string) => Entry | undefined;
 
+function causeOf(error: unknown): string {
+  if (!(error instanceof Error)) return String(error);
+  // A browser may give this one no message.
+  return error.name === 'QuotaExceededError' ? 'Its storage is full' : error.message;
+}
+
 /** One account's entries in storage, and the views of them in memory. */
 export class Ledger {
   readonly views = recordKinds.map((kind) => new KindView(kind));
@@ -40,8 +46,8 @@ export class Ledger {
     try {
       return ok(await this.queue(() => this.storage.exclusive?.(guarded) ?? guarded()));
     } catch (error) {
-      const cause = error instanceof Error ? error.message : String(error);
-      return fail({ kind: 'storage', message: `Could not ${verb} on this device: ${cause}` });
+      const message = `Could not ${verb} on this device: ${causeOf(error)}`;
+      return fail({ kind: 'storage', message });
     }
   }
 

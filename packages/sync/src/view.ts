@@ -66,7 +66,9 @@ export class KindView {
   versionsKnown(id: string, basedOn?: RecordContent): RecordContent[] {
     const shown =
       basedOn ?? this.records.get(id) ?? (this.loaded || this.records.has(id) ? null : undefined);
-    return [shown, this.saving.get(id)].filter((version) => version !== undefined);
+    // Settings are changed a field at a time, from what is on show, and merged with the rest.
+    const saving = this.kind === 'settings' ? undefined : this.saving.get(id);
+    return [shown, saving].filter((version) => version !== undefined);
   }
 
   markLoaded(): void {

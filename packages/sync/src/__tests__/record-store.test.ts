@@ -77,6 +77,23 @@ describe('on one device', () => {
     expect(routes(store)).toEqual(['one', 'two']);
   });
 
+  it('keeps both of two settings changed before the first is stored', async () => {
+    const store = device().open();
+    await store.fetchOne('settings', SETTINGS_ID);
+    const units = { ...DEFAULT_SETTINGS.units, weight: 'kg' };
+    await Promise.all([
+      store.save('settings', { ...DEFAULT_SETTINGS, units }),
+      store.save('settings', { ...DEFAULT_SETTINGS, theme: 'dark' }),
+    ]);
+    expect(store.get('settings', SETTINGS_ID)).toMatchObject({ units, theme: 'dark' });
+  });
+
+  it('says that a browser’s storage is full', async () => {
+    const { storage, open } = device();
+    vi.spyOn(storage, 'setMany').mockRejectedValueOnce(new DOMException('', 'QuotaExceededError'));
+    expect((await open().save(KIND, log('one'))).error.message).toMatch(/storage is full/);
+  });
+
   it('reports a failed write, changes nothing and saves on the next try', async () => {
     const { storage, loaded } = device();
     const store = await loaded();
