@@ -27,14 +27,16 @@ export interface Transport {
   push(kind: RecordKind, changes: Change[]): Promise<Result<PushReply>>;
 }
 
+export function readReply<T>(schema: z.ZodType<T>, reply: Result<unknown>): Result<T> {
+  if (!reply.success) return reply;
+  const parsed = parse(schema, reply.data);
+  if (parsed.success) return parsed;
+  return fail({ kind: 'server', message: 'The server sent a reply that the app cannot read.' });
+}
+
 export function createTransport(request: Request): Transport {
-  async function call<T>(schema: z.ZodType<T>, ...args: Parameters<Request>): Promise<Result<T>> {
-    const reply = await request(...args);
-    if (!reply.success) return reply;
-    const parsed = parse(schema, reply.data);
-    if (parsed.success) return parsed;
-    return fail({ kind: 'server', message: 'The server sent a reply that the app cannot read.' });
-  }
+  const call = async <T>(schema: z.ZodType<T>, ...args: Parameters<Request>) =>
+    readReply(schema, await request(...args));
   return {
     revisions: () => call(revisionsSchema, 'GET', '/revisions'),
     pull: (kind, after) => call(pageSchema, 'GET', `${RECORD_KINDS[kind].path}?after=${after}`),

@@ -1,4 +1,5 @@
 import { errorReplySchema, fail, ok, type Refusal, type Result } from '@turboprop/domain';
+import { readReply } from '@turboprop/sync';
 import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
 import type { z } from 'zod';
 import { API_URL } from './api-url';
@@ -57,13 +58,7 @@ export function createApi(credentials?: Credentials): Api {
   };
   return {
     request,
-    async call(schema, ...call) {
-      const reply = await request(...call);
-      if (!reply.success) return reply;
-      const parsed = schema.safeParse(reply.data);
-      if (parsed.success) return ok(parsed.data);
-      return fail({ kind: 'server', message: 'The server sent a reply that the app cannot read.' });
-    },
+    call: async (schema, ...call) => readReply(schema, await request(...call)),
   };
 }
 
