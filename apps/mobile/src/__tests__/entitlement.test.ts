@@ -60,6 +60,22 @@ test('a clock that ran ahead by mistake costs nothing once the server has answer
   expect((await service.noteContact(now)).data.active).toBe(true);
 });
 
+test('a trial started with the clock a year ahead still lasts 14 days', async () => {
+  now += 365 * DAY;
+  await service.noteContact(START);
+  await service.purchase(TRIAL_ID);
+  now = START + 15 * DAY;
+  expect((await service.noteContact(now)).data).toMatchObject({ active: false, lapse: 'expired' });
+});
+
+test('a full device keeps its access, and a purchase on it fails openly', async () => {
+  await service.purchase(TRIAL_ID);
+  const full = new Error('The disk is full');
+  AsyncStorage.setItem.mockRejectedValueOnce(full).mockRejectedValueOnce(full);
+  expect((await service.purchase('monthly')).error.kind).toBe('storage');
+  expect(await read()).toMatchObject({ active: true, inTrial: true });
+});
+
 test('a purchase adds to the time that is left, and a refusal changes nothing', async () => {
   await service.purchase(TRIAL_ID);
   service.simulateRefusal(true);

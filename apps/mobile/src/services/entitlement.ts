@@ -1,5 +1,6 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fail, ok, type Result } from '@turboprop/domain';
+import { createQueue } from '@turboprop/sync';
 import dayjs from 'dayjs';
 import { z } from 'zod';
 import { PLANS, TRIAL_DAYS, TRIAL_ID, type SubscriptionPlan } from './subscription-plans.ts';
@@ -41,7 +42,7 @@ const ledgerSchema = z.object({
   held: z.object({ productId: z.string(), expiresAt: z.number() }).nullable(),
   trialUsed: z.boolean(),
   contactAt: z.number(),
-  /** The latest time seen, and how far the device's clock has been set back from it. */
+  /** The latest time seen, and how far the device's clock is behind it; negative when ahead. */
   seenAt: z.number(),
   clockBehindMs: z.number(),
 });
@@ -76,7 +77,7 @@ const refusal = (message: string) => fail({ kind: 'server', message });
 export function createLocalEntitlementService(userId: string): LocalEntitlementService {
   const key = `entitlement/${userId}`;
   let refusing = false;
-  let queue: Promise<unknown> = Promise.resolve();
+  const queue = createQueue();
 
   /** Brings the ledger's time forward, applies a change and stores it, one caller at a time. */
   function update(change: (ledger: Ledger) => Result<Partial<Ledger>>) {
@@ -88,17 +89,18 @@ export function createLocalEntitlementService(userId: string): LocalEntitlementS
       const changed = change(current);
       if (!changed.success) return changed;
       const next = { ...current, ...changed.data };
-      await AsyncStorage.setItem(key, JSON.stringify(next));
+      await AsyncStorage.setItem(key, JSON.stringify(next)).catch((error: unknown) => {
+        // A full device cannot buy, but what it holds stays open.
+        if (next.held !== stored.held) throw error;
+      });
       return ok(entitlementOf(next));
     };
-    const result = queue.then(run).catch(() =>
+    return queue(run).catch(() =>
       fail({
         kind: 'storage',
         message: 'Your subscription could not be read or saved on this device.',
       }),
     );
-    queue = result;
-    return result;
   }
 
   function buy(
@@ -133,12 +135,11 @@ export function createLocalEntitlementService(userId: string): LocalEntitlementS
       ),
     noteContact: (serverTime) =>
       update(({ seenAt }) => {
-        if (serverTime === undefined) return ok({ contactAt: seenAt });
-        // The server settles the time, so a clock that was wrong and is put right costs nothing.
-        const now = Math.max(serverTime, Date.now());
+        // The server settles the time, so a wrong clock neither costs nor adds anything.
+        const now = serverTime ?? seenAt;
         return ok({ contactAt: now, seenAt: now, clockBehindMs: now - Date.now() });
       }),
-    forget: () => queue.then(() => AsyncStorage.removeItem(key)),
+    forget: () => queue(() => AsyncStorage.removeItem(key)),
     simulateRefusal: (refuse) => {
       refusing = refuse;
     },

@@ -23,7 +23,7 @@ export function describeEntitlement(entitlement: Entitlement): {
   }
   if (lapse === 'offline') {
     const detail =
-      'The app has been offline for more than 72 hours. Connect once to open the tools again.';
+      'The app has not reached your account for 72 hours. Connect once, signed in, to open the tools again.';
     return { badge: 'Connect to unlock', detail, tone: 'caution' };
   }
   if (lapse === 'expired') {
