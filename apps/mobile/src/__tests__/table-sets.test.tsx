@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
 import { createAircraft } from '@turboprop/calculators';
-import { renderApp, storedRecords, tap, type } from './support/render-app.tsx';
+import { changeDevice, renderApp, storedRecords, tap, type } from './support/render-app.tsx';
 
 const SET = { id: randomUUID(), name: 'N200 manual', revision: 'C4', variant: 'B', tables: [] };
 const AIRCRAFT = createAircraft(
@@ -56,6 +56,22 @@ it('assigns a set to an aircraft, and frees the aircraft when the set is deleted
   await tap('Delete');
   expect(await screen.findByText('Calculate from your own manual')).toBeTruthy();
   expect((await stored('aircraft', AIRCRAFT.id)).tableSetId).toBeUndefined();
+});
+
+it('keeps both versions when a set changes while its form is open', async () => {
+  await renderApp({ online: false, records: { tableSet: [SET] }, path: `tables/${SET.id}` });
+  await tap('Edit name and revision');
+  await type('Name of the manual', 'N200 handbook');
+  await storedRecords().save('tableSet', { ...SET, revision: 'C5' });
+  await changeDevice({ online: true });
+  await screen.findByText(/C5/, { includeHiddenElements: true });
+  await tap('Save');
+
+  const records = storedRecords();
+  await records.refresh();
+  expect(records.status().conflicts).toMatchObject([
+    { mine: { name: 'N200 handbook' }, theirs: { revision: 'C5' } },
+  ]);
 });
 
 it('takes weight limits only when they agree with one another', async () => {

@@ -16,6 +16,7 @@ export function LimitsSheet({ set, modelled, onClose }: OpenedSet & { onClose: (
   const { records } = useAccount();
   const units = useUnits();
   const { busy, error, run } = useTask();
+  const [basedOn] = useState(set);
   const [limits, setLimits] = useState<Partial<WeightLimits>>(set.limits ?? {});
   const [tried, setTried] = useState(false);
   const data = NAMES.map((name) => limits[name] ?? null);
@@ -29,7 +30,7 @@ export function LimitsSheet({ set, modelled, onClose }: OpenedSet & { onClose: (
     setTried(true);
     if (errors.some(Boolean)) return;
     const saved = await run(() =>
-      records.save('tableSet', { ...set, limits: limits as WeightLimits }),
+      records.save('tableSet', { ...set, limits: limits as WeightLimits }, { basedOn }),
     );
     if (saved.success) onClose();
   }

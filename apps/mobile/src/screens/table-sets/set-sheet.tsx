@@ -2,6 +2,7 @@ import { tableSetSchema, VARIANTS, type TableSet, type Variant } from '@turbopro
 import { renamed } from '@turboprop/tables/own';
 import { randomUUID } from 'expo-crypto';
 import { useFormik } from 'formik';
+import { useState } from 'react';
 import { Action } from '../../components/action.tsx';
 import { FailureBanner } from '../../components/banner.tsx';
 import { Choice } from '../../components/choice.tsx';
@@ -23,6 +24,7 @@ interface SetSheetProps {
 export function SetSheet({ set, onClose, onSaved }: SetSheetProps) {
   const { records } = useAccount();
   const { busy, error, run } = useTask();
+  const [basedOn] = useState(set);
   const { values, errors, submitCount, setFieldValue, submitForm } = useFormik({
     initialValues: {
       name: set?.name ?? '',
@@ -33,7 +35,7 @@ export function SetSheet({ set, onClose, onSaved }: SetSheetProps) {
     async onSubmit({ name, revision, variant }) {
       const naming = { name: name.trim(), revision: revision.trim() };
       const base = set ?? { ...naming, id: randomUUID(), variant, tables: [] };
-      const saved = await run(() => records.save('tableSet', renamed(base, naming)));
+      const saved = await run(() => records.save('tableSet', renamed(base, naming), { basedOn }));
       if (!saved.success) return;
       onClose();
       onSaved?.(base.id);

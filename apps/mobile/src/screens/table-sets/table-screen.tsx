@@ -40,7 +40,7 @@ function TableDetail({ set, modelled, slot, navigation }: Props) {
     const grid = gridOf(set, slot);
     return grid && { grid, review: reviewTable(slot, { grid }, modelled, units) };
   }, [set, slot, modelled, units]);
-  const save = (next: TableSet) => run(() => records.save('tableSet', next));
+  const save = (next: TableSet) => run(() => records.save('tableSet', next, { basedOn: set }));
   const isLimits = slot.kind === 'limits';
 
   async function remove() {
