@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { bundledCycle } from '@turboprop/bundled-data';
 import { createAircraft } from '@turboprop/calculators';
@@ -50,6 +51,19 @@ async function pickAirport(end, code) {
   await type('Airport code or name', code);
   await tap(new RegExp(`^${code}`));
 }
+
+test('an edit that could not be stored is not dropped without a question', async () => {
+  await renderApp({ ...setup, online: false });
+  await tap('Plan Flight');
+  await tap('New flight');
+  await screen.findByLabelText('Fuel on board');
+  AsyncStorage.multiSet.mockRejectedValueOnce(new Error('The disk is full'));
+  await type('Fuel on board', '2100');
+  await screen.findByText(/The disk is full/);
+  await tap('Back');
+  await tap('Keep editing');
+  expect(screen.getByLabelText('Fuel on board')).toHaveDisplayValue('2100');
+});
 
 test('acceptance 7: with weather fetched, exactly one ranked level is recommended', async () => {
   const api = standInApi();

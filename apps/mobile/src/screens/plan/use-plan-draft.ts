@@ -1,6 +1,7 @@
 import { ok, type Failure, type FlightPlan, type Result } from '@turboprop/domain';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useAccount } from '../../hooks/use-account.tsx';
+import { useLeaveGuard } from '../../hooks/use-leave-guard.ts';
 import { editPlan, type PlanPatch } from './plan-edits.ts';
 
 const SAVE_AFTER_MS = 300;
@@ -10,6 +11,7 @@ export function usePlanDraft(opened: FlightPlan) {
   const { records } = useAccount();
   const [plan, setPlan] = useState(opened);
   const [error, setError] = useState<Failure>();
+  useLeaveGuard(error !== undefined);
   const draft = useRef({
     plan: opened,
     stored: records.get('plan', opened.id),
