@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { createContext, useContext, type ReactNode } from 'react';
 import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_WIDTH, SPACE, usePalette } from '../theme/theme.ts';
@@ -15,12 +15,17 @@ interface SheetProps {
   tall?: boolean;
 }
 
+/** A sheet floats outside its screen, so whatever hides a screen must say so here. */
+export const ScreenShown = createContext(true);
+
 /** A panel over the bottom of the screen. Mount it to open it. iOS shows only one at a time. */
 export function Sheet({ title, onClose, children, footer, tall }: SheetProps) {
   const { card, scrim } = usePalette();
   const insets = useSafeAreaInsets();
+  const shown = useContext(ScreenShown);
   return (
     <Modal
+      visible={shown}
       transparent
       statusBarTranslucent
       navigationBarTranslucent

@@ -1,5 +1,6 @@
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
+import { ScreenShown } from '../../components/sheet.tsx';
 import { useOptionalAccount } from '../../hooks/use-account.tsx';
 import { useEntitlement } from '../../hooks/use-entitlement.ts';
 import type { LockedTool } from '../../navigation/routes.ts';
@@ -22,9 +23,9 @@ export function SubscriptionGate({ tool, children }: { tool?: LockedTool; childr
   }, [account, locked]);
 
   return (
-    <>
+    <ScreenShown value={allowed}>
       {opened && <View style={{ flex: 1, display: allowed ? 'flex' : 'none' }}>{children}</View>}
       {!allowed && <Paywall tool={tool} />}
-    </>
+    </ScreenShown>
   );
 }
