@@ -1,6 +1,9 @@
+import { randomUUID } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { screen, waitFor } from '@testing-library/react-native';
+import { act, screen, waitFor } from '@testing-library/react-native';
+import { createAircraft } from '@turboprop/calculators';
 import { DISCLAIMER, SETTINGS_ID } from '@turboprop/domain';
+import { createLocalEntitlementService } from '../services/entitlement.ts';
 import { darkTheme, lightTheme } from '../theme/theme.ts';
 import { mockDevice } from './support/device.ts';
 import {
@@ -12,6 +15,18 @@ import {
   type,
 } from './support/render-app.tsx';
 import { PILOT, SESSION, standInApi } from './support/stand-in-api.ts';
+
+const AIRCRAFT = createAircraft(
+  {
+    name: 'N350',
+    variant: 'A',
+    emptyWeightLb: 9000,
+    emptyArmIn: 195,
+    updatedAt: '2027-01-05T18:00:00Z',
+  },
+  randomUUID,
+);
+const TABLE_SET = { id: randomUUID(), name: 'Manual', revision: '', variant: 'A', tables: [] };
 
 const home = () => screen.findByRole('button', { name: 'Plan Flight' });
 const expectGround = (theme) =>
@@ -47,6 +62,9 @@ test('a magic link signs in only after a tap, and the token goes to the secure s
   expect(api.calls.map(({ call }) => call)).not.toContain('POST /auth/verify');
   await tap('Continue');
   await home();
+  await waitFor(() =>
+    expect(api.stored.settings.get(SETTINGS_ID)).toHaveProperty('disclaimerAcceptedAt'),
+  );
   expect([...mockDevice.secrets.values()]).toEqual([SESSION.token]);
   expect(
     JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())),
@@ -74,6 +92,44 @@ test('an expired session keeps the local data', async () => {
   });
   expect(await screen.findByText('Your session has ended')).toBeOnTheScreen();
   expect(screen.getByText('kg, °F, hPa, m')).toBeOnTheScreen();
+});
+
+test('a sync that is under way at a change of account never uses the new token', async () => {
+  const api = standInApi();
+  const next = { token: 'next-token', user: { id: randomUUID(), email: 'next@example.com' } };
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  api.on('POST /auth/verify', () => [200, next]);
+  api.on('PUT /aircraft', () => held.then(() => [200, { outcomes: [] }]));
+  const records = { aircraft: [AIRCRAFT], tableSet: [TABLE_SET] };
+  await renderApp({ api, records });
+  await changeDevice({ url: 'turboprop://app/sign-in#token=abc-123' });
+  await tap('Continue');
+  await screen.findByText('Add your first aircraft');
+
+  await act(async () => release());
+  const sent = await waitFor(() => {
+    const call = api.calls.find(({ body }) => body?.changes?.[0].id === TABLE_SET.id);
+    expect(call).toBeDefined();
+    return call;
+  });
+  expect(sent.authorization).toBeUndefined();
+});
+
+test('a tool that is open at expiry is hidden with its sheet, and comes back after a purchase', async () => {
+  const settings = { activeConfigId: AIRCRAFT.id };
+  await renderApp({ records: { aircraft: [AIRCRAFT] }, settings, path: 'weight-balance' });
+  await tap('Load sheets');
+  await type('Name for this load', 'Golf trip');
+
+  await createLocalEntitlementService(PILOT.id).simulateExpiry();
+  await changeDevice({ online: false });
+  await changeDevice({ online: true });
+  await screen.findByText('Unlock Weight and balance');
+  expect(screen.queryByLabelText('Name for this load', { includeHiddenElements: true })).toBeNull();
+
+  await tap(/^Monthly/);
+  expect(await screen.findByLabelText('Name for this load')).toHaveDisplayValue('Golf trip');
 });
 
 test('signing out with unsynced edits asks first, and keeps them', async () => {

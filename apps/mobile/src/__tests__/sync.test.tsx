@@ -62,7 +62,9 @@ it('shows both versions of a conflict, and syncs the one chosen', async () => {
 });
 
 it('says what waits offline, and what the server refused', async () => {
-  const api = answeringOnce({ status: 'refused', message: 'variant: Unknown' });
+  const api = standInApi();
+  const outcomes = [{ id: tail.id, status: 'refused', message: 'variant: Unknown' }];
+  api.on('PUT /aircraft', () => [200, { outcomes }]);
   await renderApp({ api, online: false, records: { aircraft: [tail] }, path: 'sync' });
   await screen.findByText(/only on this device$/);
   await screen.findByText('You are offline');

@@ -1,18 +1,17 @@
 import { createContext, useContext, useEffect, useMemo, type ReactNode } from 'react';
 import { openAccount, type Account } from '../services/account.ts';
+import { watchSession } from '../services/device.ts';
+import { adoptSession } from '../store/session-actions.ts';
 import { useAppSelector, useAppStore } from '../store/store.ts';
 
 const AccountContext = createContext<Account | null>(null);
 
 export function AccountProvider({ children }: { children: ReactNode }) {
   const store = useAppStore();
-  // Each sign-in brings a new user object; a token that merely expires does not.
   const user = useAppSelector((state) => state.session.user);
-  const account = useMemo(
-    () => user && openAccount(user, store.getState().session.token, store),
-    [user, store],
-  );
+  const account = useMemo(() => user && openAccount(user, store), [user, store]);
   useEffect(() => account?.start(), [account]);
+  useEffect(() => watchSession((memory) => store.dispatch(adoptSession(memory))), [store]);
   return <AccountContext value={account}>{children}</AccountContext>;
 }
 

@@ -6,7 +6,6 @@ import {
   type UnitPrefs,
 } from '@turboprop/domain';
 import { useCallback, useSyncExternalStore } from 'react';
-import { useAppStore } from '../store/store.ts';
 import { useAccount, useOptionalAccount } from './use-account.tsx';
 
 const noChanges = () => () => {};
@@ -24,14 +23,12 @@ export const useUnits = (): UnitPrefs => useSettings().units;
 
 export function useUpdateSettings(): (patch: Partial<Settings>) => Promise<Result<Settings>> {
   const { records } = useAccount();
-  const store = useAppStore();
   return useCallback(
     (patch) =>
       records.save('settings', {
-        disclaimerAcceptedAt: store.getState().session.disclaimerAcceptedAt ?? undefined,
         ...(records.get('settings', SETTINGS_ID) ?? DEFAULT_SETTINGS),
         ...patch,
       }),
-    [records, store],
+    [records],
   );
 }

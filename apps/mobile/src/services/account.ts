@@ -1,5 +1,5 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
-import { fail, type Result, type User } from '@turboprop/domain';
+import { DEFAULT_SETTINGS, fail, SETTINGS_ID, type Result, type User } from '@turboprop/domain';
 import { createTransport, openRecordStore, type RecordStore } from '@turboprop/sync';
 import { randomUUID } from 'expo-crypto';
 import { AppState } from 'react-native';
@@ -27,7 +27,7 @@ export interface Account {
 const SYNC_AFTER_EDIT_MS = 800;
 const SYNC_EVERY_MS = 60_000;
 
-export function openAccount(user: User, token: string | null, store: AppStore): Account {
+export function openAccount(user: User, store: AppStore): Account {
   const records = openRecordStore({ storage: recordStorage, userId: user.id, newId: randomUUID });
   const subscription = createLocalEntitlementService(user.id);
   let running = false;
@@ -35,6 +35,12 @@ export function openAccount(user: User, token: string | null, store: AppStore): 
 
   // A reply that arrives after a sign-out must not reach the next account's state.
   const dispatch = (action: UnknownAction) => running && store.dispatch(action);
+
+  // Nor may a request of this account carry the next one's token.
+  function token(): string | null {
+    const { session } = store.getState();
+    return session.user?.id === user.id ? session.token : null;
+  }
 
   async function checkEntitlement(read = subscription.getEntitlement()): Promise<void> {
     const result = await read;
@@ -49,20 +55,32 @@ export function openAccount(user: User, token: string | null, store: AppStore): 
   }
 
   const api = createApi({
-    token: () => token,
+    token,
     onReply: (serverTime) => running && void checkEntitlement(subscription.noteContact(serverTime)),
     onRejected: (rejected) => dispatch(tokenRejected(rejected)),
   });
   const transport = createTransport(api.request);
 
+  /** The account keeps the first time that the pilot accepted the notice, on any device. */
+  async function noteAcceptance(): Promise<boolean> {
+    const stored = await records.fetchOne('settings', SETTINGS_ID);
+    const disclaimerAcceptedAt = store.getState().session.disclaimerAcceptedAt;
+    if (!stored.success || stored.data?.disclaimerAcceptedAt || !disclaimerAcceptedAt) return false;
+    // Settings that only a newer app can read must not be replaced with the defaults.
+    if (records.status().unreadable.some(({ kind }) => kind === 'settings')) return false;
+    const settings = { ...(stored.data ?? DEFAULT_SETTINGS), disclaimerAcceptedAt };
+    return (await records.save('settings', settings)).success;
+  }
+
   async function syncNow(): Promise<Result<void>> {
-    const { status, session } = store.getState();
-    if (!status.online) return fail({ kind: 'offline', message: CONNECTION_NEEDED });
-    if (!session.token) return fail({ kind: 'unauthorized', message: 'Sign in again to sync.' });
+    if (!store.getState().status.online)
+      return fail({ kind: 'offline', message: CONNECTION_NEEDED });
+    if (!token()) return fail({ kind: 'unauthorized', message: 'Sign in again to sync.' });
     dispatch(syncChanged({ running: true }));
     const result = await records.sync(transport, (progress) =>
       dispatch(syncChanged({ running: true, progress })),
     );
+    if (result.success && (await noteAcceptance())) return syncNow();
     const outcome = result.success
       ? { succeededAt: new Date().toISOString() }
       : { error: result.error };
@@ -73,7 +91,8 @@ export function openAccount(user: User, token: string | null, store: AppStore): 
   function start(): () => void {
     running = true;
     let editTimer: ReturnType<typeof setTimeout> | undefined;
-    let wasOnline = store.getState().status.online;
+    const connection = () => store.getState().status.online && token();
+    let known = connection();
     const catchUp = () => void Promise.all([checkEntitlement(), records.refresh(), syncNow()]);
     const interval = setInterval(catchUp, SYNC_EVERY_MS);
     const foreground = AppState.addEventListener(
@@ -86,10 +105,9 @@ export function openAccount(user: User, token: string | null, store: AppStore): 
       editTimer = setTimeout(syncNow, SYNC_AFTER_EDIT_MS);
     });
     const stopConnection = store.subscribe(() => {
-      const { online } = store.getState().status;
-      const regained = online && !wasOnline;
-      wasOnline = online;
-      if (regained) catchUp();
+      const before = known;
+      known = connection();
+      if (known && known !== before) catchUp();
     });
     catchUp();
     return () => {

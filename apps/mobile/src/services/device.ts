@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { userSchema, type Session, type User } from '@turboprop/domain';
 import { z } from 'zod';
+import { watchOtherTabs } from './other-tabs';
 import { secretStore } from './secret-store';
 
 const DISCLAIMER_KEY = 'disclaimer-accepted-at';
@@ -27,6 +28,10 @@ export async function recallDevice(): Promise<DeviceMemory> {
   const stored = storedUserSchema.safeParse(JSON.parse(user ?? 'null')).data;
   return { disclaimerAcceptedAt, user: stored?.user ?? null, token: stored ? token : null };
 }
+
+/** Calls back when another tab signs in or out. */
+export const watchSession = (listener: (memory: DeviceMemory) => void): (() => void) =>
+  watchOtherTabs([USER_KEY, TOKEN_KEY], () => void recallDevice().then(listener));
 
 export const rememberDisclaimer = (acceptedAt: string): Promise<void> =>
   AsyncStorage.setItem(DISCLAIMER_KEY, acceptedAt);

@@ -1,6 +1,7 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
-import type { Session } from '@turboprop/domain';
 import type { DeviceMemory } from '../services/device.ts';
+
+export type SignedIn = Pick<DeviceMemory, 'user' | 'token'>;
 
 const initialState: DeviceMemory = { disclaimerAcceptedAt: null, user: null, token: null };
 
@@ -12,9 +13,13 @@ export const sessionSlice = createSlice({
     disclaimerAccepted(state, { payload }: PayloadAction<string>) {
       state.disclaimerAcceptedAt = payload;
     },
-    sessionChanged(state, { payload }: PayloadAction<Session | null>) {
-      state.user = payload?.user ?? null;
-      state.token = payload?.token ?? null;
+    /** Another account, or none. */
+    sessionChanged(state, { payload }: PayloadAction<SignedIn>) {
+      state.user = payload.user;
+      state.token = payload.token;
+    },
+    tokenChanged(state, { payload }: PayloadAction<string | null>) {
+      state.token = payload;
     },
     tokenRejected(state, { payload }: PayloadAction<string | null>) {
       if (state.token === payload) state.token = null;
@@ -22,5 +27,5 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { deviceRecalled, disclaimerAccepted, sessionChanged, tokenRejected } =
+export const { deviceRecalled, disclaimerAccepted, sessionChanged, tokenChanged, tokenRejected } =
   sessionSlice.actions;

@@ -15,7 +15,7 @@ export function AccountSection() {
   const { busy, error, run } = useTask();
 
   async function signOut() {
-    if (records.status().unsynced > 0) await syncNow();
+    if (records.status().unsynced > 0) await run(syncNow);
     const { unsynced } = records.status();
     const sure =
       unsynced === 0 ||
