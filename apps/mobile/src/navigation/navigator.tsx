@@ -50,7 +50,7 @@ export function Navigator({ signedIn }: { signedIn: boolean }) {
             component={screen.component}
             options={{ title: screen.title }}
             layout={({ route, children }) => (
-              <ErrorBoundary>
+              <ErrorBoundary screen={screen.name}>
                 <SubscriptionGate tool={screen.lock?.(route.params)}>{children}</SubscriptionGate>
               </ErrorBoundary>
             )}

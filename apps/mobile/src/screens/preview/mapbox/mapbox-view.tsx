@@ -13,7 +13,7 @@ import {
 } from '@rnmapbox/maps';
 import { RAD_PER_DEG } from '@turboprop/aero';
 import type { ReportProfile } from '@turboprop/domain';
-import { memo, useEffect, useState } from 'react';
+import { memo, useCallback, useEffect, useState } from 'react';
 import { useScenery } from '../../../theme/scenery.ts';
 import type { FlightViewProps } from '../flight-path.ts';
 import { aircraftShape, routeShape, stopsShape } from './shapes.ts';
@@ -83,6 +83,8 @@ export function MapboxView({ profile, aircraft, height, onFailure }: MapboxViewP
   const scenery = useScenery();
   // A connection that hangs raises no error.
   const [loaded, setLoaded] = useState(false);
+  // A handler that changed with each frame would be registered with the native map each time.
+  const onLoaded = useCallback(() => setLoaded(true), []);
   useEffect(() => {
     if (loaded) return;
     const timer = setTimeout(onFailure, LOAD_TIMEOUT_MS);
@@ -108,7 +110,7 @@ export function MapboxView({ profile, aircraft, height, onFailure }: MapboxViewP
       zoomEnabled={false}
       pitchEnabled={false}
       rotateEnabled={false}
-      onDidFinishLoadingStyle={() => setLoaded(true)}
+      onDidFinishLoadingStyle={onLoaded}
       onMapLoadingError={onFailure}
     >
       <Camera {...view} defaultSettings={view} animationMode="none" animationDuration={0} />
