@@ -122,7 +122,7 @@ test('the summary asks for the arrival conditions when a headwind outlasts the M
   plan.cruise = { ...plan.cruise, mode: 'range', winds: [{ ...westerly, windKt: 110 }] };
   await renderApp({ records: { plan: [plan] }, path: `plans/${plan.id}?step=7` });
 
-  await screen.findByText(/Enter the arrival conditions/);
+  await screen.findByText(/enter the arrival conditions/);
   await tap('Confirm arrival conditions');
   expect(screen.queryByText(/the arrival conditions/)).toBeNull();
   expect(screen.getByRole('button', { name: 'Generate Report' })).toBeEnabled();
