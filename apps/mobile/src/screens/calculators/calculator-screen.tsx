@@ -3,6 +3,7 @@ import type { AircraftConfig } from '@turboprop/domain';
 import { useLayoutEffect } from 'react';
 import { Screen } from '../../components/screen.tsx';
 import { Awaiting, EmptyState } from '../../components/states.tsx';
+import { useAccount } from '../../hooks/use-account.tsx';
 import { usePerformance } from '../../hooks/use-performance.ts';
 import { useRecord, useRecords } from '../../hooks/use-records.ts';
 import { useSettings, useUnits } from '../../hooks/use-settings.ts';
@@ -21,12 +22,20 @@ function FormFor({ config, ...form }: CalculatorFormProps & { config?: AircraftC
   );
 }
 
-function AircraftForm(form: CalculatorFormProps) {
+function FirstAircraftForm(form: CalculatorFormProps) {
   const fleet = useRecords('aircraft');
-  const { activeConfigId } = useSettings();
   if (!fleet.result?.success) return <Pending state={fleet} />;
-  const all = fleet.result.data;
-  return <FormFor {...form} config={all.find(({ id }) => id === activeConfigId) ?? all[0]} />;
+  return <FormFor {...form} config={fleet.result.data[0]} />;
+}
+
+/** The whole fleet is read only when none of it is active. */
+function AircraftForm(form: CalculatorFormProps) {
+  const { activeConfigId } = useSettings();
+  const active = useRecord('aircraft', activeConfigId);
+  // One that was just chosen is in memory already, so the form stays mounted with what was typed.
+  const config = useAccount().records.get('aircraft', activeConfigId ?? '');
+  if (config) return <FormFor {...form} config={config} />;
+  return active.result?.success ? <FirstAircraftForm {...form} /> : <Pending state={active} />;
 }
 
 function Pending({ state }: Pick<Parameters<typeof Awaiting>[0], 'state'>) {
