@@ -54,22 +54,25 @@ export function createAircraftSearch(
   fleet: readonly AircraftConfig[],
 ): (query: string) => AircraftRow[] {
   const sorted = fleet.map(entryOf).sort((a, b) => (a.order < b.order ? -1 : 1));
+  // Made in list order with one heading to a group, so that a search only reads, and reads in order.
+  let heading: AircraftRow | undefined;
+  const listed = sorted.map(({ row, text, group, title }) => {
+    if (heading?.key !== group) heading = { kind: 'heading', key: group, title };
+    return { row, text, heading };
+  });
   return (query) => {
     const words = fold(query)
       .replace(/variant (?=[ab]\b)/, 'variant')
       .split(/\s+/)
       .filter(Boolean);
-    let found = sorted;
+    let found = listed;
     for (const word of words) found = found.filter((entry) => entry.text.includes(word));
 
     const rows: AircraftRow[] = [];
-    let group: string | undefined;
+    let shown: AircraftRow | undefined;
     for (let index = 0; index < found.length; index++) {
       const entry = found[index]!;
-      if (entry.group !== group) {
-        group = entry.group;
-        rows.push({ kind: 'heading', key: group, title: entry.title });
-      }
+      if (entry.heading !== shown) rows.push((shown = entry.heading));
       rows.push(entry.row);
     }
     return rows;
