@@ -69,6 +69,10 @@ describe('a table as people save it', () => {
       ),
       'rows in another order, one of them twice': csv([...ROWS.toReversed(), ROWS[0]]),
       'padded cells': csv().replaceAll(',', ' , '),
+      'padding around quoted thousands': csv(everyCell(grouped(',')).toReversed()).replaceAll(
+        /"[^"]+"/g,
+        ' $& ',
+      ),
       'a Unicode minus, SL, and a dash for a blank': csv(
         everyCell((cell) => (cell === '0' ? 'SL' : cell.replace('-', '−') || '—')),
       ),
@@ -248,6 +252,13 @@ describe('what is wrong or ambiguous', () => {
     expect(refusal(slope, { ...TAKEOFF, kind: 'takeoffSlope' })).toMatch(/"°" is not a unit/);
     const descent = 'Altitude,Time,Fuel,Distance\n1000,-1,12,5';
     expect(refusal(descent, { ...TAKEOFF, kind: 'descent' })).toMatch(/Time "-1" cannot be right/);
+  });
+
+  it('includes climb or descent totals that fall with altitude, also across a blank', () => {
+    const text = 'Altitude,Time,Fuel,Distance\n0,0,0,0\n5000,3,40,14\n10000,6,-,30\n15000,9,38,45';
+    expect(refusal(text, { ...TAKEOFF, kind: 'descent' })).toMatch(
+      /^Fuel in row 5, column C is less than at a lower altitude, in row 3, column C/,
+    );
   });
 
   it('includes the note of a manual on a wind axis', () => {

@@ -13,9 +13,9 @@ import { squash } from './headings.ts';
 import { identify, titleCautions, type Chosen, type Identity } from './identity.ts';
 import { readGrid, type ReadGrid } from './read-grid.ts';
 import { applyRemarks, FORMAT } from './remarks.ts';
-import { checkPart } from './rules.ts';
+import { checkRules } from './rules.ts';
 import { readSheet, type Sheet } from './sheet.ts';
-import { isPart, shapeOf } from './slots.ts';
+import { shapeOf } from './slots.ts';
 
 /** A file that is cut into cells, and known to be for one table of one variant. */
 export interface TableFile extends Identity {
@@ -69,7 +69,7 @@ export function importTable(
   const context = { assumed, fullTorqueFtLb, engines: selectors.mode === 'singleEngine' ? 1 : 2 };
   const read = readGrid(sheet, shapeOf(kind), context);
   if (!read.success) return read;
-  const refusal = isPart(kind) && checkPart(kind, read.data);
+  const refusal = checkRules(kind, read.data);
   if (refusal) return refusal;
   const grid = applyRemarks(read.data, sheet.remarks, kind, context);
   if (!grid.success) return grid;

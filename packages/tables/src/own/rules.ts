@@ -1,7 +1,8 @@
 import { invalid, type Refusal } from '@turboprop/domain';
 import { FIELDS, type FieldName } from './fields.ts';
+import { strideOf } from './grid.ts';
 import type { ReadGrid } from './read-grid.ts';
-import { kindTitle, type Part } from './slots.ts';
+import { isPart, kindTitle, type Part, type SlotKind } from './slots.ts';
 
 /** Pairs of figures in one row, of which the first can never be the greater. */
 const ORDERED_PAIRS: [FieldName, FieldName][] = [
@@ -31,7 +32,7 @@ export function outOfOrder({ outputs, data }: Pick<ReadGrid, 'outputs' | 'data'>
 }
 
 /** A chart may have gaps and oddities. A limit may not. */
-export function checkPart(part: Part, grid: ReadGrid): Refusal | undefined {
+function checkPart(part: Part, grid: ReadGrid): Refusal | undefined {
   const { axes, data, placeOf } = grid;
   const title = kindTitle(part);
   if (axes[0] && axes[0].values.length < 2)
@@ -40,4 +41,29 @@ export function checkPart(part: Part, grid: ReadGrid): Refusal | undefined {
   if (blank >= 0) return invalid(`${title}: ${placeOf(blank) ?? 'a cell'} must not be blank.`);
   const [wrong] = outOfOrder(grid);
   return wrong && invalid(`${title}: in ${placeOf(wrong.index)}, ${wrong.cause}.`);
+}
+
+/** A segment is its top less its bottom, so a total that falls would give fuel and time back. */
+function checkTotals({ axes, outputs, data, placeOf }: ReadGrid): Refusal | undefined {
+  // The altitude is the first axis of both tables.
+  const stride = strideOf(axes, 0) * outputs.length;
+  const lastFilled: number[] = [];
+  for (const [index, total] of data.entries()) {
+    if (total === null) continue;
+    const below = lastFilled[index % stride];
+    if (below !== undefined && total < data[below]!) {
+      const { label } = FIELDS[outputs[index % outputs.length]!];
+      return invalid(
+        `${label} in ${placeOf(index)} is less than at a lower altitude, in ${placeOf(below)}. The figures must be totals from the lowest altitude.`,
+      );
+    }
+    lastFilled[index % stride] = index;
+  }
+  return undefined;
+}
+
+/** Refuses figures that each could be right, but not together. */
+export function checkRules(kind: SlotKind, grid: ReadGrid): Refusal | undefined {
+  if (isPart(kind)) return checkPart(kind, grid);
+  return kind === 'climb' || kind === 'descent' ? checkTotals(grid) : undefined;
 }

@@ -71,11 +71,13 @@ function headerScore(cells: string[]): number {
   return named > 0 && filled.length > 1 ? named + filled.length / 100 : 0;
 }
 
-const split = (text: string, delimiter: string, rows: number) =>
-  Papa.parse<string[]>(text, { delimiter, newline: '\n', preview: rows });
+function split(text: string, delimiter: string, rows: number) {
+  // The parser takes no space before a quoted cell, nor after one that ends the text.
+  const unpadded = `${text}\n`.replace(new RegExp(`(^|[${delimiter}]) +"`, 'gm'), '$1"');
+  return Papa.parse<string[]>(unpadded, { delimiter, newline: '\n', preview: rows });
+}
 
-/** A space before a quoted cell hides its quotation marks from the parser. */
-const tidy = (cells: string[]) => cells.map((cell) => cell.trim().replace(/^"(.*)"$/, '$1'));
+const tidy = (cells: string[]) => cells.map((cell) => cell.trim());
 
 /** A remark is prose, so it is put together again where the delimiter cut it. */
 function toRemark(row: Row, untidy: string[], delimiter: string): Remark {
