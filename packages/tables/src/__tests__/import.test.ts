@@ -2,7 +2,7 @@ import { STORED_UNITS } from '@turboprop/domain';
 import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
 import { createChart } from '../index.ts';
-import { exportTable, openTableFile, renamed, withGrid } from '../own/index.ts';
+import { exportTable, openTableFile, overflowOf, renamed, withGrid } from '../own/index.ts';
 import { gridFrom, read, TAKEOFF_CSV } from './own-helpers.ts';
 
 const TAKEOFF = { kind: 'takeoff', variant: 'B', flaps: 'up', antiIce: false };
@@ -271,6 +271,16 @@ describe('what is wrong or ambiguous', () => {
     expect(refusal(csv() + '\n0,0,9000,3000'.repeat(200_100), TAKEOFF)).toMatch(/200,000 cells/);
     const diagonal = Array.from({ length: 2000 }, (_, n) => [n, n, 9000 + n, 3000]);
     expect(refusal(csv(diagonal), TAKEOFF)).toMatch(/200,000 cells. This one has 2000 values/);
+  });
+});
+
+describe('a set', () => {
+  it('says why it cannot take a table that would make it too long to store', () => {
+    const slot = openTableFile(TAKEOFF_CSV).data;
+    const grid = gridFrom(TAKEOFF_CSV);
+    expect(overflowOf(withGrid(SET, slot, grid))).toBeUndefined();
+    const fromMetres = { ...grid, data: new Array(100_000).fill(1000 / 0.3048) };
+    expect(overflowOf(withGrid(SET, slot, fromMetres))).toMatch(/take 1.\d MB, .* may take 1.5 MB/);
   });
 });
 

@@ -1,5 +1,6 @@
-import { scaleOf } from '@turboprop/aero';
+import { formatNumber, scaleOf } from '@turboprop/aero';
 import {
+  MAX_RECORD_CHARS,
   STORED_UNITS,
   type Envelope,
   type TableSet,
@@ -121,6 +122,14 @@ export function withGrid<T extends Contents & Named & { variant: Variant }>(
     source: sourceOf(set),
   };
   return { ...set, tables: [...withoutSlot(set, slot).tables, table] };
+}
+
+/** Why a set cannot be stored, if it is longer than a record may be. */
+export function overflowOf(set: TableSet): string | undefined {
+  const length = JSON.stringify(set).length;
+  if (length <= MAX_RECORD_CHARS) return undefined;
+  const megabytes = (count: number) => formatNumber(count / 1e6, { digits: 1, round: 'up' });
+  return `With this table the set would take ${megabytes(length)} MB, and a set may take ${megabytes(MAX_RECORD_CHARS)} MB. Give the table fewer rows, or remove another from the set.`;
 }
 
 /** Each table names its set, so a new name or revision goes to all of them. */

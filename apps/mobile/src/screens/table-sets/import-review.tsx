@@ -1,7 +1,8 @@
-import { STORED_UNITS, type UnitPrefs } from '@turboprop/domain';
+import { STORED_UNITS, type TableSet, type UnitPrefs } from '@turboprop/domain';
 import {
   gridOf,
   importTable,
+  overflowOf,
   reviewTable,
   slotTitle,
   withGrid,
@@ -45,6 +46,9 @@ export function ImportReview({ set, modelled, file, onBack, onSaved }: ImportRev
     [file, imported, modelled, units],
   );
   const grid = imported.success ? (noted ?? imported.data.grid) : undefined;
+  const withTable = useMemo(() => grid && withGrid(set, file, grid), [set, file, grid]);
+  const overflow = useMemo(() => withTable && overflowOf(withTable), [withTable]);
+  const refusal = imported.success ? overflow : imported.error.message;
   // The choices stay when one of them gets the file refused, so that it can be undone.
   const [openUnits] = useState(imported.success ? imported.data.openUnits : []);
 
@@ -53,8 +57,8 @@ export function ImportReview({ set, modelled, file, onBack, onSaved }: ImportRev
     setNoted(undefined);
   }
 
-  async function save(checked: Grid) {
-    const saved = await run(() => records.save('tableSet', withGrid(set, file, checked)));
+  async function save(next: TableSet) {
+    const saved = await run(() => records.save('tableSet', next));
     if (saved.success) onSaved();
   }
 
@@ -67,9 +71,14 @@ export function ImportReview({ set, modelled, file, onBack, onSaved }: ImportRev
             <Grow>
               <Action label="Change the input" onPress={onBack} />
             </Grow>
-            {grid && (
+            {withTable && !refusal && (
               <Grow>
-                <Action kind="primary" label="Save table" busy={busy} onPress={() => save(grid)} />
+                <Action
+                  kind="primary"
+                  label="Save table"
+                  busy={busy}
+                  onPress={() => save(withTable)}
+                />
               </Grow>
             )}
           </Row>
@@ -82,9 +91,7 @@ export function ImportReview({ set, modelled, file, onBack, onSaved }: ImportRev
           {gridOf(set, file) ? `Replaces the table in ${set.name}` : `Goes into ${set.name}`}
         </Words>
       </Stack>
-      {!imported.success && (
-        <Banner tone="danger" message={imported.error.message} detail="Nothing was changed." />
-      )}
+      {refusal && <Banner tone="danger" message={refusal} detail="Nothing was changed." />}
       {openUnits.length > 0 && (
         <Section label="Columns that name no unit">
           {openUnits.map((name) => (
@@ -98,7 +105,7 @@ export function ImportReview({ set, modelled, file, onBack, onSaved }: ImportRev
           ))}
         </Section>
       )}
-      {grid && review && (
+      {grid && review && !refusal && (
         <TablePreview slot={file} grid={grid} review={review} onChange={setNoted} />
       )}
     </Screen>
