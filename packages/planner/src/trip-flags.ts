@@ -1,6 +1,6 @@
 import { formatNumber, formatQuantity } from '@turboprop/aero';
 import { SAMPLE_WEATHER, ZERO_WIND, type Flag, type TableSource } from '@turboprop/domain';
-import { heldAxisNotes, sourceLabel } from '@turboprop/tables';
+import { heldAxisNotes, mixedSourceFlags, sourceLabel } from '@turboprop/tables';
 import type { AirField } from './air-field.ts';
 import type { Flyer } from './flyer.ts';
 import { reserveChart, type FuelBudget } from './fuel-budget.ts';
@@ -59,20 +59,25 @@ function heldFlags({ performance, units }: Trip, { reserve }: FuelBudget, { held
   return [...new Set(messages)].map((message) => note('heldAxis', message));
 }
 
+function tripCharts({ performance, cruise: { mode, antiIce } }: Trip) {
+  const kinds = ['climb', 'cruise', 'descent', 'serviceCeiling', 'singleEngineCeiling'] as const;
+  return [
+    ...kinds.map((kind) => performance.chart(kind, { mode, antiIce })),
+    reserveChart(performance),
+  ];
+}
+
 /** What a pilot must be told with any figure from this trip. */
 export const tripFlags = (trip: Trip, budget: FuelBudget, flyer: Flyer): Flag[] => [
   ...oneEngineFlags(trip),
   ...windFlags(trip.air),
   ...heldFlags(trip, budget, flyer),
+  ...mixedSourceFlags(tripCharts(trip)),
   ...(trip.factors ? [note('learned', `Learned factors: ${describeFactors(trip.factors)}`)] : []),
 ];
 
 /** The sources of the tables that a trip reads, each named once. */
-export function tripSources({ performance, cruise: { mode, antiIce } }: Trip): TableSource[] {
-  const kinds = ['climb', 'cruise', 'descent', 'serviceCeiling', 'singleEngineCeiling'] as const;
-  const sources = [
-    ...kinds.map((kind) => performance.chart(kind, { mode, antiIce })),
-    reserveChart(performance),
-  ].map((chart) => chart.table.source);
+export function tripSources(trip: Trip): TableSource[] {
+  const sources = tripCharts(trip).map((chart) => chart.table.source);
   return [...new Map(sources.map((source) => [sourceLabel(source), source])).values()];
 }

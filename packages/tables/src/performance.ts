@@ -1,6 +1,7 @@
 import {
   MODELLED_DATA,
   type Airframe,
+  type Flag,
   type PerfTable,
   type PerformanceData,
   type Selectors,
@@ -9,7 +10,7 @@ import {
   type TableSource,
   type Variant,
 } from '@turboprop/domain';
-import { tableKey, type OutputOf } from './catalogue.ts';
+import { describeKind, tableKey, type OutputOf } from './catalogue.ts';
 import { createChart, type Chart } from './chart.ts';
 
 /** One aircraft's limits and charts: the cycle's, with any of the pilot's own laid over them. */
@@ -54,3 +55,17 @@ export function createPerformance(data: PerformanceData, tableSet?: TableSet): P
 /** The words that go with every figure from this source. */
 export const sourceLabel = ({ kind, name, revision }: TableSource): string =>
   kind === 'modelled' ? MODELLED_DATA : revision ? `${name}, revision ${revision}` : name;
+
+/** When one result rests on both a manual and the model, says which table came from which. */
+export function mixedSourceFlags(charts: readonly Chart[]): Flag[] {
+  const modelled = charts.filter(({ table }) => table.source.kind === 'modelled');
+  const own = charts.filter((chart) => !modelled.includes(chart));
+  if (modelled.length === 0 || own.length === 0) return [];
+  const list = (names: string[]) => [...new Set(names)].join('; ');
+  const nameOf = ({ table: { kind }, title }: Chart, others: Chart[]) =>
+    others.some(({ table }) => table.kind === kind) ? title : describeKind(kind).title;
+  const fromManual = list(own.map((chart) => nameOf(chart, modelled)));
+  const fromModel = list(modelled.map((chart) => nameOf(chart, own)));
+  const message = `From your manual: ${fromManual}. Still modelled: ${fromModel}.`;
+  return [{ level: 'note', code: 'mixedSources', message }];
+}

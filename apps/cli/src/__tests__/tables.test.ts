@@ -91,7 +91,7 @@ describe('a folder of tables', () => {
   it('gives calc its figures, its edges and its name', () => {
     const calc = (kind, inputs, variant = 'B') => ({ kind, variant, inputs });
     const runway = { pressureAltitudeFt: 1000, oatC: 10, weightLb: 11_500, flaps: 'up' };
-    const [takeoff, tooHigh, belowSeaLevel, cruise, descent, otherVariant] = answers(
+    const [takeoff, tooHigh, belowSeaLevel, cruise, descent, otherVariant, iced] = answers(
       turboprop(
         ['calc', '--tables', folder],
         calc('takeoff', runway),
@@ -105,11 +105,16 @@ describe('a folder of tables', () => {
         }),
         calc('descent', { fromAltitudeFt: 17_500, toAltitudeFt: 0 }),
         calc('takeoff', runway, 'A'),
+        calc('takeoff', { ...runway, antiIce: true }),
       ),
     );
     expect(takeoff.data.outputs.fieldLengthFt).toBe(3115);
     expect(takeoff.data.source).toContain('Example manual, revision C4');
     expect(takeoff.data.source).toContain('Modelled data');
+    expect(takeoff.data.flags.at(-1).message).toMatch(
+      /^From your manual: Takeoff field length, flaps up, anti-ice off\. Still modelled: Takeoff speeds; /,
+    );
+    expect(iced.data.source).toBe('Modelled data, not from a flight manual');
     expect(tooHigh.error.message).toBe('Outside charted data');
     expect(belowSeaLevel.data.outputs.fieldLengthFt).toBe(2940);
     expect(JSON.stringify(belowSeaLevel.data.flags)).toContain('figures for 0 ft');

@@ -190,7 +190,9 @@ test("an aircraft takes a table set of its own variant, and is loaded against th
   await tap('Save');
   await tap(/^Weight and balance/);
   expect(await figure('Room for payload: 3,000 lb. Maximum zero-fuel weight')).toBeOnTheScreen();
-  expect(screen.getByText(/^Our manual\. The rest: Modelled data/)).toBeOnTheScreen();
+  expect(
+    screen.getByText(/^Our manual: weight limits\. The rest: Modelled data/),
+  ).toBeOnTheScreen();
 });
 
 test('a load that cannot be saved stays on the screen until a retry works', async () => {

@@ -67,7 +67,11 @@ describe('takeoff', () => {
     const result = takeoff({ slopePct: 1, headwindKt: 10, surface: 'wet' }, { explain: true });
     expect(result.outputs.fieldLengthFt).toBeCloseTo((3600 * 1.1 - 200) * 1.15);
     expect(shown(result)).toMatchObject({ 'Field length': '4,330 ft', VR: '100 kt', V2: '111 kt' });
-    expect(flagsOf(result)).toEqual({ wetRunway: 'caution', obstacles: 'note' });
+    expect(flagsOf(result)).toEqual({
+      wetRunway: 'caution',
+      obstacles: 'note',
+      mixedSources: 'note',
+    });
     expect(result.working.find((step) => step.title === 'Corrections, in order').text).toBe(
       'Level, dry, no wind: 3,600 ft\nAfter slope: 3,960 ft\nAfter wind: 3,760 ft\nWet, × 1.15: 4,324 ft',
     );
@@ -123,7 +127,10 @@ describe('takeoff', () => {
     );
     expect(hot.outputs).toMatchObject({ maxWeightLb: 13_000, limitedBy: 'climb' });
     expect(flagsOf(takeoff({ weightLb: 15_001 })).aboveMaxTakeoffWeight).toBe('danger');
-    expect(flagsOf(takeoff({ weightLb: 15_000 }))).toEqual({ obstacles: 'note' });
+    expect(flagsOf(takeoff({ weightLb: 15_000 }))).toEqual({
+      obstacles: 'note',
+      mixedSources: 'note',
+    });
   });
 
   it('takes the worse of ±1 % for an unknown slope, and says so', () => {
@@ -289,7 +296,10 @@ describe('landing', () => {
   it('flags a weight above the structural limit or a go-around limit', () => {
     expect(flagsOf(landing({ weightLb: 15_050, oatC: 0 })).aboveMaxLandingWeight).toBe('danger');
     expect(flagsOf(landing({ weightLb: 14_001 })).aboveApproachClimbLimit).toBe('danger');
-    expect(flagsOf(landing({ weightLb: 14_000 }))).toEqual({ obstacles: 'note' });
+    expect(flagsOf(landing({ weightLb: 14_000 }))).toEqual({
+      obstacles: 'note',
+      mixedSources: 'note',
+    });
   });
 });
 

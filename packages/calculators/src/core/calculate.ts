@@ -1,6 +1,6 @@
 import { scaleOf } from '@turboprop/aero';
 import { invalid, ok, STORED_UNITS, type Result, type UnitPrefs } from '@turboprop/domain';
-import type { Performance } from '@turboprop/tables';
+import { mixedSourceFlags, type Performance } from '@turboprop/tables';
 import { decimalsOf, figure, row, type Answer, type Row } from './answer.ts';
 import { usesAircraft, type Airfield, type Calculator } from './calculator.ts';
 import { chartedRange, restateTemperature } from './charted-range.ts';
@@ -77,7 +77,12 @@ export function calculate(
   // The description has just vouched for the shape that its own function takes.
   const checked = values as never;
 
-  const trail: Trail = { flags: [], sources: new Set(), working: explain ? [] : undefined };
+  const trail: Trail = {
+    flags: [],
+    sources: new Set(),
+    charts: new Set(),
+    working: explain ? [] : undefined,
+  };
   const notes = createNotes(trail, units);
   if (!usesAircraft(calculator)) notes.cite(calculator.source);
   const airfield = isAt(values, options.airfield) ? options.airfield : undefined;
@@ -102,7 +107,9 @@ export function calculate(
       ...filledFrom,
       ...used.filter(isRead).flatMap((input) => echo(input, values[input.name]!, units)),
     ],
-    flags: trail.flags.sort((a, b) => SEVERITY.indexOf(a.level) - SEVERITY.indexOf(b.level)),
+    flags: [...trail.flags, ...mixedSourceFlags([...trail.charts])].sort(
+      (a, b) => SEVERITY.indexOf(a.level) - SEVERITY.indexOf(b.level),
+    ),
     sources: [...trail.sources],
     ...(trail.working && { working: trail.working }),
   });

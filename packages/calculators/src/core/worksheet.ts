@@ -11,6 +11,7 @@ import {
   explainReading,
   heldAxisNotes,
   sourceLabel,
+  type Chart,
   type Conditions,
   type OutputOf,
   type Performance,
@@ -22,6 +23,7 @@ import { formatCell, type Cell, type Step } from './answer.ts';
 export interface Trail {
   flags: Flag[];
   sources: Set<string>;
+  charts: Set<Chart>;
   /** Left out unless the working is wanted. */
   working?: Step[];
 }
@@ -79,6 +81,7 @@ export function createWorksheet(
       if (!reading.success) return reading;
       const { values, heldAxes } = reading.data;
       notes.cite(sourceLabel(chart.table.source));
+      trail.charts.add(chart);
       for (const note of heldAxisNotes(chart, heldAxes, units)) {
         notes.flag('note', 'chartNote', note);
       }
@@ -87,6 +90,6 @@ export function createWorksheet(
     },
     isModelled: (kind, selectors) =>
       performance.chart(kind, selectors).table.source.kind === 'modelled',
-    aside: () => createWorksheet(performance, { flags: [], sources: trail.sources }, units),
+    aside: () => createWorksheet(performance, { ...trail, flags: [], working: undefined }, units),
   };
 }

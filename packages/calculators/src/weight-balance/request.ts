@@ -34,10 +34,14 @@ export interface WeightBalanceAnswer {
 
 /** Where the limits, the envelope and the fuel moments come from, in the words shown with them. */
 export function balanceSource({ tableSet }: Performance): string {
-  const own = [tableSet?.limits, tableSet?.envelope, tableSet?.fuelMoments].filter(Boolean).length;
-  if (!tableSet || own === 0) return MODELLED_DATA;
+  const own = [
+    tableSet?.limits && 'weight limits',
+    tableSet?.envelope && 'CG envelope',
+    tableSet?.fuelMoments && 'fuel moments',
+  ].filter(Boolean);
+  if (!tableSet || own.length === 0) return MODELLED_DATA;
   const label = sourceLabel({ kind: 'imported', name: tableSet.name, revision: tableSet.revision });
-  return own === 3 ? label : `${label}. The rest: ${MODELLED_DATA}`;
+  return own.length === 3 ? label : `${label}: ${own.join(' and ')}. The rest: ${MODELLED_DATA}`;
 }
 
 const letters = (text: string) => text.toLowerCase().replace(/[^a-z]/g, '');

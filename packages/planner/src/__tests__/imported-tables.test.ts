@@ -85,6 +85,9 @@ describe('a ranking on a pilot’s own tables', () => {
     const modelled = levelOf(rank(tripOf('KTEB', 'KORD')), 26_000);
     expect(levelOf(own, 26_000).fuelLb / modelled.fuelLb).toBeCloseTo(1, 2);
     expect(tripSources(own.trip).map((source) => source.kind)).toEqual(['modelled', 'imported']);
+    expect(own.flags.find(({ code }) => code === 'mixedSources').message).toMatch(
+      /^From your manual: Cruise\. Still modelled: Time, fuel and distance to climb; /,
+    );
   });
 
   it('excludes the levels beyond a narrower table or its bounds', () => {
