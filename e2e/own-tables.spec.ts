@@ -58,6 +58,7 @@ test('an imported takeoff table changes the result and its source, also after a 
     await takeoff();
     await expect(fieldLength).toContainText('3,290 ft');
     await expect(ui.text(MANUAL).first()).toBeVisible();
+    await expect(ui.text('Partly modelled')).toBeVisible();
   }
 
   await ui.type('Pressure altitude', '7000');

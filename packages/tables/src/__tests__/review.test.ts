@@ -61,6 +61,15 @@ describe('the review of an import', () => {
     );
   });
 
+  it('suspects a field length that is short enough to be the distance on all engines', () => {
+    const { findings } = reviewOf({
+      grid: { ...clean, data: clean.data.map((c) => c && c * 0.55) },
+    });
+    expect(findings[0].message).toMatch(
+      /^Field length is about (39|40) % shorter .* on all engines/,
+    );
+  });
+
   it('notices an axis that runs backwards', () => {
     const backwards = TAKEOFF_CSV.replace('-10,0,10,20,30,40', '40,30,20,10,0,-10');
     expect(messages(backwards)).toEqual([

@@ -14,6 +14,7 @@ const MOST_CELLS_NAMED = 10;
 const MOST_CELLS_SEARCHED = 20_000;
 const HOTTEST = { oatC: 65, isaDevC: 50 };
 
+const SHORT_FIELD_PCT = 25;
 const LOWEST_TOP_FT = 500;
 const LIGHTEST_LOAD_LB = 9000;
 
@@ -69,6 +70,17 @@ function wrongUnit(name: FieldName, ratio: number): Finding[] {
   return [
     caution(
       `${label} is about ${times} times the modelled figure. Check its unit${suspects ? `: ${suspects}` : ''}.`,
+    ),
+  ];
+}
+
+/** Manuals also print a takeoff distance on all engines, which is far shorter and easily taken for it. */
+function allEngineDistance(differences: Difference[]): Finding[] {
+  const field = differences.find(({ name }) => name === 'fieldLengthFt');
+  if (!field || field.typicalPct > -SHORT_FIELD_PCT) return [];
+  return [
+    caution(
+      `Field length is about ${formatNumber(-field.typicalPct)} % shorter than the modelled one. It must allow for an engine failure: check that this is not the takeoff distance on all engines.`,
     ),
   ];
 }
@@ -232,6 +244,7 @@ export function reviewTable(
       : []),
     ...suspectAxes(grid, model, units),
     ...differences.flatMap(({ name, typicalPct }) => wrongUnit(name, 1 + typicalPct / 100)),
+    ...allEngineDistance(differences),
     ...reversedAxes(grid, modelled),
     ...emptyLines(grid, units),
     ...suspectCells({ grid, placeOf }, units),

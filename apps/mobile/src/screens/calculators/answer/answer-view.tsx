@@ -42,6 +42,7 @@ function Headline({ answer, caption }: Pick<AnswerViewProps, 'answer' | 'caption
   const [main, ...others] = headline;
   // Whatever raised a red flag, the answer must not look like a good one.
   const red = flags.some((flag) => flag.level === 'danger');
+  const mixed = flags.some((flag) => flag.code === 'mixedSources');
   return (
     <Card>
       {caption && (
@@ -49,7 +50,9 @@ function Headline({ answer, caption }: Pick<AnswerViewProps, 'answer' | 'caption
           <Grow>
             <Words size="strong">{caption}</Words>
           </Grow>
-          {sources.includes(MODELLED_DATA) && <Tag label="Modelled" tone="caution" />}
+          {sources.includes(MODELLED_DATA) && (
+            <Tag label={mixed ? 'Partly modelled' : 'Modelled'} tone="caution" />
+          )}
         </Row>
       )}
       {main && <Figure hero row={main} tone={red ? 'danger' : undefined} />}
