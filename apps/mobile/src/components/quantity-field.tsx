@@ -1,9 +1,14 @@
-import { formatQuantity, scaleOf, type Quantity } from '@turboprop/aero';
+import {
+  formatQuantity,
+  quantityText,
+  readQuantity,
+  scaleOf,
+  type Quantity,
+} from '@turboprop/aero';
 import { invalid, ok, type Result } from '@turboprop/domain';
 import { useState } from 'react';
 import { useUnits } from '../hooks/use-settings.ts';
 import { NumberField, type NumberFieldProps } from './number-field.tsx';
-import { quantityText, readQuantity } from './quantity-text.ts';
 
 interface QuantityFieldProps extends Omit<NumberFieldProps, 'value' | 'onChangeText' | 'unit'> {
   quantity: Quantity;

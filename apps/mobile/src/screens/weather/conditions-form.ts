@@ -1,7 +1,12 @@
-import { formatQuantity, wrapDeg, type Quantity } from '@turboprop/aero';
+import {
+  formatQuantity,
+  quantityText,
+  readQuantity,
+  wrapDeg,
+  type Quantity,
+} from '@turboprop/aero';
 import type { FieldConditions, UnitPrefs } from '@turboprop/domain';
 import { PLAUSIBLE } from '@turboprop/weather';
-import { quantityText, readQuantity } from '../../components/quantity-text.ts';
 
 export const FIGURES = {
   windDirDeg: { label: 'Wind direction', quantity: 'angle', min: 0, max: 360 },

@@ -1,3 +1,4 @@
+import { quantityText, readQuantity } from '@turboprop/aero';
 import { itemOnVariant, seatTemplateOf } from '@turboprop/calculators';
 import {
   aircraftConfigSchema,
@@ -9,7 +10,6 @@ import {
   type Variant,
 } from '@turboprop/domain';
 import dayjs from 'dayjs';
-import { quantityText, readQuantity } from '../../../components/quantity-text.ts';
 
 /** A figure as typed. Until it is edited it keeps its stored value, so that saving in kg never drifts. */
 export interface Figure {

@@ -1,1 +1,0 @@
-export { quantityText, readQuantity } from '@turboprop/aero';
