@@ -76,6 +76,11 @@ describe('climb and descent', () => {
     expect(run('climb', { ...CLIMB, headwindKt: 250 }, manual).error.field).toBe('headwindKt');
   });
 
+  it('takes A to its certified ceiling from the maximum weight on a standard day', () => {
+    const inputs = { fromAltitudeFt: 0, toAltitudeFt: 35_000, weightLb: 15_000, isaDevC: 0 };
+    expect(flagsOf(answer('climb', inputs, BUNDLED.A))).toEqual({ slowClimb: 'caution' });
+  });
+
   it('shows the part of the speed schedule that is flown', () => {
     const inputs = { ...CLIMB, fromAltitudeFt: 12_000 };
     const { rows } = answer('climb', inputs, BUNDLED.B).sections.at(-1);

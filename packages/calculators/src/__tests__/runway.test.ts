@@ -173,6 +173,23 @@ describe('takeoff', () => {
   });
 });
 
+describe('the bundled tables', () => {
+  it.each(['A', 'B'])('give %s a takeoff torque on the coldest charted day', (variant) => {
+    const day = { pressureAltitudeFt: -2000, oatC: -54, weightLb: 12_000, flaps: 'up' };
+    expect(outputs('takeoff', day, BUNDLED[variant]).torquePct).toBe(100);
+  });
+
+  it.each(['A', 'B'])('never make flaps up the shorter takeoff for %s at sea level', (variant) => {
+    for (let weightLb = 9000; weightLb <= 12_500 + (variant === 'A' ? 2500 : 0); weightLb += 500) {
+      const day = { pressureAltitudeFt: 0, oatC: 15, weightLb };
+      const [up, approach] = ['up', 'approach'].map(
+        (flaps) => outputs('takeoff', { ...day, flaps }, BUNDLED[variant]).fieldLengthFt,
+      );
+      expect(up).toBeGreaterThanOrEqual(approach);
+    }
+  });
+});
+
 describe('what can I take?', () => {
   it('finds the heaviest weight, the hottest day and the margins', () => {
     const result = takeoff({ runwayLengthFt: 3850 });

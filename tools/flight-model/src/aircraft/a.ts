@@ -38,6 +38,7 @@ export const A = {
   vrefUpKt: assumed(125), // 1.3 times the stall speed
   vrefDownKt: assumed(105.5),
   rotationExponent: assumed(0.35),
+  v2UpExponent: assumed(0.2), // as with approach flap; B's steeper one makes flaps up the shorter takeoff
   balkedLandingKt: assumed(105.5),
   bestClimbKt: assumed(140),
 

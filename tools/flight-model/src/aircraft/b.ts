@@ -45,7 +45,7 @@ export const B = {
   fullFlapDrag: fitted(0.05716, [0.03, 0.07]),
   featheredDrag: fitted(0.0001638, [0, 0.005]),
   yawDrag: fitted(0.6898, [0, 1]), // rudder and sideslip, per thrust coefficient squared
-  positionErrorKt: fitted(1.04, [-2, 4]), // how much faster it falls as θ rises // calibrated less indicated airspeed in cruise
+  positionErrorKt: fitted(1.04, [-2, 4]), // calibrated less indicated airspeed in cruise
   maxLiftUp: fitted(1.171, [1, 1.5]), // lift coefficients at the stall
   maxLiftApproach: fitted(1.429, [1.2, 1.8]),
   maxLiftDown: fitted(1.904, [1.6, 2.3]),

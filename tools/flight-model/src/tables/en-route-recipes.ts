@@ -63,7 +63,7 @@ export const EN_ROUTE_RECIPES = {
     const engineRating = rating === 'cruise' ? 'max' : rating;
     const rpm = rpmOf(aircraft, engineRating);
     return {
-      grid: GRIDS.torque(aircraft),
+      grid: GRIDS.torque(aircraft, rating === 'takeoff'),
       at(point) {
         const day = airOf(point);
         const air = rating === 'cruise' ? day : warmer(day, penaltyC(rating, antiIce));

@@ -1,6 +1,7 @@
 import type { CruiseMode } from '@turboprop/domain';
 import type { Aircraft } from '../aircraft/aircraft.ts';
 import { LOWEST_FT } from '../physics/climb.ts';
+import type { TakeoffFlaps } from '../physics/speeds.ts';
 
 // Grid lines are close where the model bends (the knee of the torque curve, the ceiling, a heavy
 // takeoff on one engine) and far apart elsewhere, which keeps the data under its size limit.
@@ -14,6 +15,9 @@ export const LONGEST_RUNWAY_FT = 12_000;
 export const HIGHEST_FIELD_FT = 12_000;
 /** ISA+37 at the lowest altitude. */
 const HOTTEST_OAT_C = 56;
+
+/** Down to the coldest OAT at the lowest altitude. */
+const COLD_RUNWAY_DEVIATIONS_C = [-73, -62, -51];
 
 type Stretch = [step: number, stop: number];
 
@@ -58,10 +62,15 @@ const isB = ({ airframe }: Aircraft) => airframe.variant === 'B';
 
 export const GRIDS = {
   speeds: (aircraft: Aircraft) => ({ weightLb: limitWeights(aircraft, 500) }),
-  takeoff: (aircraft: Aircraft) => ({
-    ...days(1000, [isB(aircraft) ? 24 : 12, -30], [5, 50]),
-    weightLb: limitWeights(aircraft, isB(aircraft) ? 250 : 500),
-  }),
+  takeoff(aircraft: Aircraft, flaps: TakeoffFlaps) {
+    // Near these weights, accelerate-go takes over from accelerate-stop for A with flaps up.
+    const knee = !isB(aircraft) && flaps === 'up' ? [9750, 10_250] : [];
+    const lines = [...limitWeights(aircraft, isB(aircraft) ? 250 : 500), ...knee];
+    return {
+      ...days(1000, [isB(aircraft) ? 24 : 12, -30], [5, 50]),
+      weightLb: lines.sort((a, b) => a - b),
+    };
+  },
   takeoffWind: (aircraft: Aircraft) => ({
     referenceFt: [1000, 2000, 2600, 3300, 4200, 5500, 7500, 9500, LONGEST_RUNWAY_FT],
     headwindKt: [-10, 0, 30],
@@ -89,9 +98,9 @@ export const GRIDS = {
     pressureAltitudeFt: fieldAltitudes(7000),
     weightLb: weights(aircraft, 2400),
   }),
-  torque: (aircraft: Aircraft) => ({
+  torque: (aircraft: Aircraft, onRunway: boolean) => ({
     pressureAltitudeFt: levels(aircraft, 2000, [1000, 27_000]),
-    isaDevC: deviations(5),
+    isaDevC: [...(onRunway ? COLD_RUNWAY_DEVIATIONS_C : []), ...deviations(5)],
   }),
   climb: (aircraft: Aircraft) => ({
     pressureAltitudeFt: levels(aircraft, 500, [2000, 22_000], [1000, 30_000]),
@@ -134,7 +143,10 @@ export const GRIDS = {
     isaDevC: deviations(isB(aircraft) ? 20 : 26),
     weightLb: weights(aircraft, 500),
   }),
-  ceiling: (aircraft: Aircraft) => ({ isaDevC: deviations(4), weightLb: weights(aircraft, 400) }),
+  ceiling: (aircraft: Aircraft) => ({
+    isaDevC: deviations(4),
+    weightLb: limitWeights(aircraft, 400),
+  }),
   descent: (aircraft: Aircraft) => ({
     pressureAltitudeFt: levels(aircraft, 1000, [2000, 10_000]),
     isaDevC: deviations(20),

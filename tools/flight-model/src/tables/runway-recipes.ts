@@ -45,7 +45,7 @@ export const RUNWAY_RECIPES = {
     const { takeoff, accelerateGo } = ANTI_ICE.warmerC;
     return {
       ...UP_TO_HOTTEST,
-      grid: GRIDS.takeoff(aircraft),
+      grid: GRIDS.takeoff(aircraft, flaps),
       at: (point) => ({ fieldLengthFt: lengthFt(point) }),
       charted: (point) => withinLimit(point) && lengthFt(point) <= LONGEST_RUNWAY_FT,
       conditions: [
