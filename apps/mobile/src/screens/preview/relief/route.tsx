@@ -13,7 +13,7 @@ const SAMPLE_NM = 2.5;
 const DROP_LINE_NM = 10;
 /** Anything nearer than this is outside the view. */
 const NEAR_NM = 12;
-const SIGN = { height: 20, letterWidth: 7.5, pole: 18 };
+const SIGN = { height: 20, letterWidth: 7.5, pole: 26 };
 
 interface RouteProps {
   profile: ReportProfile;
