@@ -126,6 +126,20 @@ describe.each(BUNDLED)('variant $variant', ({ variant, tables, performance, airf
     },
   );
 
+  test.each(['takeoff, flaps up', 'takeoff, approach flap'])(
+    '%s gains less than a tenth from the steepest downhill runway',
+    (chain) => {
+      for (const pressureAltitudeFt of [0, 4000, 8000]) {
+        const [level, downhill] = [0, -2].map((slopePct) =>
+          CHAINS[chain]({ pressureAltitudeFt, oatC: 20, slopePct }, 12_000, false).tables(
+            performance,
+          ),
+        );
+        expect(downhill / level).toBeGreaterThan(0.9);
+      }
+    },
+  );
+
   test.each(ofKind('takeoffSlope', 'takeoffWind', 'landingSlope', 'landingWind'))(
     '$id changes nothing on a level runway in still air',
     (table) => {

@@ -71,7 +71,10 @@ class Segments {
     return this.roll(fromKt, this.windKt, 0, friction);
   }
 
-  /** Excess thrust buys both the speed and the height above the runway's own plane. */
+  /**
+   * Excess thrust buys both the speed and the height. The screen stands on rising ground, but
+   * nothing says that the ground goes on falling past a downhill runway, so that earns no credit.
+   */
   climbOut(engines: 1 | 2, fromKt: number, toKt: number, screenFt: number): number {
     const { air, weightLb, flaps } = this.run;
     const { airborneGearShare: gear, groundEffect } = this.aircraft;
@@ -80,7 +83,7 @@ class Segments {
     const overGround = 1 - this.windKt / meanKt;
     const gradient =
       excessThrust(this.aircraft, configuration, 'takeoff', air, meanKt, weightLb) -
-      this.slope * overGround;
+      Math.max(0, this.slope) * overGround;
     const speedHeightFt = ((toKt ** 2 - fromKt ** 2) * FPS_PER_KT ** 2) / (2 * GRAVITY_FPS2);
     return gradient > 0 ? ((screenFt + speedHeightFt) * overGround) / gradient : Infinity;
   }

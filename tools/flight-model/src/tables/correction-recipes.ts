@@ -65,7 +65,10 @@ export const CORRECTION_RECIPES = {
   takeoffSlope: (aircraft, { flaps }) => ({
     grid: GRIDS.takeoffSlope(aircraft),
     at: forTakeoff(aircraft, flaps, 'slopePct'),
-    conditions: [...SLOPE, 'The 35 ft screen stands on the slope, continued'],
+    conditions: [
+      ...SLOPE,
+      'Uphill counts up to the 35 ft screen, downhill on the ground run alone',
+    ],
   }),
   takeoffWind: (aircraft, { flaps }) => ({
     grid: GRIDS.takeoffWind(aircraft),
