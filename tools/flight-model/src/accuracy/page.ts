@@ -127,8 +127,9 @@ run, on random days with any slope, wind, weight and anti-ice state:
 
 ${await chainTable()}
 
-On a short takeoff, accelerate-stop governs and uphill shortens the field a little. On a downhill runway
-where accelerate-go takes over, added weight can shorten the answer by a few tenths of a per cent.
+On a short takeoff, accelerate-stop governs and uphill shortens the field a little. Downhill or with a
+tailwind, where accelerate-go takes over, added weight can shorten the answer by a few tenths of a per cent.
+A downhill runway is credited on the ground run alone.
 
 ## B, figure by figure
 
