@@ -158,6 +158,9 @@ for (const [[width, height], colorScheme] of VIEWS) {
     await ui.tap('Share');
     await see('share', ui.button('PDF'));
     await ui.tap('Close');
+    await ui.tap('3D Preview');
+    await see('preview', page.getByRole('img', { name: /in 3D/ }));
+    await ui.tap('Back');
     await ui.tap('Log this flight');
     await see('flight-log', ui.text('Flight log'));
     await page.goto('/app/reports');

@@ -185,6 +185,7 @@ it.each([
     { weightLb: 10_000, cgIn: 209, fromArmIn: 359, toArmIn: 159, targetCgIn: 208 },
     { movedLb: 50 },
   ],
+  ['converter', { measure: 'fuel', value: 100, from: 'US gal' }, { lb: 670 }],
   ['converter', { measure: 'fuel', value: 100, from: 'US gal', lbPerUsGal: 6.8 }, { lb: 680 }],
   ['converter', { measure: 'time', value: 1.5, from: 'h' }, { min: 90 }],
 ])('%s works %o', (kind, inputs, expected) => {

@@ -1,7 +1,7 @@
 import { STORED_UNITS } from '@turboprop/domain';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { isStrongHeadwind } from '../index.ts';
+import { isStrongHeadwind, trueWindInputs } from '../index.ts';
 import {
   answer,
   BUNDLED,
@@ -75,6 +75,22 @@ describe('takeoff', () => {
     expect(result.working.find((step) => step.title === 'Corrections, in order').text).toBe(
       'Level, dry, no wind: 3,600 ft\nAfter slope: 3,960 ft\nAfter wind: 3,760 ft\nWet, × 1.15: 4,324 ft',
     );
+  });
+
+  it.each([
+    [-5, 3960],
+    [-7.5, 4140],
+    [-10, 4320],
+    [5, 3510],
+  ])('applies a correction charted per 5 kt of tailwind as charted: %d kt', (headwindKt, ft) => {
+    const factors = { '-10': 1.2, '-5': 1.1, 0: 1, 10: 0.95 };
+    const axes = { ...REFERENCE, headwindKt: [-10, -5, 0, 10] };
+    const wind = table('takeoffWind', { flaps: 'up' }, axes, (at) => ({
+      correctedFt: at.referenceFt * factors[at.headwindKt],
+    }));
+    const charted = withTables(...TABLES.filter(({ kind }) => kind !== wind.kind), wind);
+    const inputs = { ...DAY, flaps: 'up', headwindKt };
+    expect(outputs('takeoff', inputs, charted).fieldLengthFt).toBeCloseTo(ft);
   });
 
   it('shows the sum behind each wind component', () => {
@@ -245,6 +261,12 @@ describe('what can I take?', () => {
       availableFt: 2500,
       level: 'danger',
     });
+  });
+
+  it('favours no runway end in a variable wind', () => {
+    const wind = { runwayHeadingDeg: 90, ...trueWindInputs({ windDirDeg: 'VRB', windKt: 6 }) };
+    const [east, west] = takeoff(wind, { airfield }).runwayEnds;
+    expect([east.requiredFt, west.requiredFt]).toEqual(Array(2).fill(expect.closeTo(3720)));
   });
 
   it("does not move one runway's headwind to another, or an airport's runways to another place", () => {

@@ -63,6 +63,16 @@ describe('trips that pilots fly', () => {
     expect(describeExclusion(excluded[0], STORED_UNITS)).toMatch(/^Too high for this distance\./);
   });
 
+  it('KTEB–KSFZ, 135 nm: offers no level where the climb and the descent overlap', () => {
+    const { options, excluded, distanceNm } = rank(tripOf('KTEB', 'KSFZ', HEAVY));
+    expect(distanceNm).toBeCloseTo(135, -1);
+    for (const { climb, descent } of options) {
+      expect(climb.distanceNm + descent.distanceNm).toBeLessThanOrEqual(distanceNm);
+    }
+    const overlapping = altitudesOf(excluded.filter(({ kind }) => kind === 'tooHigh'));
+    expect(Math.min(...overlapping)).toBe(Math.max(...altitudesOf(options)) + 1000);
+  });
+
   it('LSGG–EGLF in kg: the same ranking, with its words in kg', () => {
     const units = { ...STORED_UNITS, weight: 'kg' };
     const inKg = rank(tripOf('LSGG', 'EGLF', { fuelLb: 2100, units }));
