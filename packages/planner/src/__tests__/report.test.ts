@@ -1,4 +1,4 @@
-import { calculate, CALCULATORS } from '@turboprop/calculators';
+import { calculate, CALCULATORS, formatCell } from '@turboprop/calculators';
 import { MODELLED_DATA, OUTSIDE_CHARTED_DATA, SAMPLE_WEATHER, ZERO_WIND } from '@turboprop/domain';
 import { describe, expect, it } from 'vitest';
 import { buildReport, flyPlan } from '../index.ts';
@@ -100,6 +100,10 @@ describe('a report', () => {
       { flightLogs: Array.from({ length: 8 }, (_, id) => ({ ...log, id })) },
     );
     expect(valueOf(learned.summary, 'Trip fuel')).toBeGreaterThan(tripLb);
+    for (const title of ['KBOS runway', 'Weight and balance']) {
+      expect(JSON.stringify(partOf(learned, title))).toContain('without learned factors');
+      expect(JSON.stringify(partOf(report, title))).not.toContain('learned');
+    }
     for (const each of [report, learned]) {
       expect(valueOf(partOf(each, 'KBOS runway'), 'Weight')).toBeCloseTo(12_860 - tripLb, 6);
       expect(partOf(each, 'Weight and balance').loading.points.landing.weightLb).toBeCloseTo(
@@ -115,7 +119,25 @@ describe('a report', () => {
     expect(valueOf(partOf(metric, 'Takeoff'), 'Field length')).toBe(
       valueOf(partOf(report, 'Takeoff'), 'Field length'),
     );
-    expect(redOf(metric)[0]).toContain('exceeds the 609 m available');
+    expect(redOf(metric)[0]).toMatch(/^Takeoff field length exceeds the 609 m available/);
+  });
+
+  it('shows an entered figure as the rest of the app does, in any units', () => {
+    const units = { weight: 'kg', temperature: 'F', pressure: 'hPa', length: 'm' };
+    const metric = reportOf(onRunway('departure', { lengthFt: 2000 }), { units });
+    const shown = (rows, label) => formatCell(rows.find((row) => row.label === label).cell, units);
+    expect(shown(partOf(metric, 'Takeoff').given, 'Runway for takeoff')).toBe('609 m');
+    expect(shown(partOf(metric, 'Fuel').groups[0].rows, 'Taxi')).toBe('45 kg');
+  });
+
+  it('names a level beside the wind of a leg only where the leg is level', () => {
+    const heights = partOf(report, 'Winds and').table.rows.map(({ cells }) => cells[0]);
+    expect(heights).toEqual([
+      'Top of climb\nclimbing',
+      'HFD\nat FL210',
+      'Top of descent\nat FL210',
+      'KBOS\ndescending',
+    ]);
   });
 
   it('names the manual that a figure came from', () => {

@@ -1,6 +1,6 @@
 import { balanceSource, FIGURE, weightAndBalance } from '@turboprop/calculators';
 import type { ReportSection } from '@turboprop/domain';
-import type { FlightFacts } from './flight-facts.ts';
+import { tableBurnNote, type FlightFacts } from './flight-facts.ts';
 import { refusalOf, section } from './parts.ts';
 
 export function balanceSection(facts: FlightFacts): ReportSection {
@@ -20,6 +20,7 @@ export function balanceSection(facts: FlightFacts): ReportSection {
     return section('W&B', [[balance.error.message]], [{ title, missing }]);
   }
   const { items, points, burnPath, flags, withinLimits } = balance.data;
+  const burn = tableBurnNote(facts);
   return section(
     'W&B',
     [
@@ -31,7 +32,11 @@ export function balanceSection(facts: FlightFacts): ReportSection {
         title,
         flags,
         loading: { envelope: airframe.envelope, items, points, burnPath },
-        sources: [balanceSource(tables.performance), ...airLabels],
+        sources: [
+          balanceSource(tables.performance),
+          ...airLabels,
+          ...(burn ? [`Landing weight: ${burn}`] : []),
+        ],
       },
     ],
   );

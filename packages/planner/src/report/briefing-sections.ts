@@ -100,6 +100,10 @@ function windCell({ coverage, windDirDeg, windKt }: NavLogLeg): string {
   return coverage < 1 ? `${wind}, partly zero wind` : wind;
 }
 
+/** The means of a climb or a descent are not those of the altitude where it ends. */
+const heightOf = ({ phase, altitudeFt }: NavLogLeg): string =>
+  ({ climb: 'climbing', cruise: `at ${formatLevel(altitudeFt)}`, descent: 'descending' })[phase];
+
 function legParts(facts: FlightFacts): ReportPart[] {
   const { legs, flags } = facts.flown;
   const sources = flightSources(facts);
@@ -111,7 +115,7 @@ function legParts(facts: FlightFacts): ReportPart[] {
         columns: ['Leg to', 'Wind, true', 'OAT', 'ISA dev.', 'Fuel left'],
         rows: legs.map((leg) => ({
           cells: [
-            `${leg.to}\n${formatLevel(leg.altitudeFt)}`,
+            `${leg.to}\n${heightOf(leg)}`,
             windCell(leg),
             FIGURE.temperature(leg.oatC),
             FIGURE.isaDeviation(leg.isaDevC),

@@ -44,7 +44,7 @@ const SECTIONS = [
   frequencySection,
 ];
 
-/** Red, then amber. Each is said once, after the names of the parts that raised it. */
+/** Red, then amber. Each is said once, after the parts that raised it unless it names them itself. */
 function leadingFlags(sections: ReportSection[]): Flag[] {
   const parts = sections.flatMap((section) => section.parts);
   return (['danger', 'caution'] as const).flatMap((level) => {
@@ -54,11 +54,11 @@ function leadingFlags(sections: ReportSection[]): Flag[] {
         raised.set(message, { code, by: [...(raised.get(message)?.by ?? []), part.title] });
       }
     }
-    return [...raised].map(([message, { code, by }]) => ({
-      level,
-      code,
-      message: `${[...new Set(by)].join(', ')}: ${message}`,
-    }));
+    return [...raised].map(([message, { code, by }]) => {
+      const names = [...new Set(by)].join(', ');
+      const named = names.split(' ').every((word) => message.includes(word));
+      return { level, code, message: named ? message : `${names}: ${message}` };
+    });
   });
 }
 

@@ -47,8 +47,10 @@ function phasePart(facts: FlightFacts, kind: 'climb' | 'descent'): ReportPart {
     ...checked,
     headline: phaseRows(flown.flight[kind]),
     // The check's one speed is its still air, which the figures were not flown in.
- given: checked.given?.filter(({ cell }) => typeof cell === 'string' || cell.quantity !== 'speed'),
- working: checked.working && [AS_FLOWN, ...checked.working],
+    given: checked.given?.filter(
+      ({ cell }) => typeof cell === 'string' || cell.quantity !== 'speed',
+    ),
+    working: checked.working && [AS_FLOWN, ...checked.working],
     sources: [...new Set([...(checked.sources ?? []), ...flightSources(facts)])],
   };
 }

@@ -109,12 +109,12 @@ function fuelPart(facts: FlightFacts): ReportPart {
       {
         rows: [
           row('On board', FIGURE.weight(plan.load.fuelLb)),
-          row('Taxi', FIGURE.fuelRequired(plan.load.taxiFuelLb)),
+          row('Taxi', FIGURE.weight(plan.load.taxiFuelLb)),
           row('Trip', FIGURE.fuelRequired(flown.flight.fuelLb)),
           row('Reserve', FIGURE.fuelRequired(flown.reserve.fuelLb), {
             note: describeReserve(flown.reserve, tables.units),
           }),
-          row('Alternate or extra', FIGURE.fuelRequired(plan.cruise.extraFuelLb)),
+          row('Alternate or extra', FIGURE.weight(plan.cruise.extraFuelLb)),
           spareFuelRow(facts),
         ],
       },

@@ -52,6 +52,12 @@ export const landingWeightLabels = ({ flown }: FlightFacts): string[] =>
     .filter((flag) => isAboutAir(flag) && flag.level !== 'note')
     .map(({ message }) => `Trip fuel, and so this weight: ${message}`);
 
+/** With learned factors, the landing weight does not follow from the trip fuel in the summary. */
+export const tableBurnNote = ({ flown }: FlightFacts): string | undefined =>
+  flown.flags.some(({ code }) => code === 'learned')
+    ? 'After the tables’ trip fuel, without learned factors'
+    : undefined;
+
 /** Conditions that the pilot confirms in a practice flight were offered by the sample too. */
 export const briefingLabels = ({ plan }: FlightFacts): string[] =>
   plan.briefing?.sample ? [SAMPLE_WEATHER] : [];

@@ -13,6 +13,7 @@ import type {
   Failure,
   Flag,
   Level,
+  Quantity,
   ReportPart,
   ReportSection,
   Row,
@@ -59,10 +60,13 @@ function describeStep(step: Step, units: UnitPrefs) {
 /** In a report, red is kept for the flight as planned. The rows below an answer are what-ifs. */
 const atMostAmber = (row: Row): Row => (row.level ? { ...row, level: 'caution' } : row);
 
+const WHOLE: Quantity[] = ['weight', 'altitude', 'runwayLength', 'angle'];
+
 /** A calculator echoes decimals as if they had been typed, but a plan's come from its sums. */
 function withoutFractions({ cell, ...row }: Row): Row {
-  const whole = typeof cell !== 'string' && ['weight', 'altitude'].includes(cell.quantity);
-  return { ...row, cell: whole ? { ...cell, digits: 0 } : cell };
+  if (typeof cell === 'string' || !WHOLE.includes(cell.quantity)) return { ...row, cell };
+  const round = cell.quantity === 'runwayLength' ? 'down' : cell.round;
+  return { ...row, cell: { ...cell, digits: 0, round } };
 }
 
 function partOf(answer: Answer, units: UnitPrefs): Omit<ReportPart, 'title'> {
@@ -78,7 +82,7 @@ function partOf(answer: Answer, units: UnitPrefs): Omit<ReportPart, 'title'> {
       })),
     },
     given: given.map(withoutFractions),
- working: working?.map((step) => describeStep(step, units)),
+    working: working?.map((step) => describeStep(step, units)),
     sources,
   };
 }

@@ -16,7 +16,12 @@ import {
 } from '@turboprop/domain';
 import { magneticVariationDeg } from '@turboprop/navdata';
 import { describeWind, type PlanSide, type RunwayWeather } from '@turboprop/weather';
-import { briefingLabels, landingWeightLabels, type FlightFacts } from './flight-facts.ts';
+import {
+  briefingLabels,
+  landingWeightLabels,
+  tableBurnNote,
+  type FlightFacts,
+} from './flight-facts.ts';
 import { calculatorPart, gistOf, section, unavailablePart } from './parts.ts';
 
 type Ready = Extract<RunwayWeather, { status: 'ready' }>;
@@ -50,7 +55,9 @@ function runwayPart(facts: FlightFacts, side: PlanSide): ReportPart {
   const leaving = side === 'departure';
   const rows = [
     row('Time', formatInstant(leaving ? facts.plan.etd : facts.arrivesAt.toISOString())),
-    row('Weight', FIGURE.weight(leaving ? facts.takeoffLb : facts.landingLb)),
+    leaving
+      ? row('Weight', FIGURE.weight(facts.takeoffLb))
+      : row('Weight', FIGURE.weight(facts.landingLb), { note: tableBurnNote(facts) }),
     row('Distance available', FIGURE.runwayAvailable(availableFt(end, side))),
     row('Elevation', FIGURE.altitude(end.airport.elevFt)),
   ];
