@@ -18,40 +18,43 @@ async function importFile(page, ui, text) {
 test.describe(() => {
   test.use({ serviceWorkers: 'allow' });
 
-  test('acceptance 2, 3 and 4: a first aircraft, its CG and the aft limit, offline', async ({
-    page,
-    pilot,
-    ui,
-  }) => {
+  test.beforeEach(async ({ page, pilot, ui }) => {
     await pilot.signIn();
     await goOffline(page);
+    await addFirstAircraft(ui, { name: 'Trainer', weight: '9,000', arm: '195' });
+  });
 
-    await test.step('acceptance 2: it appears in the list and the empty state goes', async () => {
-      await addFirstAircraft(ui, { name: 'Trainer', weight: '9,000', arm: '195' });
-      await ui.tap('Back');
-      await expect(ui.button('Plan Flight')).toBeVisible();
-      await expect(ui.text('Add your first aircraft')).toBeHidden();
-    });
+  test('acceptance 2: the first aircraft appears in the list and the empty state goes', async ({
+    ui,
+  }) => {
+    await expect(ui.button(/^Trainer/)).toContainText('Variant A');
+    await ui.tap('Back');
+    await expect(ui.button('Plan Flight')).toBeVisible();
+    await expect(ui.text('Add your first aircraft')).toBeHidden();
+  });
 
-    await test.step('acceptance 3: 200 lb at 150 in', async () => {
-      await ui.tap('Aircraft');
-      await ui.tap(/^Weight and balance/);
-      await loadSeat(ui, 'Pilot', 200, 150);
-      await expect(ui.figure('Total weight at takeoff')).toContainText('9,200 lb');
-      await expect(ui.figure('CG')).toContainText('194.02 in');
-      await expect(page.getByRole('row', { name: /^Zero fuel/ })).toContainText('1,785,000');
-    });
+  test('acceptance 3: 200 lb at 150 in gives 9,200 lb and 194.02 in', async ({ page, ui }) => {
+    await ui.tap(/^Weight and balance/);
+    await loadSeat(ui, 'Pilot', 200, 150);
+    await expect(ui.figure('Total weight at takeoff')).toContainText('9,200 lb');
+    await expect(ui.figure('CG')).toContainText('194.02 in');
+    await expect(page.getByRole('row', { name: /^Zero fuel/ })).toContainText('1,785,000');
+  });
 
+  test('acceptance 4: past the aft limit the marker turns red and the banner names the limit', async ({
+    page,
+    ui,
+  }) => {
+    await ui.tap(/^Weight and balance/);
+    await loadSeat(ui, 'Pilot', 200, 150);
     const marker = page.getByTestId('marker-takeoff');
-    await test.step('acceptance 4: baggage past the aft limit', async () => {
-      await expect(marker).not.toHaveAttribute('fill', RED);
-      await ui.type('Aft baggage', '860');
-      await expect(marker).toHaveAttribute('fill', RED);
-      await expect(page.getByRole('alert')).toHaveText([
-        /Aft CG limit \(208.00 in\) exceeded by 0.13 in/,
-        /Aft baggage limit \(550 lb\) exceeded by 310 lb/,
-      ]);
-    });
+    await expect(marker).not.toHaveAttribute('fill', RED);
+    await ui.type('Aft baggage', '860');
+    await expect(marker).toHaveAttribute('fill', RED);
+    await expect(page.getByRole('alert')).toHaveText([
+      /Aft CG limit \(208.00 in\) exceeded by 0.13 in/,
+      /Aft baggage limit \(550 lb\) exceeded by 310 lb/,
+    ]);
 
     await ui.button('Pilot: 200 lb').scrollIntoViewIfNeeded();
     await ui.tap(/2 limits exceeded/);

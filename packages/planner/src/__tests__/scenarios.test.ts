@@ -63,7 +63,7 @@ describe('trips that pilots fly', () => {
     expect(describeExclusion(excluded[0], STORED_UNITS)).toMatch(/^Too high for this distance\./);
   });
 
-  it('KTEB–KSFZ, 135 nm: offers no level where the climb and the descent overlap', () => {
+  it('KTEB–KSFZ, about 135 nm: offers no level where the climb and the descent overlap', () => {
     const { options, excluded, distanceNm } = rank(tripOf('KTEB', 'KSFZ', HEAVY));
     expect(distanceNm).toBeCloseTo(135, -1);
     for (const { climb, descent } of options) {
