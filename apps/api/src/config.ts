@@ -58,7 +58,7 @@ const NEEDED_IN_PRODUCTION = [
 export const isProduction = (config: Config): boolean => config.NODE_ENV === 'production';
 
 /** Reads the settings, naming every one at fault. A blank setting counts as not set. */
-export function loadConfig(env: Env): Config {
+export function readConfig(env: Env): Config {
   const given = Object.fromEntries(
     Object.entries(env).flatMap(([name, value]) => (value?.trim() ? [[name, value.trim()]] : [])),
   );

@@ -12,7 +12,7 @@ import {
 } from '@turboprop/db';
 import { createApp } from './app.ts';
 import type { Config } from './config.ts';
-import { createLogger } from './middleware/logging.ts';
+import { openLog } from './middleware/logging.ts';
 import type { Services } from './services.ts';
 
 const SWEEP_MS = 3_600_000;
@@ -64,7 +64,7 @@ export async function startServer(
   config: Config,
   overrides: ServerOverrides = {},
 ): Promise<RunningServer> {
-  const { log = createLogger(config), now = () => new Date(), print = console.log } = overrides;
+  const { log = openLog(config), now = () => new Date(), print = console.log } = overrides;
   const early: Parameters<RequestListener>[] = [];
   let handle: RequestListener = (req, res) => void early.push([req, res]);
   const server = createServer({ keepAliveTimeout: KEEP_ALIVE_MS }, (req, res) => handle(req, res));

@@ -4,7 +4,7 @@ import { errorReplySchema, fail, ok, type Session } from '@turboprop/domain';
 import { createTransport, type Transport } from '@turboprop/sync';
 import pg from 'pg';
 import { startSession } from './auth/sessions.ts';
-import { loadConfig, type Env } from './config.ts';
+import { readConfig, type Env } from './config.ts';
 import { startServer, type RunningServer, type ServerOverrides } from './server.ts';
 
 export interface Reply {
@@ -98,7 +98,7 @@ export async function startTestApi(
   overrides: ServerOverrides = {},
 ): Promise<TestApi> {
   const database = env.DATABASE_URL || overrides.connect ? undefined : await createTestDatabase();
-  const config = loadConfig({ ...TEST_ENV, DATABASE_URL: database?.url, ...env });
+  const config = readConfig({ ...TEST_ENV, DATABASE_URL: database?.url, ...env });
   const printed: string[] = [];
   const server = await startServer(config, {
     print: (text) => void printed.push(text),

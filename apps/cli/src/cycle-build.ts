@@ -2,7 +2,7 @@ import { readFile, rename, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { bundledParts } from '@turboprop/bundled-data';
-import { parse, performanceDataSchema, type Result } from '@turboprop/domain';
+import { dataOf, parse, performanceDataSchema } from '@turboprop/domain';
 import {
   assembleCycleFile,
   cycleInfoFor,
@@ -33,11 +33,6 @@ export interface CycleBuildOptions {
   bundle?: string;
 }
 
-function unwrap<T>(result: Result<T>): T {
-  if (result.success) return result.data;
-  throw new Error(result.error.message);
-}
-
 /** Any failure names the file. */
 async function readSource<T>(path: string, read: (bytes: Buffer) => T): Promise<T> {
   try {
@@ -51,7 +46,7 @@ async function readSource<T>(path: string, read: (bytes: Buffer) => T): Promise<
 const utf8 = (bytes: Buffer) => new TextDecoder('utf-8', { fatal: true }).decode(bytes);
 
 const readJson = <T>(path: string, schema: z.ZodType<T>) =>
-  readSource(path, (bytes) => unwrap(parse(schema, JSON.parse(utf8(bytes)))));
+  readSource(path, (bytes) => dataOf(parse(schema, JSON.parse(utf8(bytes)))));
 
 async function readOurAirports(folder: string): Promise<OurAirportsFiles> {
   const files = {} as OurAirportsFiles;
@@ -62,7 +57,7 @@ async function readOurAirports(folder: string): Promise<OurAirportsFiles> {
 async function readTerrain({ altitudes, tileHeights }: CycleBuildOptions): Promise<TerrainFile> {
   if (!altitudes && !tileHeights) return bundledParts.terrain();
   if (!altitudes || !tileHeights) throw new Error('Give --altitudes and --tile-heights together.');
-  return unwrap(
+  return dataOf(
     buildTerrain({
       altitudes: await readSource(
         altitudes,
@@ -91,7 +86,7 @@ export async function buildCycle(options: CycleBuildOptions) {
     (options.performance ?? []).map((path) => readJson(path, performanceDataSchema)),
   );
   const ourAirports = await readOurAirports(options.ourairports);
-  const navdata = unwrap(buildNavdata({ ourAirports, nasr, date: new Date(date) }));
+  const navdata = dataOf(buildNavdata({ ourAirports, nasr, date: new Date(date) }));
   const terrain = await readTerrain(options);
 
   if (options.bundle) {
@@ -107,7 +102,7 @@ export async function buildCycle(options: CycleBuildOptions) {
         bundledParts.performance(variant),
     });
     const text = JSON.stringify(file);
-    unwrap(parseCycleFile(text));
+    dataOf(parseCycleFile(text));
     await replaceFile(options.out, text);
   }
   const airports = navdata.airports.split('\n').length;

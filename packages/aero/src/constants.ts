@@ -11,3 +11,6 @@ export const JET_A_LB_PER_US_GAL = 6.7;
 export const RAD_PER_DEG = Math.PI / 180;
 export const EARTH_RADIUS_NM = 6_371_008.8 / M_PER_NM;
 export const NM_PER_DEG = EARTH_RADIUS_NM * RAD_PER_DEG;
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;

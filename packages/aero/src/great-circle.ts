@@ -1,4 +1,5 @@
 import type { LatLon } from '@turboprop/domain';
+import { clamp } from './clamp.ts';
 import { EARTH_RADIUS_NM, RAD_PER_DEG } from './constants.ts';
 
 /** Brings any angle into 0 ≤ angle < 360. */
@@ -43,7 +44,7 @@ export function pointAlong(from: LatLon, courseDeg: number, nm: number): LatLon 
     cosLat * cosArc - sinLat * sinArc * Math.cos(course),
   );
   return {
-    lat: Math.asin(Math.max(-1, Math.min(1, sinEnd))) / RAD_PER_DEG,
+    lat: Math.asin(clamp(sinEnd, -1, 1)) / RAD_PER_DEG,
     lon: wrapSignedDeg(from.lon + lonGap / RAD_PER_DEG),
   };
 }

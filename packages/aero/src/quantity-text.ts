@@ -1,5 +1,5 @@
-import { ok, type Result, type UnitPrefs } from '@turboprop/domain';
-import { scaleOf, type Quantity } from './quantity.ts';
+import { ok, type Quantity, type Result, type UnitPrefs } from '@turboprop/domain';
+import { scaleOf } from './quantity.ts';
 import { parseTypedNumber } from './typed-number.ts';
 
 /** Quantities that run into thousands, where "12,500" is never twelve and a half. */

@@ -65,8 +65,6 @@ const SCALES: Record<Quantity, (units: UnitPrefs) => Scale> = {
   number: fixed('', 2),
 };
 
-export { type Quantity } from '@turboprop/domain';
-
 export const scaleOf = (quantity: Quantity, units: UnitPrefs): Scale => SCALES[quantity](units);
 
 export interface Rounding {
@@ -132,3 +130,7 @@ export function formatDuration(minutes: number): string {
 /** "FL240" from 18,000 ft up, "9,000 ft" below. */
 export const formatLevel = (altitudeFt: number): string =>
   altitudeFt >= 18_000 ? `FL${Math.round(altitudeFt / 100)}` : `${formatNumber(altitudeFt)} ft`;
+
+/** "1 leg", "3 legs". */
+export const formatCount = (count: number, one: string, many: string): string =>
+  `${count} ${count === 1 ? one : many}`;

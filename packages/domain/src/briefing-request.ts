@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { instantSchema, latLonSchema } from './common.ts';
+import { instantSchema, latLonSchema, type LatLon } from './common.ts';
 import { MAX_WAYPOINTS } from './plan.ts';
 import { BRIEFING_ITEMS } from './weather.ts';
 
@@ -27,3 +27,10 @@ export const briefingRequestSchema = z.object({
   sample: z.boolean().default(false),
 });
 export type BriefingRequest = z.infer<typeof briefingRequestSchema>;
+
+/** From departure to destination. */
+export const pathOf = ({ departure, waypoints, arrival }: BriefingRoute): LatLon[] => [
+  departure.airport,
+  ...waypoints,
+  arrival.airport,
+];

@@ -29,3 +29,7 @@ export const flagSchema = z.object({
   message: z.string(),
 });
 export type Flag = z.infer<typeof flagSchema>;
+
+/** Flags of one level keep their order. */
+export const gravestFirst = (flags: readonly Flag[]): Flag[] =>
+  flagSchema.shape.level.options.flatMap((level) => flags.filter((flag) => flag.level === level));

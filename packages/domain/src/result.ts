@@ -35,3 +35,9 @@ export const outsideChart = (
   detail: string,
   range?: { input: string; min?: number; max?: number },
 ): Refusal => fail({ kind: 'outsideChart', message: OUTSIDE_CHARTED_DATA, detail, ...range });
+
+/** Throws a refusal, for callers to whom one is not expected or ends the run. */
+export function dataOf<T>(result: Result<T>): T {
+  if (!result.success) throw new Error(result.error.message, { cause: result.error });
+  return result.data;
+}

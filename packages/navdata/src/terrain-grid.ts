@@ -1,3 +1,4 @@
+import { clamp } from '@turboprop/aero';
 import { fromByteArray, toByteArray } from 'base64-js';
 import { deflateSync, inflateSync } from 'fflate';
 import { z } from 'zod';
@@ -31,7 +32,7 @@ export const terrainFileSchema = z.object({
 export type TerrainFile = z.infer<typeof terrainFileSchema>;
 
 export const wrapColumn = (column: number): number => ((column % COLUMNS) + COLUMNS) % COLUMNS;
-export const clampRow = (row: number): number => Math.max(0, Math.min(ROWS - 1, row));
+export const clampRow = (row: number): number => clamp(row, 0, ROWS - 1);
 
 /** The place in `capsM` of the square that holds a cell's centre. */
 export const capIndex = (row: number, column: number): number =>

@@ -1,4 +1,4 @@
-import { EARTH_RADIUS_NM, fromWindVector, isaTempC } from '@turboprop/aero';
+import { clamp, EARTH_RADIUS_NM, fromWindVector, isaTempC } from '@turboprop/aero';
 import type { WindColumn, WindLevel } from '@turboprop/domain';
 import { roughTimeAt } from '@turboprop/weather';
 import {
@@ -80,7 +80,7 @@ function sourcesOf(leg: RouteLeg, circle: Circle, stations: ReturnType<typeof to
   for (const station of stations) {
     const passage = passageOf(circle, station.place, station.cosReach);
     if (!passage || passage.toNm <= 0 || passage.fromNm >= leg.distanceNm) continue;
-    const nearestNm = leg.startNm + Math.min(leg.distanceNm, Math.max(0, passage.abeamNm));
+    const nearestNm = leg.startNm + clamp(passage.abeamNm, 0, leg.distanceNm);
     if (!station.isInDateAt(nearestNm)) continue;
     station.air ??= toAirColumn(station.column.levels);
     sources.push({ passage, reachNm: station.column.reachNm, air: station.air });

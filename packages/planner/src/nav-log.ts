@@ -1,6 +1,6 @@
 import { formatLevel, fromWindVector, toWindVector, windComponents } from '@turboprop/aero';
 import type { PhaseName } from './flyer.ts';
-import type { ProfilePoint } from './profile.ts';
+import type { ProfilePoint } from './profile-point.ts';
 import { courseAt, type Route } from './route.ts';
 
 /** One line of a navigation log. Lines break at each waypoint, and wherever the phase changes. */

@@ -5,7 +5,6 @@ import {
   outsideChart,
   type CruiseChoice,
   type Flag,
-  type LatLon,
   type Result,
   type TableSource,
 } from '@turboprop/domain';
@@ -15,30 +14,11 @@ import { describeChoice, fly, scalesOf, type Flight } from './flight.ts';
 import { createFlyer, type PhaseName, type Progress } from './flyer.ts';
 import { budgetFuel, type Reserve } from './fuel-budget.ts';
 import { navLog, type NavLogLeg } from './nav-log.ts';
+import type { ProfilePoint } from './profile-point.ts';
 import { courseAt, positionAt } from './route.ts';
 import { tripFlags, tripSources } from './trip-flags.ts';
 import { highestElevationFt, type Trip } from './trip.ts';
 import { atAltitude } from './wind-column.ts';
-
-export interface ProfilePoint extends LatLon {
-  nm: number;
-  altitudeFt: number;
-  /** Of the stretch that ends here, as are the wind and temperature. A step climb is `climb`. */
-  phase: PhaseName;
-  /** Since takeoff. */
-  timeMin: number;
-  fuelLb: number;
-  fuelRemainingLb: number;
-  weightLb: number;
-  /** The course and the wind are true. */
-  courseDeg: number;
-  windDirDeg: number;
-  windKt: number;
-  oatC: number;
-  isaDevC: number;
-  /** False where zero wind and ISA stand in for a missing forecast. */
-  covered: boolean;
-}
 
 /** A choice as it is flown. Plain data, so that a report can freeze it. */
 export interface FlightProfile {

@@ -1,4 +1,4 @@
-import { wrapDeg } from '@turboprop/aero';
+import { clamp, wrapDeg } from '@turboprop/aero';
 import { ok, type Result, type Waypoint } from '@turboprop/domain';
 import { magneticVariationDeg, type Terrain } from '@turboprop/navdata';
 import { buildRoute, courseAt, positionAt, type Route } from './route.ts';
@@ -90,7 +90,7 @@ export function surveyRoute(
 /** The ground along the route, for drawing. No summit falls between its points. */
 export function terrainProfile(survey: Survey, terrain: Terrain): TerrainPoint[] {
   const { route, departureFt, arrivalFt } = survey;
-  const stretches = Math.min(PROFILE_POINTS, Math.max(1, Math.floor(route.distanceNm / SAMPLE_NM)));
+  const stretches = clamp(Math.floor(route.distanceNm / SAMPLE_NM), 1, PROFILE_POINTS);
   return highestByStretch(route, terrain, stretches).map((highestFt, index) => {
     const nm = (route.distanceNm * index) / stretches;
     const groundFt =

@@ -1,4 +1,4 @@
-import type { Quantity } from '@turboprop/aero';
+import type { Quantity } from '@turboprop/domain';
 import { z } from 'zod';
 
 const column = (label: string, quantity: Quantity) => ({ label, quantity });

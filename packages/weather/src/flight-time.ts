@@ -1,6 +1,5 @@
-import { distanceNm } from '@turboprop/aero';
-import type { LatLon, RoutedPlan } from '@turboprop/domain';
-import { HOUR_MS, MINUTE_MS } from './time.ts';
+import { distanceNm, HOUR_MS, MINUTE_MS } from '@turboprop/aero';
+import { pathOf, type LatLon, type RoutedPlan } from '@turboprop/domain';
 
 export type PlanSide = 'departure' | 'arrival';
 
@@ -19,6 +18,6 @@ export const routeLengthNm = (points: LatLon[]): number =>
 /** When the runway at one end of a plan is used: the departure time, or a rough arrival time. */
 export function runwayTime(plan: RoutedPlan, side: PlanSide): Date {
   if (side === 'departure') return new Date(plan.etd);
-  const route = [plan.departure.airport, ...plan.waypoints, plan.arrival.airport];
+  const route = pathOf(plan);
   return roughTimeAt(plan.etd, routeLengthNm(route));
 }

@@ -1,9 +1,10 @@
+import { MINUTE_MS } from '@turboprop/aero';
 import type { Flag, Notam, PlanEnd, RoutedPlan } from '@turboprop/domain';
 import { closuresIn, runwayKey } from './closure.ts';
 import { runwayTime } from './flight-time.ts';
 import { scheduleCovers } from './notam-schedule.ts';
 import { oneLine } from './notam.ts';
-import { clockZ, MINUTE_MS } from './time.ts';
+import { clockZ } from './time.ts';
 
 /** Flights run early and late, so a closure within an hour of the planned time is mentioned. */
 const NEAR_MINUTES = [-60, -45, -30, -15, 15, 30, 45, 60];

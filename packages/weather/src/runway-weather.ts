@@ -1,4 +1,11 @@
-import { formatDuration, planningWind, type SurfaceWind } from '@turboprop/aero';
+import {
+  DAY_MS,
+  formatDuration,
+  HOUR_MS,
+  MINUTE_MS,
+  planningWind,
+  type SurfaceWind,
+} from '@turboprop/aero';
 import {
   SAMPLE_WEATHER,
   type FieldConditions,
@@ -10,7 +17,7 @@ import { runwayTime, type PlanSide } from './flight-time.ts';
 import { knownWind } from './groups.ts';
 import { metarConditions, readMetar, type Metar } from './metar.ts';
 import { readTaf, tafWindsAt, type Taf } from './taf.ts';
-import { clockZ, DAY_MS, HOUR_MS, MINUTE_MS } from './time.ts';
+import { clockZ } from './time.ts';
 
 const METAR_WIND_MAX_AGE_MS = 90 * MINUTE_MS;
 const METAR_WIND_AHEAD_MS = HOUR_MS;

@@ -1,5 +1,5 @@
+import { HOUR_MS } from '@turboprop/aero';
 import { BRIEFING_ITEMS, type Briefing } from '@turboprop/domain';
-import { HOUR_MS } from './time.ts';
 
 /** A briefing is as old as its oldest successful fetch. */
 export const briefingTime = (briefing: Briefing): string | undefined =>

@@ -1,4 +1,4 @@
-import type { SurfaceWind } from '@turboprop/aero';
+import { DAY_MS, type SurfaceWind } from '@turboprop/aero';
 import { invalid, ok, type Result } from '@turboprop/domain';
 import {
   knownWind,
@@ -9,7 +9,7 @@ import {
   tidyReport,
   withoutHeading,
 } from './groups.ts';
-import { DAY_MS, forecastTime, issueTime, toIso } from './time.ts';
+import { forecastTime, issueTime, toIso } from './time.ts';
 
 /** A forecast wind and the time in which it may blow. `null` is a wind that could not be read. */
 export interface ForecastWind {

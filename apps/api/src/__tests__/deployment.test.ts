@@ -1,7 +1,7 @@
 import { readFileSync } from 'node:fs';
 import { afterAll, beforeAll, describe, expect, it } from 'vitest';
 import { issueLinks } from '../auth/magic-links.ts';
-import { SETTING_NAMES, loadConfig } from '../config.ts';
+import { SETTING_NAMES, readConfig } from '../config.ts';
 import { createTestDatabase, pilotOf, startTestApi } from '../testing.ts';
 import { aircraft, change, openDevice, report } from './records.ts';
 
@@ -15,13 +15,13 @@ describe('settings', () => {
   };
 
   it('default to this machine alone', () => {
-    expect(loadConfig({ HOST: '', PORT: ' ' })).toMatchObject({ HOST: '127.0.0.1', PORT: 3000 });
+    expect(readConfig({ HOST: '', PORT: ' ' })).toMatchObject({ HOST: '127.0.0.1', PORT: 3000 });
   });
 
   it.each(Object.keys(PRODUCTION))('stop production without %s', (name) => {
     const env = { ...PRODUCTION, NODE_ENV: 'production' };
-    expect(loadConfig(env)[name]).toBe(PRODUCTION[name]);
-    expect(() => loadConfig({ ...env, [name]: '' })).toThrow(`${name}: Needed in production`);
+    expect(readConfig(env)[name]).toBe(PRODUCTION[name]);
+    expect(() => readConfig({ ...env, [name]: '' })).toThrow(`${name}: Needed in production`);
   });
 
   it.each([
@@ -31,8 +31,8 @@ describe('settings', () => {
     ['SESSION_SECRET', 'hunter2'],
     ['DATABASE_URL', 'mysql://planner:hunter2@db/planner'],
   ])('name a bad %s without repeating it', (name, value) => {
-    expect(() => loadConfig({ [name]: value })).toThrow(`${name}: `);
-    expect(() => loadConfig({ [name]: value })).not.toThrow('hunter2');
+    expect(() => readConfig({ [name]: value })).toThrow(`${name}: `);
+    expect(() => readConfig({ [name]: value })).not.toThrow('hunter2');
   });
 
   it('are all in .env.example', () => {

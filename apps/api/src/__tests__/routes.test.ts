@@ -4,8 +4,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { afterAll, describe, expect, it } from 'vitest';
 import { errorReplySchema, recordKinds } from '@turboprop/domain';
-import { loadConfig } from '../config.ts';
-import { createLogger } from '../middleware/logging.ts';
+import { readConfig } from '../config.ts';
+import { openLog } from '../middleware/logging.ts';
 import { callerOf, startTestApi } from '../testing.ts';
 import { aircraft, change, report } from './records.ts';
 
@@ -15,7 +15,7 @@ writeFileSync(join(webDir, 'index.html'), '<title>Planner</title>');
 writeFileSync(join(webDir, '_expo/app-1a2b.js'), 'run();'.repeat(5000));
 
 const logged = [];
-const log = createLogger(loadConfig({ LOG_LEVEL: 'info' }), { write: (line) => logged.push(line) });
+const log = openLog(readConfig({ LOG_LEVEL: 'info' }), { write: (line) => logged.push(line) });
 const api = await startTestApi({ WEB_DIR: webDir }, { log });
 afterAll(async () => {
   await api.close();

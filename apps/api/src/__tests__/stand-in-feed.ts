@@ -1,5 +1,6 @@
 import { once } from 'node:events';
 import { createServer } from 'node:http';
+import { HOUR_MS } from '@turboprop/aero';
 import { airAloft } from '../stand-ins/sample-air.ts';
 import {
   padded,
@@ -10,7 +11,6 @@ import {
 } from '../stand-ins/sample-reports.ts';
 
 const FEEDS = ['metar', 'taf', 'notam', 'winds'];
-const HOUR_MS = 3_600_000;
 /** Every station reports the weather of this one place. */
 const PLACE = { lat: 41, lon: -74, elevFt: 0 };
 const FB_LEVELS = [6000, 12_000, 18_000, 24_000, 30_000, 39_000];

@@ -7,7 +7,7 @@ import { bundledCycle } from '@turboprop/bundled-data';
 import { BRIEFING_ITEMS, briefingSchema } from '@turboprop/domain';
 import { runwayWeather } from '@turboprop/weather';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
-import { loadConfig } from '../config.ts';
+import { readConfig } from '../config.ts';
 import { startTestApi } from '../testing.ts';
 import { startStandInFeed } from './stand-in-feed.ts';
 
@@ -21,7 +21,7 @@ const pilot = await api.signIn();
 const folder = await mkdtemp(join(tmpdir(), 'feeds-'));
 
 const configure = (env) => {
-  const settings = Object.entries(loadConfig(env)).filter(([name]) => name.includes('FEED'));
+  const settings = Object.entries(readConfig(env)).filter(([name]) => name.includes('FEED'));
   Object.assign(api.services.config, Object.fromEntries(settings));
 };
 const end = (code) => ({
@@ -240,7 +240,7 @@ describe('feeds', () => {
 
   it.each([{ METAR_FEED: 'ftp://example.com/metars' }, { NOTAM_FEED_HEADERS: 'Bearer secret' }])(
     'refuses to start with %j',
-    (env) => expect(() => loadConfig(env)).toThrow(Object.keys(env)[0]),
+    (env) => expect(() => readConfig(env)).toThrow(Object.keys(env)[0]),
   );
 });
 

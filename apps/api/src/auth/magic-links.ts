@@ -2,7 +2,7 @@ import { createTransport } from 'nodemailer';
 import { APP_SCHEME, type MagicLinkRequest } from '@turboprop/domain';
 import { HttpError } from '../http.ts';
 import type { Services } from '../services.ts';
-import { hashToken, newToken } from './tokens.ts';
+import { tokenDigest, newToken } from './tokens.ts';
 
 const LINK_MINUTES = 15;
 const SMTP_TIMEOUT_MS = 10_000;
@@ -22,7 +22,7 @@ export async function issueLinks(
 ): Promise<SignInLinks> {
   const token = newToken();
   const expiresAt = new Date(now().getTime() + LINK_MINUTES * 60_000);
-  await db.magicLinks.add(hashToken(config, token), email, expiresAt);
+  await db.magicLinks.add(tokenDigest(config, token), email, expiresAt);
   const path = `app/sign-in#token=${token}`;
   return { web: `${publicUrl}/${path}`, phone: `${APP_SCHEME}://${path}` };
 }

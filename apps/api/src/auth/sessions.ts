@@ -1,14 +1,18 @@
+import { DAY_MS } from '@turboprop/aero';
 import type { Session, User } from '@turboprop/domain';
 import type { Services } from '../services.ts';
-import { hashToken, newToken } from './tokens.ts';
+import { tokenDigest, newToken } from './tokens.ts';
 
-const DAY_MS = 24 * 3_600_000;
 /** Counted from the last day on which the session was used. */
 const SESSION_MS = 90 * DAY_MS;
 
 export async function startSession({ config, db, now }: Services, user: User): Promise<Session> {
   const token = newToken();
-  await db.sessions.add(hashToken(config, token), user.id, new Date(now().getTime() + SESSION_MS));
+  await db.sessions.add(
+    tokenDigest(config, token),
+    user.id,
+    new Date(now().getTime() + SESSION_MS),
+  );
   return { token, user };
 }
 
@@ -16,7 +20,7 @@ export async function resumeSession(
   { config, db, now }: Services,
   token: string,
 ): Promise<Session | undefined> {
-  const tokenHash = hashToken(config, token);
+  const tokenHash = tokenDigest(config, token);
   const found = await db.sessions.find(tokenHash, now());
   if (!found) return undefined;
   const { expiresAt, ...user } = found;

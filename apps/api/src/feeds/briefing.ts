@@ -1,5 +1,7 @@
+import { HOUR_MS } from '@turboprop/aero';
 import {
   ok,
+  pathOf,
   type Briefing,
   type BriefingItem,
   type BriefingRoute,
@@ -9,7 +11,6 @@ import type { Navdata } from '@turboprop/navdata';
 import {
   closuresIn,
   hasExpired,
-  HOUR_MS,
   isGrib,
   notamsOf,
   readFbBulletins,
@@ -22,7 +23,7 @@ import {
 } from '@turboprop/weather/feeds';
 import type { Services } from '../services.ts';
 import { createFeed, oldest, type Harvest } from './feed.ts';
-import { fbLocator, namesAirport, pathOf, type Station } from './stations.ts';
+import { fbLocator, namesAirport, type Station } from './stations.ts';
 
 export interface Flight {
   route: BriefingRoute;

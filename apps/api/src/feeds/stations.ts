@@ -1,5 +1,5 @@
 import { distanceNm } from '@turboprop/aero';
-import type { Airport, BriefingRoute, LatLon } from '@turboprop/domain';
+import { pathOf, type Airport, type BriefingRoute, type LatLon } from '@turboprop/domain';
 import type { Navdata } from '@turboprop/navdata';
 import { routePoints, type WindForecasts } from '@turboprop/weather/feeds';
 
@@ -8,12 +8,6 @@ export type Station = BriefingRoute['departure']['airport'];
 const SPACING_NM = 80;
 const MOST_POINTS = 12;
 const CORRIDOR_NM = 35;
-
-export const pathOf = ({ departure, waypoints, arrival }: BriefingRoute): LatLon[] => [
-  departure.airport,
-  ...waypoints,
-  arrival.airport,
-];
 
 const longestRunwayFt = ({ runways }: Airport) =>
   Math.max(0, ...runways.map(({ lengthFt }) => lengthFt));

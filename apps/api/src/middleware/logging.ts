@@ -2,7 +2,7 @@ import type { RequestHandler } from 'express';
 import { pino, type DestinationStream, type Logger } from 'pino';
 import { isProduction, type Config } from '../config.ts';
 
-export const createLogger = (config: Config, destination?: DestinationStream): Logger =>
+export const openLog = (config: Config, destination?: DestinationStream): Logger =>
   pino(
     {
       level: config.LOG_LEVEL ?? (isProduction(config) ? 'info' : 'warn'),

@@ -1,7 +1,7 @@
 import type { Request, RequestHandler } from 'express';
 import { ipKeyGenerator, rateLimit } from 'express-rate-limit';
 import { magicLinkRequestSchema } from '@turboprop/domain';
-import { hashToken } from '../auth/tokens.ts';
+import { tokenDigest } from '../auth/tokens.ts';
 import { HttpError, checked } from '../http.ts';
 import type { Services } from '../services.ts';
 
@@ -28,7 +28,7 @@ const sharedLimit =
     nameOf: (req: Request) => string,
   ): RequestHandler =>
   async (req, res, next) => {
-    const name = hashToken(config, nameOf(req));
+    const name = tokenDigest(config, nameOf(req));
     const { hits, expiresAt } = await db.counters.hit(name, now(), SIGN_IN_WINDOW_MS);
     if (hits <= limit) return next();
     const seconds = Math.ceil((expiresAt.getTime() - now().getTime()) / 1000);

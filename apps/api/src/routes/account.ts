@@ -1,5 +1,5 @@
 import { Router } from 'express';
-import { hashToken } from '../auth/tokens.ts';
+import { tokenDigest } from '../auth/tokens.ts';
 import { sessionOf } from '../middleware/require-session.ts';
 import type { Services } from '../services.ts';
 
@@ -11,7 +11,7 @@ export function createAccountRouter({ config, db }: Services): Router {
       res.status(204).end();
     })
     .post('/auth/sign-out', async (_req, res) => {
-      await db.sessions.remove(hashToken(config, sessionOf(res).token));
+      await db.sessions.remove(tokenDigest(config, sessionOf(res).token));
       res.status(204).end();
     });
 }

@@ -10,7 +10,7 @@ import {
 import { createAppleVerifier } from '../auth/apple.ts';
 import { createLinkSender } from '../auth/magic-links.ts';
 import { startSession } from '../auth/sessions.ts';
-import { hashToken } from '../auth/tokens.ts';
+import { tokenDigest } from '../auth/tokens.ts';
 import { HttpError, checked } from '../http.ts';
 import { limitLinksPerAddress, limitSignIns } from '../middleware/rate-limits.ts';
 import type { Services } from '../services.ts';
@@ -45,7 +45,7 @@ export function createAuthRouter(services: Services): Router {
       })
       .post('/auth/verify', attempt, async (req, res) => {
         const { token } = checked(verifyRequestSchema, req.body);
-        const email = await db.magicLinks.redeem(hashToken(config, token), now());
+        const email = await db.magicLinks.redeem(tokenDigest(config, token), now());
         if (!email)
           throw new HttpError(401, 'This link has expired or been used. Ask for a new one.');
         res.json(await startSession(services, await db.users.ensure(email)));

@@ -24,10 +24,16 @@ async function decode(kind: Kind, text: string, now?: string) {
 }
 
 export const decodeCommand = new Command('decode')
-  .description('read a METAR, TAF or NOTAM and print one result object')
-  .addArgument(new Argument('<kind>').choices(['metar', 'taf', 'notam']))
+  .description('read a METAR, TAF or NOTAM, and print the result as JSON')
+  .addArgument(new Argument('<kind>', 'the kind of report').choices(['metar', 'taf', 'notam']))
   .argument('<text...>', 'the report')
   .option('--now <iso>', 'when it is read, which gives a METAR or TAF its month and year')
+  .addHelpText(
+    'after',
+    `
+Example:
+  turboprop decode metar KTEB 061151Z 24012KT 10SM FEW250 04/M03 A3012 --now 2027-01-06T12:00Z`,
+  )
   .action(async (kind: Kind, words: string[], { now }: { now?: string }) => {
     const result = await decode(kind, words.join(' '), now);
     console.log(JSON.stringify(result));

@@ -8,7 +8,9 @@ export const rankCommand = new Command('rank')
     'after',
     `
 Example:
-  echo '{"variant":"A","from":"KTEB","to":"KBOS","zeroFuelWeightLb":11000,"fuelLb":2500,"taxiFuelLb":100}' | turboprop rank`,
+  echo '{"variant":"A","from":"KTEB","to":"KBOS","zeroFuelWeightLb":11000,"fuelLb":2500,"taxiFuelLb":100}' | turboprop rank
+
+docs/cruise-altitude.md lists the fields of a request and of its result.`,
   )
   .action(async ({ tables }: { tables?: string }) => {
     const [{ bundledCycle }, { answerRanking }, { answerJsonLines }] = await Promise.all([

@@ -7,9 +7,9 @@ const WEB_BUILD = new URL('../../../mobile/dist/web', import.meta.url);
 
 type Api = typeof import('@turboprop/api');
 
-async function serve({ isProduction, issueLinks, loadConfig, startServer }: Api): Promise<void> {
+async function serve({ isProduction, issueLinks, readConfig, startServer }: Api): Promise<void> {
   const webDir = process.env.WEB_DIR || fileURLToPath(WEB_BUILD);
-  const config = loadConfig({ ...process.env, WEB_DIR: webDir });
+  const config = readConfig({ ...process.env, WEB_DIR: webDir });
   const { url, services, close } = await startServer(config);
   // The handlers stay, since npm passes on a Ctrl-C that the terminal has already sent.
   const stopped = new Promise((stop) => {
@@ -29,7 +29,7 @@ async function serve({ isProduction, issueLinks, loadConfig, startServer }: Api)
 }
 
 export const serveCommand = new Command('serve')
-  .description('Run the API and the web app on PORT, with data in DATA_DIR')
+  .description('run the API and the web app on PORT, with data in DATA_DIR')
   .option('--env <file>', 'read further settings from a file such as .env')
   .action(async ({ env }: { env?: string }, command: Command) => {
     const api = await import('@turboprop/api');

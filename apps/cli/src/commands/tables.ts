@@ -44,7 +44,7 @@ const exportCommand: Command = withSelectors(new Command('export'))
 
 const checkCommand: Command = withSelectors(new Command('check'))
   .description('print a CSV file as the normalised table in JSON, and likely errors to stderr')
-  .argument('<file>')
+  .argument('<file>', 'the CSV file')
   .option('--kind <kind>', 'the table, if the file does not say')
   .option('--variant <variant>', 'A or B, if the file does not say')
   .action(async (path: string, chosen: Chosen) => {

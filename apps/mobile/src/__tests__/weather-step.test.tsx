@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { HOUR_MS } from '@turboprop/aero';
 import { changeDevice, renderApp, tap, type } from './support/render-app.tsx';
 import { standInApi } from './support/stand-in-api.ts';
 
@@ -18,7 +19,6 @@ jest.mock('../screens/plan/routes.ts', () => {
 
 jest.mock('../components/toast.tsx', () => ({ showToast: jest.fn(), ToastHost: () => null }));
 
-const HOUR_MS = 3_600_000;
 const end = (icao, lat, lon, ident, headingDeg) => ({
   airport: { icao, lat, lon, elevFt: 10 },
   runway: { ident, headingDeg },

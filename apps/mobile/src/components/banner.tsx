@@ -1,4 +1,4 @@
-import type { Failure, Flag } from '@turboprop/domain';
+import { gravestFirst, type Failure, type Flag } from '@turboprop/domain';
 import { StyleSheet } from 'react-native';
 import { RADIUS, SPACE, usePalette, useTone, type Tone } from '../theme/theme.ts';
 import { Action } from './action.tsx';
@@ -66,15 +66,12 @@ export function FailureBanner({ error, onRetry }: { error: Failure; onRetry?: ()
   );
 }
 
-const SEVERITY: Flag['level'][] = ['danger', 'caution', 'note'];
-
 /** One banner for each flag, the gravest first. */
 export function FlagList({ flags }: { flags: readonly Flag[] }) {
   if (flags.length === 0) return null;
-  const ordered = SEVERITY.flatMap((level) => flags.filter((flag) => flag.level === level));
   return (
     <Stack gap="sm">
-      {ordered.map((flag, index) => (
+      {gravestFirst(flags).map((flag, index) => (
         <Banner key={index} tone={flag.level} message={flag.message} />
       ))}
     </Stack>

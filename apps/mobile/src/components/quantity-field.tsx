@@ -1,11 +1,5 @@
-import {
-  formatQuantity,
-  quantityText,
-  readQuantity,
-  scaleOf,
-  type Quantity,
-} from '@turboprop/aero';
-import { invalid, ok, type Result } from '@turboprop/domain';
+import { formatQuantity, quantityText, readQuantity, scaleOf } from '@turboprop/aero';
+import { invalid, ok, type Quantity, type Result } from '@turboprop/domain';
 import { useState } from 'react';
 import { useUnits } from '../hooks/use-settings.ts';
 import { NumberField, type NumberFieldProps } from './number-field.tsx';

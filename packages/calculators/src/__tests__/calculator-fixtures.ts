@@ -1,7 +1,7 @@
-import { STORED_UNITS } from '@turboprop/domain';
+import { dataOf, STORED_UNITS } from '@turboprop/domain';
 import { createPerformance } from '@turboprop/tables';
 import { calculate, CALCULATORS, formatCell } from '../index.ts';
-import { DATA, dataOf } from './loading-fixtures.ts';
+import { DATA } from './loading-fixtures.ts';
 
 export const BUNDLED = { A: createPerformance(DATA.A), B: createPerformance(DATA.B) };
 

@@ -1,4 +1,4 @@
-import { STORED_UNITS } from '@turboprop/domain';
+import { dataOf, STORED_UNITS } from '@turboprop/domain';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import {
@@ -10,7 +10,7 @@ import {
 } from '../weight-balance/index.ts';
 import { exceedancesOf } from '../weight-balance/limits.ts';
 import { loadingOf } from '../weight-balance/loading.ts';
-import { AIRFRAMES, aircraftOf, dataOf, loadOf } from './loading-fixtures.ts';
+import { AIRFRAMES, aircraftOf, loadOf } from './loading-fixtures.ts';
 
 const { A, B } = AIRFRAMES;
 const fits = (airframe, aircraft, load) =>

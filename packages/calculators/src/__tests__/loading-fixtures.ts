@@ -1,12 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { loadBundledPerformance } from '@turboprop/bundled-data';
-import {
-  EMPTY_LOAD,
-  type AircraftConfig,
-  type Load,
-  type Result,
-  type Variant,
-} from '@turboprop/domain';
+import { EMPTY_LOAD, type AircraftConfig, type Load, type Variant } from '@turboprop/domain';
 import { createAircraft, withBaggage, withSeat } from '../weight-balance/index.ts';
 
 export const DATA = { A: await loadBundledPerformance('A'), B: await loadBundledPerformance('B') };
@@ -35,9 +29,4 @@ export function loadOf(
     load = withBaggage(load, compartment, bags[index] ?? 0);
   });
   return load;
-}
-
-export function dataOf<T>(result: Result<T>): T {
-  if (!result.success) throw new Error(result.error.message);
-  return result.data;
 }

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { EMPTY_LOAD, STORED_UNITS, aircraftConfigSchema } from '@turboprop/domain';
+import { dataOf, EMPTY_LOAD, STORED_UNITS, aircraftConfigSchema } from '@turboprop/domain';
 import { createPerformance } from '@turboprop/tables';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
@@ -21,7 +21,7 @@ import {
   withFuel,
   withSeat,
 } from '../weight-balance/index.ts';
-import { AIRFRAMES, DATA, aircraftOf, dataOf, loadOf } from './loading-fixtures.ts';
+import { AIRFRAMES, DATA, aircraftOf, loadOf } from './loading-fixtures.ts';
 
 const { A, B } = AIRFRAMES;
 const aircraft = aircraftOf('A', 9000, 195);

@@ -3,7 +3,6 @@ import {
   quantityParts,
   roundNumber,
   scaleOf,
-  type Quantity,
   type Rounding,
 } from '@turboprop/aero';
 import {
@@ -14,6 +13,7 @@ import {
   type Cell,
   type Figure,
   type Level,
+  type Quantity,
   type Row,
   type UnitPrefs,
 } from '@turboprop/domain';

@@ -1,5 +1,12 @@
 import { scaleOf } from '@turboprop/aero';
-import { invalid, ok, STORED_UNITS, type Result, type UnitPrefs } from '@turboprop/domain';
+import {
+  gravestFirst,
+  invalid,
+  ok,
+  STORED_UNITS,
+  type Result,
+  type UnitPrefs,
+} from '@turboprop/domain';
 import { mixedSourceFlags, type Performance } from '@turboprop/tables';
 import { decimalsOf, figure, row, type Answer, type Row } from './answer.ts';
 import { usesAircraft, type Airfield, type Calculator } from './calculator.ts';
@@ -19,8 +26,6 @@ export interface CalculateOptions {
 }
 
 export const NEEDS_VARIANT = invalid('variant: Must be A or B', 'variant');
-
-const SEVERITY = ['danger', 'caution', 'note'];
 
 function echo(input: Input, value: InputValue, units: UnitPrefs): Row[] {
   if (input.type === 'switch') return input.hidden ? [] : [row(input.label, value ? 'On' : 'Off')];
@@ -107,9 +112,7 @@ export function calculate(
       ...filledFrom,
       ...used.filter(isRead).flatMap((input) => echo(input, values[input.name]!, units)),
     ],
-    flags: [...trail.flags, ...mixedSourceFlags([...trail.charts])].sort(
-      (a, b) => SEVERITY.indexOf(a.level) - SEVERITY.indexOf(b.level),
-    ),
+    flags: gravestFirst([...trail.flags, ...mixedSourceFlags([...trail.charts])]),
     sources: [...trail.sources],
     ...(trail.working && { working: trail.working }),
   });

@@ -1,4 +1,5 @@
-import type { Quantity, Rounding } from '@turboprop/aero';
+import type { Rounding } from '@turboprop/aero';
+import type { Quantity } from '@turboprop/domain';
 import { figure } from './answer.ts';
 
 const shown = (quantity: Quantity, rounding?: Rounding) => (value: number) =>

@@ -1,4 +1,4 @@
-import type { Quantity } from '@turboprop/aero';
+import type { Quantity } from '@turboprop/domain';
 import type { ColumnName } from '@turboprop/tables';
 
 export type InputValue = number | string | boolean | null;

@@ -1,11 +1,10 @@
-import { formatQuantity } from '@turboprop/aero';
+import { clamp, formatQuantity } from '@turboprop/aero';
 import type { Flag, UnitPrefs } from '@turboprop/domain';
 import { POINT_LABELS, type Exceedance } from './limits.ts';
 import type { LoadItem } from './loading.ts';
 
 /** Two decimals, or as many as it takes to show a CG that is `byIn` beyond its limit. */
-export const cgDigits = (byIn: number): number =>
-  Math.min(9, Math.max(2, Math.ceil(-Math.log10(byIn) - 1e-6)));
+export const cgDigits = (byIn: number): number => clamp(Math.ceil(-Math.log10(byIn) - 1e-6), 2, 9);
 
 const pointWords = ({ point }: Exceedance) => (point ? [POINT_LABELS[point].toLowerCase()] : []);
 

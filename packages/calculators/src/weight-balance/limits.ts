@@ -1,3 +1,4 @@
+import { clamp } from '@turboprop/aero';
 import type { Airframe } from '@turboprop/domain';
 import { DUST, passedCgLimit, weightRangeOf } from './envelope.ts';
 import { burnStates, fuelMomentLbIn } from './fuel.ts';
@@ -81,7 +82,7 @@ export function exceedancesOf(airframe: Airframe, loading: Loading): Exceedance[
     const weightLb = zeroFuelLb + fuelLb;
     const cgIn = (zeroFuelMoment + fuelMoment) / weightLb;
     // Above or below the envelope, the limits of its nearest edge hold.
-    const limit = passedCgLimit(envelope, Math.min(Math.max(weightLb, lowestLb), highestLb), cgIn);
+    const limit = passedCgLimit(envelope, clamp(weightLb, lowestLb, highestLb), cgIn);
     if (limit === undefined) return;
     const [code, name] =
       cgIn > limit ? ['aftCg', 'Aft CG limit'] : ['forwardCg', 'Forward CG limit'];

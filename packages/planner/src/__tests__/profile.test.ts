@@ -1,9 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { createAircraft } from '@turboprop/calculators';
-import { DEFAULT_CRUISE_OPTIONS, EMPTY_LOAD, flightPredictionSchema } from '@turboprop/domain';
+import {
+  dataOf,
+  DEFAULT_CRUISE_OPTIONS,
+  EMPTY_LOAD,
+  flightPredictionSchema,
+} from '@turboprop/domain';
 import { describe, expect, it } from 'vitest';
 import { flyPlan, flyProfile } from '../index.ts';
-import { AIRCRAFT, dataOf, navdata, NOW, rank, terrain, tripOf, wind } from './trips.ts';
+import { AIRCRAFT, navdata, NOW, rank, terrain, tripOf, wind } from './trips.ts';
 
 const sum = (items, name) => items.reduce((total, item) => total + item[name], 0);
 

@@ -1,6 +1,7 @@
+import { dataOf } from '@turboprop/domain';
 import { describe, expect, it } from 'vitest';
 import { answerRanking } from '../index.ts';
-import { AIRCRAFT, dataOf, navdata, NOW, rank, terrain, tripOf, wind } from './trips.ts';
+import { AIRCRAFT, navdata, NOW, rank, terrain, tripOf, wind } from './trips.ts';
 
 const REQUEST = {
   variant: 'A',

@@ -1,7 +1,8 @@
 import { isaTempC, windTriangle } from '@turboprop/aero';
+import { dataOf } from '@turboprop/domain';
 import { describe, expect, it } from 'vitest';
 import { buildRoute, courseAt, rankAltitudes } from '../index.ts';
-import { AIRCRAFT, altitudesOf, dataOf, levelOf, navdata, rank, tripOf, wind } from './trips.ts';
+import { AIRCRAFT, altitudesOf, levelOf, navdata, rank, tripOf, wind } from './trips.ts';
 
 const read = (kind, conditions, selectors = {}) =>
   dataOf(

@@ -1,9 +1,15 @@
 import { calculate, CALCULATORS, formatCell } from '@turboprop/calculators';
-import { MODELLED_DATA, OUTSIDE_CHARTED_DATA, SAMPLE_WEATHER, ZERO_WIND } from '@turboprop/domain';
+import {
+  dataOf,
+  MODELLED_DATA,
+  OUTSIDE_CHARTED_DATA,
+  SAMPLE_WEATHER,
+  ZERO_WIND,
+} from '@turboprop/domain';
 import { describe, expect, it } from 'vitest';
 import { buildReport, flyPlan } from '../index.ts';
 import { plannedTrip, unavailable } from './plans.ts';
-import { dataOf, withTable } from './trips.ts';
+import { withTable } from './trips.ts';
 
 const { plan, context, fetched } = await plannedTrip();
 const META = { id: plan.id, generatedAt: plan.etd };

@@ -1,8 +1,8 @@
 import { isaTempC } from '@turboprop/aero';
-import { STORED_UNITS } from '@turboprop/domain';
+import { dataOf, STORED_UNITS } from '@turboprop/domain';
 import { describe, expect, it } from 'vitest';
 import { describeExclusion, describeReserve, flyProfile } from '../index.ts';
-import { AIRCRAFT, altitudesOf, dataOf, levelOf, rank, tripOf, wind } from './trips.ts';
+import { AIRCRAFT, altitudesOf, levelOf, rank, tripOf, wind } from './trips.ts';
 
 const HEAVY = { zeroFuelWeightLb: 11_489, fuelLb: 3611 };
 const westerly = (kt, isaDevC) => [wind(24_000, 270, kt, isaTempC(24_000) + isaDevC)];

@@ -1,5 +1,5 @@
 import { bundledCycle } from '@turboprop/bundled-data';
-import { DEFAULT_CRUISE_OPTIONS, STORED_UNITS } from '@turboprop/domain';
+import { dataOf, DEFAULT_CRUISE_OPTIONS, STORED_UNITS } from '@turboprop/domain';
 import { createPerformance } from '@turboprop/tables';
 import { buildAirField, rankAltitudes, surveyRoute } from '../index.ts';
 
@@ -11,11 +11,6 @@ export const DATA = {
   B: await bundledCycle.performance('B'),
 };
 export const AIRCRAFT = { A: createPerformance(DATA.A), B: createPerformance(DATA.B) };
-
-export function dataOf(result) {
-  if (!result.success) throw new Error(JSON.stringify(result.error));
-  return result.data;
-}
 
 const field = (code) => ({ ...navdata.airport(code), name: code });
 

@@ -1,4 +1,5 @@
 import { fromWindVector, isaTempC } from '@turboprop/aero';
+import { dataOf } from '@turboprop/domain';
 import { describe, expect, it } from 'vitest';
 import examples from '../../../../test-data/vectors.json';
 import { scoreOf } from '../flight.ts';
@@ -6,7 +7,7 @@ import { budgetFuel } from '../fuel-budget.ts';
 import { buildRoute, courseAt, positionAt } from '../index.ts';
 import { orderLevels } from '../ranking.ts';
 import { atAltitude, toAirColumn } from '../wind-column.ts';
-import { dataOf, tripOf, wind, withTable } from './trips.ts';
+import { tripOf, wind, withTable } from './trips.ts';
 
 const casesOf = (id) => examples.vectors.find((vector) => vector.id === id).cases;
 

@@ -1,4 +1,4 @@
-import { formatInstant, formatLevel, formatNumber } from '@turboprop/aero';
+import { formatCount, formatInstant, formatLevel, formatNumber } from '@turboprop/aero';
 import { FIGURE, figure, row } from '@turboprop/calculators';
 import {
   ZERO_WIND,
@@ -25,7 +25,7 @@ const endsOf = ({ plan: { departure, arrival } }: FlightFacts) =>
     : [departure.airport, arrival.airport];
 
 const countOf = (count: number, one: string, many: string) =>
-  count === 0 ? NONE_FOUND : `${count} ${count === 1 ? one : many}`;
+  count === 0 ? NONE_FOUND : formatCount(count, one, many);
 
 /** Says what is lacking where only some of the feeds answered. */
 const gapParts = (title: string, note?: string): ReportPart[] =>

@@ -20,7 +20,7 @@ import type { PlanSide } from '@turboprop/weather';
 import { describeChoice } from '../flight.ts';
 import { describeReserve } from '../fuel-budget.ts';
 import { LEVEL_TAGS } from '../level-tags.ts';
-import type { ProfilePoint } from '../profile.ts';
+import type { ProfilePoint } from '../profile-point.ts';
 import { LEVEL_STEP_FT } from '../wind-column.ts';
 import { flightSources, phaseRows } from './climb-descent-sections.ts';
 import { isAboutAir, landingWeightLabels, type FlightFacts } from './flight-facts.ts';

@@ -1,4 +1,4 @@
-import type { Quantity } from '@turboprop/aero';
+import type { Quantity } from '@turboprop/domain';
 import { COLUMNS } from '../columns.ts';
 
 const field = (label: string, quantity: Quantity) => ({ label, quantity });

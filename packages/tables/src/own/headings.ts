@@ -1,5 +1,5 @@
-import { convert, scaleOf, type Quantity } from '@turboprop/aero';
-import { STORED_UNITS, type UnitPrefs } from '@turboprop/domain';
+import { convert, scaleOf } from '@turboprop/aero';
+import { STORED_UNITS, type Quantity, type UnitPrefs } from '@turboprop/domain';
 import { FIELDS, OTHER_NAMES, type FieldName } from './fields.ts';
 
 /** Keeps letters and digits only, so that "OAT (°C)", "oat_c" and "oatC" are the same. */

@@ -1,5 +1,10 @@
-import { formatNumber, type Quantity } from '@turboprop/aero';
-import { STORED_UNITS, type PerformanceData, type UnitPrefs } from '@turboprop/domain';
+import { formatNumber } from '@turboprop/aero';
+import {
+  STORED_UNITS,
+  type PerformanceData,
+  type Quantity,
+  type UnitPrefs,
+} from '@turboprop/domain';
 import { modelledCells } from './comparison.ts';
 import { gridOf } from './contents.ts';
 import { FIELDS, type FieldName } from './fields.ts';
@@ -7,7 +12,7 @@ import { pointsOf, showField, showPoint, strideOf, type Finding, type Grid } fro
 import type { Imported } from './import-table.ts';
 import { outOfOrder } from './rules.ts';
 import { isPart, isTemperature, shapeOf, type Slot } from './slots.ts';
-import { findTrendBreaks, median } from './trend.ts';
+import { findTrendBreaks, upperMedian } from './trend.ts';
 
 const MOST_CELLS_NAMED = 10;
 /** A larger table was not typed by hand, and would take a phone many seconds to search. */
@@ -56,7 +61,7 @@ function differencesOf({ outputs, data }: Grid, modelled: Review['modelled']): D
     if (percents.length === 0) return [];
     const leastPct = percents.reduce((a, b) => Math.min(a, b));
     const greatestPct = percents.reduce((a, b) => Math.max(a, b));
-    return [{ name, typicalPct: median(percents)!, leastPct, greatestPct }];
+    return [{ name, typicalPct: upperMedian(percents)!, leastPct, greatestPct }];
   });
 }
 

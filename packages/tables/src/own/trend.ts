@@ -15,7 +15,7 @@ interface TrendBreak {
   expected: number;
 }
 
-export function median(values: readonly number[]): number | undefined {
+export function upperMedian(values: readonly number[]): number | undefined {
   return [...values].sort((a, b) => a - b)[values.length >> 1];
 }
 
@@ -63,7 +63,7 @@ function acrossLines(lines: Line[], neighbour: Neighbour): number[] {
     }
   });
   if (guesses.length === 0) return [];
-  const [guess, play] = [median(guesses)!, median(plays)!];
+  const [guess, play] = [upperMedian(guesses)!, upperMedian(plays)!];
   return [guess, guess - play, guess + play];
 }
 
@@ -72,7 +72,9 @@ export function findTrendBreaks({ axes, outputs, data }: Grid, limit: number): T
   const count = outputs.length;
   const strides = axes.map((_, axis) => strideOf(axes, axis) * count);
   const typical = outputs.map((_, output) =>
-    median(data.filter((v, i): v is number => i % count === output && v !== null).map(Math.abs)),
+    upperMedian(
+      data.filter((v, i): v is number => i % count === output && v !== null).map(Math.abs),
+    ),
   );
   const trusted = data.map((cell) => cell ?? NaN);
 
@@ -100,7 +102,7 @@ export function findTrendBreaks({ axes, outputs, data }: Grid, limit: number): T
     const against = views.filter(misses).length;
     // A real knee shows on one axis and repeats along the others. A slip shows on most.
     if (against === 0 || against * 2 < views.length) return undefined;
-    const expected = median(views.map(([guess]) => guess!))!;
+    const expected = upperMedian(views.map(([guess]) => guess!))!;
     const excess = (Math.abs(value - expected) / size) * (against / views.length);
     return misses([expected]) ? { index, excess, expected } : undefined;
   }

@@ -1,5 +1,6 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@turboprop/aero';
 import { invalid, ok, type Result, type WindLevel } from '@turboprop/domain';
-import { DAY_MS, forecastTime, HOUR_MS, issueTime, MINUTE_MS } from '../time.ts';
+import { forecastTime, issueTime } from '../time.ts';
 
 /** One winds and temperatures aloft bulletin. Times are in milliseconds. */
 export interface FbBulletin {

@@ -1,5 +1,5 @@
+import { DAY_MS, HOUR_MS, MINUTE_MS } from '@turboprop/aero';
 import { invalid, ok, type LatLon, type Result } from '@turboprop/domain';
-import { DAY_MS, HOUR_MS, MINUTE_MS } from '../time.ts';
 import { readGrid } from './grib2-grid.ts';
 import { GribError, signedAt, unpack } from './grib2-packing.ts';
 

@@ -2,7 +2,6 @@
 export { closuresIn } from '../closure.ts';
 export { hasExpired } from '../notam-review.ts';
 export type { Notice } from '../notam.ts';
-export { DAY_MS, HOUR_MS, MINUTE_MS } from '../time.ts';
 export * from './fb.ts';
 export * from './grib2.ts';
 export * from './notam-feed.ts';

@@ -2,11 +2,12 @@ import {
   altitudeOfPressureFt,
   distanceNm,
   fromWindVector,
+  HOUR_MS,
   KELVIN,
   MPS_PER_KT,
 } from '@turboprop/aero';
 import { windLevelSchema, type LatLon, type WindColumn, type WindLevel } from '@turboprop/domain';
-import { HOUR_MS, toIso } from '../time.ts';
+import { toIso } from '../time.ts';
 import type { FbBulletin } from './fb.ts';
 import type { GribField } from './grib2.ts';
 import { routePoints, type RoutePoint } from './route-points.ts';

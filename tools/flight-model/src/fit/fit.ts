@@ -1,7 +1,7 @@
+import { clamp } from '@turboprop/aero';
 import { levenbergMarquardt } from 'ml-levenberg-marquardt';
 import type { Aircraft, ParameterName, Sheet } from '../aircraft/aircraft.ts';
 import { errorOf, TARGETS, type Figure } from '../evidence/figure.ts';
-import { clamp } from '../physics/numeric.ts';
 
 /** An unverified figure counts this many times less than a published one. */
 const UNVERIFIED_DOUBT = 1.5;

@@ -1,3 +1,4 @@
+import { clamp } from '@turboprop/aero';
 import type { CruiseMode } from '@turboprop/domain';
 import type { Aircraft } from '../aircraft/aircraft.ts';
 import { calibratedKt, trueKt, type Air } from './air.ts';
@@ -5,7 +6,7 @@ import { ANTI_ICE } from './anti-ice.ts';
 import { slowestClimbKt } from './climb.ts';
 import { availableShp, flowLbPerHr, rpmOf, shpOfTorque, torquePct, type Rating } from './engine.ts';
 import { CLEAN, dragLb, excessThrust, ONE_ENGINE, shpForThrust } from './forces.ts';
-import { clamp, highestWhere } from './numeric.ts';
+import { highestWhere } from './numeric.ts';
 import { speedForLiftKt } from './speeds.ts';
 
 /** On one engine, level flight takes the least power at about this share of VYSE. */

@@ -20,6 +20,3 @@ export function integrate(from: number, to: number, f: (x: number) => number): n
   const inner = 4 * f(from + step) + 2 * f(from + 2 * step) + 4 * f(to - step);
   return ((f(from) + inner + f(to)) * step) / 3;
 }
-
-export const clamp = (x: number, low: number, high: number): number =>
-  Math.min(high, Math.max(low, x));

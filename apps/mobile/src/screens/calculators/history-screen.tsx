@@ -1,9 +1,9 @@
+import { formatInstant } from '@turboprop/aero';
 import { findCalculator, formatCell, savedAnswer } from '@turboprop/calculators';
 import { MODELLED_DATA, type Calculation } from '@turboprop/domain';
 import { useMemo } from 'react';
 import { FlatList } from 'react-native';
 import { Action } from '../../components/action.tsx';
-import { formatInstant } from '../../components/dates.ts';
 import { Disclaimer } from '../../components/disclaimer.tsx';
 import { Tag } from '../../components/figures.tsx';
 import { Card } from '../../components/layout.tsx';

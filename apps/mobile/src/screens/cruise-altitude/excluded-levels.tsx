@@ -1,4 +1,4 @@
-import { formatLevel } from '@turboprop/aero';
+import { formatCount, formatLevel } from '@turboprop/aero';
 import type { UnitPrefs } from '@turboprop/domain';
 import { EXCLUSION_REASONS, exclusionDetail, type ExcludedLevel } from '@turboprop/planner';
 import { StyleSheet } from 'react-native';
@@ -16,7 +16,7 @@ export function ExcludedLevels({ excluded, units }: ExcludedLevelsProps) {
   const kinds = [...new Set(excluded.map((level) => level.kind))];
   return (
     <Fold
-      title={`${excluded.length} excluded ${excluded.length === 1 ? 'level' : 'levels'}`}
+      title={formatCount(excluded.length, 'excluded level', 'excluded levels')}
       detail={kinds.map((kind) => EXCLUSION_REASONS[kind]).join(' · ')}
     >
       {kinds.map((kind) => (

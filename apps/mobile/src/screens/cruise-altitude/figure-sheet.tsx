@@ -1,4 +1,4 @@
-import type { Quantity } from '@turboprop/aero';
+import type { Quantity } from '@turboprop/domain';
 import { useState } from 'react';
 import { Action } from '../../components/action.tsx';
 import { QuantityField } from '../../components/quantity-field.tsx';

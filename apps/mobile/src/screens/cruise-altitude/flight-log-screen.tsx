@@ -1,4 +1,4 @@
-import { formatNumber } from '@turboprop/aero';
+import { formatCount, formatNumber } from '@turboprop/aero';
 import {
   flightPredictionSchema,
   type AircraftConfig,
@@ -62,9 +62,8 @@ function LearnedFactors({
               </Grow>
             </Row>
             <Words tone="note">
-              From {used.length} {used.length === 1 ? 'flight' : 'flights'}. A few flights prove
-              little, so {formatNumber(trust * 100, { round: 'down' })} % of the difference counts
-              so far.
+              From {formatCount(used.length, 'flight', 'flights')}. A few flights prove little, so{' '}
+              {formatNumber(trust * 100, { round: 'down' })} % of the difference counts so far.
             </Words>
           </>
         ) : (

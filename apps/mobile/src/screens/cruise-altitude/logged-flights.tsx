@@ -1,11 +1,10 @@
-import { formatDuration, formatQuantity } from '@turboprop/aero';
+import { formatDate, formatDuration, formatQuantity } from '@turboprop/aero';
 import type { FlightLog } from '@turboprop/domain';
 import { describeFactors, factorsOf, type Learned } from '@turboprop/planner';
 import { useState } from 'react';
 import { Action, IconAction } from '../../components/action.tsx';
 import { FailureBanner } from '../../components/banner.tsx';
 import { useConfirm } from '../../components/confirm.tsx';
-import { formatDate } from '../../components/dates.ts';
 import { Tag } from '../../components/figures.tsx';
 import { Grow, Row, Section } from '../../components/layout.tsx';
 import { Words } from '../../components/words.tsx';

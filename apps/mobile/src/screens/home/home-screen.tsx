@@ -1,6 +1,5 @@
-import { formatNumber } from '@turboprop/aero';
+import { formatDate, formatNumber } from '@turboprop/aero';
 import { Action, Tap } from '../../components/action.tsx';
-import { formatDate } from '../../components/dates.ts';
 import { Tag } from '../../components/figures.tsx';
 import { Row, Stack } from '../../components/layout.tsx';
 import { Screen } from '../../components/screen.tsx';

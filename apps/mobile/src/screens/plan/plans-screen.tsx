@@ -1,10 +1,10 @@
+import { formatInstant } from '@turboprop/aero';
 import type { AircraftConfig, FlightPlan } from '@turboprop/domain';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { Action, IconAction } from '../../components/action.tsx';
 import { FailureBanner } from '../../components/banner.tsx';
 import { useConfirm } from '../../components/confirm.tsx';
-import { formatInstant } from '../../components/dates.ts';
 import { Grow, Row, Section, SectionLabel, Stack } from '../../components/layout.tsx';
 import { ListRow } from '../../components/list-row.tsx';
 import { Screen } from '../../components/screen.tsx';

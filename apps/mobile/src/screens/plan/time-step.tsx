@@ -1,8 +1,8 @@
+import { formatDate } from '@turboprop/aero';
 import dayjs from 'dayjs';
 import { useEffect, useRef } from 'react';
 import { Action } from '../../components/action.tsx';
 import { Banner } from '../../components/banner.tsx';
-import { formatDate } from '../../components/dates.ts';
 import { Stat } from '../../components/figures.tsx';
 import { Card, Grow, Row, Section } from '../../components/layout.tsx';
 import { Words } from '../../components/words.tsx';

@@ -1,4 +1,4 @@
-import { distanceNm, initialCourseDeg, pointAlong } from '@turboprop/aero';
+import { clamp, distanceNm, initialCourseDeg, pointAlong } from '@turboprop/aero';
 import type { ReportProfile } from '@turboprop/domain';
 import { bisector } from 'd3-array';
 
@@ -12,9 +12,6 @@ export interface FlightViewProps {
 }
 
 export const mix = (from: number, to: number, share: number): number => from + (to - from) * share;
-
-export const clamp = (value: number, low: number, high: number): number =>
-  Math.max(low, Math.min(high, value));
 
 export const landingOf = ({ points }: ReportProfile): PathPoint => points[points.length - 1]!;
 

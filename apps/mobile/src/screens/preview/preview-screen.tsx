@@ -1,4 +1,4 @@
-import { quantityParts } from '@turboprop/aero';
+import { clamp, quantityParts } from '@turboprop/aero';
 import type { FlightReport } from '@turboprop/domain';
 import { useMemo } from 'react';
 import { StyleSheet, useWindowDimensions } from 'react-native';
@@ -15,7 +15,7 @@ import { useUnits } from '../../hooks/use-settings.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { SPACE } from '../../theme/theme.ts';
 import { Controls } from './controls.tsx';
-import { clamp, landingOf, pointAt } from './flight-path.ts';
+import { landingOf, pointAt } from './flight-path.ts';
 import { FlightView } from './flight-view.tsx';
 import { usePlayback } from './use-playback.ts';
 

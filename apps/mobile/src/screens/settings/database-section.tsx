@@ -1,7 +1,7 @@
+import { formatDate } from '@turboprop/aero';
 import { StyleSheet, View } from 'react-native';
 import { Action } from '../../components/action.tsx';
 import { Banner } from '../../components/banner.tsx';
-import { formatDate } from '../../components/dates.ts';
 import { Fact } from '../../components/figures.tsx';
 import { Section, Stack } from '../../components/layout.tsx';
 import { Words } from '../../components/words.tsx';

@@ -1,7 +1,7 @@
+import { formatDate } from '@turboprop/aero';
 import type { Entitlement } from '../../services/entitlement.ts';
 import { PLANS } from '../../services/subscription-plans.ts';
 import type { Tone } from '../../theme/theme.ts';
-import { formatDate } from '../../components/dates.ts';
 
 /** The subscription badge, and a sentence that explains it. */
 export function describeEntitlement(entitlement: Entitlement): {

@@ -1,6 +1,5 @@
-import { formatNumber, formatQuantity, type Quantity } from '@turboprop/aero';
-import { instantSchema, type UnitPrefs } from '@turboprop/domain';
-import { formatInstant } from '../../components/dates.ts';
+import { formatInstant, formatNumber, formatQuantity } from '@turboprop/aero';
+import { instantSchema, type Quantity, type UnitPrefs } from '@turboprop/domain';
 
 /** A field's name and its value in each version, as text. */
 export type Difference = [field: string, mine: string, theirs: string];

@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatNumber } from '@turboprop/aero';
+import { formatInstant, formatNumber } from '@turboprop/aero';
 import { Banner, FailureBanner } from '../../components/banner.tsx';
-import { formatInstant } from '../../components/dates.ts';
 import { Card } from '../../components/layout.tsx';
 import { Words } from '../../components/words.tsx';
 import { useOnline } from '../../hooks/use-account.tsx';

@@ -1,18 +1,17 @@
-import { tableSetSchema, VARIANTS, type TableSet, type Variant } from '@turboprop/domain';
+import { tableSetSchema, type TableSet, type Variant } from '@turboprop/domain';
 import { renamed } from '@turboprop/tables/own';
 import { randomUUID } from 'expo-crypto';
 import { useFormik } from 'formik';
 import { useState } from 'react';
 import { Action } from '../../components/action.tsx';
 import { FailureBanner } from '../../components/banner.tsx';
-import { Choice } from '../../components/choice.tsx';
 import { Sheet } from '../../components/sheet.tsx';
 import { TextField } from '../../components/text-field.tsx';
+import { VariantChoice } from '../../components/variant-choice.tsx';
 import { useAccount } from '../../hooks/use-account.tsx';
 import { useTask } from '../../hooks/use-task.ts';
 
 const { shape } = tableSetSchema;
-const VARIANT_OPTIONS = VARIANTS.map((value) => ({ value, label: `Variant ${value}` }));
 
 interface SetSheetProps {
   /** Leave out to make a new set. */
@@ -71,9 +70,8 @@ export function SetSheet({ set, onClose, onSaved }: SetSheetProps) {
         onChangeText={(text) => setFieldValue('revision', text)}
       />
       {!set && (
-        <Choice
+        <VariantChoice
           label="Aircraft"
-          options={VARIANT_OPTIONS}
           value={values.variant}
           onChange={(variant) => setFieldValue('variant', variant)}
         />

@@ -1,11 +1,5 @@
-import {
-  formatQuantity,
-  quantityText,
-  readQuantity,
-  wrapDeg,
-  type Quantity,
-} from '@turboprop/aero';
-import type { FieldConditions, UnitPrefs } from '@turboprop/domain';
+import { formatQuantity, quantityText, readQuantity, wrapDeg } from '@turboprop/aero';
+import type { FieldConditions, Quantity, UnitPrefs } from '@turboprop/domain';
 import { PLAUSIBLE } from '@turboprop/weather';
 
 export const FIGURES = {

@@ -1,10 +1,9 @@
-import { scaleOf } from '@turboprop/aero';
+import { formatInstant, scaleOf } from '@turboprop/aero';
 import type { PlanEnd } from '@turboprop/domain';
 import { metarConditions, readMetar } from '@turboprop/weather';
 import type { FormikProps } from 'formik';
 import { Action } from '../../components/action.tsx';
 import { Choice } from '../../components/choice.tsx';
-import { formatInstant } from '../../components/dates.ts';
 import { Grow, Row } from '../../components/layout.tsx';
 import { NumberField } from '../../components/number-field.tsx';
 import { Sheet } from '../../components/sheet.tsx';

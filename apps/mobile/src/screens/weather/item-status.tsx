@@ -1,3 +1,4 @@
+import { formatCount } from '@turboprop/aero';
 import type { BriefingItem } from '@turboprop/domain';
 import { ActivityIndicator } from 'react-native';
 import { Tag } from '../../components/figures.tsx';
@@ -17,8 +18,7 @@ function detailOf(item: BriefingItem, result: ItemResult | undefined): string {
   if (!result) return 'Fetching…';
   if (result.status === 'unavailable') return `Unavailable. ${result.reason}`;
   const count = result.items.length;
-  const found =
-    count === 0 ? 'None found' : `${count} ${ITEMS[item][count === 1 ? 'one' : 'many']}`;
+  const found = count === 0 ? 'None found' : formatCount(count, ITEMS[item].one, ITEMS[item].many);
   return result.note ? `${found}. ${result.note}` : found;
 }
 

@@ -1,3 +1,4 @@
+import { formatInstant } from '@turboprop/aero';
 import {
   BRIEFING_ITEMS,
   SAMPLE_WEATHER,
@@ -8,7 +9,6 @@ import {
 import { briefingTime, reviewNotams } from '@turboprop/weather';
 import { Action } from '../../components/action.tsx';
 import { Banner, FailureBanner, FlagList } from '../../components/banner.tsx';
-import { formatInstant } from '../../components/dates.ts';
 import { Section, Stack } from '../../components/layout.tsx';
 import { showToast } from '../../components/toast.tsx';
 import { Words } from '../../components/words.tsx';

@@ -1,17 +1,18 @@
 import { useNavigation } from '@react-navigation/native';
 import { createAircraft, implausibleFigures } from '@turboprop/calculators';
-import { VARIANTS, type AircraftConfig } from '@turboprop/domain';
+import type { AircraftConfig } from '@turboprop/domain';
 import { randomUUID } from 'expo-crypto';
 import { useFormik } from 'formik';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Action } from '../../../components/action.tsx';
 import { Banner, FailureBanner } from '../../../components/banner.tsx';
-import { Choice, Toggle } from '../../../components/choice.tsx';
+import { Toggle } from '../../../components/choice.tsx';
 import { useConfirm } from '../../../components/confirm.tsx';
 import { Grow, Row, Section } from '../../../components/layout.tsx';
 import { Screen } from '../../../components/screen.tsx';
 import { showToast } from '../../../components/toast.tsx';
+import { VariantChoice } from '../../../components/variant-choice.tsx';
 import { Words } from '../../../components/words.tsx';
 import { useLeaveGuard } from '../../../hooks/use-leave-guard.ts';
 import { useUnits } from '../../../hooks/use-settings.ts';
@@ -34,7 +35,6 @@ import { SeatsSection } from './seats-section.tsx';
 import { TablesChoice } from './tables-choice.tsx';
 import { WeighingDate } from './weighing-date';
 
-const VARIANT_OPTIONS = VARIANTS.map((value) => ({ value, label: `Variant ${value}` }));
 const VARIANT_HINTS = {
   A: 'The longer, heavier model, with wing lockers.',
   B: 'The shorter, lighter model.',
@@ -145,9 +145,8 @@ export function AircraftEditor({ stored }: { stored: AircraftConfig | undefined 
           autoCapitalize="characters"
           autoCorrect={false}
         />
-        <Choice
+        <VariantChoice
           label="Variant"
-          options={VARIANT_OPTIONS}
           value={values.variant}
           onChange={(variant) =>
             variant !== values.variant && refit(withVariant(values, variant, units))

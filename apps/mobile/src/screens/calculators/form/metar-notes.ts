@@ -1,8 +1,7 @@
-import { distanceNm } from '@turboprop/aero';
+import { distanceNm, formatInstant } from '@turboprop/aero';
 import type { Airport, Flag } from '@turboprop/domain';
 import { metarConditions, type Metar } from '@turboprop/weather';
 import dayjs from 'dayjs';
-import { formatInstant } from '../../../components/dates.ts';
 
 const NEARBY_NM = 25;
 const CURRENT_MIN = 90;

@@ -1,5 +1,6 @@
+import { clamp } from '@turboprop/aero';
 import type { Rgb, Scenery } from '../../../theme/scenery.ts';
-import { clamp, mix } from '../flight-path.ts';
+import { mix } from '../flight-path.ts';
 import { heightOf, type World } from './world.ts';
 
 /** Half a cell of the terrain grid. */

@@ -1,1 +1,0 @@
-export { formatDate, formatInstant } from '@turboprop/aero';
