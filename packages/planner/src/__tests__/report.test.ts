@@ -136,6 +136,12 @@ describe('a report', () => {
     expect(shown(partOf(metric, 'Fuel').groups[0].rows, 'Taxi')).toBe('45 kg');
   });
 
+  it('does not give the first level of a step climb as the level of the flight', () => {
+    const choice = { altitudeFt: 15_000, steps: [{ atNm: 60, altitudeFt: 17_000 }] };
+    expect(reportOf({ choice }).summary.headline[0].label).toBe('First level');
+    expect(report.summary.headline[0]).toMatchObject({ label: 'Level', cell: 'FL210' });
+  });
+
   it('names a level beside the wind of a leg only where the leg is level', () => {
     const heights = partOf(report, 'Winds and').table.rows.map(({ cells }) => cells[0]);
     expect(heights).toEqual([

@@ -83,7 +83,7 @@ function summaryOf(facts: FlightFacts): ReportPart {
   return {
     title: 'Summary',
     headline: [
-      row('Level', formatLevel(flight.altitudeFt)),
+      row(flight.steps.length > 0 ? 'First level' : 'Level', formatLevel(flight.altitudeFt)),
       row('Time en route', FIGURE.time(flight.timeMin)),
       row('Trip fuel', FIGURE.fuelRequired(flight.fuelLb)),
     ],
