@@ -4,9 +4,11 @@ const project = (platform) => ({
   testMatch: ['<rootDir>/src/**/*.test.{ts,tsx}'],
   transform: { '\\.mjs$': require(`jest-expo/${platform}/jest-preset`).transform['\\.[jt]sx?$'] },
   setupFilesAfterEnv: ['<rootDir>/src/__tests__/support/setup.ts'],
-  // These ship as ES modules or untranspiled. pnpm keeps each under .pnpm/NAME@VERSION.
   transformIgnorePatterns: [
+    // These ship as ES modules or untranspiled. pnpm keeps each under .pnpm/NAME@VERSION.
     'node_modules/\\.pnpm/(?!.*(react-native|expo|react-navigation|redux|immer|d3-|internmap|rnmapbox|sentry|standard-navigation))',
+    // Both projects load this at once, so each would transform the Babel config as the other reads it.
+    'jest-expo/src/snapshot/',
   ],
 });
 

@@ -61,12 +61,17 @@ const fetchThroughNode = (url, { method, headers, body } = {}) =>
   );
 
 const phoneHandler = jest.fn();
+const intervals = jest.spyOn(globalThis, 'setInterval');
 beforeAll(async () => {
   await once(sentry.listen(0, '127.0.0.1'), 'listening');
   globalThis.fetch = fetchThroughNode;
   ErrorUtils.setGlobalHandler(phoneHandler);
 });
-afterAll(() => void sentry.close());
+afterAll(() => {
+  sentry.close();
+  // The SDK starts a timer as it loads, and has no call that stops it.
+  intervals.mock.results.forEach(({ value }) => clearInterval(value));
+});
 beforeEach(() => void jest.spyOn(console, 'error').mockImplementation(() => {}));
 
 async function crashSettings() {

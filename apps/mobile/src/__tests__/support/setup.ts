@@ -1,6 +1,7 @@
+import '@testing-library/react-native/dont-cleanup-after-each';
 import 'react-native-gesture-handler/jestSetup';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { configure } from '@testing-library/react-native';
+import { cleanup, configure } from '@testing-library/react-native';
 import { mockDevice } from './device.ts';
 
 // The device's native modules, over the state in `mockDevice`.
@@ -55,3 +56,6 @@ beforeEach(async () => {
   mockDevice.reset();
   await AsyncStorage.clear();
 });
+
+// The library's own cleanup waits a turn first, in which the app's timers would fire outside act().
+afterEach(() => cleanup());
