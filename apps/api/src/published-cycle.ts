@@ -12,7 +12,7 @@ import {
   type CycleManifest,
 } from '@turboprop/navdata';
 
-export interface PublishedCycle {
+interface PublishedCycle {
   manifest: CycleManifest;
   body: Buffer;
   gzipped: Buffer;

@@ -7,7 +7,7 @@ import { startSession } from './auth/sessions.ts';
 import { readConfig, type Env } from './config.ts';
 import { startServer, type RunningServer, type ServerOverrides } from './server.ts';
 
-export interface Reply {
+interface Reply {
   status: number;
   headers: Headers;
   /** Parsed when it is JSON, and otherwise text. */

@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createInterface } from 'node:readline';
 import { invalid, type Result } from '@turboprop/domain';
 
-export type Answer = (request: unknown) => Result<unknown> | Promise<Result<unknown>>;
+type Answer = (request: unknown) => Result<unknown> | Promise<Result<unknown>>;
 
 function answerLine(line: string, answer: Answer): ReturnType<Answer> {
   let request: unknown;

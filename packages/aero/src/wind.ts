@@ -3,7 +3,7 @@ import { RAD_PER_DEG } from './constants.ts';
 import { wrapDeg } from './great-circle.ts';
 
 /** The way that the air moves. Winds are averaged in this form, never as angles. */
-export interface WindVector {
+interface WindVector {
   eastKt: number;
   northKt: number;
 }

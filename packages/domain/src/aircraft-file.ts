@@ -57,7 +57,7 @@ export function readAircraftFile(bytes: Uint8Array, now: Date): Result<AircraftC
   return ok([...fleet.values()]);
 }
 
-export interface AircraftImport {
+interface AircraftImport {
   added: AircraftConfig[];
   /** These have the id of one of the pilot's own and differ from it, so the pilot must choose. */
   changed: AircraftConfig[];

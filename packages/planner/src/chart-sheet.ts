@@ -24,7 +24,7 @@ export interface Patch<Output extends string> {
 }
 
 /** A chart at one altitude. It answers wherever `chart.lookUp` does, and nowhere else. */
-export type Sheet<Output extends string> = (
+type Sheet<Output extends string> = (
   isaDevC: number,
   weightLb: number,
 ) => Patch<Output> | undefined;

@@ -1,23 +1,16 @@
-export { buildAirField, meanWinds, type AirField, type Winds } from './air-field.ts';
+export { buildAirField, meanWinds, type AirField } from './air-field.ts';
 export { describeExclusion, EXCLUSION_REASONS, exclusionDetail } from './exclusion.ts';
-export { describeChoice, type Flight, type Phase } from './flight.ts';
-export { describeReserve, type Reserve } from './fuel-budget.ts';
+export { describeChoice, type Flight } from './flight.ts';
+export { describeReserve } from './fuel-budget.ts';
 export * from './learning.ts';
-export {
-  describeAssignable,
-  isAssignable,
-  LEVEL_TAGS,
-  takesOddLevels,
-  type LevelTag,
-} from './level-tags.ts';
-export type { NavLogLeg } from './nav-log.ts';
+export { describeAssignable, isAssignable, LEVEL_TAGS, takesOddLevels } from './level-tags.ts';
 export * from './plan-trip.ts';
 export * from './profile.ts';
 export { rankAltitudes, type ExcludedLevel, type Ranking } from './ranking.ts';
 export * from './route.ts';
 export { surveyRoute, terrainProfile, type Survey, type TerrainPoint } from './survey.ts';
 export { tripSources } from './trip-flags.ts';
-export type { Factors, Trip } from './trip.ts';
+export type { Trip } from './trip.ts';
 export * from './rank-request.ts';
 export * from './advice/advice.ts';
 export * from './advice/comparison.ts';

@@ -21,7 +21,7 @@ export interface SyncProgress {
   total: number;
 }
 
-export interface Exchange {
+interface Exchange {
   ledger: Ledger;
   transport: Transport;
   /** Called after each batch has been stored. */

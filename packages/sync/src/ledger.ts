@@ -13,7 +13,7 @@ const READ_BATCH = 500;
  */
 type Area = 'record' | 'outbox' | 'kept' | 'cursor' | 'stamp';
 
-export type Rewrite = (entry: Entry | undefined, id: string) => Entry | undefined;
+type Rewrite = (entry: Entry | undefined, id: string) => Entry | undefined;
 
 function causeOf(error: unknown): string {
   if (!(error instanceof Error)) return String(error);

@@ -15,7 +15,7 @@ import { createQueue, type KeyValueStorage } from './storage.ts';
 import type { Transport } from './transport.ts';
 import { statusOf, type Conflict, type SyncStatus, type UnreadableRecord } from './view.ts';
 
-export interface RecordStoreOptions {
+interface RecordStoreOptions {
   storage: KeyValueStorage;
   userId: string;
   /** Makes a random UUID. */

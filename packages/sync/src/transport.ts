@@ -15,7 +15,7 @@ import {
 } from '@turboprop/domain';
 
 /** One signed-in call. A refusal by the server is a `server` failure with its `status`. */
-export type Request = (
+type Request = (
   method: 'GET' | 'PUT',
   path: string,
   body?: unknown,

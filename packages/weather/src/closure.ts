@@ -1,7 +1,7 @@
 import type { Notam } from '@turboprop/domain';
 import { oneLine } from './notam.ts';
 
-export interface Closure {
+interface Closure {
   /** The runway ends named, without leading zeros. None means the whole airport. */
   runways: string[];
   /** Only a part is closed, or only to some aircraft. */

@@ -7,7 +7,7 @@ import { tokenDigest, newToken } from './tokens.ts';
 const LINK_MINUTES = 15;
 const SMTP_TIMEOUT_MS = 10_000;
 
-export interface SignInLinks {
+interface SignInLinks {
   web: string;
   phone: string;
 }

@@ -14,7 +14,7 @@ export class FeedError extends Error {
   }
 }
 
-export interface Access {
+interface Access {
   /** The source that the operator set. Only its origin is ever sent `headers`. */
   source: string;
   headers: Record<string, string>;
@@ -22,7 +22,7 @@ export interface Access {
   signal: AbortSignal;
 }
 
-export interface Download {
+interface Download {
   bytes: Buffer;
   /** The address in a `Link: rel="next"` header. */
   next?: string;

@@ -3,9 +3,9 @@ import type { Services } from '../services.ts';
 import { download, FeedError } from './download.ts';
 import { isAddress } from './settings.ts';
 
-export type FeedName = 'METAR' | 'TAF' | 'NOTAM' | 'WINDS';
+type FeedName = 'METAR' | 'TAF' | 'NOTAM' | 'WINDS';
 
-export type PageReader<T> = (bytes: Buffer) => Result<{ items: T[]; nextPage?: number }>;
+type PageReader<T> = (bytes: Buffer) => Result<{ items: T[]; nextPage?: number }>;
 
 interface Fetched<T> {
   items: T[];

@@ -3,7 +3,7 @@ import { getDocumentAsync } from 'expo-document-picker';
 import { offerFile, readPickedFile } from './file-access';
 import { offerPdf } from './pdf';
 
-export interface PickedFile {
+interface PickedFile {
   name: string;
   bytes: Uint8Array;
 }

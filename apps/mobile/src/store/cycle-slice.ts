@@ -2,7 +2,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 import type { Failure, Result } from '@turboprop/domain';
 import type { CycleInfo } from '@turboprop/navdata';
 
-export type CycleUpdate =
+type CycleUpdate =
   | { stage: 'idle' | 'checking' | 'upToDate' | 'updated' }
   | { stage: 'downloading'; share: number }
   | { stage: 'failed'; error: Failure };

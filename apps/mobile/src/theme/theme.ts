@@ -8,7 +8,7 @@ export const CONTENT_WIDTH = 720;
 
 export type { Palette };
 
-export interface AppTheme extends MD3Theme {
+interface AppTheme extends MD3Theme {
   palette: Palette;
 }
 

@@ -98,7 +98,7 @@ function readNumber(
   return typed.success ? checkInput(input, typed.data, units) : typed;
 }
 
-export interface ReadForm {
+interface ReadForm {
   /** Of the fields that are showing and sound, in stored units. */
   inputs: InputValues;
   errors: Record<string, string>;

@@ -45,7 +45,7 @@ export function checkWeight(sheet: Worksheet, runway: RunwayCase, weightLb: numb
   }
 }
 
-export interface WeightLimit {
+interface WeightLimit {
   maxWeightLb: number;
   limitedBy: LimitName;
   section: Section;

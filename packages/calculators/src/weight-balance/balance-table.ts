@@ -4,7 +4,7 @@ import type { LoadingPoint } from './balance.ts';
 import { POINT_LABELS } from './limits.ts';
 
 /** A line of the loading table, ready to show. A figure that is not charted reads "—". */
-export interface BalanceRow {
+interface BalanceRow {
   label: string;
   weight: string;
   arm: string;
@@ -13,7 +13,7 @@ export interface BalanceRow {
   total?: { macPct: string; withinLimits: boolean };
 }
 
-export interface BalanceTable {
+interface BalanceTable {
   units: { weight: string; arm: string; moment: string };
   rows: BalanceRow[];
 }

@@ -3,7 +3,7 @@ import type { Envelope } from '@turboprop/domain';
 /** Floating-point dust must not put a figure that is on a limit beyond it. */
 export const DUST = 1e-9;
 
-export interface CgLimits {
+interface CgLimits {
   forwardIn: number;
   aftIn: number;
 }

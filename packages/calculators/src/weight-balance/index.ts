@@ -1,22 +1,8 @@
 export * from './balance-table.ts';
 export * from './balance.ts';
 export * from './envelope-chart.ts';
-export { POINT_LABELS, POINT_NAMES, type PointName } from './limits.ts';
-export {
-  CONFIRM_SEAT_ABOVE_LB,
-  baggageLb,
-  hasPilot,
-  loadingOf,
-  sameLoad,
-  seatLoad,
-  totalLb,
-  withBaggage,
-  withFuel,
-  withSeat,
-  withoutItem,
-  type Compartment,
-  type LoadItem,
-} from './loading.ts';
+export { POINT_LABELS, POINT_NAMES } from './limits.ts';
+export { CONFIRM_SEAT_ABOVE_LB, baggageLb, hasPilot, loadingOf, sameLoad, seatLoad, totalLb, withBaggage, withFuel, withSeat, withoutItem, type Compartment } from './loading.ts';
 export * from './request.ts';
 export * from './templates.ts';
 export * from './configuration.ts';

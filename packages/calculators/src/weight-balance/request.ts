@@ -24,7 +24,7 @@ const inputsSchema = z.strictObject({
   ...loadSchema.pick({ fuelLb: true, taxiFuelLb: true, tripFuelLb: true }).shape,
 });
 
-export interface WeightBalanceAnswer {
+interface WeightBalanceAnswer {
   /** A CG is null when the fuel is beyond its moment table. */
   outputs: Record<string, number | null>;
   working: Pick<Balance, 'items' | 'points' | 'burnPath'>;

@@ -19,7 +19,7 @@ export interface Room {
   onceBalancedLb?: number;
 }
 
-export interface RoomLeft {
+interface RoomLeft {
   /** In the best place for it. */
   payload: Room;
   /** With the same taxi and trip fuel, so that it is all still on board at landing. */

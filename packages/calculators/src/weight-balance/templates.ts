@@ -1,6 +1,6 @@
 import type { AircraftConfig, FixedItem, Seat, SeatTemplateId, Variant } from '@turboprop/domain';
 
-export interface SeatTemplate {
+interface SeatTemplate {
   id: SeatTemplateId;
   label: string;
   description: string;
@@ -97,7 +97,7 @@ export const STANDARD_ITEMS: Record<Variant, Omit<FixedItem, 'id' | 'weightLb'>[
   ],
 };
 
-export type AircraftBasics = Pick<
+type AircraftBasics = Pick<
   AircraftConfig,
   'name' | 'variant' | 'emptyWeightLb' | 'emptyArmIn' | 'updatedAt'
 >;

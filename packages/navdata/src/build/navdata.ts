@@ -9,7 +9,7 @@ import { readOurAirports, type OurAirportsFiles } from './our-airports.ts';
 import { cleanRunways } from './runways.ts';
 import type { SourceAirport } from './source-airport.ts';
 
-export interface NavdataSources {
+interface NavdataSources {
   ourAirports: OurAirportsFiles;
   nasr?: Nasr;
   /** Sets the magnetic variation for headings that have to be estimated. */

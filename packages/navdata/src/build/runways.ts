@@ -20,7 +20,7 @@ export interface SourceStrip {
   ends: SourceEnd[];
 }
 
-export interface Field extends LatLon {
+interface Field extends LatLon {
   elevFt: number | null;
   variationDeg: number;
 }

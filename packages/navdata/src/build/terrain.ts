@@ -21,7 +21,7 @@ import {
 /** Cesium's approximateTerrainHeights.json: "6-x-y" gives [lowest, highest] in metres. */
 export const tileHeightsSchema = z.record(z.string(), z.tuple([z.number(), z.number()]));
 
-export interface TerrainSources {
+interface TerrainSources {
   /** The `Altitude` array of pvlib's Altitude.h5: metres = value × 28 − 450, and 255 is no data. */
   altitudes: ArrayLike<number>;
   tileHeights: z.infer<typeof tileHeightsSchema>;

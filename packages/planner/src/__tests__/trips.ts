@@ -6,7 +6,7 @@ import { buildAirField, rankAltitudes, surveyRoute } from '../index.ts';
 export const NOW = new Date('2027-01-06T12:00:00Z');
 export const navdata = await bundledCycle.navdata();
 export const terrain = await bundledCycle.terrain();
-export const DATA = {
+const DATA = {
   A: await bundledCycle.performance('A'),
   B: await bundledCycle.performance('B'),
 };

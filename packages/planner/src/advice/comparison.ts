@@ -17,7 +17,7 @@ export const SCORE_PARTS = {
 export type ScorePart = keyof typeof SCORE_PARTS;
 
 /** Why one level scores above another. Positive is worse than the base. The parts add up to the whole. */
-export interface Comparison {
+interface Comparison {
   score: number;
   parts: Record<ScorePart, number>;
 }

@@ -87,7 +87,7 @@ function partOf(answer: Answer, units: UnitPrefs): Omit<ReportPart, 'title'> {
   };
 }
 
-export interface PartOptions extends CalculateOptions {
+interface PartOptions extends CalculateOptions {
   units: UnitPrefs;
   /** How grave it is to have no answer. */
   ifRefused?: Level;

@@ -32,7 +32,7 @@ function renderSection(section: ReportSection, index: number, units: UnitPrefs) 
   return markup`<details class="card" id="section-${index + 1}" open><summary><h2>${title}</h2>${level && markup`<span class="tag ${level}">${LEVEL_WORDS[level]}</span>`}<small>${describeGist(section, units)}</small></summary><div class="parts">${parts.map((part) => renderPart(part, units))}</div></details>`;
 }
 
-export interface PageOptions {
+interface PageOptions {
   /** Decides the stale tag. */
   now: Date;
   /** By default, those that the report was made in. */

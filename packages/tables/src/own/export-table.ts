@@ -45,7 +45,7 @@ function asGrid({ axes, outputs, data }: Grid): Cells[] {
   return [[...headings, corner, ...across.values], ...body];
 }
 
-export interface ExportOptions {
+interface ExportOptions {
   layout?: CsvLayout;
   /** The set that the figures come from. Without one they are labelled as modelled. */
   set?: Pick<TableSet, 'name' | 'revision'>;

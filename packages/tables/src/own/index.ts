@@ -1,7 +1,7 @@
 export * from './contents.ts';
 export * from './export-table.ts';
 export { FIELDS, leastPossible, type FieldName } from './fields.ts';
-export { showField, showPoint, strideOf, type Finding, type Grid } from './grid.ts';
+export { showField, strideOf, type Finding, type Grid } from './grid.ts';
 export { writeHeading } from './headings.ts';
 export { identify, type Chosen, type Identity } from './identity.ts';
 export * from './import-table.ts';

@@ -1,4 +1,4 @@
-export const NOW = '2025-07-10T12:00:00.000Z';
+const NOW = '2025-07-10T12:00:00.000Z';
 
 const end = (icao, lat, lon, ident, headingDeg) => ({
   airport: { icao, lat, lon },

@@ -6,7 +6,7 @@ import { GribError, signedAt } from './grib2-packing.ts';
 const MAX_POINTS = 7_000_000;
 const EDGE = 1e-6;
 
-export interface Grid {
+interface Grid {
   points: number;
   /** Bilinear. NaN outside the grid, or beside a missing value. */
   valueAt(values: Float32Array, point: LatLon): number;

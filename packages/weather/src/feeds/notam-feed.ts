@@ -4,7 +4,7 @@ import { trailingSchedule } from '../notam-schedule.ts';
 import { ICAO_HEADER, NUMBER, oneLine, readNotam, type Notice } from '../notam.ts';
 import { toIso } from '../time.ts';
 
-export interface NotamPage {
+interface NotamPage {
   notices: Notice[];
   /** The number of the page that follows, in a paged reply. */
   nextPage?: number;

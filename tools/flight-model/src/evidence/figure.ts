@@ -2,7 +2,7 @@ import type { Performance } from '@turboprop/tables';
 import type { Aircraft } from '../aircraft/aircraft.ts';
 
 /** How far a figure may lie from the published one: a percentage, or an amount in its own unit. */
-export interface Target {
+interface Target {
   title: string;
   below: number;
   above: number;

@@ -17,7 +17,7 @@ import { useAccount, useOnline } from '../../hooks/use-account.tsx';
 import type { Api } from '../../services/api-client.ts';
 
 export type ItemResult = Briefing[BriefingItem];
-export type ItemResults = Partial<Record<BriefingItem, ItemResult>>;
+type ItemResults = Partial<Record<BriefingItem, ItemResult>>;
 
 /** Longer than the server waits for a feed, so that its reason arrives. */
 const TIMEOUT_MS = BRIEFING_ITEM_MS + 10_000;

@@ -42,7 +42,7 @@ export interface LoadFix {
   changedLb: number;
 }
 
-export interface FixOptions {
+interface FixOptions {
   units?: UnitPrefs;
   /** Baggage and fuel change in steps of this: 10 lb or 5 kg by default. */
   stepLb?: number;

@@ -11,7 +11,7 @@ export interface Place {
 }
 
 /** The passengers seated so far, as a chain that ends with the last one. */
-export interface Seating {
+interface Seating {
   movedLb: number;
   gainLbIn: number;
   /** The most that could be shifted in the search's direction once everyone is seated. */

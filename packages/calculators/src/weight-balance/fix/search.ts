@@ -6,7 +6,7 @@ import { createCabin, type Direction, type Place, type Stepwise } from './reseat
 /** Most fixes move one or two people, so small budgets of passenger weight are searched first. */
 const BUDGETS_LB = [0, 250, 500, 1000, Infinity];
 
-export interface Problem {
+interface Problem {
   /** At zero fuel. */
   momentLbIn: number;
   places: Place[];

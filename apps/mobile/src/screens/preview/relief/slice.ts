@@ -10,7 +10,7 @@ const SHORE_FT = 30;
 /** Each slice reaches this far below the sea, so that no gap opens between it and the next. */
 const SKIRT_NM = 3;
 
-export interface Slice {
+interface Slice {
   /** An SVG path in nm, with y down from the sea. */
   outline: string;
   stops: { offset: number; colour: string }[];
