@@ -19,4 +19,10 @@ program.addCommand(rankCommand);
 program.addCommand(serveCommand);
 program.addCommand(tablesCommand);
 
+// When a reader such as `head` has had enough, end as other commands do on SIGPIPE.
+process.stdout.on('error', (error: NodeJS.ErrnoException) => {
+  if (error.code !== 'EPIPE') throw error;
+  process.exit(141);
+});
+
 await program.parseAsync();

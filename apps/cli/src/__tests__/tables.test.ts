@@ -141,3 +141,11 @@ describe('a folder of tables', () => {
     );
   });
 });
+
+it('ends quietly when its reader stops early', () => {
+  const command = `"$0" --import tsx "$1" tables export cruise --variant B --mode normal | head -1`;
+  const { stdout, stderr } = spawnSync('sh', ['-c', command, process.execPath, MAIN], {
+    encoding: 'utf8',
+  });
+  expect({ stdout, stderr }).toEqual({ stdout: '# Table: cruise\n', stderr: '' });
+});
