@@ -53,7 +53,7 @@ export type User = z.infer<typeof userSchema>;
 export const sessionSchema = z.object({ token: tokenSchema, user: userSchema });
 export type Session = z.infer<typeof sessionSchema>;
 
-/** The longest record as JSON. Android's storage cannot read back a value much over 2 MB. */
+/** The longest record as JSON. */
 export const MAX_RECORD_CHARS = 1_500_000;
 /** The most records in one request or page, which also holds at most `MAX_RECORD_CHARS`. */
 export const MAX_BATCH_RECORDS = 500;

@@ -3,23 +3,30 @@ import { aircraftConfigSchema, loadSheetSchema } from './aircraft.ts';
 import { calculationSchema } from './calculation.ts';
 import { flightLogSchema } from './flight-log.ts';
 import { flightPlanSchema } from './plan.ts';
-import { flightReportSchema } from './report.ts';
+import { REPORT_VERSION, flightReportSchema } from './report.ts';
 import { settingsSchema } from './settings.ts';
 import { tableSetSchema } from './table-set.ts';
 
-/** Every kind of record that is stored on the device and synced, with its path in the API. */
+/**
+ * Every kind of record that is stored on the device and synced, with its path in the API and the
+ * newest version that its schema reads. A record without a `version` field is of version 1.
+ */
 export const RECORD_KINDS = {
-  settings: { path: '/settings', schema: settingsSchema },
-  aircraft: { path: '/aircraft', schema: aircraftConfigSchema },
-  tableSet: { path: '/table-sets', schema: tableSetSchema },
-  loadSheet: { path: '/load-sheets', schema: loadSheetSchema },
-  calculation: { path: '/calculations', schema: calculationSchema },
-  plan: { path: '/plans', schema: flightPlanSchema },
-  report: { path: '/reports', schema: flightReportSchema },
-  flightLog: { path: '/flight-logs', schema: flightLogSchema },
+  settings: { path: '/settings', schema: settingsSchema, version: 1 },
+  aircraft: { path: '/aircraft', schema: aircraftConfigSchema, version: 1 },
+  tableSet: { path: '/table-sets', schema: tableSetSchema, version: 1 },
+  loadSheet: { path: '/load-sheets', schema: loadSheetSchema, version: 1 },
+  calculation: { path: '/calculations', schema: calculationSchema, version: 1 },
+  plan: { path: '/plans', schema: flightPlanSchema, version: 1 },
+  report: { path: '/reports', schema: flightReportSchema, version: REPORT_VERSION },
+  flightLog: { path: '/flight-logs', schema: flightLogSchema, version: 1 },
 } as const;
 
 export type RecordKind = keyof typeof RECORD_KINDS;
 export type RecordOf<K extends RecordKind> = z.infer<(typeof RECORD_KINDS)[K]['schema']>;
 
 export const recordKinds = Object.keys(RECORD_KINDS) as RecordKind[];
+
+/** Whether a later release wrote `content` in a form that this one could misread. */
+export const isNewerRecord = (kind: RecordKind, content: Record<string, unknown>): boolean =>
+  typeof content.version === 'number' && content.version > RECORD_KINDS[kind].version;

@@ -35,6 +35,8 @@ const cycleFileSchema = z.object({
 });
 export type CycleFile = z.infer<typeof cycleFileSchema>;
 
+const newerFileSchema = z.object({ format: z.number().gt(CYCLE_FORMAT) });
+
 /** What `GET /db/cycle` says of the file at `GET /db/download`. */
 export const cycleManifestSchema = cycleInfoSchema.extend({
   format: z.int(),
@@ -63,6 +65,9 @@ export function parseCycleFile(text: string): Result<CycleFile> {
     json = JSON.parse(text);
   } catch {
     return invalid('The cycle is not complete JSON.');
+  }
+  if (newerFileSchema.safeParse(json).success) {
+    return invalid('The cycle is in a newer format. Update Turboprop Planner to use it.');
   }
   const file = parse(cycleFileSchema, json);
   if (!file.success) return file;

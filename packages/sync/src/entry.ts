@@ -3,6 +3,7 @@ import {
   RECORD_KINDS,
   editSchema,
   invalid,
+  isNewerRecord,
   ok,
   parse,
   remoteRecordSchema,
@@ -38,9 +39,12 @@ const entrySchema = z.object({
 /** One record as it is stored. */
 export type Entry = z.infer<typeof entrySchema>;
 
+export const FROM_NEWER_APP = 'A newer version of the app saved this record. Update the app.';
+
 export function readEntry(text: string): Result<Entry> {
   try {
-    return parse(entrySchema, JSON.parse(text));
+    const stored = JSON.parse(text);
+    return stored.version > 1 ? invalid(FROM_NEWER_APP) : parse(entrySchema, stored);
   } catch {
     return invalid('The stored text is damaged');
   }
@@ -51,6 +55,7 @@ export function readRecord<K extends RecordKind>(
   content: RecordContent,
 ): Result<RecordOf<K> | null> {
   if (content === null) return ok(null);
+  if (isNewerRecord(kind, content)) return invalid(FROM_NEWER_APP);
   const schema: z.ZodType = RECORD_KINDS[kind].schema;
   return parse(schema as z.ZodType<RecordOf<K>>, content);
 }

@@ -1,5 +1,5 @@
 import { fail, ok, recordKinds, type RecordKind, type Result } from '@turboprop/domain';
-import { readEntry, readRecord, type Entry } from './entry.ts';
+import { FROM_NEWER_APP, readEntry, readRecord, type Entry } from './entry.ts';
 import { createQueue, type KeyValueStorage } from './storage.ts';
 import { KindView } from './view.ts';
 
@@ -123,6 +123,9 @@ export class Ledger {
     const entries = ids.map((id, index) => {
       const [key, text] = [keys[index]!, texts[index]];
       const read = text == null ? undefined : readEntry(text);
+      if (by === 'pilot' && read?.success === false && read.error.message === FROM_NEWER_APP) {
+        throw new Error(FROM_NEWER_APP);
+      }
       const before = read?.success ? read.data : undefined;
       const after = rewrite(before, id);
       if (after === before) return after;

@@ -1,23 +1,30 @@
 import {
   DEFAULT_SETTINGS,
+  isNewerRecord,
   type RecordContent,
   type RecordKind,
   type RemoteRecord,
 } from '@turboprop/domain';
-import { readRecord, sameContent, type Entry, type Rival } from './entry.ts';
+import { FROM_NEWER_APP, readRecord, sameContent, type Entry, type Rival } from './entry.ts';
 
 type Fields = Record<string, unknown>;
 const isFields = (value: unknown): value is Fields => typeof value === 'object' && value !== null;
+
+/** Whether `stored` has a field, at any depth, that its schema left out of `read`. */
+const hasUnknownFields = (stored: unknown, read: unknown): boolean =>
+  isFields(stored) &&
+  isFields(read) &&
+  Object.keys(stored).some((name) => !(name in read) || hasUnknownFields(stored[name], read[name]));
 
 /** Takes each field that `mine` changed since `base`, and the rest from `theirs`. */
 function mergeFields(base: Fields, mine: Fields, theirs: Fields): Fields {
   const merged: Fields = {};
   for (const name of Object.keys({ ...theirs, ...mine })) {
     const [was, own, other] = [base[name], mine[name], theirs[name]];
-    if (isFields(was) && isFields(own) && isFields(other)) {
+    if (isFields(was) && isFields(own) && isFields(other) && !Array.isArray(other)) {
       merged[name] = mergeFields(was, own, other);
     } else {
-      merged[name] = own === was ? other : own;
+      merged[name] = sameContent(own, was) ? other : own;
     }
   }
   return merged;
@@ -53,6 +60,7 @@ export function edited(
 /**
  * Applies the pilot's edit. `seen` holds the versions that the pilot knew of, newest last, or none
  * for a blind write. One that another tab or a sync has stored since is kept as a rival.
+ * It throws rather than drop what a newer app has stored.
  */
 export function applyEdit(
   kind: RecordKind,
@@ -63,20 +71,20 @@ export function applyEdit(
 ): Entry | undefined {
   const stored = entry?.data ?? null;
   if (sameContent(stored, data)) return entry;
+  if (stored && isNewerRecord(kind, stored)) throw new Error(FROM_NEWER_APP);
   const current = readRecord(kind, stored);
+  const extended = current.success && hasUnknownFields(stored, current.data);
   const overtaken =
     seen.length > 0 && current.success && !seen.some((known) => sameContent(current.data, known));
   const rivals = entry?.pending?.rivals ?? [];
   if (kind === 'settings') {
-    const next = edited(
-      entry,
-      overtaken ? mergeSettings(seen.at(-1), data, stored) : data,
-      [],
-      newId,
-    );
+    const base = overtaken ? seen.at(-1) : extended ? current.data : undefined;
+    const merged = base === undefined ? data : mergeSettings(base, data, stored);
+    const next = edited(entry, merged, [], newId);
     if (!entry?.pending) next.pending!.base = stored;
     return next;
   }
+  if (extended && data) throw new Error(FROM_NEWER_APP);
   const rival: Rival = { source: 'device', data: stored };
   return edited(entry, data, overtaken ? [...rivals, rival] : rivals, newId);
 }

@@ -7,6 +7,7 @@ import {
   RECORD_KINDS,
   idSchema,
   invalid,
+  isNewerRecord,
   ok,
   pageQuerySchema,
   parse,
@@ -31,6 +32,9 @@ function toWrite(kind: RecordKind, change: Change): Result<Write> {
   // The database would answer with the lower-case id, which the device would take for another.
   if (change.id !== change.id.toLowerCase()) return invalid('id: Expected lower case');
   if (change.data === null) return ok({ ...change, text: null });
+  if (isNewerRecord(kind, change.data)) {
+    return invalid('This record is from a newer version of the app. The server needs updating.');
+  }
   try {
     const record = parse<{ id: string }>(RECORD_KINDS[kind].schema, change.data);
     if (!record.success) return record;

@@ -83,7 +83,12 @@ export function createLocalEntitlementService(userId: string): LocalEntitlementS
   function update(change: (ledger: Ledger) => Result<Partial<Ledger>>) {
     const run = async (): Promise<Result<Entitlement>> => {
       const text = await AsyncStorage.getItem(key);
-      const stored = text === null ? EMPTY : ledgerSchema.parse(JSON.parse(text));
+      const found = text === null ? EMPTY : JSON.parse(text);
+      if (found.version > EMPTY.version) {
+        const message = 'A newer version of the app saved your subscription. Update the app.';
+        return fail({ kind: 'storage', message });
+      }
+      const stored = ledgerSchema.parse(found);
       const clockBehindMs = Math.max(stored.clockBehindMs, stored.seenAt - Date.now());
       const current = { ...stored, clockBehindMs, seenAt: Date.now() + clockBehindMs };
       const changed = change(current);

@@ -192,6 +192,10 @@ describe('a saved calculation', () => {
 
   it('opens in format 1, and says so when it is of a later one', () => {
     const record = calculationSchema.parse(saved);
+    expect({ ...savedAnswer(record).data, version: 1 }).toEqual({
+      ...saved.shown,
+      outputs: saved.outputs,
+    });
     expect(shown(savedAnswer(record).data)['Load factor']).toBe('1.15 g');
     const later = { ...record, shown: { ...record.shown, version: 2 } };
     expect(savedAnswer(later).error.message).toMatch(/another version/);

@@ -23,11 +23,7 @@ describe('the aircraft file', () => {
   );
 
   it('opens version 1, also as Windows saves it', () => {
-    expect(shuttle).toMatchObject({
-      name: 'Zürich shuttle',
-      emptyWeightLb: 8312.5,
-      emptyArmIn: 185.4,
-    });
+    expect([shuttle]).toMatchObject(JSON.parse(sample).aircraft);
     expect(read(`\ufeff${sample.replaceAll('\n', '\r\n')}`).data).toEqual([shuttle]);
   });
 
