@@ -1,7 +1,7 @@
 import '@testing-library/react-native/dont-cleanup-after-each';
 import 'react-native-gesture-handler/jestSetup';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { cleanup, configure } from '@testing-library/react-native';
+import { cleanupAsync, configure } from '@testing-library/react-native';
 import { mockDevice } from './device.ts';
 
 // The device's native modules, over the state in `mockDevice`.
@@ -58,4 +58,4 @@ beforeEach(async () => {
 });
 
 // The library's own cleanup waits a turn first, in which the app's timers would fire outside act().
-afterEach(() => cleanup());
+afterEach(() => cleanupAsync());
