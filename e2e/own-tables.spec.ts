@@ -1,6 +1,5 @@
-import { randomUUID } from 'node:crypto';
 import { readFileSync } from 'node:fs';
-import { createAircraft } from '@turboprop/calculators';
+import { aircraftRecord } from './support/aircraft.ts';
 import { expect, goOffline, test } from './support/fixtures.ts';
 
 test.use({ serviceWorkers: 'allow' });
@@ -16,9 +15,7 @@ test('an imported takeoff table changes the result and its source, also after a 
   ui,
 }) => {
   const aircraft = { name: 'N200', variant: 'B', emptyWeightLb: 8200, emptyArmIn: 186 };
-  await pilot.seed('aircraft', [
-    createAircraft({ ...aircraft, updatedAt: new Date().toISOString() }, randomUUID),
-  ]);
+  await pilot.seed('aircraft', [aircraftRecord(aircraft)]);
   await pilot.signIn();
 
   async function takeoff() {

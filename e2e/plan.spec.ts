@@ -1,12 +1,9 @@
-import { DEFAULT_SETTINGS } from '@turboprop/domain';
-import { aircraftRecord, enterLoad } from './support/aircraft.ts';
+import { enterLoad, seedActiveAircraft } from './support/aircraft.ts';
 import { expect, goOffline, test } from './support/fixtures.ts';
 import { pickAirport, planToWeather } from './support/plan.ts';
 
 test.beforeEach(async ({ pilot }) => {
-  const aircraft = aircraftRecord();
-  await pilot.seed('aircraft', [aircraft]);
-  await pilot.seed('settings', [{ ...DEFAULT_SETTINGS, activeConfigId: aircraft.id }]);
+  await seedActiveAircraft(pilot);
   await pilot.signIn();
 });
 

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
-import { DEFAULT_SETTINGS, DISCLAIMER, MODELLED_DATA } from '@turboprop/domain';
+import { DISCLAIMER, MODELLED_DATA } from '@turboprop/domain';
 import sample from '../test-data/report-v1.json' with { type: 'json' };
-import { aircraftRecord } from './support/aircraft.ts';
+import { seedActiveAircraft } from './support/aircraft.ts';
 import { test } from './support/feed.ts';
 import { controls, expect, goOffline } from './support/fixtures.ts';
 import { planToWeather } from './support/plan.ts';
@@ -24,9 +24,7 @@ test('acceptance 8: with the NOTAM feed at 503, the report is made and its NOTAM
   pilot,
   ui,
 }) => {
-  const aircraft = aircraftRecord();
-  await pilot.seed('aircraft', [aircraft]);
-  await pilot.seed('settings', [{ ...DEFAULT_SETTINGS, activeConfigId: aircraft.id }]);
+  await seedActiveAircraft(pilot);
   await pilot.signIn();
   feed.set('notam', 503);
   await planToWeather(ui);

@@ -1,5 +1,4 @@
-import { randomUUID } from 'node:crypto';
-import { createAircraft } from '@turboprop/calculators';
+import { aircraftRecord } from './support/aircraft.ts';
 import { controls, expect, test } from './support/fixtures.ts';
 
 test('a first sync shows its progress, and two tabs keep each other’s settings', async ({
@@ -8,16 +7,10 @@ test('a first sync shows its progress, and two tabs keep each other’s settings
   pilot,
   ui,
 }) => {
-  const details = {
-    variant: 'A',
-    emptyWeightLb: 9000,
-    emptyArmIn: 195,
-    updatedAt: '2027-01-05T18:00:00Z',
-  };
   await pilot.seed(
     'aircraft',
     Array.from({ length: 600 }, (_, n) =>
-      createAircraft({ ...details, name: `Tail ${n}` }, randomUUID),
+      aircraftRecord({ name: `Tail ${n}`, updatedAt: '2027-01-05T18:00:00Z' }),
     ),
   );
   let release;

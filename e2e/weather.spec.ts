@@ -1,5 +1,4 @@
-import { DEFAULT_SETTINGS } from '@turboprop/domain';
-import { aircraftRecord } from './support/aircraft.ts';
+import { seedActiveAircraft } from './support/aircraft.ts';
 import { test } from './support/feed.ts';
 import { expect } from './support/fixtures.ts';
 import { planToWeather } from './support/plan.ts';
@@ -9,9 +8,7 @@ test('a failed item is marked alone, and a retry brings its closure', async ({
   pilot,
   feed,
 }) => {
-  const aircraft = aircraftRecord();
-  await pilot.seed('aircraft', [aircraft]);
-  await pilot.seed('settings', [{ ...DEFAULT_SETTINGS, activeConfigId: aircraft.id }]);
+  await seedActiveAircraft(pilot);
   await pilot.signIn();
   feed.set('notam', 503);
   await planToWeather(ui);

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { createAircraft } from '@turboprop/calculators';
+import { DEFAULT_SETTINGS } from '@turboprop/domain';
 import { expect } from './fixtures.ts';
 
 /** A variant A of 9,000 lb at 195 in, for `pilot.seed('aircraft', […])`. */
@@ -15,6 +16,12 @@ export const aircraftRecord = (changes = {}) =>
     },
     randomUUID,
   );
+
+export async function seedActiveAircraft(pilot) {
+  const aircraft = aircraftRecord();
+  await pilot.seed('aircraft', [aircraft]);
+  await pilot.seed('settings', [{ ...DEFAULT_SETTINGS, activeConfigId: aircraft.id }]);
+}
 
 /** Goes from Home with no aircraft to the list. The first aircraft becomes the active one. */
 export async function addFirstAircraft(

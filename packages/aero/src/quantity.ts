@@ -1,4 +1,5 @@
 import type { Quantity, UnitPrefs } from '@turboprop/domain';
+import { wrapDeg } from './great-circle.ts';
 import { convert } from './units.ts';
 
 interface Scale {
@@ -134,3 +135,7 @@ export const formatLevel = (altitudeFt: number): string =>
 /** "1 leg", "3 legs". */
 export const formatCount = (count: number, one: string, many: string): string =>
   `${count} ${count === 1 ? one : many}`;
+
+/** "007°", with north as "360°". */
+export const formatBearing = (deg: number): string =>
+  `${String(wrapDeg(Math.round(deg)) || 360).padStart(3, '0')}°`;

@@ -66,7 +66,6 @@ const revisionSchema = z.int().min(0);
  * the run, so a device whose reply was lost never conflicts with itself.
  */
 export const editSchema = z.object({ id: idSchema, count: z.int32().positive() });
-type Edit = z.infer<typeof editSchema>;
 
 /** A record's content, checked against its kind's schema apart from the batch. `null` is deleted. */
 const contentSchema = z.record(z.string(), z.unknown()).nullable();

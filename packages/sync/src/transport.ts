@@ -15,11 +15,7 @@ import {
 } from '@turboprop/domain';
 
 /** One signed-in call. A refusal by the server is a `server` failure with its `status`. */
-type Request = (
-  method: 'GET' | 'PUT',
-  path: string,
-  body?: unknown,
-) => Promise<Result<unknown>>;
+type Request = (method: 'GET' | 'PUT', path: string, body?: unknown) => Promise<Result<unknown>>;
 
 export interface Transport {
   revisions(): Promise<Result<Revisions>>;

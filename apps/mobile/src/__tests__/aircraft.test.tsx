@@ -1,24 +1,12 @@
 import { randomUUID } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
-import { createAircraft } from '@turboprop/calculators';
 import { STORED_UNITS } from '@turboprop/domain';
 import { processColor } from 'react-native';
 import { lightTheme } from '../theme/theme.ts';
+import { aircraftRecord } from './support/aircraft.ts';
 import { launch, renderApp, storedRecords, tap, type } from './support/render-app.tsx';
 
-const config = (changes = {}) =>
-  createAircraft(
-    {
-      name: 'Trainer',
-      variant: 'A',
-      emptyWeightLb: 9000,
-      emptyArmIn: 195,
-      updatedAt: '2027-01-01T00:00:00.000Z',
-      ...changes,
-    },
-    randomUUID,
-  );
 const open = (screenPath, aircraft, settings = {}) =>
   renderApp({
     records: { aircraft: [aircraft] },
@@ -63,7 +51,7 @@ test('acceptance 2: the first aircraft appears in the list and the empty state g
 });
 
 test('acceptance 3: 200 lb at 150 in gives 9,200 lb and 194.02 in, also after a restart', async () => {
-  await open('weight-balance', config());
+  await open('weight-balance', aircraftRecord());
   await seatPilotAt150();
   expect(await figure('Total weight at takeoff: 9,200 lb')).toBeOnTheScreen();
   expect(await figure('CG: 194.02 in')).toBeOnTheScreen();
@@ -76,7 +64,7 @@ test('acceptance 3: 200 lb at 150 in gives 9,200 lb and 194.02 in, also after a 
 
 test('acceptance 4: past the aft limit the marker turns red and the banner names the limit', async () => {
   const { good, danger } = lightTheme.palette;
-  await open('weight-balance', config());
+  await open('weight-balance', aircraftRecord());
   await seatPilotAt150();
   await type('Aft baggage', '550');
   expect(markerColour()).toBe(processColor(good));
@@ -94,7 +82,7 @@ test('acceptance 4: past the aft limit the marker turns red and the banner names
 });
 
 test('more than 400 lb in a seat asks first, and a blank or an impossible burn shows no result', async () => {
-  await open('weight-balance', config());
+  await open('weight-balance', aircraftRecord());
   await tap('Seat 1L: empty');
   await type('Weight', '400');
   await tap('Set weight');
@@ -119,7 +107,7 @@ test('more than 400 lb in a seat asks first, and a blank or an impossible burn s
 });
 
 test('the tanks’ 539 gallons fill them, and a figure deleted key by key is not saved in part', async () => {
-  const aircraft = config();
+  const aircraft = aircraftRecord();
   aircraft.fixedItems[0].weightLb = 40;
   await open('weight-balance', aircraft);
   await tap('US gal', 'radio');
@@ -136,7 +124,7 @@ test('the tanks’ 539 gallons fill them, and a figure deleted key by key is not
 });
 
 test('the editor asks about odd figures and unsaved edits, and never drifts in kg', async () => {
-  const aircraft = config({ emptyWeightLb: 9001 });
+  const aircraft = aircraftRecord({ emptyWeightLb: 9001 });
   await open(`aircraft/edit?id=${aircraft.id}`, aircraft, {
     units: { ...STORED_UNITS, weight: 'kg' },
   });
@@ -159,7 +147,7 @@ test('the editor asks about odd figures and unsaved edits, and never drifts in k
 });
 
 test("an aircraft takes a table set of its own variant, and is loaded against that set's limits", async () => {
-  const aircraft = config();
+  const aircraft = aircraftRecord();
   const limits = {
     rampLb: 15_100,
     takeoffLb: 15_000,
@@ -196,7 +184,7 @@ test("an aircraft takes a table set of its own variant, and is loaded against th
 });
 
 test('a load that cannot be saved stays on the screen until a retry works', async () => {
-  await open('weight-balance', config());
+  await open('weight-balance', aircraftRecord());
   await screen.findByLabelText('Aft baggage');
   const write = AsyncStorage.multiSet.getMockImplementation();
   AsyncStorage.multiSet.mockRejectedValue(new Error('Disk full'));

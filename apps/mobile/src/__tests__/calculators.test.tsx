@@ -1,16 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
 import { loadBundledPerformance } from '@turboprop/bundled-data';
-import { calculate, CALCULATORS, createAircraft, formatCell } from '@turboprop/calculators';
+import { calculate, CALCULATORS, formatCell } from '@turboprop/calculators';
 import { DISCLAIMER, EMPTY_LOAD, MODELLED_DATA, STORED_UNITS } from '@turboprop/domain';
 import { createPerformance } from '@turboprop/tables';
+import { aircraftRecord } from './support/aircraft.ts';
 import { renderApp, storedRecords, tap, type } from './support/render-app.tsx';
 
 const updatedAt = '2027-01-01T00:00:00Z';
-const aircraft = createAircraft(
-  { name: 'Trainer', variant: 'B', emptyWeightLb: 8500, emptyArmIn: 186, updatedAt },
-  randomUUID,
-);
+const aircraft = aircraftRecord({ variant: 'B', emptyWeightLb: 8500, emptyArmIn: 186, updatedAt });
 
 async function fill(fields) {
   for (const [label, text] of Object.entries(fields)) await type(label, text);

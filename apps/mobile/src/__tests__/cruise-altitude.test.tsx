@@ -1,22 +1,21 @@
 import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
-import { createAircraft, withSeat } from '@turboprop/calculators';
+import { withSeat } from '@turboprop/calculators';
 import { DEFAULT_CRUISE_OPTIONS, EMPTY_LOAD, STORED_UNITS } from '@turboprop/domain';
 import { Dimensions } from 'react-native';
 import { flightLogParams } from '../screens/cruise-altitude/routes.ts';
+import { aircraftRecord } from './support/aircraft.ts';
 import { renderApp, storedRecords, tap, type } from './support/render-app.tsx';
 
 jest.mock('../components/toast.tsx', () => ({ showToast: jest.fn(), ToastHost: () => null }));
 
 const now = new Date().toISOString();
-const basics = {
+const aircraft = aircraftRecord({
   name: 'N350',
-  variant: 'A',
   emptyWeightLb: 10_200,
   emptyArmIn: 198,
   updatedAt: now,
-};
-const aircraft = createAircraft(basics, randomUUID);
+});
 const runway = {
   ident: '28',
   headingDeg: 280,

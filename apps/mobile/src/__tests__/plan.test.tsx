@@ -2,18 +2,15 @@ import { randomUUID } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { bundledCycle } from '@turboprop/bundled-data';
-import { createAircraft } from '@turboprop/calculators';
 import { EMPTY_LOAD } from '@turboprop/domain';
 import { Platform } from 'react-native';
 import { editPlan, newPlan } from '../screens/plan/plan-edits.ts';
+import { aircraftRecord } from './support/aircraft.ts';
 import { launch, renderApp, tap, type } from './support/render-app.tsx';
 import { standInApi } from './support/stand-in-api.ts';
 
 const NOW = new Date().toISOString();
-const aircraft = createAircraft(
-  { name: 'Test aircraft', variant: 'A', emptyWeightLb: 9000, emptyArmIn: 195, updatedAt: NOW },
-  randomUUID,
-);
+const aircraft = aircraftRecord({ name: 'Test aircraft', updatedAt: NOW });
 const { seatId, armIn } = aircraft.seats.find(({ role }) => role === 'pilot');
 const load = {
   ...EMPTY_LOAD,

@@ -1,10 +1,10 @@
 import { randomUUID } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, screen, waitFor } from '@testing-library/react-native';
-import { createAircraft } from '@turboprop/calculators';
 import { DISCLAIMER, SETTINGS_ID } from '@turboprop/domain';
 import { createLocalEntitlementService } from '../services/entitlement.ts';
 import { darkTheme, lightTheme } from '../theme/theme.ts';
+import { aircraftRecord } from './support/aircraft.ts';
 import { mockDevice } from './support/device.ts';
 import {
   changeDevice,
@@ -16,16 +16,7 @@ import {
 } from './support/render-app.tsx';
 import { PILOT, SESSION, standInApi } from './support/stand-in-api.ts';
 
-const AIRCRAFT = createAircraft(
-  {
-    name: 'N350',
-    variant: 'A',
-    emptyWeightLb: 9000,
-    emptyArmIn: 195,
-    updatedAt: '2027-01-05T18:00:00Z',
-  },
-  randomUUID,
-);
+const AIRCRAFT = aircraftRecord({ name: 'N350', updatedAt: '2027-01-05T18:00:00Z' });
 const TABLE_SET = { id: randomUUID(), name: 'Manual', revision: '', variant: 'A', tables: [] };
 
 const home = () => screen.findByRole('button', { name: 'Plan Flight' });

@@ -1,22 +1,13 @@
 import { randomUUID } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
-import { createAircraft } from '@turboprop/calculators';
 import { STORED_UNITS } from '@turboprop/domain';
 import { differences } from '../screens/sync/differences.ts';
+import { aircraftRecord } from './support/aircraft.ts';
 import { changeDevice, renderApp, tap } from './support/render-app.tsx';
 import { PILOT, standInApi } from './support/stand-in-api.ts';
 
-const tail = createAircraft(
-  {
-    name: 'Shuttle',
-    variant: 'A',
-    emptyWeightLb: 9000,
-    emptyArmIn: 195,
-    updatedAt: '2027-01-05T18:00:00Z',
-  },
-  randomUUID,
-);
+const tail = aircraftRecord({ name: 'Shuttle', updatedAt: '2027-01-05T18:00:00Z' });
 
 function answeringOnce(outcome) {
   const api = standInApi();

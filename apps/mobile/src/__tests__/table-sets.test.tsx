@@ -1,19 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { screen } from '@testing-library/react-native';
-import { createAircraft } from '@turboprop/calculators';
+import { aircraftRecord } from './support/aircraft.ts';
 import { changeDevice, renderApp, storedRecords, tap, type } from './support/render-app.tsx';
 
 const SET = { id: randomUUID(), name: 'N200 manual', revision: 'C4', variant: 'B', tables: [] };
-const AIRCRAFT = createAircraft(
-  {
-    name: 'N200',
-    variant: 'B',
-    emptyWeightLb: 8200,
-    emptyArmIn: 186,
-    updatedAt: new Date().toISOString(),
-  },
-  randomUUID,
-);
+const AIRCRAFT = aircraftRecord({
+  name: 'N200',
+  variant: 'B',
+  emptyWeightLb: 8200,
+  emptyArmIn: 186,
+  updatedAt: new Date().toISOString(),
+});
 const stored = async (kind, id) => (await storedRecords().fetchOne(kind, id)).data;
 
 it('refuses a bad paste, then saves the corrected one in the unit that the pilot names', async () => {

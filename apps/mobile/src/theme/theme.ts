@@ -6,8 +6,6 @@ export const RADIUS = 12;
 export const TOUCH_TARGET = 44;
 export const CONTENT_WIDTH = 720;
 
-export type { Palette };
-
 interface AppTheme extends MD3Theme {
   palette: Palette;
 }

@@ -1,4 +1,4 @@
-import type { Rounding } from '@turboprop/aero';
+import { formatBearing, type Rounding } from '@turboprop/aero';
 import type { Quantity } from '@turboprop/domain';
 import { figure } from './answer.ts';
 
@@ -35,7 +35,7 @@ export const FIGURE = {
   isaDeviation: shown('temperatureDifference', { signed: true }),
   mach: shown('number', { digits: 3 }),
   /** Three digits, with north as 360. */
-  bearing: (deg: number) => `${String(Math.round(deg) % 360 || 360).padStart(3, '0')}°`,
+  bearing: formatBearing,
 };
 
 /** Stands for a side figure that the charts have no answer for. */

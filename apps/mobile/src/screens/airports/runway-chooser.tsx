@@ -1,4 +1,4 @@
-import { formatNumber, formatQuantity } from '@turboprop/aero';
+import { formatBearing, formatNumber, formatQuantity } from '@turboprop/aero';
 import type { Airport, Runway } from '@turboprop/domain';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -73,7 +73,7 @@ export function RunwayChooser({ label, airport, use, value, onChange }: RunwayCh
           <Fact label={distanceLabel} value={available(value)} />
           <Fact
             label="True heading"
-            value={`${String(Math.round(value.headingDeg) || 360).padStart(3, '0')}°${value.headingEstimated ? ', estimated' : ''}`}
+            value={`${formatBearing(value.headingDeg)}${value.headingEstimated ? ', estimated' : ''}`}
             tone={value.headingEstimated ? 'caution' : undefined}
           />
           <Fact

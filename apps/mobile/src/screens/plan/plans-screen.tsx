@@ -15,6 +15,7 @@ import { useSettings } from '../../hooks/use-settings.ts';
 import { useTask } from '../../hooks/use-task.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { AircraftChooser } from '../aircraft/aircraft-chooser.tsx';
+import { NoAircraft } from '../aircraft/no-aircraft.tsx';
 import { currentLoad } from './load-step.tsx';
 import { OfflineNotice } from './offline-notice.tsx';
 import { newPlan, planTitle, routeToRepeat } from './plan-edits.ts';
@@ -107,18 +108,10 @@ export function PlansScreen({ navigation }: ScreenProps<'Plans'>) {
       <OfflineNotice />
       {error && <FailureBanner error={error} />}
       {fleetSize === 0 ? (
-        <EmptyState
+        <NoAircraft
           icon="airplane"
-          title="No aircraft yet"
           message="A plan starts from your aircraft’s empty weight and cabin."
-        >
-          <Action
-            kind="primary"
-            icon="plus"
-            label="Add your first aircraft"
-            onPress={() => navigation.navigate('AircraftEditor')}
-          />
-        </EmptyState>
+        />
       ) : (
         <Stack gap="sm">
           <SectionLabel>Aircraft</SectionLabel>

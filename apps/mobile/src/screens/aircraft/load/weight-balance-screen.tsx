@@ -1,13 +1,13 @@
 import { EMPTY_LOAD, type AircraftConfig } from '@turboprop/domain';
 import type { ReactNode } from 'react';
-import { Action } from '../../../components/action.tsx';
 import { Screen } from '../../../components/screen.tsx';
-import { Awaiting, EmptyState } from '../../../components/states.tsx';
+import { Awaiting } from '../../../components/states.tsx';
 import { usePerformance } from '../../../hooks/use-performance.ts';
 import { useRecord, useRecordCount } from '../../../hooks/use-records.ts';
 import { useSettings } from '../../../hooks/use-settings.ts';
 import type { ScreenProps } from '../../../navigation/routes.ts';
 import { AircraftChooser } from '../aircraft-chooser.tsx';
+import { NoAircraft } from '../no-aircraft.tsx';
 import { WorkingLoad } from './working-load.tsx';
 
 function AircraftLoading({ aircraft, chooser }: { aircraft: AircraftConfig; chooser: ReactNode }) {
@@ -45,18 +45,10 @@ export function WeightBalanceScreen({ navigation, route }: ScreenProps<'WeightBa
       <Awaiting state={state}>
         {() =>
           count === 0 ? (
-            <EmptyState
+            <NoAircraft
               icon="scale-balance"
-              title="No aircraft yet"
               message="Loading starts from your aircraft’s empty weight and cabin."
-            >
-              <Action
-                kind="primary"
-                icon="plus"
-                label="Add your first aircraft"
-                onPress={() => navigation.navigate('AircraftEditor')}
-              />
-            </EmptyState>
+            />
           ) : (
             chooser
           )
