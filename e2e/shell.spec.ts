@@ -39,6 +39,26 @@ test('acceptance 11: the app follows the device into dark mode', async ({ page, 
   await expect(page.getByRole('main')).toHaveCSS('background-color', 'rgb(20, 23, 43)');
 });
 
+test('a field’s error describes it, and a question takes the keyboard', async ({
+  page,
+  pilot,
+  ui,
+}) => {
+  await pilot.signIn({ trial: false });
+  await ui.tap('Add your first aircraft');
+  await ui.type('Empty arm', 'abc');
+  await ui.tap('Save');
+  await expect(ui.field('Empty arm')).toHaveAccessibleDescription('This is not a number');
+  await expect(ui.field('Empty arm')).toHaveAttribute('aria-invalid', 'true');
+
+  await ui.tap('Back');
+  await expect(page.getByRole('alertdialog')).toBeFocused();
+  await page.keyboard.press('Escape');
+  await expect(page.getByRole('alertdialog')).toBeHidden();
+  await expect(ui.button('Back')).toBeFocused();
+  await expect(ui.field('Empty arm')).toHaveValue('abc');
+});
+
 test.describe(() => {
   test.use({ serviceWorkers: 'allow' });
 

@@ -66,5 +66,8 @@ export type Briefing = z.infer<typeof briefingSchema>;
 export const BRIEFING_ITEMS = ['reports', 'notams', 'winds', 'frequencies'] as const;
 export type BriefingItem = (typeof BRIEFING_ITEMS)[number];
 
+/** The reason given for an item that the server has no source for. */
+export const NO_FEED = 'No feed is set on the server';
+
 /** The longest that the backend spends on an item: two attempts of 15 s. */
 export const BRIEFING_ITEM_MS = 30_000;

@@ -1,4 +1,4 @@
-import type { Result } from '@turboprop/domain';
+import { NO_FEED, type Result } from '@turboprop/domain';
 import type { Services } from '../services.ts';
 import { download, FeedError } from './download.ts';
 import { isAddress } from './settings.ts';
@@ -110,7 +110,7 @@ export function createFeed<T>({ config, log, now }: Services, name: FeedName, re
     return {
       items: fetched.flatMap(({ items }) => items),
       fetchedAt: oldest(fetched.map(({ fetchedAt }) => fetchedAt)),
-      failure: sources.length === 0 ? 'No feed is set on the server' : failure,
+      failure: sources.length === 0 ? NO_FEED : failure,
     };
   };
 }

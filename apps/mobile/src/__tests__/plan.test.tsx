@@ -3,7 +3,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { bundledCycle } from '@turboprop/bundled-data';
 import { EMPTY_LOAD } from '@turboprop/domain';
-import { Platform } from 'react-native';
+import { DeviceEventEmitter, Platform } from 'react-native';
 import { editPlan, newPlan } from '../screens/plan/plan-edits.ts';
 import { aircraftRecord } from './support/aircraft.ts';
 import { launch, renderApp, tap, type } from './support/render-app.tsx';
@@ -61,6 +61,22 @@ test('an edit that could not be stored is not dropped without a question', async
   await tap('Keep editing');
   expect(screen.getByLabelText('Fuel on board')).toHaveDisplayValue('2100');
 });
+
+if (Platform.OS === 'android') {
+  test('the back button goes to the step before, and from the first leaves the plan', async () => {
+    const pressBack = () => act(async () => DeviceEventEmitter.emit('hardwareBackPress'));
+    await renderApp({ ...setup, online: false });
+    await tap('Plan Flight');
+    await tap('New flight');
+    await screen.findByLabelText('Fuel on board');
+    await tap('Next');
+    await screen.findByText(/^2 of 7/);
+    await pressBack();
+    await screen.findByText(/^1 of 7/);
+    await pressBack();
+    expect(await screen.findByRole('button', { name: 'New flight' })).toBeOnTheScreen();
+  });
+}
 
 test('acceptance 7: with weather fetched, exactly one ranked level is recommended', async () => {
   const api = standInApi();

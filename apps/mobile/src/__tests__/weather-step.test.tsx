@@ -1,5 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { HOUR_MS } from '@turboprop/aero';
+import { NO_FEED } from '@turboprop/domain';
 import { changeDevice, renderApp, tap, type } from './support/render-app.tsx';
 import { standInApi } from './support/stand-in-api.ts';
 
@@ -63,7 +64,7 @@ async function open(answers = {}, { inHours = 0, ...options } = {}) {
   await renderApp({ path: 'step', api, ...options });
   return asked;
 }
-const withoutFeeds = { reports: (sample) => (sample ? metars() : unavailable('No feed is set')) };
+const withoutFeeds = { reports: (sample) => (sample ? metars() : unavailable(NO_FEED)) };
 
 it('marks each item as it arrives, and retries only the one that failed', async () => {
   let answer;
@@ -96,7 +97,7 @@ it('needs a connection, and fetches when it returns', async () => {
 
 it('uses sample weather only when asked, and keeps it out of a real briefing', async () => {
   await open(withoutFeeds, { inHours: 5 });
-  await screen.findByLabelText(/METAR\/TAF: Failed/);
+  await screen.findByLabelText(/METAR\/TAF: No feed/);
   expect(screen.queryByText('Sample weather')).toBeNull();
 
   await tap('Use sample weather');
@@ -115,7 +116,7 @@ it('uses sample weather only when asked, and keeps it out of a real briefing', a
   expect(mockPlan.departure.conditions).toMatchObject({ windKt: 4, windFromReports: undefined });
 
   await tap('Use real weather');
-  await screen.findByLabelText(/METAR\/TAF: Failed/);
+  await screen.findByLabelText(/METAR\/TAF: No feed/);
   expect(mockPlan.departure.conditions).toBeUndefined();
 });
 

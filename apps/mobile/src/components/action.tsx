@@ -6,7 +6,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import { RADIUS, SPACE, TOUCH_TARGET, usePalette } from '../theme/theme.ts';
+import { CONTROL_HEIGHT, RADIUS, SPACE, TOUCH_TARGET, usePalette } from '../theme/theme.ts';
 import { Icon, type IconName } from './icon.tsx';
 import { Words } from './words.tsx';
 
@@ -59,7 +59,7 @@ export function Action(props: ActionProps) {
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={() => onPress()}
-      style={[styles.action, kind === 'primary' && styles.primary, { backgroundColor }]}
+      style={[styles.action, { backgroundColor }]}
     >
       {busy ? (
         <ActivityIndicator color={color} aria-hidden />
@@ -90,6 +90,7 @@ const styles = StyleSheet.create({
   tap: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET },
   dimmed: { opacity: 0.55 },
   action: {
+    minHeight: CONTROL_HEIGHT,
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
@@ -98,7 +99,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.xs,
     borderRadius: RADIUS,
   },
-  primary: { minHeight: 50 },
   label: { flexShrink: 1, textAlign: 'center' },
   icon: { alignItems: 'center', justifyContent: 'center' },
 });

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { SPACE, usePalette } from '../theme/theme.ts';
+import { CONTROL_HEIGHT, SPACE, usePalette } from '../theme/theme.ts';
 import { Tap } from './action.tsx';
 import { Icon } from './icon.tsx';
 import { Grow, Row, Stack } from './layout.tsx';
@@ -12,9 +12,14 @@ interface ChoiceProps<T> {
   onChange: (value: T) => void;
 }
 
+/** Four labels with more letters than this do not fit across a phone. */
+const LETTERS_IN_A_ROW = 24;
+
 /** One of a few options, side by side. They wrap when they do not fit. */
 export function Choice<T>({ label, options, value, onChange }: ChoiceProps<T>) {
   const palette = usePalette();
+  const letters = options.map((option) => option.label).join('').length;
+  const inPairs = options.length === 2 || (options.length === 4 && letters > LETTERS_IN_A_ROW);
   return (
     <Stack gap="xs">
       <Words size="small" aria-hidden>
@@ -30,9 +35,13 @@ export function Choice<T>({ label, options, value, onChange }: ChoiceProps<T>) {
               aria-label={option.label}
               aria-checked={chosen}
               onPress={() => onChange(option.value)}
-              style={[styles.option, { backgroundColor: chosen ? palette.accent : palette.raised }]}
+              style={[
+                styles.option,
+                inPairs && styles.half,
+                { backgroundColor: chosen ? palette.accent : palette.raised },
+              ]}
             >
-              <Words size="strong" style={chosen && { color: palette.onAccent }}>
+              <Words size="strong" style={[styles.label, chosen && { color: palette.onAccent }]}>
                 {option.label}
               </Words>
             </Tap>
@@ -57,6 +66,7 @@ export function Toggle({ label, detail, value, onChange }: ToggleProps) {
     <Tap
       role="switch"
       aria-label={label}
+      accessibilityHint={detail}
       aria-checked={value}
       onPress={() => onChange(!value)}
       style={styles.toggle}
@@ -79,11 +89,14 @@ export function Toggle({ label, detail, value, onChange }: ToggleProps) {
 const styles = StyleSheet.create({
   option: {
     flexGrow: 1,
+    minHeight: CONTROL_HEIGHT,
     alignItems: 'center',
     justifyContent: 'center',
     paddingHorizontal: SPACE.md,
     borderRadius: 10,
   },
+  half: { flexBasis: '40%', paddingHorizontal: SPACE.xs },
+  label: { textAlign: 'center' },
   toggle: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   track: { width: 50, padding: 3, borderRadius: 15 },
   on: { alignItems: 'flex-end' },

@@ -9,6 +9,9 @@ interface DataTableProps {
   rows: readonly { cells: readonly string[]; strong?: boolean; tone?: Tone }[];
 }
 
+/** Larger text would break a figure across lines, since the columns cannot widen. */
+const LARGEST_SCALE = 1.25;
+
 export function DataTable({ columns, rows }: DataTableProps) {
   const { raised, text } = usePalette();
   const place = (index: number) =>
@@ -21,6 +24,7 @@ export function DataTable({ columns, rows }: DataTableProps) {
             key={index}
             role={title ? 'columnheader' : 'cell'}
             size="small"
+            maxFontSizeMultiplier={LARGEST_SCALE}
             style={place(index)}
           >
             {title}
@@ -34,6 +38,7 @@ export function DataTable({ columns, rows }: DataTableProps) {
               key={index}
               role="cell"
               size="small"
+              maxFontSizeMultiplier={LARGEST_SCALE}
               tone={tone}
               style={[place(index), !tone && { color: text }, strong && styles.strong]}
             >

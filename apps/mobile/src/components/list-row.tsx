@@ -57,7 +57,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: SPACE.md,
     minHeight: 56,
-    paddingVertical: SPACE.sm,
+    paddingVertical: SPACE.md,
     paddingLeft: SPACE.lg,
     paddingRight: SPACE.md,
   },

@@ -29,6 +29,8 @@ export function Sheet({ title, onClose, children, footer, tall }: SheetProps) {
       transparent
       statusBarTranslucent
       navigationBarTranslucent
+      // Left out, an iPhone held sideways turns upright for as long as the sheet is open.
+      supportedOrientations={['portrait', 'landscape']}
       aria-label={title}
       onRequestClose={onClose}
     >

@@ -1,6 +1,6 @@
-import { useState, type ReactNode } from 'react';
+import { useId, useState, type ReactNode } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { SPACE, TOUCH_TARGET, usePalette } from '../theme/theme.ts';
+import { CONTROL_HEIGHT, SPACE, usePalette } from '../theme/theme.ts';
 import { Row, Stack } from './layout.tsx';
 import { Words } from './words.tsx';
 
@@ -16,6 +16,11 @@ export function TextField({ label, hint, error, trailing, style, ...input }: Tex
   const palette = usePalette();
   const [focused, setFocused] = useState(false);
   const borderColor = error ? palette.danger : focused ? palette.accent : palette.outline;
+  const noteId = useId();
+  const note = error || hint;
+  // A browser ties the note to the field by its id. A phone reads it out as the field's hint.
+  const described = { 'aria-describedby': note ? noteId : undefined, 'aria-invalid': !!error };
+  const spokenHint = [input.accessibilityHint, note].filter(Boolean).join('. ');
   return (
     <Stack gap="xs">
       <Words size="small" aria-hidden>
@@ -25,7 +30,10 @@ export function TextField({ label, hint, error, trailing, style, ...input }: Tex
         <TextInput
           aria-label={label}
           placeholderTextColor={palette.muted}
+          maxFontSizeMultiplier={1.7}
           {...input}
+          {...described}
+          accessibilityHint={spokenHint}
           onFocus={(event) => {
             setFocused(true);
             input.onFocus?.(event);
@@ -44,22 +52,26 @@ export function TextField({ label, hint, error, trailing, style, ...input }: Tex
         {trailing}
       </Row>
       {error ? (
-        <Words size="small" tone="danger" role="alert">
+        <Words id={noteId} size="small" tone="danger" role="alert">
           {error}
         </Words>
       ) : hint ? (
-        <Words size="small">{hint}</Words>
+        <Words id={noteId} size="small">
+          {hint}
+        </Words>
       ) : null}
     </Stack>
   );
 }
 
+const BORDER = 1;
+
 const styles = StyleSheet.create({
-  box: { borderWidth: 1, borderRadius: 10 },
+  box: { borderWidth: BORDER, borderRadius: 10 },
   input: {
     flex: 1,
     minWidth: 0,
-    minHeight: TOUCH_TARGET,
+    minHeight: CONTROL_HEIGHT - 2 * BORDER,
     paddingHorizontal: SPACE.md,
     fontSize: 17,
     fontVariant: ['tabular-nums'],

@@ -24,10 +24,24 @@ interface WordsProps extends TextProps {
   tone?: Tone;
 }
 
-/** All text, with tabular digits. */
-export function Words({ size = 'body', tone, style, ...props }: WordsProps) {
+/** How far the system's text size may enlarge text before a figure is wider than a phone. */
+const largestScale = (size: WordsProps['size']) =>
+  size === 'hero' ? 1.4 : size === 'title' ? 1.7 : 2;
+
+const SPACE_BEFORE_UNIT = /(\d) (?=(?:lb|kg|gal|ft|m|nm|kt|fpm|min|h|inHg|hPa|UTC)\b|[%°])/g;
+
+/** All text, with tabular digits. A line never breaks between a figure and its unit. */
+export function Words({ size = 'body', tone, style, children, ...props }: WordsProps) {
   const { text } = usePalette();
   const { strong } = useTone(tone ?? 'note');
   const color = tone || size === 'small' || size === 'label' ? strong : text;
-  return <Text style={[styles.base, styles[size], { color }, style]} {...props} />;
+  return (
+    <Text
+      maxFontSizeMultiplier={largestScale(size)}
+      style={[styles.base, styles[size], { color }, style]}
+      {...props}
+    >
+      {typeof children === 'string' ? children.replace(SPACE_BEFORE_UNIT, '$1\u00a0') : children}
+    </Text>
+  );
 }

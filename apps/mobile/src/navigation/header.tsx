@@ -15,7 +15,7 @@ export function Header({ navigation, options, back }: NativeStackHeaderProps) {
         {back && <IconAction label="Back" icon="arrow-left" onPress={navigation.goBack} />}
         <Grow>
           <Words size={back ? 'heading' : 'title'} role="heading" aria-level={1} numberOfLines={2}>
-            {options.title}
+            {typeof options.headerTitle === 'string' ? options.headerTitle : options.title}
           </Words>
         </Grow>
         {options.headerRight?.({ canGoBack: Boolean(back) })}

@@ -4,6 +4,8 @@ import { MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-nati
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 export const RADIUS = 12;
 export const TOUCH_TARGET = 44;
+/** Of buttons, choices and fields, so that they line up side by side. */
+export const CONTROL_HEIGHT = 48;
 export const CONTENT_WIDTH = 720;
 
 interface AppTheme extends MD3Theme {

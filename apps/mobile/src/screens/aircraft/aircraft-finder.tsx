@@ -20,7 +20,7 @@ interface AircraftFinderProps {
 }
 
 /** Rows have known heights, so that the list can jump to any of thousands without drawing the rest. */
-const HEIGHTS = { heading: 38, aircraft: 66 };
+const HEIGHTS = { heading: 38, aircraft: 76 };
 
 /** A search box over the grouped list of configurations. It fills its parent. */
 export function AircraftFinder({ fleet, marked, onPress, actions }: AircraftFinderProps) {
@@ -59,7 +59,7 @@ export function AircraftFinder({ fleet, marked, onPress, actions }: AircraftFind
       >
         <Tap onPress={() => onPress(aircraft)} style={styles.main}>
           <Row gap="sm">
-            <Words size="strong" numberOfLines={1} style={styles.name}>
+            <Words size="strong" numberOfLines={2} style={styles.name}>
               {aircraft.name}
             </Words>
             {aircraft.id === marked.id && (

@@ -12,7 +12,7 @@ interface StepBarProps {
 }
 
 export function StepBar({ titles, current, furthest, onPick }: StepBarProps) {
-  const { accent, outline, raised } = usePalette();
+  const { accent, raised } = usePalette();
   return (
     <Row gap="xs" style={styles.bar}>
       {titles.map((title, step) => (
@@ -26,7 +26,8 @@ export function StepBar({ titles, current, furthest, onPick }: StepBarProps) {
           <View
             style={[
               styles.segment,
-              { backgroundColor: step <= current ? accent : step <= furthest ? outline : raised },
+              { backgroundColor: step <= furthest ? accent : raised },
+              step > current && step <= furthest && styles.ahead,
             ]}
           />
         </Tap>
@@ -38,5 +39,6 @@ export function StepBar({ titles, current, furthest, onPick }: StepBarProps) {
 const styles = StyleSheet.create({
   bar: { marginTop: -16, marginBottom: -12 },
   target: { flex: 1, minWidth: 0, justifyContent: 'center' },
+  ahead: { opacity: 0.35 },
   segment: { height: 6, borderRadius: 3 },
 });

@@ -51,7 +51,8 @@ export const STEPS: readonly Step[] = [
     missing: (plan) => {
       if (!plan.briefing) return 'The weather has not been fetched yet.';
       const side = unconfirmedSide(plan);
-      return side && `Confirm the ${side} conditions.`;
+      const section = side === 'departure' ? 'Takeoff' : 'Landing';
+      return side && `Scroll to ${section} and confirm the ${side} conditions.`;
     },
   },
   {

@@ -1,9 +1,11 @@
 import { isRouted, type FlightPlan } from '@turboprop/domain';
 import { useEffect, useState } from 'react';
+import { StyleSheet } from 'react-native';
 import { Action } from '../../components/action.tsx';
 import { Banner, FailureBanner } from '../../components/banner.tsx';
 import { Grow, Row } from '../../components/layout.tsx';
 import { Screen } from '../../components/screen.tsx';
+import { useHardwareBack } from '../../hooks/use-hardware-back.ts';
 import { useTask } from '../../hooks/use-task.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { CruiseAltitudeStep } from '../cruise-altitude/cruise-altitude-step.tsx';
@@ -49,6 +51,8 @@ export function Wizard({
     if (!refused) navigation.setParams({ step: String(target + 1) });
   }
 
+  useHardwareBack(step > 0 ? () => goTo(step - 1) : undefined);
+
   async function openReport(id: string) {
     change({ status: 'reported' });
     await save();
@@ -84,9 +88,11 @@ export function Wizard({
           {refusedAt === step && missing && <Banner tone="danger" message={missing} />}
           <Row>
             {step > 0 && (
-              <Action icon="chevron-left" label="Previous" onPress={() => goTo(step - 1)} />
+              <Grow>
+                <Action label="Previous" onPress={() => goTo(step - 1)} />
+              </Grow>
             )}
-            <Grow>
+            <Grow style={styles.onward}>
               {routed && step === STEPS.length - 1 ? (
                 <GenerateAction plan={routed.plan} task={generating} onGenerated={openReport} />
               ) : (
@@ -103,3 +109,5 @@ export function Wizard({
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({ onward: { flex: 1.6 } });

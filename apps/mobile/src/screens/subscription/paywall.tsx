@@ -74,14 +74,19 @@ function Offer({ tool, entitlement }: { tool?: LockedTool; entitlement: Entitlem
     >
       {tool && (
         <Stack gap="xs">
-          <Words size="title" role="heading" aria-level={2}>
-            {`Unlock ${tool.title}`}
-          </Words>
+          <Row gap="sm">
+            <Icon name="lock-outline" color={accent} size={26} />
+            <Grow>
+              <Words size="title" role="heading" aria-level={2}>
+                {`Unlock ${tool.title}`}
+              </Words>
+            </Grow>
+          </Row>
           <Words tone="note">{tool.description}</Words>
         </Stack>
       )}
       {!entitlement.trialAvailable && <Banner tone={tone} message={badge} detail={detail} />}
-      <Section label="Plans" flush>
+      <Section label="Subscription plans" flush>
         <Awaiting state={plans}>
           {(list) =>
             list.map(({ productId, title, months, priceUsd }) => (

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useEffect, useState, type ReactNode } from 'react';
 import { View } from 'react-native';
 import { ScreenShown } from '../../components/sheet.tsx';
@@ -13,6 +14,7 @@ import { Paywall } from './paywall.tsx';
 export function SubscriptionGate({ tool, children }: { tool?: LockedTool; children: ReactNode }) {
   const account = useOptionalAccount();
   const active = useEntitlement()?.active;
+  const navigation = useNavigation();
   const locked = tool !== undefined;
   const allowed = !locked || active === true;
   const [opened, setOpened] = useState(allowed);
@@ -21,6 +23,13 @@ export function SubscriptionGate({ tool, children }: { tool?: LockedTool; childr
   useEffect(() => {
     if (locked) void account?.checkEntitlement();
   }, [account, locked]);
+
+  const refused = locked && active === false;
+  useEffect(() => {
+    if (!refused) return;
+    navigation.setOptions({ headerTitle: 'Subscription' });
+    return () => navigation.setOptions({ headerTitle: undefined });
+  }, [navigation, refused]);
 
   return (
     <ScreenShown value={allowed}>

@@ -1,5 +1,5 @@
 import { formatCount } from '@turboprop/aero';
-import type { BriefingItem } from '@turboprop/domain';
+import { NO_FEED, type BriefingItem } from '@turboprop/domain';
 import { ActivityIndicator } from 'react-native';
 import { Tag } from '../../components/figures.tsx';
 import { Grow, Row } from '../../components/layout.tsx';
@@ -23,7 +23,11 @@ function detailOf(item: BriefingItem, result: ItemResult | undefined): string {
 }
 
 function markOf(result: ItemResult) {
-  if (result.status === 'unavailable') return { label: 'Failed', tone: 'danger' } as const;
+  if (result.status === 'unavailable') {
+    return result.reason === NO_FEED
+      ? ({ label: 'No feed', tone: 'caution' } as const)
+      : ({ label: 'Failed', tone: 'danger' } as const);
+  }
   return result.note
     ? ({ label: 'Incomplete', tone: 'caution' } as const)
     : ({ label: 'Fetched', tone: 'good' } as const);

@@ -3,6 +3,7 @@ import { useNavigation } from '@react-navigation/native';
 import { Action } from '../../../components/action.tsx';
 import { Banner } from '../../../components/banner.tsx';
 import { Choice } from '../../../components/choice.tsx';
+import { Fact } from '../../../components/figures.tsx';
 import { Awaiting } from '../../../components/states.tsx';
 import { Words } from '../../../components/words.tsx';
 import { useRecords } from '../../../hooks/use-records.ts';
@@ -29,12 +30,16 @@ export function TablesChoice({ editing }: { editing: Editing }) {
         const sets = all.filter((set) => set.variant === variant);
         return (
           <>
-            <Choice<string | undefined>
-              label="Performance tables"
-              options={[{ value: undefined, label: 'Modelled' }, ...optionsOf(sets)]}
-              value={tableSetId}
-              onChange={(id) => setFieldValue('tableSetId', id)}
-            />
+            {sets.length > 0 || tableSetId ? (
+              <Choice<string | undefined>
+                label="Performance tables"
+                options={[{ value: undefined, label: 'Modelled' }, ...optionsOf(sets)]}
+                value={tableSetId}
+                onChange={(id) => setFieldValue('tableSetId', id)}
+              />
+            ) : (
+              <Fact label="Performance tables" value="Modelled" />
+            )}
             {!tableSetId && <Words size="small">{`${MODELLED_DATA}.`}</Words>}
             {tableSetId && !sets.some(({ id }) => id === tableSetId) && (
               <Banner
