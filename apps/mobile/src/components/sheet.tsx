@@ -47,7 +47,7 @@ export function Sheet({ title, onClose, children, footer, tall }: SheetProps) {
           ]}
         >
           <Row style={styles.header}>
-            <Grow>
+            <Grow style={styles.title}>
               <Words size="heading" role="heading" aria-level={2}>
                 {title}
               </Words>
@@ -84,6 +84,7 @@ const styles = StyleSheet.create({
   },
   fill: { flex: 1 },
   header: { padding: SPACE.sm, paddingLeft: SPACE.lg },
+  title: { paddingVertical: SPACE.sm },
   body: { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.lg, gap: SPACE.md },
   footer: { padding: SPACE.lg, paddingTop: 0 },
 });

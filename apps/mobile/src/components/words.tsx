@@ -28,7 +28,8 @@ interface WordsProps extends TextProps {
 const largestScale = (size: WordsProps['size']) =>
   size === 'hero' ? 1.4 : size === 'title' ? 1.7 : 2;
 
-const SPACE_BEFORE_UNIT = /(\d) (?=(?:lb|kg|gal|ft|m|nm|kt|fpm|min|h|inHg|hPa|UTC)\b|[%°])/g;
+const SPACE_BEFORE_UNIT =
+  /(\d) (?=(?:lb|kg|gal|ft|m|nm|kt|fpm|min|minutes|h|inHg|hPa|UTC)\b|[%°])/g;
 
 /** All text, with tabular digits. A line never breaks between a figure and its unit. */
 export function Words({ size = 'body', tone, style, children, ...props }: WordsProps) {

@@ -9,7 +9,7 @@ import { FIGURE } from '../core/figures.ts';
 import { group, isGiven, type InputValues } from '../core/input.ts';
 import type { Worksheet } from '../core/worksheet.ts';
 import { requiredFt } from '../runway/distance.ts';
-import { heaviest, LIMIT_NAMES } from '../runway/limits.ts';
+import { heaviest, setBy } from '../runway/limits.ts';
 import { checkRunway } from '../runway/margin.ts';
 import { runwayCaseOf, runwayOutputs, type RunwayCaseInputs } from '../runway/runway-case.ts';
 import { runwayEnds } from '../runway/runway-ends.ts';
@@ -38,7 +38,7 @@ const solveFor =
       outputs: { maxWeightLb, limitedBy, ...runwayOutputs(runway) },
       headline: [
         row(`Maximum ${use} weight`, FIGURE.limitingWeight(maxWeightLb), {
-          note: `Set by: ${LIMIT_NAMES[limitedBy].toLowerCase()}`,
+          note: setBy(limitedBy),
         }),
       ],
       runway: required.success

@@ -17,6 +17,9 @@ export const LIMIT_NAMES = {
 };
 export type LimitName = keyof typeof LIMIT_NAMES;
 
+/** The note under a figure that a limit has set. */
+export const setBy = (limit: LimitName): string => `Set by: ${LIMIT_NAMES[limit].toLowerCase()}`;
+
 /** The limits that are read from the tables, as against those that are a single figure. */
 export type Requirement = 'climb' | 'approachClimb' | 'balkedLanding' | 'field';
 

@@ -4,7 +4,7 @@ import { row, type Figure, type Row, type Section } from '../core/answer.ts';
 import { FIGURE, NOT_CHARTED } from '../core/figures.ts';
 import type { Worksheet } from '../core/worksheet.ts';
 import { requiredFt, type RunwayCase } from './distance.ts';
-import { CLIMBS, heaviest, hottest, LIMIT_NAMES, meets, type Limit } from './limits.ts';
+import { CLIMBS, heaviest, hottest, LIMIT_NAMES, meets, setBy, type Limit } from './limits.ts';
 import { distanceRow } from './margin.ts';
 
 const HOTTER_C = 5;
@@ -13,7 +13,7 @@ const MORE_TAILWIND_KT = 5;
 export function limitRow(label: string, limit: Result<Limit>, shown: (n: number) => Figure): Row {
   if (!limit.success) return row(label, NOT_CHARTED);
   const { value, by } = limit.data;
-  const note = LIMIT_NAMES[by];
+  const note = setBy(by);
   return value === null
     ? row(label, 'None', { note, level: 'danger' })
     : row(label, shown(value), { note });

@@ -77,7 +77,10 @@ export function Assumptions({
         <Stack gap="sm" style={styles.facts}>
           <Fact label="Reserve" {...fuelUsed(ranking.reserve.fuelLb, units)} />
           <Words size="small">{describeReserve(ranking.reserve, units)}</Words>
-          <Fact label="Most trip fuel" {...fuelLeft(Math.max(0, ranking.maxTripFuelLb), units)} />
+          <Fact
+            label="Fuel available for the trip"
+            {...fuelLeft(Math.max(0, ranking.maxTripFuelLb), units)}
+          />
           <Fact
             label="Ceiling at takeoff weight"
             value={

@@ -21,7 +21,7 @@ export function ExcludedLevels({ excluded, units }: ExcludedLevelsProps) {
     >
       {kinds.map((kind) => (
         <Stack key={kind} gap="xs">
-          <Words size="strong">{EXCLUSION_REASONS[kind]}</Words>
+          {kinds.length > 1 && <Words size="strong">{EXCLUSION_REASONS[kind]}</Words>}
           {excluded
             .filter((level) => level.kind === kind)
             .map((level) => (

@@ -22,7 +22,7 @@ function ModeTable({ modes, units }: { modes: Advice['modes']; units: UnitPrefs 
   if (altitudes.length === 0) return null;
   return (
     <>
-      <Words size="small">Time in h:min and fuel in {units.weight}, over the score.</Words>
+      <Words size="small">{`Each level shows its time (h:min) and fuel (${units.weight}), with its score under them.`}</Words>
       <DataTable
         columns={[
           { title: 'Level', flex: 0.72 },

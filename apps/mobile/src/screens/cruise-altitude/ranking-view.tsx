@@ -9,6 +9,7 @@ import {
 } from '@turboprop/planner';
 import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
 import { Banner, FlagList } from '../../components/banner.tsx';
+import { Words } from '../../components/words.tsx';
 import { BestLevelCard } from './best-level-card.tsx';
 import { ChoiceDetail } from './choice-detail.tsx';
 import { ExcludedLevels } from './excluded-levels.tsx';
@@ -69,7 +70,12 @@ export function RankingView({
           onChoose={onChoose}
         />
       ) : (
-        <Banner tone="danger" message="No level to recommend" detail={ranking.shortfall} />
+        <>
+          <Banner tone="danger" message="No level to recommend" detail={ranking.shortfall} />
+          <Words tone="note">
+            Change the fuel, the load or the route in the earlier steps, or the settings below.
+          </Words>
+        </>
       )}
       {controls}
       {advice?.stepClimb && rival && (

@@ -19,12 +19,15 @@ export function ScoreChart({ options, choice }: ScoreChartProps) {
   const best = options[0]!;
   const chosen = options.find((flight) => isSameChoice(flight, choice));
   const rising = [...options].sort((a, b) => a.altitudeFt - b.altitudeFt);
+  const scores = rising.map((flight) => flight.score);
+  // Keeps the best point's ring off the axis and its labels.
+  const footroom = (Math.max(...scores) - best.score) / 12;
   const level = formatLevel(best.altitudeFt);
   return (
     <Plot
       label={`Score against altitude. It is lowest at ${level}.`}
       x={{ title: 'Altitude (1,000 ft)', values: rising.map(thousands) }}
-      y={{ title: 'Score', values: rising.map((flight) => flight.score) }}
+      y={{ title: 'Score', values: [best.score - footroom, ...scores] }}
     >
       {({ x, y, points }) => {
         const centre = (flight: Flight) => ({ cx: x(thousands(flight)), cy: y(flight.score) });

@@ -147,6 +147,6 @@ export function AnswerView({ answer, caption, explain, showInputs }: AnswerViewP
 
 const styles = StyleSheet.create({
   top: { alignItems: 'flex-start' },
-  figure: { flexGrow: 1, minWidth: 84, maxWidth: '100%' },
+  figure: { minWidth: '30%', maxWidth: '100%' },
   note: { alignItems: 'flex-end' },
 });

@@ -1,4 +1,5 @@
 import { FIGURE, formatCell, type RunwayBar } from '@turboprop/calculators';
+import type { UnitPrefs } from '@turboprop/domain';
 import { Line, Rect } from 'react-native-svg';
 import { Grow, Row, Stack } from '../../../components/layout.tsx';
 import { Drawing } from '../../../components/plot.tsx';
@@ -8,14 +9,22 @@ import { usePalette, useTone } from '../../../theme/theme.ts';
 
 const HEIGHT = 26;
 
+function describeBar({ requiredFt, availableFt }: RunwayBar, units: UnitPrefs): string {
+  const available = `${formatCell(FIGURE.runwayAvailable(availableFt), units)} available`;
+  if (!requiredFt) return available;
+  const required = formatCell(FIGURE.runwayRequired(requiredFt), units);
+  // Rounded up, a distance that just fits would read as longer than the runway.
+  const figureOf = (text: string) => Number(text.replace(/\D/g, ''));
+  const justFits = requiredFt <= availableFt && figureOf(required) > figureOf(available);
+  return justFits ? `All of the ${available}` : `${required} of ${available}`;
+}
+
 function Bar({ bar, longestFt, bare }: { bar: RunwayBar; longestFt: number; bare?: boolean }) {
   const { label, requiredFt, availableFt, level, note } = bar;
   const units = useUnits();
   const { raised, outline, text } = usePalette();
   const { strong } = useTone(level ?? 'accent');
-  const available = `${formatCell(FIGURE.runwayAvailable(availableFt), units)} available`;
-  const required = requiredFt && `${formatCell(FIGURE.runwayRequired(requiredFt), units)} of `;
-  const summary = (required ?? '') + available;
+  const summary = describeBar(bar, units);
   return (
     <Stack gap="xs">
       {!bare && (
