@@ -53,7 +53,7 @@ test.describe(() => {
     await expect(marker).toHaveAttribute('fill', RED);
     await expect(page.getByRole('alert')).toHaveText([
       /Aft CG limit \(208.00 in\) exceeded by 0.13 in/,
-      /Aft baggage limit \(550 lb\) exceeded by 310 lb/,
+      /Aft baggage limit \(550\slb\) exceeded by 310\slb/,
     ]);
 
     await ui.button('Pilot: 200 lb').scrollIntoViewIfNeeded();
@@ -88,7 +88,7 @@ test('a change of variant keeps the weight of a seat that is gone', async ({ pil
   await ui.tap('Save');
   await ui.tap(/^Weight and balance/);
   await expect(
-    ui.text(/^180 lb is in a seat that this aircraft does not have/).first(),
+    ui.text(/^180\slb is in a seat that this aircraft does not have/).first(),
   ).toBeVisible();
   await expect(ui.figure('Total weight at takeoff')).toContainText('9,380 lb');
   await ui.tap('Take it off');

@@ -90,18 +90,18 @@ test('an airport and a METAR fill a takeoff, and carry over to the landing', asy
   await expect(ui.text('Outside charted data')).toBeVisible();
   await ui.tap('Use the charted maximum');
   await expect(ui.figure('Field length')).toBeInViewport();
-  await expect(ui.figure('Pressure altitude')).toContainText(/−4[45]\d ft/);
+  await expect(ui.figure('Pressure altitude')).toContainText(/−4[45]\d\sft/);
   await expect(page.getByRole('img', { name: /^Runway \d/ })).toHaveCount(4);
 
   await ui.type('Runway for takeoff', '2000');
   await ui.type('Wind speed', '10');
   await ui.tap('Calculate');
-  await expect(ui.text(/^Takeoff field length exceeds the 2,000 ft available/)).toBeInViewport();
+  await expect(ui.text(/^Takeoff field length exceeds the 2,000\sft available/)).toBeInViewport();
 
   await ui.tap('Back');
   await open(ui, 'Landing Distance');
   await ui.tap('Calculate');
-  await expect(ui.figure('Headwind')).toContainText(/(9|10) kt/);
+  await expect(ui.figure('Headwind')).toContainText(/(9|10)\skt/);
   await expect(ui.text(/exceeds/)).toBeHidden();
   await expect(ui.field('Varying from')).toBeHidden();
 
