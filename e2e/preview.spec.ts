@@ -42,5 +42,12 @@ test('a report is flown in 3D, free, with no request to a map or a crash service
 
   await slider.press('Home');
   await expect(view).toContainText(stops[0].name);
+
+  const { x, y, width, height } = await sideProfile.boundingBox();
+  await page.mouse.move(x + width / 2, y + height / 2);
+  await page.mouse.down();
+  await page.mouse.move(x + width - 1, y + height / 2, { steps: 8 });
+  await page.mouse.up();
+  await expect(ui.figure('To go')).toHaveAccessibleName('To go: 0 nm');
   expect([...origins]).toEqual([server.url]);
 });

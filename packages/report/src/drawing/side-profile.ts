@@ -1,4 +1,4 @@
-import { formatLevel, formatNumber } from '@turboprop/aero';
+import { clamp, formatLevel, formatNumber } from '@turboprop/aero';
 import type { ReportProfile } from '@turboprop/domain';
 import { layOutPlot } from './plot.ts';
 import type { Canvas, Shape } from './shape.ts';
@@ -25,20 +25,29 @@ export function describeSideProfile({ topOfClimb, topOfDescent, terrain }: SideV
   return `Side profile. Top of climb at ${where(topOfClimb)}. Top of descent at ${where(topOfDescent)}. Terrain up to about ${formatNumber(highestFt, { round: 'up', step: 100 })} ft.`;
 }
 
-/** A flight seen from the side, over the mean ground and the highest ground within 4 nm. */
-export function drawSideProfile(
-  { points, topOfClimb, topOfDescent, terrain }: SideView,
-  canvas: Canvas,
-  position?: Place,
-): Shape[] {
-  const { palette } = canvas;
+function layOut({ points, topOfDescent, terrain }: SideView, canvas: Canvas) {
   const routeNm = points[points.length - 1]!.nm;
   const floorFt = terrain.reduce((least, point) => Math.min(least, point.groundFt), 0);
-  const { frame, scales } = layOutPlot(
+  const plot = layOutPlot(
     { title: 'Distance (nm)', values: [0, routeNm] },
     { title: 'Altitude (ft)', values: [floorFt, topOfDescent.altitudeFt * HEADROOM] },
     canvas,
   );
+  return { routeNm, floorFt, ...plot };
+}
+
+/** The distance from departure that is drawn at `x`, held to the ends of the route. */
+export function distanceAt(view: SideView, canvas: Canvas, x: number): number {
+  const { routeNm, scales } = layOut(view, canvas);
+  const [left, right] = [scales.x(0), scales.x(routeNm)];
+  return routeNm * clamp((x - left) / (right - left), 0, 1);
+}
+
+/** A flight seen from the side, over the mean ground and the highest ground within 4 nm. */
+export function drawSideProfile(view: SideView, canvas: Canvas, position?: Place): Shape[] {
+  const { palette } = canvas;
+  const { points, topOfClimb, topOfDescent, terrain } = view;
+  const { routeNm, floorFt, frame, scales } = layOut(view, canvas);
   const { x, y } = scales;
   const ground = (surface: 'groundFt' | 'highestFt') =>
     scales.points([

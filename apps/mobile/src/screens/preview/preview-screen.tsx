@@ -15,6 +15,7 @@ import { useUnits } from '../../hooks/use-settings.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { SPACE } from '../../theme/theme.ts';
 import { Controls } from './controls.tsx';
+import { DraggableProfile } from './draggable-profile.tsx';
 import { landingOf, pointAt } from './flight-path.ts';
 import { FlightView } from './flight-view.tsx';
 import { usePlayback } from './use-playback.ts';
@@ -62,7 +63,9 @@ function Preview({ report: { title, labels, profile } }: { report: FlightReport 
               </Grow>
             ))}
           </Row>
-          {sideProfile}
+          <DraggableProfile profile={profile} onSeek={playback.seek}>
+            {sideProfile}
+          </DraggableProfile>
         </Stack>
       </Card>
       <Disclaimer />
