@@ -4,6 +4,7 @@ export * from './clamp.ts';
 export * from './constants.ts';
 export * from './dates.ts';
 export * from './great-circle.ts';
+export * from './median.ts';
 export * from './quantity-text.ts';
 export * from './quantity.ts';
 export * from './typed-number.ts';

@@ -1,6 +1,5 @@
-import { formatNumber } from '@turboprop/aero';
+import { formatNumber, median } from '@turboprop/aero';
 import type { AircraftConfig, FlightLog } from '@turboprop/domain';
-import { median } from 'd3-array';
 import type { Factors } from './trip.ts';
 
 /** Beyond a quarter either way it was another flight, or a slip of the finger. */
@@ -35,8 +34,8 @@ const logOf = (log: FlightLog, factor: keyof Factors): number => Math.log(factor
 function typical(logs: readonly FlightLog[], factor: keyof Factors): (log: FlightLog) => boolean {
   if (logs.length < FLIGHTS_FOR_OUTLIERS) return () => true;
   const values = logs.map((log) => logOf(log, factor));
-  const middle = median(values)!;
-  const spread = median(values.map((value) => Math.abs(value - middle)))!;
+  const middle = median(values);
+  const spread = median(values.map((value) => Math.abs(value - middle)));
   const limit = Math.max(ORDINARY, OUTLIER_SPREADS * spread);
   return (log) => Math.abs(logOf(log, factor) - middle) <= limit;
 }

@@ -53,8 +53,6 @@ export function Shapes({ shapes }: { shapes: Shape[] }) {
   );
 }
 
-export type { PlotScales };
-
 interface PlotProps {
   /** What the plot says, for a screen reader. */
   label: string;

@@ -7,7 +7,15 @@ import { statusSlice } from './status-slice.ts';
 
 const reducer = combineSlices(conditionsSlice, cycleSlice, sessionSlice, statusSlice);
 
-export const createAppStore = () => configureStore({ reducer, devTools: false });
+/** The development checks time themselves by the clock, so a busy computer would set them off. */
+const untimed = { warnAfter: Infinity };
+
+export const createAppStore = () =>
+  configureStore({
+    reducer,
+    devTools: false,
+    middleware: (defaults) => defaults({ immutableCheck: untimed, serializableCheck: untimed }),
+  });
 
 export type AppStore = ReturnType<typeof createAppStore>;
 export type AppState = ReturnType<typeof reducer>;

@@ -1,4 +1,5 @@
 import { scaleOf } from '@turboprop/aero';
+import type { PlotScales } from '@turboprop/report/drawing';
 import {
   FIELDS,
   showField,
@@ -14,7 +15,7 @@ import { IconAction } from '../../components/action.tsx';
 import { Choice } from '../../components/choice.tsx';
 import { DataTable } from '../../components/data-table.tsx';
 import { Grow, Row, Section, Stack } from '../../components/layout.tsx';
-import { Plot, type PlotScales } from '../../components/plot.tsx';
+import { Plot } from '../../components/plot.tsx';
 import { Words } from '../../components/words.tsx';
 import { useUnits } from '../../hooks/use-settings.ts';
 import { usePalette } from '../../theme/theme.ts';
