@@ -9,6 +9,7 @@ import {
   heaviest,
   LIMIT_NAMES,
   meets,
+  setBy,
   structuralLb,
   type LimitName,
   type Requirement,
@@ -80,7 +81,7 @@ export function weightLimit(sheet: Worksheet, runway: RunwayCase): Result<Weight
       const label = LIMIT_NAMES[requirement];
       if (own.success && own.data.by === 'structural') return row(label, 'Not limiting');
       const shown = limitRow(label, own, FIGURE.limitingWeight);
-      return shown.note === label ? { ...shown, note: undefined } : shown;
+      return shown.note === setBy(requirement) ? { ...shown, note: undefined } : shown;
     });
   const structural = row(
     LIMIT_NAMES.structural,

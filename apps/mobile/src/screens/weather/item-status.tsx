@@ -16,7 +16,9 @@ const ITEMS: Record<BriefingItem, { title: string; one: string; many: string }> 
 
 function detailOf(item: BriefingItem, result: ItemResult | undefined): string {
   if (!result) return 'Fetching…';
-  if (result.status === 'unavailable') return `Unavailable. ${result.reason}`;
+  if (result.status === 'unavailable') {
+    return result.reason === NO_FEED ? NO_FEED : `Unavailable. ${result.reason}`;
+  }
   const count = result.items.length;
   const found = count === 0 ? 'None found' : formatCount(count, ITEMS[item].one, ITEMS[item].many);
   return result.note ? `${found}. ${result.note}` : found;

@@ -10,13 +10,13 @@ import { usePalette, useTone } from '../../../theme/theme.ts';
 const HEIGHT = 26;
 
 function describeBar({ requiredFt, availableFt }: RunwayBar, units: UnitPrefs): string {
-  const available = `${formatCell(FIGURE.runwayAvailable(availableFt), units)} available`;
-  if (!requiredFt) return available;
+  const available = formatCell(FIGURE.runwayAvailable(availableFt), units);
+  if (!requiredFt) return `${available} available`;
   const required = formatCell(FIGURE.runwayRequired(requiredFt), units);
   // Rounded up, a distance that just fits would read as longer than the runway.
   const figureOf = (text: string) => Number(text.replace(/\D/g, ''));
   const justFits = requiredFt <= availableFt && figureOf(required) > figureOf(available);
-  return justFits ? `All of the ${available}` : `${required} of ${available}`;
+  return justFits ? `Needs all ${available}` : `${required} of ${available} available`;
 }
 
 function Bar({ bar, longestFt, bare }: { bar: RunwayBar; longestFt: number; bare?: boolean }) {
