@@ -60,6 +60,8 @@ for (const [[width, height], colorScheme] of VIEWS) {
           .locator('[tabindex="0"]')
           .evaluateAll((all) => all.forEach((box) => (box.scrollTop = 0)));
       await expect(page.getByRole('status')).toBeHidden();
+      // Scrolling to a result is animated.
+      await page.waitForTimeout(400);
       await page.screenshot({ path: `${folder}/${width}-${colorScheme}/${name}.png` });
     }
     const open = (title) => ui.tap(new RegExp(`^${title} [A-Z]`));

@@ -97,7 +97,7 @@ it('needs a connection, and fetches when it returns', async () => {
 
 it('uses sample weather only when asked, and keeps it out of a real briefing', async () => {
   await open(withoutFeeds, { inHours: 5 });
-  await screen.findByLabelText(/METAR\/TAF: No feed/);
+  await screen.findByLabelText(/METAR\/TAF: Unavailable/);
   expect(screen.queryByText('Sample weather')).toBeNull();
 
   await tap('Use sample weather');
@@ -116,7 +116,7 @@ it('uses sample weather only when asked, and keeps it out of a real briefing', a
   expect(mockPlan.departure.conditions).toMatchObject({ windKt: 4, windFromReports: undefined });
 
   await tap('Use real weather');
-  await screen.findByLabelText(/METAR\/TAF: No feed/);
+  await screen.findByLabelText(/METAR\/TAF: Unavailable/);
   expect(mockPlan.departure.conditions).toBeUndefined();
 });
 

@@ -27,7 +27,7 @@ function detailOf(item: BriefingItem, result: ItemResult | undefined): string {
 function markOf(result: ItemResult) {
   if (result.status === 'unavailable') {
     return result.reason === NO_FEED
-      ? ({ label: 'No feed', tone: 'caution' } as const)
+      ? ({ label: 'Unavailable', tone: 'caution' } as const)
       : ({ label: 'Failed', tone: 'danger' } as const);
   }
   return result.note
