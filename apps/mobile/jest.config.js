@@ -12,4 +12,9 @@ const project = (platform) => ({
   ],
 });
 
-module.exports = { projects: [project('ios'), project('android')], testTimeout: 60_000 };
+module.exports = {
+  projects: [project('ios'), project('android')],
+  testTimeout: 60_000,
+  // A worker grows with every file, and jest gives it only half a second to exit.
+  workerIdleMemoryLimit: '500MB',
+};
