@@ -14,6 +14,8 @@ const project = (platform) => ({
 
 module.exports = {
   projects: [project('ios'), project('android')],
+  // The default leaves one core free, which on two cores halves the speed.
+  maxWorkers: Math.max(2, require('node:os').availableParallelism() - 1),
   testTimeout: 60_000,
   // A worker grows with every file, and jest gives it only half a second to exit.
   workerIdleMemoryLimit: '500MB',
