@@ -1,4 +1,5 @@
 import { ok, type Failure, type FlightPlan, type Result } from '@turboprop/domain';
+import { createQueue } from '@turboprop/sync';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useAccount } from '../../hooks/use-account.tsx';
 import { useLeaveGuard } from '../../hooks/use-leave-guard.ts';
@@ -16,21 +17,22 @@ export function usePlanDraft(opened: FlightPlan) {
     plan: opened,
     stored: records.get('plan', opened.id),
     unsaved: false,
-    saving: Promise.resolve<Result<unknown>>(ok(null)),
+    inTurn: createQueue(),
   }).current;
 
-  const save = useCallback(() => {
-    draft.saving = draft.saving.then(async () => {
-      if (!draft.unsaved) return ok(null);
-      draft.unsaved = false;
-      const saved = await records.save('plan', draft.plan, { basedOn: draft.stored });
-      if (saved.success) draft.stored = saved.data;
-      else draft.unsaved = true;
-      setError(saved.success ? undefined : saved.error);
-      return saved;
-    });
-    return draft.saving;
-  }, [draft, records]);
+  const save = useCallback(
+    () =>
+      draft.inTurn<Result<unknown>>(async () => {
+        if (!draft.unsaved) return ok(null);
+        draft.unsaved = false;
+        const saved = await records.save('plan', draft.plan, { basedOn: draft.stored });
+        if (saved.success) draft.stored = saved.data;
+        else draft.unsaved = true;
+        setError(saved.success ? undefined : saved.error);
+        return saved;
+      }),
+    [draft, records],
+  );
 
   const change = useCallback(
     (patch: PlanPatch) => {
