@@ -9,6 +9,7 @@ export * from './calculation.ts';
 export * from './common.ts';
 export * from './figure.ts';
 export * from './flight-log.ts';
+export * from './fuel-policy.ts';
 export * from './notices.ts';
 export * from './parse.ts';
 export * from './perf-table.ts';

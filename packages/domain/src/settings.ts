@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { idSchema, instantSchema } from './common.ts';
+import { fuelPolicySchema } from './fuel-policy.ts';
 
 /** How figures are shown and typed. They are always stored in lb, °C, inHg and ft. */
 export const unitPrefsSchema = z.object({
@@ -24,6 +25,8 @@ export const settingsSchema = z.object({
   theme: z.enum(['light', 'dark', 'system']),
   activeConfigId: idSchema.optional(),
   disclaimerAcceptedAt: instantSchema.optional(),
+  /** Each new plan takes a copy. Absent, it is the default policy. */
+  fuelPolicy: fuelPolicySchema.optional(),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 
