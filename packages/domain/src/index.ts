@@ -7,6 +7,7 @@ export * from './api.ts';
 export * from './briefing-request.ts';
 export * from './calculation.ts';
 export * from './common.ts';
+export * from './cruise-options.ts';
 export * from './figure.ts';
 export * from './flight-log.ts';
 export * from './fuel-policy.ts';

@@ -1,8 +1,9 @@
 import { z } from 'zod';
 import { aircraftConfigSchema, loadSchema } from './aircraft.ts';
 import { airportSchema, runwaySchema, waypointSchema } from './airport.ts';
-import { flapsSchema, idSchema, instantSchema, planningModeSchema } from './common.ts';
-import { briefingSchema, windLevelSchema } from './weather.ts';
+import { flapsSchema, idSchema, instantSchema } from './common.ts';
+import { cruiseChoiceSchema, cruiseOptionsSchema } from './cruise-options.ts';
+import { briefingSchema } from './weather.ts';
 
 export const MAX_WAYPOINTS = 200;
 
@@ -28,45 +29,6 @@ export const planEndSchema = z.object({
   conditions: fieldConditionsSchema.optional(),
 });
 export type PlanEnd = z.infer<typeof planEndSchema>;
-
-export const MAX_TYPED_WINDS = 60;
-export const MAX_TERRAIN_FT = 30_000;
-
-const typedWindsSchema = z
-  .array(windLevelSchema)
-  .max(MAX_TYPED_WINDS)
-  .refine((levels) => new Set(levels.map((level) => level.altitudeFt)).size === levels.length, {
-    message: 'Two winds have the same altitude',
-  });
-
-/** What the pilot sets in the cruise altitude tool. */
-export const cruiseOptionsSchema = z.object({
-  mode: planningModeSchema,
-  antiIce: z.boolean(),
-  extraFuelLb: z.number().min(0),
-  /** Raises the highest route elevation. */
-  terrainFt: z.number().max(MAX_TERRAIN_FT).optional(),
-  swapDirections: z.boolean(),
-  /** Typed winds for the whole route. They replace the forecast. */
-  winds: typedWindsSchema.optional(),
-});
-export type CruiseOptions = z.infer<typeof cruiseOptionsSchema>;
-
-export const DEFAULT_CRUISE_OPTIONS: CruiseOptions = {
-  mode: 'normal',
-  antiIce: false,
-  extraFuelLb: 0,
-  swapDirections: false,
-};
-
-const levelFt = z.number().positive().multipleOf(1000);
-
-/** The chosen level, and any step climbs after it, each begun `atNm` from departure. */
-export const cruiseChoiceSchema = z.object({
-  altitudeFt: levelFt,
-  steps: z.array(z.object({ atNm: z.number().positive(), altitudeFt: levelFt })),
-});
-export type CruiseChoice = z.infer<typeof cruiseChoiceSchema>;
 
 /** A plan holds its own copies of the aircraft and the load. A draft lacks the later parts. */
 export const flightPlanSchema = z.object({
