@@ -18,6 +18,7 @@ export * from './plan.ts';
 export * from './records.ts';
 export * from './report.ts';
 export * from './result.ts';
+export * from './runway-condition.ts';
 export * from './settings.ts';
 export * from './table-set.ts';
 export * from './weather.ts';
