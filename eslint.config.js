@@ -5,7 +5,9 @@ import globals from 'globals';
 import tseslint from 'typescript-eslint';
 
 /** Imports run one way: a package may import only those listed before it. */
-const PURE = 'domain aero tables navdata weather calculators planner report sync'.split(' ');
+const PURE = 'domain aero tables navdata weather calculators planner flight-plan report sync'.split(
+  ' ',
+);
 const LAYERS = [...PURE, 'db', 'bundled-data'];
 const APPS = ['api', 'cli', 'mobile'];
 const TOOLS = ['flight-model', 'benchmarks'];

@@ -1,16 +1,18 @@
-export { buildAirField, meanWinds, type AirField } from './air-field.ts';
+export { buildAirField, meanWinds, type AirField, type Winds } from './air-field.ts';
 export { describeExclusion, EXCLUSION_REASONS, exclusionDetail } from './exclusion.ts';
-export { describeChoice, type Flight } from './flight.ts';
+export { describeChoice, type Flight, type Phase } from './flight.ts';
 export { describeReserve } from './fuel-budget.ts';
 export * from './learning.ts';
 export { describeAssignable, isAssignable, LEVEL_TAGS, takesOddLevels } from './level-tags.ts';
-export * from './plan-trip.ts';
+export type { NavLogLeg } from './nav-log.ts';
+export type { ProfilePoint } from './profile-point.ts';
 export * from './profile.ts';
 export { rankAltitudes, type ExcludedLevel, type Ranking } from './ranking.ts';
 export * from './route.ts';
 export { surveyRoute, terrainProfile, type Survey, type TerrainPoint } from './survey.ts';
 export { tripSources } from './trip-flags.ts';
 export type { Trip } from './trip.ts';
+export { atAltitude, LEVEL_STEP_FT } from './wind-column.ts';
 export * from './rank-request.ts';
 export * from './advice/advice.ts';
 export * from './advice/comparison.ts';
@@ -27,4 +29,3 @@ export {
   findHeldLow,
   spareHeadwindKt,
 } from './advice/margins.ts';
-export { buildReport } from './report/build-report.ts';

@@ -1,2 +1,3 @@
+export { buildReport } from './contents/build-report.ts';
 export { renderNotFound, renderReport } from './html/page.ts';
 export * from './wording.ts';

@@ -1,10 +1,9 @@
 export * from './describe-wind.ts';
 export { roughTimeAt, runwayTime, type PlanSide } from './flight-time.ts';
-export { PLAUSIBLE } from './groups.ts';
+export { knownWind, PLAUSIBLE } from './groups.ts';
 export * from './metar.ts';
 export { reviewNotams } from './notam-review.ts';
 export { readNotam } from './notam.ts';
-export * from './runway-weather.ts';
 export * from './staleness.ts';
-export { readTaf } from './taf.ts';
+export { readTaf, tafWindsAt, type Taf } from './taf.ts';
 export { clockZ } from './time.ts';

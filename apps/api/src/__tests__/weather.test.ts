@@ -5,7 +5,7 @@ import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
 import { bundledCycle } from '@turboprop/bundled-data';
 import { BRIEFING_ITEMS, briefingSchema } from '@turboprop/domain';
-import { runwayWeather } from '@turboprop/weather';
+import { runwayWeather } from '@turboprop/flight-plan';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { readConfig } from '../config.ts';
 import { startTestApi } from '../testing.ts';

@@ -4,7 +4,7 @@ import { DISCLAIMER } from '@turboprop/domain';
 import { setStringAsync } from 'expo-clipboard';
 import { printToFileAsync } from 'expo-print';
 import { shareAsync } from 'expo-sharing';
-import { plannedTrip, unavailable } from '../../../../packages/planner/src/__tests__/plans.ts';
+import { plannedTrip, unavailable } from '../../../../packages/flight-plan/src/__tests__/plans.ts';
 import sample from '../../../../test-data/report-v1.json';
 import { showToast } from '../components/toast.tsx';
 import { launch, renderApp, storedRecords, tap } from './support/render-app.tsx';

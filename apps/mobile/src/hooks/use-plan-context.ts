@@ -1,5 +1,5 @@
 import { ok, type AircraftConfig, type Result } from '@turboprop/domain';
-import type { PlanContext } from '@turboprop/planner';
+import type { PlanContext } from '@turboprop/flight-plan';
 import { useCallback, useMemo } from 'react';
 import { useCycle } from '../services/cycle.ts';
 import { useAsync, type AsyncState } from './use-async.ts';

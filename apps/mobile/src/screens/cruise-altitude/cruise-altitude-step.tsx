@@ -1,14 +1,11 @@
 import type { RoutedPlan } from '@turboprop/domain';
+import { planTrip, planWinds, surveyPlan, type PlanContext } from '@turboprop/flight-plan';
 import {
   buildAirField,
-  planTrip,
-  planWinds,
   rankAltitudes,
-  surveyPlan,
   terrainProfile,
   tripSources,
   type Flight,
-  type PlanContext,
   type Survey,
 } from '@turboprop/planner';
 import { sourceLabel } from '@turboprop/tables';

@@ -1,7 +1,7 @@
 import { hasPilot } from '@turboprop/calculators';
 import { isRouted, type FlightPlan } from '@turboprop/domain';
+import { runwayWeather } from '@turboprop/flight-plan';
 import { buildRoute } from '@turboprop/planner';
-import { runwayWeather } from '@turboprop/weather';
 import { routePoints } from './plan-edits.ts';
 
 interface Step {

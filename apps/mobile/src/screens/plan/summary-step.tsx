@@ -1,6 +1,6 @@
 import type { RoutedPlan } from '@turboprop/domain';
-import { buildReport, type PlanContext } from '@turboprop/planner';
-import { runwayWeather } from '@turboprop/weather';
+import { runwayWeather, type PlanContext } from '@turboprop/flight-plan';
+import { buildReport } from '@turboprop/report';
 import { randomUUID } from 'expo-crypto';
 import { useMemo } from 'react';
 import { Action } from '../../components/action.tsx';

@@ -4,8 +4,9 @@ import {
   type FlightPlan,
   type RoutedPlan,
 } from '@turboprop/domain';
+import { runwayWeather } from '@turboprop/flight-plan';
 import { magneticVariationDeg } from '@turboprop/navdata';
-import { clockZ, runwayTime, runwayWeather, type PlanSide } from '@turboprop/weather';
+import { clockZ, runwayTime, type PlanSide } from '@turboprop/weather';
 import { useFormik } from 'formik';
 import { useState } from 'react';
 import { Action } from '../../components/action.tsx';

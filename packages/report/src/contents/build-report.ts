@@ -15,9 +15,9 @@ import {
   type Result,
   type RoutedPlan,
 } from '@turboprop/domain';
+import { flyPlan, type PlanContext } from '@turboprop/flight-plan';
+import { describeChoice } from '@turboprop/planner';
 import { briefingTime } from '@turboprop/weather';
-import { describeChoice } from '../flight.ts';
-import { flyPlan, type PlanContext } from '../plan-trip.ts';
 import { balanceSection } from './balance-section.ts';
 import {
   frequencySection,

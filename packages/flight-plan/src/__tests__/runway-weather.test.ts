@@ -1,6 +1,7 @@
+import { runwayTime } from '@turboprop/weather';
 import { describe, expect, it } from 'vitest';
-import { runwayTime, runwayWeather } from '../index.ts';
-import { fetched, planWith } from './plan.ts';
+import { fetched, planWith } from '../../../weather/src/__tests__/plan.ts';
+import { runwayWeather } from '../index.ts';
 
 const metar = (hhmm, body = '34008KT 10SM 08/02 A3020') => ({
   station: 'KASE',

@@ -14,8 +14,9 @@ import {
   type ReportPart,
   type ReportSection,
 } from '@turboprop/domain';
+import type { RunwayWeather } from '@turboprop/flight-plan';
 import { magneticVariationDeg } from '@turboprop/navdata';
-import { describeWind, type PlanSide, type RunwayWeather } from '@turboprop/weather';
+import { describeWind, type PlanSide } from '@turboprop/weather';
 import {
   briefingLabels,
   landingWeightLabels,

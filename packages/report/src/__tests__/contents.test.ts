@@ -6,10 +6,11 @@ import {
   SAMPLE_WEATHER,
   ZERO_WIND,
 } from '@turboprop/domain';
+import { flyPlan } from '@turboprop/flight-plan';
 import { describe, expect, it } from 'vitest';
-import { buildReport, flyPlan } from '../index.ts';
-import { plannedTrip, unavailable } from './plans.ts';
-import { withTable } from './trips.ts';
+import { plannedTrip, unavailable } from '../../../flight-plan/src/__tests__/plans.ts';
+import { withTable } from '../../../planner/src/__tests__/trips.ts';
+import { buildReport } from '../index.ts';
 
 const { plan, context, fetched } = await plannedTrip();
 const META = { id: plan.id, generatedAt: plan.etd };

@@ -1,8 +1,8 @@
 import { loadingOf, totalLb } from '@turboprop/calculators';
 import { SAMPLE_WEATHER, type Flag, type RoutedPlan, type UnitPrefs } from '@turboprop/domain';
+import { runwayWeather, type PlannedFlight, type RunwayWeather } from '@turboprop/flight-plan';
 import type { Performance } from '@turboprop/tables';
-import { runwayWeather, type PlanSide, type RunwayWeather } from '@turboprop/weather';
-import type { PlannedFlight } from '../plan-trip.ts';
+import type { PlanSide } from '@turboprop/weather';
 
 /** What every section of a report is worked out from. */
 export interface FlightFacts {

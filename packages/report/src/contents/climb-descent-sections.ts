@@ -1,8 +1,8 @@
 import { formatLevel } from '@turboprop/aero';
 import { FIGURE, row } from '@turboprop/calculators';
 import type { ReportPart, ReportSection, Row } from '@turboprop/domain';
+import type { Phase } from '@turboprop/planner';
 import { sourceLabel } from '@turboprop/tables';
-import type { Phase } from '../flight.ts';
 import { briefingLabels, type FlightFacts } from './flight-facts.ts';
 import { calculatorPart, gistOf, section } from './parts.ts';
 import { lackOfConditions } from './runway-sections.ts';

@@ -16,12 +16,14 @@ import {
   type ReportPart,
   type ReportSection,
 } from '@turboprop/domain';
+import {
+  describeChoice,
+  describeReserve,
+  LEVEL_STEP_FT,
+  LEVEL_TAGS,
+  type ProfilePoint,
+} from '@turboprop/planner';
 import type { PlanSide } from '@turboprop/weather';
-import { describeChoice } from '../flight.ts';
-import { describeReserve } from '../fuel-budget.ts';
-import { LEVEL_TAGS } from '../level-tags.ts';
-import type { ProfilePoint } from '../profile-point.ts';
-import { LEVEL_STEP_FT } from '../wind-column.ts';
 import { flightSources, phaseRows } from './climb-descent-sections.ts';
 import { isAboutAir, landingWeightLabels, type FlightFacts } from './flight-facts.ts';
 import { calculatorPart, section } from './parts.ts';

@@ -9,8 +9,8 @@ import {
   type ReportPart,
   type ReportSection,
 } from '@turboprop/domain';
+import type { NavLogLeg } from '@turboprop/planner';
 import { reviewNotams } from '@turboprop/weather';
-import type { NavLogLeg } from '../nav-log.ts';
 import { flightSources } from './climb-descent-sections.ts';
 import { briefingLabels, isAboutAir, type FlightFacts } from './flight-facts.ts';
 import { NONE_FOUND, noneFoundPart, section, UNAVAILABLE, unavailablePart } from './parts.ts';

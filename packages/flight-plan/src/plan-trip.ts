@@ -13,14 +13,22 @@ import {
   type UnitPrefs,
 } from '@turboprop/domain';
 import type { Terrain } from '@turboprop/navdata';
+import {
+  atAltitude,
+  buildAirField,
+  flyProfile,
+  learnFactors,
+  surveyRoute,
+  terrainProfile,
+  type AirField,
+  type FlightProfile,
+  type Route,
+  type Survey,
+  type TerrainPoint,
+  type Trip,
+  type Winds,
+} from '@turboprop/planner';
 import type { Performance } from '@turboprop/tables';
-import { buildAirField, type AirField, type Winds } from './air-field.ts';
-import { learnFactors } from './learning.ts';
-import { flyProfile, type FlightProfile } from './profile.ts';
-import type { Route } from './route.ts';
-import { surveyRoute, terrainProfile, type Survey, type TerrainPoint } from './survey.ts';
-import type { Trip } from './trip.ts';
-import { atAltitude } from './wind-column.ts';
 
 export interface PlanContext {
   performance: Performance;

@@ -13,11 +13,18 @@ import {
   type RoutedPlan,
   type WeatherItem,
 } from '@turboprop/domain';
-import { runwayTime, type PlanSide } from './flight-time.ts';
-import { knownWind } from './groups.ts';
-import { metarConditions, readMetar, type Metar } from './metar.ts';
-import { readTaf, tafWindsAt, type Taf } from './taf.ts';
-import { clockZ } from './time.ts';
+import {
+  clockZ,
+  knownWind,
+  metarConditions,
+  readMetar,
+  readTaf,
+  runwayTime,
+  tafWindsAt,
+  type Metar,
+  type PlanSide,
+  type Taf,
+} from '@turboprop/weather';
 
 const METAR_WIND_MAX_AGE_MS = 90 * MINUTE_MS;
 const METAR_WIND_AHEAD_MS = HOUR_MS;

@@ -1,0 +1,2 @@
+export * from './plan-trip.ts';
+export * from './runway-weather.ts';
