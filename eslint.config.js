@@ -3,6 +3,7 @@ import reactHooks from 'eslint-plugin-react-hooks';
 import { defineConfig, globalIgnores } from 'eslint/config';
 import globals from 'globals';
 import tseslint from 'typescript-eslint';
+import { oneWayFolders } from './apps/mobile/folder-order.mjs';
 
 /** Imports run one way: a package may import only those listed before it. */
 const PURE = 'domain aero tables navdata weather calculators planner flight-plan report sync'.split(
@@ -85,6 +86,12 @@ export default defineConfig(
     plugins: { 'react-hooks': reactHooks },
     languageOptions: { globals: globals.jest },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
+  },
+  {
+    files: ['apps/mobile/src/*/**'],
+    ignores: TESTS,
+    plugins: { app: { rules: { 'one-way-folders': oneWayFolders } } },
+    rules: { 'app/one-way-folders': 'error' },
   },
   {
     // Jest's mock factories and the Expo tool configs are CommonJS.

@@ -10,7 +10,7 @@ import { Screen } from './components/screen.tsx';
 import { ToastHost } from './components/toast.tsx';
 import { AccountProvider, useOptionalAccount } from './hooks/use-account.tsx';
 import { useAsync } from './hooks/use-async.ts';
-import { Navigator } from './navigation/navigator.tsx';
+import { Navigator } from './shell/navigator.tsx';
 import { DisclaimerScreen } from './screens/onboarding/disclaimer-screen.tsx';
 import { SignInLinkScreen } from './screens/onboarding/sign-in-link-screen.tsx';
 import { watchConnection } from './services/connection';

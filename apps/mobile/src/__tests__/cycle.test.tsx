@@ -7,7 +7,7 @@ import { cycleInfoFor } from '@turboprop/navdata';
 import { Provider } from 'react-redux';
 import { cycleFiles } from '../services/cycle-files.ts';
 import { recallDownloadedCycle, storeCycle } from '../services/cycle-storage.ts';
-import { useCycle } from '../services/cycle.ts';
+import { useCycle } from '../hooks/use-cycle.ts';
 import { cycleRecalled } from '../store/cycle-slice.ts';
 import { createAppStore } from '../store/store.ts';
 import { launch, renderApp, tap } from './support/render-app.tsx';

@@ -1,5 +1,5 @@
 import { createContext, useContext, useEffect, useMemo, type ReactNode } from 'react';
-import { openAccount, type Account } from '../services/account.ts';
+import { openAccount, type Account } from '../store/account.ts';
 import { watchSession } from '../services/device.ts';
 import { adoptSession } from '../store/session-actions.ts';
 import { useAppSelector, useAppStore } from '../store/store.ts';

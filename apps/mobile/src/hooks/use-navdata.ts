@@ -1,7 +1,7 @@
 import { ok } from '@turboprop/domain';
 import type { Navdata } from '@turboprop/navdata';
 import { useCallback } from 'react';
-import { useCycle } from '../services/cycle.ts';
+import { useCycle } from './use-cycle.ts';
 import { useAsync, type AsyncState } from './use-async.ts';
 
 export function useNavdata(): AsyncState<Navdata> {

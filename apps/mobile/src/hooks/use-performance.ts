@@ -1,7 +1,7 @@
 import { fail, ok, type AircraftConfig } from '@turboprop/domain';
 import { createPerformance, type Performance } from '@turboprop/tables';
 import { useCallback } from 'react';
-import { useCycle } from '../services/cycle.ts';
+import { useCycle } from './use-cycle.ts';
 import { useAsync, type AsyncState } from './use-async.ts';
 import { useRecord } from './use-records.ts';
 

@@ -1,7 +1,7 @@
 import { ok, type AircraftConfig, type Result } from '@turboprop/domain';
 import type { PlanContext } from '@turboprop/flight-plan';
 import { useCallback, useMemo } from 'react';
-import { useCycle } from '../services/cycle.ts';
+import { useCycle } from './use-cycle.ts';
 import { useAsync, type AsyncState } from './use-async.ts';
 import { usePerformance } from './use-performance.ts';
 import { useRecords } from './use-records.ts';

@@ -23,12 +23,13 @@ import { Section, Stack } from '../../components/layout.tsx';
 import { ListRow } from '../../components/list-row.tsx';
 import { Words } from '../../components/words.tsx';
 import { SPACE } from '../../theme/theme.ts';
-import type { StepProps } from '../plan/plan-edits.ts';
 import { fuelLeft, fuelUsed } from './figures.ts';
 import { FigureSheet } from './figure-sheet.tsx';
 import { WindsSheet } from './winds-sheet.tsx';
 
-interface AssumptionsProps extends StepProps<RoutedPlan> {
+interface AssumptionsProps {
+  plan: RoutedPlan;
+  onChange: (patch: Partial<RoutedPlan>) => void;
   trip: Trip;
   ranking: Ranking | undefined;
   /** The briefing's winds, even while typed ones replace them. */

@@ -15,12 +15,16 @@ import { Disclaimer } from '../../components/disclaimer.tsx';
 import { Stack } from '../../components/layout.tsx';
 import { Awaiting } from '../../components/states.tsx';
 import { usePlanContext } from '../../hooks/use-plan-context.ts';
-import type { StepProps } from '../plan/plan-edits.ts';
 import { Assumptions } from './assumptions.tsx';
 import { PowerCard } from './power-card.tsx';
 import { RankingView } from './ranking-view.tsx';
 
-interface ToolProps extends StepProps<RoutedPlan> {
+interface StepProps {
+  plan: RoutedPlan;
+  onChange: (patch: Partial<RoutedPlan>) => void;
+}
+
+interface ToolProps extends StepProps {
   context: Required<PlanContext>;
 }
 
@@ -108,7 +112,7 @@ function SurveyedTool(props: ToolProps) {
 }
 
 /** The cruise altitude tool. It edits `plan.cruise`, and sets `plan.choice` and the trip fuel. */
-export function CruiseAltitudeStep(props: StepProps<RoutedPlan>) {
+export function CruiseAltitudeStep(props: StepProps) {
   return (
     <Awaiting state={usePlanContext(props.plan.aircraft)} label="Ranking levels">
       {(context) => <SurveyedTool {...props} context={context} />}

@@ -9,7 +9,7 @@ import { QuantityField } from '../../components/quantity-field.tsx';
 import { showToast } from '../../components/toast.tsx';
 import { Words } from '../../components/words.tsx';
 import { useAccount } from '../../hooks/use-account.tsx';
-import { useLeaveGuard } from '../../hooks/use-leave-guard.ts';
+import { useLeaveGuard } from '../../components/use-leave-guard.ts';
 import { useUnits } from '../../hooks/use-settings.ts';
 import { useTask } from '../../hooks/use-task.ts';
 

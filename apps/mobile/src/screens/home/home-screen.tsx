@@ -8,7 +8,7 @@ import { useEntitlement } from '../../hooks/use-entitlement.ts';
 import { useRecord, useRecordCount } from '../../hooks/use-records.ts';
 import { useSettings } from '../../hooks/use-settings.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
-import { useCycle } from '../../services/cycle.ts';
+import { useCycle } from '../../hooks/use-cycle.ts';
 import { LostCycleBanner } from '../settings/lost-cycle-banner.tsx';
 import { describeEntitlement } from '../subscription/describe-entitlement.ts';
 import { HomeNotices } from './home-notices.tsx';

@@ -2,7 +2,7 @@ import { ok, type Failure, type FlightPlan, type Result } from '@turboprop/domai
 import { createQueue } from '@turboprop/sync';
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { useAccount } from '../../hooks/use-account.tsx';
-import { useLeaveGuard } from '../../hooks/use-leave-guard.ts';
+import { useLeaveGuard } from '../../components/use-leave-guard.ts';
 import { editPlan, type PlanPatch } from './plan-edits.ts';
 
 const SAVE_AFTER_MS = 300;

@@ -7,7 +7,7 @@ import { Awaiting, Loading } from '../../components/states.tsx';
 import { Words } from '../../components/words.tsx';
 import { useOnline } from '../../hooks/use-account.tsx';
 import { useAsync } from '../../hooks/use-async.ts';
-import { useCycle } from '../../services/cycle.ts';
+import { useCycle } from '../../hooks/use-cycle.ts';
 import { SPACE } from '../../theme/theme.ts';
 import type { FlightViewProps } from './flight-path.ts';
 import { loadMapView } from './mapbox/load-map-view';

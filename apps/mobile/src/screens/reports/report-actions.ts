@@ -1,5 +1,5 @@
 import { ok, shareLinkSchema, type FlightReport, type Result } from '@turboprop/domain';
-import type { Account } from '../../services/account.ts';
+import type { Account } from '../../store/account.ts';
 
 export const LINK_STAYS_LIVE = 'The link stays live until this device reconnects.';
 

@@ -1,3 +1,4 @@
+import { updateCycle } from '../../store/cycle-actions.ts';
 import { formatDate } from '@turboprop/aero';
 import { StyleSheet, View } from 'react-native';
 import { Action } from '../../components/action.tsx';
@@ -6,7 +7,7 @@ import { Fact } from '../../components/figures.tsx';
 import { Section, Stack } from '../../components/layout.tsx';
 import { Words } from '../../components/words.tsx';
 import { useAccount } from '../../hooks/use-account.tsx';
-import { updateCycle, useCycle } from '../../services/cycle.ts';
+import { useCycle } from '../../hooks/use-cycle.ts';
 import { useAppDispatch, useAppSelector } from '../../store/store.ts';
 import { usePalette } from '../../theme/theme.ts';
 import { LostCycleBanner } from './lost-cycle-banner.tsx';

@@ -9,7 +9,7 @@ import { Screen } from '../../components/screen.tsx';
 import { TextField } from '../../components/text-field.tsx';
 import { showToast } from '../../components/toast.tsx';
 import { Words } from '../../components/words.tsx';
-import { useLeaveGuard } from '../../hooks/use-leave-guard.ts';
+import { useLeaveGuard } from '../../components/use-leave-guard.ts';
 import { useTask } from '../../hooks/use-task.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { pickFile } from '../../services/files.ts';

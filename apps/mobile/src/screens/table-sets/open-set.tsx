@@ -5,7 +5,7 @@ import { Screen } from '../../components/screen.tsx';
 import { Loading } from '../../components/states.tsx';
 import { useAsync } from '../../hooks/use-async.ts';
 import { useRecord } from '../../hooks/use-records.ts';
-import { useCycle } from '../../services/cycle.ts';
+import { useCycle } from '../../hooks/use-cycle.ts';
 
 export interface OpenedSet {
   set: TableSet;

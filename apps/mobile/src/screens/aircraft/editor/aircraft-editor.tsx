@@ -14,7 +14,7 @@ import { Screen } from '../../../components/screen.tsx';
 import { showToast } from '../../../components/toast.tsx';
 import { VariantChoice } from '../../../components/variant-choice.tsx';
 import { Words } from '../../../components/words.tsx';
-import { useLeaveGuard } from '../../../hooks/use-leave-guard.ts';
+import { useLeaveGuard } from '../../../components/use-leave-guard.ts';
 import { useUnits } from '../../../hooks/use-settings.ts';
 import { useTask } from '../../../hooks/use-task.ts';
 import type { ScreenProps } from '../../../navigation/routes.ts';

@@ -10,7 +10,7 @@ import { Grow, Row } from '../../../components/layout.tsx';
 import { Screen } from '../../../components/screen.tsx';
 import { Words } from '../../../components/words.tsx';
 import { useAccount } from '../../../hooks/use-account.tsx';
-import { useLeaveGuard } from '../../../hooks/use-leave-guard.ts';
+import { useLeaveGuard } from '../../../components/use-leave-guard.ts';
 import { useUnits } from '../../../hooks/use-settings.ts';
 import { SPACE, usePalette } from '../../../theme/theme.ts';
 import { useFleet } from '../use-fleet.ts';

@@ -3,12 +3,15 @@ import { DEFAULT_SETTINGS, fail, SETTINGS_ID, type Result, type User } from '@tu
 import { createTransport, openRecordStore, type RecordStore } from '@turboprop/sync';
 import { randomUUID } from 'expo-crypto';
 import { AppState } from 'react-native';
-import { tokenRejected } from '../store/session-slice.ts';
-import { entitlementRead, syncChanged } from '../store/status-slice.ts';
-import type { AppStore } from '../store/store.ts';
-import { CONNECTION_NEEDED, createApi, type Api } from './api-client.ts';
-import { createLocalEntitlementService, type LocalEntitlementService } from './entitlement.ts';
-import { recordStorage } from './record-storage';
+import { tokenRejected } from './session-slice.ts';
+import { entitlementRead, syncChanged } from './status-slice.ts';
+import type { AppStore } from './store.ts';
+import { CONNECTION_NEEDED, createApi, type Api } from '../services/api-client.ts';
+import {
+  createLocalEntitlementService,
+  type LocalEntitlementService,
+} from '../services/entitlement.ts';
+import { recordStorage } from '../services/record-storage';
 
 /** Everything that belongs to the signed-in pilot. */
 export interface Account {

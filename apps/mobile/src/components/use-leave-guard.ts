@@ -1,7 +1,7 @@
 import { useNavigation, usePreventRemove } from '@react-navigation/native';
 import { useEffect, useRef } from 'react';
 import { Platform } from 'react-native';
-import { useConfirm } from '../components/confirm.tsx';
+import { useConfirm } from './confirm.tsx';
 
 /** Asks before the screen closes on unsaved edits. Call the returned function to let it close after a save. */
 export function useLeaveGuard(unsaved: boolean): () => void {

@@ -6,8 +6,8 @@ import { ErrorBoundary } from '../components/error-boundary.tsx';
 import { SubscriptionGate } from '../screens/subscription/subscription-gate.tsx';
 import { noteScreen } from '../services/crash-reports/crash-reports.ts';
 import { usePalette } from '../theme/theme.ts';
-import { Header } from './header.tsx';
-import type { RouteParams } from './routes.ts';
+import { Header } from '../navigation/header.tsx';
+import type { RouteParams } from '../navigation/routes.ts';
 import { SCREENS } from './screens.ts';
 
 const Stack = createNativeStackNavigator<RouteParams>();

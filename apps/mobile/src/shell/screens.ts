@@ -10,7 +10,7 @@ import { SettingsScreen } from '../screens/settings/settings-screen.tsx';
 import { SubscriptionScreen } from '../screens/subscription/paywall.tsx';
 import { syncScreens } from '../screens/sync/routes.ts';
 import { tableSetsScreens } from '../screens/table-sets/routes.ts';
-import { defineScreen, type ScreenSpec } from './routes.ts';
+import { defineScreen, type ScreenSpec } from '../navigation/routes.ts';
 
 /** The first that a visitor may open is where the app starts. */
 export const SCREENS: ScreenSpec[] = [
