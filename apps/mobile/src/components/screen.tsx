@@ -1,8 +1,8 @@
 import { HeaderHeightContext } from '@react-navigation/elements';
-import { useContext, type ReactNode, type Ref } from 'react';
+import { createContext, useContext, useState, type ReactNode, type Ref } from 'react';
 import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { CONTENT_WIDTH, SPACE, usePalette } from '../theme/theme.ts';
+import { CONTENT_WIDTH, PANES_WIDTH, SPACE, usePalette } from '../theme/theme.ts';
 
 interface ScreenProps {
   children: ReactNode;
@@ -13,10 +13,15 @@ interface ScreenProps {
   scrollRef?: Ref<ScrollView>;
 }
 
+/** How `Panes` says that it fills the screen and does its own scrolling. */
+export const ScreenFilled = createContext<(filled: boolean) => void>(() => {});
+
 export function Screen({ children, footer, scroll = true, scrollRef }: ScreenProps) {
   const { ground, raised } = usePalette();
   const insets = useSafeAreaInsets();
   const headerHeight = useContext(HeaderHeightContext) ?? 0;
+  const [filled, setFilled] = useState(false);
+  const content = <ScreenFilled value={setFilled}>{children}</ScreenFilled>;
   const safeArea = {
     paddingTop: headerHeight > 0 ? 0 : insets.top,
     paddingBottom: insets.bottom,
@@ -33,14 +38,15 @@ export function Screen({ children, footer, scroll = true, scrollRef }: ScreenPro
         {scroll ? (
           <ScrollView
             ref={scrollRef}
-            contentContainerStyle={styles.content}
+            contentContainerStyle={filled ? styles.filled : styles.content}
+            alwaysBounceVertical={!filled}
             keyboardShouldPersistTaps="handled"
             tabIndex={0}
           >
-            {children}
+            {content}
           </ScrollView>
         ) : (
-          <View style={styles.fill}>{children}</View>
+          <View style={filled ? styles.filled : styles.fill}>{content}</View>
         )}
         {footer && (
           <View style={[styles.footer, { borderTopColor: raised }]}>
@@ -57,6 +63,14 @@ const column = { width: '100%', maxWidth: CONTENT_WIDTH, alignSelf: 'center' } a
 const styles = StyleSheet.create({
   fill: { flex: 1 },
   content: { ...column, flexGrow: 1, padding: SPACE.lg, gap: SPACE.lg },
+  filled: {
+    ...column,
+    maxWidth: PANES_WIDTH,
+    flex: 1,
+    padding: SPACE.lg,
+    paddingBottom: 0,
+    gap: SPACE.lg,
+  },
   footer: { borderTopWidth: 1 },
   footerContent: {
     ...column,

@@ -1,4 +1,5 @@
 import { DARK, LIGHT, type Palette } from '@turboprop/report/drawing';
+import { useWindowDimensions } from 'react-native';
 import { MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-native-paper';
 
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
@@ -7,6 +8,14 @@ export const TOUCH_TARGET = 44;
 /** Of buttons, choices and fields, so that they line up side by side. */
 export const CONTROL_HEIGHT = 48;
 export const CONTENT_WIDTH = 720;
+/** Of two panes together. */
+export const PANES_WIDTH = 1400;
+
+/** Whether two panes fit: on a tablet either way up, and not on a phone on its side. */
+export function useWide(): boolean {
+  const { width, height } = useWindowDimensions();
+  return width >= CONTENT_WIDTH && height >= 500;
+}
 
 interface AppTheme extends MD3Theme {
   palette: Palette;

@@ -1,0 +1,98 @@
+import { formatQuantity, quantityText, readQuantity, scaleOf } from '@turboprop/aero';
+import type { Quantity, UnitPrefs } from '@turboprop/domain';
+import { getIn, useFormik, type FormikValues } from 'formik';
+import { z } from 'zod';
+
+/** Figures are in stored units. */
+export interface FigureRule {
+  min?: number;
+  max?: number;
+  /** The figure that the field was filled from. It comes back unrounded while its text is unchanged. */
+  kept?: number;
+}
+
+/** Text in the pilot's units, read as a figure in stored units. */
+export function typedFigure(quantity: Quantity, units: UnitPrefs, rule: FigureRule = {}) {
+  const { min = -Infinity, max = Infinity, kept } = rule;
+  const limit = (edge: number, round: 'up' | 'down') =>
+    formatQuantity(edge, quantity, units, { round });
+  return z
+    .string()
+    .transform((text, context) => {
+      if (kept !== undefined && text === quantityText(kept, quantity, units)) return kept;
+      const read = readQuantity(text, quantity, units);
+      if (read.success) return read.data;
+      context.addIssue(read.error.message);
+      return z.NEVER;
+    })
+    .refine((figure) => figure >= min, { error: () => `Must be at least ${limit(min, 'up')}` })
+    .refine((figure) => figure <= max, { error: () => `Must be at most ${limit(max, 'down')}` })
+    .meta({ unit: scaleOf(quantity, units).unit, signed: Number.isFinite(min) && min < 0 });
+}
+
+/** As `typedFigure`, where a blank field is an answer. */
+export function optionalFigure(...args: Parameters<typeof typedFigure>) {
+  const figure = typedFigure(...args);
+  return z
+    .string()
+    .transform((text): string | undefined => (text.trim() === '' ? undefined : text))
+    .pipe(figure.optional())
+    .meta(figure.meta()!);
+}
+
+/** The first message for each field, by its Formik path, such as `seats.0.arm`. */
+function messagesOf({ error }: z.ZodSafeParseResult<unknown>): Record<string, string> {
+  const issues = [...(error?.issues ?? [])].reverse();
+  return Object.fromEntries(issues.map(({ path, message }) => [path.join('.'), message]));
+}
+
+interface FormOptions<Values, Output> {
+  initial: Values;
+  schema: z.ZodType<Output>;
+  onSubmit?: (output: Output) => unknown;
+  /** For a form with no button: errors show as they are typed. */
+  live?: boolean;
+}
+
+export type Form<Values extends FormikValues, Output> = ReturnType<typeof useForm<Values, Output>>;
+
+/** A Formik form whose rules are a zod schema. Errors show once the pilot has tried to submit. */
+export function useForm<Values extends FormikValues, Output>(options: FormOptions<Values, Output>) {
+  const { initial, schema, onSubmit, live } = options;
+  const formik = useFormik<Values>({
+    initialValues: initial,
+    // Formik validates a turn late, in which an answer would stand beside figures that it is not for.
+    validateOnChange: false,
+    validate: (values) => messagesOf(schema.safeParse(values)) as never,
+    onSubmit: async (values) => onSubmit?.(schema.parse(values)),
+  });
+  const parsed = schema.safeParse(formik.values);
+  const errors = live || formik.submitCount > 0 ? messagesOf(parsed) : {};
+  const bind = (path: string) => ({
+    value: getIn(formik.values, path),
+    onChange: (value: unknown) => void formik.setFieldValue(path, value),
+  });
+
+  /** Spread into a `TextField` or a `NumberField`. A figure at the top of the schema brings its unit. */
+  function field(path: string) {
+    const { value, onChange } = bind(path);
+    const rule = schema instanceof z.ZodPipe ? schema.in : schema;
+    const figure = rule instanceof z.ZodObject ? rule.shape[path]?.meta() : undefined;
+    return {
+      ...(figure as { unit?: string; signed?: boolean } | undefined),
+      value: (value ?? '') as string,
+      onChangeText: onChange,
+      error: errors[path],
+    };
+  }
+
+  return {
+    ...formik,
+    errors,
+    /** Undefined while any field is wrong. */
+    output: parsed.data,
+    field,
+    /** Spread into a `Choice` or a `Toggle`. */
+    bind,
+  };
+}

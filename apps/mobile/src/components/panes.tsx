@@ -1,0 +1,80 @@
+import { useContext, useLayoutEffect, type ReactNode, type Ref } from 'react';
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { SPACE, useWide } from '../theme/theme.ts';
+import { ScreenFilled } from './screen.tsx';
+
+interface PanesProps {
+  children: ReactNode;
+  /** The right-hand pane. On a phone it follows the children. */
+  aside: ReactNode;
+  /** On a phone only: stays in sight above the rest, which scrolls. */
+  pinned?: ReactNode;
+  /** The first pane's part of the width, from 0 to 1. */
+  share?: number;
+  /** Turn off when the children are a `FlatList`. */
+  scroll?: boolean;
+  /** Of the children's pane, whenever they do not scroll with the screen. */
+  scrollRef?: Ref<ScrollView>;
+}
+
+function Pane({ children, ref }: { children: ReactNode; ref?: Ref<ScrollView> }) {
+  return (
+    <ScrollView
+      ref={ref}
+      contentContainerStyle={styles.content}
+      keyboardShouldPersistTaps="handled"
+      tabIndex={0}
+    >
+      {children}
+    </ScrollView>
+  );
+}
+
+/**
+ * Two panes that scroll apart on a tablet, and one column on a phone. It takes the rest of its
+ * `Screen`, so it comes last there, with no `Stack` or `View` around it.
+ */
+export function Panes(props: PanesProps) {
+  const { children, aside, pinned, share = 0.5, scroll = true, scrollRef } = props;
+  const wide = useWide();
+  const fills = wide || Boolean(pinned);
+  const setFilled = useContext(ScreenFilled);
+  useLayoutEffect(() => {
+    setFilled(fills);
+    return () => setFilled(false);
+  }, [fills, setFilled]);
+
+  if (wide) {
+    return (
+      <View style={[styles.fill, styles.row]}>
+        <View style={[styles.pane, { flex: share }]}>
+          {scroll ? <Pane ref={scrollRef}>{children}</Pane> : children}
+        </View>
+        <View testID="aside" style={[styles.pane, { flex: 1 - share }]}>
+          <Pane>{aside}</Pane>
+        </View>
+      </View>
+    );
+  }
+  const column = (
+    <>
+      {children}
+      {aside}
+    </>
+  );
+  if (!pinned) return column;
+  return (
+    <View style={[styles.fill, styles.stack]}>
+      {pinned}
+      <Pane ref={scrollRef}>{column}</Pane>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  fill: { flex: 1, minHeight: 0 },
+  row: { flexDirection: 'row', gap: SPACE.lg },
+  stack: { gap: SPACE.sm },
+  pane: { minWidth: 0 },
+  content: { gap: SPACE.lg, paddingBottom: SPACE.lg },
+});
