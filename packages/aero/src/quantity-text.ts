@@ -21,7 +21,7 @@ export function readQuantity(text: string, quantity: Quantity, units: UnitPrefs)
   const { unit, store } = scaleOf(quantity, units);
   const typed = parseTypedNumber(
     text,
-    LARGE.includes(quantity) || unit === 'hPa' ? 'large' : 'small',
+    LARGE.includes(quantity) || unit === 'hPa' || unit === 'mm' ? 'large' : 'small',
   );
   return typed.success ? ok(store(typed.data)) : typed;
 }

@@ -32,10 +32,27 @@ const byTemperature =
     store: (shown) => convert(dimension, shown, temperature, 'C'),
   });
 
+const MM_PER_IN = 25.4;
+const INCHES = fixed('in', 2)();
+const MILLIMETRES: Scale = {
+  unit: 'mm',
+  digits: 0,
+  show: (inches) => inches * MM_PER_IN,
+  store: (mm) => mm / MM_PER_IN,
+};
+
 const SCALES: Record<Quantity, (units: UnitPrefs) => Scale> = {
   weight: byWeight(''),
   fuelFlow: byWeight('/h'),
-  moment: byWeight('·in'),
+  moment: (units) => {
+    const [weight, arm] = [SCALES.weight(units), SCALES.arm(units)];
+    return {
+      unit: `${weight.unit}·${arm.unit}`,
+      digits: 0,
+      show: (lbIn) => arm.show(weight.show(lbIn)),
+      store: (shown) => arm.store(weight.store(shown)),
+    };
+  },
   temperature: byTemperature('temperature'),
   temperatureDifference: byTemperature('temperatureDifference'),
   altimeter: ({ pressure }: UnitPrefs): Scale => ({
@@ -51,7 +68,7 @@ const SCALES: Record<Quantity, (units: UnitPrefs) => Scale> = {
     store: (shown) => convert('length', shown, length, 'ft'),
   }),
   altitude: fixed('ft'),
-  arm: fixed('in', 2),
+  arm: ({ arm }) => (arm === 'mm' ? MILLIMETRES : INCHES),
   distance: fixed('nm'),
   gallons: fixed('US gal'),
   litres: fixed('L'),

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { correctionsSchema, modificationsSchema } from './aircraft-modifications.ts';
 import { idSchema, instantSchema, variantSchema } from './common.ts';
 
 export const MAX_SEATS = 20;
@@ -69,6 +70,8 @@ export const aircraftConfigSchema = z.object({
     .refine(unique('id'), 'Two fixed items have the same id'),
   /** The pilot's own manual tables, when this aircraft uses them. */
   tableSetId: idSchema.optional(),
+  modifications: modificationsSchema.optional(),
+  corrections: correctionsSchema.optional(),
   /** Whether plans apply the speed and flow factors learned from logged flights. */
   useLearnedFactors: z.boolean(),
   updatedAt: instantSchema,

@@ -22,15 +22,22 @@ export const fuelMomentsSchema = z
   .min(2);
 export type FuelMoments = z.infer<typeof fuelMomentsSchema>;
 
+export const compartmentSchema = z.object({
+  zone: z.string(),
+  label: z.string(),
+  armIn: positive,
+  maxLb: positive,
+});
+
 /** The published limits and loading data of one variant. */
 export const airframeSchema = z.object({
   variant: variantSchema,
   limits: weightLimitsSchema,
   envelope: envelopeSchema,
   fuelMoments: fuelMomentsSchema,
-  compartments: z.array(
-    z.object({ zone: z.string(), label: z.string(), armIn: positive, maxLb: positive }),
-  ),
+  compartments: z.array(compartmentSchema),
+  /** A cycle may leave it out. */
+  demonstratedCrosswindKt: positive.optional(),
   mac: z.object({ leadingEdgeIn: positive, lengthIn: positive }),
   taxiFuelLb: positive,
   ceilingFt: positive,

@@ -9,6 +9,8 @@ export const unitPrefsSchema = z.object({
   pressure: z.enum(['inHg', 'hPa']),
   /** Runway distances. Altitudes are always in feet. */
   length: z.enum(['ft', 'm']),
+  /** Arms, and the moments made of them. Absent, they are in inches. */
+  arm: z.enum(['in', 'mm']).optional(),
 });
 export type UnitPrefs = z.infer<typeof unitPrefsSchema>;
 

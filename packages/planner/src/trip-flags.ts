@@ -1,6 +1,6 @@
 import { formatNumber, formatQuantity } from '@turboprop/aero';
 import { SAMPLE_WEATHER, ZERO_WIND, type Flag, type TableSource } from '@turboprop/domain';
-import { heldAxisNotes, mixedSourceFlags, sourceLabel } from '@turboprop/tables';
+import { heldAxisNotes, sourceFlags, sourceLabel } from '@turboprop/tables';
 import type { AirField } from './air-field.ts';
 import type { Flyer } from './flyer.ts';
 import { reserveChart, type FuelBudget } from './fuel-budget.ts';
@@ -72,7 +72,7 @@ export const tripFlags = (trip: Trip, budget: FuelBudget, flyer: Flyer): Flag[] 
   ...oneEngineFlags(trip),
   ...windFlags(trip.air),
   ...heldFlags(trip, budget, flyer),
-  ...mixedSourceFlags(tripCharts(trip)),
+  ...sourceFlags(tripCharts(trip)),
   ...(trip.factors ? [note('learned', `Learned factors: ${describeFactors(trip.factors)}`)] : []),
 ];
 

@@ -11,6 +11,7 @@ import {
 import { tableTitle } from './catalogue.ts';
 import { COLUMNS, type ColumnName } from './columns.ts';
 import { EDGE_DUST, isWithin, valueOf, type Conditions } from './conditions.ts';
+import type { TableCorrection } from './corrections.ts';
 import { createInterpolator, type Interpolator } from './interpolator.ts';
 
 export interface Reading<Output extends string> {
@@ -25,6 +26,8 @@ export interface Reading<Output extends string> {
 export interface Chart<Output extends string = string> {
   table: PerfTable;
   title: string;
+  /** The aircraft's corrections that bear on this table. Those applied are already in `table`. */
+  corrections: readonly TableCorrection[];
   /** Reads by name, checks the chart's bounds, and explains a refusal in the pilot's units. */
   lookUp(conditions: Conditions, units?: UnitPrefs): Result<Reading<Output>>;
   /**
@@ -42,7 +45,16 @@ interface Range {
   max?: number;
 }
 
-export function createChart<Output extends string = string>(table: PerfTable): Chart<Output> {
+interface ChartOptions {
+  corrections?: readonly TableCorrection[];
+  /** The most that the aircraft may weigh, which a modification can put beyond its tables. */
+  rampLb?: number;
+}
+
+export function createChart<Output extends string = string>(
+  table: PerfTable,
+  { corrections = [], rampLb = 0 }: ChartOptions = {},
+): Chart<Output> {
   const { axes, bounds, outputs } = table;
   const title = tableTitle(table.kind, table.selectors);
   const read = createInterpolator(
@@ -101,7 +113,10 @@ export function createChart<Output extends string = string>(table: PerfTable): C
       min === max
         ? `is for ${formatQuantity(min!, quantity, units)} only`
         : `runs ${range.join(' ')}`;
-    return outsideChart(`${label} is ${given}; the chart ${charted}.`, { input: name, min, max });
+    const isAllowed = name === 'weightLb' && value > (max ?? Infinity) && value <= rampLb;
+    const advice = isAllowed ? ` Import "${title}" for this weight from your manual.` : '';
+    const detail = `${label} is ${given}; the chart ${charted}.${advice}`;
+    return outsideChart(detail, { input: name, min, max });
   }
 
   function lookUp(conditions: Conditions, units = STORED_UNITS): Result<Reading<Output>> {
@@ -132,5 +147,5 @@ export function createChart<Output extends string = string>(table: PerfTable): C
     return isBareGrid ? (point, out) => read(point, out) || byName(point, out) : byName;
   }
 
-  return { table, title, lookUp, reader, read };
+  return { table, title, corrections, lookUp, reader, read };
 }

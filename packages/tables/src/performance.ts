@@ -1,7 +1,10 @@
 import {
   MODELLED_DATA,
+  weightLimitsSchema,
+  type AircraftConfig,
   type Airframe,
   type Flag,
+  type Modifications,
   type PerfTable,
   type PerformanceData,
   type Selectors,
@@ -12,6 +15,10 @@ import {
 } from '@turboprop/domain';
 import { describeKind, tableKey, type OutputOf } from './catalogue.ts';
 import { createChart, type Chart } from './chart.ts';
+import { correctTable } from './corrections.ts';
+
+/** What of an aircraft's record bears on its figures. A bare variant has none of it. */
+export type Tail = Partial<Pick<AircraftConfig, 'modifications' | 'corrections'>>;
 
 /** One aircraft's limits and charts: the cycle's, with any of the pilot's own laid over them. */
 export interface Performance {
@@ -19,11 +26,38 @@ export interface Performance {
   airframe: Airframe;
   /** The pilot's own tables, when the aircraft has them. */
   tableSet?: TableSet;
+  tail: Tail;
   chart<K extends TableKind>(kind: K, selectors?: Selectors): Chart<OutputOf<K>>;
 }
 
-export function createPerformance(data: PerformanceData, tableSet?: TableSet): Performance {
-  const { variant, limits, envelope, fuelMoments } = data.airframe;
+/** The variant's limits, under those of the table set, under the tail's own modifications. */
+export function airframeOf(
+  published: Airframe,
+  tableSet?: Pick<TableSet, 'limits' | 'envelope' | 'fuelMoments'>,
+  modified: Modifications = {},
+): Airframe {
+  const limits = { ...(tableSet?.limits ?? published.limits) };
+  for (const name of weightLimitsSchema.keyof().options) {
+    limits[name] = modified.limits?.[name] ?? limits[name];
+  }
+  return {
+    ...published,
+    limits,
+    envelope: modified.envelope ?? tableSet?.envelope ?? published.envelope,
+    fuelMoments: modified.fuelMoments ?? tableSet?.fuelMoments ?? published.fuelMoments,
+    compartments: modified.compartments ?? published.compartments,
+    demonstratedCrosswindKt: modified.demonstratedCrosswindKt ?? published.demonstratedCrosswindKt,
+  };
+}
+
+/** The one way to an aircraft's figures: its table set, modifications and corrections are all in. */
+export function createPerformance(
+  data: PerformanceData,
+  tableSet?: TableSet,
+  tail: Tail = {},
+): Performance {
+  const airframe = airframeOf(data.airframe, tableSet, tail.modifications);
+  const { variant, limits } = airframe;
   const tables = new Map<string, PerfTable>();
   for (const table of [...data.tables, ...(tableSet?.tables ?? [])]) {
     tables.set(tableKey(table.kind, table.selectors), table);
@@ -33,19 +67,16 @@ export function createPerformance(data: PerformanceData, tableSet?: TableSet): P
   return {
     variant,
     tableSet,
-    airframe: {
-      ...data.airframe,
-      limits: tableSet?.limits ?? limits,
-      envelope: tableSet?.envelope ?? envelope,
-      fuelMoments: tableSet?.fuelMoments ?? fuelMoments,
-    },
+    tail,
+    airframe,
     chart(kind, selectors = {}) {
       const key = tableKey(kind, selectors);
       let chart = charts.get(key);
       if (!chart) {
-        const table = tables.get(key);
-        if (!table) throw new Error(`Variant ${variant} has no table ${key}`);
-        charts.set(key, (chart = createChart(table)));
+        const found = tables.get(key);
+        if (!found) throw new Error(`Variant ${variant} has no table ${key}`);
+        const { table, corrections } = correctTable(found, tail.corrections);
+        charts.set(key, (chart = createChart(table, { corrections, rampLb: limits.rampLb })));
       }
       return chart;
     },
@@ -57,7 +88,7 @@ export const sourceLabel = ({ kind, name, revision }: TableSource): string =>
   kind === 'modelled' ? MODELLED_DATA : revision ? `${name}, revision ${revision}` : name;
 
 /** When one result rests on both a manual and the model, says which table came from which. */
-export function mixedSourceFlags(charts: readonly Chart[]): Flag[] {
+function mixedSourceFlags(charts: readonly Chart[]): Flag[] {
   const modelled = charts.filter(({ table }) => table.source.kind === 'modelled');
   const own = charts.filter((chart) => !modelled.includes(chart));
   if (modelled.length === 0 || own.length === 0) return [];
@@ -69,3 +100,22 @@ export function mixedSourceFlags(charts: readonly Chart[]): Flag[] {
   const message = `From your manual: ${fromManual}. Still modelled: ${fromModel}.`;
   return [{ level: 'note', code: 'mixedSources', message }];
 }
+
+function correctionFlags(charts: readonly Chart[]): Flag[] {
+  const all = charts.flatMap((chart) => chart.corrections);
+  const note = (applied: boolean, code: string, lead: string): Flag[] => {
+    const words = new Set(all.filter((each) => each.applied === applied).map(({ words }) => words));
+    if (words.size === 0) return [];
+    return [{ level: 'note', code, message: `${lead}: ${[...words].join('; ')}.` }];
+  };
+  return [
+    ...note(true, 'corrected', 'Corrected for this aircraft'),
+    ...note(false, 'correctionLeftOut', "Not applied to your manual's own tables"),
+  ];
+}
+
+/** What every result must say of the charts that it read: whose they are, and how they were corrected. */
+export const sourceFlags = (charts: readonly Chart[]): Flag[] => [
+  ...correctionFlags(charts),
+  ...mixedSourceFlags(charts),
+];

@@ -1,5 +1,5 @@
 import { fail, ok, type AircraftConfig } from '@turboprop/domain';
-import { createPerformance, type Performance } from '@turboprop/tables';
+import { createPerformance, type Performance, type Tail } from '@turboprop/tables';
 import { useCallback } from 'react';
 import { useCycle } from './use-cycle.ts';
 import { useAsync, type AsyncState } from './use-async.ts';
@@ -12,9 +12,13 @@ const MISSING_SET =
 export function usePerformance({
   variant,
   tableSetId,
-}: Pick<AircraftConfig, 'variant' | 'tableSetId'>): AsyncState<Performance> {
+  modifications,
+  corrections,
+}: Pick<AircraftConfig, 'variant' | 'tableSetId'> & Tail): AsyncState<Performance> {
   const cycle = useCycle();
   const { result: set, retry } = useRecord('tableSet', tableSetId);
+  // By value, since every save of a plan or an aircraft makes new objects of the same figures.
+  const tail = JSON.stringify({ modifications, corrections });
   const state = useAsync<Performance>(
     useCallback(async () => {
       if (!set) return new Promise(() => {});
@@ -22,8 +26,8 @@ export function usePerformance({
       if (tableSetId && set.data?.variant !== variant) {
         return fail({ kind: 'notFound', message: MISSING_SET });
       }
-      return ok(createPerformance(await cycle.performance(variant), set.data));
-    }, [cycle, set, tableSetId, variant]),
+      return ok(createPerformance(await cycle.performance(variant), set.data, JSON.parse(tail)));
+    }, [cycle, set, tail, tableSetId, variant]),
   );
   return { result: state.result, retry };
 }

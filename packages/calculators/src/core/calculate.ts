@@ -7,7 +7,7 @@ import {
   type Result,
   type UnitPrefs,
 } from '@turboprop/domain';
-import { mixedSourceFlags, type Performance } from '@turboprop/tables';
+import { sourceFlags, type Performance } from '@turboprop/tables';
 import { decimalsOf, figure, row, type Answer, type Row } from './answer.ts';
 import { usesAircraft, type Airfield, type Calculator } from './calculator.ts';
 import { chartedRange, restateTemperature } from './charted-range.ts';
@@ -112,7 +112,7 @@ export function calculate(
       ...filledFrom,
       ...used.filter(isRead).flatMap((input) => echo(input, values[input.name]!, units)),
     ],
-    flags: gravestFirst([...trail.flags, ...mixedSourceFlags([...trail.charts])]),
+    flags: gravestFirst([...trail.flags, ...sourceFlags([...trail.charts])]),
     sources: [...trail.sources],
     ...(trail.working && { working: trail.working }),
   });
