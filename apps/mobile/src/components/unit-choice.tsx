@@ -1,6 +1,8 @@
 import { unitPrefsSchema, type UnitPrefs } from '@turboprop/domain';
 import { Choice } from './choice.tsx';
 
+const OPTIONS = { ...unitPrefsSchema.shape, arm: unitPrefsSchema.shape.arm.unwrap() };
+
 interface UnitChoiceProps {
   name: keyof UnitPrefs;
   label: string;
@@ -12,11 +14,11 @@ export function UnitChoice({ name, label, units, onChange }: UnitChoiceProps) {
   return (
     <Choice
       label={label}
-      options={unitPrefsSchema.shape[name].options.map((value) => ({
+      options={OPTIONS[name].options.map((value) => ({
         value,
         label: name === 'temperature' ? `°${value}` : value,
       }))}
-      value={units[name]}
+      value={units[name] ?? 'in'}
       onChange={(value) => onChange({ ...units, [name]: value })}
     />
   );

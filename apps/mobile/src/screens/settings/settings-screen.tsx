@@ -52,6 +52,7 @@ export function SettingsScreen({ navigation: { navigate } }: ScreenProps<'Settin
           {unitChoice('pressure', 'Altimeter')}
           {unitChoice('length', 'Runway length')}
         </Row>
+        <Row>{unitChoice('arm', 'Arms')}</Row>
         <Choice
           label="Theme"
           options={THEMES}
