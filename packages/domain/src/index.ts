@@ -20,6 +20,7 @@ export * from './records.ts';
 export * from './report.ts';
 export * from './result.ts';
 export * from './runway-condition.ts';
+export * from './runway-policy.ts';
 export * from './settings.ts';
 export * from './table-set.ts';
 export * from './weather.ts';
