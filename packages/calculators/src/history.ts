@@ -1,4 +1,4 @@
-import { invalid, ok, type Calculation, type Result } from '@turboprop/domain';
+import { invalid, MODELLED_DATA, ok, type Calculation, type Result } from '@turboprop/domain';
 import { answerSchema, type Answer } from './core/answer.ts';
 import type { InputValues } from './core/input.ts';
 
@@ -14,7 +14,9 @@ export function freezeCalculation(
 }
 
 export function savedAnswer({ outputs, shown }: Calculation): Result<Answer> {
-  const parsed = answerSchema.safeParse({ ...shown, outputs });
+  // A result saved without the field says so among its sources.
+  const modelled = Array.isArray(shown?.sources) && shown.sources.includes(MODELLED_DATA);
+  const parsed = answerSchema.safeParse({ modelled, ...shown, outputs });
   return shown?.version === VERSION && parsed.success
     ? ok(parsed.data)
     : invalid('This result was saved by another version of the app. Update the app to read it.');

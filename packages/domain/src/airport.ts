@@ -16,6 +16,8 @@ export const runwaySchema = z.object({
 });
 export type Runway = z.infer<typeof runwaySchema>;
 
+export type RunwayUse = 'takeoff' | 'landing';
+
 export const frequencySchema = z.object({ type: z.string(), mhz: z.number() });
 export type Frequency = z.infer<typeof frequencySchema>;
 

@@ -21,15 +21,3 @@ export const latLonSchema = z.object({
   lon: z.number().min(-180).max(180),
 });
 export type LatLon = z.infer<typeof latLonSchema>;
-
-/** Something a pilot must be told about a result. `danger` is red and `caution` amber. */
-export const flagSchema = z.object({
-  level: z.enum(['danger', 'caution', 'note']),
-  code: z.string(),
-  message: z.string(),
-});
-export type Flag = z.infer<typeof flagSchema>;
-
-/** Flags of one level keep their order. */
-export const gravestFirst = (flags: readonly Flag[]): Flag[] =>
-  flagSchema.shape.level.options.flatMap((level) => flags.filter((flag) => flag.level === level));

@@ -26,8 +26,8 @@ export const QUANTITIES = [
 ] as const;
 export type Quantity = (typeof QUANTITIES)[number];
 
-export const levelSchema = z.enum(['danger', 'caution']);
-export type Level = z.infer<typeof levelSchema>;
+export const alertLevelSchema = z.enum(['danger', 'caution']);
+export type AlertLevel = z.infer<typeof alertLevelSchema>;
 
 /** A stored figure with the way to round it, so that it can be shown in any units later. */
 const figureSchema = z.object({
@@ -49,6 +49,6 @@ export const rowSchema = z.object({
   label: z.string(),
   cell: cellSchema,
   note: z.string().optional(),
-  level: levelSchema.optional(),
+  level: alertLevelSchema.optional(),
 });
 export type Row = z.infer<typeof rowSchema>;

@@ -10,6 +10,7 @@ export * from './calculation.ts';
 export * from './common.ts';
 export * from './cruise-options.ts';
 export * from './figure.ts';
+export * from './flag.ts';
 export * from './flight-log.ts';
 export * from './fuel-policy.ts';
 export * from './notices.ts';

@@ -1,7 +1,8 @@
+import { flagSchema } from './flag.ts';
 import { z } from 'zod';
 import { envelopeSchema } from './airframe.ts';
-import { flagSchema, idSchema, instantSchema, latLonSchema } from './common.ts';
-import { cellSchema, levelSchema, rowSchema } from './figure.ts';
+import { idSchema, instantSchema, latLonSchema } from './common.ts';
+import { cellSchema, alertLevelSchema, rowSchema } from './figure.ts';
 import { flightPredictionSchema } from './flight-log.ts';
 import { unitPrefsSchema } from './settings.ts';
 
@@ -71,7 +72,11 @@ const partSchema = z.object({
   title: z.string(),
   /** Why there is nothing to show: off the chart, unavailable or none found. */
   missing: z
-    .object({ message: z.string(), detail: z.string().optional(), level: levelSchema.optional() })
+    .object({
+      message: z.string(),
+      detail: z.string().optional(),
+      level: alertLevelSchema.optional(),
+    })
     .optional(),
   flags: z.array(flagSchema).optional(),
   headline: z.array(rowSchema).optional(),
@@ -92,7 +97,7 @@ const sectionSchema = z.object({
   title: z.string(),
   /** Shown while the section is closed: its main figures, "unavailable" or "none found". */
   gist: z.array(z.array(cellSchema)),
-  level: levelSchema.optional(),
+  level: alertLevelSchema.optional(),
   parts: z.array(partSchema),
 });
 export type ReportSection = z.infer<typeof sectionSchema>;

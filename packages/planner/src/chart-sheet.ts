@@ -24,7 +24,7 @@ export interface Patch<Output extends string> {
 }
 
 /** A chart at one altitude. It answers wherever `chart.lookUp` does, and nowhere else. */
-type Sheet<Output extends string> = (
+type ChartSheet<Output extends string> = (
   isaDevC: number,
   weightLb: number,
 ) => Patch<Output> | undefined;
@@ -57,7 +57,7 @@ function slotOf(lines: readonly number[], value: number): number {
 function createSheet<Output extends string>(
   chart: Chart<Output>,
   pressureAltitudeFt: number,
-): Sheet<Output> {
+): ChartSheet<Output> {
   const { table } = chart;
   const fromOat = linesOf(table, 'oatC').map((oatC) => oatC - isaTempC(pressureAltitudeFt));
   const deviations = closed([...linesOf(table, 'isaDevC'), ...fromOat], 1e3);
@@ -109,13 +109,13 @@ function createSheet<Output extends string>(
   };
 }
 
-const sheetsByChart = new WeakMap<Chart, Map<number, Sheet<string>>>();
+const sheetsByChart = new WeakMap<Chart, Map<number, ChartSheet<string>>>();
 
 /** A chart's sheets by altitude. Each patch is read from the chart once, on first use. */
 export function sheetsOf<Output extends string>(
   chart: Chart<Output>,
-): (altitudeFt: number) => Sheet<Output> {
-  const sheets = sheetsByChart.get(chart) ?? new Map<number, Sheet<string>>();
+): (altitudeFt: number) => ChartSheet<Output> {
+  const sheets = sheetsByChart.get(chart) ?? new Map<number, ChartSheet<string>>();
   sheetsByChart.set(chart, sheets);
   return (altitudeFt) => {
     let sheet = sheets.get(altitudeFt);

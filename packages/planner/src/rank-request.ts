@@ -22,7 +22,7 @@ import { buildAirField } from './air-field.ts';
 import { EXCLUSION_REASONS, exclusionDetail } from './exclusion.ts';
 import { describeReserve } from './fuel-budget.ts';
 import { rankAltitudes, type Ranking } from './ranking.ts';
-import { surveyRoute, type Airfield } from './survey.ts';
+import { surveyRoute, type RouteEnd } from './survey.ts';
 import { tripSources } from './trip-flags.ts';
 import { takeoffWeightLb, type Trip } from './trip.ts';
 
@@ -52,7 +52,7 @@ interface RankSources {
   now: Date;
 }
 
-function airfieldOf(request: RankRequest, end: 'from' | 'to', navdata: Navdata): Result<Airfield> {
+function routeEndOf(request: RankRequest, end: 'from' | 'to', navdata: Navdata): Result<RouteEnd> {
   const airport = navdata.airport(request[end]);
   if (!airport)
     return fail({ kind: 'notFound', message: `No airport has the code ${request[end]}.` });
@@ -123,9 +123,9 @@ export async function answerRanking(
   const parsed = parse(rankRequestSchema, input);
   if (!parsed.success) return parsed;
   const request = parsed.data;
-  const from = airfieldOf(request, 'from', navdata);
+  const from = routeEndOf(request, 'from', navdata);
   if (!from.success) return from;
-  const to = airfieldOf(request, 'to', navdata);
+  const to = routeEndOf(request, 'to', navdata);
   if (!to.success) return to;
   const survey = surveyRoute(from.data, request.waypoints, to.data, terrain, now);
   if (!survey.success) return survey;

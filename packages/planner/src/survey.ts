@@ -3,7 +3,7 @@ import { ok, type Result, type Waypoint } from '@turboprop/domain';
 import { magneticVariationDeg, type Terrain } from '@turboprop/navdata';
 import { buildRoute, courseAt, positionAt, type Route } from './route.ts';
 
-export interface Airfield extends Waypoint {
+export interface RouteEnd extends Waypoint {
   elevFt: number;
 }
 
@@ -69,9 +69,9 @@ function direction(route: Route, at: Date) {
 
 /** `at` dates the magnetic variation. */
 export function surveyRoute(
-  departure: Airfield,
+  departure: RouteEnd,
   waypoints: readonly Waypoint[],
-  arrival: Airfield,
+  arrival: RouteEnd,
   terrain: Terrain,
   at: Date,
 ): Result<Survey> {

@@ -1,5 +1,11 @@
 import { formatNumber, formatQuantity } from '@turboprop/aero';
-import { SAMPLE_WEATHER, ZERO_WIND, type Flag, type TableSource } from '@turboprop/domain';
+import {
+  SAMPLE_WEATHER,
+  ZERO_WIND,
+  type Flag,
+  type FlagCode,
+  type TableSource,
+} from '@turboprop/domain';
 import { heldAxisNotes, sourceFlags, sourceLabel } from '@turboprop/tables';
 import type { AirField } from './air-field.ts';
 import type { Flyer } from './flyer.ts';
@@ -8,8 +14,8 @@ import { describeFactors } from './learning.ts';
 import { highestElevationFt, takeoffWeightLb, type Trip } from './trip.ts';
 import { atAltitude } from './wind-column.ts';
 
-const caution = (code: string, message: string): Flag => ({ level: 'caution', code, message });
-const note = (code: string, message: string): Flag => ({ level: 'note', code, message });
+const caution = (code: FlagCode, message: string): Flag => ({ level: 'caution', code, message });
+const note = (code: FlagCode, message: string): Flag => ({ level: 'note', code, message });
 
 function windFlags({ source, coverage, lacksTemperatures }: AirField): Flag[] {
   if (source === 'none') return [caution('zeroWind', ZERO_WIND)];

@@ -1,7 +1,7 @@
-import { ok, type Result } from '@turboprop/domain';
+import { ok, type Result, type RunwayUse } from '@turboprop/domain';
 import { ANTI_ICE, FLAP_WORDS, LANDING_FLAPS, TAKEOFF_FLAPS } from '../conditions/aircraft.ts';
 import { airSection, fieldGroup } from '../conditions/atmosphere.ts';
-import { lengthInput, runwayGroups, type RunwayUse } from '../conditions/runway.ts';
+import { lengthInput, runwayGroups } from '../conditions/runway.ts';
 import { windRows } from '../conditions/surface-wind.ts';
 import { row } from '../core/answer.ts';
 import type { AircraftCalculator, Airfield, Findings } from '../core/calculator.ts';

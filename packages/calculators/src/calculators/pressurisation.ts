@@ -27,7 +27,7 @@ const psi = (value: number, digits = 1) => figure(value, 'differential', { digit
 /** The cabin's limits come with the bundled airframe, whichever tables the aircraft has. */
 function cite(sheet: Worksheet): void {
   sheet.cite(STANDARD_ATMOSPHERE);
-  sheet.cite(MODELLED_DATA);
+  sheet.cite(MODELLED_DATA, { modelled: true });
 }
 
 function refuseAltitude(input: string, altitudeFt: number, sheet: Worksheet): Refusal | undefined {

@@ -1,7 +1,7 @@
 import { ok } from '@turboprop/domain';
 import { ANTI_ICE, checkTakeoffWeight, WEIGHT } from '../conditions/aircraft.ts';
 import { ISA_DEVIATION } from '../conditions/atmosphere.ts';
-import { figure, row, type Level, type Row } from '../core/answer.ts';
+import { figure, row, type AlertLevel, type Row } from '../core/answer.ts';
 import type { AircraftCalculator } from '../core/calculator.ts';
 import { FIGURE } from '../core/figures.ts';
 import { group, ifCharted, number } from '../core/input.ts';
@@ -11,7 +11,7 @@ const MOUNTAIN_CLEARANCE_FT = 2000;
 
 function marginRow(sheet: Worksheet, marginFt: number): Row {
   const cell = figure(marginFt, 'altitude', { round: 'down', step: 100, signed: true });
-  let level: Level | undefined;
+  let level: AlertLevel | undefined;
   if (marginFt < 0) {
     level = 'danger';
     sheet.flag(level, 'belowTerrain', 'On one engine the aircraft cannot stay above the terrain.');

@@ -1,4 +1,5 @@
 import { isaDeviationC } from '@turboprop/aero';
+import type { FlagCode } from '@turboprop/domain';
 import { asShown, type Figure } from '../core/answer.ts';
 import { FIGURE } from '../core/figures.ts';
 import { choice, ifCharted, number, toggle } from '../core/input.ts';
@@ -40,7 +41,7 @@ export const exceeds = (value: number, limit: number): boolean => value > limit 
 export function flagOverweight(
   sheet: Worksheet,
   weightLb: number,
-  { code, name, limit }: { code: string; name: string; limit: Figure },
+  { code, name, limit }: { code: FlagCode; name: string; limit: Figure },
 ): boolean {
   if (!exceeds(weightLb, limit.value)) return false;
   const excess = sheet.show(FIGURE.excessWeight(weightLb - asShown(limit, sheet.units)));

@@ -1,4 +1,4 @@
-import { ok, outsideChart, type Result } from '@turboprop/domain';
+import { ok, outsideChart, type Result, type RunwayUse } from '@turboprop/domain';
 import { choice, either, group, number, toggle, type InputValues } from '../core/input.ts';
 import type { Notes } from '../core/worksheet.ts';
 import {
@@ -7,8 +7,6 @@ import {
   type RunwayWind,
   type WindByDirection,
 } from './surface-wind.ts';
-
-export type RunwayUse = 'takeoff' | 'landing';
 
 const SURFACES = { dry: 'Dry', wet: 'Wet', contaminated: 'Contaminated', unpaved: 'Unpaved' };
 

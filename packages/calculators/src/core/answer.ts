@@ -8,11 +8,11 @@ import {
 import {
   cellSchema,
   flagSchema,
-  levelSchema,
+  alertLevelSchema,
   rowSchema,
   type Cell,
   type Figure,
-  type Level,
+  type AlertLevel,
   type Quantity,
   type Row,
   type UnitPrefs,
@@ -20,7 +20,7 @@ import {
 import { tableWorkingSchema } from '@turboprop/tables';
 import { z } from 'zod';
 
-export type { Cell, Figure, Level, Row };
+export type { Cell, Figure, AlertLevel, Row };
 
 const sectionSchema = z.object({ title: z.string(), rows: z.array(rowSchema) });
 export type Section = z.infer<typeof sectionSchema>;
@@ -39,7 +39,7 @@ const runwayBarSchema = z.object({
   /** Null where the charts give no answer. */
   requiredFt: z.number().nullable(),
   availableFt: z.number(),
-  level: levelSchema.optional(),
+  level: alertLevelSchema.optional(),
   note: z.string().optional(),
 });
 export type RunwayBar = z.infer<typeof runwayBarSchema>;
@@ -64,6 +64,8 @@ export const answerSchema = z.object({
   /** Most serious first. */
   flags: z.array(flagSchema),
   sources: z.array(z.string()),
+  /** Whether any figure rests on modelled data. */
+  modelled: z.boolean(),
   /** In the order that it was done. Present only when asked for. */
   working: z.array(stepSchema).optional(),
 });

@@ -84,7 +84,7 @@ export function calculate(
 
   const trail: Trail = {
     flags: [],
-    sources: new Set(),
+    sources: new Map(),
     charts: new Set(),
     working: explain ? [] : undefined,
   };
@@ -113,7 +113,8 @@ export function calculate(
       ...used.filter(isRead).flatMap((input) => echo(input, values[input.name]!, units)),
     ],
     flags: gravestFirst([...trail.flags, ...sourceFlags([...trail.charts])]),
-    sources: [...trail.sources],
+    sources: [...trail.sources.keys()],
+    modelled: [...trail.sources.values()].includes(true),
     ...(trail.working && { working: trail.working }),
   });
 }

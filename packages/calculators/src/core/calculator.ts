@@ -3,7 +3,7 @@ import type { Answer } from './answer.ts';
 import type { InputGroup, InputValues } from './input.ts';
 import type { Notes, Worksheet } from './worksheet.ts';
 
-export type Phase = 'takeoff' | 'enRoute' | 'landing';
+export type FlightStage = 'takeoff' | 'enRoute' | 'landing';
 
 /** What a calculator works out. The inputs in words, flags, sources and working are added to it. */
 export type Findings = Pick<Answer, 'outputs' | 'headline'> &
@@ -25,7 +25,7 @@ interface Description {
 }
 
 export interface AircraftCalculator<Inputs = never> extends Description {
-  group: Phase;
+  group: FlightStage;
   /** The tables that its inputs are read against, which give the charted range of each. */
   tables: TableKind[];
   /** Selectors that it sets itself. The rest are inputs of the same name. */

@@ -2,6 +2,7 @@ import {
   ok,
   type Airframe,
   type Flag,
+  type FlagCode,
   type Result,
   type Selectors,
   type TableKind,
@@ -22,7 +23,8 @@ import { formatCell, type Cell, type Step } from './answer.ts';
 /** What a calculation leaves behind besides its figures. */
 export interface Trail {
   flags: Flag[];
-  sources: Set<string>;
+  /** The name of each source, and whether it is modelled. */
+  sources: Map<string, boolean>;
   charts: Set<Chart>;
   /** Left out unless the working is wanted. */
   working?: Step[];
@@ -31,9 +33,9 @@ export interface Trail {
 export interface Notes {
   units: UnitPrefs;
   show(cell: Cell): string;
-  flag(level: Flag['level'], code: string, message: string): void;
+  flag(level: Flag['level'], code: FlagCode, message: string): void;
   /** Names something that the figures rest on, other than a table. */
-  cite(source: string): void;
+  cite(source: string, options?: { modelled: boolean }): void;
   /** `text` is called only when the working is wanted. */
   step(title: string, text: () => string): void;
 }
@@ -59,7 +61,7 @@ export const createNotes = ({ flags, sources, working }: Trail, units: UnitPrefs
   flag(level, code, message) {
     if (!flags.some((flag) => flag.message === message)) flags.push({ level, code, message });
   },
-  cite: (source) => sources.add(source),
+  cite: (source, options) => sources.set(source, options?.modelled ?? false),
   step(title, text) {
     working?.push({ title, text: text() });
   },
@@ -80,7 +82,8 @@ export function createWorksheet(
       const reading = chart.lookUp(conditions, units);
       if (!reading.success) return reading;
       const { values, heldAxes } = reading.data;
-      notes.cite(sourceLabel(chart.table.source));
+      const { source } = chart.table;
+      notes.cite(sourceLabel(source), { modelled: source.kind === 'modelled' });
       trail.charts.add(chart);
       for (const note of heldAxisNotes(chart, heldAxes, units)) {
         notes.flag('note', 'chartNote', note);

@@ -1,6 +1,14 @@
-import { fail, ok, type Failure, type Flaps, type Refusal, type Result } from '@turboprop/domain';
+import {
+  fail,
+  ok,
+  type Failure,
+  type Flaps,
+  type Refusal,
+  type Result,
+  type RunwayUse,
+} from '@turboprop/domain';
 import type { Air } from '../conditions/atmosphere.ts';
-import type { RunwayState, RunwayUse } from '../conditions/runway.ts';
+import type { RunwayState } from '../conditions/runway.ts';
 import { figure } from '../core/answer.ts';
 import { FIGURE } from '../core/figures.ts';
 import type { Worksheet } from '../core/worksheet.ts';

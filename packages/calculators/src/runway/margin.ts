@@ -1,13 +1,13 @@
+import type { RunwayUse } from '@turboprop/domain';
 import { exceeds } from '../conditions/aircraft.ts';
-import type { RunwayUse } from '../conditions/runway.ts';
-import { asShown, figure, row, type Level, type Row, type RunwayBar } from '../core/answer.ts';
+import { asShown, figure, row, type AlertLevel, type Row, type RunwayBar } from '../core/answer.ts';
 import { FIGURE } from '../core/figures.ts';
 import type { Notes } from '../core/worksheet.ts';
 
 const THIN_MARGIN = 0.15;
 const DISTANCE_NAMES = { takeoff: 'Takeoff field length', landing: 'Landing distance' };
 
-export function marginLevel(requiredFt: number, availableFt: number): Level | undefined {
+export function marginLevel(requiredFt: number, availableFt: number): AlertLevel | undefined {
   if (exceeds(requiredFt, availableFt)) return 'danger';
   return availableFt - requiredFt <= THIN_MARGIN * availableFt ? 'caution' : undefined;
 }

@@ -1,7 +1,7 @@
-import { ok, type Flaps, type Result } from '@turboprop/domain';
+import { ok, type Flaps, type Result, type RunwayUse } from '@turboprop/domain';
 import { checkOperatingLimits } from '../conditions/aircraft.ts';
 import { airOf, airOutputs, type FieldInputs } from '../conditions/atmosphere.ts';
-import { runwayOf, type RunwayInputs, type RunwayUse } from '../conditions/runway.ts';
+import { runwayOf, type RunwayInputs } from '../conditions/runway.ts';
 import type { Worksheet } from '../core/worksheet.ts';
 import type { RunwayCase } from './distance.ts';
 import { noteObstacles } from './margin.ts';

@@ -20,7 +20,7 @@ const CLIMB_LIMITS = {
   climb: { code: 'aboveClimbLimit', name: 'climb-limited takeoff weight' },
   approachClimb: { code: 'aboveApproachClimbLimit', name: 'approach-climb limit' },
   balkedLanding: { code: 'aboveBalkedLandingLimit', name: 'balked-landing limit' },
-};
+} as const;
 
 /** Flags a weight above the structural limit or above any climb limit. */
 export function checkWeight(sheet: Worksheet, runway: RunwayCase, weightLb: number): void {

@@ -1,5 +1,5 @@
 import { clamp } from '@turboprop/aero';
-import type { Airframe } from '@turboprop/domain';
+import type { Airframe, FlagCode } from '@turboprop/domain';
 import { DUST, passedCgLimit, weightRangeOf } from './envelope.ts';
 import { burnStates, fuelMomentLbIn } from './fuel.ts';
 import { totalLb, totalMomentLbIn, zoneLb, type Fuel, type Loading } from './loading.ts';
@@ -16,7 +16,7 @@ export const POINT_LABELS: Record<PointName, string> = {
 
 /** One limit that a load is beyond. `limit` and `by` are inches for a CG limit, else pounds. */
 export interface Exceedance {
-  code: string;
+  code: FlagCode;
   /** The limit's name, as in "Aft CG limit". */
   name: string;
   measure: 'weight' | 'arm';
@@ -69,7 +69,7 @@ export function exceedancesOf(airframe: Airframe, loading: Loading): Exceedance[
   const found: Exceedance[] = [];
 
   const checkWeight = (
-    code: string,
+    code: FlagCode,
     name: string,
     lb: number,
     limit: number,
@@ -85,7 +85,9 @@ export function exceedancesOf(airframe: Airframe, loading: Loading): Exceedance[
     const limit = passedCgLimit(envelope, clamp(weightLb, lowestLb, highestLb), cgIn);
     if (limit === undefined) return;
     const [code, name] =
-      cgIn > limit ? ['aftCg', 'Aft CG limit'] : ['forwardCg', 'Forward CG limit'];
+      cgIn > limit
+        ? (['aftCg', 'Aft CG limit'] as const)
+        : (['forwardCg', 'Forward CG limit'] as const);
     found.push({ code, name, measure: 'arm', limit, by: Math.abs(cgIn - limit), ...where });
   };
 

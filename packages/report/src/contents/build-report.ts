@@ -9,6 +9,7 @@ import {
   STORED_UNITS,
   ZERO_WIND,
   type Flag,
+  type FlagCode,
   type FlightReport,
   type ReportPart,
   type ReportSection,
@@ -48,7 +49,7 @@ const SECTIONS = [
 function leadingFlags(sections: ReportSection[]): Flag[] {
   const parts = sections.flatMap((section) => section.parts);
   return (['danger', 'caution'] as const).flatMap((level) => {
-    const raised = new Map<string, { code: string; by: string[] }>();
+    const raised = new Map<string, { code: FlagCode; by: string[] }>();
     for (const part of parts) {
       for (const { code, message } of flagsOf(part).filter((flag) => flag.level === level)) {
         raised.set(message, { code, by: [...(raised.get(message)?.by ?? []), part.title] });

@@ -12,7 +12,7 @@ import {
   planningModeSchema,
   type CruiseMode,
   type Flag,
-  type Level,
+  type AlertLevel,
   type ReportPart,
   type ReportSection,
 } from '@turboprop/domain';
@@ -50,7 +50,7 @@ function aloftPart(
   title: string,
   kind: CalculatorKind,
   inputs: InputValues,
-  ifRefused?: Level,
+  ifRefused?: AlertLevel,
 ): ReportPart {
   const options = { ...tables, labels: airLabels, ifRefused };
   return calculatorPart(title, kind, { ...inputs, antiIce: plan.cruise.antiIce }, options);

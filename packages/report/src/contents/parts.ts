@@ -12,7 +12,7 @@ import type {
   Cell,
   Failure,
   Flag,
-  Level,
+  AlertLevel,
   Quantity,
   ReportPart,
   ReportSection,
@@ -34,7 +34,7 @@ export const noneFoundPart = (title: string): ReportPart => ({
   missing: { message: NONE_FOUND },
 });
 
-export const refusalOf = (error: Failure, level?: Level): ReportPart['missing'] => ({
+export const refusalOf = (error: Failure, level?: AlertLevel): ReportPart['missing'] => ({
   message: error.message,
   detail: 'detail' in error ? error.detail : undefined,
   level,
@@ -90,7 +90,7 @@ function partOf(answer: Answer, units: UnitPrefs): Omit<ReportPart, 'title'> {
 interface PartOptions extends CalculateOptions {
   units: UnitPrefs;
   /** How grave it is to have no answer. */
-  ifRefused?: Level;
+  ifRefused?: AlertLevel;
   /** What the inputs rest on, such as sample weather. */
   labels?: string[];
 }

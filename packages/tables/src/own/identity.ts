@@ -8,7 +8,7 @@ import {
 } from '@turboprop/domain';
 import type { Finding } from './grid.ts';
 import { squash } from './headings.ts';
-import { quote, type Row, type Sheet } from './sheet.ts';
+import { quote, type Row, type Spreadsheet } from './sheet.ts';
 import { kindTitle, selectorsOf, SLOT_KINDS, type Slot, type SlotKind } from './slots.ts';
 
 /** Which table of which aircraft a file holds. */
@@ -45,7 +45,7 @@ export const isIdentityColumn = (heading: string): boolean =>
   Object.values(LABELS).some((label) => squash(label) === squash(heading));
 
 /** Whatever the file says of a trait, in a remark or in a column of that name. */
-function statements(sheet: Sheet, trait: Trait): { row: Row; value: string }[] {
+function statements(sheet: Spreadsheet, trait: Trait): { row: Row; value: string }[] {
   const key = squash(LABELS[trait]);
   const column = sheet.header.cells.findIndex((cell) => squash(cell) === key);
   const inColumn =
@@ -62,7 +62,7 @@ function settle(
   trait: Trait,
   options: readonly Value[],
   chosen: Chosen,
-  sheet?: Sheet,
+  sheet?: Spreadsheet,
 ): Result<Value> {
   const label = LABELS[trait];
   const listed = options.map(wordFor).join(', ');
@@ -97,7 +97,7 @@ function settle(
 }
 
 /** Settles the table from the pilot's choice and the file's own words, which must agree. */
-export function identify(chosen: Chosen, sheet?: Sheet): Result<Identity> {
+export function identify(chosen: Chosen, sheet?: Spreadsheet): Result<Identity> {
   const kind = settle('kind', SLOT_KINDS, chosen, sheet);
   if (!kind.success) return kind;
   const variant = settle('variant', VARIANTS, chosen, sheet);
@@ -132,7 +132,7 @@ const IN_A_TITLE: { [S in keyof Selectors]: Record<string, RegExp> } = {
 };
 
 /** A title is prose, so one that seems to be of another table is a caution and not a refusal. */
-export function titleCautions({ remarks }: Sheet, selectors: Selectors): Finding[] {
+export function titleCautions({ remarks }: Spreadsheet, selectors: Selectors): Finding[] {
   const titles = remarks.filter(({ key }) => key !== 'condition');
   return Object.entries(IN_A_TITLE).flatMap(([trait, patterns]): Finding[] => {
     const chosen = selectors[trait as keyof Selectors];

@@ -14,12 +14,12 @@ import { identify, titleCautions, type Chosen, type Identity } from './identity.
 import { readGrid, type ReadGrid } from './read-grid.ts';
 import { applyRemarks, FORMAT } from './remarks.ts';
 import { checkRules } from './rules.ts';
-import { readSheet, type Sheet } from './sheet.ts';
+import { readSheet, type Spreadsheet } from './sheet.ts';
 import { shapeOf } from './slots.ts';
 
 /** A file that is cut into cells, and known to be for one table of one variant. */
 export interface TableFile extends Identity {
-  sheet: Sheet;
+  sheet: Spreadsheet;
   /** The manual and its revision, where the file names them. */
   manual?: { name: string; revision: string };
 }

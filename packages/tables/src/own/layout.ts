@@ -3,7 +3,7 @@ import { FIELDS, type FieldName } from './fields.ts';
 import type { Finding } from './grid.ts';
 import { findUnit, readHeading, squash, writeHeading, type Heading } from './headings.ts';
 import { isIdentityColumn } from './identity.ts';
-import { columnLetter, quote, refuseCell, type Row, type Sheet } from './sheet.ts';
+import { columnLetter, quote, refuseCell, type Row, type Spreadsheet } from './sheet.ts';
 import { isTemperature, type Shape } from './slots.ts';
 
 /** Heads the column that says, in a grid of several figures, which one each row holds. */
@@ -35,7 +35,7 @@ export const refuseUnit = (row: Row, index: number, { name, unknownUnit }: Headi
   refuseCell(row, index, `${quote(unknownUnit!)} is not a unit of ${FIELDS[name].label}.`);
 
 /** Many spreadsheets keep the units in a row of their own, under the names. */
-function mergeUnitRow({ header, body }: Sheet, names: readonly FieldName[]) {
+function mergeUnitRow({ header, body }: Spreadsheet, names: readonly FieldName[]) {
   const [next, ...rest] = body;
   if (!next || next.cells.some((cell) => /\d/.test(cell))) return { header, body };
   const cells = header.cells.map((cell, index) => {
@@ -50,7 +50,7 @@ function mergeUnitRow({ header, body }: Sheet, names: readonly FieldName[]) {
 }
 
 /** The across axis is named after a backslash, or in the row above its values. */
-function findAcross({ header, remarks }: Sheet, unused: FieldName[]): Heading | undefined {
+function findAcross({ header, remarks }: Spreadsheet, unused: FieldName[]): Heading | undefined {
   const above = remarks.find(({ number }) => number === header.number - 1)?.cells ?? [];
   const texts = [...header.cells.flatMap((cell) => cell.split('\\').slice(1)), ...above];
   if (header.cells.some((cell) => /^isa ?[-−–+] ?\d/i.test(cell))) texts.push('ISA');
@@ -58,7 +58,7 @@ function findAcross({ header, remarks }: Sheet, unused: FieldName[]): Heading | 
 }
 
 /** The unit of a grid's one figure is stated in a remark, or in a title that names the figure. */
-function findFilling({ remarks }: Sheet, name: FieldName): Result<Heading> {
+function findFilling({ remarks }: Spreadsheet, name: FieldName): Result<Heading> {
   let stated: { heading: Heading; number: number } | undefined;
   for (const { key, label, value, number } of remarks) {
     const isCells = key === squash(CELLS);
@@ -89,7 +89,7 @@ function missingAxes({ requiredAxes, allowedAxes }: Shape, found: FieldName[]): 
   );
 }
 
-export function readLayout(sheet: Sheet, shape: Shape): Result<Layout> {
+export function readLayout(sheet: Spreadsheet, shape: Shape): Result<Layout> {
   const names = [...shape.outputs, ...shape.allowedAxes];
   const { header, body } = mergeUnitRow(sheet, names);
   const isGrid = header.cells.some(isAcrossValue);

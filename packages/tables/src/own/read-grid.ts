@@ -4,7 +4,14 @@ import { FIELDS, type FieldName } from './fields.ts';
 import { MAX_CELLS, pointCount, showPoint, type Finding, type Grid } from './grid.ts';
 import { readHeading, writeHeading, type Heading, type UnitContext } from './headings.ts';
 import { readLayout, refuseUnit, type Column, type Layout } from './layout.ts';
-import { columnLetter, quote, refuseCell, TOO_MANY_CELLS, type Row, type Sheet } from './sheet.ts';
+import {
+  columnLetter,
+  quote,
+  refuseCell,
+  TOO_MANY_CELLS,
+  type Row,
+  type Spreadsheet,
+} from './sheet.ts';
 import type { Shape } from './slots.ts';
 
 /** One figure, or one blank, and where it stood. */
@@ -130,7 +137,7 @@ export interface ReadGrid extends Pick<Grid, 'axes' | 'outputs' | 'data'> {
 }
 
 /** Gathers a sheet's rows, in whatever order they come, into a grid on the pilot's own axes. */
-export function readGrid(sheet: Sheet, shape: Shape, context: UnitContext): Result<ReadGrid> {
+export function readGrid(sheet: Spreadsheet, shape: Shape, context: UnitContext): Result<ReadGrid> {
   const layout = readLayout(sheet, shape);
   if (!layout.success) return layout;
   const rows = figureRows(layout.data, sheet.header);

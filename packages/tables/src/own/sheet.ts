@@ -28,7 +28,7 @@ export interface Remark extends Row {
 }
 
 /** A file or a paste, cut into cells. */
-export interface Sheet {
+export interface Spreadsheet {
   /** Titles and notes: all that is above the header, and rows that start with #. */
   remarks: Remark[];
   header: Row;
@@ -103,7 +103,7 @@ function findHeader(text: string) {
 
 const linesWithFigures = (text: string): number => text.match(/\d.*/g)?.length ?? 0;
 
-export function readSheet(saved: string): Result<Sheet> {
+export function readSheet(saved: string): Result<Spreadsheet> {
   if (saved.length > MAX_FILE_BYTES) return invalid(FILE_TOO_LARGE);
   if (saved.trim() === '') return invalid('There is nothing to read: the file is empty.');
   if (saved.includes('\0')) {
@@ -126,7 +126,7 @@ export function readSheet(saved: string): Result<Sheet> {
   }
   const header = { number: found.index + 1, cells: tidy(rows[found.index]!) };
   if (header.cells.length * rows.length > MAX_FILE_BYTES) return invalid(TOO_MANY_CELLS);
-  const sheet: Sheet = { remarks: [], header, body: [] };
+  const sheet: Spreadsheet = { remarks: [], header, body: [] };
   rows.forEach((untidy, index) => {
     const row = { number: index + 1, cells: tidy(untidy) };
     if (index === found.index || !row.cells.some(Boolean)) return;

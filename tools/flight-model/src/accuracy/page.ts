@@ -1,5 +1,5 @@
 import { format } from 'prettier';
-import { AIRCRAFT, SHEETS, type Sheet } from '../aircraft/aircraft.ts';
+import { AIRCRAFT, PARAMETER_SETS, type ParameterSet } from '../aircraft/aircraft.ts';
 import { cruiseFigures, readCruiseRows } from '../evidence/cruise-figures.ts';
 import { standardDay, oneEngineRateCase } from '../evidence/cases.ts';
 import { TARGETS } from '../evidence/figure.ts';
@@ -13,7 +13,7 @@ import { chainTable, figureTable, interpolationTable, POINTS, summaryTable } fro
 
 const DOCS = new URL('../../../../docs/', import.meta.url);
 
-const fittedCount = (sheet: Sheet) =>
+const fittedCount = (sheet: ParameterSet) =>
   Object.values(sheet).filter(({ origin }) => origin === 'fitted').length;
 
 const floor = (column: keyof typeof NEAR_ZERO) => NEAR_ZERO[column]! / 100;
@@ -91,8 +91,8 @@ The model is in \`tools/flight-model\`, and never ships in the app.
 | Cruise | Level flight at a rating or at the range speed, within VMO and MMO |
 
 Each parameter in \`src/aircraft/a.ts\` and \`b.ts\` is marked published, fitted or assumed. One
-least-squares fit sets B's ${fittedCount(SHEETS.B)} fitted parameters, each kept inside a plausible range. A takes B's
-values and refits ${fittedCount(SHEETS.A)}. There are no corrections to single points. Runway distances aim slightly long.
+least-squares fit sets B's ${fittedCount(PARAMETER_SETS.B)} fitted parameters, each kept inside a plausible range. A takes B's
+values and refits ${fittedCount(PARAMETER_SETS.A)}. There are no corrections to single points. Runway distances aim slightly long.
 
 The fit never sees B's cruise rows at ISA+20, at 10,000 lb, or at 4,000 and 28,000 ft, nor the figures
 marked "held out" below. The model's form was chosen with all of the figures in view, so the held-out

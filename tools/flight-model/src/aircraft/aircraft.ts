@@ -5,16 +5,16 @@ import { B } from './b.ts';
 import type { Parameter } from './parameter.ts';
 
 export type ParameterName = keyof typeof B;
-export type Sheet = Partial<Record<ParameterName, Parameter>>;
+export type ParameterSet = Partial<Record<ParameterName, Parameter>>;
 
 /** Everything that the physics needs to know about one variant. */
 export interface Aircraft extends Record<ParameterName, number> {
   airframe: Airframe;
 }
 
-export const SHEETS: Record<Variant, Sheet> = { A, B };
+export const PARAMETER_SETS: Record<Variant, ParameterSet> = { A, B };
 
-const valuesOf = (sheet: Sheet) =>
+const valuesOf = (sheet: ParameterSet) =>
   Object.fromEntries(Object.entries(sheet).map(([name, { value }]) => [name, value]));
 
 /** A takes from B whatever its own sheet leaves out. */

@@ -1,6 +1,6 @@
 import { readFileSync, writeFileSync } from 'node:fs';
 import type { Variant } from '@turboprop/domain';
-import { AIRCRAFT, deriveA, SHEETS, type Aircraft } from '../aircraft/aircraft.ts';
+import { AIRCRAFT, deriveA, PARAMETER_SETS, type Aircraft } from '../aircraft/aircraft.ts';
 import { cruiseFigures, readCruiseRows } from '../evidence/cruise-figures.ts';
 import type { Figure } from '../evidence/figure.ts';
 import { FIGURES_A } from '../evidence/figures-a.ts';
@@ -9,7 +9,7 @@ import { fit } from '../fit/fit.ts';
 import { referenceDirOrExit } from './reference-dir.ts';
 
 function refit(variant: Variant, base: Aircraft, figures: Figure[]): Aircraft {
-  const values: Record<string, number> = fit(base, SHEETS[variant], figures);
+  const values: Record<string, number> = fit(base, PARAMETER_SETS[variant], figures);
   const file = new URL(`../aircraft/${variant.toLowerCase()}.ts`, import.meta.url);
   const source = readFileSync(file, 'utf8');
   writeFileSync(

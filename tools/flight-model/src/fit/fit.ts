@@ -1,6 +1,6 @@
 import { clamp } from '@turboprop/aero';
 import { levenbergMarquardt } from 'ml-levenberg-marquardt';
-import type { Aircraft, ParameterName, Sheet } from '../aircraft/aircraft.ts';
+import type { Aircraft, ParameterName, ParameterSet } from '../aircraft/aircraft.ts';
 import { errorOf, TARGETS, type Figure } from '../evidence/figure.ts';
 
 /** An unverified figure counts this many times less than a published one. */
@@ -27,7 +27,7 @@ function miss(figure: Figure, aircraft: Aircraft): number {
  */
 export function fit(
   base: Aircraft,
-  sheet: Sheet,
+  sheet: ParameterSet,
   figures: Figure[],
 ): Partial<Record<ParameterName, number>> {
   const free = Object.entries(sheet).flatMap(([name, { plausible }]) =>

@@ -19,16 +19,16 @@ import { antiIceNote, type Recipes } from './recipe.ts';
 /** Covers what interpolating a ceiling table can add to the model's ceiling. */
 const CEILING_SLACK_FT = 100;
 
-interface Level {
+interface AirAloft {
   pressureAltitudeFt: number;
   isaDevC: number;
 }
 
-const airOf = ({ pressureAltitudeFt, isaDevC }: Level) => isaAir(pressureAltitudeFt, isaDevC);
+const airOf = ({ pressureAltitudeFt, isaDevC }: AirAloft) => isaAir(pressureAltitudeFt, isaDevC);
 
 function below(ceilingFt: typeof serviceCeilingFt, aircraft: Aircraft, antiIce: boolean) {
   const ceilings = new Map<string, number>();
-  return ({ pressureAltitudeFt, isaDevC, weightLb }: Level & { weightLb: number }) => {
+  return ({ pressureAltitudeFt, isaDevC, weightLb }: AirAloft & { weightLb: number }) => {
     const key = `${isaDevC} ${weightLb}`;
     if (!ceilings.has(key)) ceilings.set(key, ceilingFt(aircraft, isaDevC, weightLb, antiIce));
     return pressureAltitudeFt <= ceilings.get(key)! + CEILING_SLACK_FT;

@@ -1,5 +1,5 @@
 import { formatBearing, formatNumber, formatQuantity } from '@turboprop/aero';
-import type { Airport, Runway } from '@turboprop/domain';
+import type { Airport, Runway, RunwayUse } from '@turboprop/domain';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { Action, Tap } from '../../components/action.tsx';
@@ -9,7 +9,7 @@ import { Words } from '../../components/words.tsx';
 import { useUnits } from '../../hooks/use-settings.ts';
 import { SPACE, usePalette } from '../../theme/theme.ts';
 import { RunwaySheet } from './runway-sheet.tsx';
-import { RUNWAY_USES, type RunwayUse } from './runway-use.ts';
+import { RUNWAY_USES } from './runway-use.ts';
 
 interface RunwayChooserProps {
   /** Names the group to a screen reader: "Departure runway". */

@@ -1,10 +1,10 @@
-import type { Runway } from '@turboprop/domain';
+import type { Runway, RunwayUse } from '@turboprop/domain';
 import { useState } from 'react';
 import { Action } from '../../components/action.tsx';
 import { Choice } from '../../components/choice.tsx';
 import { QuantityField } from '../../components/quantity-field.tsx';
 import { Sheet } from '../../components/sheet.tsx';
-import { RUNWAY_USES, type RunwayUse } from './runway-use.ts';
+import { RUNWAY_USES } from './runway-use.ts';
 
 interface RunwaySheetProps {
   runway: Runway;

@@ -1,6 +1,6 @@
 import { formatInstant } from '@turboprop/aero';
 import { findCalculator, formatCell, savedAnswer } from '@turboprop/calculators';
-import { MODELLED_DATA, type Calculation } from '@turboprop/domain';
+import { type Calculation } from '@turboprop/domain';
 import { useMemo } from 'react';
 import { FlatList } from 'react-native';
 import { Action } from '../../components/action.tsx';
@@ -28,7 +28,7 @@ function HistoryRow({ calculation, onPress }: { calculation: Calculation; onPres
   const lines = [
     main && `${main.label}: ${formatCell(main.cell, units)}`,
     describeSaved(calculation),
-    answer?.sources.includes(MODELLED_DATA) && 'Modelled data',
+    answer?.modelled && 'Modelled data',
   ];
   const red = answer?.flags.some((flag) => flag.level === 'danger');
   return (

@@ -1,9 +1,9 @@
-import type { Flaps, PlanEnd, Runway } from '@turboprop/domain';
+import type { Flaps, PlanEnd, Runway, RunwayUse } from '@turboprop/domain';
 import { Choice, Toggle } from '../../components/choice.tsx';
 import { Section } from '../../components/layout.tsx';
 import { AirportPicker } from '../airports/airport-picker.tsx';
 import { RunwayChooser } from '../airports/runway-chooser.tsx';
-import { RUNWAY_USES, type RunwayUse } from '../airports/runway-use.ts';
+import { RUNWAY_USES } from '../airports/runway-use.ts';
 import type { StepProps } from './plan-edits.ts';
 
 /** The usual setting comes first. */

@@ -38,7 +38,7 @@ export function Figure({ row, hero, tone }: { row: AnswerRow; hero?: boolean; to
 }
 
 function Headline({ answer, caption }: Pick<AnswerViewProps, 'answer' | 'caption'>) {
-  const { headline, flags, runway, sources } = answer;
+  const { headline, flags, runway, modelled } = answer;
   const [main, ...others] = headline;
   // Whatever raised a red flag, the answer must not look like a good one.
   const red = flags.some((flag) => flag.level === 'danger');
@@ -50,9 +50,7 @@ function Headline({ answer, caption }: Pick<AnswerViewProps, 'answer' | 'caption
           <Grow>
             <Words size="strong">{caption}</Words>
           </Grow>
-          {sources.includes(MODELLED_DATA) && (
-            <Tag label={mixed ? 'Partly modelled' : 'Modelled'} tone="caution" />
-          )}
+          {modelled && <Tag label={mixed ? 'Partly modelled' : 'Modelled'} tone="caution" />}
         </Row>
       )}
       {main && <Figure hero row={main} tone={red ? 'danger' : undefined} />}
@@ -139,7 +137,7 @@ export function AnswerView({ answer, caption, explain, showInputs }: AnswerViewP
           .map((source) => (
             <Words key={source} size="small">{`Source: ${source}`}</Words>
           ))}
-        <Disclaimer sources={sources.filter((source) => source === MODELLED_DATA)} />
+        <Disclaimer sources={answer.modelled ? [MODELLED_DATA] : []} />
       </Stack>
     </Stack>
   );

@@ -1,0 +1,89 @@
+/** Every flag's code. Stored reports hold these, so a code that has been released stays. */
+export const FLAG_CODES = [
+  // Weight and balance
+  'aboveMaxLandingWeight',
+  'aboveMaxTakeoffWeight',
+  'aftCg',
+  'envelopeNotChecked',
+  'forwardCg',
+  'landingWeight',
+  'lowestWeight',
+  'rampWeight',
+  'takeoffWeight',
+  'unknownZone',
+  'zeroFuelWeight',
+
+  // Fuel
+  'aboveFuelCapacity',
+  'enoughFuel',
+  'reserve',
+  'tankCapacity',
+
+  // Runway
+  'aboveApproachClimbLimit',
+  'aboveBalkedLandingLimit',
+  'aboveClimbLimit',
+  'endsNeedDirection',
+  'gradientNotMet',
+  'headingEstimated',
+  'headwindCapped',
+  'landingLengthAssumed',
+  'noRunwayLength',
+  'obstacles',
+  'otherPlace',
+  'runwayExceeded',
+  'slopeUnknown',
+  'surfaceUnknown',
+  'thinMargin',
+  'variableWind',
+  'wetRunway',
+
+  // Aircraft limits
+  'belowIcingSpeed',
+  'cabinAboveField',
+  'highCabin',
+  'overspeed',
+  'seaLevelCabin',
+  'slowClimb',
+  'temperatureLimited',
+  'tooHigh',
+  'tooHot',
+
+  // Cruise level
+  'belowTerrain',
+  'cabin',
+  'direction',
+  'icing',
+  'learned',
+  'nearTerrain',
+  'oneEngineCeiling',
+  'rvsm',
+  'shortCruise',
+  'terrain',
+  'trueAltitude',
+
+  // Weather
+  'isaAssumed',
+  'metar',
+  'partialWinds',
+  'sampleWeather',
+  'typedWinds',
+  'unusualAltimeter',
+  'zeroWind',
+
+  // NOTAMs
+  'runwayClosed',
+
+  // Tables
+  'chartNote',
+  'heldAxis',
+  'import',
+  'mixedSources',
+
+  // Report
+  'missing',
+  'other',
+] as const;
+
+/** These are followed by a colon and the id of the part of a load that they are about. */
+export const NAMED_FLAG_CODES = ['compartment', 'item', 'unplaced'] as const;
