@@ -6,9 +6,8 @@ import tseslint from 'typescript-eslint';
 import { oneWayFolders } from './apps/mobile/folder-order.mjs';
 
 /** Imports run one way: a package may import only those listed before it. */
-const PURE = 'domain aero tables navdata weather calculators planner flight-plan report sync'.split(
-  ' ',
-);
+const PURE =
+  'domain aero tables navdata cycle weather calculators planner flight-plan report sync'.split(' ');
 const LAYERS = [...PURE, 'db', 'bundled-data'];
 const APPS = ['api', 'cli', 'mobile'];
 const TOOLS = ['flight-model', 'benchmarks'];

@@ -6,11 +6,11 @@ import { bundledCycle, bundledParts } from '@turboprop/bundled-data';
 import {
   assembleCycleFile,
   isNewerCycle,
-  loadOnce,
   parseCycleFile,
   type CycleFile,
   type CycleManifest,
-} from '@turboprop/navdata';
+} from '@turboprop/cycle';
+import { loadOnce } from '@turboprop/navdata';
 
 interface PublishedCycle {
   manifest: CycleManifest;

@@ -2,14 +2,9 @@ import { readFile, rename, writeFile } from 'node:fs/promises';
 import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { bundledParts } from '@turboprop/bundled-data';
+import { assembleCycleFile, cycleInfoFor, cycleInfoSchema, parseCycleFile } from '@turboprop/cycle';
 import { dataOf, parse, performanceDataSchema } from '@turboprop/domain';
-import {
-  assembleCycleFile,
-  cycleInfoFor,
-  cycleInfoSchema,
-  parseCycleFile,
-  type TerrainFile,
-} from '@turboprop/navdata';
+import type { TerrainFile } from '@turboprop/navdata';
 import {
   buildNavdata,
   buildTerrain,

@@ -1,4 +1,4 @@
-import { openCycle, type Cycle, type CycleParts } from '@turboprop/navdata';
+import { openCycle, type Cycle, type CycleParts } from '@turboprop/cycle';
 import info from '../data/cycle-info.json';
 import { loadBundledPerformance } from './performance.ts';
 

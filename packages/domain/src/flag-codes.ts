@@ -76,8 +76,11 @@ export const FLAG_CODES = [
 
   // Tables
   'chartNote',
+  'corrected',
+  'correctionLeftOut',
   'heldAxis',
   'import',
+  'limitsDisagree',
   'mixedSources',
 
   // Report

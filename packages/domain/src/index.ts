@@ -9,6 +9,7 @@ export * from './briefing-request.ts';
 export * from './calculation.ts';
 export * from './common.ts';
 export * from './cruise-options.ts';
+export * from './dates.ts';
 export * from './figure.ts';
 export * from './flag.ts';
 export * from './flight-log.ts';

@@ -1,8 +1,12 @@
 export * from './coordinates.ts';
-export * from './cycle-file.ts';
-export * from './cycle.ts';
 export * from './magnetic-variation.ts';
-export { openNavdata } from './navdata.ts';
+export {
+  findUnreadableAirport,
+  navdataFileSchema,
+  openNavdata,
+  type NavdataFile,
+} from './navdata.ts';
 export { loadOnce } from './once.ts';
-export type { TerrainFile } from './terrain-grid.ts';
+export * from './sources.ts';
+export { terrainFileSchema, type TerrainFile } from './terrain-grid.ts';
 export * from './terrain.ts';

@@ -1,8 +1,8 @@
 import { distanceNm, NM_PER_DEG } from '@turboprop/aero';
-import type { Airport, LatLon, Waypoint } from '@turboprop/domain';
+import { airportSchema, type Airport, type LatLon, type Waypoint } from '@turboprop/domain';
 import { z } from 'zod';
 import { formatCoordinates, parseCoordinates } from './coordinates.ts';
-import type { Navdata } from './cycle.ts';
+import type { Navdata } from './sources.ts';
 import { once } from './once.ts';
 import { decodeAirport, decodeNavaid, decodePosition } from './rows.ts';
 import { searchRows, type SearchSource } from './search.ts';
@@ -110,4 +110,15 @@ export function openNavdata(file: NavdataFile): Navdata {
       return [...exact, ...alike.map(airportWaypoint)].slice(0, MOST_WAYPOINTS);
     },
   };
+}
+
+const SAMPLED_AIRPORTS = 200;
+
+/** The row of an airport that cannot be read, or -1. It takes a sample, to be quick on a phone. */
+export function findUnreadableAirport({ airports }: NavdataFile): number {
+  const lines = airports.split('\n');
+  const every = Math.ceil(lines.length / SAMPLED_AIRPORTS);
+  return lines.findIndex(
+    (line, row) => row % every === 0 && !airportSchema.safeParse(decodeAirport(line)).success,
+  );
 }

@@ -1,5 +1,5 @@
 import { M_PER_FT, NM_PER_DEG, RAD_PER_DEG } from '@turboprop/aero';
-import type { Terrain } from './cycle.ts';
+import type { Terrain } from './sources.ts';
 import {
   capIndex,
   CELLS_PER_DEG,

@@ -4,6 +4,7 @@ export { describeChoice, type Flight, type Phase } from './flight.ts';
 export { describeReserve } from './fuel-budget.ts';
 export * from './learning.ts';
 export { describeAssignable, isAssignable, LEVEL_TAGS, takesOddLevels } from './level-tags.ts';
+export { median } from './median.ts';
 export type { NavLogLeg } from './nav-log.ts';
 export type { ProfilePoint } from './profile-point.ts';
 export * from './profile.ts';

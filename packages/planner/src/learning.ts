@@ -1,4 +1,5 @@
-import { formatNumber, median } from '@turboprop/aero';
+import { median } from './median.ts';
+import { formatNumber } from '@turboprop/aero';
 import type { AircraftConfig, FlightLog } from '@turboprop/domain';
 import type { Factors } from './trip.ts';
 

@@ -1,6 +1,6 @@
-import { formatInstant } from '@turboprop/aero';
 import { balanceTable, formatCell } from '@turboprop/calculators';
 import {
+  formatInstant,
   MODELLED_DATA,
   SAMPLE_WEATHER,
   ZERO_WIND,

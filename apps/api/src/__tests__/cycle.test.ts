@@ -3,7 +3,7 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { bundledCycle, bundledParts } from '@turboprop/bundled-data';
-import { assembleCycleFile, cycleInfoFor, parseCycleFile } from '@turboprop/navdata';
+import { assembleCycleFile, cycleInfoFor, parseCycleFile } from '@turboprop/cycle';
 import { afterAll, expect, it } from 'vitest';
 import { cyclePublisher } from '../published-cycle.ts';
 import { startTestApi } from '../testing.ts';

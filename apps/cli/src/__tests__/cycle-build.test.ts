@@ -2,7 +2,8 @@ import { mkdtemp, readdir, readFile, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { bundledParts } from '@turboprop/bundled-data';
-import { openNavdata, parseCycleFile } from '@turboprop/navdata';
+import { parseCycleFile } from '@turboprop/cycle';
+import { openNavdata } from '@turboprop/navdata';
 import { afterAll, expect, it } from 'vitest';
 import { buildCycle } from '../cycle-build.ts';
 

@@ -3,7 +3,7 @@ import { readFileSync } from 'node:fs';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, renderHook, screen } from '@testing-library/react-native';
 import { bundledCycle, bundledParts } from '@turboprop/bundled-data';
-import { cycleInfoFor } from '@turboprop/navdata';
+import { cycleInfoFor } from '@turboprop/cycle';
 import { Provider } from 'react-redux';
 import { cycleFiles } from '../services/cycle-files.ts';
 import { recallDownloadedCycle, storeCycle } from '../services/cycle-storage.ts';

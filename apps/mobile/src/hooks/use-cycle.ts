@@ -1,5 +1,5 @@
 import { bundledCycle } from '@turboprop/bundled-data';
-import { openCycle, type Cycle, type CycleInfo } from '@turboprop/navdata';
+import { openCycle, type Cycle, type CycleInfo } from '@turboprop/cycle';
 import { downloadedParts } from '../services/cycle-storage.ts';
 import { cycleLost } from '../store/cycle-slice.ts';
 import { useAppDispatch, useAppSelector } from '../store/store.ts';

@@ -1,4 +1,3 @@
-import { fail, ok, type Result } from '@turboprop/domain';
 import {
   CYCLE_FORMAT,
   cycleManifestSchema,
@@ -6,7 +5,8 @@ import {
   parseCycleFile,
   type CycleFile,
   type CycleInfo,
-} from '@turboprop/navdata';
+} from '@turboprop/cycle';
+import { fail, ok, type Result } from '@turboprop/domain';
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { z } from 'zod';
 import type { Api } from './api-client.ts';

@@ -1,6 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { bundledCycle } from '@turboprop/bundled-data';
-import { fail, ok, type Result } from '@turboprop/domain';
 import {
   CYCLE_FORMAT,
   cycleInfoSchema,
@@ -8,7 +7,8 @@ import {
   type CycleFile,
   type CycleInfo,
   type CycleParts,
-} from '@turboprop/navdata';
+} from '@turboprop/cycle';
+import { fail, ok, type Result } from '@turboprop/domain';
 import { z } from 'zod';
 import { cycleFiles } from './cycle-files';
 

@@ -1,5 +1,5 @@
+import type { CycleInfo } from '@turboprop/cycle';
 import { fail, ok, type Result } from '@turboprop/domain';
-import type { CycleInfo } from '@turboprop/navdata';
 import type { Api } from '../services/api-client.ts';
 import { downloadNewerCycle } from '../services/cycle-download.ts';
 import { storeCycle } from '../services/cycle-storage.ts';

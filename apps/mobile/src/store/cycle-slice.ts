@@ -1,6 +1,6 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { CycleInfo } from '@turboprop/cycle';
 import type { Failure, Result } from '@turboprop/domain';
-import type { CycleInfo } from '@turboprop/navdata';
 
 type CycleUpdate =
   | { stage: 'idle' | 'checking' | 'upToDate' | 'updated' }

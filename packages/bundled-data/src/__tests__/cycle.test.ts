@@ -5,7 +5,7 @@ import {
   isNewerCycle,
   openCycle,
   parseCycleFile,
-} from '@turboprop/navdata';
+} from '@turboprop/cycle';
 import { describe, expect, it, vi } from 'vitest';
 import { bundledCycle, bundledParts } from '../index.ts';
 

@@ -195,6 +195,7 @@ describe('a saved calculation', () => {
     expect({ ...savedAnswer(record).data, version: 1 }).toEqual({
       ...saved.shown,
       outputs: saved.outputs,
+      modelled: true,
     });
     expect(shown(savedAnswer(record).data)['Load factor']).toBe('1.15 g');
     const later = { ...record, shown: { ...record.shown, version: 2 } };

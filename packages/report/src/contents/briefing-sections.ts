@@ -1,6 +1,7 @@
-import { formatCount, formatInstant, formatLevel, formatNumber } from '@turboprop/aero';
+import { formatCount, formatLevel, formatNumber } from '@turboprop/aero';
 import { FIGURE, figure, row } from '@turboprop/calculators';
 import {
+  formatInstant,
   ZERO_WIND,
   type Briefing,
   type BriefingItem,

@@ -1,7 +1,8 @@
-import { formatInstant, formatLevel } from '@turboprop/aero';
+import { formatLevel } from '@turboprop/aero';
 import { FIGURE, figure, row } from '@turboprop/calculators';
 import {
   flightReportSchema,
+  formatInstant,
   MODELLED_DATA,
   parse,
   REPORT_VERSION,

@@ -1,4 +1,4 @@
-import { fieldPressureAltitudeFt, formatInstant } from '@turboprop/aero';
+import { fieldPressureAltitudeFt } from '@turboprop/aero';
 import {
   FIGURE,
   figure,
@@ -8,6 +8,7 @@ import {
   type InputValues,
 } from '@turboprop/calculators';
 import {
+  formatInstant,
   OUTSIDE_CHARTED_DATA,
   type FieldConditions,
   type PlanEnd,

@@ -1,6 +1,5 @@
-import { formatInstant } from '@turboprop/aero';
 import { findCalculator, formatCell, savedAnswer } from '@turboprop/calculators';
-import { type Calculation } from '@turboprop/domain';
+import { formatInstant, type Calculation } from '@turboprop/domain';
 import { useMemo } from 'react';
 import { FlatList } from 'react-native';
 import { Action } from '../../components/action.tsx';

@@ -1,5 +1,5 @@
-import { formatDate, formatDuration, formatQuantity } from '@turboprop/aero';
-import type { FlightLog } from '@turboprop/domain';
+import { formatDuration, formatQuantity } from '@turboprop/aero';
+import { formatDate, type FlightLog } from '@turboprop/domain';
 import { describeFactors, factorsOf, type Learned } from '@turboprop/planner';
 import { useState } from 'react';
 import { Action, IconAction } from '../../components/action.tsx';

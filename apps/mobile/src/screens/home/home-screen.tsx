@@ -1,4 +1,5 @@
-import { formatDate, formatNumber } from '@turboprop/aero';
+import { formatNumber } from '@turboprop/aero';
+import { formatDate } from '@turboprop/domain';
 import { Action, Tap } from '../../components/action.tsx';
 import { Tag } from '../../components/figures.tsx';
 import { Row, Stack } from '../../components/layout.tsx';

@@ -1,5 +1,4 @@
-import { formatInstant } from '@turboprop/aero';
-import type { AircraftConfig, FlightPlan } from '@turboprop/domain';
+import { formatInstant, type AircraftConfig, type FlightPlan } from '@turboprop/domain';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { Action, IconAction } from '../../components/action.tsx';

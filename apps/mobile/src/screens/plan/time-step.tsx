@@ -1,4 +1,4 @@
-import { formatDate } from '@turboprop/aero';
+import { formatDate } from '@turboprop/domain';
 import dayjs from 'dayjs';
 import { useEffect, useRef } from 'react';
 import { Action } from '../../components/action.tsx';

@@ -1,5 +1,4 @@
-import { formatInstant } from '@turboprop/aero';
-import { SAMPLE_WEATHER, type FlightReport } from '@turboprop/domain';
+import { formatInstant, SAMPLE_WEATHER, type FlightReport } from '@turboprop/domain';
 import { LEVEL_WORDS } from '@turboprop/report';
 import { FlatList, StyleSheet } from 'react-native';
 import { Action } from '../../components/action.tsx';

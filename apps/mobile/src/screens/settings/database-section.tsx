@@ -1,5 +1,5 @@
+import { formatDate } from '@turboprop/domain';
 import { updateCycle } from '../../store/cycle-actions.ts';
-import { formatDate } from '@turboprop/aero';
 import { StyleSheet, View } from 'react-native';
 import { Action } from '../../components/action.tsx';
 import { Banner } from '../../components/banner.tsx';

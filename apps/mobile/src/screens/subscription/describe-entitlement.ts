@@ -1,4 +1,4 @@
-import { formatDate } from '@turboprop/aero';
+import { formatDate } from '@turboprop/domain';
 import type { Entitlement } from '../../services/entitlement.ts';
 import { PLANS } from '../../services/subscription-plans.ts';
 import type { Tone } from '../../theme/theme.ts';

@@ -1,5 +1,5 @@
-import { formatInstant, formatNumber, formatQuantity } from '@turboprop/aero';
-import { instantSchema, type Quantity, type UnitPrefs } from '@turboprop/domain';
+import { formatNumber, formatQuantity } from '@turboprop/aero';
+import { formatInstant, instantSchema, type Quantity, type UnitPrefs } from '@turboprop/domain';
 
 /** A field's name and its value in each version, as text. */
 export type Difference = [field: string, mine: string, theirs: string];

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatInstant, formatNumber } from '@turboprop/aero';
+import { formatNumber } from '@turboprop/aero';
+import { formatInstant } from '@turboprop/domain';
 import { Banner, FailureBanner } from '../../components/banner.tsx';
 import { Card } from '../../components/layout.tsx';
 import { Words } from '../../components/words.tsx';

@@ -1,5 +1,5 @@
-import { formatInstant, scaleOf } from '@turboprop/aero';
-import type { PlanEnd } from '@turboprop/domain';
+import { scaleOf } from '@turboprop/aero';
+import { formatInstant, type PlanEnd } from '@turboprop/domain';
 import { metarConditions, readMetar } from '@turboprop/weather';
 import type { FormikProps } from 'formik';
 import { Action } from '../../components/action.tsx';

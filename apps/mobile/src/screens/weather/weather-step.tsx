@@ -1,6 +1,6 @@
-import { formatInstant } from '@turboprop/aero';
 import {
   BRIEFING_ITEMS,
+  formatInstant,
   SAMPLE_WEATHER,
   type Briefing,
   type FlightPlan,

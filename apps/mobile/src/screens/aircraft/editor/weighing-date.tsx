@@ -1,5 +1,5 @@
 import DateTimePicker from '@react-native-community/datetimepicker';
-import { formatDate } from '@turboprop/aero';
+import { formatDate } from '@turboprop/domain';
 import dayjs from 'dayjs';
 import { useState } from 'react';
 import { Keyboard, Platform } from 'react-native';

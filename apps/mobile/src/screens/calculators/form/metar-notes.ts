@@ -1,5 +1,5 @@
-import { distanceNm, formatInstant } from '@turboprop/aero';
-import type { Airport, Flag } from '@turboprop/domain';
+import { distanceNm } from '@turboprop/aero';
+import { formatInstant, type Airport, type Flag } from '@turboprop/domain';
 import { metarConditions, type Metar } from '@turboprop/weather';
 import dayjs from 'dayjs';
 

@@ -1,5 +1,4 @@
 import {
-  airportSchema,
   invalid,
   ok,
   parse,
@@ -9,13 +8,18 @@ import {
   type Result,
   type Variant,
 } from '@turboprop/domain';
+import {
+  findUnreadableAirport,
+  loadOnce,
+  navdataFileSchema,
+  openNavdata,
+  openTerrain,
+  terrainFileSchema,
+  type NavdataFile,
+  type TerrainFile,
+} from '@turboprop/navdata';
 import { z } from 'zod';
 import type { Cycle, CycleInfo } from './cycle.ts';
-import { navdataFileSchema, openNavdata, type NavdataFile } from './navdata.ts';
-import { loadOnce } from './once.ts';
-import { decodeAirport } from './rows.ts';
-import { terrainFileSchema, type TerrainFile } from './terrain-grid.ts';
-import { openTerrain } from './terrain.ts';
 
 /** Raised whenever an older app could misread a cycle file. */
 export const CYCLE_FORMAT = 1;
@@ -57,8 +61,6 @@ export const isNewerCycle = (cycle: CycleInfo, than: CycleInfo): boolean =>
     ? revisionOf(cycle) > revisionOf(than)
     : cycle.effectiveDate > than.effectiveDate;
 
-const SAMPLED_AIRPORTS = 200;
-
 export function parseCycleFile(text: string): Result<CycleFile> {
   let json: unknown;
   try {
@@ -79,12 +81,8 @@ export function parseCycleFile(text: string): Result<CycleFile> {
       return invalid(`The cycle lacks the tables of variant ${variant}, or mixes in others.`);
     }
   }
-  // A checksum catches damage. This catches another layout, without decoding every line on a phone.
-  const lines = navdata.airports.split('\n');
-  const every = Math.ceil(lines.length / SAMPLED_AIRPORTS);
-  const unreadable = lines.findIndex(
-    (line, row) => row % every === 0 && !airportSchema.safeParse(decodeAirport(line)).success,
-  );
+  // A checksum catches damage. This catches another layout.
+  const unreadable = findUnreadableAirport(navdata);
   return unreadable < 0 ? ok(file.data) : invalid(`Airport ${unreadable + 1} cannot be read.`);
 }
 

@@ -1,10 +1,4 @@
-import type { Airport, LatLon, PerformanceData, Variant, Waypoint } from '@turboprop/domain';
-
-export interface CycleInfo {
-  version: string;
-  /** The date of the data, as YYYY-MM-DD. */
-  effectiveDate: string;
-}
+import type { Airport, LatLon, Waypoint } from '@turboprop/domain';
 
 export interface Navdata {
   /** Matches by any code, name or town, best first. */
@@ -23,12 +17,4 @@ export interface Terrain {
   highestFt(point: LatLon, withinNm: number): number;
   /** The average ground level, for drawing. It reads low at summits. */
   meanFt(point: LatLon): number;
-}
-
-/** One edition of the aviation database. Each part is loaded and parsed on first use. */
-export interface Cycle {
-  info: CycleInfo;
-  performance(variant: Variant): Promise<PerformanceData>;
-  navdata(): Promise<Navdata>;
-  terrain(): Promise<Terrain>;
 }

@@ -1,0 +1,2 @@
+export * from './cycle-file.ts';
+export * from './cycle.ts';
