@@ -4,6 +4,7 @@ import {
   type AircraftConfig,
   type Airframe,
   type Flag,
+  type FlagCode,
   type Modifications,
   type PerfTable,
   type PerformanceData,
@@ -103,7 +104,7 @@ function mixedSourceFlags(charts: readonly Chart[]): Flag[] {
 
 function correctionFlags(charts: readonly Chart[]): Flag[] {
   const all = charts.flatMap((chart) => chart.corrections);
-  const note = (applied: boolean, code: string, lead: string): Flag[] => {
+  const note = (applied: boolean, code: FlagCode, lead: string): Flag[] => {
     const words = new Set(all.filter((each) => each.applied === applied).map(({ words }) => words));
     if (words.size === 0) return [];
     return [{ level: 'note', code, message: `${lead}: ${[...words].join('; ')}.` }];
