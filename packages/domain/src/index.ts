@@ -16,6 +16,7 @@ export * from './notices.ts';
 export * from './parse.ts';
 export * from './perf-table.ts';
 export * from './plan.ts';
+export * from './read-record.ts';
 export * from './records.ts';
 export * from './report.ts';
 export * from './result.ts';

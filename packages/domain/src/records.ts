@@ -26,7 +26,3 @@ export type RecordKind = keyof typeof RECORD_KINDS;
 export type RecordOf<K extends RecordKind> = z.infer<(typeof RECORD_KINDS)[K]['schema']>;
 
 export const recordKinds = Object.keys(RECORD_KINDS) as RecordKind[];
-
-/** Whether a later release wrote `content` in a form that this one could misread. */
-export const isNewerRecord = (kind: RecordKind, content: Record<string, unknown>): boolean =>
-  typeof content.version === 'number' && content.version > RECORD_KINDS[kind].version;

@@ -1,15 +1,10 @@
 import { z } from 'zod';
 import {
-  RECORD_KINDS,
+  FROM_NEWER_APP,
   editSchema,
   invalid,
-  isNewerRecord,
-  ok,
   parse,
   remoteRecordSchema,
-  type RecordContent,
-  type RecordKind,
-  type RecordOf,
   type Result,
 } from '@turboprop/domain';
 
@@ -39,8 +34,6 @@ const entrySchema = z.object({
 /** One record as it is stored. */
 export type Entry = z.infer<typeof entrySchema>;
 
-export const FROM_NEWER_APP = 'A newer version of the app saved this record. Update the app.';
-
 export function readEntry(text: string): Result<Entry> {
   try {
     const stored = JSON.parse(text);
@@ -48,16 +41,6 @@ export function readEntry(text: string): Result<Entry> {
   } catch {
     return invalid('The stored text is damaged');
   }
-}
-
-export function readRecord<K extends RecordKind>(
-  kind: K,
-  content: RecordContent,
-): Result<RecordOf<K> | null> {
-  if (content === null) return ok(null);
-  if (isNewerRecord(kind, content)) return invalid(FROM_NEWER_APP);
-  const schema: z.ZodType = RECORD_KINDS[kind].schema;
-  return parse(schema as z.ZodType<RecordOf<K>>, content);
 }
 
 /** Records pass through their schema before they are stored, so equal ones have equal text. */

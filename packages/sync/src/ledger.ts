@@ -1,5 +1,13 @@
-import { fail, ok, recordKinds, type RecordKind, type Result } from '@turboprop/domain';
-import { FROM_NEWER_APP, readEntry, readRecord, type Entry } from './entry.ts';
+import {
+  fail,
+  FROM_NEWER_APP,
+  ok,
+  readRecord,
+  recordKinds,
+  type RecordKind,
+  type Result,
+} from '@turboprop/domain';
+import { readEntry, type Entry } from './entry.ts';
 import { createQueue, type KeyValueStorage } from './storage.ts';
 import { KindView } from './view.ts';
 

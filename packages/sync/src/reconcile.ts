@@ -1,11 +1,14 @@
 import {
   DEFAULT_SETTINGS,
+  FROM_NEWER_APP,
   isNewerRecord,
+  readRecord,
+  upgradeRecord,
   type RecordContent,
   type RecordKind,
   type RemoteRecord,
 } from '@turboprop/domain';
-import { FROM_NEWER_APP, readRecord, sameContent, type Entry, type Rival } from './entry.ts';
+import { sameContent, type Entry, type Rival } from './entry.ts';
 
 type Fields = Record<string, unknown>;
 const isFields = (value: unknown): value is Fields => typeof value === 'object' && value !== null;
@@ -73,7 +76,9 @@ export function applyEdit(
   if (sameContent(stored, data)) return entry;
   if (stored && isNewerRecord(kind, stored)) throw new Error(FROM_NEWER_APP);
   const current = readRecord(kind, stored);
-  const extended = current.success && hasUnknownFields(stored, current.data);
+  const upgraded = stored && upgradeRecord(kind, stored);
+  const extended =
+    current.success && upgraded?.success && hasUnknownFields(upgraded.data, current.data);
   const overtaken =
     seen.length > 0 && current.success && !seen.some((known) => sameContent(current.data, known));
   const rivals = entry?.pending?.rivals ?? [];

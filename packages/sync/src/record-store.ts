@@ -1,13 +1,14 @@
 import {
-  MAX_RECORD_CHARS,
   invalid,
+  MAX_RECORD_CHARS,
   ok,
+  readRecord,
   type RecordContent,
   type RecordKind,
   type RecordOf,
   type Result,
 } from '@turboprop/domain';
-import { readRecord, sameContent, type Entry } from './entry.ts';
+import { sameContent, type Entry } from './entry.ts';
 import { runExchange, type SyncProgress } from './exchange.ts';
 import { Ledger } from './ledger.ts';
 import { applyChoice, applyEdit, edited } from './reconcile.ts';

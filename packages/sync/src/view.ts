@@ -1,5 +1,5 @@
-import type { RecordContent, RecordKind, RecordOf } from '@turboprop/domain';
-import { readRecord, sameContent, type Entry, type Rival } from './entry.ts';
+import { readRecord, type RecordContent, type RecordKind, type RecordOf } from '@turboprop/domain';
+import { sameContent, type Entry, type Rival } from './entry.ts';
 
 /** Two versions of one record. `null` is a deletion. */
 export interface Conflict<K extends RecordKind = RecordKind> {

@@ -10,8 +10,8 @@ import {
   isNewerRecord,
   ok,
   pageQuerySchema,
-  parse,
   pushRequestSchema,
+  readRecord,
   recordKinds,
   type Change,
   type Outcome,
@@ -36,9 +36,9 @@ function toWrite(kind: RecordKind, change: Change): Result<Write> {
     return invalid('This record is from a newer version of the app. The server needs updating.');
   }
   try {
-    const record = parse<{ id: string }>(RECORD_KINDS[kind].schema, change.data);
+    const record = readRecord(kind, change.data);
     if (!record.success) return record;
-    if (record.data.id !== change.id) return invalid('id: The record has another id');
+    if (record.data!.id !== change.id) return invalid('id: The record has another id');
     const text = JSON.stringify(change.data);
     return text.length > MAX_RECORD_CHARS
       ? invalid('The record is too large')
