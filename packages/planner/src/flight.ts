@@ -2,7 +2,7 @@ import { formatLevel, formatNumber } from '@turboprop/aero';
 import type { CruiseChoice } from '@turboprop/domain';
 import { isExclusion, type Exclusion } from './exclusion.ts';
 import { copyOf, createFlyer, type Flyer, type Progress } from './flyer.ts';
-import type { FuelBudget } from './fuel-budget.ts';
+import { marginLb, type FuelBudget } from './fuel-budget.ts';
 import { tagsOf, type LevelStretch, type LevelTag } from './level-tags.ts';
 import { highestLevelFt, lowestLevelFt, takeoffWeightLb, type Trip } from './trip.ts';
 
@@ -86,7 +86,7 @@ export function summarise(
     tableTimeMin,
     tableFuelLb,
     landingFuelLb: trip.fuelLb - trip.taxiFuelLb - fuelLb,
-    marginLb: budget.maxTripFuelLb - Math.max(fuelLb, tableFuelLb),
+    marginLb: marginLb(budget, Math.max(fuelLb, tableFuelLb)),
     climb: phase(topOfClimb.nm, topOfClimb.timeMin, topOfClimb.fuelLb),
     cruise,
     descent: phase(trip.survey.route.distanceNm - descent.nm, descent.timeMin, descent.fuelLb),

@@ -1,15 +1,32 @@
-import { formatQuantity } from '@turboprop/aero';
-import { invalid, ok, outsideChart, type Result, type UnitPrefs } from '@turboprop/domain';
+import { formatNumber, formatQuantity } from '@turboprop/aero';
+import {
+  DEFAULT_FUEL_POLICY,
+  invalid,
+  ok,
+  outsideChart,
+  type FuelPolicy,
+  type Result,
+  type UnitPrefs,
+} from '@turboprop/domain';
 import type { Performance } from '@turboprop/tables';
 import { ARRIVAL_FUEL_LB, type Trip } from './trip.ts';
 
-const RESERVE_MIN = 45;
 const RESERVE_ALTITUDE_FT = 10_000;
-const RESERVE_HEIGHT_FT = 1500;
+/** Above the destination: the approach is flown here, and the reserve no lower. */
+const CIRCUIT_HEIGHT_FT = 1500;
 
-/** One figure for all levels, and what it was worked out from. */
-export interface Reserve {
+type Power = FuelPolicy['reservePower'];
+
+const POWER_WORDS: Record<Power, string> = {
+  normal: 'normal cruise power',
+  holding: 'holding power',
+};
+
+/** Some minutes of flight at one power, and what their fuel was worked out from. */
+export interface Allowance {
   fuelLb: number;
+  minutes: number;
+  power: Power;
   altitudeFt: number;
   weightLb: number;
   fuelFlowLbPerHr: number;
@@ -19,47 +36,151 @@ export interface Reserve {
   heldAxes: string[];
 }
 
+/** One figure for all levels. */
+export interface Reserve extends Allowance {
+  /** Whether the policy's least landing fuel is the greater, and so is the reserve. */
+  byLeastLanding: boolean;
+}
+
 export interface FuelBudget {
   reserve: Reserve;
-  /** On board, less taxi, reserve and extra fuel. A trip may burn exactly this. */
+  approach?: Allowance;
+  /** What must be left at the destination: approach, alternate, reserve and extra fuel. */
+  keptLb: number;
+  /** Contingency as a share of the trip: 0.05 is 5 %. */
+  contingencyShare: number;
+  /** A trip may burn exactly this. */
   maxTripFuelLb: number;
 }
 
-/** Anti-ice lowers the flow at normal power, and must not shrink the reserve. */
-export const reserveChart = (performance: Performance) =>
-  performance.chart('cruise', { mode: 'normal', antiIce: false });
+/** What the policy's figures depend on. A load sheet has these, though it has no route. */
+type PolicyCase = Pick<
+  Trip,
+  'performance' | 'zeroFuelWeightLb' | 'fuelPolicy' | 'factors' | 'units'
+>;
 
-export function budgetFuel(trip: Trip): Result<FuelBudget> {
-  if (trip.taxiFuelLb > trip.fuelLb) {
-    return invalid('Taxi fuel is more than the fuel on board.', 'taxiFuelLb');
-  }
-  const altitudeFt = Math.max(RESERVE_ALTITUDE_FT, trip.survey.arrivalFt + RESERVE_HEIGHT_FT);
+export const policyOf = ({ fuelPolicy }: Pick<Trip, 'fuelPolicy'>): FuelPolicy =>
+  fuelPolicy ?? DEFAULT_FUEL_POLICY;
+
+/** Anti-ice lowers the flow at normal power, and must not shrink the reserve. */
+export const allowanceChart = (performance: Performance, power: Power) =>
+  power === 'holding'
+    ? performance.chart('holding', { antiIce: false })
+    : performance.chart('cruise', { mode: 'normal', antiIce: false });
+
+/** The charts that a trip's policy reads. */
+export function policyCharts(trip: PolicyCase) {
+  const { reservePower, approachMin } = policyOf(trip);
+  const powers: Power[] = approachMin > 0 ? [reservePower, 'holding'] : [reservePower];
+  return powers.map((power) => allowanceChart(trip.performance, power));
+}
+
+function allow(
+  trip: PolicyCase,
+  name: string,
+  minutes: number,
+  power: Power,
+  altitudeFt: number,
+): Result<Allowance> {
   const weightLb = trip.zeroFuelWeightLb + ARRIVAL_FUEL_LB;
-  const reading = reserveChart(trip.performance).lookUp(
+  const reading = allowanceChart(trip.performance, power).lookUp(
     { pressureAltitudeFt: altitudeFt, isaDevC: 0, weightLb },
     trip.units,
   );
   if (!reading.success) {
     const { error } = reading;
     return 'detail' in error
-      ? outsideChart(`The reserve cannot be worked out. ${error.detail}`)
+      ? outsideChart(`The ${name} cannot be worked out. ${error.detail}`)
       : reading;
   }
   const factor = Math.max(1, trip.factors?.flow ?? 1);
   const fuelFlowLbPerHr = reading.data.values.fuelFlowLbPerHr * factor;
-  const fuelLb = (fuelFlowLbPerHr * RESERVE_MIN) / 60;
-  const { heldAxes } = reading.data;
   return ok({
-    reserve: { fuelLb, altitudeFt, weightLb, fuelFlowLbPerHr, learned: factor > 1, heldAxes },
-    maxTripFuelLb: trip.fuelLb - trip.taxiFuelLb - fuelLb - trip.cruise.extraFuelLb,
+    fuelLb: (fuelFlowLbPerHr * minutes) / 60,
+    minutes,
+    power,
+    altitudeFt,
+    weightLb,
+    fuelFlowLbPerHr,
+    learned: factor > 1,
+    heldAxes: reading.data.heldAxes,
   });
 }
 
+/** What the policy alone asks for. */
+function applyPolicy(
+  trip: PolicyCase,
+  arrivalFt: number,
+): Result<Omit<FuelBudget, 'maxTripFuelLb'>> {
+  const { reserveMin, reservePower, leastLandingLb, contingencyPct, approachMin } = policyOf(trip);
+  const circuitFt = arrivalFt + CIRCUIT_HEIGHT_FT;
+  const reserveFt = Math.max(RESERVE_ALTITUDE_FT, circuitFt);
+  const flown = allow(trip, 'reserve', reserveMin, reservePower, reserveFt);
+  if (!flown.success) return flown;
+  const approach =
+    approachMin > 0 ? allow(trip, 'approach fuel', approachMin, 'holding', circuitFt) : undefined;
+  if (approach && !approach.success) return approach;
+  const fuelLb = Math.max(flown.data.fuelLb, leastLandingLb);
+  return ok({
+    reserve: { ...flown.data, fuelLb, byLeastLanding: fuelLb > flown.data.fuelLb },
+    approach: approach?.data,
+    keptLb: fuelLb + (approach?.data.fuelLb ?? 0),
+    contingencyShare: contingencyPct / 100,
+  });
+}
+
+export function budgetFuel(trip: Trip): Result<FuelBudget> {
+  if (trip.taxiFuelLb > trip.fuelLb) {
+    return invalid('Taxi fuel is more than the fuel on board.', 'taxiFuelLb');
+  }
+  const policy = applyPolicy(trip, trip.survey.arrivalFt);
+  if (!policy.success) return policy;
+  const { reserve, approach, contingencyShare } = policy.data;
+  const keptLb = policy.data.keptLb + (trip.alternate?.fuelLb ?? 0) + trip.cruise.extraFuelLb;
+  const maxTripFuelLb = (trip.fuelLb - trip.taxiFuelLb - keptLb) / (1 + contingencyShare);
+  return ok({ reserve, approach, keptLb, contingencyShare, maxTripFuelLb });
+}
+
+/** The fuel on board that a trip which burns this does not need. Negative when it is short. */
+export const marginLb = (budget: FuelBudget, burnLb: number): number =>
+  (budget.maxTripFuelLb - burnLb) * (1 + budget.contingencyShare);
+
+/**
+ * The least ramp fuel for a load sheet's typed burn, unless that is blank or the policy is off the
+ * charts. A sheet names no airport, so it lands at sea level.
+ */
+export function leastFuelForBurn(
+  load: PolicyCase & { taxiFuelLb: number; tripFuelLb: number },
+): number | undefined {
+  const policy = applyPolicy(load, 0);
+  if (!policy.success || load.tripFuelLb === 0) return undefined;
+  const { keptLb, contingencyShare } = policy.data;
+  return load.taxiFuelLb + load.tripFuelLb * (1 + contingencyShare) + keptLb;
+}
+
 /** "45 min at normal cruise power, ISA, 10,000 ft and 12,000 lb: 880 lb/h". */
-export function describeReserve(reserve: Reserve, units: UnitPrefs): string {
-  const altitude = formatQuantity(reserve.altitudeFt, 'altitude', units);
-  const weight = formatQuantity(reserve.weightLb, 'weight', units);
-  const flow = formatQuantity(reserve.fuelFlowLbPerHr, 'fuelFlow', units);
-  const learned = reserve.learned ? ', with the learned flow' : '';
-  return `${RESERVE_MIN} min at normal cruise power, ISA, ${altitude} and ${weight}: ${flow}${learned}`;
+export function describeAllowance(allowance: Allowance, units: UnitPrefs): string {
+  const altitude = formatQuantity(allowance.altitudeFt, 'altitude', units);
+  const weight = formatQuantity(allowance.weightLb, 'weight', units);
+  const flow = formatQuantity(allowance.fuelFlowLbPerHr, 'fuelFlow', units);
+  const learned = allowance.learned ? ', with the learned flow' : '';
+  return `${formatNumber(allowance.minutes)} min at ${POWER_WORDS[allowance.power]}, ISA, ${altitude} and ${weight}: ${flow}${learned}`;
+}
+
+export const describeReserve = (reserve: Reserve, units: UnitPrefs): string =>
+  reserve.byLeastLanding
+    ? `The policy's least landing fuel, which is more than ${describeAllowance(reserve, units)}`
+    : describeAllowance(reserve, units);
+
+/** "45 min at normal cruise power, 5 % contingency". */
+export function describePolicy(policy: FuelPolicy, units: UnitPrefs): string {
+  const { reserveMin, reservePower, leastLandingLb, contingencyPct, approachMin } = policy;
+  return [
+    `${formatNumber(reserveMin)} min at ${POWER_WORDS[reservePower]}`,
+    leastLandingLb > 0 && `at least ${formatQuantity(leastLandingLb, 'weight', units)}`,
+    contingencyPct > 0 && `${Number(contingencyPct.toFixed(1))} % contingency`,
+    approachMin > 0 && `${formatNumber(approachMin)} min approach`,
+  ]
+    .filter(Boolean)
+    .join(', ');
 }

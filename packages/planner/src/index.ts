@@ -1,7 +1,12 @@
 export { buildAirField, meanWinds, type AirField, type Winds } from './air-field.ts';
 export { describeExclusion, EXCLUSION_REASONS, exclusionDetail } from './exclusion.ts';
 export { describeChoice, type Flight, type Phase } from './flight.ts';
-export { describeReserve } from './fuel-budget.ts';
+export {
+  describeAllowance,
+  describePolicy,
+  describeReserve,
+  leastFuelForBurn,
+} from './fuel-budget.ts';
 export * from './learning.ts';
 export { describeAssignable, isAssignable, LEVEL_TAGS, takesOddLevels } from './level-tags.ts';
 export { median } from './median.ts';

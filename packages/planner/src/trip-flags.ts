@@ -9,7 +9,7 @@ import {
 import { heldAxisNotes, sourceFlags, sourceLabel } from '@turboprop/tables';
 import type { AirField } from './air-field.ts';
 import type { Flyer } from './flyer.ts';
-import { reserveChart, type FuelBudget } from './fuel-budget.ts';
+import { allowanceChart, policyCharts, type FuelBudget } from './fuel-budget.ts';
 import { describeFactors } from './learning.ts';
 import { highestElevationFt, takeoffWeightLb, type Trip } from './trip.ts';
 import { atAltitude } from './wind-column.ts';
@@ -57,19 +57,25 @@ function oneEngineFlags(trip: Trip): Flag[] {
   return [{ level: 'danger', code: 'oneEngineCeiling', message }];
 }
 
-function heldFlags({ performance, units }: Trip, { reserve }: FuelBudget, { held }: Flyer): Flag[] {
-  const messages = [...held, [reserveChart(performance), reserve.heldAxes] as const].flatMap(
-    ([chart, axes]) =>
-      heldAxisNotes(chart, [...axes], units).map((text) => `${chart.title}. ${text}`),
+function heldFlags({ performance, units }: Trip, budget: FuelBudget, { held }: Flyer): Flag[] {
+  const allowances = [budget.reserve, budget.approach].flatMap((each) =>
+    each ? [[allowanceChart(performance, each.power), each.heldAxes] as const] : [],
+  );
+  const messages = [...held, ...allowances].flatMap(([chart, axes]) =>
+    heldAxisNotes(chart, [...axes], units).map((text) => `${chart.title}. ${text}`),
   );
   return [...new Set(messages)].map((message) => note('heldAxis', message));
 }
 
-function tripCharts({ performance, cruise: { mode, antiIce } }: Trip) {
+function tripCharts(trip: Trip) {
+  const {
+    performance,
+    cruise: { mode, antiIce },
+  } = trip;
   const kinds = ['climb', 'cruise', 'descent', 'serviceCeiling', 'singleEngineCeiling'] as const;
   return [
     ...kinds.map((kind) => performance.chart(kind, { mode, antiIce })),
-    reserveChart(performance),
+    ...policyCharts(trip),
   ];
 }
 

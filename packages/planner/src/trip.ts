@@ -1,4 +1,4 @@
-import type { CruiseOptions, UnitPrefs } from '@turboprop/domain';
+import type { CruiseOptions, FuelPolicy, UnitPrefs } from '@turboprop/domain';
 import type { Performance } from '@turboprop/tables';
 import type { AirField } from './air-field.ts';
 import type { Survey } from './survey.ts';
@@ -20,6 +20,10 @@ export interface Trip {
   fuelLb: number;
   taxiFuelLb: number;
   cruise: Omit<CruiseOptions, 'winds'>;
+  /** Absent, it is the default. */
+  fuelPolicy?: FuelPolicy;
+  /** The leg to the alternate: one figure for all levels. */
+  alternate?: { fuelLb: number };
   rvsmApproved: boolean;
   /** Learned factors, when the pilot has turned them on. */
   factors?: Factors;
