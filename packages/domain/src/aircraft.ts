@@ -86,6 +86,8 @@ export const loadSchema = z.object({
       weightLb,
       /** The seat's own arm when this was entered. Once the seat is moved, `armIn` is out of date. */
       stationIn: armIn.optional(),
+      /** The weight is baggage that is strapped in, and not a person. */
+      baggage: z.boolean().optional(),
     }),
   ),
   baggage: z.array(z.object({ zone: z.string(), armIn, weightLb })),

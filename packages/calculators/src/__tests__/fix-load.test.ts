@@ -3,7 +3,6 @@ import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import {
   BAGGAGE_IN_SEAT_LB,
-  FIX_RESERVE_LB,
   SEAT_TEMPLATES,
   fixLoad,
   weightAndBalance,
@@ -17,6 +16,7 @@ const fits = (airframe, aircraft, load) =>
   exceedancesOf(airframe, loadingOf(airframe, aircraft, load)).length === 0;
 const payloadLb = ({ seats, baggage }) =>
   [...seats, ...baggage].reduce((sum, { weightLb }) => sum + weightLb, 0);
+const leastOf = ({ taxiFuelLb, tripFuelLb }) => taxiFuelLb + tripFuelLb + 600;
 const sum = (values) => values.reduce((a, b) => a + b, 0);
 
 /** Every way to give `count` people different seats. */
@@ -47,7 +47,7 @@ function exhaustive(airframe, aircraft, seats, bags, fuel, stepLb) {
     .filter(({ role }) => role === 'passenger')
     .map(({ seatId }) => seatId);
   const people = cabin.filter((id) => seats[id] > 0);
-  const mostCutLb = Math.max(0, fuel.fuelLb - fuel.taxiFuelLb - fuel.tripFuelLb - FIX_RESERVE_LB);
+  const mostCutLb = Math.max(0, fuel.fuelLb - leastOf(fuel));
   let best = Infinity;
   for (const seating of seatings(people.length, cabin)) {
     const peopleLb = sum(people.map((id, index) => (seating[index] === id ? 0 : seats[id])));
@@ -98,17 +98,30 @@ describe('fixLoad', () => {
     ]);
   });
 
-  it('cuts fuel in round kilograms, but never into the reserve', () => {
+  it('cuts fuel in round kilograms, but never into the required fuel', () => {
     const aircraft = aircraftOf('B', 9400, 190);
-    const load = (tripFuelLb) =>
-      loadOf(aircraft, { pilot: 200 }, [], { fuelLb: 3200, taxiFuelLb: 90, tripFuelLb });
+    const fuel = { fuelLb: 3200, taxiFuelLb: 90, tripFuelLb: 1500 };
+    const load = loadOf(aircraft, { pilot: 200 }, [], fuel);
     const units = { ...STORED_UNITS, weight: 'kg' };
-    expect(dataOf(fixLoad(B, aircraft, load(1500), { units })).steps).toEqual([
+    expect(dataOf(fixLoad(B, aircraft, load, { units, leastFuelLb: 2400 })).steps).toEqual([
       'Take 100 kg less fuel, leaving 1,351 kg on board',
     ]);
-    expect(fixLoad(B, aircraft, load(2400)).error.message).toMatch(
-      /^The fuel cannot be cut enough while leaving 600 lb at landing/,
+    expect(fixLoad(B, aircraft, load, { leastFuelLb: 2991 }).error.message).toMatch(
+      /^The fuel cannot be cut enough while leaving the 2,991 lb required/,
     );
+    expect(fixLoad(B, aircraft, load).error.message).toMatch(/until the trip's burn is known/);
+  });
+
+  it('keeps baggage that it straps into a seat as baggage', () => {
+    const aircraft = aircraftOf('B', 8300, 186);
+    const first = dataOf(fixLoad(B, aircraft, loadOf(aircraft, { pilot: 200 }, [700])));
+    expect(first.steps[0]).toMatch(/strapped in$/);
+    const { items } = loadingOf(B, aircraft, first.load);
+    expect(items.map(({ label }) => label)).toContainEqual(expect.stringMatching(/^Baggage in /));
+
+    const { steps } = dataOf(fixLoad(B, { ...aircraft, emptyArmIn: 190.5 }, first.load));
+    expect(steps.length).toBeGreaterThan(0);
+    for (const step of steps) expect(step).toMatch(/^Move \d+ lb from .*, strapped in$/);
   });
 
   it('says how much must come off when no rearrangement can help', () => {
@@ -211,7 +224,7 @@ describe('fixLoad', () => {
           const load = loadOf(aircraft, seats, bags, fuel);
           fc.pre(!fits(airframe, aircraft, load));
 
-          const fix = fixLoad(airframe, aircraft, load, { stepLb });
+          const fix = fixLoad(airframe, aircraft, load, { stepLb, leastFuelLb: leastOf(fuel) });
           expect(fix.success ? fix.data.changedLb : Infinity).toBe(
             exhaustive(airframe, aircraft, seats, bags, fuel, stepLb),
           );
@@ -250,7 +263,7 @@ describe('fixLoad', () => {
             seats.map(({ seatId }, index) => [seatId, weights[index]]),
           );
           const load = loadOf(aircraft, { ...byId, pilot: 200 }, [bagsLb], { fuelLb });
-          const fix = fixLoad(AIRFRAMES[variant], aircraft, load);
+          const fix = fixLoad(AIRFRAMES[variant], aircraft, load, { leastFuelLb: leastOf(load) });
           fc.pre(fix.success && fix.data.steps.length > 0);
           expect(
             dataOf(weightAndBalance(AIRFRAMES[variant], aircraft, fix.data.load)).flags,

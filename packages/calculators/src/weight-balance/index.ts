@@ -1,11 +1,20 @@
 export * from './balance-table.ts';
 export * from './balance.ts';
 export * from './envelope-chart.ts';
-export { POINT_LABELS, POINT_NAMES } from './limits.ts';
+export {
+  exceedancesOf,
+  fuelLimitName,
+  maxFuelLb,
+  maxWeights,
+  POINT_LABELS,
+  POINT_NAMES,
+  weightLimitName,
+} from './limits.ts';
 export {
   CONFIRM_SEAT_ABOVE_LB,
   baggageLb,
   hasPilot,
+  holdsBaggage,
   loadingOf,
   sameLoad,
   seatLoad,
@@ -15,6 +24,7 @@ export {
   withSeat,
   withoutItem,
   type Compartment,
+  type LoadItem,
 } from './loading.ts';
 export * from './request.ts';
 export * from './templates.ts';

@@ -47,6 +47,10 @@ export function seatLoad(load: Load, seat: Seat): { weightLb: number; armIn: num
   return { weightLb: entry.weightLb, armIn: hasMoved ? seat.armIn : entry.armIn };
 }
 
+/** Whether a seat's weight is baggage that is strapped in, and not a person. */
+export const holdsBaggage = (load: Load, seat: Seat): boolean =>
+  load.seats.some(({ seatId, baggage }) => seatId === seat.seatId && baggage === true);
+
 export const baggageLb = (load: Load, zone: string): number =>
   load.baggage.find((entry) => entry.zone === zone)?.weightLb ?? 0;
 
@@ -62,7 +66,8 @@ export function loadingOf(airframe: Airframe, aircraft: AircraftConfig, load: Lo
     items.push({ kind: 'fixed', ...item, zone });
   }
   for (const seat of aircraft.seats) {
-    items.push({ kind: 'seat', id: seat.seatId, label: seat.label, ...seatLoad(load, seat) });
+    const label = holdsBaggage(load, seat) ? `Baggage in ${seat.label}` : seat.label;
+    items.push({ kind: 'seat', id: seat.seatId, label, ...seatLoad(load, seat) });
   }
   for (const { zone, label, armIn } of compartments) {
     items.push({ kind: 'baggage', id: zone, label, weightLb: baggageLb(load, zone), armIn, zone });
@@ -90,10 +95,17 @@ export const totalMomentLbIn = (items: readonly LoadItem[]): number =>
 export const zoneLb = (items: readonly LoadItem[], zone: string): number =>
   totalLb(items.filter((item) => item.zone === zone));
 
-export function withSeat(load: Load, seat: Seat, weightLb: number, armIn = seat.armIn): Load {
+export function withSeat(
+  load: Load,
+  seat: Seat,
+  weightLb: number,
+  armIn = seat.armIn,
+  baggage = false,
+): Load {
   const seats = load.seats.filter(({ seatId }) => seatId !== seat.seatId);
   if (weightLb > 0 || armIn !== seat.armIn) {
-    seats.push({ seatId: seat.seatId, weightLb, armIn, stationIn: seat.armIn });
+    const entry = { seatId: seat.seatId, weightLb, armIn, stationIn: seat.armIn };
+    seats.push(baggage && weightLb > 0 ? { ...entry, baggage } : entry);
   }
   return { ...load, seats };
 }

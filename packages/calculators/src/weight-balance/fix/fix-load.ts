@@ -15,6 +15,7 @@ import { exceedancesOf } from '../limits.ts';
 import {
   CONFIRM_SEAT_ABOVE_LB,
   baggageLb,
+  holdsBaggage,
   loadingOf,
   seatLoad,
   totalLb,
@@ -28,11 +29,10 @@ import { fuelCuts } from './fuel-cuts.ts';
 import type { Place, Stepwise } from './reseating.ts';
 import { smallestChange, type Change } from './search.ts';
 
-/** About 45 minutes of cruise. A fix never cuts the fuel at landing below it. */
-export const FIX_RESERVE_LB = 600;
-
 /** The weight of a standard occupant: the most baggage that a fix straps into an empty seat. */
 export const BAGGAGE_IN_SEAT_LB = 170;
+
+const NO_CUT = "Fuel is not cut until the trip's burn is known.";
 
 export interface LoadFix {
   load: Load;
@@ -46,6 +46,8 @@ interface FixOptions {
   units?: UnitPrefs;
   /** Baggage and fuel change in steps of this: 10 lb or 5 kg by default. */
   stepLb?: number;
+  /** The required fuel, which a fix never cuts into. While it is not known, no fuel is cut. */
+  leastFuelLb?: number;
 }
 
 function applyChange(
@@ -67,7 +69,7 @@ function applyChange(
     }
     const seat = aircraft.seats.find(({ seatId }) => seatId === id)!;
     const { weightLb, armIn } = seatLoad(next, seat);
-    return withSeat(next, seat, plus(weightLb), armIn);
+    return withSeat(next, seat, plus(weightLb), armIn, kind === 'seat');
   };
   for (const { from, to, weightLb } of change.bagMoves) {
     next = add(from, -weightLb);
@@ -109,6 +111,7 @@ export function* searchForFix(
   {
     units = STORED_UNITS,
     stepLb = units.weight === 'kg' ? scaleOf('weight', units).store(5) : 10,
+    leastFuelLb,
   }: FixOptions = {},
 ): Stepwise<Result<LoadFix>> {
   const loading = loadingOf(airframe, aircraft, load);
@@ -132,11 +135,19 @@ export function* searchForFix(
   }
 
   const { items } = loading;
-  const cuts = fuelCuts(airframe, totalLb(items), load, { stepLb, reserveLb: FIX_RESERVE_LB });
-  const reserve = formatQuantity(FIX_RESERVE_LB, 'weight', units);
+  const cuts = fuelCuts(airframe, totalLb(items), load, {
+    stepLb,
+    leastFuelLb: leastFuelLb ?? Infinity,
+  });
+  const required =
+    leastFuelLb === undefined
+      ? undefined
+      : `the ${formatQuantity(leastFuelLb, 'weight', units, { round: 'up' })} required`;
   if (cuts.length === 0) {
     return refuse(
-      `The fuel cannot be cut enough while leaving ${reserve} at landing. Take some payload off, or plan a fuel stop.`,
+      required
+        ? `The fuel cannot be cut enough while leaving ${required}. Take some payload off, or plan a fuel stop.`
+        : `No move of passengers or baggage can help. ${NO_CUT}`,
     );
   }
 
@@ -145,6 +156,17 @@ export function* searchForFix(
   const whole = (lb: number) => store(roundNumber(show(lb), { round: 'down' }));
 
   const places = aircraft.seats.map((seat) => ({ seat, ...seatLoad(load, seat) }));
+  const cabin = places.filter(({ seat }) => seat.role === 'passenger');
+  const holdOf =
+    (kind: Hold['kind'], mostLb: number) =>
+    ({ seat, armIn, weightLb }: Place): Hold => ({
+      kind,
+      id: seat.seatId,
+      label: seat.label,
+      armIn,
+      baggageLb: weightLb,
+      roomLb: whole(Math.max(0, mostLb - weightLb)),
+    });
   const holds = [
     ...airframe.compartments.map(({ zone, label, armIn, maxLb }): Hold => ({
       kind: 'compartment',
@@ -154,21 +176,13 @@ export function* searchForFix(
       baggageLb: baggageLb(load, zone),
       roomLb: whole(maxLb - zoneLb(items, zone)),
     })),
-    ...places
-      .filter(({ seat }) => seat.role === 'cargo')
-      .map(({ seat, armIn, weightLb }): Hold => ({
-        kind: 'bay',
-        id: seat.seatId,
-        label: seat.label,
-        armIn,
-        baggageLb: weightLb,
-        roomLb: whole(Math.max(0, CONFIRM_SEAT_ABOVE_LB - weightLb)),
-      })),
+    ...places.filter(({ seat }) => seat.role === 'cargo').map(holdOf('bay', CONFIRM_SEAT_ABOVE_LB)),
+    ...cabin.filter(({ seat }) => holdsBaggage(load, seat)).map(holdOf('seat', BAGGAGE_IN_SEAT_LB)),
   ];
 
   const { best, complete } = yield* smallestChange({
     momentLbIn: totalMomentLbIn(items),
-    places: places.filter(({ seat }) => seat.role === 'passenger'),
+    places: cabin.filter(({ seat }) => !holdsBaggage(load, seat)),
     holds,
     cuts,
     stepLb,
@@ -177,7 +191,9 @@ export function* searchForFix(
   const advice = 'Take some payload off, or add ballast.';
   if (!best && complete) {
     return refuse(
-      `No move of passengers or baggage, and no fuel cut that leaves ${reserve} at landing, brings this load within limits. ${advice}`,
+      required
+        ? `No move of passengers or baggage, and no fuel cut that leaves ${required}, brings this load within limits. ${advice}`
+        : `No move of passengers or baggage brings this load within limits. ${advice}${load.fuelLb > 0 ? ` ${NO_CUT}` : ''}`,
     );
   }
   const fixed = best && applyChange(airframe, aircraft, load, best);

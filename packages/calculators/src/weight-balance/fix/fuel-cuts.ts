@@ -11,12 +11,12 @@ export interface FuelCut {
   highLbIn: number;
 }
 
-/** The cuts worth making, smallest first. None leaves less than the reserve at landing. */
+/** The cuts worth making, smallest first. None leaves less than `leastFuelLb` at the ramp. */
 export function fuelCuts(
   airframe: Airframe,
   zeroFuelLb: number,
   fuel: Fuel,
-  { stepLb, reserveLb }: { stepLb: number; reserveLb: number },
+  { stepLb, leastFuelLb }: { stepLb: number; leastFuelLb: number },
 ): FuelCut[] {
   const { envelope, fuelMoments } = airframe;
   const { lowestLb, highestLb } = weightRangeOf(envelope);
@@ -27,7 +27,7 @@ export function fuelCuts(
     fuel.fuelLb - maxFuelLb(airframe),
     ...POINT_NAMES.map((point) => zeroFuelLb + fuelAt[point] - maxAt[point]),
   );
-  const mostCutLb = Math.max(0, fuelAt.landing - reserveLb);
+  const mostCutLb = Math.max(0, fuel.fuelLb - leastFuelLb);
 
   const rangeAt = ({ fuelLb, momentLbIn }: FuelState) => {
     const weightLb = zeroFuelLb + fuelLb;

@@ -1,18 +1,23 @@
-import { searchForFix, type LoadFix } from '@turboprop/calculators';
-import type { AircraftConfig, Airframe, Load, Result } from '@turboprop/domain';
-import { useCallback, useEffect, useState } from 'react';
+import { loadingOf, searchForFix, totalLb, type LoadFix } from '@turboprop/calculators';
+import type { AircraftConfig, Load, Result } from '@turboprop/domain';
+import { leastFuelForBurn } from '@turboprop/planner';
+import type { Performance } from '@turboprop/tables';
+import { useCallback, useEffect, useMemo, useState } from 'react';
 import { Action } from '../../../components/action.tsx';
 import { Section } from '../../../components/layout.tsx';
 import { Words } from '../../../components/words.tsx';
-import { useUnits } from '../../../hooks/use-settings.ts';
+import { useSettings } from '../../../hooks/use-settings.ts';
 import { useUndo } from './use-undo.tsx';
 
 interface FixSectionProps {
-  airframe: Airframe;
+  performance: Performance;
   aircraft: AircraftConfig;
   load: Load;
   /** Whether the load is out of limits. */
   needed: boolean;
+  /** In a plan the burn is the planner's, and so is the required fuel, once it is known. */
+  plannedTrip?: boolean;
+  requiredFuelLb?: number;
   onChange: (load: Load) => void;
 }
 
@@ -21,12 +26,26 @@ const PAUSE_MS = 250;
 const SLICE_MS = 10;
 
 /** Offers the smallest fix for a load that is out of limits, and then its undoing. */
-export function FixSection({ airframe, aircraft, load, needed, onChange }: FixSectionProps) {
-  const units = useUnits();
+export function FixSection({
+  performance,
+  aircraft,
+  load,
+  needed,
+  plannedTrip,
+  requiredFuelLb,
+  onChange,
+}: FixSectionProps) {
+  const { airframe } = performance;
+  const { units, fuelPolicy } = useSettings();
+  const leastFuelLb = useMemo(() => {
+    if (plannedTrip) return requiredFuelLb;
+    const zeroFuelWeightLb = totalLb(loadingOf(airframe, aircraft, load).items);
+    return leastFuelForBurn({ ...load, performance, zeroFuelWeightLb, fuelPolicy, units });
+  }, [plannedTrip, requiredFuelLb, airframe, aircraft, load, performance, fuelPolicy, units]);
   const { replace, undoBanner } = useUndo(load, onChange);
   const search = useCallback(
-    () => searchForFix(airframe, aircraft, load, { units }),
-    [airframe, aircraft, load, units],
+    () => searchForFix(airframe, aircraft, load, { units, leastFuelLb }),
+    [airframe, aircraft, load, units, leastFuelLb],
   );
   const [found, setFound] = useState<{ by: unknown; fix: Result<LoadFix> }>();
   useEffect(() => {
@@ -61,9 +80,9 @@ export function FixSection({ airframe, aircraft, load, needed, onChange }: FixSe
           {step}
         </Words>
       ))}
-      {fixed.fuelLb < load.fuelLb && (
+      {fixed.fuelLb < load.fuelLb && !plannedTrip && (
         <Words size="small" tone="caution">
-          Check that the fuel left covers your trip, alternate and reserve.
+          This keeps the trip fuel and your fuel policy. Check that it covers any alternate.
         </Words>
       )}
       <Action

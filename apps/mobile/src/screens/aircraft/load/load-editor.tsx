@@ -35,6 +35,8 @@ interface LoadEditorProps {
   onFixedItemsChange: (items: FixedItem[]) => void;
   /** In a plan the trip fuel comes from the cruise level, so it cannot be typed. */
   plannedTrip?: boolean;
+  /** A plan's, once its burn is known. "Fix my load" never cuts into it. */
+  requiredFuelLb?: number;
   /** The result on show. There is none while a field is unreadable or the fuel does not add up. */
   onBalance?: (balance: Balance | undefined) => void;
   /** How far down the page the banners, the fix and the envelope start. */
@@ -49,6 +51,7 @@ export function LoadEditor({
   onChange,
   onFixedItemsChange,
   plannedTrip,
+  requiredFuelLb,
   onBalance,
   onResultsAt,
 }: LoadEditorProps) {
@@ -120,7 +123,15 @@ export function LoadEditor({
           {balance.flags.map(({ code, level, message }) => (
             <Banner key={code} tone={level} message={message} action={takeOffAction(code)} />
           ))}
-          <FixSection {...shared} needed={!balance.withinLimits} onChange={onChange} />
+          <FixSection
+            aircraft={aircraft}
+            performance={performance}
+            load={load}
+            plannedTrip={plannedTrip}
+            requiredFuelLb={requiredFuelLb}
+            needed={!balance.withinLimits}
+            onChange={onChange}
+          />
           <Section label="CG envelope">
             <EnvelopeView envelope={airframe.envelope} balance={balance} units={units} />
           </Section>
