@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { correctionsSchema, modificationsSchema } from './aircraft-modifications.ts';
 import { idSchema, instantSchema, variantSchema } from './common.ts';
+import { runwayPolicySchema } from './runway-policy.ts';
 
 export const MAX_SEATS = 20;
 export const MAX_FIXED_ITEMS = 50;
@@ -72,11 +73,37 @@ export const aircraftConfigSchema = z.object({
   tableSetId: idSchema.optional(),
   modifications: modificationsSchema.optional(),
   corrections: correctionsSchema.optional(),
+  runwayPolicy: runwayPolicySchema.optional(),
   /** Whether plans apply the speed and flow factors learned from logged flights. */
   useLearnedFactors: z.boolean(),
   updatedAt: instantSchema,
 });
 export type AircraftConfig = z.infer<typeof aircraftConfigSchema>;
+
+/** What of an aircraft's record bears on its figures. A bare variant has none of it. */
+export type Tail = Pick<AircraftConfig, 'modifications' | 'corrections' | 'runwayPolicy'>;
+
+export const tailOf = ({ modifications, corrections, runwayPolicy }: Tail): Tail => ({
+  modifications,
+  corrections,
+  runwayPolicy,
+});
+
+export const AIRCRAFT_VERSION = 2;
+
+/**
+ * Version 1 knows nothing of a tail's own figures, and would answer with the variant's. Any other
+ * aircraft stays of version 1, so that an older app can still use it.
+ */
+export const aircraftVersion = (aircraft: Tail): number =>
+  Object.values(tailOf(aircraft)).some(Boolean) ? AIRCRAFT_VERSION : 1;
+
+/** An aircraft as it is stored. Its version follows from what it holds, so no edit can forget it. */
+export const aircraftRecordSchema = aircraftConfigSchema
+  .extend({ version: z.number().optional() })
+  .overwrite(({ version, ...aircraft }) =>
+    aircraftVersion(aircraft) > 1 ? { ...aircraft, version: AIRCRAFT_VERSION } : aircraft,
+  );
 
 export const loadSchema = z.object({
   seats: z.array(

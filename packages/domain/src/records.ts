@@ -1,11 +1,11 @@
 import type { z } from 'zod';
-import { aircraftConfigSchema, loadSheetSchema } from './aircraft.ts';
+import { AIRCRAFT_VERSION, aircraftRecordSchema, loadSheetSchema } from './aircraft.ts';
 import { calculationSchema } from './calculation.ts';
 import { flightLogSchema } from './flight-log.ts';
 import { flightPlanSchema } from './plan.ts';
 import { REPORT_VERSION, flightReportSchema } from './report.ts';
 import { settingsSchema } from './settings.ts';
-import { tableSetSchema } from './table-set.ts';
+import { TABLE_SET_VERSION, tableSetSchema } from './table-set.ts';
 
 /**
  * Every kind of record that is stored on the device and synced, with its path in the API and the
@@ -13,8 +13,8 @@ import { tableSetSchema } from './table-set.ts';
  */
 export const RECORD_KINDS = {
   settings: { path: '/settings', schema: settingsSchema, version: 1 },
-  aircraft: { path: '/aircraft', schema: aircraftConfigSchema, version: 1 },
-  tableSet: { path: '/table-sets', schema: tableSetSchema, version: 1 },
+  aircraft: { path: '/aircraft', schema: aircraftRecordSchema, version: AIRCRAFT_VERSION },
+  tableSet: { path: '/table-sets', schema: tableSetSchema, version: TABLE_SET_VERSION },
   loadSheet: { path: '/load-sheets', schema: loadSheetSchema, version: 1 },
   calculation: { path: '/calculations', schema: calculationSchema, version: 1 },
   plan: { path: '/plans', schema: flightPlanSchema, version: 1 },

@@ -3,8 +3,12 @@ import { envelopeSchema, fuelMomentsSchema, weightLimitsSchema } from './airfram
 import { idSchema, variantSchema } from './common.ts';
 import { perfTableSchema } from './perf-table.ts';
 
+/** In version 1 every table has all the figures of its kind, and none has a wind or slope of its own. */
+export const TABLE_SET_VERSION = 2;
+
 /** Tables from a pilot's own flight manual. Whatever it leaves out stays modelled. */
 export const tableSetSchema = z.object({
+  version: z.number().optional(),
   id: idSchema,
   name: z.string().trim().min(1).max(60),
   revision: z.string().trim().max(40),

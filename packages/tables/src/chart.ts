@@ -8,7 +8,7 @@ import {
   type Result,
   type UnitPrefs,
 } from '@turboprop/domain';
-import { tableTitle } from './catalogue.ts';
+import { describeKind, tableTitle } from './catalogue.ts';
 import { COLUMNS, type ColumnName } from './columns.ts';
 import { EDGE_DUST, isWithin, valueOf, type Conditions } from './conditions.ts';
 import type { TableCorrection } from './corrections.ts';
@@ -32,7 +32,8 @@ export interface Chart<Output extends string = string> {
   lookUp(conditions: Conditions, units?: UnitPrefs): Result<Reading<Output>>;
   /**
    * For inner loops: reads a point whose values are in the order of `inputs`, whatever axes the
-   * table has, and refuses what `lookUp` refuses. Outputs come in the catalogue's order.
+   * table has, and refuses what `lookUp` refuses. Outputs come in the catalogue's order, with NaN
+   * for one that the manual leaves out.
    */
   reader(inputs: readonly ColumnName[]): Interpolator;
   /** The bare grid in the table's own axis order, without its bounds or the manual's notes. */
@@ -144,7 +145,19 @@ export function createChart<Output extends string = string>(
     };
     const isBareGrid = bounds.length === 0 && axes.every(({ name }, i) => name === inputs[i]);
     // What the bare grid refuses may still be a hair past an edge, or under the manual's note.
-    return isBareGrid ? (point, out) => read(point, out) || byName(point, out) : byName;
+    const readAll: Interpolator = isBareGrid
+      ? (point, out) => read(point, out) || byName(point, out)
+      : byName;
+    const places = describeKind(table.kind).outputs.map((name) =>
+      outputs.findIndex((output) => output.name === name),
+    );
+    if (!places.includes(-1)) return readAll;
+    const given: number[] = [];
+    return (point, out) => {
+      if (!readAll(point, given)) return false;
+      for (let index = 0; index < places.length; index++) out[index] = given[places[index]!] ?? NaN;
+      return true;
+    };
   }
 
   return { table, title, corrections, lookUp, reader, read };

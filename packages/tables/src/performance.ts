@@ -1,7 +1,6 @@
 import {
   MODELLED_DATA,
   weightLimitsSchema,
-  type AircraftConfig,
   type Airframe,
   type Flag,
   type FlagCode,
@@ -12,14 +11,12 @@ import {
   type TableKind,
   type TableSet,
   type TableSource,
+  type Tail,
   type Variant,
 } from '@turboprop/domain';
 import { describeKind, tableKey, type OutputOf } from './catalogue.ts';
 import { createChart, type Chart } from './chart.ts';
 import { correctTable } from './corrections.ts';
-
-/** What of an aircraft's record bears on its figures. A bare variant has none of it. */
-export type Tail = Partial<Pick<AircraftConfig, 'modifications' | 'corrections'>>;
 
 /** One aircraft's limits and charts: the cycle's, with any of the pilot's own laid over them. */
 export interface Performance {

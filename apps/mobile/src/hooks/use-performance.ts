@@ -1,5 +1,5 @@
-import { fail, ok, type AircraftConfig } from '@turboprop/domain';
-import { createPerformance, type Performance, type Tail } from '@turboprop/tables';
+import { fail, ok, tailOf, type AircraftConfig, type Tail } from '@turboprop/domain';
+import { createPerformance, type Performance } from '@turboprop/tables';
 import { useCallback } from 'react';
 import { useCycle } from './use-cycle.ts';
 import { useAsync, type AsyncState } from './use-async.ts';
@@ -9,16 +9,14 @@ const MISSING_SET =
   'This aircraft uses a table set that is not on this device. Sync, or choose its tables in the aircraft editor.';
 
 /** An aircraft's limits and charts. A missing table set is an error, never a quiet return to the model. */
-export function usePerformance({
-  variant,
-  tableSetId,
-  modifications,
-  corrections,
-}: Pick<AircraftConfig, 'variant' | 'tableSetId'> & Tail): AsyncState<Performance> {
+export function usePerformance(
+  aircraft: Pick<AircraftConfig, 'variant' | 'tableSetId'> & Tail,
+): AsyncState<Performance> {
+  const { variant, tableSetId } = aircraft;
   const cycle = useCycle();
   const { result: set, retry } = useRecord('tableSet', tableSetId);
   // By value, since every save of a plan or an aircraft makes new objects of the same figures.
-  const tail = JSON.stringify({ modifications, corrections });
+  const tail = JSON.stringify(tailOf(aircraft));
   const state = useAsync<Performance>(
     useCallback(async () => {
       if (!set) return new Promise(() => {});

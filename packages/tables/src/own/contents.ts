@@ -2,6 +2,7 @@ import { formatNumber, scaleOf } from '@turboprop/aero';
 import {
   MAX_RECORD_CHARS,
   STORED_UNITS,
+  TABLE_SET_VERSION,
   type Envelope,
   type TableSet,
   type Variant,
@@ -121,7 +122,7 @@ export function withGrid<T extends Contents & Named & { variant: Variant }>(
     conditions,
     source: sourceOf(set),
   };
-  return { ...set, tables: [...withoutSlot(set, slot).tables, table] };
+  return { ...set, version: TABLE_SET_VERSION, tables: [...withoutSlot(set, slot).tables, table] };
 }
 
 /** Why a set cannot be stored, if it is longer than a record may be. */
