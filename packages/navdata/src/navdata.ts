@@ -2,7 +2,7 @@ import { distanceNm, NM_PER_DEG } from '@turboprop/aero';
 import { airportSchema, type Airport, type LatLon, type Waypoint } from '@turboprop/domain';
 import { z } from 'zod';
 import { formatCoordinates, parseCoordinates } from './coordinates.ts';
-import type { Navdata } from './sources.ts';
+import type { AirportPin, Navdata } from './sources.ts';
 import { once } from './once.ts';
 import { decodeAirport, decodeNavaid, decodePosition } from './rows.ts';
 import { searchRows, type SearchSource } from './search.ts';
@@ -63,6 +63,11 @@ export function openNavdata(file: NavdataFile): Navdata {
   const navaidLines = once(() => file.navaids.split('\n'));
   const navaidKeys = once(() => openTermIndex(file.navaidKeys));
 
+  function pinAt(row: number): AirportPin {
+    const { lat, lon } = airports[row] ?? decodePosition(lines[row]!);
+    return { lat, lon, read: () => airportAt(row) };
+  }
+
   const search = (query: string, limit = DEFAULT_LIMIT) =>
     searchRows(source(), query, limit).map(airportAt);
 
@@ -94,6 +99,13 @@ export function openNavdata(file: NavdataFile): Navdata {
         if (distanceNm(point, position) <= nm) near.push(airportAt(row));
       }
       return nearestFirst(near, point);
+    },
+
+    *pinsBetween(southDeg, northDeg) {
+      const lats = latitudes();
+      for (let row = 0; row < lats.length; row++) {
+        if (lats[row]! >= southDeg && lats[row]! <= northDeg) yield pinAt(row);
+      }
     },
 
     findWaypoints(text, near) {

@@ -1,5 +1,10 @@
 import type { Airport, LatLon, Waypoint } from '@turboprop/domain';
 
+/** Where an airport is. Reading the rest of it takes far longer. */
+export interface AirportPin extends LatLon {
+  read(): Airport;
+}
+
 export interface Navdata {
   /** Matches by any code, name or town, best first. */
   search(query: string, limit?: number): Airport[];
@@ -7,6 +12,8 @@ export interface Navdata {
   airport(code: string): Airport | undefined;
   /** Nearest first. */
   airportsNear(point: LatLon, nm: number): Airport[];
+  /** In no order, and one at a time, so that a wide search can pause. */
+  pinsBetween(southDeg: number, northDeg: number): Iterable<AirportPin>;
   /** Typed coordinates, or the navaids and airports that match. Like codes come nearest first. */
   findWaypoints(text: string, near: LatLon): Waypoint[];
 }
