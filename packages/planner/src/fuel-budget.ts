@@ -129,6 +129,18 @@ function applyPolicy(
   });
 }
 
+/** Only the most that the trip may burn depends on the fuel on board. */
+export const budgetWith = (
+  { fuelLb, taxiFuelLb }: Trip,
+  { reserve, approach, keptLb, contingencyShare }: Omit<FuelBudget, 'maxTripFuelLb'>,
+): FuelBudget => ({
+  reserve,
+  approach,
+  keptLb,
+  contingencyShare,
+  maxTripFuelLb: (fuelLb - taxiFuelLb - keptLb) / (1 + contingencyShare),
+});
+
 export function budgetFuel(trip: Trip): Result<FuelBudget> {
   if (trip.taxiFuelLb > trip.fuelLb) {
     return invalid('Taxi fuel is more than the fuel on board.', 'taxiFuelLb');
@@ -137,8 +149,7 @@ export function budgetFuel(trip: Trip): Result<FuelBudget> {
   if (!policy.success) return policy;
   const { reserve, approach, contingencyShare } = policy.data;
   const keptLb = policy.data.keptLb + (trip.alternate?.fuelLb ?? 0) + trip.cruise.extraFuelLb;
-  const maxTripFuelLb = (trip.fuelLb - trip.taxiFuelLb - keptLb) / (1 + contingencyShare);
-  return ok({ reserve, approach, keptLb, contingencyShare, maxTripFuelLb });
+  return ok(budgetWith(trip, { reserve, approach, keptLb, contingencyShare }));
 }
 
 /** The fuel on board that a trip which burns this does not need. Negative when it is short. */
