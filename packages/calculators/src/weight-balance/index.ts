@@ -31,4 +31,4 @@ export * from './templates.ts';
 export * from './configuration.ts';
 export * from './fix/fix-load.ts';
 export * from './room.ts';
-export type { Stepwise } from './fix/reseating.ts';
+export * from '../core/stepwise.ts';

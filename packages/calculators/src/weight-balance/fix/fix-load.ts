@@ -9,6 +9,7 @@ import {
   type Result,
   type UnitPrefs,
 } from '@turboprop/domain';
+import { finish, type Stepwise } from '../../core/stepwise.ts';
 import { balanceLoading } from '../balance.ts';
 import { DUST } from '../envelope.ts';
 import { exceedancesOf } from '../limits.ts';
@@ -26,7 +27,7 @@ import {
 } from '../loading.ts';
 import type { Hold } from './bag-moves.ts';
 import { fuelCuts } from './fuel-cuts.ts';
-import type { Place, Stepwise } from './reseating.ts';
+import type { Place } from './reseating.ts';
 import { smallestChange, type Change } from './search.ts';
 
 /** The weight of a standard occupant: the most baggage that a fix straps into an empty seat. */
@@ -209,10 +210,5 @@ export function* searchForFix(
 }
 
 /** `searchForFix`, without its pauses. */
-export function fixLoad(...problem: Parameters<typeof searchForFix>): Result<LoadFix> {
-  const search = searchForFix(...problem);
-  for (;;) {
-    const step = search.next();
-    if (step.done) return step.value;
-  }
-}
+export const fixLoad = (...problem: Parameters<typeof searchForFix>): Result<LoadFix> =>
+  finish(searchForFix(...problem));

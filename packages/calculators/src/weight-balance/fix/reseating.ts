@@ -1,4 +1,5 @@
 import type { Seat } from '@turboprop/domain';
+import type { Stepwise } from '../../core/stepwise.ts';
 
 /** Which way the CG is being pushed: 1 is aft. */
 export type Direction = 1 | -1;
@@ -21,9 +22,6 @@ interface Seating {
   row: number;
   before?: Seating;
 }
-
-/** Work that pauses often, so that a screen can spread it over frames. */
-export type Stepwise<T> = Generator<void, T>;
 
 /** Keeps each step short on a cabin with many more rows than any template has. */
 const MOST_SEATINGS = 400;

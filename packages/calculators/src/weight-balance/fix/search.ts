@@ -1,7 +1,8 @@
+import type { Stepwise } from '../../core/stepwise.ts';
 import { DUST } from '../envelope.ts';
 import { walkBagMoves, type BagMove, type Hold } from './bag-moves.ts';
 import { cutFinder, type FuelCut } from './fuel-cuts.ts';
-import { createCabin, type Direction, type Place, type Stepwise } from './reseating.ts';
+import { createCabin, type Direction, type Place } from './reseating.ts';
 
 /** Most fixes move one or two people, so small budgets of passenger weight are searched first. */
 const BUDGETS_LB = [0, 250, 500, 1000, Infinity];

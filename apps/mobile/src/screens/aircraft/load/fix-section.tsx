@@ -1,12 +1,13 @@
-import { loadingOf, searchForFix, totalLb, type LoadFix } from '@turboprop/calculators';
-import type { AircraftConfig, Load, Result } from '@turboprop/domain';
+import { loadingOf, searchForFix, totalLb } from '@turboprop/calculators';
+import type { AircraftConfig, Load } from '@turboprop/domain';
 import { leastFuelForBurn } from '@turboprop/planner';
 import type { Performance } from '@turboprop/tables';
-import { useCallback, useEffect, useMemo, useState } from 'react';
+import { useCallback, useMemo } from 'react';
 import { Action } from '../../../components/action.tsx';
 import { Section } from '../../../components/layout.tsx';
 import { Words } from '../../../components/words.tsx';
 import { useSettings } from '../../../hooks/use-settings.ts';
+import { useStepwise } from '../../../hooks/use-stepwise.ts';
 import { useUndo } from './use-undo.tsx';
 
 interface FixSectionProps {
@@ -21,9 +22,8 @@ interface FixSectionProps {
   onChange: (load: Load) => void;
 }
 
-/** The search waits for a pause in the typing, then runs in slices so that the screen keeps answering. */
+/** The search waits for a pause in the typing. */
 const PAUSE_MS = 250;
-const SLICE_MS = 10;
 
 /** Offers the smallest fix for a load that is out of limits, and then its undoing. */
 export function FixSection({
@@ -47,23 +47,9 @@ export function FixSection({
     () => searchForFix(airframe, aircraft, load, { units, leastFuelLb }),
     [airframe, aircraft, load, units, leastFuelLb],
   );
-  const [found, setFound] = useState<{ by: unknown; fix: Result<LoadFix> }>();
-  useEffect(() => {
-    if (!needed) return;
-    const steps = search();
-    function advance() {
-      const until = Date.now() + SLICE_MS;
-      let step = steps.next();
-      while (!step.done && Date.now() < until) step = steps.next();
-      if (step.done) setFound({ by: search, fix: step.value });
-      else timer = setTimeout(advance, 1);
-    }
-    let timer = setTimeout(advance, PAUSE_MS);
-    return () => clearTimeout(timer);
-  }, [needed, search]);
+  const fix = useStepwise(needed ? search : undefined, PAUSE_MS);
 
   if (!needed) return undoBanner;
-  const fix = found?.by === search ? found.fix : undefined;
   if (!fix?.success) {
     return (
       <Section label="Fix my load">
