@@ -1,18 +1,13 @@
 import type { AircraftConfig } from './aircraft.ts';
 
-/** A line of the aircraft list: a group's heading, or a configuration under it. */
-export type AircraftRow =
-  | { kind: 'heading'; key: string; title: string }
-  | { kind: 'aircraft'; key: string; aircraft: AircraftConfig };
+type Searched = Pick<
+  AircraftConfig,
+  'id' | 'name' | 'registration' | 'variant' | 'seatTemplate' | 'favourite'
+>;
 
-interface Entry {
-  row: AircraftRow;
-  /** Favourites, then each registration, then those without one. */
-  group: string;
-  title: string;
-  order: string;
-  text: string;
-}
+/** A line of the aircraft list: a group's heading, or a configuration under it. */
+export type AircraftRow<T> =
+  { kind: 'heading'; key: string; title: string } | { kind: 'aircraft'; key: string; aircraft: T };
 
 /** Drops case, accents and hyphens, so that "diabc" finds D-IABC. */
 const fold = (text: string) =>
@@ -24,41 +19,40 @@ const fold = (text: string) =>
 /** Puts "Layout 2" before "Layout 10". */
 const padDigits = (text: string) => text.replace(/\d+/g, (digits) => digits.padStart(8, '0'));
 
-// Records never change in place, so after a save only the saved one is folded again.
-const entries = new WeakMap<AircraftConfig, Entry>();
+const tailOf = ({ registration = '' }: Searched) => fold(registration).replace(/\s/g, '');
 
-function entryOf(aircraft: AircraftConfig): Entry {
-  let entry = entries.get(aircraft);
-  if (entry) return entry;
-  const { id, favourite, registration = '', variant, seatTemplate } = aircraft;
-  const name = fold(aircraft.name);
-  const tail = fold(registration).replace(/\s/g, '');
-  const [group, title] = favourite
-    ? ['0', 'Favourites']
-    : tail
-      ? [`1${padDigits(tail)}`, registration]
-      : ['2', 'No registration'];
-  entry = {
-    row: { kind: 'aircraft', key: id, aircraft },
-    group,
-    title,
-    order: `${group} ${padDigits(name)} ${id}`,
-    text: `${name} ${tail} ${fold(`${seatTemplate} variant${variant}`)}`,
-  };
-  entries.set(aircraft, entry);
-  return entry;
+/** A group and a name, to sort by: favourites, then each registration, then those without one. */
+export function aircraftOrder(aircraft: Searched): string {
+  const tail = tailOf(aircraft);
+  const group = aircraft.favourite ? '0' : tail ? `1${padDigits(tail)}` : '2';
+  return `${group} ${padDigits(fold(aircraft.name))}`;
 }
 
-/** Sorts once. The search that it returns keeps the rows whose name, registration or layout hold every word. */
-export function createAircraftSearch(
-  fleet: readonly AircraftConfig[],
-): (query: string) => AircraftRow[] {
-  const sorted = fleet.map(entryOf).sort((a, b) => (a.order < b.order ? -1 : 1));
+const titleOf = (group: string, { registration = '' }: Searched) =>
+  group === '0' ? 'Favourites' : group === '2' ? 'No registration' : registration;
+
+const textOf = (aircraft: Searched) =>
+  `${fold(`${aircraft.name} ${aircraft.seatTemplate} variant${aircraft.variant}`)} ${tailOf(aircraft)}`;
+
+/**
+ * A search that keeps the rows whose name, registration or layout hold every word. `order` is
+ * `aircraftOrder`, where that is known already.
+ */
+export function createAircraftSearch<T extends Searched & { order?: string }>(
+  fleet: readonly T[],
+): (query: string) => AircraftRow<T>[] {
+  const sorted = fleet
+    .map((aircraft) => ({ aircraft, order: aircraft.order ?? aircraftOrder(aircraft) }))
+    .sort((a, b) => (a.order < b.order ? -1 : a.order > b.order ? 1 : 0));
   // Made in list order with one heading to a group, so that a search only reads, and reads in order.
-  let heading: AircraftRow | undefined;
-  const listed = sorted.map(({ row, text, group, title }) => {
-    if (heading?.key !== group) heading = { kind: 'heading', key: group, title };
-    return { row, text, heading };
+  let heading: AircraftRow<T> | undefined;
+  const listed = sorted.map(({ aircraft, order }) => {
+    const group = order.slice(0, order.indexOf(' '));
+    if (heading?.key !== group) {
+      heading = { kind: 'heading', key: group, title: titleOf(group, aircraft) };
+    }
+    const row = { kind: 'aircraft' as const, key: aircraft.id, aircraft };
+    return { row, heading, text: undefined as string | undefined };
   });
   return (query) => {
     const words = fold(query)
@@ -66,10 +60,12 @@ export function createAircraftSearch(
       .split(/\s+/)
       .filter(Boolean);
     let found = listed;
-    for (const word of words) found = found.filter((entry) => entry.text.includes(word));
+    for (const word of words) {
+      found = found.filter((entry) => (entry.text ??= textOf(entry.row.aircraft)).includes(word));
+    }
 
-    const rows: AircraftRow[] = [];
-    let shown: AircraftRow | undefined;
+    const rows: AircraftRow<T>[] = [];
+    let shown: AircraftRow<T> | undefined;
     for (let index = 0; index < found.length; index++) {
       const entry = found[index]!;
       if (entry.heading !== shown) rows.push((shown = entry.heading));

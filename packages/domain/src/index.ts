@@ -23,5 +23,6 @@ export * from './result.ts';
 export * from './runway-condition.ts';
 export * from './runway-policy.ts';
 export * from './settings.ts';
+export * from './summaries.ts';
 export * from './table-set.ts';
 export * from './weather.ts';

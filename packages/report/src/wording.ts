@@ -26,8 +26,10 @@ export const NO_RED_FLAGS = 'No red flags in what could be checked';
 export const STALE_ADVICE =
   'More than 60 minutes old. Fetch the weather and NOTAMs again before flying.';
 
-export const isReportStale = ({ fetchedAt, generatedAt }: FlightReport, now: Date): boolean =>
-  isStale(fetchedAt ?? generatedAt, now);
+export const isReportStale = (
+  { fetchedAt, generatedAt }: Pick<FlightReport, 'fetchedAt' | 'generatedAt'>,
+  now: Date,
+): boolean => isStale(fetchedAt ?? generatedAt, now);
 
 export const describeFetch = ({ fetchedAt }: FlightReport): string =>
   fetchedAt ? `Fetched ${formatInstant(fetchedAt)}` : 'Nothing was fetched';

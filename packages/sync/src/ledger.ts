@@ -4,11 +4,13 @@ import {
   ok,
   readRecord,
   recordKinds,
+  SUMMARY_VERSION,
   type RecordKind,
   type Result,
 } from '@turboprop/domain';
 import { readEntry, type Entry } from './entry.ts';
 import { createQueue, type KeyValueStorage } from './storage.ts';
+import { SummaryList } from './summary-list.ts';
 import { KindView } from './view.ts';
 
 /** Reading in parts keeps each call to the device small, and lets the screen draw between them. */
@@ -18,8 +20,11 @@ const READ_BATCH = 500;
  * The keys of one kind: `record` holds each entry, and `outbox` marks the unsynced ones. `kept`
  * holds unreadable text that was about to be overwritten. `cursor` is the last revision fetched.
  * `stamp` changes with every write, which tells one browser tab that another has been there.
+ * `index` holds the summaries, and `changed` marks the records written since, and unreadable ones.
  */
-type Area = 'record' | 'outbox' | 'kept' | 'cursor' | 'stamp';
+type Area = 'record' | 'outbox' | 'kept' | 'cursor' | 'stamp' | 'index' | 'changed';
+
+const INDEX = `v${SUMMARY_VERSION}`;
 
 type Rewrite = (entry: Entry | undefined, id: string) => Entry | undefined;
 
@@ -71,8 +76,15 @@ export class Ledger {
         return all.filter((key) => key.startsWith(start)).map((key) => key.slice(start.length));
       };
       view.ids = new Set(idsIn('record'));
+      view.changed = new Set(idsIn('changed'));
+      view.indexed = all.includes(this.key(view.kind, 'index', INDEX));
+      const unsummarised = view.summaries ? (await this.openIndex(view.kind)).unread : [];
       const known = [...view.records.keys(), ...view.outbox, ...(view.loaded ? view.ids : [])];
-      await this.absorb(view.kind, [...new Set([...known, ...idsIn('outbox')])], false);
+      await this.absorb(
+        view.kind,
+        [...new Set([...known, ...unsummarised, ...idsIn('outbox')])],
+        false,
+      );
       await this.absorbKept(view.kind, idsIn('kept'));
       view.stamp = stamps[index];
     }
@@ -94,6 +106,46 @@ export class Ledger {
         }
       });
     }
+  }
+
+  /** Reads those of the records that are not in memory yet, and keeps them there. */
+  async hold(kind: RecordKind, ids: string[]): Promise<void> {
+    const { records } = this.view(kind);
+    const unseen = ids.filter((id) => !records.has(id));
+    await this.absorb(kind, unseen, true);
+  }
+
+  async openIndex(kind: RecordKind): Promise<SummaryList> {
+    const view = this.view(kind);
+    const [text] = await this.storage.getMany([this.key(kind, 'index', INDEX)]);
+    try {
+      view.summaries = new SummaryList(JSON.parse(text ?? '[]'), view.ids, view.changed);
+    } catch {
+      // The records are the truth, and a damaged index is made again from them.
+      view.summaries = new SummaryList([], view.ids, view.changed);
+      view.indexed = false;
+    }
+    return view.summaries;
+  }
+
+  /** Stores summaries that are whole. The marks go last, so a crash costs only time. */
+  async writeIndex(kind: RecordKind): Promise<void> {
+    await this.refresh();
+    const view = this.view(kind);
+    const start = this.key(kind, 'record');
+    const unreadable = [...view.unreadable.keys()].filter((key) => key.startsWith(start));
+    const left = new Set(unreadable.map((key) => key.slice(start.length)));
+    const mark = (id: string) => this.key(kind, 'changed', id);
+    await this.storage.setMany([
+      ...[...left].map((id): [string, string] => [mark(id), '1']),
+      [this.key(kind, 'index', INDEX), JSON.stringify(view.summaries!.list())],
+    ]);
+    const earlier = Array.from({ length: SUMMARY_VERSION }, (_, n) =>
+      this.key(kind, 'index', `v${n}`),
+    );
+    const spent = [...view.changed].filter((id) => !left.has(id)).map(mark);
+    await this.storage.removeMany([...earlier, ...spent]);
+    [view.changed, view.indexed] = [left, true];
   }
 
   /** The stored entries, with the length of each one's text. Unreadable ones are left out. */
@@ -127,6 +179,7 @@ export class Ledger {
     const writes: [string, string][] = [];
     const removals: string[] = [];
     const kept: string[] = [];
+    const written: string[] = [];
 
     const entries = ids.map((id, index) => {
       const [key, text] = [keys[index]!, texts[index]];
@@ -142,6 +195,8 @@ export class Ledger {
         kept.push(this.newId());
         marks.push([this.key(kind, 'kept', kept.at(-1)), text]);
       }
+      marks.push([this.key(kind, 'changed', id), '1']);
+      written.push(id);
       if (after) writes.push([key, JSON.stringify(after)]);
       else removals.push(key);
       if (after?.pending) marks.push([this.key(kind, 'outbox', id), '1']);
@@ -157,6 +212,7 @@ export class Ledger {
     await this.storage.setMany([...marks, ...writes]);
     if (removals.length > 0) await this.storage.removeMany(removals);
     if (view.stamp === oldStamp) view.stamp = stamp;
+    for (const id of written) view.changed.add(id);
     ids.forEach((id, index) => view.put(id, keys[index]!, entries[index], by === 'pilot'));
     if (kept.length > 0) await this.absorbKept(kind, kept);
   }

@@ -3,16 +3,19 @@ import {
   MAX_RECORD_CHARS,
   ok,
   readRecord,
+  recordKinds,
   type RecordContent,
   type RecordKind,
   type RecordOf,
   type Result,
+  type SummaryOf,
 } from '@turboprop/domain';
 import { sameContent, type Entry } from './entry.ts';
 import { runExchange, type SyncProgress } from './exchange.ts';
 import { Ledger } from './ledger.ts';
 import { applyChoice, applyEdit, edited } from './reconcile.ts';
 import { createQueue, type KeyValueStorage } from './storage.ts';
+import { loadSummaries, tidySummaries } from './summaries.ts';
 import type { Transport } from './transport.ts';
 import { statusOf, type Conflict, type SyncStatus, type UnreadableRecord } from './view.ts';
 
@@ -31,11 +34,22 @@ export type Choice = 'mine' | 'theirs' | 'both';
 
 /** One account's records on this device. Every write is stored here first, and synced later. */
 export interface RecordStore {
-  /** Reads a whole kind into memory, once. */
+  /** Reads a whole kind into memory, once. Lists use summaries, which cost far less. */
   load(kind: RecordKind): Promise<Result<void>>;
   isLoaded(kind: RecordKind): boolean;
   /** Empty until `load`. The same array until a record of the kind changes. */
   list<K extends RecordKind>(kind: K): readonly RecordOf<K>[];
+  /** Reads a kind's summaries, once, without reading its records. */
+  loadSummaries(kind: RecordKind): Promise<Result<void>>;
+  /** In list order. Whole after `loadSummaries`, and the same array until one of them changes. */
+  summaries<K extends RecordKind>(kind: K): readonly SummaryOf<K>[];
+  /** Reads the records whose summary passes, in list order. */
+  select<K extends RecordKind>(
+    kind: K,
+    passes: (summary: SummaryOf<K>) => boolean,
+  ): Promise<Result<RecordOf<K>[]>>;
+  /** Brings the stored summaries up to date, and finds the records that cannot be read. */
+  tidy(): Promise<Result<void>>;
   /** A record that has been loaded, fetched or saved. */
   get<K extends RecordKind>(kind: K, id: string): RecordOf<K> | undefined;
   /** Reads one record and no other. From then on `get` follows its changes. */
@@ -68,6 +82,8 @@ export interface RecordStore {
   /** Removes the account's records from this device. The store is of no more use. */
   wipe(): Promise<Result<void>>;
 }
+
+const NONE: never[] = [];
 
 function checkAll<K extends RecordKind>(
   kind: K,
@@ -158,12 +174,43 @@ export function openRecordStore({ storage, userId, newId }: RecordStoreOptions):
     return settled.data ? ok(undefined) : invalid('This record has changed again. Look once more.');
   }
 
+  const summaries = <K extends RecordKind>(kind: K) =>
+    (ledger.view(kind).summaries?.list() ?? NONE) as SummaryOf<K>[];
+
+  async function announced<T>(reading: Promise<T>): Promise<T> {
+    const result = await reading;
+    announce('read');
+    return result;
+  }
+
+  async function select<K extends RecordKind>(kind: K, passes: (summary: SummaryOf<K>) => boolean) {
+    const loaded = await loadSummaries(ledger, kind);
+    if (!loaded.success) return loaded;
+    return run('read', async () => {
+      const ids = summaries(kind).flatMap((summary) => (passes(summary) ? summary.id : []));
+      await ledger.hold(kind, ids);
+      return ids.flatMap((id) => get(kind, id) ?? []) as RecordOf<K>[];
+    });
+  }
+
+  async function tidy(): Promise<Result<void>> {
+    for (const kind of recordKinds) {
+      const tidied = await tidySummaries(ledger, kind);
+      if (!tidied.success) return tidied;
+    }
+    return ok(undefined);
+  }
+
   const refresh = () => run('read', () => ledger.refresh());
 
   return {
     get,
     refresh,
     resolve,
+    summaries,
+    select,
+    loadSummaries: (kind) => announced(loadSummaries(ledger, kind)),
+    tidy: () => announced(tidy()),
     status: () => status,
     isLoaded: (kind) => ledger.view(kind).loaded,
     list: <K extends RecordKind>(kind: K) => ledger.view(kind).list() as RecordOf<K>[],

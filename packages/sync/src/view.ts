@@ -1,5 +1,12 @@
-import { readRecord, type RecordContent, type RecordKind, type RecordOf } from '@turboprop/domain';
+import {
+  readRecord,
+  summarise,
+  type RecordContent,
+  type RecordKind,
+  type RecordOf,
+} from '@turboprop/domain';
 import { sameContent, type Entry, type Rival } from './entry.ts';
+import type { SummaryList } from './summary-list.ts';
 
 /** Two versions of one record. `null` is a deletion. */
 export interface Conflict<K extends RecordKind = RecordKind> {
@@ -50,6 +57,12 @@ export class KindView {
   readonly conflicts = new Map<string, Conflict>();
   readonly refused = new Map<string, RefusedRecord>();
   readonly unreadable = new Map<string, UnreadableRecord>();
+  /** Ids that the stored index of summaries does not speak for. */
+  changed = new Set<string>();
+  /** Whether storage holds such an index. */
+  indexed = false;
+  /** Undefined until a list has asked for them. */
+  summaries: SummaryList | undefined;
   loaded = false;
   /** The storage's stamp for this kind when the view last matched it. */
   stamp: string | null | undefined;
@@ -90,9 +103,12 @@ export class KindView {
 
     const rival = entry?.pending?.rivals[0];
     this.unreadable.delete(key);
-    if (!wanted && !rival && !this.loaded && !this.records.has(id)) return;
+    const held = wanted || rival || message !== undefined || this.loaded || this.records.has(id);
+    if (!held && !this.summaries) return;
     const record = readRecord(kind, entry?.data ?? null);
-    this.setRecord(id, record.success ? record.data : null);
+    const readable = record.success ? record.data : null;
+    if (held) this.setRecord(id, readable);
+    this.summaries?.put(id, readable ? summarise(kind, readable) : undefined);
     if (!record.success) {
       const text = JSON.stringify(entry);
       this.unreadable.set(key, { kind, key, text, reason: record.error.message });

@@ -1,6 +1,7 @@
-import { ok, type RecordKind, type RecordOf } from '@turboprop/domain';
+import { ok, type RecordKind, type RecordOf, type SummaryOf } from '@turboprop/domain';
 import type { SyncStatus } from '@turboprop/sync';
-import { useCallback, useEffect, useMemo, useState, useSyncExternalStore } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, useSyncExternalStore } from 'react';
+import { shallowEqual } from 'react-redux';
 import { useAccount } from './use-account.tsx';
 import { useAsync, type AsyncState } from './use-async.ts';
 
@@ -9,7 +10,42 @@ function useLive<T>({ result, retry }: AsyncState<unknown>, value: T): AsyncStat
   return { result: useMemo(() => (result?.success ? ok(value) : result), [result, value]), retry };
 }
 
-/** Every record of a kind, kept current through saves and syncs. */
+/** What a list needs of every record of a kind, in list order, kept current through saves and syncs. */
+export function useSummaries<K extends RecordKind>(kind: K): AsyncState<readonly SummaryOf<K>[]> {
+  const { records } = useAccount();
+  const loading = useAsync(useCallback(() => records.loadSummaries(kind), [records, kind]));
+  return useLive(
+    loading,
+    useSyncExternalStore(records.subscribe, () => records.summaries(kind)),
+  );
+}
+
+/** One aircraft's load sheets or logged flights, without reading the others'. */
+export function useAircraftRecords<K extends 'loadSheet' | 'flightLog'>(
+  kind: K,
+  configId: string,
+): AsyncState<readonly RecordOf<K>[]> {
+  const { records } = useAccount();
+  const load = useCallback(
+    () => records.select(kind, (summary) => summary.configId === configId),
+    [records, kind, configId],
+  );
+  const loading = useAsync(load);
+  const all = useSyncExternalStore(records.subscribe, () => records.summaries(kind));
+  const own = useMemo(() => all.filter((item) => item.configId === configId), [all, configId]);
+  // A sync may bring one that has not been read.
+  useEffect(() => {
+    if (own.some(({ id }) => !records.get(kind, id))) void load();
+  }, [records, kind, own, load]);
+  const latest = useRef<RecordOf<K>[]>([]);
+  const current = () => {
+    const list = own.map(({ id }) => records.get(kind, id)).filter((item) => item !== undefined);
+    return shallowEqual(list, latest.current) ? latest.current : (latest.current = list);
+  };
+  return useLive(loading, useSyncExternalStore(records.subscribe, current));
+}
+
+/** Every record of a kind, whole. It is for kinds that stay few; a list uses `useSummaries`. */
 export function useRecords<K extends RecordKind>(kind: K): AsyncState<readonly RecordOf<K>[]> {
   const { records } = useAccount();
   const loading = useAsync(useCallback(() => records.load(kind), [records, kind]));

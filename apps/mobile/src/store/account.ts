@@ -88,6 +88,7 @@ export function openAccount(user: User, store: AppStore): Account {
       ? { succeededAt: new Date().toISOString() }
       : { error: result.error };
     dispatch(syncChanged({ running: false, ...outcome }));
+    void records.tidy();
     return result;
   }
 
@@ -96,7 +97,7 @@ export function openAccount(user: User, store: AppStore): Account {
     let editTimer: ReturnType<typeof setTimeout> | undefined;
     const connection = () => store.getState().status.online && token();
     let known = connection();
-    const catchUp = () => void Promise.all([checkEntitlement(), records.refresh(), syncNow()]);
+    const catchUp = () => void Promise.all([checkEntitlement(), records.tidy(), syncNow()]);
     const interval = setInterval(catchUp, SYNC_EVERY_MS);
     const foreground = AppState.addEventListener(
       'change',

@@ -1,4 +1,5 @@
 import { randomUUID } from 'node:crypto';
+import fc from 'fast-check';
 import { describe, expect, it, vi } from 'vitest';
 import { DEFAULT_SETTINGS, MAX_RECORD_CHARS, SETTINGS_ID, fail, ok } from '@turboprop/domain';
 import { createMemoryStorage, createTransport, openRecordStore } from '../index.ts';
@@ -249,5 +250,71 @@ describe('sync', () => {
     const result = await store.sync(createTransport(async () => ok('<html>Welcome</html>')));
     expect(result.error.kind).toBe('server');
     expect(store.status()).toMatchObject({ unsynced: 1, refused: [] });
+  });
+});
+
+describe('summaries', () => {
+  const dated = (n) => ({ ...log(`${n}`), loggedAt: new Date(n * 1e6).toISOString() });
+  const ids = (list) => list.map(({ id }) => id);
+  async function listed(store) {
+    await store.loadSummaries(KIND);
+    return ids(store.summaries(KIND));
+  }
+  /** Records as the first release stored them, with no index. */
+  function stocked(count) {
+    const logs = Array.from({ length: count }, (_, n) => dated(count - n));
+    const entry = (data) => JSON.stringify({ version: 1, revision: 1, data });
+    const texts = logs.map((data) => [`records/pilot/${KIND}/record/${data.id}`, entry(data)]);
+    return { logs, ...device(new Map(texts.reverse())) };
+  }
+
+  it('list 300 records, newest first, by reading only the one changed since the index', async () => {
+    const { logs, storage, open } = stocked(300);
+    await open().tidy();
+    await open().save(KIND, { ...logs.at(-1), loggedAt: '2030-01-01T00:00:00Z' });
+    const getMany = vi.spyOn(storage, 'getMany');
+    expect(await listed(open())).toEqual(ids([logs.at(-1), ...logs.slice(0, -1)]));
+    const read = getMany.mock.calls.flat(2).filter((key) => key.includes('/record/'));
+    expect([...new Set(read)]).toHaveLength(1);
+  });
+
+  it('are made again from a damaged index, and keep reporting an unreadable record', async () => {
+    const { logs, values, open } = stocked(20);
+    values.set(`records/pilot/${KIND}/record/${randomUUID()}`, '{"vers');
+    await open().tidy();
+    const restarted = open();
+    await restarted.tidy();
+    expect(restarted.status().unreadable).toHaveLength(1);
+    values.set(
+      [...values.keys()].find((key) => key.includes('/index/')),
+      '[{"id',
+    );
+    expect(await listed(open())).toEqual(ids(logs));
+  });
+
+  it('match the records through edits, two tabs, restarts and crashes', async () => {
+    const draws = fc.sample(fc.noBias(fc.nat(999)), 5000);
+    const { storage, open, loaded } = stocked(30);
+    const { setMany } = storage;
+    storage.setMany = async (entries) => {
+      if (draws.pop() > 100) return setMany(entries);
+      await setMany(entries.slice(0, draws.pop() % entries.length));
+      throw new Error('Crashed');
+    };
+    const tabs = [open(), open()];
+    for (let step = 0; step < 300; step++) {
+      const [at, draw] = [draws.pop() % 2, draws.pop()];
+      const id = (await listed(tabs[at])).at(draw % 7);
+      const result = await (draw < 200
+        ? tabs[at].remove(KIND, id ?? randomUUID())
+        : draw < 850
+          ? tabs[at].save(KIND, { ...dated(1000 + step), ...(id && draw < 500 && { id }) })
+          : tabs[at].tidy());
+      if (!result.success || draw % 10 === 0) tabs[at] = open();
+      const stored = (await loaded())
+        .list(KIND)
+        .toSorted((a, b) => b.loggedAt.localeCompare(a.loggedAt));
+      expect(await listed(tabs[draws.pop() % 2])).toEqual(ids(stored));
+    }
   });
 });

@@ -2,13 +2,16 @@ import { useNavigation } from '@react-navigation/native';
 import type { AircraftConfig } from '@turboprop/domain';
 import { useState } from 'react';
 import { Action } from '../../components/action.tsx';
+import { FailureBanner } from '../../components/banner.tsx';
 import { Card } from '../../components/layout.tsx';
 import { ListRow } from '../../components/list-row.tsx';
 import { Sheet } from '../../components/sheet.tsx';
 import { Awaiting, EmptyState } from '../../components/states.tsx';
-import { useRecords } from '../../hooks/use-records.ts';
+import { useSummaries } from '../../hooks/use-records.ts';
+import { useTask } from '../../hooks/use-task.ts';
 import { AircraftFinder } from './aircraft-finder.tsx';
 import { describeAircraft } from './describe-aircraft.ts';
+import { useFleet } from './use-fleet.ts';
 
 interface AircraftChooserProps {
   value: AircraftConfig | undefined;
@@ -21,10 +24,14 @@ function AircraftSheet({
   onClose,
 }: AircraftChooserProps & { onClose: () => void }) {
   const navigation = useNavigation();
-  const state = useRecords('aircraft');
-  function choose(aircraft: AircraftConfig) {
+  const state = useSummaries('aircraft');
+  const { open } = useFleet();
+  const { error, run } = useTask();
+  async function choose({ id }: { id: string }) {
+    const aircraft = await run(() => open(id));
+    if (!aircraft.success) return;
     onClose();
-    onChange(aircraft);
+    onChange(aircraft.data);
   }
   function add() {
     onClose();
@@ -37,6 +44,7 @@ function AircraftSheet({
       onClose={onClose}
       footer={<Action icon="plus" label="Add aircraft" onPress={add} />}
     >
+      {error && <FailureBanner error={error} />}
       <Awaiting state={state} label="Loading aircraft">
         {(fleet) =>
           fleet.length === 0 ? (

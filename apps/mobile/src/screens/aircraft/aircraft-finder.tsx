@@ -1,4 +1,4 @@
-import { createAircraftSearch, type AircraftConfig, type AircraftRow } from '@turboprop/domain';
+import { createAircraftSearch, type AircraftRow, type SummaryOf } from '@turboprop/domain';
 import { useMemo, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View, useWindowDimensions } from 'react-native';
 import { IconAction, Tap } from '../../components/action.tsx';
@@ -10,13 +10,15 @@ import { Words } from '../../components/words.tsx';
 import { RADIUS, SPACE, usePalette } from '../../theme/theme.ts';
 import { describeAircraft } from './describe-aircraft.ts';
 
+export type AircraftSummary = SummaryOf<'aircraft'>;
+
 interface AircraftFinderProps {
-  fleet: readonly AircraftConfig[];
+  fleet: readonly AircraftSummary[];
   /** One configuration to mark, and the word to mark it with. */
   marked: { id: string | undefined; label: string };
-  onPress: (aircraft: AircraftConfig) => void;
+  onPress: (aircraft: AircraftSummary) => void;
   /** Buttons at the end of each row. */
-  actions?: (aircraft: AircraftConfig) => ReactNode;
+  actions?: (aircraft: AircraftSummary) => ReactNode;
 }
 
 /** Rows have known heights, so that the list can jump to any of thousands without drawing the rest. */
@@ -35,7 +37,7 @@ export function AircraftFinder({ fleet, marked, onPress, actions }: AircraftFind
     return sums;
   }, [rows, scale]);
 
-  function renderRow({ item, index }: { item: AircraftRow; index: number }) {
+  function renderRow({ item, index }: { item: AircraftRow<AircraftSummary>; index: number }) {
     const height = HEIGHTS[item.kind] * scale;
     if (item.kind === 'heading') {
       return (

@@ -2,7 +2,11 @@ import { seatTemplateOf } from '@turboprop/calculators';
 import type { AircraftConfig } from '@turboprop/domain';
 
 /** "N350KA · Variant A · Executive". */
-export const describeAircraft = ({ registration, variant, seatTemplate }: AircraftConfig): string =>
+export const describeAircraft = ({
+  registration,
+  variant,
+  seatTemplate,
+}: Pick<AircraftConfig, 'registration' | 'variant' | 'seatTemplate'>): string =>
   [registration, `Variant ${variant}`, seatTemplateOf(variant, seatTemplate).label]
     .filter(Boolean)
     .join(' · ');

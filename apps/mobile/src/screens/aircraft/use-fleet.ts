@@ -1,6 +1,7 @@
 import { duplicateAircraft } from '@turboprop/calculators';
 import {
   SETTINGS_ID,
+  fail,
   ok,
   writeAircraftFile,
   type AircraftConfig,
@@ -13,6 +14,8 @@ import { useAccount } from '../../hooks/use-account.tsx';
 import { useUpdateSettings } from '../../hooks/use-settings.ts';
 import { saveFile } from '../../services/files.ts';
 
+type Named = Pick<AircraftConfig, 'id' | 'name' | 'registration'>;
+
 /** What a pilot can do to their configurations, from any screen. */
 export function useFleet() {
   const { records } = useAccount();
@@ -21,7 +24,15 @@ export function useFleet() {
 
   return useMemo(() => {
     const activeId = () => records.get('settings', SETTINGS_ID)?.activeConfigId;
-    const activate = ({ id }: AircraftConfig) => updateSettings({ activeConfigId: id });
+    const activate = ({ id }: Named) => updateSettings({ activeConfigId: id });
+
+    /** The whole of a configuration that a list knows by its summary. */
+    async function open(id: string): Promise<Result<AircraftConfig>> {
+      const read = await records.fetchOne('aircraft', id);
+      if (!read.success) return read;
+      if (read.data) return ok(read.data);
+      return fail({ kind: 'notFound', message: 'This aircraft is no longer on this device.' });
+    }
 
     /** Failing to become active is no reason to report a good save as failed. */
     async function activateFirst(aircraft: AircraftConfig) {
@@ -38,13 +49,28 @@ export function useFleet() {
       return saved;
     }
 
+    const duplicate = (aircraft: AircraftConfig) => save(duplicateAircraft(aircraft, randomUUID));
+
+    function exportFile(fleet: readonly AircraftConfig[]) {
+      const name = fleet.length === 1 ? fleet[0]!.name : 'All';
+      return saveFile(`${name} aircraft.json`, writeAircraftFile(fleet), 'application/json');
+    }
+
     return {
       activate,
+      open,
       save,
       /** This is no edit of the aircraft, so a plan's copy of it stays current. */
-      toggleFavourite: (aircraft: AircraftConfig) =>
-        records.save('aircraft', { ...aircraft, favourite: !aircraft.favourite }),
-      duplicate: (aircraft: AircraftConfig) => save(duplicateAircraft(aircraft, randomUUID)),
+      async toggleFavourite({ id }: Named) {
+        const read = await open(id);
+        if (!read.success) return read;
+        return records.save('aircraft', { ...read.data, favourite: !read.data.favourite });
+      },
+      duplicate,
+      async duplicateListed({ id }: Named) {
+        const read = await open(id);
+        return read.success ? duplicate(read.data) : read;
+      },
 
       async saveAll(fleet: AircraftConfig[]) {
         const saved = await records.saveMany('aircraft', fleet);
@@ -52,13 +78,14 @@ export function useFleet() {
         return saved;
       },
 
-      exportFile(fleet: readonly AircraftConfig[]) {
-        const name = fleet.length === 1 ? fleet[0]!.name : 'All';
-        return saveFile(`${name} aircraft.json`, writeAircraftFile(fleet), 'application/json');
+      exportFile,
+      async exportAll() {
+        const all = await records.select('aircraft', () => true);
+        return all.success ? exportFile(all.data) : all;
       },
 
       /** Asks first. The answer is whether the aircraft was deleted. */
-      async remove({ id, name }: AircraftConfig): Promise<Result<boolean>> {
+      async remove({ id, name }: Named): Promise<Result<boolean>> {
         const agreed = await confirm({
           title: `Delete ${name}?`,
           message: 'Its load sheets go with it. Your plans, reports and history stay as they are.',
@@ -69,8 +96,8 @@ export function useFleet() {
         const removed = await records.remove('aircraft', id);
         if (!removed.success) return removed;
         if (activeId() === id) await updateSettings({ activeConfigId: undefined });
-        await records.load('loadSheet');
-        for (const sheet of records.list('loadSheet')) {
+        await records.loadSummaries('loadSheet');
+        for (const sheet of records.summaries('loadSheet')) {
           if (sheet.configId === id) await records.remove('loadSheet', sheet.id);
         }
         return ok(true);

@@ -5,7 +5,7 @@ import { Screen } from '../../components/screen.tsx';
 import { Awaiting, EmptyState } from '../../components/states.tsx';
 import { useAccount } from '../../hooks/use-account.tsx';
 import { usePerformance } from '../../hooks/use-performance.ts';
-import { useRecord, useRecords } from '../../hooks/use-records.ts';
+import { useRecord, useSummaries } from '../../hooks/use-records.ts';
 import { useSettings, useUnits } from '../../hooks/use-settings.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { useAppSelector } from '../../store/store.ts';
@@ -23,12 +23,14 @@ function FormFor({ config, ...form }: CalculatorFormProps & { config?: AircraftC
 }
 
 function FirstAircraftForm(form: CalculatorFormProps) {
-  const fleet = useRecords('aircraft');
+  const fleet = useSummaries('aircraft');
+  const first = useRecord('aircraft', fleet.result?.success ? fleet.result.data[0]?.id : undefined);
   if (!fleet.result?.success) return <Pending state={fleet} />;
-  return <FormFor {...form} config={fleet.result.data[0]} />;
+  if (!first.result?.success) return <Pending state={first} />;
+  return <FormFor {...form} config={first.result.data} />;
 }
 
-/** The whole fleet is read only when none of it is active. */
+/** The fleet is listed only when none of it is active. */
 function AircraftForm(form: CalculatorFormProps) {
   const { activeConfigId } = useSettings();
   const active = useRecord('aircraft', activeConfigId);

@@ -1,7 +1,7 @@
 import { findCalculator, formatCell, savedAnswer } from '@turboprop/calculators';
 import { formatInstant, type Calculation } from '@turboprop/domain';
 import { useMemo } from 'react';
-import { FlatList } from 'react-native';
+import { FlatList, View } from 'react-native';
 import { Action } from '../../components/action.tsx';
 import { Disclaimer } from '../../components/disclaimer.tsx';
 import { Tag } from '../../components/figures.tsx';
@@ -9,17 +9,19 @@ import { Card } from '../../components/layout.tsx';
 import { ListRow } from '../../components/list-row.tsx';
 import { Screen, screenContent } from '../../components/screen.tsx';
 import { Awaiting, EmptyState } from '../../components/states.tsx';
-import { useRecords } from '../../hooks/use-records.ts';
+import { useRecord, useSummaries } from '../../hooks/use-records.ts';
 import { useUnits } from '../../hooks/use-settings.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { SPACE } from '../../theme/theme.ts';
+
+const ROW_HEIGHT = 96;
 
 export const titleOf = ({ kind }: Calculation): string => findCalculator(kind)?.title ?? kind;
 
 export const describeSaved = ({ aircraft, createdAt }: Calculation): string =>
   [aircraft?.name, formatInstant(createdAt)].filter(Boolean).join(' · ');
 
-function HistoryRow({ calculation, onPress }: { calculation: Calculation; onPress: () => void }) {
+function SavedRow({ calculation, onPress }: { calculation: Calculation; onPress: () => void }) {
   const units = useUnits();
   const read = useMemo(() => savedAnswer(calculation), [calculation]);
   const answer = read.success ? read.data : undefined;
@@ -42,13 +44,16 @@ function HistoryRow({ calculation, onPress }: { calculation: Calculation; onPres
   );
 }
 
+/** Each row reads its own record, so that only those in sight are read. */
+function HistoryRow({ id, onPress }: { id: string; onPress: () => void }) {
+  const { result } = useRecord('calculation', id);
+  if (!result?.success || !result.data) return <View style={{ height: ROW_HEIGHT }} />;
+  return <SavedRow calculation={result.data} onPress={onPress} />;
+}
+
 export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
-  const history = useRecords('calculation');
-  const saved = history.result?.success ? history.result.data : undefined;
-  const newestFirst = useMemo(
-    () => [...(saved ?? [])].sort((a, b) => Date.parse(b.createdAt) - Date.parse(a.createdAt)),
-    [saved],
-  );
+  const history = useSummaries('calculation');
+  const newestFirst = history.result?.success ? history.result.data : [];
   if (newestFirst.length === 0) {
     return (
       <Screen>
@@ -70,11 +75,13 @@ export function HistoryScreen({ navigation }: ScreenProps<'History'>) {
     <Screen scroll={false}>
       <FlatList
         data={newestFirst}
+        initialNumToRender={8}
+        windowSize={5}
         keyExtractor={({ id }) => id}
         contentContainerStyle={[screenContent, { gap: SPACE.sm }]}
         renderItem={({ item }) => (
           <HistoryRow
-            calculation={item}
+            id={item.id}
             onPress={() => navigation.navigate('SavedCalculation', { id: item.id })}
           />
         )}

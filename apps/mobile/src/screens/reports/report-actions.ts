@@ -33,11 +33,13 @@ export async function deleteReport(
   { records }: Account,
   { id, planId }: FlightReport,
 ): Promise<Result<void>> {
-  const loaded = await records.load('report');
+  const loaded = await records.loadSummaries('report');
   if (!loaded.success) return loaded;
   const plan = await records.fetchOne('plan', planId);
   if (!plan.success) return plan;
-  const inUse = records.list('report').some((other) => other.id !== id && other.planId === planId);
+  const inUse = records
+    .summaries('report')
+    .some((other) => other.id !== id && other.planId === planId);
   // A plan that is being edited again is a draft, and stays.
   if (plan.data?.status === 'reported' && !inUse) {
     const removed = await records.remove('plan', planId);

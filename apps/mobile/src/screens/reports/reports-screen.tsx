@@ -1,4 +1,4 @@
-import { formatInstant, SAMPLE_WEATHER, type FlightReport } from '@turboprop/domain';
+import { formatInstant, SAMPLE_WEATHER, type SummaryOf } from '@turboprop/domain';
 import { LEVEL_WORDS } from '@turboprop/report';
 import { FlatList, StyleSheet } from 'react-native';
 import { Action } from '../../components/action.tsx';
@@ -7,18 +7,18 @@ import { Card, Stack } from '../../components/layout.tsx';
 import { ListRow } from '../../components/list-row.tsx';
 import { Screen, screenContent } from '../../components/screen.tsx';
 import { Awaiting, EmptyState } from '../../components/states.tsx';
-import { useRecords } from '../../hooks/use-records.ts';
+import { useSummaries } from '../../hooks/use-records.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { SPACE } from '../../theme/theme.ts';
 import { useStale } from './use-stale.ts';
 
-function ReportRow({ report, onPress }: { report: FlightReport; onPress: () => void }) {
-  const { title, aircraft, etd, flags, labels, shared } = report;
-  const stale = useStale(report);
+function ReportRow({ report, onPress }: { report: SummaryOf<'report'>; onPress: () => void }) {
+  const { title, aircraft, etd, fetchedAt, at, danger, sampleWeather, shared } = report;
+  const stale = useStale({ fetchedAt, generatedAt: at });
   const lines = [
     `Departs ${formatInstant(etd)}`,
     aircraft,
-    ...labels.filter((label) => label === SAMPLE_WEATHER),
+    ...(sampleWeather ? [SAMPLE_WEATHER] : []),
   ];
   return (
     <Card flush>
@@ -27,9 +27,7 @@ function ReportRow({ report, onPress }: { report: FlightReport; onPress: () => v
         detail={lines.join('\n')}
         trailing={
           <Stack gap="xs" style={styles.tags}>
-            {flags.some(({ level }) => level === 'danger') && (
-              <Tag tone="danger" label={LEVEL_WORDS.danger} />
-            )}
+            {danger && <Tag tone="danger" label={LEVEL_WORDS.danger} />}
             {stale && <Tag tone="caution" label="Stale" />}
             {shared && <Tag tone="accent" label="Shared" />}
           </Stack>
@@ -41,12 +39,14 @@ function ReportRow({ report, onPress }: { report: FlightReport; onPress: () => v
 }
 
 export function ReportsScreen({ navigation }: ScreenProps<'Reports'>) {
-  const state = useRecords('report');
+  const state = useSummaries('report');
   const reports = state.result?.success ? state.result.data : [];
   return (
     <Screen scroll={false}>
       <FlatList
-        data={[...reports].sort((a, b) => b.generatedAt.localeCompare(a.generatedAt))}
+        data={reports}
+        initialNumToRender={6}
+        windowSize={5}
         contentContainerStyle={[screenContent, styles.list]}
         renderItem={({ item }) => (
           <ReportRow report={item} onPress={() => navigation.navigate('Report', { id: item.id })} />

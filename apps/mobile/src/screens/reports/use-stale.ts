@@ -10,5 +10,5 @@ function watchClock(onTick: () => void) {
 }
 
 /** A report goes stale while it is on the screen, too. */
-export const useStale = (report: FlightReport): boolean =>
+export const useStale = (report: Pick<FlightReport, 'fetchedAt' | 'generatedAt'>): boolean =>
   useSyncExternalStore(watchClock, () => isReportStale(report, new Date()));

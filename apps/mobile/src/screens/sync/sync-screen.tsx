@@ -1,5 +1,4 @@
-import { ok, recordKinds } from '@turboprop/domain';
-import { useCallback, type ReactNode } from 'react';
+import { type ReactNode } from 'react';
 import { Action } from '../../components/action.tsx';
 import { Banner } from '../../components/banner.tsx';
 import { SectionLabel, Stack } from '../../components/layout.tsx';
@@ -45,12 +44,7 @@ export function SyncScreen() {
   const signedIn = useAppSelector((state) => state.session.token !== null);
   const online = useOnline();
   // A record is known to be unreadable only once it has been read.
-  const checked = useAsync(
-    useCallback(async () => {
-      const loads = await Promise.all(recordKinds.map((kind) => records.load(kind)));
-      return loads.find((load) => !load.success) ?? ok(undefined);
-    }, [records]),
-  );
+  const checked = useAsync(records.tidy);
 
   return (
     <Screen

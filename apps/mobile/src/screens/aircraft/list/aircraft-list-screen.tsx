@@ -1,4 +1,3 @@
-import type { AircraftConfig } from '@turboprop/domain';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Action, IconAction } from '../../../components/action.tsx';
@@ -7,18 +6,18 @@ import { Card, Grow, Row } from '../../../components/layout.tsx';
 import { ListRow } from '../../../components/list-row.tsx';
 import { Screen, screenContent } from '../../../components/screen.tsx';
 import { Awaiting, EmptyState } from '../../../components/states.tsx';
-import { useRecords } from '../../../hooks/use-records.ts';
+import { useSummaries } from '../../../hooks/use-records.ts';
 import { useSettings } from '../../../hooks/use-settings.ts';
 import { useTask } from '../../../hooks/use-task.ts';
 import type { ScreenProps } from '../../../navigation/routes.ts';
 import { SyncProgressNotice } from '../../sync/sync-progress.tsx';
-import { AircraftFinder } from '../aircraft-finder.tsx';
+import { AircraftFinder, type AircraftSummary } from '../aircraft-finder.tsx';
 import { useFleet } from '../use-fleet.ts';
 import { Menu, type MenuProps } from './menu.tsx';
 import { useImport, type ImportOutcome } from './use-import.ts';
 
 export function AircraftListScreen({ navigation: { navigate } }: ScreenProps<'AircraftList'>) {
-  const state = useRecords('aircraft');
+  const state = useSummaries('aircraft');
   const { activeConfigId } = useSettings();
   const all = state.result?.success ? state.result.data : [];
   const active = all.find(({ id }) => id === activeConfigId);
@@ -33,12 +32,12 @@ export function AircraftListScreen({ navigation: { navigate } }: ScreenProps<'Ai
     setImported(outcome.success ? outcome.data : undefined);
   }
 
-  async function duplicate(aircraft: AircraftConfig) {
-    const copy = await run(() => fleet.duplicate(aircraft));
+  async function duplicate(aircraft: AircraftSummary) {
+    const copy = await run(() => fleet.duplicateListed(aircraft));
     if (copy.success) navigate('AircraftEditor', { id: copy.data.id });
   }
 
-  const openMenu = (aircraft: AircraftConfig) =>
+  const openMenu = (aircraft: AircraftSummary) =>
     setMenu({
       title: aircraft.name,
       items: [
@@ -67,7 +66,7 @@ export function AircraftListScreen({ navigation: { navigate } }: ScreenProps<'Ai
       ],
     });
 
-  const rowActions = (aircraft: AircraftConfig) => (
+  const rowActions = (aircraft: AircraftSummary) => (
     <View style={styles.actions}>
       <IconAction
         label={`${aircraft.favourite ? 'Remove from' : 'Add to'} favourites: ${aircraft.name}`}
@@ -101,7 +100,7 @@ export function AircraftListScreen({ navigation: { navigate } }: ScreenProps<'Ai
               kind="quiet"
               label="Export"
               spokenLabel="Export all"
-              onPress={() => run(() => fleet.exportFile(all))}
+              onPress={() => run(fleet.exportAll)}
             />
           )}
         </Row>

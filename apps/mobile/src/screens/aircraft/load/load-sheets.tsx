@@ -12,7 +12,7 @@ import { Awaiting } from '../../../components/states.tsx';
 import { TextField } from '../../../components/text-field.tsx';
 import { Words } from '../../../components/words.tsx';
 import { useAccount } from '../../../hooks/use-account.tsx';
-import { useRecords } from '../../../hooks/use-records.ts';
+import { useAircraftRecords } from '../../../hooks/use-records.ts';
 import { useUnits } from '../../../hooks/use-settings.ts';
 import { useTask } from '../../../hooks/use-task.ts';
 
@@ -28,14 +28,14 @@ interface LoadSheetsProps {
 export function LoadSheets({ configId, load, onUse, onClose }: LoadSheetsProps) {
   const { records } = useAccount();
   const units = useUnits();
-  const state = useRecords('loadSheet');
+  const state = useAircraftRecords('loadSheet', configId);
   const { busy, error, run } = useTask();
   const [name, setName] = useState('');
   const [nameError, setNameError] = useState<string>();
   const [deleting, setDeleting] = useState<string>();
 
   const sheets = (state.result?.success ? state.result.data : [])
-    .filter((sheet) => sheet.configId === configId && sheet.id !== configId)
+    .filter((sheet) => sheet.id !== configId)
     .sort((a, b) => a.name.localeCompare(b.name));
   const namesake = sheets.find((sheet) => sheet.name.toLowerCase() === name.trim().toLowerCase());
 

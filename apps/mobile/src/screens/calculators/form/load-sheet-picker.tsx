@@ -8,7 +8,7 @@ import { Grow, Row, Stack } from '../../../components/layout.tsx';
 import { Sheet } from '../../../components/sheet.tsx';
 import { Awaiting, EmptyState } from '../../../components/states.tsx';
 import { Words } from '../../../components/words.tsx';
-import { useRecords } from '../../../hooks/use-records.ts';
+import { useAircraftRecords } from '../../../hooks/use-records.ts';
 import { useUnits } from '../../../hooks/use-settings.ts';
 import { SPACE } from '../../../theme/theme.ts';
 
@@ -69,12 +69,10 @@ export function LoadSheetPicker(props: LoadSheetPickerProps) {
   const rank = (sheet: LoadSheet) => (sheet.id === config.id ? '' : sheet.name);
   return (
     <Sheet tall title="Weight from a load" onClose={onClose}>
-      <Awaiting state={useRecords('loadSheet')}>
+      <Awaiting state={useAircraftRecords('loadSheet', config.id)}>
         {(sheets) => (
           <FlatList
-            data={sheets
-              .filter(({ configId }) => configId === config.id)
-              .sort((a, b) => rank(a).localeCompare(rank(b)))}
+            data={[...sheets].sort((a, b) => rank(a).localeCompare(rank(b)))}
             keyExtractor={({ id }) => id}
             contentContainerStyle={{ gap: SPACE.lg }}
             renderItem={({ item }) => <LoadRow sheet={item} {...props} />}
