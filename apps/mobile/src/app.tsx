@@ -22,7 +22,7 @@ import { cycleRecalled } from './store/cycle-slice.ts';
 import { deviceRecalled } from './store/session-slice.ts';
 import { connectionChanged } from './store/status-slice.ts';
 import { createAppStore, useAppDispatch, useAppSelector } from './store/store.ts';
-import { ThemeProvider } from './theme/theme-provider.tsx';
+import { ThemeProvider } from './shell/theme-provider.tsx';
 
 /** The notice comes first, then a magic link if one opened the app, then the screens. */
 function Entrance() {

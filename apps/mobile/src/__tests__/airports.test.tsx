@@ -6,7 +6,7 @@ import { AirportPicker } from '../screens/airports/airport-picker.tsx';
 import { RunwayChooser } from '../screens/airports/runway-chooser.tsx';
 import { WaypointSheet } from '../screens/airports/waypoint-sheet.tsx';
 import { createAppStore } from '../store/store.ts';
-import { ThemeProvider } from '../theme/theme-provider.tsx';
+import { ThemeProvider } from '../shell/theme-provider.tsx';
 import { tap, type } from './support/render-app.tsx';
 
 const show = (content) =>

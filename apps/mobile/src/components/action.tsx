@@ -1,34 +1,28 @@
-import {
-  ActivityIndicator,
-  Pressable,
-  StyleSheet,
-  type PressableProps,
-  type StyleProp,
-  type ViewStyle,
-} from 'react-native';
+import type { ReactNode } from 'react';
+import { ActivityIndicator, StyleSheet, type ViewProps } from 'react-native';
+import { Button, IconButton, TouchableRipple } from 'react-native-paper';
 import { CONTROL_HEIGHT, RADIUS, SPACE, TOUCH_TARGET, usePalette } from '../theme/theme.ts';
-import { Icon, type IconName } from './icon.tsx';
-import { Words } from './words.tsx';
+import type { IconName } from './icon.tsx';
+import { pressOnce } from './press-once.ts';
+
+interface TapProps extends ViewProps {
+  onPress: () => void;
+  disabled?: boolean;
+  children?: ReactNode;
+}
 
 /** Anything that can be tapped: large enough for a thumb, and it shows the press. */
-export function Tap({
-  style,
-  pressedStyle,
-  disabled,
-  ...props
-}: Omit<PressableProps, 'style'> & { style?: StyleProp<ViewStyle>; pressedStyle?: ViewStyle }) {
+export function Tap({ style, onPress, children, ...props }: TapProps) {
   return (
-    <Pressable
+    <TouchableRipple
+      borderless
       role="button"
-      disabled={disabled}
-      style={({ pressed }) => [
-        styles.tap,
-        style,
-        (pressed || disabled) && styles.dimmed,
-        pressed && pressedStyle,
-      ]}
+      onPress={pressOnce(onPress)}
+      style={[styles.tap, style, props.disabled && styles.dimmed]}
       {...props}
-    />
+    >
+      <>{children}</>
+    </TouchableRipple>
   );
 }
 
@@ -44,32 +38,35 @@ interface ActionProps {
   spokenLabel?: string;
 }
 
+const MODES = {
+  primary: 'contained',
+  secondary: 'contained-tonal',
+  danger: 'contained-tonal',
+  quiet: 'text',
+} as const;
+
+const spinner = ({ color }: { color: string }) => <ActivityIndicator color={color} aria-hidden />;
+
 export function Action(props: ActionProps) {
   const { label, onPress, kind = 'secondary', icon, busy, disabled, spokenLabel } = props;
-  const palette = usePalette();
-  const [backgroundColor, color] = {
-    primary: [palette.accent, palette.onAccent],
-    secondary: [palette.accentSoft, palette.accent],
-    quiet: ['transparent', palette.accent],
-    danger: [palette.dangerSoft, palette.danger],
-  }[kind];
+  const { danger, dangerSoft } = usePalette();
   return (
-    <Tap
-      aria-label={spokenLabel ?? label}
+    <Button
+      compact
+      mode={MODES[kind]}
+      {...(kind === 'danger' && { buttonColor: dangerSoft, textColor: danger })}
+      icon={busy ? spinner : icon}
+      accessibilityLabel={spokenLabel ?? label}
       aria-busy={busy}
       disabled={disabled || busy}
-      onPress={() => onPress()}
-      style={[styles.action, { backgroundColor }]}
+      onPress={pressOnce(onPress)}
+      maxFontSizeMultiplier={2}
+      style={styles.action}
+      contentStyle={styles.content}
+      labelStyle={styles.label}
     >
-      {busy ? (
-        <ActivityIndicator color={color} aria-hidden />
-      ) : (
-        icon && <Icon name={icon} size={20} color={color} />
-      )}
-      <Words size="strong" style={[styles.label, { color }]}>
-        {label}
-      </Words>
-    </Tap>
+      {label}
+    </Button>
   );
 }
 
@@ -80,25 +77,23 @@ export function IconAction({
   disabled,
 }: Pick<ActionProps, 'label' | 'onPress' | 'disabled'> & { icon: IconName }) {
   return (
-    <Tap aria-label={label} disabled={disabled} onPress={() => onPress()} style={styles.icon}>
-      <Icon name={icon} size={24} color={usePalette().accent} />
-    </Tap>
+    <IconButton
+      icon={icon}
+      iconColor={usePalette().accent}
+      accessibilityLabel={label}
+      disabled={disabled}
+      onPress={pressOnce(onPress)}
+      hitSlop={0}
+      style={styles.icon}
+    />
   );
 }
 
 const styles = StyleSheet.create({
   tap: { minHeight: TOUCH_TARGET, minWidth: TOUCH_TARGET },
   dimmed: { opacity: 0.55 },
-  action: {
-    minHeight: CONTROL_HEIGHT,
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'center',
-    gap: SPACE.sm,
-    paddingHorizontal: SPACE.md,
-    paddingVertical: SPACE.xs,
-    borderRadius: RADIUS,
-  },
-  label: { flexShrink: 1, textAlign: 'center' },
-  icon: { alignItems: 'center', justifyContent: 'center' },
+  action: { borderRadius: RADIUS, minWidth: TOUCH_TARGET, maxWidth: '100%' },
+  content: { minHeight: CONTROL_HEIGHT, paddingHorizontal: SPACE.xs },
+  label: { flexShrink: 1, marginVertical: SPACE.xs },
+  icon: { width: TOUCH_TARGET, height: TOUCH_TARGET, margin: 0 },
 });

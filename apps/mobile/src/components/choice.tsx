@@ -1,8 +1,9 @@
 import { StyleSheet, View } from 'react-native';
-import { CONTROL_HEIGHT, SPACE, usePalette } from '../theme/theme.ts';
+import { SegmentedButtons, Switch } from 'react-native-paper';
+import { FIELD_RADIUS, SPACE, usePalette } from '../theme/theme.ts';
 import { Tap } from './action.tsx';
-import { Icon } from './icon.tsx';
-import { Grow, Row, Stack } from './layout.tsx';
+import { Grow, Stack } from './layout.tsx';
+import { pressOnce } from './press-once.ts';
 import { Words } from './words.tsx';
 
 interface ChoiceProps<T> {
@@ -17,37 +18,36 @@ const LETTERS_IN_A_ROW = 24;
 
 /** One of a few options, side by side. They wrap when they do not fit. */
 export function Choice<T>({ label, options, value, onChange }: ChoiceProps<T>) {
-  const palette = usePalette();
+  const { accent, onAccent, ground, outline } = usePalette();
   const letters = options.map((option) => option.label).join('').length;
   const inPairs = options.length === 2 || (options.length === 4 && letters > LETTERS_IN_A_ROW);
+  const chosen = options.findIndex((option) => option.value === value);
   return (
     <Stack gap="xs">
       <Words size="small" aria-hidden>
         {label}
       </Words>
-      <Row wrap gap="xs" role="radiogroup" aria-label={label}>
-        {options.map((option) => {
-          const chosen = option.value === value;
-          return (
-            <Tap
-              key={option.label}
-              role="radio"
-              aria-label={option.label}
-              aria-checked={chosen}
-              onPress={() => onChange(option.value)}
-              style={[
-                styles.option,
-                inPairs && styles.half,
-                { backgroundColor: chosen ? palette.accent : palette.raised },
-              ]}
-            >
-              <Words size="strong" style={[styles.label, chosen && { color: palette.onAccent }]}>
-                {option.label}
-              </Words>
-            </Tap>
-          );
-        })}
-      </Row>
+      <View role="radiogroup" aria-label={label}>
+        <SegmentedButtons
+          value={String(chosen)}
+          // Only a button's own handler is told where the finger was.
+          onValueChange={() => {}}
+          style={[styles.segments, { backgroundColor: outline, borderColor: outline }]}
+          buttons={options.map((option, index) => ({
+            value: String(index),
+            label: option.label,
+            accessibilityLabel: option.label,
+            onPress: pressOnce(() => onChange(option.value)),
+            checkedColor: onAccent,
+            labelStyle: styles.label,
+            style: [
+              styles.segment,
+              inPairs && styles.half,
+              { backgroundColor: index === chosen ? accent : ground },
+            ],
+          }))}
+        />
+      </View>
     </Stack>
   );
 }
@@ -59,9 +59,11 @@ interface ToggleProps {
   onChange: (value: boolean) => void;
 }
 
+/** Keeps a browser's keyboard and screen reader on the row. */
+const INERT = { inert: true, 'aria-hidden': true };
+
 /** A switch whose whole row is the target. */
 export function Toggle({ label, detail, value, onChange }: ToggleProps) {
-  const { accent, onAccent, outline, card } = usePalette();
   return (
     <Tap
       role="switch"
@@ -75,36 +77,34 @@ export function Toggle({ label, detail, value, onChange }: ToggleProps) {
         <Words>{label}</Words>
         {detail ? <Words size="small">{detail}</Words> : null}
       </Grow>
-      <View
-        style={[styles.track, value && styles.on, { backgroundColor: value ? accent : outline }]}
-      >
-        <View style={[styles.thumb, { backgroundColor: value ? onAccent : card }]}>
-          {value && <Icon name="check" size={16} color={accent} />}
-        </View>
+      <View {...INERT} style={styles.switch}>
+        <Switch value={value} />
       </View>
     </Tap>
   );
 }
 
 const styles = StyleSheet.create({
-  option: {
+  // The gaps draw the lines between segments, on however many rows they take.
+  segments: {
+    flexWrap: 'wrap',
+    gap: 1,
+    borderWidth: 1,
+    borderRadius: FIELD_RADIUS,
+    overflow: 'hidden',
+  },
+  segment: {
+    flex: undefined,
     flexGrow: 1,
-    minHeight: CONTROL_HEIGHT,
-    alignItems: 'center',
+    flexBasis: 'auto',
+    minWidth: 44,
+    maxWidth: '100%',
     justifyContent: 'center',
-    paddingHorizontal: SPACE.md,
-    borderRadius: 10,
+    borderWidth: 0,
+    borderRadius: 0,
   },
-  half: { flexBasis: '40%', paddingHorizontal: SPACE.xs },
-  label: { textAlign: 'center' },
+  half: { flexBasis: '40%' },
+  label: { flexShrink: 1, marginVertical: SPACE.xs, marginHorizontal: -SPACE.sm },
   toggle: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
-  track: { width: 50, padding: 3, borderRadius: 15 },
-  on: { alignItems: 'flex-end' },
-  thumb: {
-    width: 24,
-    height: 24,
-    borderRadius: 12,
-    alignItems: 'center',
-    justifyContent: 'center',
-  },
+  switch: { pointerEvents: 'none', paddingRight: SPACE.xs },
 });

@@ -1,7 +1,9 @@
 import { createContext, useCallback, useContext, useState, type ReactNode } from 'react';
 import { Keyboard, Modal, Platform, ScrollView, StyleSheet, View } from 'react-native';
-import { RADIUS, SPACE, usePalette } from '../theme/theme.ts';
+import { Dialog } from 'react-native-paper';
+import { RADIUS, SPACE } from '../theme/theme.ts';
 import { Action } from './action.tsx';
+import { pressOnce } from './press-once.ts';
 import { Words } from './words.tsx';
 
 interface Question {
@@ -19,9 +21,7 @@ const ConfirmContext = createContext<Confirm>(async () => false);
 /** Asks a yes-or-no question. On iOS it draws under an open `Sheet`, so close that first or ask inline. */
 export const useConfirm = (): Confirm => useContext(ConfirmContext);
 
-/** Paper's own Dialog is not used, because its animation logs a warning in a browser. */
-function Dialog({ question, answer }: { question: Question; answer: (yes: boolean) => void }) {
-  const { scrim, card } = usePalette();
+function Asking({ question, answer }: { question: Question; answer: (yes: boolean) => void }) {
   const { title, message, confirmLabel, cancelLabel = 'Cancel', destructive } = question;
   const dialog = (
     <View
@@ -30,24 +30,24 @@ function Dialog({ question, answer }: { question: Question; answer: (yes: boolea
       aria-label={title}
       // It takes a browser's focus itself, so that Enter does not confirm unread.
       tabIndex={-1}
-      onAccessibilityEscape={() => answer(false)}
-      style={[StyleSheet.absoluteFill, styles.backdrop, { backgroundColor: scrim }]}
+      style={[StyleSheet.absoluteFill, styles.layer]}
     >
-      <ScrollView
-        style={[styles.dialog, { backgroundColor: card }]}
-        contentContainerStyle={styles.content}
-        keyboardShouldPersistTaps="handled"
-        alwaysBounceVertical={false}
-      >
-        <Words size="heading">{title}</Words>
-        <Words>{message}</Words>
-        <Action
-          kind={destructive ? 'danger' : 'primary'}
-          label={confirmLabel}
-          onPress={() => answer(true)}
-        />
-        <Action kind="quiet" label={cancelLabel} onPress={() => answer(false)} />
-      </ScrollView>
+      <Dialog visible onDismiss={pressOnce(() => answer(false))} style={styles.dialog}>
+        <Dialog.Content style={styles.words}>
+          <ScrollView contentContainerStyle={styles.gap} alwaysBounceVertical={false}>
+            <Words size="heading">{title}</Words>
+            <Words>{message}</Words>
+          </ScrollView>
+        </Dialog.Content>
+        <Dialog.Actions style={styles.actions}>
+          <Action
+            kind={destructive ? 'danger' : 'primary'}
+            label={confirmLabel}
+            onPress={() => answer(true)}
+          />
+          <Action kind="quiet" label={cancelLabel} onPress={() => answer(false)} />
+        </Dialog.Actions>
+      </Dialog>
     </View>
   );
   // A question often follows a sheet or a file picker, and iOS drops a modal while another closes.
@@ -78,18 +78,20 @@ export function ConfirmProvider({ children }: { children: ReactNode }) {
   return (
     <ConfirmContext value={confirm}>
       {children}
-      {open && <Dialog question={open} answer={answer} />}
+      {open && <Asking question={open} answer={answer} />}
     </ConfirmContext>
   );
 }
 
 const styles = StyleSheet.create({
-  backdrop: {
-    alignItems: 'center',
-    justifyContent: 'center',
-    outlineWidth: 0,
-    outlineStyle: 'solid',
+  layer: { outlineWidth: 0, outlineStyle: 'solid' },
+  dialog: { alignSelf: 'center', width: '88%', maxWidth: 420, borderRadius: RADIUS },
+  words: { maxHeight: 320 },
+  gap: { gap: SPACE.md },
+  actions: {
+    flexDirection: 'column',
+    alignItems: 'stretch',
+    gap: SPACE.sm,
+    paddingBottom: SPACE.md,
   },
-  dialog: { flexGrow: 0, width: '88%', maxWidth: 420, maxHeight: '85%', borderRadius: RADIUS },
-  content: { gap: SPACE.md, padding: SPACE.xl, paddingBottom: SPACE.md },
 });

@@ -1,6 +1,6 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet } from 'react-native';
+import { DataTable as Table } from 'react-native-paper';
 import { SPACE, usePalette, type Tone } from '../theme/theme.ts';
-import { Row } from './layout.tsx';
 import { Words } from './words.tsx';
 
 interface DataTableProps {
@@ -13,12 +13,14 @@ interface DataTableProps {
 const LARGEST_SCALE = 1.25;
 
 export function DataTable({ columns, rows }: DataTableProps) {
-  const { raised, text } = usePalette();
-  const place = (index: number) =>
-    ({ flex: columns[index]?.flex ?? 1, textAlign: index === 0 ? 'left' : 'right' }) as const;
+  const { text } = usePalette();
+  const place = (index: number) => [
+    { flex: columns[index]?.flex ?? 1 },
+    index > 0 && styles.figure,
+  ];
   return (
-    <View role="table">
-      <Row role="row" gap="sm" style={styles.header}>
+    <Table role="table">
+      <Table.Header role="row" style={styles.header}>
         {columns.map(({ title }, index) => (
           <Words
             key={index}
@@ -30,9 +32,14 @@ export function DataTable({ columns, rows }: DataTableProps) {
             {title}
           </Words>
         ))}
-      </Row>
+      </Table.Header>
       {rows.map(({ cells, strong, tone }, rowIndex) => (
-        <Row key={rowIndex} role="row" gap="sm" style={[styles.row, { borderTopColor: raised }]}>
+        <Table.Row
+          key={rowIndex}
+          role="row"
+          accessible={false}
+          style={[styles.row, rowIndex === rows.length - 1 && styles.last]}
+        >
           {cells.map((cell, index) => (
             <Words
               key={index}
@@ -45,14 +52,16 @@ export function DataTable({ columns, rows }: DataTableProps) {
               {cell}
             </Words>
           ))}
-        </Row>
+        </Table.Row>
       ))}
-    </View>
+    </Table>
   );
 }
 
 const styles = StyleSheet.create({
-  header: { alignItems: 'flex-end', paddingBottom: SPACE.xs },
-  row: { borderTopWidth: 1, paddingVertical: 6 },
+  header: { alignItems: 'flex-end', paddingHorizontal: 0, paddingBottom: SPACE.xs },
+  row: { minHeight: 30, paddingHorizontal: 0, paddingVertical: 6, borderBottomWidth: 1 },
+  last: { borderBottomWidth: 0 },
+  figure: { marginLeft: SPACE.sm, textAlign: 'right' },
   strong: { fontWeight: '700' },
 });

@@ -1,5 +1,6 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type ViewProps } from 'react-native';
+import { Card as PaperCard } from 'react-native-paper';
 import { RADIUS, SPACE, usePalette } from '../theme/theme.ts';
 import { Words } from './words.tsx';
 
@@ -21,13 +22,12 @@ export function Grow({ style, ...props }: ViewProps) {
 }
 
 /** `flush` drops the padding, for rows that bring their own. */
-export function Card({ flush, style, ...props }: ViewProps & { flush?: boolean }) {
+export function Card({ flush, style, children, ...props }: ViewProps & { flush?: boolean }) {
   const { card } = usePalette();
   return (
-    <View
-      style={[styles.card, flush ? styles.flush : styles.padded, { backgroundColor: card }, style]}
-      {...props}
-    />
+    <PaperCard mode="contained" style={[styles.card, { backgroundColor: card }, style]} {...props}>
+      <View style={flush ? styles.flush : styles.padded}>{children}</View>
+    </PaperCard>
   );
 }
 
@@ -62,5 +62,5 @@ const styles = StyleSheet.create({
   grow: { flex: 1, minWidth: 0 },
   card: { borderRadius: RADIUS },
   padded: { padding: SPACE.lg, gap: SPACE.md },
-  flush: { overflow: 'hidden' },
+  flush: { borderRadius: RADIUS, overflow: 'hidden' },
 });

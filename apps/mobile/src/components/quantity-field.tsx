@@ -1,7 +1,8 @@
-import { formatQuantity, quantityText, readQuantity, scaleOf } from '@turboprop/aero';
-import { invalid, ok, type Quantity, type Result } from '@turboprop/domain';
-import { useState } from 'react';
+import { quantityText } from '@turboprop/aero';
+import type { Quantity } from '@turboprop/domain';
+import { z } from 'zod';
 import { useUnits } from '../hooks/use-settings.ts';
+import { optionalFigure, typedFigure, useForm } from './form.ts';
 import { NumberField, type NumberFieldProps } from './number-field.tsx';
 
 interface QuantityFieldProps extends Omit<NumberFieldProps, 'value' | 'onChangeText' | 'unit'> {
@@ -19,50 +20,38 @@ interface QuantityFieldProps extends Omit<NumberFieldProps, 'value' | 'onChangeT
   onChange: (value: number | undefined, valid: boolean) => void;
 }
 
-/** A live figure, typed in the pilot's units, with its error beside it. */
-export function QuantityField(props: QuantityFieldProps) {
-  const {
-    quantity,
-    value,
-    min = -Infinity,
-    max = Infinity,
-    optional,
-    onChange,
-    error,
-    ...field
-  } = props;
-  const units = useUnits();
-  const { unit } = scaleOf(quantity, units);
-  const [typed, setTyped] = useState<{ text: string; unit: string; figures: unknown[] }>();
+/** The text as typed, the unit that it was typed in, and the figures that it may stand for. */
+const UNTYPED = { text: '', unit: '', figures: [] as unknown[] };
 
-  function read(text: string): Result<number | undefined> {
-    if (optional && text.trim() === '') return ok(undefined);
-    const result = readQuantity(text, quantity, units);
-    if (!result.success) return result;
-    const limit = (edge: number, round: 'up' | 'down') =>
-      formatQuantity(edge, quantity, units, { round });
-    if (result.data < min) return invalid(`Must be at least ${limit(min, 'up')}`);
-    return result.data > max ? invalid(`Must be at most ${limit(max, 'down')}`) : result;
-  }
+/** A form of one figure, which reports every edit. It is typed in the pilot's units. */
+export function QuantityField(props: QuantityFieldProps) {
+  const { quantity, value, min, max, optional, onChange, error, ...field } = props;
+  const units = useUnits();
+  const rule = (optional ? optionalFigure : typedFigure)(quantity, units, { min, max });
+  const form = useForm({ initial: UNTYPED, schema: z.object({ text: rule }), live: true });
+  const typed = form.field('text');
 
   function edit(text: string) {
-    const result = read(text);
+    const { success, data } = rule.safeParse(text);
     // After bad text the parent may keep its last figure or drop it.
-    setTyped({ text, unit, figures: result.success ? [result.data] : [value, undefined] });
-    onChange(result.success ? result.data : undefined, result.success);
+    void form.setValues({
+      text,
+      unit: typed.unit!,
+      figures: success ? [data] : [value, undefined],
+    });
+    onChange(data, success);
   }
 
   // The text stands until the figure or the unit is changed from outside.
-  const text = typed?.unit === unit && typed.figures.includes(value) ? typed.text : undefined;
-  const reading = text === undefined ? undefined : read(text);
+  const stands = form.values.unit === typed.unit && form.values.figures.includes(value);
   return (
     <NumberField
-      signed={min < 0}
+      signed={(min ?? -1) < 0}
       {...field}
-      unit={unit}
-      value={text ?? quantityText(value, quantity, units)}
+      unit={typed.unit}
+      value={stands ? typed.value : quantityText(value, quantity, units)}
       onChangeText={edit}
-      error={reading && !reading.success ? reading.error.message : error}
+      error={(stands && typed.error) || error}
     />
   );
 }

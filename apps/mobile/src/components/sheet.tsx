@@ -4,6 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_WIDTH, SPACE, usePalette } from '../theme/theme.ts';
 import { IconAction } from './action.tsx';
 import { Grow, Row, Stack } from './layout.tsx';
+import { pressOnce } from './press-once.ts';
 import { Words } from './words.tsx';
 
 interface SheetProps {
@@ -38,7 +39,12 @@ export function Sheet({ title, onClose, children, footer, tall }: SheetProps) {
         behavior="padding"
         style={[styles.backdrop, { backgroundColor: scrim, paddingTop: insets.top + SPACE.xl }]}
       >
-        <Pressable aria-hidden tabIndex={-1} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable
+          aria-hidden
+          tabIndex={-1}
+          onPress={pressOnce(onClose)}
+          style={StyleSheet.absoluteFill}
+        />
         <View
           style={[
             styles.panel,

@@ -26,15 +26,17 @@ interface EmptyStateProps {
 
 export function EmptyState({ icon, title, message, children }: EmptyStateProps) {
   return (
-    <Card style={styles.centred}>
-      <Icon name={icon} size={40} color={usePalette().accent} />
-      <Words size="heading" style={styles.text}>
-        {title}
-      </Words>
-      <Words tone="note" style={styles.text}>
-        {message}
-      </Words>
-      {children}
+    <Card flush>
+      <Stack style={styles.centred}>
+        <Icon name={icon} size={40} color={usePalette().accent} />
+        <Words size="heading" style={styles.text}>
+          {title}
+        </Words>
+        <Words tone="note" style={styles.text}>
+          {message}
+        </Words>
+        {children}
+      </Stack>
     </Card>
   );
 }

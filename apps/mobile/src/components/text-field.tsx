@@ -1,10 +1,11 @@
-import { useId, useState, type ReactNode } from 'react';
+import { useId, type ReactNode } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
-import { CONTROL_HEIGHT, SPACE, usePalette } from '../theme/theme.ts';
+import { TextInput as PaperInput } from 'react-native-paper';
+import { CONTROL_HEIGHT, FIELD_RADIUS, SPACE, usePalette } from '../theme/theme.ts';
 import { Row, Stack } from './layout.tsx';
 import { Words } from './words.tsx';
 
-export interface TextFieldProps extends TextInputProps {
+export interface TextFieldProps extends Omit<TextInputProps, 'selectionColor' | 'cursorColor'> {
   label: string;
   /** Shown under the field until there is an error. */
   hint?: string;
@@ -12,10 +13,10 @@ export interface TextFieldProps extends TextInputProps {
   trailing?: ReactNode;
 }
 
-export function TextField({ label, hint, error, trailing, style, ...input }: TextFieldProps) {
+/** The label stands above the box, where a long one can wrap. */
+export function TextField(props: TextFieldProps) {
+  const { label, hint, error, trailing, style, placeholder, ...input } = props;
   const palette = usePalette();
-  const [focused, setFocused] = useState(false);
-  const borderColor = error ? palette.danger : focused ? palette.accent : palette.outline;
   const noteId = useId();
   const note = error || hint;
   // A browser ties the note to the field by its id. A phone reads it out as the field's hint.
@@ -26,31 +27,25 @@ export function TextField({ label, hint, error, trailing, style, ...input }: Tex
       <Words size="small" aria-hidden>
         {label}
       </Words>
-      <Row gap="xs" style={[styles.box, { borderColor, backgroundColor: palette.ground }]}>
-        <TextInput
-          aria-label={label}
-          placeholderTextColor={palette.muted}
-          maxFontSizeMultiplier={1.7}
-          {...input}
-          {...described}
-          accessibilityHint={spokenHint}
-          onFocus={(event) => {
-            setFocused(true);
-            input.onFocus?.(event);
-          }}
-          onBlur={(event) => {
-            setFocused(false);
-            input.onBlur?.(event);
-          }}
-          style={[
-            styles.input,
-            input.multiline && styles.multiline,
-            { color: palette.text },
-            style,
-          ]}
-        />
-        {trailing}
-      </Row>
+      <PaperInput
+        dense
+        mode="outlined"
+        aria-label={label}
+        maxFontSizeMultiplier={1.7}
+        {...input}
+        {...described}
+        accessibilityHint={spokenHint}
+        error={!!error}
+        outlineStyle={styles.outline}
+        contentStyle={[styles.input, input.multiline && styles.multiline, style]}
+        // Paper's own `right` takes a unit or a key, and a signed figure needs both.
+        render={(native) => (
+          <Row gap="xs">
+            <TextInput {...native} placeholder={placeholder} placeholderTextColor={palette.muted} />
+            {trailing}
+          </Row>
+        )}
+      />
       {error ? (
         <Words id={noteId} size="small" tone="danger" role="alert">
           {error}
@@ -64,20 +59,16 @@ export function TextField({ label, hint, error, trailing, style, ...input }: Tex
   );
 }
 
-const BORDER = 1;
-
 const styles = StyleSheet.create({
-  box: { borderWidth: BORDER, borderRadius: 10 },
+  outline: { borderRadius: FIELD_RADIUS },
   input: {
     flex: 1,
     minWidth: 0,
-    minHeight: CONTROL_HEIGHT - 2 * BORDER,
+    height: 'auto',
+    minHeight: CONTROL_HEIGHT,
     paddingHorizontal: SPACE.md,
     fontSize: 17,
     fontVariant: ['tabular-nums'],
-    // The box's border shows the focus.
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
-  multiline: { minHeight: 96, paddingVertical: SPACE.sm, textAlignVertical: 'top', fontSize: 15 },
+  multiline: { minHeight: 96, paddingTop: SPACE.sm, paddingBottom: SPACE.sm, fontSize: 15 },
 });

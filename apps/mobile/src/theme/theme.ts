@@ -4,6 +4,7 @@ import { MD3DarkTheme, MD3LightTheme, useTheme, type MD3Theme } from 'react-nati
 
 export const SPACE = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 export const RADIUS = 12;
+export const FIELD_RADIUS = 10;
 export const TOUCH_TARGET = 44;
 /** Of buttons, choices and fields, so that they line up side by side. */
 export const CONTROL_HEIGHT = 48;
@@ -21,10 +22,23 @@ interface AppTheme extends MD3Theme {
   palette: Palette;
 }
 
+const SYSTEM_TYPE = { fontFamily: 'System', letterSpacing: 0 };
+
 const themeOf = (base: MD3Theme, palette: Palette): AppTheme => ({
   ...base,
   palette,
   roundness: RADIUS / 5,
+  fonts: {
+    ...base.fonts,
+    labelLarge: {
+      ...base.fonts.labelLarge,
+      ...SYSTEM_TYPE,
+      fontSize: 15,
+      lineHeight: 21,
+      fontWeight: '600',
+    },
+    bodyLarge: { ...base.fonts.bodyLarge, ...SYSTEM_TYPE },
+  },
   colors: {
     ...base.colors,
     primary: palette.accent,
@@ -40,6 +54,8 @@ const themeOf = (base: MD3Theme, palette: Palette): AppTheme => ({
     onSurface: palette.text,
     surfaceVariant: palette.raised,
     onSurfaceVariant: palette.muted,
+    surfaceDisabled: palette.raised,
+    onSurfaceDisabled: palette.outline,
     outline: palette.outline,
     outlineVariant: palette.raised,
     error: palette.danger,

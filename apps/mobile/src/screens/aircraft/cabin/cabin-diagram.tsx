@@ -73,7 +73,6 @@ export function CabinDiagram({
       key={`${x} ${y}`}
       aria-label={`${label}: ${weightLb > 0 ? formatQuantity(weightLb, 'weight', units) : 'empty'}`}
       onPress={onPress}
-      pressedStyle={{ backgroundColor: card }}
       style={[
         styles.target,
         { marginLeft: x - width / 2, top: TOP + y - height / 2, width, height },
