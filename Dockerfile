@@ -1,11 +1,11 @@
-FROM node:20-bookworm-slim AS build
+FROM node:24-bookworm-slim AS build
 WORKDIR /app
 ENV EXPO_OFFLINE=1 EXPO_NO_TELEMETRY=1 TURBO_TELEMETRY_DISABLED=1
 COPY . .
 RUN corepack enable && pnpm install --frozen-lockfile && pnpm run build
 
 # The command is one bundle, so the image needs no node_modules.
-FROM node:20-bookworm-slim
+FROM node:24-bookworm-slim
 WORKDIR /app
 ENV NODE_ENV=production HOST=0.0.0.0 PORT=3000
 COPY --from=build /app/package.json ./

@@ -7,6 +7,7 @@ import { limitRequests } from './middleware/rate-limits.ts';
 import { requireSession } from './middleware/require-session.ts';
 import { securityHeaders } from './middleware/security-headers.ts';
 import { createAccountRouter } from './routes/account.ts';
+import { createAppLinksRouter } from './routes/app-links.ts';
 import { createAuthRouter } from './routes/auth.ts';
 import { createCycleRouter } from './routes/cycle.ts';
 import { createHealthRouter } from './routes/health.ts';
@@ -35,6 +36,7 @@ export function createApp(services: Services): Express {
     next();
   });
 
+  app.use(createAppLinksRouter(services));
   app.use(createAuthRouter(services));
   app.use(createSharedReportRouter(services));
 

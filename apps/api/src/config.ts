@@ -30,6 +30,21 @@ const configSchema = z.object({
   APPLE_KEYS_URL: address(/^https?$/, 'https://host/keys').default(
     'https://appleid.apple.com/auth/keys',
   ),
+  /** With a team or a certificate, it lets the phone app open its sign-in link at once. */
+  APP_ID: z.string().optional(),
+  APPLE_TEAM_ID: z
+    .string()
+    .regex(/^[A-Z0-9]{10}$/, 'Expected ten capitals and digits')
+    .optional(),
+  ANDROID_CERT_SHA256: z
+    .string()
+    .transform((text) => text.toUpperCase().split(/[\s,]+/))
+    .pipe(
+      z.array(
+        z.string().regex(/^[0-9A-F]{2}(:[0-9A-F]{2}){31}$/, 'Expected 32 pairs such as AB:01:…'),
+      ),
+    )
+    .optional(),
   /** How many proxies stand in front of the server. */
   TRUST_PROXY: count(0, 0),
   /** Per client address, per minute. */
@@ -70,6 +85,9 @@ export function readConfig(env: Env): Config {
     faults.push(...missing.map((name) => `${name}: Needed in production`));
   } else if (given.SMTP_URL && !given.MAIL_FROM) {
     faults.push('MAIL_FROM: Needed with SMTP_URL');
+  }
+  if ((given.APPLE_TEAM_ID || given.ANDROID_CERT_SHA256) && !given.APP_ID) {
+    faults.push('APP_ID: Needed with APPLE_TEAM_ID or ANDROID_CERT_SHA256');
   }
   if (parsed.success && faults.length === 0) return parsed.data;
   throw new StartupError(['Check these settings (see .env.example):', ...faults].join('\n  '));

@@ -10,6 +10,8 @@ export type ErrorReply = z.infer<typeof errorReplySchema>;
 
 /** The scheme of links that open the phone app. */
 export const APP_SCHEME = 'turboprop';
+/** The server's page for a phone's sign-in link, which the app claims as its own. */
+export const OPEN_IN_APP_PATH = '/open/sign-in';
 
 const tokenSchema = z.string().min(1).max(200);
 

@@ -57,10 +57,14 @@ describe('a magic link', () => {
     expect((await verify(token)).status).toBe(401);
   });
 
-  it('opens the app when the app asked for it', async () => {
+  it('leads to a page that opens the app, when the app asked for it', async () => {
     await ask(newAddress(), 'phone');
-    expect(inbox.at(-1).html).toContain('href="turboprop://app/sign-in#token=');
-    expect(inbox.at(-1).html).toContain('href="https://planner.example.com/app/sign-in#token=');
+    const links = [...inbox.at(-1).html.matchAll(/href="(.+?)#token=(.+?)"/g)];
+    expect(links.map(([, page]) => page)).toEqual(['https://planner.example.com/open/sign-in']);
+    const page = await fetch(`${api.url}/open/sign-in`);
+    expect(await page.text()).toContain('href="turboprop://app/sign-in"');
+    expect((await verify(links[0][2])).status).toBe(200);
+    expect((await api.call('GET', '/.well-known/assetlinks.json')).status).toBe(404);
   });
 
   it("survives a mail scanner's visit", async () => {

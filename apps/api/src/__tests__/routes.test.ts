@@ -32,6 +32,10 @@ const PUBLIC = [
   'POST /auth/verify',
   'POST /auth/apple',
   'POST /auth/apple/callback',
+  'GET /open/sign-in',
+  'GET /open/sign-in.js',
+  'GET /.well-known/apple-app-site-association',
+  'GET /.well-known/assetlinks.json',
   'GET /share/:token',
 ];
 
