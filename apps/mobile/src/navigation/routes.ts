@@ -12,6 +12,7 @@ export interface Routes {
   Subscription: undefined;
   Sync: undefined;
   TableSets: undefined;
+  FuelPolicy: undefined;
   AircraftList: undefined;
   AircraftEditor: { id?: string } | undefined;
   WeightBalance: { configId?: string } | undefined;

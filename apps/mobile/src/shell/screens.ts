@@ -1,6 +1,7 @@
 import { aircraftScreens } from '../screens/aircraft/routes.ts';
 import { calculatorsScreens } from '../screens/calculators/routes.ts';
 import { cruiseAltitudeScreens } from '../screens/cruise-altitude/routes.ts';
+import { fuelScreens } from '../screens/fuel/routes.ts';
 import { HomeScreen } from '../screens/home/home-screen.tsx';
 import { SignInScreen } from '../screens/onboarding/sign-in-screen.tsx';
 import { planScreens } from '../screens/plan/routes.ts';
@@ -37,6 +38,7 @@ export const SCREENS: ScreenSpec[] = [
   ...aircraftScreens,
   ...calculatorsScreens,
   ...planScreens,
+  ...fuelScreens,
   ...cruiseAltitudeScreens,
   ...reportsScreens,
   ...previewScreens,

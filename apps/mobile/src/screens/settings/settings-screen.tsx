@@ -1,4 +1,5 @@
-import { type Settings, type UnitPrefs } from '@turboprop/domain';
+import { DEFAULT_FUEL_POLICY, type Settings, type UnitPrefs } from '@turboprop/domain';
+import { describePolicy } from '@turboprop/planner';
 import { FailureBanner } from '../../components/banner.tsx';
 import { Choice } from '../../components/choice.tsx';
 import { Disclaimer } from '../../components/disclaimer.tsx';
@@ -22,7 +23,7 @@ const THEMES = [
 ] as const;
 
 export function SettingsScreen({ navigation: { navigate } }: ScreenProps<'Settings'>) {
-  const { units, theme } = useSettings();
+  const { units, theme, fuelPolicy = DEFAULT_FUEL_POLICY } = useSettings();
   const updateSettings = useUpdateSettings();
   const entitlement = useEntitlement();
   const { unsynced } = useSyncStatus();
@@ -61,6 +62,12 @@ export function SettingsScreen({ navigation: { navigate } }: ScreenProps<'Settin
         />
       </Section>
       <Card flush>
+        <ListRow
+          icon="gas-station-outline"
+          title="Fuel policy"
+          detail={describePolicy(fuelPolicy, units)}
+          onPress={() => navigate('FuelPolicy')}
+        />
         <ListRow
           icon="book-open-variant"
           title="Your manual’s tables"
