@@ -34,5 +34,24 @@ export const airportSchema = latLonSchema.extend({
 });
 export type Airport = z.infer<typeof airportSchema>;
 
-export const waypointSchema = latLonSchema.extend({ name: z.string().max(60).optional() });
+export const LONGEST_WAYPOINT_NAME = 60;
+
+export const waypointSchema = latLonSchema.extend({
+  name: z.string().max(LONGEST_WAYPOINT_NAME).optional(),
+});
 export type Waypoint = z.infer<typeof waypointSchema>;
+
+export const MAX_FIXES = 1000;
+
+/** A named point that a route file gave a position for. */
+export const fixSchema = latLonSchema.extend({
+  name: z.string().regex(/^[A-Z0-9][A-Z0-9-]{1,11}$/),
+});
+export type Fix = z.infer<typeof fixSchema>;
+
+/** A word of a route string that is not flown. `far` has only namesakes in other regions. */
+export const skippedWordSchema = z.object({
+  word: z.string(),
+  reason: z.enum(['airway', 'procedure', 'unknown', 'far']),
+});
+export type SkippedWord = z.infer<typeof skippedWordSchema>;

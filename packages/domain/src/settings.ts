@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { fixSchema } from './airport.ts';
 import { idSchema, instantSchema } from './common.ts';
 import { fuelPolicySchema } from './fuel-policy.ts';
 
@@ -29,6 +30,8 @@ export const settingsSchema = z.object({
   disclaimerAcceptedAt: instantSchema.optional(),
   /** Each new plan takes a copy. Absent, it is the default policy. */
   fuelPolicy: fuelPolicySchema.optional(),
+  /** Remembered from route files, for later route strings. Newest first. */
+  fixes: z.array(fixSchema).optional(),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 

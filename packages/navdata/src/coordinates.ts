@@ -15,6 +15,11 @@ const ARINC_SIGNS: Record<string, [lat: number, lon: number]> = {
   W: [-1, -1],
 };
 
+/** Five digits and six, with no point: the last of each is tenths of a minute. */
+const IMPLIED_TENTHS = /^([NS]\d{4})(\d[ ,/]*[EW]\d{5})(\d)$|^(\d{4})(\d[NS][ ,/]*\d{5})(\d[EW])$/;
+/** Degrees, minutes and seconds parted by points, as in N048.30.15 or 48.30.15.250N. */
+const DOTTED = /(^|[^\d.])(\d{1,3})\.(\d\d)\.(\d\d)(?!\d)/g;
+
 /** Splits the run-together forms of flight plans and FMS keypads: DDMM, DDMM.m and DDMMSS. */
 function splitPacked(text: string, degreeDigits: number): string[] {
   const whole = text.split('.')[0]!.length;
@@ -53,7 +58,7 @@ function readPair(text: string): (number | undefined)[] {
 
 /**
  * Reads a position, latitude first: "41.5, -72.9", "N41°30.0' W072°54.0'", "41 30 00N 72 54 00W",
- * "4130N07254W", "N4130.0W07254.0" or "5020N". Text that could mean two places is not read.
+ * "4130N07254W", "N4130.0W07254.0", "N41300W072540", "N041.30.00;W072.54.00" or "5020N". Text that could mean two places is not read.
  */
 export function parseCoordinates(typed: string): LatLon | undefined {
   if (typed.length > LONGEST_TEXT) return undefined;
@@ -66,7 +71,9 @@ export function parseCoordinates(typed: string): LatLon | undefined {
     .replace(/[°º˚'′’"″”:;()\s]+/g, ' ')
     .replace(/ ,/g, ',')
     .trim();
-  const [lat, lon] = readPair(text);
+  const [lat, lon] = readPair(
+    text.replace(DOTTED, '$1$2 $3 $4').replace(IMPLIED_TENTHS, '$1$4.$2$5.$3$6'),
+  );
   if (lat === undefined || lon === undefined) return undefined;
   return Math.abs(lat) <= 90 && Math.abs(lon) <= 180 ? { lat: lat + 0, lon: lon + 0 } : undefined;
 }

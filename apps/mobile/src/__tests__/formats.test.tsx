@@ -43,7 +43,7 @@ describe('a device of version 1', () => {
     const [, text] = Object.entries(sample.records).find(([key]) => /calculation.record/.test(key));
     const { data } = JSON.parse(text);
     const { version, ...shown } = data.shown;
-    expect(savedAnswer(data).data).toEqual({ ...shown, outputs: data.outputs });
+    expect(savedAnswer(data).data).toEqual({ ...shown, outputs: data.outputs, modelled: true });
   });
 });
 
