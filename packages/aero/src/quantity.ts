@@ -145,9 +145,11 @@ export function formatDuration(minutes: number): string {
   return `${Math.floor(whole / 60)} h ${String(whole % 60).padStart(2, '0')} min`;
 }
 
-/** "FL240" from 18,000 ft up, "9,000 ft" below. */
-export const formatLevel = (altitudeFt: number): string =>
-  altitudeFt >= 18_000 ? `FL${Math.round(altitudeFt / 100)}` : `${formatNumber(altitudeFt)} ft`;
+/** "FL270" from 18,000 ft up, and "9,000 ft" below, unless `flightLevels` makes that "FL090". */
+export const formatLevel = (altitudeFt: number, flightLevels = false): string =>
+  flightLevels || altitudeFt >= 18_000
+    ? `FL${String(Math.round(altitudeFt / 100)).padStart(3, '0')}`
+    : `${formatNumber(altitudeFt)} ft`;
 
 /** "1 leg", "3 legs". */
 export const formatCount = (count: number, one: string, many: string): string =>

@@ -55,12 +55,17 @@ export const FLAG_CODES = [
   'direction',
   'icing',
   'learned',
+  'metricLevels',
+  'mountains',
   'nearTerrain',
+  'noLevel',
   'oneEngineCeiling',
   'rvsm',
   'shortCruise',
+  'speedLimit',
   'terrain',
   'trueAltitude',
+  'windHeld',
 
   // Weather
   'isaAssumed',

@@ -27,6 +27,8 @@ export const settingsSchema = z.object({
   units: unitPrefsSchema,
   theme: z.enum(['light', 'dark', 'system']),
   activeConfigId: idSchema.optional(),
+  /** Whether the list of cruise levels hides those that cannot be filed. */
+  onlyFileableLevels: z.boolean().optional(),
   disclaimerAcceptedAt: instantSchema.optional(),
   /** Each new plan takes a copy. Absent, it is the default policy. */
   fuelPolicy: fuelPolicySchema.optional(),

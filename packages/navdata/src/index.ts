@@ -1,4 +1,5 @@
 export * from './coordinates.ts';
+export * from './countries.ts';
 export * from './magnetic-variation.ts';
 export {
   findUnreadableAirport,

@@ -22,6 +22,8 @@ export interface Navdata {
 export interface Terrain {
   /** The estimated top of the ground within a distance. It reads high in valleys. */
   highestFt(point: LatLon, withinNm: number): number;
+  /** The top of every terrain square within a distance. It is coarse, but it knows steep peaks. */
+  boundFt(point: LatLon, withinNm: number): number;
   /** The average ground level, for drawing. It reads low at summits. */
   meanFt(point: LatLon): number;
 }

@@ -1,6 +1,8 @@
-import { M_PER_FT, NM_PER_DEG, RAD_PER_DEG } from '@turboprop/aero';
+import { clamp, M_PER_FT, NM_PER_DEG, RAD_PER_DEG } from '@turboprop/aero';
 import type { Terrain } from './sources.ts';
 import {
+  CAP_COLUMNS,
+  CAP_ROWS,
   capIndex,
   CELLS_PER_DEG,
   clampRow,
@@ -20,6 +22,9 @@ import {
 const RELIEF_FACTOR = 1.5;
 const ALLOWANCE_M = 60;
 const CAP_ALLOWANCE_M = 150;
+/** A square's top was sampled coarsely, which cuts much off a small steep island: up to this, it is doubled. */
+const ISLAND_M = 1000;
+const SQUARE_DEG = 180 / CAP_ROWS;
 
 interface Tile {
   steps: Uint8Array;
@@ -47,6 +52,15 @@ const tileIndex = (row: number, column: number) =>
 
 const cellIndex = (row: number, column: number) =>
   ((row % TILE_CELLS) + MARGIN_CELLS) * TILE_WIDTH + (column % TILE_CELLS) + MARGIN_CELLS;
+
+/** The degrees of longitude that a circle reaches to each side of its centre. */
+const spanDeg = (lat: number, reachDeg: number): number =>
+  Math.abs(lat) + reachDeg >= 90
+    ? 180
+    : Math.asin(Math.sin(reachDeg * RAD_PER_DEG) / Math.cos(lat * RAD_PER_DEG)) / RAD_PER_DEG;
+
+const squareRow = (lat: number): number =>
+  clamp(Math.floor((90 - lat) / SQUARE_DEG), 0, CAP_ROWS - 1);
 
 export function openTerrain(file: TerrainFile): Terrain {
   const tiles = new Array<Tile | undefined>(TILE_COUNT);
@@ -85,13 +99,9 @@ export function openTerrain(file: TerrainFile): Terrain {
       const y = (90 - lat) * CELLS_PER_DEG;
       const x = (lon + 180) * CELLS_PER_DEG;
       const reachDeg = withinNm / NM_PER_DEG;
-      const spanDeg =
-        Math.abs(lat) + reachDeg >= 90
-          ? 180
-          : Math.asin(Math.sin(reachDeg * RAD_PER_DEG) / Math.cos(lat * RAD_PER_DEG)) / RAD_PER_DEG;
       // The grid cannot place a summit more closely than a cell, so always look one cell around.
       const rows = Math.max(1, reachDeg * CELLS_PER_DEG);
-      const columns = Math.max(1, spanDeg * CELLS_PER_DEG);
+      const columns = Math.max(1, spanDeg(lat, reachDeg) * CELLS_PER_DEG);
       const west = Math.floor(x - columns);
       const count = Math.min(COLUMNS, Math.floor(x + columns) - west + 1);
       const column = wrapColumn(west);
@@ -101,6 +111,21 @@ export function openTerrain(file: TerrainFile): Terrain {
         highest = Math.max(highest, highestInRowM(row, column, count));
       }
       return highest / M_PER_FT;
+    },
+
+    boundFt({ lat, lon }, withinNm) {
+      const reachDeg = withinNm / NM_PER_DEG;
+      const span = spanDeg(lat, reachDeg);
+      const west = Math.floor((lon + 540 - span) / SQUARE_DEG);
+      const east = Math.floor((lon + 540 + span) / SQUARE_DEG);
+      const south = squareRow(lat - reachDeg);
+      let capM = 0;
+      for (let row = squareRow(lat + reachDeg); row <= south; row++) {
+        for (let column = west; column <= east; column++) {
+          capM = Math.max(capM, file.capsM[row * CAP_COLUMNS + (column % CAP_COLUMNS)]!);
+        }
+      }
+      return (Math.max(capM, Math.min(ISLAND_M, 2 * capM)) + CAP_ALLOWANCE_M) / M_PER_FT;
     },
 
     meanFt({ lat, lon }) {

@@ -43,6 +43,8 @@ export interface AirField {
   coverage: number;
   /** Whether some stretch has winds but no temperatures, and so takes ISA. */
   lacksTemperatures: boolean;
+  /** Above this, some stretch holds the wind of its highest forecast level. Null with no winds. */
+  windsTopFt: number | null;
 }
 
 const CELLS_PER_ROUTE = 40;
@@ -123,6 +125,7 @@ function blend(sources: readonly Source[], nm: number): AirColumn | undefined {
   const weights: number[] = [];
   const deviations: number[][] = [];
   const deviationWeights: number[] = [];
+  let topFt = Infinity;
   for (let index = 0; index < sources.length; index++) {
     const { passage, reachNm, air } = sources[index]!;
     if (passage.fromNm > nm) break;
@@ -131,6 +134,7 @@ function blend(sources: readonly Source[], nm: number): AirColumn | undefined {
     east.push(air.eastKt);
     north.push(air.northKt);
     weights.push(weight);
+    topFt = Math.min(topFt, air.topFt);
     if (air.isaDevC) {
       deviations.push(air.isaDevC);
       deviationWeights.push(weight);
@@ -141,6 +145,7 @@ function blend(sources: readonly Source[], nm: number): AirColumn | undefined {
     eastKt: weightedMean(east, weights),
     northKt: weightedMean(north, weights),
     isaDevC: deviations.length ? weightedMean(deviations, deviationWeights) : undefined,
+    topFt,
   };
 }
 
@@ -165,6 +170,7 @@ export function buildAirField(route: Route, winds: Winds): AirField {
   const cells: AirCell[] = [];
   let uncoveredNm = 0;
   let lacksTemperatures = false;
+  let windsTopFt = Infinity;
 
   for (const leg of route.legs) {
     const circle = toCircle(leg);
@@ -181,6 +187,7 @@ export function buildAirField(route: Route, winds: Winds): AirField {
         const track = trackAt(circle, middle);
         if (!air) uncoveredNm += length;
         else if (!air.isaDevC) lacksTemperatures = true;
+        if (air) windsTopFt = Math.min(windsTopFt, air.topFt);
         cells.push({
           fromNm: cells[cells.length - 1]?.toNm ?? 0,
           toNm: leg.startNm + (index === count ? to : from + length * index),
@@ -201,6 +208,7 @@ export function buildAirField(route: Route, winds: Winds): AirField {
     warmestDevC: warmestOf(cells),
     coverage: any ? 1 - uncoveredNm / route.distanceNm : 0,
     lacksTemperatures,
+    windsTopFt: any ? windsTopFt : null,
   };
 }
 

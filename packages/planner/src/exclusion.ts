@@ -1,5 +1,7 @@
-import { formatLevel, formatQuantity, type Rounding } from '@turboprop/aero';
-import { OUTSIDE_CHARTED_DATA, type UnitPrefs } from '@turboprop/domain';
+import { formatQuantity, type Rounding } from '@turboprop/aero';
+import { OUTSIDE_CHARTED_DATA } from '@turboprop/domain';
+import { levelName } from './airspace.ts';
+import type { Wording } from './trip.ts';
 
 /** Why a level cannot be flown. Most are never shown, so they are put into words only on demand. */
 export type Exclusion =
@@ -9,6 +11,8 @@ export type Exclusion =
   | { kind: 'terrain'; lowestFt: number }
   | { kind: 'wind'; nearFt: number }
   | { kind: 'uncharted'; detail: string };
+
+export type ExcludedLevel = Exclusion & { altitudeFt: number };
 
 export const isExclusion = (outcome: object): outcome is Exclusion => 'kind' in outcome;
 
@@ -25,13 +29,14 @@ const UP: Rounding = { round: 'up' };
 const DOWN: Rounding = { round: 'down' };
 
 /** The sentence that follows the reason, with the figures. */
-export function exclusionDetail(exclusion: Exclusion, units: UnitPrefs): string {
+export function exclusionDetail(exclusion: Exclusion, { survey, units }: Wording): string {
   switch (exclusion.kind) {
     case 'fuel':
       return `It is ${formatQuantity(exclusion.shortLb, 'weight', units, UP)} short.`;
     case 'tooHigh': {
       const needed = formatQuantity(exclusion.neededNm, 'distance', units, UP);
       const route = formatQuantity(exclusion.routeNm, 'distance', units, DOWN);
+      if (survey.aloft) return `It needs at least ${needed}, and ${route} are left.`;
       return `Climb and descent need at least ${needed}; the route is ${route}.`;
     }
     case 'ceiling': {
@@ -42,13 +47,13 @@ export function exclusionDetail(exclusion: Exclusion, units: UnitPrefs): string 
       return `The ceiling at this weight and temperature is ${ceiling}.`;
     }
     case 'terrain':
-      return `The lowest level for this route is ${formatLevel(exclusion.lowestFt)}.`;
+      return `The lowest level for this route is ${levelName(survey, exclusion.lowestFt)}.`;
     case 'wind':
-      return `Near ${formatLevel(exclusion.nearFt)} the aircraft would make no headway on its course.`;
+      return `Near ${levelName(survey, exclusion.nearFt)} the aircraft would make no headway on its course.`;
     case 'uncharted':
       return exclusion.detail;
   }
 }
 
-export const describeExclusion = (exclusion: Exclusion, units: UnitPrefs): string =>
-  `${EXCLUSION_REASONS[exclusion.kind]}. ${exclusionDetail(exclusion, units)}`;
+export const describeExclusion = (exclusion: Exclusion, wording: Wording): string =>
+  `${EXCLUSION_REASONS[exclusion.kind]}. ${exclusionDetail(exclusion, wording)}`;

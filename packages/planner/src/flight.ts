@@ -1,9 +1,10 @@
-import { formatLevel, formatNumber } from '@turboprop/aero';
+import { formatNumber } from '@turboprop/aero';
 import type { CruiseChoice } from '@turboprop/domain';
+import { levelName, type Airspace } from './airspace.ts';
 import { isExclusion, type Exclusion } from './exclusion.ts';
 import { copyOf, createFlyer, type Flyer, type Progress } from './flyer.ts';
 import { marginLb, type FuelBudget } from './fuel-budget.ts';
-import { tagsOf, type LevelStretch, type LevelTag } from './level-tags.ts';
+import { createTagger, type LevelStretch, type LevelTag, type Tagger } from './level-tags.ts';
 import { highestLevelFt, lowestLevelFt, takeoffWeightLb, type Trip } from './trip.ts';
 
 /** What a minute is worth in the score. */
@@ -29,6 +30,7 @@ export interface Flight extends CruiseChoice {
   landingFuelLb: number;
   /** Fuel to spare beyond the reserve and any extra, by the greater of table and learned burn. */
   marginLb: number;
+  /** In flight, the change to this level, which may be a descent. */
   climb: Phase;
   /** From top of climb to top of descent, step climbs included. */
   cruise: Phase;
@@ -57,6 +59,7 @@ export function scalesOf({ factors }: Trip): { time: number; fuel: number } {
 export function summarise(
   trip: Trip,
   budget: FuelBudget,
+  tagsOf: Tagger,
   steps: CruiseChoice['steps'],
   { topOfClimb, topOfDescent, descent, stretches }: Track,
 ): Flight {
@@ -93,7 +96,7 @@ export function summarise(
     tasKt: airNm * perHour,
     headwindKt: (airNm - cruise.distanceNm) * perHour,
     fuelFlowLbPerHr: cruise.fuelLb * perHour,
-    tags: tagsOf(trip, stretches, cruise.timeMin),
+    tags: tagsOf(stretches, cruise.timeMin, topOfDescent.slowed),
   };
 }
 
@@ -113,8 +116,11 @@ function flyTrack(trip: Trip, flyer: Flyer, choice: CruiseChoice): Track | Exclu
 
   const at = flyer.atDeparture();
   const stretches: LevelStretch[] = [];
-  const climbTo = (altitudeFt: number, weightLb: number) => {
-    const blocked = flyer.climb(at, altitudeFt, weightLb);
+  const levelAt = (altitudeFt: number, weightLb: number) => {
+    const blocked =
+      altitudeFt < at.altitudeFt
+        ? flyer.descend(at, altitudeFt)
+        : flyer.climb(at, altitudeFt, weightLb);
     return flyer.checkCeiling(at, altitudeFt, weightLb) ?? blocked;
   };
   const cruiseTo = (nm: number) => {
@@ -124,10 +130,10 @@ function flyTrack(trip: Trip, flyer: Flyer, choice: CruiseChoice): Track | Exclu
     return blocked;
   };
 
-  let blocked = climbTo(choice.altitudeFt, takeoffWeightLb(trip));
+  let blocked = levelAt(choice.altitudeFt, takeoffWeightLb(trip));
   const topOfClimb = copyOf(at);
   for (const step of choice.steps) {
-    blocked ??= cruiseTo(step.atNm) ?? climbTo(step.altitudeFt, flyer.weightLb(at));
+    blocked ??= cruiseTo(step.atNm) ?? levelAt(step.altitudeFt, flyer.weightLb(at));
   }
   const descent = flyer.atArrival();
   blocked ??=
@@ -143,12 +149,19 @@ export function fly(
   flyer = createFlyer(trip),
 ): Flight | Exclusion {
   const track = flyTrack(trip, flyer, choice);
-  return isExclusion(track) ? track : summarise(trip, budget, choice.steps, track);
+  return isExclusion(track)
+    ? track
+    : summarise(trip, budget, createTagger(trip), choice.steps, track);
 }
 
 /** "FL270", or "FL270, then FL290 at 410 nm". */
-export const describeChoice = ({ altitudeFt, steps }: CruiseChoice): string =>
+export const describeChoice = (
+  { altitudeFt, steps }: CruiseChoice,
+  survey: { airspace: Airspace },
+): string =>
   [
-    formatLevel(altitudeFt),
-    ...steps.map((step) => `${formatLevel(step.altitudeFt)} at ${formatNumber(step.atNm)} nm`),
+    levelName(survey, altitudeFt),
+    ...steps.map(
+      (step) => `${levelName(survey, step.altitudeFt)} at ${formatNumber(step.atNm)} nm`,
+    ),
   ].join(', then ');

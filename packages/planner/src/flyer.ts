@@ -1,7 +1,8 @@
-import { formatLevel } from '@turboprop/aero';
 import type { Chart } from '@turboprop/tables';
+import { levelName } from './airspace.ts';
 import { sheetsOf, valueOn, type Patch } from './chart-sheet.ts';
 import type { Exclusion } from './exclusion.ts';
+import { flowAtLimit, SPEED_LIMIT_BELOW_FT, speedLimitAt } from './speed-limit.ts';
 import { ARRIVAL_FUEL_LB, takeoffWeightLb, type Trip } from './trip.ts';
 import { atAltitude, LEVEL_STEP_FT } from './wind-column.ts';
 
@@ -15,6 +16,8 @@ export interface Progress {
   fuelLb: number;
   /** Distance through the air. */
   airNm: number;
+  /** Whether the speed limit has held a cruise back. */
+  slowed: boolean;
 }
 
 export const copyOf = (at: Progress): Progress => ({
@@ -24,6 +27,7 @@ export const copyOf = (at: Progress): Progress => ({
   timeMin: at.timeMin,
   fuelLb: at.fuelLb,
   airNm: at.airNm,
+  slowed: at.slowed,
 });
 
 /** Each move advances `at` in place, or says why it cannot be made. */
@@ -33,6 +37,8 @@ export interface Flyer {
   weightLb(at: Progress): number;
   /** `weightLb` is the weight at the start of the whole climb, as cumulative tables take it. */
   climb(at: Progress, toFt: number, weightLb: number): Exclusion | undefined;
+  /** To a lower level, from which the cruise goes on. */
+  descend(at: Progress, toFt: number): Exclusion | undefined;
   cruise(at: Progress, toNm: number): Exclusion | undefined;
   /** Flies the descent backwards from the destination, so that every level shares one. */
   retraceDescent(at: Progress, toFt: number): Exclusion | undefined;
@@ -46,15 +52,17 @@ type Cumulative = 'timeMin' | 'fuelLb' | 'distanceNm';
 export type PhaseName = 'climb' | 'cruise' | 'descent';
 
 /** Told of the end of each step. Its `cell` is the one in which the step was flown. */
-type Trace = (end: Progress, phase: PhaseName) => void;
+type Trace = (end: Progress, phase: PhaseName, retraced?: boolean) => void;
 
 export function createFlyer(trip: Trip, trace?: Trace): Flyer {
   const { survey, performance, zeroFuelWeightLb, units } = trip;
   const { cells, warmestDevC } = trip.air;
   const lastCell = cells.length - 1;
   const { mode, antiIce } = trip.cruise;
-  const extraHeadKt = trip.forecastError?.headwindKt ?? 0;
+  const extraHeadAt = trip.forecastError?.headwindAt;
   const extraDevC = trip.forecastError?.isaDevC ?? 0;
+  const speedFactor = trip.factors?.speed ?? 1;
+  const arrivalLb = zeroFuelWeightLb + ARRIVAL_FUEL_LB;
   const takeoffLb = takeoffWeightLb(trip);
   const held = new Map<Chart, Set<string>>();
 
@@ -73,28 +81,34 @@ export function createFlyer(trip: Trip, trace?: Trace): Flyer {
         const detail = !result.success && 'detail' in result.error ? result.error.detail : '';
         return {
           kind: 'uncharted',
-          detail: `${phase} at ${formatLevel(pressureAltitudeFt)}. ${detail}`,
+          detail: `${phase} at ${levelName(survey, pressureAltitudeFt)}. ${detail}`,
         };
       },
     };
   }
   const climbChart = reader(performance.chart('climb', { antiIce }), 'Climb');
   const cruiseChart = reader(performance.chart('cruise', { mode, antiIce }), 'Cruise');
+  const rangeChart = reader(performance.chart('cruise', { mode: 'range', antiIce }), 'Cruise');
   const descentChart = reader(performance.chart('descent', { antiIce }), 'Descent');
   const ceilingChart = reader(performance.chart('serviceCeiling', { antiIce }), 'Ceiling');
 
-  /** Goes up in bands of 1,000 ft, each read at the temperature and flown in the wind that it meets. */
-  function goUp(
+  /** Changes level in bands of 1,000 ft, each read at the temperature and flown in the wind that it meets. */
+  function slope(
     at: Progress,
     toFt: number,
     weightLb: number,
     chart: ReturnType<typeof reader<Cumulative>>,
     way: 1 | -1,
   ): Exclusion | undefined {
-    while (at.altitudeFt < toFt) {
-      const bottomFt = at.altitudeFt;
-      const topFt = Math.min(toFt, (Math.floor(bottomFt / LEVEL_STEP_FT) + 1) * LEVEL_STEP_FT);
+    const up = toFt > at.altitudeFt ? 1 : -1;
+    while (at.altitudeFt !== toFt) {
+      const fromFt = at.altitudeFt;
+      const lineFt = (Math.floor((fromFt * up) / LEVEL_STEP_FT) + 1) * LEVEL_STEP_FT;
+      const endFt = Math.min(toFt * up, lineFt) * up;
+      const bottomFt = up > 0 ? fromFt : endFt;
+      const topFt = up > 0 ? endFt : fromFt;
       const middleFt = (bottomFt + topFt) / 2;
+      const extraHeadKt = extraHeadAt ? extraHeadAt(middleFt) : 0;
       let left = 1;
       while (left > 0) {
         const index = at.cell;
@@ -123,11 +137,11 @@ export function createFlyer(trip: Trip, trace?: Trace): Flyer {
         left -= share;
         at.nm = leaves ? edgeNm : at.nm + groundNm * share * way;
         if (leaves) at.cell += way;
-        at.altitudeFt = topFt - (topFt - bottomFt) * left;
+        at.altitudeFt = endFt - (endFt - fromFt) * left;
         at.timeMin += minutes * share;
         at.fuelLb += fuel * share;
         at.airNm += airNm * share;
-        trace?.({ ...at, cell: index }, way > 0 ? 'climb' : 'descent');
+        trace?.({ ...at, cell: index }, chart === climbChart ? 'climb' : 'descent', way < 0);
       }
     }
     return undefined;
@@ -151,7 +165,9 @@ export function createFlyer(trip: Trip, trace?: Trace): Flyer {
   function cruise(at: Progress, toNm: number): Exclusion | undefined {
     const { altitudeFt } = at;
     const level = altitudeFt / LEVEL_STEP_FT;
-    let { nm, cell: index, timeMin, fuelLb, airNm } = at;
+    let { nm, cell: index, timeMin, fuelLb, airNm, slowed } = at;
+    const extraHeadKt = extraHeadAt ? extraHeadAt(altitudeFt) : 0;
+    const limitAt = altitudeFt < SPEED_LIMIT_BELOW_FT ? speedLimitAt(altitudeFt) : undefined;
     let patch: Patch<'tasKt' | 'fuelFlowLbPerHr'> | undefined;
     let lbPerNm = 0;
     const nearCeiling = !isWellUnderCeiling(at);
@@ -177,7 +193,20 @@ export function createFlyer(trip: Trip, trace?: Trace): Flyer {
         patch = cruiseChart.patchAt(altitudeFt, dev, weight);
         if (!patch) return cruiseChart.refusal(altitudeFt, dev, weight);
       }
-      const tasKt = valueOn(patch.surfaces.tasKt, dev, weight);
+      let tasKt = valueOn(patch.surfaces.tasKt, dev, weight);
+      let flow = valueOn(patch.surfaces.fuelFlowLbPerHr, dev, weight);
+      // The limit is on the speed flown, which is the table's times any learned factor.
+      const limitKt = limitAt ? limitAt(dev) / speedFactor : tasKt;
+      if (tasKt > limitKt) {
+        const range = rangeChart.patchAt(altitudeFt, dev, weight)?.surfaces;
+        if (range) {
+          const rangeKt = valueOn(range.tasKt, dev, weight);
+          const rangeFlow = valueOn(range.fuelFlowLbPerHr, dev, weight);
+          flow = flowAtLimit(limitKt, tasKt, flow, rangeKt, rangeFlow);
+        }
+        tasKt = limitKt;
+        slowed = true;
+      }
       const east = cell.eastKt[level]!;
       const north = cell.northKt[level]!;
       const crossKt = east * cell.trackNorth - north * cell.trackEast;
@@ -185,18 +214,19 @@ export function createFlyer(trip: Trip, trace?: Trace): Flyer {
       const groundKt = Math.sqrt(tasKt * tasKt - crossKt * crossKt) + tailKt;
       if (!(groundKt > 0)) return { kind: 'wind', nearFt: altitudeFt };
       const hours = stepNm / groundKt;
-      lbPerNm = valueOn(patch.surfaces.fuelFlowLbPerHr, dev, weight) / groundKt;
+      lbPerNm = flow / groundKt;
       nm = endNm;
       timeMin += hours * 60;
       fuelLb += lbPerNm * stepNm;
       airNm += tasKt * hours;
-      trace?.({ nm, cell: index, altitudeFt, timeMin, fuelLb, airNm }, 'cruise');
+      trace?.({ nm, cell: index, altitudeFt, timeMin, fuelLb, airNm, slowed }, 'cruise');
     }
     at.nm = nm;
     at.cell = index;
     at.timeMin = timeMin;
     at.fuelLb = fuelLb;
     at.airNm = airNm;
+    at.slowed = slowed;
     return undefined;
   }
 
@@ -207,6 +237,7 @@ export function createFlyer(trip: Trip, trace?: Trace): Flyer {
     timeMin: 0,
     fuelLb: 0,
     airNm: 0,
+    slowed: false,
   });
 
   return {
@@ -215,9 +246,9 @@ export function createFlyer(trip: Trip, trace?: Trace): Flyer {
     atDeparture: () => resting(0, 0, survey.departureFt),
     atArrival: () => resting(survey.route.distanceNm, lastCell, survey.arrivalFt),
     weightLb: (at) => Math.max(zeroFuelWeightLb, takeoffLb - at.fuelLb),
-    climb: (at, toFt, weightLb) => goUp(at, toFt, weightLb, climbChart, 1),
-    retraceDescent: (at, toFt) =>
-      goUp(at, toFt, zeroFuelWeightLb + ARRIVAL_FUEL_LB, descentChart, -1),
+    climb: (at, toFt, weightLb) => slope(at, toFt, weightLb, climbChart, 1),
+    descend: (at, toFt) => slope(at, toFt, arrivalLb, descentChart, 1),
+    retraceDescent: (at, toFt) => slope(at, toFt, arrivalLb, descentChart, -1),
     checkCeiling: (at, altitudeFt, weightLb) =>
       checkCeiling(
         altitudeFt,

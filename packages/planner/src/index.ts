@@ -1,5 +1,12 @@
 export { buildAirField, meanWinds, type AirField, type Winds } from './air-field.ts';
-export { describeExclusion, EXCLUSION_REASONS, exclusionDetail } from './exclusion.ts';
+export { describeDirection, DIRECTION_RULES, levelName, type Airspace } from './airspace.ts';
+export {
+  describeExclusion,
+  EXCLUSION_REASONS,
+  exclusionDetail,
+  type ExcludedLevel,
+} from './exclusion.ts';
+export { assuredByDataFt, canFile, describeFileable, filingRules, isFileable } from './filing.ts';
 export { describeChoice, type Flight, type Phase } from './flight.ts';
 export {
   describeAllowance,
@@ -8,20 +15,28 @@ export {
   leastFuelForBurn,
 } from './fuel-budget.ts';
 export * from './learning.ts';
-export { describeAssignable, isAssignable, LEVEL_TAGS, takesOddLevels } from './level-tags.ts';
+export { describeTag } from './level-tags.ts';
 export { median } from './median.ts';
 export type { NavLogLeg } from './nav-log.ts';
 export type { ProfilePoint } from './profile-point.ts';
 export * from './profile.ts';
-export { rankAltitudes, type ExcludedLevel, type Ranking } from './ranking.ts';
+export { rankAltitudes, type Ranking } from './ranking.ts';
 export * from './route.ts';
-export { surveyRoute, terrainProfile, type Survey, type TerrainPoint } from './survey.ts';
+export {
+  surveyInSteps,
+  surveyRoute,
+  terrainProfile,
+  type Survey,
+  type TerrainPoint,
+} from './survey.ts';
 export { tripSources } from './trip-flags.ts';
-export type { Trip } from './trip.ts';
+export type { Trip, Wording } from './trip.ts';
 export { atAltitude, LEVEL_STEP_FT } from './wind-column.ts';
 export * from './rank-request.ts';
 export * from './advice/advice.ts';
+export * from './advice/break-even.ts';
 export * from './advice/comparison.ts';
+export * from './advice/in-flight.ts';
 export {
   checkChoice,
   describeOutcome,

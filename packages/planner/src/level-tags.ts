@@ -1,47 +1,36 @@
 import { cabinAltitudeFt, formatLevel, isaTempC } from '@turboprop/aero';
-import { isEastbound } from './survey.ts';
-import { highestElevationFt, type Trip } from './trip.ts';
+import type { Flag } from '@turboprop/domain';
+import type { AirField } from './air-field.ts';
+import { clearOfMountainsFt, filingRules, filingTags } from './filing.ts';
+import type { Trip } from './trip.ts';
 import { LEVEL_STEP_FT } from './wind-column.ts';
 
-export const LEVEL_TAGS = {
+const LEVEL_TAGS = {
   direction: 'Wrong direction',
   rvsm: 'Needs RVSM',
-  terrain: 'Under 2,000 ft above mountains',
+  terrain: 'Terrain not assured',
+  mountains: 'Under 2,000 ft above mountains',
   cabin: 'Cabin above 10,000 ft',
   icing: 'Icing temperatures',
+  windHeld: 'Wind held from',
+  speedLimit: 'Held to 250 KIAS',
   shortCruise: 'Under 5 min of cruise',
 } as const;
 
 export type LevelTag = keyof typeof LEVEL_TAGS;
 
-const RVSM_FROM_FT = 29_000;
-/** Terrain from this height up counts as mountains. */
-const MOUNTAIN_FT = 3000;
-const MOUNTAIN_CLEARANCE_FT = 2000;
-const CABIN_CAUTION_FT = 10_000;
-const ICING_WARMEST_C = 5;
-const ICING_COLDEST_C = -20;
-const SHORT_CRUISE_MIN = 5;
-
-/** Whether the route's direction takes the odd thousands. */
-export const takesOddLevels = ({ survey, cruise }: Trip): boolean =>
-  isEastbound(survey.magneticCourseDeg) !== cruise.swapDirections;
-
-/** The tags that keep ATC from assigning a level. */
-export function clearanceTags(trip: Trip, altitudeFt: number): LevelTag[] {
-  const tags: LevelTag[] = [];
-  if (((altitudeFt / LEVEL_STEP_FT) % 2 === 1) !== takesOddLevels(trip)) tags.push('direction');
-  if (altitudeFt >= RVSM_FROM_FT && !trip.rvsmApproved) tags.push('rvsm');
-  return tags;
+export function describeTag(tag: LevelTag, { windsTopFt }: Pick<AirField, 'windsTopFt'>): Flag {
+  return {
+    level: tag === 'shortCruise' || tag === 'speedLimit' ? 'note' : 'caution',
+    code: tag,
+    message: LEVEL_TAGS[tag] + (tag === 'windHeld' ? ` ${formatLevel(windsTopFt!)}` : ''),
+  };
 }
 
-/** Whether a level is right for the direction of flight and the aircraft's approval. */
-export const isAssignable = ({ tags }: { tags: readonly LevelTag[] }): boolean =>
-  !tags.includes('direction') && !tags.includes('rvsm');
-
-/** "even levels below FL290". */
-export const describeAssignable = (trip: Trip): string =>
-  `${takesOddLevels(trip) ? 'odd' : 'even'} levels${trip.rvsmApproved ? '' : ` below ${formatLevel(RVSM_FROM_FT)}`}`;
+const CABIN_CAUTION_FT = 10_000;
+export const ICING_WARMEST_C = 5;
+export const ICING_COLDEST_C = -20;
+const SHORT_CRUISE_MIN = 5;
 
 /** A stretch of cruise at one level, by its first and last air cells. */
 export interface LevelStretch {
@@ -50,10 +39,11 @@ export interface LevelStretch {
   lastCell: number;
 }
 
-function meetsIcing({ air }: Trip, { altitudeFt, firstCell, lastCell }: LevelStretch): boolean {
+function meetsIcing(air: AirField, { altitudeFt, firstCell, lastCell }: LevelStretch): boolean {
   const standardC = isaTempC(altitudeFt);
   const level = altitudeFt / LEVEL_STEP_FT;
-  const { cells } = air;
+  const { cells, warmestDevC } = air;
+  if (standardC + warmestDevC[level]! < ICING_COLDEST_C) return false;
   for (let cell = firstCell; cell <= lastCell; cell++) {
     const oatC = standardC + cells[cell]!.isaDevC[level]!;
     if (oatC <= ICING_WARMEST_C && oatC >= ICING_COLDEST_C) return true;
@@ -62,19 +52,30 @@ function meetsIcing({ air }: Trip, { altitudeFt, firstCell, lastCell }: LevelStr
 }
 
 /** `stretches` rise, and all are odd or all are even. */
-export function tagsOf(
-  trip: Trip,
+export type Tagger = (
   stretches: readonly LevelStretch[],
   cruiseMin: number,
-): LevelTag[] {
-  const lowestFt = stretches[0]!.altitudeFt;
-  const topFt = stretches[stretches.length - 1]!.altitudeFt;
-  const groundFt = highestElevationFt(trip);
+  slowed: boolean,
+) => LevelTag[];
+
+export function createTagger(trip: Trip): Tagger {
+  const { air } = trip;
+  const rules = filingRules(trip);
+  const clearFt = clearOfMountainsFt(trip);
   const { differentialPsi } = trip.performance.airframe.cabin;
-  const tags = clearanceTags(trip, topFt);
-  if (groundFt >= MOUNTAIN_FT && lowestFt - groundFt < MOUNTAIN_CLEARANCE_FT) tags.push('terrain');
-  if (cabinAltitudeFt(topFt, differentialPsi) > CABIN_CAUTION_FT) tags.push('cabin');
-  if (stretches.some((stretch) => meetsIcing(trip, stretch))) tags.push('icing');
-  if (cruiseMin < SHORT_CRUISE_MIN) tags.push('shortCruise');
-  return tags;
+  const highCabinFt = cabinAltitudeFt(CABIN_CAUTION_FT, -differentialPsi);
+  const windsTopFt = air.windsTopFt ?? Infinity;
+  const icy = (stretch: LevelStretch) => meetsIcing(air, stretch);
+  return (stretches, cruiseMin, slowed) => {
+    const lowestFt = stretches[0]!.altitudeFt;
+    const topFt = stretches[stretches.length - 1]!.altitudeFt;
+    const tags: LevelTag[] = filingTags(rules, lowestFt, topFt);
+    if (lowestFt >= rules.assuredFt && lowestFt < clearFt) tags.push('mountains');
+    if (topFt > highCabinFt) tags.push('cabin');
+    if (stretches.some(icy)) tags.push('icing');
+    if (topFt > windsTopFt) tags.push('windHeld');
+    if (slowed) tags.push('speedLimit');
+    if (cruiseMin < SHORT_CRUISE_MIN) tags.push('shortCruise');
+    return tags;
+  };
 }

@@ -9,6 +9,7 @@ import {
   type TableSource,
 } from '@turboprop/domain';
 import type { AirField } from './air-field.ts';
+import type { Airspace } from './airspace.ts';
 import { describeExclusion, isExclusion } from './exclusion.ts';
 import { describeChoice, fly, scalesOf, type Flight } from './flight.ts';
 import { createFlyer, type PhaseName, type Progress } from './flyer.ts';
@@ -31,17 +32,18 @@ export interface FlightProfile {
   topOfDescent: ProfilePoint;
   legs: NavLogLeg[];
   reserve: Reserve;
-  winds: Pick<AirField, 'source' | 'coverage'>;
+  winds: Pick<AirField, 'source' | 'coverage' | 'windsTopFt'>;
+  airspace: Airspace;
   sources: TableSource[];
   flags: Flag[];
 }
 
-type Step = Progress & { phase: PhaseName };
+type Step = Progress & { phase: PhaseName; retraced?: boolean };
 
 /** Turns the descent, which was flown back from the destination, the right way round. */
 function inFlightOrder(traced: readonly Step[], arrival: Progress): Step[] {
-  const ahead = traced.filter((step) => step.phase !== 'descent');
-  const back = traced.filter((step) => step.phase === 'descent');
+  const ahead = traced.filter((step) => !step.retraced);
+  const back = traced.filter((step) => step.retraced);
   const start = ahead[ahead.length - 1]!;
   const whole = back[back.length - 1]!;
   const descent = back.map((upper, index) => {
@@ -89,27 +91,30 @@ export function flyProfile(trip: Trip, choice: CruiseChoice): Result<FlightProfi
   const budget = budgetFuel(trip);
   if (!budget.success) return budget;
   const traced: Step[] = [];
-  const flyer = createFlyer(trip, (end, phase) => traced.push({ ...end, phase }));
+  const flyer = createFlyer(trip, (end, phase, retraced) =>
+    traced.push({ ...end, phase, retraced }),
+  );
   const flight = fly(trip, budget.data, choice, flyer);
   if (isExclusion(flight)) {
     return flight.kind === 'uncharted'
       ? outsideChart(flight.detail)
       : fail({
           kind: 'noSolution',
-          message: `${describeChoice(choice)}: ${describeExclusion(flight, trip.units)}`,
+          message: `${describeChoice(choice, trip.survey)}: ${describeExclusion(flight, trip)}`,
         });
   }
 
   const takeoff: Step = { ...flyer.atDeparture(), phase: 'climb' };
-  const points = [takeoff, ...inFlightOrder(traced, flyer.atArrival())]
-    .filter((step, index, all) => {
+  const steps = inFlightOrder([takeoff, ...traced], flyer.atArrival()).filter(
+    (step, index, all) => {
       const before = all[index - 1];
       return !before || step.nm > before.nm || step.altitudeFt !== before.altitudeFt;
-    })
-    .map((step) => toPoint(trip, step));
+    },
+  );
+  const points = steps.map((step) => toPoint(trip, step));
   const flags = tripFlags(trip, budget.data, flyer);
   if (flight.marginLb < 0) {
-    const message = describeExclusion({ kind: 'fuel', shortLb: -flight.marginLb }, trip.units);
+    const message = describeExclusion({ kind: 'fuel', shortLb: -flight.marginLb }, trip);
     flags.unshift({ level: 'danger', code: 'reserve', message });
   }
   return ok({
@@ -118,10 +123,15 @@ export function flyProfile(trip: Trip, choice: CruiseChoice): Result<FlightProfi
     highestElevationFt: highestElevationFt(trip),
     points,
     topOfClimb: points.find((point) => point.altitudeFt === choice.altitudeFt)!,
-    topOfDescent: points[points.findIndex((point) => point.phase === 'descent') - 1]!,
+    topOfDescent: points[steps.findIndex((step) => step.retraced) - 1]!,
     legs: navLog(trip.survey.route, points),
     reserve: budget.data.reserve,
-    winds: { source: trip.air.source, coverage: trip.air.coverage },
+    winds: {
+      source: trip.air.source,
+      coverage: trip.air.coverage,
+      windsTopFt: trip.air.windsTopFt,
+    },
+    airspace: trip.survey.airspace,
     sources: tripSources(trip),
     flags,
   });

@@ -1,38 +1,45 @@
-import { formatQuantity } from '@turboprop/aero';
 import {
   cruiseOptionsSchema,
   DEFAULT_CRUISE_OPTIONS,
   DISCLAIMER,
   fail,
   invalid,
+  latLonSchema,
   MAX_WAYPOINTS,
   ok,
   parse,
   STORED_UNITS,
   variantSchema,
   waypointSchema,
-  type Flag,
   type Result,
   type Variant,
 } from '@turboprop/domain';
 import type { Navdata, Terrain } from '@turboprop/navdata';
 import { sourceLabel, type Performance } from '@turboprop/tables';
 import { z } from 'zod';
+import { describeBreakEven, findBreakEven } from './advice/break-even.ts';
+import { stayingFlight } from './advice/in-flight.ts';
 import { buildAirField } from './air-field.ts';
 import { EXCLUSION_REASONS, exclusionDetail } from './exclusion.ts';
+import { filingRules, isFileable } from './filing.ts';
 import { describeReserve } from './fuel-budget.ts';
 import { rankAltitudes, type Ranking } from './ranking.ts';
 import { surveyRoute, type RouteEnd } from './survey.ts';
 import { tripSources } from './trip-flags.ts';
-import { takeoffWeightLb, type Trip } from './trip.ts';
+import type { Trip } from './trip.ts';
+import { LEVEL_STEP_FT, TOP_LEVEL_FT } from './wind-column.ts';
 
 const airportCode = z.string().trim().min(1).max(20);
 const elevationFt = z.number().min(-2000).max(20_000).optional();
+const levelFt = z.number().positive().max(TOP_LEVEL_FT);
+const wholeLevelFt = levelFt.multipleOf(LEVEL_STEP_FT);
 
 const rankRequestSchema = z.strictObject({
   ...cruiseOptionsSchema.partial().shape,
   variant: variantSchema,
-  from: airportCode,
+  from: airportCode.optional(),
+  /** In flight, in place of `from`. */
+  aloft: latLonSchema.extend({ altitudeFt: levelFt }).optional(),
   to: airportCode,
   fromElevationFt: elevationFt,
   toElevationFt: elevationFt,
@@ -41,6 +48,10 @@ const rankRequestSchema = z.strictObject({
   taxiFuelLb: z.number().min(0).optional(),
   waypoints: z.array(waypointSchema).max(MAX_WAYPOINTS).default([]),
   rvsmApproved: z.boolean().default(false),
+  /** The east and west rule reversed. */
+  swapDirections: z.boolean().optional(),
+  /** A level, and the one to measure its break-even wind against. */
+  compareFt: z.tuple([wholeLevelFt, wholeLevelFt]).optional(),
 });
 type RankRequest = z.infer<typeof rankRequestSchema>;
 
@@ -53,9 +64,11 @@ interface RankSources {
 }
 
 function routeEndOf(request: RankRequest, end: 'from' | 'to', navdata: Navdata): Result<RouteEnd> {
-  const airport = navdata.airport(request[end]);
-  if (!airport)
-    return fail({ kind: 'notFound', message: `No airport has the code ${request[end]}.` });
+  const code = request[end];
+  if (code === undefined)
+    return invalid('Give from, or aloft for a flight that is in the air.', end);
+  const airport = navdata.airport(code);
+  if (!airport) return fail({ kind: 'notFound', message: `No airport has the code ${code}.` });
   const field = `${end}ElevationFt` as const;
   const elevFt = request[field] ?? airport.elevFt;
   if (elevFt === null) {
@@ -64,25 +77,19 @@ function routeEndOf(request: RankRequest, end: 'from' | 'to', navdata: Navdata):
   return ok({ name: airport.icao, lat: airport.lat, lon: airport.lon, elevFt });
 }
 
-/** A request has no load sheet to check these. */
-function limitFlags(trip: Trip): Flag[] {
-  const { limits } = trip.performance.airframe;
-  const checks = [
-    ['zeroFuelWeight', 'Maximum zero-fuel weight', trip.zeroFuelWeightLb - limits.zeroFuelLb],
-    ['rampWeight', 'Maximum ramp weight', trip.zeroFuelWeightLb + trip.fuelLb - limits.rampLb],
-    ['takeoffWeight', 'Maximum takeoff weight', takeoffWeightLb(trip) - limits.takeoffLb],
-    ['tankCapacity', 'Tank capacity', trip.fuelLb - limits.usableFuelLb],
-  ] as const;
-  return checks
-    .filter(([, , overLb]) => overLb > 0)
-    .map(([code, name, overLb]) => ({
-      level: 'danger',
-      code,
-      message: `${name} exceeded by ${formatQuantity(overLb, 'weight', trip.units, { round: 'up' })}`,
-    }));
+/** Of the levels asked for or, in flight, of the best change of level against staying. */
+function breakEvenOf(trip: Trip, ranking: Ranking, { compareFt, aloft }: RankRequest) {
+  const change = ranking.options.find(
+    (each) => isFileable(each) && each.altitudeFt !== aloft?.altitudeFt,
+  );
+  const stay = stayingFlight(trip, ranking);
+  const levels = compareFt ?? (change && stay && ([change.altitudeFt, stay.altitudeFt] as const));
+  const found = levels && findBreakEven(trip, ranking, levels[0], levels[1]);
+  return found ? { ...found, message: describeBreakEven(found, trip) } : null;
 }
 
-const toAnswer = (trip: Trip, ranking: Ranking) => ({
+const toAnswer = (trip: Trip, ranking: Ranking, request: RankRequest) => ({
+  fileAltitudeFt: ranking.toFile?.altitudeFt ?? null,
   options: ranking.options.map((flight, place) => ({
     altitudeFt: flight.altitudeFt,
     timeMin: flight.timeMin,
@@ -100,9 +107,12 @@ const toAnswer = (trip: Trip, ranking: Ranking) => ({
   excluded: ranking.excluded.map((level) => ({
     altitudeFt: level.altitudeFt,
     reason: EXCLUSION_REASONS[level.kind],
-    detail: exclusionDetail(level, trip.units),
+    detail: exclusionDetail(level, trip),
   })),
-  shortfall: ranking.shortfall ?? null,
+  shortfall: ranking.options.length ? null : ranking.noLevel!.message,
+  breakEven: breakEvenOf(trip, ranking, request),
+  directionRule: trip.cruise.directionRule ?? trip.survey.airspace.rule,
+  assuredFromFt: filingRules(trip).assuredFt,
   distanceNm: ranking.distanceNm,
   highestElevationFt: ranking.highestElevationFt,
   ceilingFt: ranking.ceilingFt ?? null,
@@ -110,7 +120,7 @@ const toAnswer = (trip: Trip, ranking: Ranking) => ({
   reserveBasis: describeReserve(ranking.reserve, trip.units),
   maxTripFuelLb: ranking.maxTripFuelLb,
   zeroWind: ranking.zeroWind,
-  flags: [...limitFlags(trip), ...ranking.flags],
+  flags: [...(ranking.noLevel ? [ranking.noLevel] : []), ...ranking.flags],
   sources: tripSources(trip).map(sourceLabel),
   disclaimer: DISCLAIMER,
 });
@@ -123,7 +133,12 @@ export async function answerRanking(
   const parsed = parse(rankRequestSchema, input);
   if (!parsed.success) return parsed;
   const request = parsed.data;
-  const from = routeEndOf(request, 'from', navdata);
+  const { aloft, swapDirections } = request;
+  if (aloft && request.from) return invalid('Give from or aloft, not both.', 'aloft');
+  if (swapDirections && request.directionRule) {
+    return invalid('Give swapDirections or directionRule, not both.', 'directionRule');
+  }
+  const from = aloft ? ok(aloft) : routeEndOf(request, 'from', navdata);
   if (!from.success) return from;
   const to = routeEndOf(request, 'to', navdata);
   if (!to.success) return to;
@@ -137,11 +152,15 @@ export async function answerRanking(
     performance,
     zeroFuelWeightLb: request.zeroFuelWeightLb,
     fuelLb: request.fuelLb,
-    taxiFuelLb: request.taxiFuelLb ?? performance.airframe.taxiFuelLb,
-    cruise: { ...DEFAULT_CRUISE_OPTIONS, ...request },
+    taxiFuelLb: aloft ? 0 : (request.taxiFuelLb ?? performance.airframe.taxiFuelLb),
+    cruise: {
+      ...DEFAULT_CRUISE_OPTIONS,
+      ...request,
+      ...(swapDirections && { directionRule: 'westOdd' }),
+    },
     rvsmApproved: request.rvsmApproved,
     units: STORED_UNITS,
   };
   const ranking = rankAltitudes(trip);
-  return ranking.success ? ok(toAnswer(trip, ranking.data)) : ranking;
+  return ranking.success ? ok(toAnswer(trip, ranking.data, request)) : ranking;
 }

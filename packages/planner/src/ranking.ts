@@ -1,10 +1,12 @@
-import { formatLevel, formatQuantity } from '@turboprop/aero';
 import { ok, type Flag, type Result } from '@turboprop/domain';
-import { describeExclusion, type Exclusion } from './exclusion.ts';
+import type { ExcludedLevel, Exclusion } from './exclusion.ts';
+import { isFileable } from './filing.ts';
 import { checkOverlap, summarise, type Flight } from './flight.ts';
-import { copyOf, createFlyer, type Flyer } from './flyer.ts';
+import { copyOf, createFlyer } from './flyer.ts';
 import { budgetFuel, type FuelBudget } from './fuel-budget.ts';
-import { tripFlags } from './trip-flags.ts';
+import { createTagger } from './level-tags.ts';
+import { whyNoLevel, type FlownLevels } from './no-level.ts';
+import { limitFlags, tripFlags } from './trip-flags.ts';
 import {
   highestElevationFt,
   highestLevelFt,
@@ -14,15 +16,17 @@ import {
 } from './trip.ts';
 import { LEVEL_STEP_FT } from './wind-column.ts';
 
-export type ExcludedLevel = Exclusion & { altitudeFt: number };
-
 export interface Ranking extends FuelBudget {
-  /** Best first. The first has the only badge. */
+  /** The lowest score that is right for the direction, needs no approval and is assured. */
+  toFile?: Flight;
+  /** Why there is no level to file. It is not among `flags`. */
+  noLevel?: Flag;
+  /** The levels that keep the reserve, best first. The first has the only badge. */
   options: Flight[];
-  /** Lowest first. */
+  /** The levels that break the reserve, lowest first. */
+  short: Flight[];
+  /** Lowest first, with those that break the reserve. */
   excluded: ExcludedLevel[];
-  /** With no level left: what falls short, and by how much. */
-  shortfall?: string;
   distanceNm: number;
   highestElevationFt: number;
   /** The service ceiling at takeoff weight, unless the chart has none for these conditions. */
@@ -42,7 +46,8 @@ export const orderLevels = <T extends Rankable>(flights: readonly T[]): T[] =>
     .sort((a, b) => a.score - b.score || a.fuelLb - b.fuelLb || a.altitudeFt - b.altitudeFt);
 
 /** Flies every candidate. The climb to a level, and the descent from it, extend those of the level below. */
-function flyLevels(trip: Trip, budget: FuelBudget, flyer: Flyer) {
+export function flyLevels(trip: Trip, budget: FuelBudget, flyer = createFlyer(trip)): FlownLevels {
+  const tagsOf = createTagger(trip);
   const flights: Flight[] = [];
   const excluded: ExcludedLevel[] = [];
   const weightLb = takeoffWeightLb(trip);
@@ -55,9 +60,12 @@ function flyLevels(trip: Trip, budget: FuelBudget, flyer: Flyer) {
   let overlap: Exclusion | undefined;
 
   for (let altitudeFt = lowestFt; altitudeFt <= highestFt; altitudeFt += LEVEL_STEP_FT) {
-    blocked ??=
-      flyer.climb(climb, altitudeFt, weightLb) ?? flyer.retraceDescent(descent, altitudeFt);
-    const ceiling = flyer.checkCeiling(climb, altitudeFt, weightLb);
+    // In flight, a level below the present one is reached by a descent of its own.
+    const top = altitudeFt < trip.survey.departureFt ? flyer.atDeparture() : climb;
+    if (top === climb) blocked ??= flyer.climb(climb, altitudeFt, weightLb);
+    blocked ??= flyer.retraceDescent(descent, altitudeFt);
+    const stuck = top === climb ? blocked : (blocked ?? flyer.descend(top, altitudeFt));
+    const ceiling = flyer.checkCeiling(top, altitudeFt, weightLb);
     if (ceiling?.kind === 'ceiling') {
       // Cooler air just below may have allowed a level that this one's temperature would not.
       ceilingFt = Math.max(
@@ -67,43 +75,22 @@ function flyLevels(trip: Trip, budget: FuelBudget, flyer: Flyer) {
       break;
     }
     ceilingFt = ceiling ? undefined : highestFt;
-    if (!blocked) overlap = checkOverlap(trip, climb, descent);
-    const at = copyOf(climb);
-    const exclusion = overlap ?? blocked ?? ceiling ?? flyer.cruise(at, descent.nm);
+    if (!stuck) overlap = checkOverlap(trip, top, descent);
+    const at = copyOf(top);
+    const exclusion = overlap ?? stuck ?? ceiling ?? flyer.cruise(at, descent.nm);
     if (exclusion) {
       excluded.push({ altitudeFt, ...exclusion });
       continue;
     }
-    const stretches = [{ altitudeFt, firstCell: climb.cell, lastCell: at.cell }];
-    const track = { topOfClimb: climb, topOfDescent: at, descent, stretches };
-    const flight = summarise(trip, budget, [], track);
+    const stretches = [{ altitudeFt, firstCell: top.cell, lastCell: at.cell }];
+    const track = { topOfClimb: top, topOfDescent: at, descent, stretches };
+    const flight = summarise(trip, budget, tagsOf, [], track);
     flights.push(flight);
     if (!keepsReserve(flight)) {
       excluded.push({ altitudeFt, kind: 'fuel', shortLb: -flight.marginLb });
     }
   }
   return { flights, excluded, ceilingFt };
-}
-
-function describeShortfall(trip: Trip, levels: ReturnType<typeof flyLevels>): string {
-  const { units } = trip;
-  const [closest] = [...levels.flights].sort((a, b) => b.marginLb - a.marginLb);
-  if (closest) {
-    const short = formatQuantity(-closest.marginLb, 'weight', units, { round: 'up' });
-    return `No level keeps the reserve. The closest, ${formatLevel(closest.altitudeFt)}, is ${short} short.`;
-  }
-  const [lowest] = levels.excluded;
-  if (lowest) {
-    const remedy =
-      lowest.kind === 'tooHigh' ? ' Add waypoints for the route that you will fly.' : '';
-    return `No level can be flown. The lowest is ${formatLevel(lowest.altitudeFt)}: ${describeExclusion(lowest, units)}${remedy}`;
-  }
-  const floorFt = lowestLevelFt(trip);
-  const gap = formatQuantity(floorFt - levels.ceilingFt!, 'altitude', units, {
-    round: 'up',
-    step: 100,
-  });
-  return `The terrain needs ${formatLevel(floorFt)}, which is ${gap} above the service ceiling.`;
 }
 
 /** Scores every 1,000 ft level from above the terrain up to the ceiling. */
@@ -113,15 +100,20 @@ export function rankAltitudes(trip: Trip): Result<Ranking> {
   const flyer = createFlyer(trip);
   const levels = flyLevels(trip, budget.data, flyer);
   const options = orderLevels(levels.flights);
+  const limits = limitFlags(trip);
+  const overfull = limits.find(({ code }) => code === 'tankCapacity');
+  const toFile = overfull ? undefined : options.find(isFileable);
   return ok({
     ...budget.data,
+    toFile,
+    noLevel: overfull ?? (toFile ? undefined : whyNoLevel(trip, levels)),
     options,
+    short: levels.flights.filter((flight) => !keepsReserve(flight)),
     excluded: levels.excluded,
-    shortfall: options.length ? undefined : describeShortfall(trip, levels),
     distanceNm: trip.survey.route.distanceNm,
     highestElevationFt: highestElevationFt(trip),
     ceilingFt: levels.ceilingFt,
     zeroWind: trip.air.source === 'none',
-    flags: tripFlags(trip, budget.data, flyer),
+    flags: [...limits.filter((flag) => flag !== overfull), ...tripFlags(trip, budget.data, flyer)],
   });
 }

@@ -1,23 +1,31 @@
-import { clamp, wrapDeg } from '@turboprop/aero';
+import { clamp } from '@turboprop/aero';
+import { finish, type Stepwise } from '@turboprop/calculators';
 import { ok, type Result, type Waypoint } from '@turboprop/domain';
-import { magneticVariationDeg, type Terrain } from '@turboprop/navdata';
-import { buildRoute, courseAt, positionAt, type Route } from './route.ts';
+import type { Terrain } from '@turboprop/navdata';
+import { airspaceOf, type Airspace } from './airspace.ts';
+import { buildRoute, positionAt, type Route } from './route.ts';
 
 export interface RouteEnd extends Waypoint {
   elevFt: number;
 }
 
+/** Where a flight is now, in place of a departure airport. */
+export interface Aloft extends Waypoint {
+  altitudeFt: number;
+}
+
 /** What a route is like, whatever flies it and whatever the weather. */
 export interface Survey {
   route: Route;
+  /** Whether it starts in the air. `departureFt` is then the present altitude. */
+  aloft: boolean;
   departureFt: number;
   arrivalFt: number;
   /** The highest terrain within 4 nm of the route, and both airports. */
   highestFt: number;
-  /** A magnetic course typical of the half of the compass in which most of the route lies. */
-  magneticCourseDeg: number;
-  /** Whether some of the route lies in the other half. */
-  mixedDirections: boolean;
+  /** The top of every terrain square within 4 nm of the route. */
+  boundFt: number;
+  airspace: Airspace;
 }
 
 export interface TerrainPoint {
@@ -32,69 +40,64 @@ const CORRIDOR_NM = 4;
 const SAMPLE_NM = 4;
 /** Circles of this radius, one at each sample, leave no gap at the corridor's edge. */
 const SAMPLE_RADIUS_NM = Math.hypot(CORRIDOR_NM, SAMPLE_NM / 2);
-/** Odd, so that one half of the compass always has the majority. */
-const COURSE_SAMPLES = 7;
+const SAMPLES_PER_STEP = 40;
 const PROFILE_POINTS = 160;
 
-/** The highest terrain beside each of a row of equal stretches of the route. */
-function highestByStretch(route: Route, terrain: Terrain, stretches: number): number[] {
-  const highest = new Array<number>(stretches + 1).fill(-Infinity);
-  for (const { startNm, distanceNm } of route.legs) {
-    const samples = Math.ceil(distanceNm / SAMPLE_NM);
-    for (let sample = 0; sample <= samples; sample++) {
-      const nm = startNm + (distanceNm * sample) / samples;
-      const stretch = Math.round((stretches * nm) / route.distanceNm);
-      const ft = terrain.highestFt(positionAt(route, nm), SAMPLE_RADIUS_NM);
-      if (ft > highest[stretch]!) highest[stretch] = ft;
-    }
-  }
-  return highest;
-}
-
-export const isEastbound = (magneticCourseDeg: number): boolean => magneticCourseDeg < 180;
-
-function direction(route: Route, at: Date) {
-  const courses = Array.from({ length: COURSE_SAMPLES }, (_, sample) => {
-    const nm = (route.distanceNm * (sample + 0.5)) / COURSE_SAMPLES;
-    const variation = magneticVariationDeg(positionAt(route, nm), at);
-    return wrapDeg(Math.round(courseAt(route, nm) - variation));
+const samplesNm = ({ legs }: Route): number[] =>
+  legs.flatMap(({ startNm, distanceNm }) => {
+    const count = Math.ceil(distanceNm / SAMPLE_NM);
+    return Array.from({ length: count + 1 }, (_, index) => startNm + (distanceNm * index) / count);
   });
-  const east = courses.filter(isEastbound);
-  const most = east.length * 2 > courses.length ? east : courses.filter((c) => !isEastbound(c));
-  return {
-    magneticCourseDeg: most[most.length >> 1]!,
-    mixedDirections: most.length < courses.length,
-  };
-}
 
 /** `at` dates the magnetic variation. */
-export function surveyRoute(
-  departure: RouteEnd,
+export function* surveyInSteps(
+  departure: RouteEnd | Aloft,
   waypoints: readonly Waypoint[],
   arrival: RouteEnd,
   terrain: Terrain,
   at: Date,
-): Result<Survey> {
+): Stepwise<Result<Survey>> {
   const built = buildRoute([departure, ...waypoints, arrival]);
   if (!built.success) return built;
   const route = built.data;
+  const aloft = !('elevFt' in departure);
+  let highestFt = aloft ? arrival.elevFt : Math.max(departure.elevFt, arrival.elevFt);
+  let boundFt = highestFt;
+  let taken = 0;
+  for (const nm of samplesNm(route)) {
+    if (++taken % SAMPLES_PER_STEP === 0) yield;
+    const place = positionAt(route, nm);
+    highestFt = Math.max(highestFt, terrain.highestFt(place, SAMPLE_RADIUS_NM));
+    boundFt = Math.max(boundFt, terrain.boundFt(place, SAMPLE_RADIUS_NM));
+  }
   return ok({
     route,
-    departureFt: departure.elevFt,
+    aloft,
+    departureFt: aloft ? departure.altitudeFt : departure.elevFt,
     arrivalFt: arrival.elevFt,
-    highestFt: Math.max(departure.elevFt, arrival.elevFt, ...highestByStretch(route, terrain, 0)),
-    ...direction(route, at),
+    highestFt,
+    boundFt,
+    airspace: airspaceOf(route, at),
   });
 }
 
+export const surveyRoute = (...args: Parameters<typeof surveyInSteps>): Result<Survey> =>
+  finish(surveyInSteps(...args));
+
 /** The ground along the route, for drawing. No summit falls between its points. */
 export function terrainProfile(survey: Survey, terrain: Terrain): TerrainPoint[] {
-  const { route, departureFt, arrivalFt } = survey;
+  const { route, aloft, departureFt, arrivalFt } = survey;
   const stretches = clamp(Math.floor(route.distanceNm / SAMPLE_NM), 1, PROFILE_POINTS);
-  return highestByStretch(route, terrain, stretches).map((highestFt, index) => {
+  const highest = new Array<number>(stretches + 1).fill(-Infinity);
+  for (const nm of samplesNm(route)) {
+    const place = positionAt(route, nm);
+    const stretch = Math.round((stretches * nm) / route.distanceNm);
+    highest[stretch] = Math.max(highest[stretch]!, terrain.highestFt(place, SAMPLE_RADIUS_NM));
+  }
+  return highest.map((highestFt, index) => {
     const nm = (route.distanceNm * index) / stretches;
     const groundFt =
-      index === 0
+      index === 0 && !aloft
         ? departureFt
         : index === stretches
           ? arrivalFt

@@ -8,6 +8,7 @@ import {
 } from '@turboprop/domain';
 import { heldAxisNotes, sourceFlags, sourceLabel } from '@turboprop/tables';
 import type { AirField } from './air-field.ts';
+import type { Airspace } from './airspace.ts';
 import type { Flyer } from './flyer.ts';
 import { allowanceChart, policyCharts, type FuelBudget } from './fuel-budget.ts';
 import { describeFactors } from './learning.ts';
@@ -79,9 +80,33 @@ function tripCharts(trip: Trip) {
   ];
 }
 
+/** The weight and tank limits that the load exceeds. */
+export function limitFlags(trip: Trip): Flag[] {
+  const { limits } = trip.performance.airframe;
+  const checks = [
+    ['zeroFuelWeight', 'Maximum zero-fuel weight', trip.zeroFuelWeightLb - limits.zeroFuelLb],
+    ['rampWeight', 'Maximum ramp weight', trip.zeroFuelWeightLb + trip.fuelLb - limits.rampLb],
+    ['takeoffWeight', 'Maximum takeoff weight', takeoffWeightLb(trip) - limits.takeoffLb],
+    ['tankCapacity', 'Tank capacity', trip.fuelLb - limits.usableFuelLb],
+  ] as const;
+  return checks
+    .filter(([, , overLb]) => overLb > 0)
+    .map(([code, name, overLb]) => ({
+      level: 'danger',
+      code,
+      message: `${name} exceeded by ${formatQuantity(overLb, 'weight', trip.units, { round: 'up' })}`,
+    }));
+}
+
+const metricFlags = ({ metric }: Airspace): Flag[] =>
+  metric.map((country) =>
+    caution('metricLevels', `${country} uses metric levels, which are not covered.`),
+  );
+
 /** What a pilot must be told with any figure from this trip. */
 export const tripFlags = (trip: Trip, budget: FuelBudget, flyer: Flyer): Flag[] => [
   ...oneEngineFlags(trip),
+  ...metricFlags(trip.survey.airspace),
   ...windFlags(trip.air),
   ...heldFlags(trip, budget, flyer),
   ...sourceFlags(tripCharts(trip)),

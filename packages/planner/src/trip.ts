@@ -16,7 +16,7 @@ export interface Trip {
   air: AirField;
   performance: Performance;
   zeroFuelWeightLb: number;
-  /** On board at the ramp. */
+  /** On board at the ramp, or now when in flight. */
   fuelLb: number;
   taxiFuelLb: number;
   cruise: Omit<CruiseOptions, 'winds'>;
@@ -25,13 +25,16 @@ export interface Trip {
   /** The leg to the alternate: one figure for all levels. */
   alternate?: { fuelLb: number };
   rvsmApproved: boolean;
-  /** Learned factors, when the pilot has turned them on. */
+  /** Learned factors, where they apply. */
   factors?: Factors;
-  /** Added to the forecast everywhere, to see what an error in it would do. */
-  forecastError?: { headwindKt: number; isaDevC: number };
+  /** Added to the forecast along the whole route, to see what an error in it would do. */
+  forecastError?: { headwindAt?: (altitudeFt: number) => number; isaDevC?: number };
   /** For the figures in messages. */
   units: UnitPrefs;
 }
+
+/** What a message needs to write a trip's figures and levels. */
+export type Wording = Pick<Trip, 'survey' | 'units'>;
 
 /** The weight at which the reserve, and a descent table that asks for one, are read. */
 export const ARRIVAL_FUEL_LB = 1000;
@@ -42,8 +45,11 @@ export const takeoffWeightLb = (trip: Trip): number =>
 export const highestElevationFt = ({ survey, cruise }: Trip): number =>
   Math.max(survey.highestFt, cruise.terrainFt ?? -Infinity);
 
-export const lowestLevelFt = (trip: Trip): number =>
-  Math.max(1, Math.ceil(highestElevationFt(trip) / LEVEL_STEP_FT) + 1) * LEVEL_STEP_FT;
+/** The first whole level that is 1,000 ft above this ground. */
+export const levelAbove = (groundFt: number): number =>
+  Math.max(1, Math.ceil(groundFt / LEVEL_STEP_FT) + 1) * LEVEL_STEP_FT;
+
+export const lowestLevelFt = (trip: Trip): number => levelAbove(highestElevationFt(trip));
 
 export const highestLevelFt = (trip: Trip): number =>
   Math.min(TOP_LEVEL_FT, trip.performance.airframe.ceilingFt);

@@ -12,6 +12,8 @@ export interface AirColumn {
   northKt: number[];
   /** Missing where the forecast has no temperature at any level. */
   isaDevC?: number[];
+  /** The highest level given. Its wind is held above it. */
+  topFt: number;
 }
 
 /** Straight lines between the given altitudes; beyond the lowest and the highest, their value. */
@@ -50,6 +52,7 @@ export function toAirColumn(levels: readonly WindLevel[]): AirColumn {
     eastKt: resample(altitudes, east),
     northKt: resample(altitudes, north),
     isaDevC: deviations.length ? resample(measuredAt, deviations) : undefined,
+    topFt: altitudes[altitudes.length - 1]!,
   };
 }
 

@@ -62,7 +62,7 @@ async function open({ fuelLb = 3400, columns = undefined, ...options } = {}) {
 }
 
 const levels = () => screen.getAllByRole('radio', { name: /, score / });
-const bestLevel = () => screen.getByLabelText(/^Best level: /).props['aria-label'].slice(12);
+const bestLevel = () => screen.getByLabelText(/^Level to file: /).props['aria-label'].slice(15);
 const scaleText = (fontScale) =>
   Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } });
 
@@ -72,8 +72,8 @@ it('ranks in zero wind, takes the chosen burn as trip fuel, and clears it on a c
   const stored = await open();
   expect(screen.getAllByText('Zero wind, ISA assumed')).not.toEqual([]);
   expect(screen.getAllByText('Recommended')).toHaveLength(1);
-  screen.getByText(/^You can file even levels below FL290\. The best is FL280, which /);
-  screen.getByLabelText(/^Side profile\. Top of climb at FL3/);
+  screen.getByText(/^FL3\d0 .* needs RVSM approval\.$/);
+  screen.getByLabelText(/^Side profile\. Top of climb at FL280/);
   await screen.findByText(/power at FL\d+ scores best of all/);
 
   await tap('Choose FL280');
@@ -108,14 +108,14 @@ it('moves down under a typed headwind, and starts above raised terrain', async (
   await type('Wind 2: From, true', '280');
   await type('Wind 2: Speed', '160');
   await tap('Use these winds');
-  expect(calmLevel).toMatch(/^FL3/);
+  expect(calmLevel).toBe('FL280');
   expect(bestLevel()).toMatch(/^1\d,000 ft/);
   screen.getByText('ISA assumed where the winds have no temperatures');
 
   await tap(/^Highest elevation/);
   await type('Highest terrain or obstacle', '19500');
   await tap('Apply');
-  expect(bestLevel()).toBe('FL210');
+  expect(bestLevel()).toBe('FL220');
 });
 
 it('offers a step climb past a jet, which the pilot can choose', async () => {
@@ -137,7 +137,9 @@ it('offers a step climb past a jet, which the pilot can choose', async () => {
 
 it('gives no badge with too little fuel, and says in kg what is short', async () => {
   await open({ fuelLb: 1300, settings: { units: { ...STORED_UNITS, weight: 'kg' } } });
-  screen.getByText(/^No level keeps the reserve\. The closest, FL\d+, is \d+ kg short\.$/);
+  screen.getByText(
+    /^No level that you can file keeps the reserve\. The closest, FL\d+, is \d+ kg short\.$/,
+  );
   expect(screen.queryByText('Recommended')).toBeNull();
   await tap(/excluded levels/);
   expect(screen.getAllByText(/^It is \d+ kg short\.$/).length).toBeGreaterThan(20);

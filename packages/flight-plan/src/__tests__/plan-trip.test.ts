@@ -35,7 +35,7 @@ describe('a plan', () => {
   it('is flown in its forecast over its terrain, as plain data', () => {
     const flown = flyIt();
     expect(flown.points[0].weightLb).toBe(11_900);
-    expect(flown.winds).toEqual({ source: 'sample', coverage: 1 });
+    expect(flown.winds).toEqual({ source: 'sample', coverage: 1, windsTopFt: 9000 });
     expect(flown.flags.map((flag) => flag.message)).toEqual(['Sample weather']);
     expect(Math.max(...flown.terrain.map((point) => point.highestFt))).toBe(
       flown.highestElevationFt,

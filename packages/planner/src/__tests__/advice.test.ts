@@ -1,5 +1,4 @@
 import { isaTempC } from '@turboprop/aero';
-import { STORED_UNITS } from '@turboprop/domain';
 import { describe, expect, it } from 'vitest';
 import { stepPlacesNm } from '../advice/step-climb.ts';
 import { fly } from '../flight.ts';
@@ -7,22 +6,23 @@ import {
   advise,
   checkChoice,
   compareLevels,
+  describeBadge,
   describeComparison,
   describeHeldLow,
   describeLead,
   describeOutcomes,
   fallbacksOf,
   findHeldLow,
-  highlightsOf,
-  isAssignable,
+  isFileable,
   neighboursOf,
   positionAt,
 } from '../index.ts';
 import { altitudesOf, levelOf, rank, tripOf, wind } from './trips.ts';
 
 const JET = [wind(12_000, 280, 10), wind(18_000, 280, 40), wind(28_000, 280, 130)];
+const US = tripOf('KTEB', 'KCLE');
 
-describe('why the best level wins', () => {
+describe('why the level to file wins', () => {
   it('puts nothing down to wind in still air, and weighs speed against flow', () => {
     const ranking = rank(tripOf('KTEB', 'KORD'));
     const { parts, score } = compareLevels(levelOf(ranking, 28_000), levelOf(ranking, 32_000));
@@ -40,29 +40,33 @@ describe('why the best level wins', () => {
     const slopes = cost(b.climb) + cost(b.descent) - cost(a.climb) - cost(a.descent);
     const replaced = perNm * (a.cruise.distanceNm - b.cruise.distanceNm);
     expect(compareLevels(a, b).parts.climb).toBeCloseTo(slopes - replaced, 6);
-    expect(describeComparison(a, b, STORED_UNITS)).toMatch(
+    expect(describeComparison(a, b, US)).toMatch(
       /^FL240 takes \d+ min longer (and|but) burns \d+ lb \w+\. It loses mainly because the wind is 5\d kt worse\.$/,
     );
   });
 
   it('blames nothing for a tie', () => {
     const [best] = rank(tripOf('KTEB', 'KCLE')).options;
-    const twin = { ...best, altitudeFt: 18_000, score: best.score + 0.5 };
+    const twin = { ...best, tags: [], altitudeFt: 18_000, score: best.score + 0.5 };
     const options = [{ ...best, altitudeFt: 20_000 }, twin];
-    const excluded = [{ altitudeFt: 21_000, kind: 'tooHigh' }];
-    expect(describeLead({ options, excluded }, STORED_UNITS)).toBe(
+    const excluded = [{ altitudeFt: 22_000, kind: 'tooHigh' }];
+    expect(describeLead({ options, excluded, toFile: options[0] }, US)).toBe(
       'FL180 does as well. The trip is too short to go higher.',
     );
   });
 
-  it('marks the fastest, the least fuel, the neighbours and the best that ATC can assign', () => {
-    const ranking = rank(tripOf('KTEB', 'KORD'));
-    const { best, fastest, leastFuel, bestAssignable } = highlightsOf(ranking);
-    expect(fastest.timeMin).toBe(Math.min(...ranking.options.map((each) => each.timeMin)));
-    expect(leastFuel.fuelLb).toBe(Math.min(...ranking.options.map((each) => each.fuelLb)));
-    expect(best.tags).toContain('rvsm');
-    expect(bestAssignable.altitudeFt).toBe(28_000);
-    expect(neighboursOf(ranking)[0].altitudeFt).toBe(best.altitudeFt - 2000);
+  it('compares it only with levels that can be filed, and says what bars the lowest score', () => {
+    const trip = tripOf('KTEB', 'KORD');
+    const ranking = rank(trip);
+    expect(ranking.toFile.altitudeFt).toBe(28_000);
+    expect(altitudesOf(neighboursOf(ranking))).toEqual([26_000]);
+    expect(describeLead(ranking, trip)).toMatch(
+      /^Down at FL260 .* Any higher needs RVSM approval\.$/,
+    );
+    expect(describeBadge(ranking, trip)).toMatch(
+      /^FL3\d0 .* burns \d+ lb less; it .*needs RVSM approval\.$/,
+    );
+    expect(describeBadge({ ...ranking, toFile: ranking.options[0] }, trip)).toBeUndefined();
   });
 });
 
@@ -72,28 +76,28 @@ describe('if ATC holds the flight low', () => {
     const ranking = rank(trip);
     const heldLow = findHeldLow(trip, ranking);
     const { altitudeFt } = heldLow.flight;
-    expect(altitudesOf(fallbacksOf(ranking))).toEqual([28_000, 26_000, altitudeFt]);
+    expect(altitudesOf(fallbacksOf(ranking))).toEqual([...new Set([26_000, 24_000, altitudeFt])]);
     const keptAt = (headwindKt) =>
-      altitudesOf(rank({ ...trip, forecastError: { headwindKt, isaDevC: 0 } }).options);
-    expect(altitudeFt).toBe(Math.min(...altitudesOf(ranking.options)));
+      altitudesOf(rank({ ...trip, forecastError: { headwindAt: () => headwindKt } }).options);
+    expect(altitudeFt).toBe(Math.min(...altitudesOf(ranking.options.filter(isFileable))));
     expect(keptAt(heldLow.spareHeadwindKt)).toContain(altitudeFt);
     expect(keptAt(heldLow.spareHeadwindKt + 1)).not.toContain(altitudeFt);
-    const words = (spareHeadwindKt) =>
-      describeHeldLow({ ...heldLow, spareHeadwindKt }, STORED_UNITS);
-    expect(words(21)).toMatch(/lowest level that keeps the reserve\..* more than 21 kt of extra/);
+    const words = (spareHeadwindKt) => describeHeldLow({ ...heldLow, spareHeadwindKt }, US);
+    expect(words(21)).toMatch(
+      /lowest level you can file that keeps the reserve\..* more than 21 kt of extra/,
+    );
     expect(words(0)).toMatch(/which any extra headwind would use up\.$/);
   });
 
   it('offers the level above as well, which may be the only way out', () => {
-    const levels = [wind(6000, 280, 0), wind(18_000, 280, 140)];
+    const levels = [wind(6000, 280, 0), wind(24_000, 280, 170)];
     const ranking = rank(tripOf('KTEB', 'KCLE', { levels }));
-    expect(ranking.options[0].altitudeFt).toBe(Math.min(...altitudesOf(ranking.options)));
     const [over, ...others] = fallbacksOf(ranking);
     expect(others).toEqual([]);
-    expect(isAssignable(over)).toBe(true);
-    expect(over.altitudeFt - ranking.options[0].altitudeFt).toBeOneOf([1000, 2000]);
-    expect(describeLead(ranking, STORED_UNITS)).toMatch(
-      /^The terrain allows nothing lower\. Up at [\d,]+ ft the wind is \d+ kt worse\.$/,
+    expect(isFileable(over)).toBe(true);
+    expect(over.altitudeFt - ranking.toFile.altitudeFt).toBe(2000);
+    expect(describeLead(ranking, US)).toMatch(
+      /^No lower level is assured clear of the terrain\. Up at [\d,]+ ft the wind is \d+ kt worse\.$/,
     );
   });
 
@@ -112,7 +116,7 @@ describe('a wrong forecast', () => {
   };
 
   it('leaves the best level standing when fuel is ample', () => {
-    const outcomes = verdicts(tripOf('KTEB', 'KCLE'), (ranking) => ranking.options[0]);
+    const outcomes = verdicts(tripOf('KTEB', 'KCLE'), (ranking) => ranking.toFile);
     expect(outcomes.map(({ label }) => label)).toEqual([
       '20 kt more headwind',
       '20 kt more tailwind',
@@ -150,7 +154,7 @@ describe('a step climb', () => {
   it('stays under a jet and climbs beyond it, no worse than any one-step profile', () => {
     const { stepClimb } = advise(trip, ranking);
     expect(stepClimb.altitudeFt).toBeLessThan(22_000);
-    expect(stepClimb.score).toBeLessThan(ranking.options[0].score - 50);
+    expect(stepClimb.score).toBeLessThan(ranking.toFile.score - 50);
     expect(
       stepClimb.steps.every((step) => (step.altitudeFt - stepClimb.altitudeFt) % 2000 === 0),
     ).toBe(true);
@@ -159,17 +163,25 @@ describe('a step climb', () => {
       for (let altitudeFt = 8000; altitudeFt < 34_000; altitudeFt += 1000) {
         for (let toFt = altitudeFt + 2000; toFt <= 35_000; toFt += 2000) {
           const flight = fly(trip, ranking, { altitudeFt, steps: [{ atNm, altitudeFt: toFt }] });
-          if (flight.marginLb >= 0) bestOneStep = Math.min(bestOneStep, flight.score);
+          if (flight.marginLb >= 0 && isFileable(flight))
+            bestOneStep = Math.min(bestOneStep, flight.score);
         }
       }
     }
-    expect(bestOneStep).toBeLessThan(ranking.options[0].score);
+    expect(bestOneStep).toBeLessThan(ranking.toFile.score);
     expect(stepClimb.score).toBeLessThanOrEqual(bestOneStep + 1e-6);
   });
 
-  it('keeps to assignable levels when asked', () => {
-    const roomy = { ...trip, cruise: { ...trip.cruise, mode: 'range' } };
-    expect(isAssignable(advise(roomy, rank(roomy), true).stepClimb)).toBe(true);
+  it('keeps to levels that can be filed', () => {
+    expect(isFileable(advise(trip, ranking).stepClimb)).toBe(true);
+  });
+
+  it('is offered only when it saves at least 1 %', () => {
+    const { stepClimb } = advise(trip, ranking);
+    const against = (times) =>
+      advise(trip, { ...ranking, toFile: { ...ranking.toFile, score: stepClimb.score * times } });
+    expect(against(1.011).stepClimb).toEqual(stepClimb);
+    expect(against(1.009).stepClimb).toBeUndefined();
   });
 
   it('is not offered when one level is as good', () => {

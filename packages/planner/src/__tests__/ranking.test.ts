@@ -115,13 +115,15 @@ describe('terrain and tags', () => {
     );
     expect(ranking.flags[0]).toMatchObject({ level: 'danger', code: 'oneEngineCeiling' });
     expect(ranking.options).toEqual([]);
-    expect(ranking.shortfall).toMatch(/needs FL310, which is [\d,]+ ft above the service ceiling/);
+    expect(ranking.noLevel.message).toMatch(
+      /needs FL310, which is [\d,]+ ft above the service ceiling/,
+    );
   });
 
   it('tags direction by magnetic course, RVSM, cabin and icing', () => {
     const tags = (ft, options) => levelOf(rank(tripOf('KORD', 'KTEB', options)), ft).tags;
     expect(tags(27_000, {})).toEqual([]);
-    expect(tags(27_000, { cruise: { swapDirections: true } })).toEqual(['direction']);
+    expect(tags(27_000, { cruise: { directionRule: 'westOdd' } })).toEqual(['direction']);
     expect(tags(29_000, {})).toEqual(['rvsm']);
     expect(tags(35_000, { rvsmApproved: true })).toEqual(['cabin']);
     expect(tags(17_000, { fuelLb: 3600 })).toEqual(['icing']);

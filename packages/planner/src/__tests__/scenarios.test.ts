@@ -1,7 +1,7 @@
 import { isaTempC } from '@turboprop/aero';
 import { dataOf, STORED_UNITS } from '@turboprop/domain';
 import { describe, expect, it } from 'vitest';
-import { describeExclusion, describeReserve, flyProfile } from '../index.ts';
+import { describeExclusion, describeReserve, flyProfile, isFileable } from '../index.ts';
 import { AIRCRAFT, altitudesOf, levelOf, rank, tripOf, wind } from './trips.ts';
 
 const HEAVY = { zeroFuelWeightLb: 11_489, fuelLb: 3611 };
@@ -44,7 +44,7 @@ describe('trips that pilots fly', () => {
     expect(ranking.highestElevationFt).toBeGreaterThan(6000);
     expect(lowestFt).toBe(Math.ceil((ranking.highestElevationFt + 1000) / 1000) * 1000);
     expect(levelOf(ranking, lowestFt).tags).toContain('terrain');
-    expect(levelOf(ranking, lowestFt + 1000).tags).not.toContain('terrain');
+    expect(levelOf(ranking, 15_000).tags).not.toContain('terrain');
     expect(levelOf(ranking, 21_000).tags).not.toContain('direction');
     expect(levelOf(ranking, 22_000).tags).toContain('direction');
     expect(ranking.options[0].timeMin).toBeGreaterThan(40);
@@ -60,7 +60,9 @@ describe('trips that pilots fly', () => {
     expect(options.find((option) => option.altitudeFt === topFt).tags).toContain('shortCruise');
     expect(excluded).toHaveLength((35_000 - topFt) / 1000);
     expect(new Set(excluded.map((level) => level.kind))).toEqual(new Set(['tooHigh']));
-    expect(describeExclusion(excluded[0], STORED_UNITS)).toMatch(/^Too high for this distance\./);
+    expect(describeExclusion(excluded[0], tripOf('KHPN', 'KFRG'))).toMatch(
+      /^Too high for this distance\./,
+    );
   });
 
   it('KTEB–KSFZ, about 135 nm: offers no level where the climb and the descent overlap', () => {
@@ -78,7 +80,7 @@ describe('trips that pilots fly', () => {
     const inKg = rank(tripOf('LSGG', 'EGLF', { fuelLb: 2100, units }));
     expect(inKg.options.length).toBeGreaterThan(0);
     expect(inKg.options).toEqual(rank(tripOf('LSGG', 'EGLF', { fuelLb: 2100 })).options);
-    expect(describeExclusion(inKg.excluded[0], units)).toMatch(/\d kg short/);
+    expect(describeExclusion(inKg.excluded[0], { units })).toMatch(/\d kg short/);
     expect(describeReserve(inKg.reserve, units)).toMatch(/5,443 kg: \d+ kg\/h/);
   });
 
@@ -94,11 +96,13 @@ describe('trips that pilots fly', () => {
 
   it('too little fuel: no level, and the shortfall is exactly what is missing', () => {
     const ranking = rank(tripOf('KTEB', 'KORD', { fuelLb: 1200 }));
-    const shortLb = Math.min(...ranking.excluded.map((level) => level.shortLb ?? Infinity));
+    const shortLb = -Math.max(...ranking.short.filter(isFileable).map((level) => level.marginLb));
     expect(ranking.options).toEqual([]);
-    expect(ranking.shortfall).toContain(`${Math.ceil(shortLb).toLocaleString('en')} lb short`);
-    expect(rank(tripOf('KTEB', 'KORD', { fuelLb: 1200 + shortLb - 1 })).options).toEqual([]);
-    expect(rank(tripOf('KTEB', 'KORD', { fuelLb: 1200 + shortLb * 1.1 })).options).not.toEqual([]);
+    expect(ranking.noLevel.message).toContain(
+      `${Math.ceil(shortLb).toLocaleString('en')} lb short`,
+    );
+    expect(rank(tripOf('KTEB', 'KORD', { fuelLb: 1200 + shortLb - 1 })).toFile).toBeUndefined();
+    expect(rank(tripOf('KTEB', 'KORD', { fuelLb: 1200 + shortLb * 1.1 })).toFile).toBeDefined();
   });
 
   it('no winds: zero wind and ISA, and it says so', () => {
@@ -106,7 +110,8 @@ describe('trips that pilots fly', () => {
     const calm = rank(tripOf('KTEB', 'KBOS', { levels: westerly(0, 0) }));
     expect(ranking.zeroWind).toBe(true);
     expect(ranking.flags.map((flag) => flag.message)).toEqual(['Zero wind, ISA assumed']);
-    expect(ranking.options).toEqual(calm.options);
+    const scores = ({ options }) => options.map(({ altitudeFt, score }) => [altitudeFt, score]);
+    expect(scores(ranking)).toEqual(scores(calm));
     expect(calm.zeroWind).toBe(false);
   });
 
@@ -121,7 +126,9 @@ describe('trips that pilots fly', () => {
 });
 
 it('says what to do when a hop is too short to climb over its mountains', () => {
-  const { options, shortfall } = rank(tripOf('KASE', 'KEGE'));
+  const { options, noLevel } = rank(tripOf('KASE', 'KEGE'));
   expect(options).toEqual([]);
-  expect(shortfall).toMatch(/Too high for this distance\..* the route is 25 nm\. Add waypoints/);
+  expect(noLevel.message).toMatch(
+    /Too high for this distance\..* the route is 25 nm\. Add waypoints/,
+  );
 });

@@ -1,11 +1,11 @@
-import { formatLevel, formatNumber, formatQuantity } from '@turboprop/aero';
+import { formatNumber, formatQuantity } from '@turboprop/aero';
 import type { UnitPrefs } from '@turboprop/domain';
+import { levelName } from '../airspace.ts';
 import type { Exclusion } from '../exclusion.ts';
+import { FILING_TAGS, isFileable, type FilingTag } from '../filing.ts';
 import { scoreOf, type Flight } from '../flight.ts';
-import { describeAssignable } from '../level-tags.ts';
 import type { Ranking } from '../ranking.ts';
-import type { Trip } from '../trip.ts';
-import { LEVEL_STEP_FT } from '../wind-column.ts';
+import type { Wording } from '../trip.ts';
 
 export const SCORE_PARTS = {
   wind: 'Wind',
@@ -45,14 +45,25 @@ export function compareLevels(base: Flight, other: Flight): Comparison {
   return { score, parts: { wind, speed, flow, climb: score - wind - speed - flow } };
 }
 
-/** The ranked levels 2,000 ft under and over the best, as ATC would offer; failing that, 1,000 ft. */
-export function neighboursOf({ options }: Ranking): Flight[] {
-  const [best] = options;
-  if (!best) return [];
-  const at = (steps: number) =>
-    options.find((flight) => flight.altitudeFt === best.altitudeFt + steps * LEVEL_STEP_FT);
-  return [at(-2) ?? at(-1), at(2) ?? at(1)].filter((flight) => flight !== undefined);
-}
+/** A step climb, or a change of level in flight, must save this share of the score. */
+const WORTH_A_CHANGE = 0.01;
+
+export const isWorthAChange = (from: Flight, to: Pick<Flight, 'score'>): boolean =>
+  to.score <= from.score * (1 - WORTH_A_CHANGE);
+
+/** Levels of one direction are this far apart. */
+const NEXT_LEVEL_FT = 2000;
+
+/** The levels that can be filed next under and over the level to file. */
+export const neighboursOf = ({ options, toFile }: Ranking): Flight[] =>
+  options
+    .filter(
+      (flight) =>
+        toFile &&
+        Math.abs(flight.altitudeFt - toFile.altitudeFt) === NEXT_LEVEL_FT &&
+        isFileable(flight),
+    )
+    .sort((a, b) => a.altitudeFt - b.altitudeFt);
 
 /** How `other` differs from `base`: "takes 3 min longer and burns 40 lb less". */
 export function describeDifference(base: Flight, other: Flight, units: UnitPrefs): string {
@@ -88,20 +99,26 @@ function mainLoss(best: Flight, other: Flight, units: UnitPrefs): string {
   }[main!];
 }
 
-/** What `other` costs against the best level, and why. */
-export function describeComparison(best: Flight, other: Flight, units: UnitPrefs): string {
-  const difference = `${formatLevel(other.altitudeFt)} ${describeDifference(best, other, units)}`;
+/** What `other` costs against a better level, and why. */
+export function describeComparison(
+  best: Flight,
+  other: Flight,
+  { survey, units }: Wording,
+): string {
+  const difference = `${levelName(survey, other.altitudeFt)} ${describeDifference(best, other, units)}`;
   return other.score - best.score < TIE
     ? `${difference}: as good as a tie.`
     : `${difference}. It loses mainly because ${mainLoss(best, other, units)}.`;
 }
 
-/** Why there is nothing to compare with on one side of the best level. */
-const LIMITS: Record<Exclusion['kind'], (way: string) => string> = {
+/** Why there is nothing to compare with on one side of the level to file. */
+const LIMITS: Record<Exclusion['kind'] | 'rvsm' | 'unassured', (way: string) => string> = {
   fuel: (way) => `Any ${way} would eat into the reserve.`,
   tooHigh: (way) => `The trip is too short to go ${way}.`,
   ceiling: (way) => `The ceiling allows nothing ${way}.`,
   terrain: (way) => `The terrain allows nothing ${way}.`,
+  unassured: (way) => `No ${way} level is assured clear of the terrain.`,
+  rvsm: (way) => `Any ${way} needs RVSM approval.`,
   wind: (way) => `Any ${way}, the wind is too strong.`,
   uncharted: (way) => `Any ${way} is outside charted data.`,
 };
@@ -111,29 +128,31 @@ const SIDES = [
   { sign: 1, place: 'Up', way: 'higher', end: 'ceiling' },
 ] as const;
 
-/** Why the best level is best, in brief: what holds it up from below, and down from above. */
-export function describeLead(ranking: Ranking, units: UnitPrefs): string {
-  const best = ranking.options[0]!;
-  const neighbours = neighboursOf(ranking);
+/** Why the level to file wins, in brief: what holds it up from below, and down from above. */
+export function describeLead(ranking: Ranking, { survey, units }: Wording): string {
+  const best = ranking.toFile!;
   return SIDES.map(({ sign, place, way, end }) => {
-    const rival = neighbours.find((flight) => (flight.altitudeFt - best.altitudeFt) * sign > 0);
-    if (!rival) {
-      const nextFt = best.altitudeFt + sign * LEVEL_STEP_FT;
-      return LIMITS[ranking.excluded.find((level) => level.altitudeFt === nextFt)?.kind ?? end](
-        way,
-      );
-    }
-    const level = formatLevel(rival.altitudeFt);
+    const isNext = (level: { altitudeFt: number }) =>
+      level.altitudeFt === best.altitudeFt + sign * NEXT_LEVEL_FT;
+    const rival = ranking.options.find(isNext);
+    if (!rival) return LIMITS[ranking.excluded.find(isNext)?.kind ?? end](way);
+    if (!isFileable(rival)) return LIMITS[sign > 0 ? 'rvsm' : 'unassured'](way);
+    const level = levelName(survey, rival.altitudeFt);
     return rival.score - best.score < TIE
       ? `${level} does as well.`
       : `${place} at ${level} ${mainLoss(best, rival, units)}.`;
   }).join(' ');
 }
 
-/** Why the best level cannot be filed, and what the best that can be costs against it. */
-export function describeFiling(trip: Trip, best: Flight, fileable: Flight | undefined): string {
-  const rule = `You can file ${describeAssignable(trip)}`;
-  return fileable
-    ? `${rule}. The best is ${formatLevel(fileable.altitudeFt)}, which ${describeDifference(best, fileable, trip.units)}.`
-    : `${rule}, but none of them works for this trip.`;
+const BARS: Record<FilingTag, string> = {
+  direction: 'is for the other direction',
+  rvsm: 'needs RVSM approval',
+  terrain: 'is not assured clear of the terrain',
+};
+
+/** What the lowest score would save, and why it is not filed. Nothing when it is the level to file. */
+export function describeBadge({ options: [best], toFile }: Ranking, { survey, units }: Wording) {
+  if (!toFile || !best || best === toFile) return undefined;
+  const bars = FILING_TAGS.filter((tag) => best.tags.includes(tag)).map((tag) => BARS[tag]);
+  return `${levelName(survey, best.altitudeFt)} ${describeDifference(toFile, best, units)}; it ${bars.join(' and ')}.`;
 }

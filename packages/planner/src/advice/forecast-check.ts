@@ -1,10 +1,10 @@
-import { formatLevel, formatQuantity } from '@turboprop/aero';
-import type { CruiseChoice, UnitPrefs } from '@turboprop/domain';
+import { formatQuantity } from '@turboprop/aero';
+import type { CruiseChoice } from '@turboprop/domain';
+import { levelName } from '../airspace.ts';
 import { describeExclusion, EXCLUSION_REASONS, isExclusion, type Exclusion } from '../exclusion.ts';
 import { fly, type Flight } from '../flight.ts';
-import { isAssignable } from '../level-tags.ts';
 import { keepsReserve, rankAltitudes, type Ranking } from '../ranking.ts';
-import type { Trip } from '../trip.ts';
+import type { Trip, Wording } from '../trip.ts';
 import { describeDifference } from './comparison.ts';
 
 const WIND_ERROR_KT = 20;
@@ -22,15 +22,19 @@ const NEAR_ENOUGH = 0.005;
 
 /** The trip ranked again with the forecast wrong in one way. */
 export interface WrongForecast {
+  label: string;
   trip: Trip;
   ranking: Ranking;
 }
 
 export const rankWrongForecasts = (trip: Trip): WrongForecast[] =>
-  ERRORS.flatMap((forecastError) => {
+  ERRORS.flatMap((error) => {
+    const forecastError = { headwindAt: () => error.headwindKt, isaDevC: error.isaDevC };
     const wrong = { ...trip, forecastError };
     const ranking = rankAltitudes(wrong);
-    return ranking.success ? [{ trip: wrong, ranking: ranking.data }] : [];
+    return ranking.success
+      ? [{ label: labelOf(error, trip), trip: wrong, ranking: ranking.data }]
+      : [];
   });
 
 export type ForecastOutcome = { label: string } & (
@@ -38,36 +42,34 @@ export type ForecastOutcome = { label: string } & (
   | { verdict: 'fails'; exclusion: Exclusion }
 );
 
-function labelOf({ forecastError, units }: Trip): string {
-  const { headwindKt, isaDevC } = forecastError!;
+function labelOf({ headwindKt, isaDevC }: (typeof ERRORS)[number], { units }: Wording): string {
   return headwindKt
     ? `${Math.abs(headwindKt)} kt more ${headwindKt > 0 ? 'headwind' : 'tailwind'}`
     : `${formatQuantity(Math.abs(isaDevC), 'temperatureDifference', units)} ${isaDevC > 0 ? 'warmer' : 'colder'}`;
 }
 
-/** How one choice fares under each wrong forecast. A level that ATC can assign is compared only with such levels. */
+/** How one choice fares under each wrong forecast. It is compared with the level to file. */
 export const checkChoice = (forecasts: WrongForecast[], choice: CruiseChoice): ForecastOutcome[] =>
-  forecasts.map(({ trip, ranking }) => {
-    const label = labelOf(trip);
+  forecasts.map(({ label, trip, ranking }) => {
     const flight = fly(trip, ranking, choice);
     if (isExclusion(flight)) return { label, verdict: 'fails', exclusion: flight };
     if (!keepsReserve(flight)) {
       return { label, verdict: 'fails', exclusion: { kind: 'fuel', shortLb: -flight.marginLb } };
     }
-    const best =
-      ranking.options.find((each) => isAssignable(each) || !isAssignable(flight)) ?? flight;
+    const best = ranking.toFile ?? flight;
     const verdict = flight.score <= best.score * (1 + NEAR_ENOUGH) ? 'holds' : 'beaten';
     return { label, verdict, flight, best };
   });
 
-export function describeOutcome(outcome: ForecastOutcome, units: UnitPrefs): string {
-  if (outcome.verdict === 'fails') return describeExclusion(outcome.exclusion, units);
+export function describeOutcome(outcome: ForecastOutcome, wording: Wording): string {
+  const { survey, units } = wording;
+  if (outcome.verdict === 'fails') return describeExclusion(outcome.exclusion, wording);
   const { flight, best } = outcome;
   const spare = formatQuantity(flight.marginLb, 'weight', units, { round: 'down' });
   const standing =
     outcome.verdict === 'holds'
       ? 'No level does clearly better'
-      : `${formatLevel(best.altitudeFt)} does better: it ${describeDifference(flight, best, units)}`;
+      : `${levelName(survey, best.altitudeFt)} does better: it ${describeDifference(flight, best, units)}`;
   return `${spare} to spare. ${standing}.`;
 }
 

@@ -1,10 +1,11 @@
-import { formatLevel, formatQuantity } from '@turboprop/aero';
+import { formatQuantity } from '@turboprop/aero';
 import type { CruiseChoice, UnitPrefs } from '@turboprop/domain';
+import { levelName } from '../airspace.ts';
 import { isExclusion } from '../exclusion.ts';
+import { isFileable } from '../filing.ts';
 import { fly, type Flight } from '../flight.ts';
-import { isAssignable } from '../level-tags.ts';
 import { keepsReserve, type Ranking } from '../ranking.ts';
-import type { Trip } from '../trip.ts';
+import type { Trip, Wording } from '../trip.ts';
 
 /** The search stops here: a margin this wide needs no figure. */
 const WIDEST_MARGIN_KT = 100;
@@ -12,7 +13,11 @@ const WIDEST_MARGIN_KT = 100;
 /** The most extra headwind, in whole knots over the whole trip, at which a choice keeps the reserve. */
 export function spareHeadwindKt(trip: Trip, ranking: Ranking, choice: CruiseChoice): number {
   const holdsAt = (headwindKt: number) => {
-    const flight = fly({ ...trip, forecastError: { headwindKt, isaDevC: 0 } }, ranking, choice);
+    const flight = fly(
+      { ...trip, forecastError: { headwindAt: () => headwindKt } },
+      ranking,
+      choice,
+    );
     return !isExclusion(flight) && keepsReserve(flight);
   };
   if (holdsAt(WIDEST_MARGIN_KT)) return WIDEST_MARGIN_KT;
@@ -28,7 +33,7 @@ export function spareHeadwindKt(trip: Trip, ranking: Ranking, choice: CruiseChoi
 
 /** What is left if ATC holds the flight low. */
 interface HeldLow {
-  /** The lowest level that keeps the reserve. */
+  /** The lowest level that can be filed and keeps the reserve. */
   flight: Flight;
   spareHeadwindKt: number;
   /** Whether the reserve, and not the terrain or the charts, rules out the levels under it. */
@@ -36,28 +41,29 @@ interface HeldLow {
 }
 
 const highestFirst = ({ options }: Ranking): Flight[] =>
-  [...options].sort((a, b) => b.altitudeFt - a.altitudeFt);
+  options.filter(isFileable).sort((a, b) => b.altitudeFt - a.altitudeFt);
 
 /**
- * What ATC is likely to give in place of the best, highest first: the assignable level over it, the
- * two under it, and the lowest of all.
+ * What ATC is likely to give in place of the level to file, highest first: the next one up, the
+ * next two down, and the lowest that can be filed.
  */
 export function fallbacksOf(ranking: Ranking): Flight[] {
   const levels = highestFirst(ranking);
-  const place = levels.indexOf(ranking.options[0]!);
-  const over = levels.slice(0, place).filter(isAssignable).slice(-1);
+  const place = levels.indexOf(ranking.toFile!);
   const lower = levels.slice(place + 1);
-  return [...new Set([...over, ...lower.filter(isAssignable).slice(0, 2), ...lower.slice(-1)])];
+  return [
+    ...new Set([...levels.slice(0, place).slice(-1), ...lower.slice(0, 2), ...lower.slice(-1)]),
+  ];
 }
 
-/** The ranking must have a level. */
+/** The ranking must have a level to file. */
 export function findHeldLow(trip: Trip, ranking: Ranking): HeldLow {
   const flight = highestFirst(ranking).pop()!;
   return {
     flight,
     spareHeadwindKt: spareHeadwindKt(trip, ranking, flight),
-    limitedByFuel: ranking.excluded.some(
-      (level) => level.kind === 'fuel' && level.altitudeFt < flight.altitudeFt,
+    limitedByFuel: ranking.short.some(
+      (level) => isFileable(level) && level.altitudeFt < flight.altitudeFt,
     ),
   };
 }
@@ -72,10 +78,10 @@ export function describeMargin(flight: Flight, spareKt: number, units: UnitPrefs
   return `${spare} to spare beyond the reserve, ${wind}`;
 }
 
-export function describeHeldLow(held: HeldLow, units: UnitPrefs): string {
-  const level = formatLevel(held.flight.altitudeFt);
+export function describeHeldLow(held: HeldLow, { survey, units }: Wording): string {
+  const level = levelName(survey, held.flight.altitudeFt);
   const opening = held.limitedByFuel
-    ? `${level} is the lowest level that keeps the reserve.`
+    ? `${level} is the lowest level you can file that keeps the reserve.`
     : `Even ${level} keeps the reserve.`;
   return `${opening} It has ${describeMargin(held.flight, held.spareHeadwindKt, units)}.`;
 }

@@ -1,11 +1,12 @@
 import type { CruiseChoice } from '@turboprop/domain';
 import { isExclusion } from '../exclusion.ts';
+import { filingRules, filingTags } from '../filing.ts';
 import { fly, LB_PER_MINUTE, scalesOf, type Flight } from '../flight.ts';
 import { copyOf, createFlyer, type Progress } from '../flyer.ts';
-import { clearanceTags } from '../level-tags.ts';
 import { keepsReserve, type Ranking } from '../ranking.ts';
 import { highestLevelFt, lowestLevelFt, takeoffWeightLb, type Trip } from '../trip.ts';
 import { LEVEL_STEP_FT } from '../wind-column.ts';
+import { isWorthAChange } from './comparison.ts';
 
 /** Steps are multiples of this, so that a profile keeps its direction's odd or even levels. */
 const STEP_FT = 2000;
@@ -27,15 +28,16 @@ export function stepPlacesNm(routeNm: number): number[] {
   return Array.from({ length: Math.ceil(routeNm / stageNm) - 1 }, (_, i) => (i + 1) * stageNm);
 }
 
-/** Dynamic programming over stages and levels. Returns the ways that reach the destination. */
-function searchProfiles(trip: Trip, allows: (altitudeFt: number) => boolean): Way[] {
+/** Dynamic programming over stages and the levels that can be filed. Returns the ways that reach the destination. */
+function searchProfiles(trip: Trip): Way[] {
+  const rules = filingRules(trip);
   const flyer = createFlyer(trip);
   const scale = scalesOf(trip);
   const costOf = (at: Progress) => at.fuelLb * scale.fuel + LB_PER_MINUTE * at.timeMin * scale.time;
   const places = stepPlacesNm(trip.survey.route.distanceNm);
   const stages = places.map(() => new Map<number, Way>());
   const lowestFt = lowestLevelFt(trip);
-  const highestFt = highestLevelFt(trip);
+  const highestFt = Math.min(highestLevelFt(trip), rules.belowFt - LEVEL_STEP_FT);
   const arrivals: Way[] = [];
 
   const descents = new Map<number, Progress>();
@@ -65,7 +67,7 @@ function searchProfiles(trip: Trip, allows: (altitudeFt: number) => boolean): Wa
   function climbThrough(at: Progress, fromFt: number, byFt: number, lb: number, reach: () => void) {
     for (let ft = fromFt; ft <= highestFt; ft += byFt) {
       if (flyer.climb(at, ft, lb) ?? flyer.checkCeiling(at, ft, lb)) return;
-      if (allows(ft)) reach();
+      if (filingTags(rules, ft).length === 0) reach();
     }
   }
 
@@ -86,23 +88,21 @@ function searchProfiles(trip: Trip, allows: (altitudeFt: number) => boolean): Wa
   return arrivals;
 }
 
-/**
- * The best profile with at least one step that keeps the reserve, if it beats `rival`. With
- * `assignableOnly` it uses no level that is tagged for direction or RVSM.
- */
-export function bestStepClimb(
-  trip: Trip,
-  ranking: Ranking,
-  rival: Flight,
-  assignableOnly = false,
-): Flight | undefined {
-  const allows = (ft: number) => !assignableOnly || clearanceTags(trip, ft).length === 0;
-  const candidates = searchProfiles(trip, allows)
-    .filter((way) => way.steps.length > 0 && way.cost < rival.score)
+/** The best profile with at least one step that keeps the reserve, if it is worth a change from the level to file. */
+export function bestStepClimb(trip: Trip, ranking: Ranking): Flight | undefined {
+  const rival = ranking.toFile;
+  if (!rival) return undefined;
+  const candidates = searchProfiles(trip)
+    .filter(
+      (way) =>
+        way.steps.length > 0 &&
+        isWorthAChange(rival, { score: way.cost - way.steps.length * STEP_WORTH }),
+    )
     .sort((a, b) => a.cost - b.cost);
   for (const { altitudeFt, steps } of candidates) {
     const flight = fly(trip, ranking, { altitudeFt, steps });
-    if (!isExclusion(flight) && keepsReserve(flight) && flight.score < rival.score) return flight;
+    if (!isExclusion(flight) && keepsReserve(flight) && isWorthAChange(rival, flight))
+      return flight;
   }
   return undefined;
 }

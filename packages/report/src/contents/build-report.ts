@@ -95,7 +95,7 @@ function summaryOf(facts: FlightFacts): ReportPart {
           endRow('Departure', 'departure', plan.etd),
           endRow('Arrival', 'arrival', arrivesAt.toISOString()),
           ...(via.length > 0 ? [row('Via', via.join(', '))] : []),
-          ...(flight.steps.length > 0 ? [row('Step climb', describeChoice(flight))] : []),
+          ...(flight.steps.length > 0 ? [row('Step climb', describeChoice(flight, flown))] : []),
           row('Distance', FIGURE.distance(flown.distanceNm)),
           row('Fuel at landing', figure(flight.landingFuelLb, 'weight', { round: 'down' })),
           spareFuelRow(facts),

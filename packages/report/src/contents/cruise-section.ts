@@ -1,4 +1,3 @@
-import { formatLevel } from '@turboprop/aero';
 import {
   calculate,
   CALCULATORS,
@@ -11,7 +10,6 @@ import {
 import {
   planningModeSchema,
   type CruiseMode,
-  type Flag,
   type AlertLevel,
   type ReportPart,
   type ReportSection,
@@ -20,7 +18,8 @@ import {
   describeChoice,
   describeReserve,
   LEVEL_STEP_FT,
-  LEVEL_TAGS,
+  describeTag,
+  levelName,
   type ProfilePoint,
 } from '@turboprop/planner';
 import type { PlanSide } from '@turboprop/weather';
@@ -66,13 +65,10 @@ function plannedPart(facts: FlightFacts): ReportPart {
   const { flight, flags, highestElevationFt } = facts.flown;
   const tags = flight.tags
     .filter((tag) => tag !== 'cabin')
-    .map((tag): Flag => {
-      const level = tag === 'shortCruise' ? 'note' : 'caution';
-      return { level, code: tag, message: LEVEL_TAGS[tag] };
-    });
+    .map((tag) => describeTag(tag, facts.flown.winds));
   const wind = flight.headwindKt < 0 ? 'Mean tailwind' : 'Mean headwind';
   return {
-    title: `Cruise at ${describeChoice(flight)}`,
+    title: `Cruise at ${describeChoice(flight, facts.flown)}`,
     flags: [...tags, ...flags.filter(({ code }) => code === 'heldAxis')],
     headline: phaseRows(flight.cruise),
     groups: [
@@ -131,7 +127,7 @@ function modePart(facts: FlightFacts, mode: CruiseMode, altitudeFt: number): Rep
   const planned = mode === facts.plan.cruise.mode;
   const { table, ...part } = aloftPart(
     facts,
-    `${MODE_TITLES[mode]} at ${formatLevel(altitudeFt)}`,
+    `${MODE_TITLES[mode]} at ${levelName(facts.flown, altitudeFt)}`,
     'cruise',
     { ...airAt(points, altitudeFt), weightLb: topOfClimb.weightLb, mode },
     planned ? 'caution' : undefined,
@@ -157,7 +153,7 @@ function holdingPart(facts: FlightFacts): ReportPart {
   return unplanned(
     aloftPart(
       facts,
-      `Holding, ${HOLD_MIN} min at ${formatLevel(altitudeFt)} over ${airport.icao}`,
+      `Holding, ${HOLD_MIN} min at ${levelName(facts.flown, altitudeFt)} over ${airport.icao}`,
       'holding',
       { ...airAt(descent, altitudeFt), weightLb: facts.landingLb, timeMin: HOLD_MIN },
     ),
@@ -199,7 +195,7 @@ export function cruiseSection(facts: FlightFacts): ReportSection {
   return section(
     'Cruise',
     [
-      [describeChoice(flight)],
+      [describeChoice(flight, facts.flown)],
       ['TAS', FIGURE.speed(flight.tasKt)],
       [FIGURE.fuelFlow(flight.fuelFlowLbPerHr)],
     ],
@@ -217,7 +213,7 @@ export function cruiseSection(facts: FlightFacts): ReportSection {
       ),
       holdingPart(facts),
       calculatorPart(
-        `Cabin at ${formatLevel(topOfDescent.altitudeFt)}`,
+        `Cabin at ${levelName(facts.flown, topOfDescent.altitudeFt)}`,
         'cabinAltitude',
         {
           pressureAltitudeFt: topOfDescent.altitudeFt,

@@ -10,7 +10,7 @@ import {
   describeFactors,
   describeReserve,
   learnFactors,
-  takesOddLevels,
+  describeDirection,
   type AirField,
   type Ranking,
   type Trip,
@@ -42,15 +42,6 @@ function describeWinds({ source, coverage }: AirField): string {
   if (source === 'typed') return 'Typed by you';
   const share = formatNumber(coverage * 100, { round: 'down' });
   return `${source === 'sample' ? 'Sample winds' : 'Forecast'} for ${share} % of the route`;
-}
-
-function describeDirection(trip: Trip): string {
-  const { magneticCourseDeg, mixedDirections } = trip.survey;
-  const course = `${String(magneticCourseDeg).padStart(3, '0')}° magnetic`;
-  const levels = `${takesOddLevels(trip) ? 'odd' : 'even'} levels`;
-  return mixedDirections
-    ? `Mostly ${course}, taking ${levels}. Part of the route runs the other way.`
-    : `Course ${course}, taking ${levels}`;
 }
 
 /** What the ranking rests on, and the ways to change it. */
@@ -117,9 +108,9 @@ export function Assumptions({
       <Stack gap="sm" style={styles.toggles}>
         <Toggle
           label="Swap odd and even levels"
-          detail={describeDirection(trip)}
-          value={cruise.swapDirections}
-          onChange={(swapDirections) => set({ swapDirections })}
+          detail={describeDirection(survey.airspace, cruise.directionRule)}
+          value={cruise.directionRule === 'westOdd'}
+          onChange={(swap) => set({ directionRule: swap ? 'westOdd' : undefined })}
         />
         {learned.used.length > 0 && (
           <Toggle

@@ -1,14 +1,14 @@
-import { formatDuration, formatLevel, formatQuantity } from '@turboprop/aero';
+import { formatDuration, formatQuantity } from '@turboprop/aero';
 import type { CruiseChoice } from '@turboprop/domain';
 import {
-  describeFiling,
+  describeBadge,
+  levelName,
   describeHeldLow,
   describeLead,
   fallbacksOf,
   findHeldLow,
   tripSources,
   type Flight,
-  type Highlights,
   type Ranking,
   type Trip,
 } from '@turboprop/planner';
@@ -26,14 +26,14 @@ import { LevelTags } from './level-tags.tsx';
 interface BestLevelCardProps {
   trip: Trip;
   ranking: Ranking;
-  highlights: Highlights;
+  best: Flight;
   choice: CruiseChoice | undefined;
   onChoose: (flight: Flight) => void;
 }
 
 /** The best level, why it is best, and what it costs if ATC says no. */
-export function BestLevelCard({ trip, ranking, highlights, choice, onChoose }: BestLevelCardProps) {
-  const { best, bestAssignable } = highlights;
+export function BestLevelCard({ trip, ranking, best, choice, onChoose }: BestLevelCardProps) {
+  const badge = describeBadge(ranking, trip);
   const { units } = trip;
   const held = useMemo(() => findHeldLow(trip, ranking), [trip, ranking]);
   const fallbacks = fallbacksOf(ranking);
@@ -41,7 +41,7 @@ export function BestLevelCard({ trip, ranking, highlights, choice, onChoose }: B
   const left = fuelLeft(best.landingFuelLb, units);
   const chooser = (flight: Flight) => (
     <ChooseAction
-      name={formatLevel(flight.altitudeFt)}
+      name={levelName(trip.survey, flight.altitudeFt)}
       chosen={isSameChoice(flight, choice)}
       onPress={() => onChoose(flight)}
     />
@@ -50,7 +50,7 @@ export function BestLevelCard({ trip, ranking, highlights, choice, onChoose }: B
   return (
     <Card>
       <Row wrap style={styles.spread}>
-        <Stat hero label="Best level" value={formatLevel(best.altitudeFt)} />
+        <Stat hero label="Level to file" value={levelName(trip.survey, best.altitudeFt)} />
         <Stack gap="xs" style={styles.figures}>
           <Words size="heading">
             {formatDuration(best.timeMin)} · {burn.value} {burn.unit}
@@ -62,13 +62,12 @@ export function BestLevelCard({ trip, ranking, highlights, choice, onChoose }: B
       </Row>
       {best.tags.length > 0 && (
         <Row wrap gap="xs">
-          <LevelTags flight={best} />
+          <LevelTags trip={trip} flight={best} />
         </Row>
       )}
-      <Words>{describeLead(ranking, units)}</Words>
+      <Words>{describeLead(ranking, trip)}</Words>
       {chooser(best)}
-      {bestAssignable !== best && <Words>{describeFiling(trip, best, bestAssignable)}</Words>}
-      {bestAssignable && bestAssignable !== best && chooser(bestAssignable)}
+      {badge && <Words>{badge}</Words>}
       <Stack gap="xs">
         {fallbacks.length > 0 && (
           <DataTable
@@ -78,7 +77,7 @@ export function BestLevelCard({ trip, ranking, highlights, choice, onChoose }: B
             ]}
             rows={fallbacks.map((flight) => ({
               cells: [
-                formatLevel(flight.altitudeFt),
+                levelName(trip.survey, flight.altitudeFt),
                 formatQuantity(flight.timeMin - best.timeMin, 'time', units, { signed: true }),
                 formatQuantity(flight.fuelLb - best.fuelLb, 'weight', units, { signed: true }),
                 formatQuantity(flight.marginLb, 'weight', units, { round: 'down' }),
@@ -86,7 +85,7 @@ export function BestLevelCard({ trip, ranking, highlights, choice, onChoose }: B
             }))}
           />
         )}
-        <Words size="small">{describeHeldLow(held, units)}</Words>
+        <Words size="small">{describeHeldLow(held, trip)}</Words>
         <Words size="small" tone="caution">
           {tripSources(trip).map(sourceLabel).join(' · ')}
         </Words>

@@ -51,7 +51,7 @@ function PhaseTable({ flight, units }: { flight: Flight; units: UnitPrefs }) {
   );
 }
 
-function ForecastCheck({ outcomes, units }: { outcomes?: ForecastOutcome[]; units: UnitPrefs }) {
+function ForecastCheck({ outcomes, trip }: { outcomes?: ForecastOutcome[]; trip: Trip }) {
   return (
     <Fold
       title="If the forecast is wrong"
@@ -60,7 +60,7 @@ function ForecastCheck({ outcomes, units }: { outcomes?: ForecastOutcome[]; unit
       {outcomes?.map((outcome) => (
         <Stack key={outcome.label} gap="xs" accessible>
           <Words size="strong">{outcome.label}</Words>
-          <Words tone={VERDICT_TONES[outcome.verdict]}>{describeOutcome(outcome, units)}</Words>
+          <Words tone={VERDICT_TONES[outcome.verdict]}>{describeOutcome(outcome, trip)}</Words>
         </Stack>
       ))}
     </Fold>
@@ -92,7 +92,7 @@ export function ChoiceDetail({ trip, ranking, ground, choice, chosen, advice }: 
   return (
     <>
       <Section label={chosen ? 'Your profile' : 'Profile at the best level'}>
-        <Words size="heading">{describeChoice(choice)}</Words>
+        <Words size="heading">{describeChoice(choice, trip.survey)}</Words>
         <SideProfile profile={{ ...profile.data, terrain: ground }} />
         <Words size="small">
           The ground is drawn at its mean and its estimated highest. The climb and descent are not
@@ -105,7 +105,7 @@ export function ChoiceDetail({ trip, ranking, ground, choice, chosen, advice }: 
           <FlagList flags={flags.filter((flag) => flag.code === 'reserve')} />
         )}
       </Section>
-      <ForecastCheck outcomes={outcomes} units={units} />
+      <ForecastCheck outcomes={outcomes} trip={trip} />
     </>
   );
 }

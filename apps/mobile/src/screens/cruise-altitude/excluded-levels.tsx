@@ -1,6 +1,11 @@
-import { formatCount, formatLevel } from '@turboprop/aero';
-import type { UnitPrefs } from '@turboprop/domain';
-import { EXCLUSION_REASONS, exclusionDetail, type ExcludedLevel } from '@turboprop/planner';
+import { formatCount } from '@turboprop/aero';
+import {
+  EXCLUSION_REASONS,
+  exclusionDetail,
+  levelName,
+  type ExcludedLevel,
+  type Trip,
+} from '@turboprop/planner';
 import { StyleSheet } from 'react-native';
 import { Grow, Row, Stack } from '../../components/layout.tsx';
 import { Fold } from '../../components/list-row.tsx';
@@ -8,10 +13,10 @@ import { Words } from '../../components/words.tsx';
 
 interface ExcludedLevelsProps {
   excluded: readonly ExcludedLevel[];
-  units: UnitPrefs;
+  trip: Trip;
 }
 
-export function ExcludedLevels({ excluded, units }: ExcludedLevelsProps) {
+export function ExcludedLevels({ excluded, trip }: ExcludedLevelsProps) {
   if (excluded.length === 0) return null;
   const kinds = [...new Set(excluded.map((level) => level.kind))];
   return (
@@ -26,9 +31,9 @@ export function ExcludedLevels({ excluded, units }: ExcludedLevelsProps) {
             .filter((level) => level.kind === kind)
             .map((level) => (
               <Row key={level.altitudeFt} accessible style={styles.row}>
-                <Words style={styles.level}>{formatLevel(level.altitudeFt)}</Words>
+                <Words style={styles.level}>{levelName(trip.survey, level.altitudeFt)}</Words>
                 <Grow>
-                  <Words tone="note">{exclusionDetail(level, units)}</Words>
+                  <Words tone="note">{exclusionDetail(level, trip)}</Words>
                 </Grow>
               </Row>
             ))}

@@ -1,22 +1,24 @@
-import { formatDuration, formatLevel, formatNumber } from '@turboprop/aero';
-import type { CruiseChoice, UnitPrefs } from '@turboprop/domain';
+import { formatDuration, formatNumber } from '@turboprop/aero';
+import type { CruiseChoice } from '@turboprop/domain';
 import {
-  describeAssignable,
-  isAssignable,
-  LEVEL_TAGS,
+  describeFileable,
+  describeTag,
+  isFileable,
+  levelName,
   type Flight,
-  type Highlights,
   type Ranking,
   type Trip,
 } from '@turboprop/planner';
-import { useState } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
-import { Action, Tap } from '../../components/action.tsx';
+import { Tap } from '../../components/action.tsx';
+import { FailureBanner } from '../../components/banner.tsx';
 import { Toggle } from '../../components/choice.tsx';
 import { Tag } from '../../components/figures.tsx';
 import { Icon } from '../../components/icon.tsx';
 import { Row, Section, Stack } from '../../components/layout.tsx';
 import { Words } from '../../components/words.tsx';
+import { useSettings, useUpdateSettings } from '../../hooks/use-settings.ts';
+import { useTask } from '../../hooks/use-task.ts';
 import { SPACE, usePalette } from '../../theme/theme.ts';
 import {
   fuelLeft,
@@ -28,7 +30,6 @@ import {
 } from './figures.ts';
 import { LevelTags } from './level-tags.tsx';
 
-const FIRST_ROWS = 6;
 /** Text scaled beyond this no longer fits six columns, so each level becomes a sentence. */
 const LARGEST_COLUMN_TEXT = 1.15;
 const COLUMN_WIDTHS = [1.5, 0.9, 1.05, 1.05, 0.95, 1.15];
@@ -38,27 +39,24 @@ const column = (index: number) =>
 
 interface LevelRowProps {
   flight: Flight;
-  highlights: Highlights;
-  units: UnitPrefs;
+  /** The lowest score shown. */
+  best: Flight;
+  marks: string[];
+  trip: Trip;
   chosen: boolean;
   inColumns: boolean;
   onChoose: (flight: Flight) => void;
 }
 
-function LevelRow({ flight, highlights, units, chosen, inColumns, onChoose }: LevelRowProps) {
+function LevelRow({ flight, best, marks, trip, chosen, inColumns, onChoose }: LevelRowProps) {
   const { accent, accentSoft, outline, raised } = usePalette();
-  const { best, fastest, leastFuel } = highlights;
-  const level = formatLevel(flight.altitudeFt);
+  const { units } = trip;
+  const level = levelName(trip.survey, flight.altitudeFt);
   const burn = fuelUsed(flight.fuelLb, units);
   const left = fuelLeft(flight.landingFuelLb, units);
   const wind = windWords(flight.headwindKt);
   const behind = scoreChange(flight.score - best.score);
   const score = flight === best ? formatNumber(best.score) : behind === '0' ? 'Tie' : behind;
-  const marks = [
-    ...(flight === best ? ['Recommended'] : []),
-    ...(flight === fastest ? ['Fastest'] : []),
-    ...(flight === leastFuel ? ['Least fuel'] : []),
-  ];
   const figures = [
     formatDuration(flight.timeMin),
     `${burn.value} ${burn.unit}`,
@@ -66,7 +64,12 @@ function LevelRow({ flight, highlights, units, chosen, inColumns, onChoose }: Le
     wind.full,
     `score ${score}`,
   ];
-  const spoken = [level, ...marks, ...figures, ...flight.tags.map((tag) => LEVEL_TAGS[tag])];
+  const spoken = [
+    level,
+    ...marks,
+    ...figures,
+    ...flight.tags.map((tag) => describeTag(tag, trip.air).message),
+  ];
   const cells = [level, hoursAndMinutes(flight.timeMin), burn.value, left.value, wind.brief, score];
 
   return (
@@ -105,7 +108,7 @@ function LevelRow({ flight, highlights, units, chosen, inColumns, onChoose }: Le
             {marks.map((mark) => (
               <Tag key={mark} label={mark} tone={mark === 'Recommended' ? 'good' : 'note'} />
             ))}
-            <LevelTags flight={flight} />
+            <LevelTags trip={trip} flight={flight} />
           </Row>
         )}
       </Stack>
@@ -116,27 +119,26 @@ function LevelRow({ flight, highlights, units, chosen, inColumns, onChoose }: Le
 interface LevelListProps {
   trip: Trip;
   ranking: Ranking;
-  highlights: Highlights;
-  assignableOnly: boolean;
-  onFilter: (assignableOnly: boolean) => void;
   choice: CruiseChoice | undefined;
   onChoose: (flight: Flight) => void;
 }
 
-/** The levels, best first. The short list always has the chosen level and those worth pointing out. */
-export function LevelList(props: LevelListProps) {
-  const { trip, ranking, highlights, assignableOnly, onFilter, choice, onChoose } = props;
-  const [showAll, setShowAll] = useState(false);
+/** Every level that keeps the reserve, best first. The lowest score shown has the only badge. */
+export function LevelList({ trip, ranking, choice, onChoose }: LevelListProps) {
   const { units } = trip;
+  const update = useUpdateSettings();
+  const { error, run } = useTask();
+  const filtered = useSettings().onlyFileableLevels ?? false;
   const inColumns = useWindowDimensions().fontScale <= LARGEST_COLUMN_TEXT;
-  const isChosen = (flight: Flight) => isSameChoice(flight, choice);
-  const listed = ranking.options.filter(
-    (flight) => !assignableOnly || isAssignable(flight) || isChosen(flight),
-  );
-  const notable = Object.values(highlights);
-  const brief = listed.filter(
-    (flight, place) => place < FIRST_ROWS || isChosen(flight) || notable.includes(flight),
-  );
+  const listed = filtered ? ranking.options.filter(isFileable) : ranking.options;
+  const hasLeast = (flight: Flight, figure: 'timeMin' | 'fuelLb') =>
+    listed.every((other) => flight[figure] <= other[figure]);
+  const marksOf = (flight: Flight) => [
+    ...(flight === listed[0] ? ['Recommended'] : []),
+    ...(flight === ranking.toFile ? ['To file'] : []),
+    ...(hasLeast(flight, 'timeMin') ? ['Fastest'] : []),
+    ...(hasLeast(flight, 'fuelLb') ? ['Least fuel'] : []),
+  ];
   const titles = [
     'Level',
     'Time\nh:min',
@@ -148,6 +150,15 @@ export function LevelList(props: LevelListProps) {
 
   return (
     <Section flush label="Levels, best first">
+      <Stack gap="xs" style={styles.filter}>
+        <Toggle
+          label="Only levels I can file"
+          detail={`Shows the ${describeFileable(trip)}`}
+          value={filtered}
+          onChange={(onlyFileableLevels) => run(() => update({ onlyFileableLevels }))}
+        />
+        {error && <FailureBanner error={error} />}
+      </Stack>
       {inColumns && (
         <View aria-hidden style={[styles.cells, styles.header]}>
           {titles.map((title, index) => (
@@ -158,13 +169,14 @@ export function LevelList(props: LevelListProps) {
         </View>
       )}
       <View role="radiogroup" aria-label="Cruise level">
-        {(showAll ? listed : brief).map((flight) => (
+        {listed.map((flight) => (
           <LevelRow
             key={flight.altitudeFt}
             flight={flight}
-            highlights={highlights}
-            units={units}
-            chosen={isChosen(flight)}
+            best={listed[0]!}
+            marks={marksOf(flight)}
+            trip={trip}
+            chosen={isSameChoice(flight, choice)}
             inColumns={inColumns}
             onChoose={onChoose}
           />
@@ -174,19 +186,6 @@ export function LevelList(props: LevelListProps) {
         {listed.length === 0 && (
           <Words tone="note">No level that you can file works for this trip.</Words>
         )}
-        {brief.length < listed.length && (
-          <Action
-            kind="quiet"
-            label={showAll ? 'Show fewer levels' : `Show all ${listed.length} levels`}
-            onPress={() => setShowAll(!showAll)}
-          />
-        )}
-        <Toggle
-          label="Only levels I can file"
-          detail={`Shows the ${describeAssignable(trip)}`}
-          value={assignableOnly}
-          onChange={onFilter}
-        />
         <Words size="small">
           The score is fuel in lb plus 10 for each minute, and the lowest wins; the others show how
           far behind they are. Wind is the cruise’s mean head (H) or tail (T) component.
@@ -207,5 +206,6 @@ const styles = StyleSheet.create({
     paddingLeft: SPACE.md + 20 + SPACE.sm,
   },
   row: { flexDirection: 'row', gap: SPACE.sm, padding: SPACE.md, borderTopWidth: 1 },
+  filter: { padding: SPACE.lg, paddingBottom: 0 },
   footer: { padding: SPACE.lg, paddingTop: SPACE.xs },
 });

@@ -1,8 +1,9 @@
-import { LEVEL_TAGS, type Flight } from '@turboprop/planner';
+import { describeTag, type Flight, type Trip } from '@turboprop/planner';
 import { Tag } from '../../components/figures.tsx';
 
-export function LevelTags({ flight }: { flight: Flight }) {
-  return flight.tags.map((tag) => (
-    <Tag key={tag} label={LEVEL_TAGS[tag]} tone={tag === 'shortCruise' ? 'note' : 'caution'} />
-  ));
+export function LevelTags({ flight, trip }: { flight: Flight; trip: Trip }) {
+  return flight.tags.map((tag) => {
+    const { level, message } = describeTag(tag, trip.air);
+    return <Tag key={tag} label={message} tone={level} />;
+  });
 }

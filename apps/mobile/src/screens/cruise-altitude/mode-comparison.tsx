@@ -1,23 +1,35 @@
-import { formatLevel, formatNumber } from '@turboprop/aero';
+import { formatNumber } from '@turboprop/aero';
 import type { UnitPrefs } from '@turboprop/domain';
-import { describeModes, type Advice, type Ranking } from '@turboprop/planner';
+import {
+  describeModes,
+  isFileable,
+  levelName,
+  type Advice,
+  type Ranking,
+  type Trip,
+} from '@turboprop/planner';
 import { DataTable } from '../../components/data-table.tsx';
 import { Fold } from '../../components/list-row.tsx';
 import { Words } from '../../components/words.tsx';
 import { fuelUsed, hoursAndMinutes, MODE_LABELS } from './figures.ts';
 
-function cellOf({ options, excluded }: Ranking, altitudeFt: number, units: UnitPrefs): string {
+function cellOf(
+  { options, excluded, toFile }: Ranking,
+  altitudeFt: number,
+  units: UnitPrefs,
+): string {
   const flight = options.find((each) => each.altitudeFt === altitudeFt);
   if (!flight) {
     const { kind } = excluded.find((level) => level.altitudeFt === altitudeFt) ?? {};
     return kind === 'fuel' ? 'Short of fuel' : 'Excluded';
   }
-  const mark = flight === options[0] ? 'Best ' : '';
+  const mark = flight === toFile ? 'File ' : '';
   return `${hoursAndMinutes(flight.timeMin)} · ${fuelUsed(flight.fuelLb, units).value}\n${mark}${formatNumber(flight.score)}`;
 }
 
-function ModeTable({ modes, units }: { modes: Advice['modes']; units: UnitPrefs }) {
-  const flights = modes.flatMap(({ ranking }) => ranking.options);
+function ModeTable({ modes, trip }: { modes: Advice['modes']; trip: Trip }) {
+  const { units } = trip;
+  const flights = modes.flatMap(({ ranking }) => ranking.options.filter(isFileable));
   const altitudes = [...new Set(flights.map((flight) => flight.altitudeFt))].sort((a, b) => b - a);
   if (altitudes.length === 0) return null;
   return (
@@ -29,9 +41,9 @@ function ModeTable({ modes, units }: { modes: Advice['modes']; units: UnitPrefs 
           ...modes.map(({ mode }) => ({ title: MODE_LABELS[mode] })),
         ]}
         rows={altitudes.map((altitudeFt) => ({
-          strong: modes.some(({ ranking }) => ranking.options[0]?.altitudeFt === altitudeFt),
+          strong: modes.some(({ ranking }) => ranking.toFile?.altitudeFt === altitudeFt),
           cells: [
-            formatLevel(altitudeFt),
+            levelName(trip.survey, altitudeFt),
             ...modes.map(({ ranking }) => cellOf(ranking, altitudeFt, units)),
           ],
         }))}
@@ -40,11 +52,11 @@ function ModeTable({ modes, units }: { modes: Advice['modes']; units: UnitPrefs 
   );
 }
 
-/** Every level in all three power modes. */
-export function ModeComparison({ modes, units }: { modes?: Advice['modes']; units: UnitPrefs }) {
+/** Every level that can be filed, in all three power modes. */
+export function ModeComparison({ modes, trip }: { modes?: Advice['modes']; trip: Trip }) {
   return (
-    <Fold title="All three power modes" detail={modes ? describeModes(modes) : 'Comparing…'}>
-      {modes && <ModeTable modes={modes} units={units} />}
+    <Fold title="All three power modes" detail={modes ? describeModes(modes, trip) : 'Comparing…'}>
+      {modes && <ModeTable modes={modes} trip={trip} />}
     </Fold>
   );
 }

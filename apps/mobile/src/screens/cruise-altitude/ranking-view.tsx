@@ -1,13 +1,12 @@
 import type { CruiseChoice } from '@turboprop/domain';
 import {
   advise,
-  highlightsOf,
   type Flight,
   type Ranking,
   type TerrainPoint,
   type Trip,
 } from '@turboprop/planner';
-import { useDeferredValue, useMemo, useState, type ReactNode } from 'react';
+import { useDeferredValue, useMemo, type ReactNode } from 'react';
 import { Banner, FlagList } from '../../components/banner.tsx';
 import { Words } from '../../components/words.tsx';
 import { BestLevelCard } from './best-level-card.tsx';
@@ -30,16 +29,10 @@ interface RankingViewProps {
 }
 
 /** The searches follow the ranking by a moment. Until they catch up there is no advice, never old advice. */
-function useAdvice(trip: Trip, ranking: Ranking, assignableOnly: boolean) {
-  const wanted = useMemo(
-    () => ({ trip, ranking, assignableOnly }),
-    [trip, ranking, assignableOnly],
-  );
+function useAdvice(trip: Trip, ranking: Ranking) {
+  const wanted = useMemo(() => ({ trip, ranking }), [trip, ranking]);
   const settled = useDeferredValue<typeof wanted | null>(wanted, null);
-  const advice = useMemo(
-    () => settled && advise(settled.trip, settled.ranking, settled.assignableOnly),
-    [settled],
-  );
+  const advice = useMemo(() => settled && advise(settled.trip, settled.ranking), [settled]);
   return (settled === wanted && advice) || undefined;
 }
 
@@ -51,27 +44,24 @@ export function RankingView({
   onChoose,
   controls,
 }: RankingViewProps) {
-  const [assignableOnly, setAssignableOnly] = useState(false);
-  const advice = useAdvice(trip, ranking, assignableOnly);
-  const highlights = highlightsOf(ranking);
-  const rival = assignableOnly ? highlights?.bestAssignable : highlights?.best;
-  const shown = choice ?? highlights?.best;
-  const { units } = trip;
+  const advice = useAdvice(trip, ranking);
+  const { toFile: rival, noLevel } = ranking;
+  const shown = choice ?? rival;
 
   return (
     <>
       <FlagList flags={ranking.flags} />
-      {highlights ? (
+      {rival ? (
         <BestLevelCard
           trip={trip}
           ranking={ranking}
-          highlights={highlights}
+          best={rival}
           choice={choice}
           onChoose={onChoose}
         />
       ) : (
         <>
-          <Banner tone="danger" message="No level to recommend" detail={ranking.shortfall} />
+          <Banner tone={noLevel!.level} message="No level to file" detail={noLevel!.message} />
           <Words tone="note">
             Change the fuel, the load or the route in the earlier steps, or the settings below.
           </Words>
@@ -82,23 +72,15 @@ export function RankingView({
         <StepClimbCard
           flight={advice.stepClimb}
           rival={rival}
-          units={units}
+          trip={trip}
           chosen={isSameChoice(advice.stepClimb, choice)}
           onChoose={onChoose}
         />
       )}
-      {highlights && (
-        <LevelList
-          trip={trip}
-          ranking={ranking}
-          highlights={highlights}
-          assignableOnly={assignableOnly}
-          onFilter={setAssignableOnly}
-          choice={choice}
-          onChoose={onChoose}
-        />
+      {ranking.options.length > 0 && (
+        <LevelList trip={trip} ranking={ranking} choice={choice} onChoose={onChoose} />
       )}
-      <ExcludedLevels excluded={ranking.excluded} units={units} />
+      <ExcludedLevels excluded={ranking.excluded} trip={trip} />
       {shown && (
         <ChoiceDetail
           trip={trip}
@@ -109,8 +91,8 @@ export function RankingView({
           advice={advice}
         />
       )}
-      {highlights && <WhyBest ranking={ranking} choice={choice} units={units} />}
-      <ModeComparison modes={advice?.modes} units={units} />
+      {rival && <WhyBest ranking={ranking} choice={choice} trip={trip} />}
+      <ModeComparison modes={advice?.modes} trip={trip} />
     </>
   );
 }

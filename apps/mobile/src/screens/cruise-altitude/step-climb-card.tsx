@@ -1,6 +1,11 @@
-import { formatLevel, formatNumber } from '@turboprop/aero';
-import type { UnitPrefs } from '@turboprop/domain';
-import { describeChoice, describeDifference, type Flight } from '@turboprop/planner';
+import { formatNumber } from '@turboprop/aero';
+import {
+  describeChoice,
+  describeDifference,
+  levelName,
+  type Flight,
+  type Trip,
+} from '@turboprop/planner';
 import { Row, Section } from '../../components/layout.tsx';
 import { Words } from '../../components/words.tsx';
 import { ChooseAction } from './choose-action.tsx';
@@ -10,25 +15,25 @@ interface StepClimbCardProps {
   flight: Flight;
   /** The single level that it beats. */
   rival: Flight;
-  units: UnitPrefs;
+  trip: Trip;
   chosen: boolean;
   onChoose: (flight: Flight) => void;
 }
 
-export function StepClimbCard({ flight, rival, units, chosen, onChoose }: StepClimbCardProps) {
+export function StepClimbCard({ flight, rival, trip, chosen, onChoose }: StepClimbCardProps) {
   return (
     <Section label="A step climb does better">
       <Words size="heading" tone="accent">
-        {describeChoice(flight)}
+        {describeChoice(flight, trip.survey)}
       </Words>
       <Words>
-        Against {formatLevel(rival.altitudeFt)} all the way, it{' '}
-        {describeDifference(rival, flight, units)}, and scores{' '}
+        Against {levelName(trip.survey, rival.altitudeFt)} all the way, it{' '}
+        {describeDifference(rival, flight, trip.units)}, and scores{' '}
         {formatNumber(rival.score - flight.score)} better.
       </Words>
       {flight.tags.length > 0 && (
         <Row wrap gap="xs">
-          <LevelTags flight={flight} />
+          <LevelTags trip={trip} flight={flight} />
         </Row>
       )}
       <ChooseAction name="the step climb" chosen={chosen} onPress={() => onChoose(flight)} />

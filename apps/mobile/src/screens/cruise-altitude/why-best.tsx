@@ -1,43 +1,42 @@
-import { formatLevel } from '@turboprop/aero';
-import type { CruiseChoice, UnitPrefs } from '@turboprop/domain';
+import type { CruiseChoice } from '@turboprop/domain';
 import {
   compareLevels,
   describeComparison,
+  levelName,
   neighboursOf,
   SCORE_PARTS,
   type Ranking,
   type ScorePart,
+  type Trip,
 } from '@turboprop/planner';
 import { DataTable } from '../../components/data-table.tsx';
 import { Section } from '../../components/layout.tsx';
 import { Words } from '../../components/words.tsx';
 import { isSameChoice, scoreChange } from './figures.ts';
-import { ScoreChart } from './score-chart.tsx';
 
 interface WhyBestProps {
   ranking: Ranking;
   choice: CruiseChoice | undefined;
-  units: UnitPrefs;
+  trip: Trip;
 }
 
-/** The best level against its neighbours, and against the pilot's choice. */
-export function WhyBest({ ranking, choice, units }: WhyBestProps) {
-  const [best, ...others] = ranking.options;
-  if (!best || others.length === 0) return null;
+/** The level to file against its neighbours, and against the pilot's choice. */
+export function WhyBest({ ranking, choice, trip }: WhyBestProps) {
+  const best = ranking.toFile!;
   const neighbours = neighboursOf(ranking);
-  const rivals = others
+  const rivals = ranking.options
+    .filter((flight) => flight.score > best.score)
     .filter((flight) => neighbours.includes(flight) || isSameChoice(flight, choice))
     .sort((a, b) => a.altitudeFt - b.altitudeFt);
+  if (rivals.length === 0) return null;
   const comparisons = rivals.map((flight) => compareLevels(best, flight));
 
   return (
-    <Section label={`Why ${formatLevel(best.altitudeFt)} wins`}>
-      <ScoreChart options={ranking.options} choice={choice} />
-      <Words size="small">Hollow points are in the wrong direction or need RVSM.</Words>
+    <Section label={`Why ${levelName(trip.survey, best.altitudeFt)} wins`}>
       <DataTable
         columns={[
           { title: 'Score added by', flex: 1.8 },
-          ...rivals.map((flight) => ({ title: formatLevel(flight.altitudeFt) })),
+          ...rivals.map((flight) => ({ title: levelName(trip.survey, flight.altitudeFt) })),
         ]}
         rows={[
           ...(Object.keys(SCORE_PARTS) as ScorePart[]).map((part) => ({
@@ -50,7 +49,7 @@ export function WhyBest({ ranking, choice, units }: WhyBestProps) {
         ]}
       />
       {rivals.map((flight) => (
-        <Words key={flight.altitudeFt}>{describeComparison(best, flight, units)}</Words>
+        <Words key={flight.altitudeFt}>{describeComparison(best, flight, trip)}</Words>
       ))}
     </Section>
   );
