@@ -11,3 +11,4 @@ export { loadOnce } from './once.ts';
 export * from './sources.ts';
 export { terrainFileSchema, type TerrainFile } from './terrain-grid.ts';
 export * from './terrain.ts';
+export * from './waypoints.ts';

@@ -1,12 +1,13 @@
 import { distanceNm, NM_PER_DEG } from '@turboprop/aero';
-import { airportSchema, type Airport, type LatLon, type Waypoint } from '@turboprop/domain';
+import { airportSchema, type Airport, type LatLon } from '@turboprop/domain';
 import { z } from 'zod';
-import { formatCoordinates, parseCoordinates } from './coordinates.ts';
+import { parseCoordinates } from './coordinates.ts';
 import type { AirportPin, Navdata } from './sources.ts';
 import { once } from './once.ts';
 import { decodeAirport, decodeNavaid, decodePosition } from './rows.ts';
 import { searchRows, type SearchSource } from './search.ts';
 import { openTermIndex } from './term-index.ts';
+import { airportWaypoint, navaidWaypoint, positionWaypoint } from './waypoints.ts';
 import { codeKey, searchableWords } from './words.ts';
 
 /** Tables of text, one line per entry: see rows.ts and term-index.ts. */
@@ -24,7 +25,6 @@ const DEFAULT_LIMIT = 20;
 const MOST_WAYPOINTS = 12;
 /** In a route, HFD means the VOR and not the nearby airport that shares its code. */
 const NAVAID_HEAD_START_NM = 50;
-const LONGEST_WAYPOINT_NAME = 60;
 
 /** The words that find an airport: those of its name and its place, less the country. */
 export const airportWords = ({ name, place }: Airport): string[] =>
@@ -40,12 +40,6 @@ function nearestFirst<T extends LatLon>(
     .sort((a, b) => a.nm - b.nm)
     .map(({ place }) => place);
 }
-
-const waypointAt = ({ lat, lon }: LatLon, name: string): Waypoint => ({
-  lat,
-  lon,
-  name: name.slice(0, LONGEST_WAYPOINT_NAME),
-});
 
 export function openNavdata(file: NavdataFile): Navdata {
   const lines = file.airports.split('\n');
@@ -71,13 +65,10 @@ export function openNavdata(file: NavdataFile): Navdata {
   const search = (query: string, limit = DEFAULT_LIMIT) =>
     searchRows(source(), query, limit).map(airportAt);
 
-  const airportWaypoint = (airport: Airport) =>
-    waypointAt(airport, `${airport.icao} ${airport.name}`);
-
-  function navaidWaypoint(row: number): Waypoint {
-    const navaid = decodeNavaid(navaidLines()[row]!);
-    return waypointAt(navaid, `${navaid.ident} ${navaid.name} ${navaid.type}`);
-  }
+  const navaidsKeyed = (key: string) =>
+    navaidKeys()
+      .span(key)
+      .exact.map((row) => decodeNavaid(navaidLines()[row]!));
 
   return {
     search,
@@ -108,13 +99,15 @@ export function openNavdata(file: NavdataFile): Navdata {
       }
     },
 
+    navaids: (ident) => navaidsKeyed(codeKey(ident)).filter((navaid) => navaid.ident === ident),
+
     findWaypoints(text, near) {
       const typed = parseCoordinates(text);
-      if (typed) return [waypointAt(typed, formatCoordinates(typed))];
+      if (typed) return [positionWaypoint(typed)];
 
       const key = codeKey(text);
       const named = codes.span(key).exact.map(airportAt);
-      const navaids = navaidKeys().span(key).exact.map(navaidWaypoint);
+      const navaids = navaidsKeyed(key).map(navaidWaypoint);
       const exact = nearestFirst([...navaids, ...named.map(airportWaypoint)], near, (each) =>
         navaids.includes(each) ? NAVAID_HEAD_START_NM : 0,
       );

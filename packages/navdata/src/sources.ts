@@ -1,4 +1,5 @@
 import type { Airport, LatLon, Waypoint } from '@turboprop/domain';
+import type { Navaid } from './rows.ts';
 
 /** Where an airport is. Reading the rest of it takes far longer. */
 export interface AirportPin extends LatLon {
@@ -14,6 +15,8 @@ export interface Navdata {
   airportsNear(point: LatLon, nm: number): Airport[];
   /** In no order, and one at a time, so that a wide search can pause. */
   pinsBetween(southDeg: number, northDeg: number): Iterable<AirportPin>;
+  /** Every navaid in the world with exactly this ident. */
+  navaids(ident: string): Navaid[];
   /** Typed coordinates, or the navaids and airports that match. Like codes come nearest first. */
   findWaypoints(text: string, near: LatLon): Waypoint[];
 }
