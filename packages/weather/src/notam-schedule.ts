@@ -1,6 +1,6 @@
 import { DAY_MS, MINUTE_MS } from '@turboprop/aero';
 
-const MONTHS = 'JAN FEB MAR APR MAY JUN JUL AUG SEP OCT NOV DEC'.split(' ');
+export const MONTHS = 'JAN FEB MAR APR MAY JUN JUL AUG SEP OCT NOV DEC'.split(' ');
 const WEEKDAYS = 'SUN MON TUE WED THU FRI SAT'.split(' ');
 const MONTH = MONTHS.join('|');
 const WEEKDAY = WEEKDAYS.join('|');

@@ -1,5 +1,6 @@
 import { invalid, ok, type Notam, type Result } from '@turboprop/domain';
-import { trailingSchedule } from './notam-schedule.ts';
+import { MONTHS, trailingSchedule } from './notam-schedule.ts';
+import { readSnowtam } from './notices/snowtam.ts';
 import { toIso } from './time.ts';
 
 /** A NOTAM, and what it does to an earlier one. */
@@ -20,9 +21,26 @@ const DOMESTIC_TIMES = /\b(\d{10}) ?[-–]\s?(\d{10}\s?(?:EST)?|PERM)(?!\d)/g;
 
 export const oneLine = (text: string): string => text.replace(/\s+/g, ' ').trim();
 
-/** YYMMDDhhmm, in UTC. */
+const CLOCK = String.raw`[ T,]+(?<hour>\d\d?):?(?<minute>\d\d)(?::\d\d(?:\.\d+)?)?(?!\d)`;
+/** As web pages show a time. Where day and month are both in figures, the year must come first. */
+const WRITTEN_TIMES = [
+  String.raw`20(?<year>\d\d)[-/. ](?<month>\d\d|[A-Z]{3})[-/. ](?<day>\d\d?)`,
+  String.raw`(?<day>\d\d?)[-/ ]?(?<month>[A-Z]{3})[A-Z]*[-/ ]?(?:20)?(?<year>\d\d)`,
+  String.raw`(?<month>[A-Z]{3})[A-Z]* (?<day>\d\d?),? 20(?<year>\d\d)`,
+].map((date) => new RegExp(`^${date}${CLOCK}`));
+
+/** A time's ten digits, YYMMDDhhmm. */
+function timeDigits(text: string): string | undefined {
+  const written = WRITTEN_TIMES.map((form) => form.exec(text.toUpperCase())?.groups).find(Boolean);
+  if (!written) return /^(?:20(?=\d{10}))?(\d{10})(?!\d)/.exec(text)?.[1];
+  const { year, month, day, hour, minute } = written;
+  const number = Number(month) || MONTHS.indexOf(month!) + 1;
+  return [year, number, day, hour, minute].map((part) => String(part).padStart(2, '0')).join('');
+}
+
+/** A time in UTC. */
 function readTime(text = ''): string | null {
-  const digits = /^\d{10}(?!\d)/.exec(text)?.[0];
+  const digits = timeDigits(text);
   if (!digits) return null;
   const [year = 0, month = 0, day = 0, hour = 0, minute = 0] = digits.match(/\d\d/g)!.map(Number);
   const date = new Date(Date.UTC(2000 + year, month - 1, day));
@@ -35,7 +53,7 @@ function readEnd(text = ''): Pick<Notam, 'validTo' | 'end'> {
   const validTo = readTime(text);
   return {
     validTo,
-    end: !validTo ? 'unknown' : /^\d{10}\s*EST/.test(text) ? 'estimated' : 'fixed',
+    end: !validTo ? 'unknown' : /\d(?: ?(?:Z|UTC))?[\s(]*EST/.test(text) ? 'estimated' : 'fixed',
   };
 }
 
@@ -85,15 +103,19 @@ function readIcao(raw: string): Notice | undefined {
   };
 }
 
-/** Reads one NOTAM in ICAO or US domestic form. */
-export function readNotam(text: string): Result<Notice> {
+/** Reads one NOTAM in ICAO or US domestic form, or a SNOWTAM, to which `now` gives its year. */
+export function readNotam(text: string, now?: Date): Result<Notice> {
   if (text.length > MAX_NOTAM_CHARS) return invalid('This is too long to be one NOTAM');
   const raw = (/[A-Z]/.test(text) ? text : text.toUpperCase())
     .replace(/\r\n?/g, '\n')
     .replace(/\u00a0/g, ' ')
     .trim()
     .replace(/^["“]([\s\S]*)["”]$/, '$1');
-  const notice = readDomestic(raw) ?? readIcao(raw);
+  // An item E) of a SNOWTAM is not its text, but one inside a NOTAM takes that NOTAM's times.
+  const snowtam = /\sE\)[\s\S]*SNOWTAM/.test(raw) ? undefined : readSnowtam(raw, now);
+  const notice =
+    readDomestic(raw) ??
+    (snowtam ? { ...snowtam, supersedes: null, cancellation: false } : readIcao(raw));
   return notice
     ? ok(notice)
     : invalid('This is not a NOTAM. One has items A) and E), or starts like "!TEB 01/012 TEB"');

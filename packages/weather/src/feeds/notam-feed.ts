@@ -46,7 +46,7 @@ const replySchema = z.union([
 const HEADER_LINE = String.raw`\(?${NUMBER} +NOTAM[NRC]`;
 /** A notice starts at its header, or at item Q) where the header is missing. */
 const BEFORE_NOTICE = new RegExp(
-  String.raw`^(?=!\w+ +${NUMBER} |${HEADER_LINE}|Q\)(?<!${HEADER_LINE}.*\s+Q\)))`,
+  String.raw`^(?=!\w+ +${NUMBER} |${HEADER_LINE}|SW[A-Z]{2}\d{4} |\(?SNOWTAM \d(?<!(?:SW[A-Z]{2}\d{4} .*|E\))\s+\(?SNOWTAM \d)|Q\)(?<!${HEADER_LINE}.*\s+Q\)))`,
   'm',
 );
 const UNREADABLE = 'The reply holds no readable NOTAM';
@@ -91,8 +91,8 @@ function fromFeature({ properties }: z.infer<typeof featureSchema>): Notice {
 }
 
 /** A notice that cannot be read is kept as text, for whichever airports it mentions. */
-function fromText(raw: string): Notice {
-  const read = readNotam(raw);
+function fromText(raw: string, now?: Date): Notice {
+  const read = readNotam(raw, now);
   if (read.success) return read.data;
   const unknown = { validFrom: null, validTo: null, end: 'unknown', schedule: null } as const;
   return {
@@ -106,7 +106,7 @@ function fromText(raw: string): Notice {
   };
 }
 
-function readJson(body: string): Result<NotamPage> {
+function readJson(body: string, now?: Date): Result<NotamPage> {
   let json: unknown;
   try {
     json = JSON.parse(body);
@@ -117,9 +117,9 @@ function readJson(body: string): Result<NotamPage> {
   if (!reply.success) return invalid(UNREADABLE);
   const notices = reply.data.items.map((item) =>
     typeof item === 'string'
-      ? fromText(item)
+      ? fromText(item, now)
       : 'raw' in item
-        ? fromText(item.raw)
+        ? fromText(item.raw, now)
         : fromFeature(item),
   );
   const { pageNum = 1, totalPages = 1 } = 'totalPages' in reply.data ? reply.data : {};
@@ -127,12 +127,12 @@ function readJson(body: string): Result<NotamPage> {
 }
 
 /** Reads NOTAMs from ICAO or US domestic text, a JSON list of such texts, or FAA GeoJSON. */
-export function readNotamFeed(reply: string): Result<NotamPage> {
+export function readNotamFeed(reply: string, now?: Date): Result<NotamPage> {
   const body = reply.trim();
   if (body === '') return ok({ notices: [] });
   const page = /^[[{]/.test(body)
-    ? readJson(body)
-    : ok({ notices: body.split(BEFORE_NOTICE).map(fromText) });
+    ? readJson(body, now)
+    : ok({ notices: body.split(BEFORE_NOTICE).map((raw) => fromText(raw, now)) });
   const readable =
     page.success && (page.data.notices.length === 0 || page.data.notices.some((n) => n.location));
   return readable ? page : invalid(UNREADABLE);

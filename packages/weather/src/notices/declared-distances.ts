@@ -1,0 +1,173 @@
+import { convert } from '@turboprop/aero';
+import { ALL_RUNWAYS, END, endName, endsIn, MENTION } from './runway-ends.ts';
+
+export interface DeclaredDistances {
+  /** The least of TORA, TODA and ASDA. TODA alone counts the clearway, and so gives none. */
+  takeoffFt: number | null;
+  landingFt: number | null;
+  /** The notice gave no unit, so the country's was taken. */
+  unitAssumed: boolean;
+}
+
+type Name = 'TORA' | 'TODA' | 'ASDA' | 'LDA';
+type Unit = 'm' | 'ft';
+
+interface Figure {
+  ends: string[];
+  name: Name;
+  value: number;
+  unit: Unit | undefined;
+  fromIntersection: boolean;
+}
+
+type Cell = Pick<Figure, 'value' | 'unit'> | null;
+
+/** No runway is longer, so a greater figure without a unit is in feet. */
+const LONGEST_M = 5500;
+const SHORTEST_FT = 300;
+/** Canada, and the United States with its territories. A code of three signs is a US one. */
+const USES_FEET = /^(?:[KCP]...|T[IJ]..|NSTU|\w{3})$/;
+
+const UNIT = String.raw`(?:M|MTRS?|MTS|METERS|METRES|FT|FEET)\b`;
+const TOKEN = new RegExp(
+  [
+    String.raw`(?<thr>\bD?THR (?!${MENTION}:? (?:TORA|LDA|\d{3})))?(?<mention>${MENTION})`,
+    String.raw`\bD?THR\b`,
+    String.raw`\b(?<name>TORA|TODA|ASDA|LDA)\b`,
+    // After a distance may come a gradient or the same in another unit, and then hours.
+    String.raw`(?<=\d ?[A-Z]* ?|\))\(\d+(?:\.\d+)? ?(?:%|${UNIT})?\)|\b\d{4}-\d{4}\b(?! ?${UNIT})`,
+    String.raw`\b(?<number>\d{1,2}[, ]\d{3}(?= ?${UNIT})(?<!\b0\d \d{3})|\d{1,2},\d{3}\b|\d{3,5}(?:\.\d+)?|0(?![\d.]))(?: ?\(?(?<unit>${UNIT})\)?|\b)`,
+    String.raw`\b(?<end>${END}(?:/${END})?)`,
+    String.raw`\b(?<none>NU|NOTAVBL|CLSD)\b`,
+    String.raw`(?<blank>\b(?:NIL|N/A|NA)\b|(?<= )-+(?= |$))`,
+    String.raw`(?<word>[A-Z][A-Z\d]*|\d+[A-Z]*)`,
+  ].join('|'),
+  'g',
+);
+/** Words that may stand between a distance's name and its figure. */
+const LINK =
+  /^(?:AND|IS|ARE|NOW|TO|OF|FOR|AT|IN|READ|AS|FLW|WILL|BE|AVBL|NEW|CHG|CHANGED?|AMENDED|REDUCED|DECREASED|INCREASED|LTD|SHORTENED|TEMPO|TEMPORAR(?:IL)?Y|DIST|RMK|REMARKS?|DESIGNATOR|M|FT|METERS|METRES|FEET)$/;
+const REWORDED: [RegExp, string][] = [
+  [/\b(?:START|END) OF (?:TORA|TODA|LDA)\b/g, 'PLACE'],
+  [new RegExp(String.raw`\b(?:FM|BY) \d+ ?(?:${UNIT})? TO(?= \d)`, 'g'), 'TO'],
+  [/\bTKOF RUN AVBL\b(?: \(TORA\))?/g, 'TORA'],
+  [/\bTKOF DIST AVBL\b(?: \(TODA\))?/g, 'TODA'],
+  [/\bACCELERATE[ -]STOP DIST AVBL\b(?: \(ASDA\))?/g, 'ASDA'],
+  [/\bLDG DIST(?: AVBL)?\b(?: \(LDA\))?/g, 'LDA'],
+];
+
+const unitOf = (word: string | undefined): Unit | undefined =>
+  word ? (word.startsWith('F') ? 'ft' : 'm') : undefined;
+
+/**
+ * Names that come together are headings, and the figures after them fill those columns, one row for
+ * each runway end. So "LDA 900M" is a table of one cell, and line breaks do not matter.
+ */
+function figuresIn(plain: string): Figure[] {
+  const figures: Figure[] = [];
+  let ends: string[] = [];
+  let columns: Name[] = [];
+  let row: Cell[] = [];
+  let previous: Record<string, string> | undefined;
+  let filled = false;
+  let expecting = false;
+  let fromIntersection = false;
+
+  const endRow = () => {
+    const shared = row.findLast((cell) => cell?.unit)?.unit;
+    const add = (cell: Cell | undefined, name: Name, to: string[]) =>
+      cell &&
+      figures.push({ ...cell, unit: cell.unit ?? shared, ends: to, name, fromIntersection });
+    if (columns.length === 1 && ends.length > 1 && row.length === ends.length) {
+      // The table is on its side, with a column for each runway end.
+      ends.forEach((end, at) => add(row[at], columns[0]!, [end]));
+    } else if (columns.length === 1 || (row.length === 1 && !filled)) {
+      // One figure after several names, as in "TORA/ASDA/LDA 900M", is that of each.
+      for (const name of columns) add(row[0], name, ends);
+    } else if (row.length === columns.length) {
+      // With a cell missing or one too many, no column is certain.
+      columns.forEach((name, at) => add(row[at], name, ends));
+    }
+    filled ||= row.length > 0;
+    row = [];
+  };
+
+  for (const { groups } of plain.matchAll(TOKEN)) {
+    const { thr, mention, name, number, unit, end, none, blank, word } = groups ?? {};
+    const open = expecting && row.length < columns.length;
+    const afterEnd =
+      Boolean(previous?.mention ?? previous?.end) &&
+      !previous?.thr &&
+      previous?.mention !== 'RWY<>';
+    previous = groups;
+    if (name) {
+      endRow();
+      columns = filled || !expecting ? [name as Name] : [...columns, name as Name];
+      [filled, expecting] = [false, true];
+    } else if (mention || (end && (filled || expecting || row.length > 0))) {
+      const named = mention ? endsIn(mention) : end!.split('/').map(endName);
+      if (named.length === 0 || (thr && ends.length > 0)) continue;
+      endRow();
+      [ends, fromIntersection] = [afterEnd && !expecting ? [...ends, ...named] : named, false];
+      expecting ||= filled && columns.length > 1;
+    } else if (end) {
+      ends = [...(afterEnd ? ends : []), ...end.split('/').map(endName)];
+    } else if (number && expecting) {
+      row.push({ value: Number(number.replace(/[, ]/, '')), unit: unitOf(unit) });
+    } else if (none && open) {
+      row.push({ value: 0, unit: undefined });
+    } else if (blank && open && columns.length > 1 && (row.length > 0 || blank !== '-')) {
+      row.push(null);
+    } else if (word && !(LINK.test(word) && row.length === 0)) {
+      endRow();
+      const intersection = /^(?:INT|TWY)$/.test(word);
+      fromIntersection ||= intersection;
+      // A row may start with the name of a taxiway.
+      if (/^[A-Z]\d{0,2}$/.test(word) && columns.length > 1) fromIntersection = true;
+      else if (!intersection) expecting = false;
+    }
+  }
+  endRow();
+  return figures;
+}
+
+/** The declared distances that a notice, in plain wording, gives for each runway end. */
+export function declaredDistancesIn(
+  plain: string,
+  location: string,
+): Map<string, DeclaredDistances> {
+  const text = REWORDED.reduce((all, [words, name]) => all.replace(words, name), plain);
+  const figures = figuresIn(text);
+  const heading = new RegExp(String.raw`(?:\(|\bIN |(?:TORA|LDA) )(${UNIT})`).exec(text)?.[1];
+  const stated = unitOf(heading) ?? figures.find(({ unit }) => unit)?.unit;
+  const inFeet = USES_FEET.test(location) || figures.some(({ value }) => value > LONGEST_M);
+  const lengths = figures
+    .map((figure) => ({
+      ...figure,
+      ends: figure.ends.length > 0 ? figure.ends : [ALL_RUNWAYS],
+      ft: convert('length', figure.value, figure.unit ?? stated ?? (inFeet ? 'ft' : 'm'), 'ft'),
+    }))
+    .filter(
+      ({ ft }) => ft === 0 || (ft >= SHORTEST_FT && ft <= convert('length', LONGEST_M, 'm', 'ft')),
+    );
+
+  // Where an end has several figures, the least is never too long.
+  const least = (some: typeof lengths) =>
+    some.length > 0 ? Math.min(...some.map(({ ft }) => ft)) : null;
+  return new Map(
+    [...new Set(lengths.flatMap(({ ends }) => ends))].map((end) => {
+      const here = lengths.filter(({ ends }) => ends.includes(end));
+      const runs = here.filter(({ name }) => name !== 'LDA');
+      const whole = runs.filter(({ fromIntersection }) => !fromIntersection);
+      const used = whole.length > 0 ? whole : runs;
+      return [
+        end,
+        {
+          takeoffFt: used.some(({ name }) => name !== 'TODA') ? least(used) : null,
+          landingFt: least(here.filter(({ name }) => name === 'LDA')),
+          unitAssumed: !stated,
+        },
+      ];
+    }),
+  );
+}

@@ -1,0 +1,100 @@
+import type { Notam, RunwayCondition } from '@turboprop/domain';
+import { declaredDistancesIn, type DeclaredDistances } from './declared-distances.ts';
+import { gravest, onBoth, type Effect } from './effect.ts';
+import { restrictionsIn } from './restrictions.ts';
+import { ALL_RUNWAYS } from './runway-ends.ts';
+import { surfaceReportsIn } from './surface-report.ts';
+import { plainWording } from './wording.ts';
+
+/** What one notice does to one runway end, or to `ALL`. */
+export interface RunwayEffect extends DeclaredDistances {
+  ident: string;
+  /** The gravest of all that follows. A surface that is not dry counts as `limited`. */
+  effect: Effect;
+  takeoff: Effect;
+  landing: Effect;
+  condition: RunwayCondition | null;
+  /** The notice names the grass runway of this number. */
+  grass: boolean;
+}
+
+type Worded = Pick<Notam, 'text' | 'location' | 'raw' | 'schedule'>;
+
+const NO_DISTANCES: DeclaredDistances = { takeoffFt: null, landingFt: null, unitAssumed: false };
+/** Item Q) codes for a closed airport or runway, a moved threshold, and declared distances. */
+const GRAVE_CODE = /\/ ?Q(?:FALC|MRL[CT]|MTCM|MD\w\w) ?\//;
+
+/** A distance of nothing closes the runway, and any other shows that a closure is of a part. */
+const withDistance = (effect: Effect, ft: number | null): Effect =>
+  ft === null ? effect : ft === 0 ? 'closed' : 'limited';
+
+function readEffects(notam: Worded): RunwayEffect[] {
+  const { text, location, schedule } = notam;
+  // The hours of a schedule are judged apart, and the airport's code stands for the airport.
+  const words = plainWording(
+    schedule ? text.replace(new RegExp(`${schedule.replace(/\W+/g, '\\W+')}\\W*$`), '') : text,
+  );
+  const [first = ''] = words.split(' ', 1);
+  const plain =
+    first.length > 2 && location.endsWith(first)
+      ? words.slice(first.length).replace(/^ (?=CLSD)/, 'AD ')
+      : words;
+
+  const { reports, rest } = surfaceReportsIn(plain);
+  const distances = declaredDistancesIn(rest, location);
+  const restrictions = restrictionsIn(rest).filter(
+    // The remarks of a surface report name its runways again, to tell of sand or snowbanks.
+    ({ takeoff, landing }) => reports.length === 0 || gravest([takeoff, landing]) !== 'unread',
+  );
+  for (const { ends, condition, patchy } of reports) {
+    const effect = !condition ? 'unread' : patchy ? 'limited' : 'harmless';
+    restrictions.push({ ends, ...onBoth(effect) });
+  }
+  // A table's heading names no runway, but its rows do.
+  for (const each of distances.size > 0 ? restrictions : []) {
+    const vague =
+      each.ends.includes(ALL_RUNWAYS) && gravest([each.takeoff, each.landing]) !== 'closed';
+    if (vague) each.ends = [...distances.keys()];
+  }
+  const silent = restrictions.length === 0 && distances.size === 0;
+  if (silent && (GRAVE_CODE.test(notam.raw) || /\bSNOWTAM\b/.test(notam.raw))) {
+    restrictions.push({ ends: [ALL_RUNWAYS], ...onBoth('unread') });
+  }
+
+  const idents = new Set([...restrictions.flatMap(({ ends }) => ends), ...distances.keys()]);
+  return [...idents].map((ident) => {
+    const here = restrictions.filter(({ ends }) => ends.includes(ident));
+    const declared = distances.get(ident) ?? NO_DISTANCES;
+    const takeoff = withDistance(gravest(here.map((each) => each.takeoff)), declared.takeoffFt);
+    const landing = withDistance(gravest(here.map((each) => each.landing)), declared.landingFt);
+    const condition = worstCondition(
+      reports.flatMap((each) => (each.ends.includes(ident) && each.condition) || []),
+    );
+    const slippery = condition && condition.surface !== 'dry';
+    return {
+      ident,
+      effect: gravest([takeoff, landing, slippery ? 'limited' : 'harmless']),
+      takeoff,
+      landing,
+      ...declared,
+      condition,
+      grass: here.some(({ grass }) => grass),
+    };
+  });
+}
+
+const known = new WeakMap<Worded, RunwayEffect[]>();
+
+/** What a notice does to each runway end that it names. One that touches no runway gives none. */
+export function runwayEffects(notam: Worded): RunwayEffect[] {
+  // A plan asks again at each edit, for each runway end.
+  if (!known.has(notam)) known.set(notam, readEffects(notam));
+  return known.get(notam)!;
+}
+
+/** Contamination without a code could be anything, so only code 0 is worse. */
+const grip = ({ surface, conditionCode }: RunwayCondition): number =>
+  conditionCode ?? (surface === 'contaminated' ? 0.5 : surface === 'wet' ? 5.5 : 6.5);
+
+export const worstCondition = (conditions: RunwayCondition[]): RunwayCondition | null =>
+  [...conditions].sort((a, b) => grip(a) - grip(b))[0] ?? null;

@@ -1,0 +1,60 @@
+import { MENTION } from './runway-ends.ts';
+import { EQUIPMENT, OTHER_GROUND, PROCEDURES, SERVICES } from './vocabulary.ts';
+
+/** One thing that a notice says: "RWY<09> | CLSD | FOR LDG". Without a verb, all is in `head`. */
+export interface Statement {
+  head: string;
+  verb: 'CLSD' | 'NOTAVBL' | 'AVBL' | 'OPN' | undefined;
+  tail: string;
+  opensSentence: boolean;
+}
+
+const SENTENCE_END = /(?:\.(?!\d)|[;!])+/;
+const VERB = /\b(CLSD|NOTAVBL|AVBL|OPN)\b/;
+const SUBJECT = new RegExp(
+  [
+    MENTION,
+    String.raw`\b(?:AD|D?THR)\b`,
+    String.raw`(?<=[,:-] ?)(?:TKOF|LDG|TAX|XNG)\b`,
+    ...[OTHER_GROUND, EQUIPMENT, PROCEDURES, SERVICES].map(({ source }) => source),
+  ].join('|'),
+  'g',
+);
+/** What follows these belongs to the phrase before it. */
+const GOVERNED =
+  /\b(?:BTN|FM|TO|OF|ON|AT|VIA|FOR|WITH|EXC|DUE|D?THR|XNG|BTN (?:(?!AND)[^,])*AND) $/;
+
+/** Divides the words between two verbs into the first one's tail and the second one's head. */
+export function divide(words: string): [tail: string, head: string] {
+  const subject = [...words.matchAll(SUBJECT)].find(
+    ({ index }) => !GOVERNED.test(words.slice(Math.max(0, index - 60), index)),
+  );
+  if (!subject) return [words, ''];
+  const before = words.slice(0, subject.index);
+  // "TWY A CLSD, FIRST 300M OF RWY 09 CLSD": the head starts at the comma or conjunction.
+  const start = before.search(/(?:,|\b(?:WHEN|WHILE|IF|DURING|DRG)\b)[^,]*$/);
+  const at = start < 0 ? subject.index : start;
+  return [words.slice(0, at), words.slice(at)];
+}
+
+/** Cuts plain wording into statements, each with at most one verb. */
+export function statementsOf(plain: string): Statement[] {
+  return plain.split(SENTENCE_END).flatMap((sentence) => {
+    const parts = sentence.split(VERB);
+    let head = parts[0]!;
+    if (parts.length === 1) {
+      return head.trim()
+        ? [{ head: head.trim(), verb: undefined, tail: '', opensSentence: true }]
+        : [];
+    }
+    const statements: Statement[] = [];
+    for (let at = 1; at < parts.length; at += 2) {
+      const words = parts[at + 1]!;
+      const [tail, next] = at + 2 < parts.length ? divide(words) : [words, ''];
+      const verb = parts[at] as Statement['verb'];
+      statements.push({ head: head.trim(), verb, tail: tail.trim(), opensSentence: at === 1 });
+      head = next;
+    }
+    return statements;
+  });
+}

@@ -1,0 +1,84 @@
+import { onBoth, type Effect, type Effects } from './effect.ts';
+import { MENTION } from './runway-ends.ts';
+import type { Statement } from './statements.ts';
+import { AFTERTHOUGHT, residue, type Subject } from './subject.ts';
+import { LIMITS, PART, SOME } from './vocabulary.ts';
+
+const TKOF = /\bTKOF\b/;
+const LDG = /\bLDG\b/;
+const EXCEPTED = /\bEXC((?:[ ,/]+(?:FOR|AND|TAX|XNG|TKOF|LDG)\b)+)(?=$| ?[,)]| DLY| DUE)/;
+const EVERYONE = /\b(?:IFR|VFR)(?: AND |\/)(?:IFR|VFR)\b|\b(?:ALL|ANY) TYPES?\b/g;
+const SUPPOSED = new RegExp(
+  String.raw`\b(?:WHEN\w*|WHILE|IF|CASE OF|EVENT OF|DURING|DRG) (?:THE )?(?:${MENTION}|AD)(?: IS)?$`,
+);
+const FROM_SUBJECT = new RegExp(String.raw`(?:${MENTION}|\bAD\b).*`);
+
+/** The effect falls on the one movement that the words name, or else on both. */
+const onMovementsIn = (words: string, effect: Effect): Effects => ({
+  takeoff: TKOF.test(words) || !LDG.test(words) ? effect : 'harmless',
+  landing: LDG.test(words) || !TKOF.test(words) ? effect : 'harmless',
+});
+
+/** Whether the words after a closure keep it to some users. "FOR" may give a purpose instead. */
+const isForSome = (scope: string): boolean =>
+  SOME.test(scope) || (residue(scope) !== '' && /^TO\b|^FOR\b.*\b(?:ACFT|FLT|TFC)\b/.test(scope));
+
+function closure({ verb, tail }: Statement, { kind, words }: Subject): Effects {
+  const scope = tail.split(AFTERTHOUGHT)[0]!.replace(EVERYONE, '').trim();
+  const said = `${words} ${scope}`;
+  // Before the subject of CLSD stands a heading or a cause, which says nothing of what is closed.
+  const subject = (verb === 'CLSD' && FROM_SUBJECT.exec(words)?.[0]) || words;
+  const onlyTaxiing = /\b(?:TAX|XNG)\b/.test(said) && !TKOF.test(said) && !LDG.test(said);
+  const sometimes = /\b(?:WHEN|IF|UNLESS)\b/.test(`${words} ${tail.split(/\bEXC\b|,/)[0]}`);
+  if (PART.test(said) || SOME.test(subject) || isForSome(scope) || onlyTaxiing || sometimes) {
+    return onMovementsIn(said, 'limited');
+  }
+  if (residue(subject)) {
+    // The other words may be the airport's name, or else a kind of equipment that is not known.
+    if (kind !== 'airport') return onBoth(verb === 'CLSD' ? 'limited' : 'unread');
+    if (verb !== 'CLSD') return onBoth('harmless');
+  }
+  const excepted = EXCEPTED.exec(tail)?.[1] ?? '';
+  if (TKOF.test(excepted) && LDG.test(excepted)) return onBoth('limited');
+  const { takeoff, landing } = onMovementsIn(said, 'closed');
+  return {
+    takeoff: TKOF.test(excepted) ? 'harmless' : takeoff,
+    landing: LDG.test(excepted) ? 'harmless' : landing,
+  };
+}
+
+/** "AVBL FOR TKOF ONLY" closes the runway to all else. */
+export function soleUse(words: string): Effects | undefined {
+  const said = words.split(AFTERTHOUGHT)[0]!;
+  const sole = /\b(?:ONLY|LTD TO)\b/.test(said) && /\b(?:TKOF|LDG|TAX)\b/.test(said);
+  if (!sole || residue(said.replace(/\b(?:ONLY|LTD|USED)\b/g, ''))) return undefined;
+  return {
+    takeoff: TKOF.test(said) ? 'harmless' : 'closed',
+    landing: LDG.test(said) ? 'harmless' : 'closed',
+  };
+}
+
+/** What a statement does to its subject, which is a runway, a movement on one, or the airport. */
+export function verdictOn(statement: Statement, subject: Subject): Effects {
+  const { verb, tail } = statement;
+  const said = `${subject.words} ${tail}`;
+  if (verb === 'CLSD' || verb === 'NOTAVBL') {
+    // A closure that is called off for some hours still holds for the others.
+    if (/\bCNL\b/.test(said.split(/\bDUE\b/)[0]!)) {
+      return onBoth(/\d{4} ?- ?\d{4}/.test(said) ? 'limited' : 'harmless');
+    }
+    return SUPPOSED.test(subject.words) ? onBoth('harmless') : closure(statement, subject);
+  }
+  const sole = soleUse(said);
+  if (sole) return sole;
+  if (subject.kind === 'airport') {
+    return onBoth(/\b(?:AD (?:USE |IS |OPS )?LTD|PPR|ONLY)\b/.test(said) ? 'limited' : 'harmless');
+  }
+  if (LIMITS.test(said)) return onBoth('limited');
+  if (!verb) return onBoth('unread');
+  const whole =
+    verb === 'OPN'
+      ? !PART.test(said) && !/\bEXC\b/.test(tail)
+      : !residue(said) && TKOF.test(said) === LDG.test(said) && !/\bTAX\b/.test(said);
+  return onBoth(whole ? 'harmless' : 'limited');
+}
