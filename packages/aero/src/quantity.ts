@@ -1,4 +1,5 @@
 import type { Quantity, UnitPrefs } from '@turboprop/domain';
+import { DAY_MS, MINUTE_MS } from './constants.ts';
 import { wrapDeg } from './great-circle.ts';
 import { convert } from './units.ts';
 
@@ -143,6 +144,12 @@ export function formatDuration(minutes: number): string {
   const whole = Math.round(minutes);
   if (whole < 60) return `${whole} min`;
   return `${Math.floor(whole / 60)} h ${String(whole % 60).padStart(2, '0')} min`;
+}
+
+/** How far apart two times are: as `formatDuration`, and in days from two up. */
+export function formatGap(ms: number): string {
+  const days = Math.abs(ms) / DAY_MS;
+  return days >= 2 ? `${Math.round(days)} days` : formatDuration(Math.abs(ms) / MINUTE_MS);
 }
 
 /** "FL270" from 18,000 ft up, and "9,000 ft" below, unless `flightLevels` makes that "FL090". */

@@ -25,7 +25,6 @@ export const cruiseOptionsSchema = z.object({
   terrainFt: z.number().max(MAX_TERRAIN_FT).optional(),
   /** The highest minimum altitude that a chart gives along the route. Levels from it up are assured. */
   minimumAltitudeFt: z.number().positive().max(MAX_TERRAIN_FT).optional(),
-  swapDirections: z.boolean(),
   /** Replaces the rule of the country that holds most of the route. */
   directionRule: directionRuleSchema.optional(),
   /** Typed winds for the whole route. They replace the forecast. */
@@ -37,7 +36,6 @@ export const DEFAULT_CRUISE_OPTIONS: CruiseOptions = {
   mode: 'normal',
   antiIce: false,
   extraFuelLb: 0,
-  swapDirections: false,
 };
 
 const levelFt = z.number().positive().multipleOf(1000);

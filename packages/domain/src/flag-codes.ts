@@ -88,6 +88,14 @@ export const FLAG_CODES = [
   'limitsDisagree',
   'mixedSources',
 
+  // Plan
+  'aircraftEdited',
+  'briefingTime',
+  'departurePassed',
+  'pastedUnread',
+  'typedOverReport',
+  'unconfirmed',
+
   // Report
   'missing',
   'other',

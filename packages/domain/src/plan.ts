@@ -3,9 +3,13 @@ import { aircraftConfigSchema, loadSchema } from './aircraft.ts';
 import { airportSchema, runwaySchema, waypointSchema } from './airport.ts';
 import { flapsSchema, idSchema, instantSchema } from './common.ts';
 import { cruiseChoiceSchema, cruiseOptionsSchema } from './cruise-options.ts';
-import { briefingSchema } from './weather.ts';
+import { fuelPolicySchema } from './fuel-policy.ts';
+import { climbRequirementSchema, runwayConditionSchema } from './runway-condition.ts';
+import { briefingSchema, pastedBriefingSchema } from './weather.ts';
 
+export const PLAN_VERSION = 2;
 export const MAX_WAYPOINTS = 200;
+export const MAX_PASTED_BRIEFINGS = 6;
 
 /** Runway conditions that the pilot typed or confirmed. The wind is stored true. */
 export const fieldConditionsSchema = z.object({
@@ -25,24 +29,56 @@ export const planEndSchema = z.object({
   airport: airportSchema.extend({ elevFt: z.number() }),
   runway: runwaySchema,
   flaps: flapsSchema,
-  wet: z.boolean(),
+  /** The state of the runway, where the pilot has said. */
+  condition: runwayConditionSchema.optional(),
   conditions: fieldConditionsSchema.optional(),
+  /** Of a departure. */
+  climb: climbRequirementSchema.optional(),
 });
 export type PlanEnd = z.infer<typeof planEndSchema>;
 
+export const PLAN_SIDES = ['departure', 'arrival', 'alternate'] as const;
+export type PlanSide = (typeof PLAN_SIDES)[number];
+
+/** What a value was given for. A part that the value does not depend on is left out. */
+export const subjectSchema = z.object({
+  /** The airport, runway or route. */
+  place: z.string().optional(),
+  at: instantSchema.optional(),
+  /** The report or forecast that the pilot had then. Empty is none. */
+  report: z.string().optional(),
+  /** The value may no longer hold, and waits for the pilot's word. */
+  unconfirmed: z.boolean().optional(),
+});
+export type Subject = z.infer<typeof subjectSchema>;
+
 /** A plan holds its own copies of the aircraft and the load. A draft lacks the later parts. */
 export const flightPlanSchema = z.object({
+  version: z.literal(PLAN_VERSION),
   id: idSchema,
   status: z.enum(['draft', 'weatherFetched', 'planned', 'reported']),
+  /** Kept from a conflict, beside the plan that it came from. */
+  copy: z.boolean().optional(),
   aircraft: aircraftConfigSchema,
+  /** The fixed items whose weights were typed in this plan. */
+  typedItemIds: z.array(idSchema),
+  /** The `updatedAt` of an edit to the aircraft that the pilot chose to leave out. */
+  editLeftOut: instantSchema.optional(),
+  /** Its fuel is 0 until the pilot has settled it. */
   load: loadSchema,
+  fuelPolicy: fuelPolicySchema,
   departure: planEndSchema.optional(),
   arrival: planEndSchema.optional(),
+  alternate: planEndSchema.optional(),
   waypoints: z.array(waypointSchema).max(MAX_WAYPOINTS),
   etd: instantSchema.optional(),
-  briefing: briefingSchema.optional(),
+  /** The server's part of the weather. `briefingOf` joins it with what was pasted. */
+  fetched: briefingSchema.optional(),
+  pasted: z.array(pastedBriefingSchema).max(MAX_PASTED_BRIEFINGS),
   cruise: cruiseOptionsSchema,
   choice: cruiseChoiceSchema.optional(),
+  /** The subject of each value that depends on one, by the value's name. */
+  givenFor: z.record(z.string(), subjectSchema),
   updatedAt: instantSchema,
 });
 export type FlightPlan = z.infer<typeof flightPlanSchema>;

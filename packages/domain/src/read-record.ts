@@ -3,6 +3,7 @@ import type { RecordContent } from './api.ts';
 import { parse } from './parse.ts';
 import { RECORD_KINDS, type RecordKind, type RecordOf } from './records.ts';
 import { invalid, ok, type Result } from './result.ts';
+import { planFromVersion1 } from './upgrades/plan-1.ts';
 
 type Fields = NonNullable<RecordContent>;
 
@@ -13,7 +14,9 @@ type Fields = NonNullable<RecordContent>;
 export type Upgrade = z.ZodType<Fields>;
 
 /** Each kind's upgrades, by the version that they read. A version without one is read as it is. */
-const UPGRADES: { [K in RecordKind]?: Record<number, Upgrade> } = {};
+const UPGRADES: { [K in RecordKind]?: Record<number, Upgrade> } = {
+  plan: { 1: planFromVersion1 },
+};
 
 export const FROM_NEWER_APP = 'A newer version of the app saved this record. Update the app.';
 

@@ -2,7 +2,7 @@ import type { z } from 'zod';
 import { AIRCRAFT_VERSION, aircraftRecordSchema, loadSheetSchema } from './aircraft.ts';
 import { calculationSchema } from './calculation.ts';
 import { flightLogSchema } from './flight-log.ts';
-import { flightPlanSchema } from './plan.ts';
+import { flightPlanSchema, PLAN_VERSION } from './plan.ts';
 import { REPORT_VERSION, flightReportSchema } from './report.ts';
 import { settingsSchema } from './settings.ts';
 import { TABLE_SET_VERSION, tableSetSchema } from './table-set.ts';
@@ -17,7 +17,7 @@ export const RECORD_KINDS = {
   tableSet: { path: '/table-sets', schema: tableSetSchema, version: TABLE_SET_VERSION },
   loadSheet: { path: '/load-sheets', schema: loadSheetSchema, version: 1 },
   calculation: { path: '/calculations', schema: calculationSchema, version: 1 },
-  plan: { path: '/plans', schema: flightPlanSchema, version: 1 },
+  plan: { path: '/plans', schema: flightPlanSchema, version: PLAN_VERSION },
   report: { path: '/reports', schema: flightReportSchema, version: REPORT_VERSION },
   flightLog: { path: '/flight-logs', schema: flightLogSchema, version: 1 },
 } as const;

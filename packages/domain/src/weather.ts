@@ -26,6 +26,8 @@ export const weatherItemSchema = z.object({
   kind: z.enum(['METAR', 'TAF']),
   raw: z.string(),
   observedAt: instantSchema.nullable(),
+  /** Where the reports of one briefing arrived at different times. */
+  fetchedAt: instantSchema.optional(),
 });
 export type WeatherItem = z.infer<typeof weatherItemSchema>;
 
@@ -65,6 +67,18 @@ export type Briefing = z.infer<typeof briefingSchema>;
 
 export const BRIEFING_ITEMS = ['reports', 'notams', 'winds', 'frequencies'] as const;
 export type BriefingItem = (typeof BRIEFING_ITEMS)[number];
+
+export const MAX_PASTED_CHARS = 200_000;
+
+/** A briefing page as the pilot pasted it. Each report names its own place and time. */
+export const pastedBriefingSchema = z.object({
+  text: z.string().max(MAX_PASTED_CHARS),
+  at: instantSchema,
+  /** The airport that each code in the text means. */
+  airports: z.record(z.string(), latLonSchema.extend({ icao: z.string() })),
+  windStations: z.record(z.string(), latLonSchema),
+});
+export type PastedBriefing = z.infer<typeof pastedBriefingSchema>;
 
 /** The reason given for an item that the server has no source for. */
 export const NO_FEED = 'No feed is set on the server';

@@ -1,2 +1,18 @@
+export { aircraftChanges, awaitsAircraftChoice } from './aircraft-changes.ts';
+export { briefingOf, isAwaited, isBriefed } from './briefing.ts';
+export * from './editing.ts';
+export * from './edits/aircraft-edits.ts';
+export * from './edits/cruise-edits.ts';
+export * from './edits/plan-edit.ts';
+export * from './edits/route-edits.ts';
+export * from './edits/value-edits.ts';
+export * from './edits/weather-edits.ts';
+export * from './ends.ts';
+export type { StepName } from './given/given-value.ts';
+export { unconfirmedValues } from './given/values.ts';
+export * from './plan-review.ts';
 export * from './plan-trip.ts';
+export * from './plan.ts';
+export * from './readiness.ts';
 export * from './runway-weather.ts';
+export { applyEdit, withEdits } from './settle.ts';

@@ -29,6 +29,7 @@ import {
   type Winds,
 } from '@turboprop/planner';
 import type { Performance } from '@turboprop/tables';
+import { briefingOf } from './briefing.ts';
 
 export interface PlanContext {
   performance: Performance;
@@ -59,7 +60,7 @@ export const surveyPlan = (
 
 /** Typed winds replace the forecast. */
 export function planWinds(
-  { briefing, etd }: { briefing?: Pick<Briefing, 'sample' | 'winds'>; etd: string },
+  { briefing, etd }: { briefing: Pick<Briefing, 'sample' | 'winds'> | undefined; etd: string },
   typed?: RoutedPlan['cruise']['winds'],
 ): Winds {
   if (typed?.length) return { kind: 'typed', levels: typed };
@@ -70,7 +71,12 @@ export function planWinds(
 
 /** Joins a plan's load and settings to its route and air, which a screen keeps between changes. */
 export function planTrip(
-  { aircraft, load, cruise }: Pick<RoutedPlan, 'aircraft' | 'load' | 'cruise'>,
+  {
+    aircraft,
+    load,
+    cruise,
+    fuelPolicy,
+  }: Pick<RoutedPlan, 'aircraft' | 'load' | 'cruise' | 'fuelPolicy'>,
   survey: Survey,
   air: AirField,
   { performance, flightLogs, units = STORED_UNITS }: Omit<PlanContext, 'terrain'>,
@@ -85,6 +91,7 @@ export function planTrip(
     fuelLb: load.fuelLb,
     taxiFuelLb: load.taxiFuelLb,
     cruise,
+    fuelPolicy,
     rvsmApproved: aircraft.rvsmApproved,
     factors: learned?.used.length ? learned.factors : undefined,
     units,
@@ -117,7 +124,10 @@ export function flyPlan(plan: RoutedPlan, context: PlanContext): Result<PlannedF
   if (!plan.choice) return invalid('Choose a cruise level first.', 'choice');
   const survey = surveyPlan(plan, context.terrain);
   if (!survey.success) return survey;
-  const air = buildAirField(survey.data.route, planWinds(plan, plan.cruise.winds));
+  const air = buildAirField(
+    survey.data.route,
+    planWinds({ briefing: briefingOf(plan), etd: plan.etd }, plan.cruise.winds),
+  );
   const profile = flyProfile(planTrip(plan, survey.data, air, context), plan.choice);
   if (!profile.success) return profile;
   const { aircraft, departure, arrival } = plan;

@@ -1,14 +1,17 @@
 import {
   DAY_MS,
-  formatDuration,
+  formatGap,
   HOUR_MS,
   MINUTE_MS,
   planningWind,
   type SurfaceWind,
 } from '@turboprop/aero';
 import {
+  fieldConditionsSchema,
   SAMPLE_WEATHER,
+  type Briefing,
   type FieldConditions,
+  type PlanSide,
   type Result,
   type RoutedPlan,
   type WeatherItem,
@@ -19,12 +22,12 @@ import {
   metarConditions,
   readMetar,
   readTaf,
-  runwayTime,
   tafWindsAt,
   type Metar,
-  type PlanSide,
   type Taf,
 } from '@turboprop/weather';
+import { briefingOf } from './briefing.ts';
+import { endTime } from './ends.ts';
 
 const METAR_WIND_MAX_AGE_MS = 90 * MINUTE_MS;
 const METAR_WIND_AHEAD_MS = HOUR_MS;
@@ -39,20 +42,24 @@ export type RunwayWeather =
       /** The strongest crosswind forecast, which may come with another wind than `conditions`. */
       crosswindKt: number;
     }
-  | { status: 'confirm'; reason: string; prefill: Partial<FieldConditions> }
-  | { status: 'unavailable'; reason: string };
+  /** The reports give every figure, but not for this time. */
+  | { status: 'confirm'; reason: string; prefill: FieldConditions }
+  | { status: 'unavailable'; reason: string; prefill: Partial<FieldConditions> };
 
+/** An airport's newest report of one kind, as read, and when it arrived. */
 function latest<T>(
-  items: WeatherItem[],
+  reports: Briefing['reports'] | undefined,
+  icao: string,
   kind: WeatherItem['kind'],
   read: (raw: string, now: Date) => Result<T>,
-  fetchedAt: string,
-): T | undefined {
-  const item = items
-    .filter((each) => each.kind === kind)
+): { report?: T; fetchedMs: number } {
+  if (reports?.status !== 'fetched') return { fetchedMs: NaN };
+  const item = reports.items
+    .filter((each) => each.station === icao && each.kind === kind)
     .sort((a, b) => (b.observedAt ?? '').localeCompare(a.observedAt ?? ''))[0];
+  const fetchedAt = item?.fetchedAt ?? reports.fetchedAt;
   const result = item && read(item.raw, new Date(item.observedAt ?? fetchedAt));
-  return result?.success ? result.data : undefined;
+  return { report: result?.success ? result.data : undefined, fetchedMs: Date.parse(fetchedAt) };
 }
 
 /** How far a time lies from an observation. One without a time is too old for anything. */
@@ -62,13 +69,10 @@ const gapMs = (metar: Metar | undefined, ms: number): number =>
 const nameOf = (metar: Metar): string => `METAR of ${clockZ(metar.observedAt!)}`;
 
 /** An airport's latest reports, and every wind that they give for a time. */
-function reportsAt({ briefing }: RoutedPlan, icao: string, at: Date) {
-  if (briefing?.reports.status !== 'fetched') return { winds: [] };
-  const { fetchedAt } = briefing.reports;
-  const items = briefing.reports.items.filter(({ station }) => station === icao);
-  const metar = latest(items, 'METAR', readMetar, fetchedAt);
-  const taf = latest(items, 'TAF', readTaf, fetchedAt);
-  const fetchedMs = Date.parse(fetchedAt);
+export function reportsAt(plan: RoutedPlan, icao: string, at: Date) {
+  const reports = briefingOf(plan)?.reports;
+  const { report: metar, fetchedMs } = latest(reports, icao, 'METAR', readMetar);
+  const { report: taf } = latest(reports, icao, 'TAF', readTaf);
   const observed =
     metar &&
     gapMs(metar, fetchedMs) <= METAR_WIND_MAX_AGE_MS &&
@@ -97,7 +101,7 @@ function airProblem(metar: Metar | undefined, atMs: number): string | undefined 
   const gap = gapMs(metar, atMs);
   if (gap === Infinity) return 'The METAR’s time could not be read.';
   if (gap > METAR_AIR_SERVES_MS) {
-    return `The METAR was observed ${formatDuration(gap / MINUTE_MS)} from this time, so the temperature and altimeter setting may differ.`;
+    return `The METAR was observed ${formatGap(gap)} from this time, so the temperature and altimeter setting may differ.`;
   }
   if (metar.tempC === null) return 'The METAR gives no temperature.';
   if (metar.altimeterInHg === null) return 'The METAR gives no altimeter setting.';
@@ -114,29 +118,31 @@ function ready(
   return { status: 'ready', conditions, source, crosswindKt };
 }
 
+/** One end's reports, and the wind of theirs that is worst for its runway. */
+function reportedWind(plan: RoutedPlan, side: PlanSide, at: Date) {
+  const { airport, runway } = plan[side]!;
+  const reports = reportsAt(plan, airport.icao, at);
+  const readyWith = (conditions: FieldConditions, source: string) => {
+    const label = plan.fetched?.sample ? `${SAMPLE_WEATHER}: ${source}` : source;
+    return ready(conditions, label, reports.winds, runway.headingDeg);
+  };
+  return { ...reports, wind: worstWind(reports.winds, runway.headingDeg), readyWith };
+}
+
 /**
- * The conditions to plan one end's runway with, or what the pilot must supply first. Nothing is
- * assumed. Reports are aged from when they were fetched, so a plan always gets the same answer.
+ * What the reports alone give for one end's runway, or what they lack. Nothing is assumed. Reports
+ * are aged from when they arrived, so a plan always gets the same answer.
  */
-export function runwayWeather(
+export function reportedWeather(
   plan: RoutedPlan,
   side: PlanSide,
-  at: Date = runwayTime(plan, side),
+  at: Date = endTime(plan, side),
 ): RunwayWeather {
-  const { airport, runway, conditions } = plan[side];
-  const { metar, taf, winds, windSource } = reportsAt(plan, airport.icao, at);
-  const wind = worstWind(winds, runway.headingDeg);
-  const reported = (all: FieldConditions, source: string) => {
-    const label = plan.briefing?.sample ? `${SAMPLE_WEATHER}: ${source}` : source;
-    return ready(all, label, winds, runway.headingDeg);
-  };
-  if (conditions?.windFromReports && wind) {
-    const { oatC, altimeterInHg } = conditions;
-    const source = `${windSource}; temperature and altimeter from the pilot`;
-    return reported({ ...wind, oatC, altimeterInHg }, source);
+  const { metar, taf, wind, windSource, readyWith } = reportedWind(plan, side, at);
+  if (!metar && !taf) {
+    const reason = `No report for ${plan[side]!.airport.icao}.`;
+    return { status: 'unavailable', reason, prefill: {} };
   }
-  if (conditions) return ready(conditions, 'Entered by the pilot', [conditions], runway.headingDeg);
-  if (!metar && !taf) return { status: 'unavailable', reason: `No report for ${airport.icao}.` };
 
   const atMs = at.getTime();
   const observed = metar ? metarConditions(metar) : {};
@@ -149,7 +155,7 @@ export function runwayWeather(
       windSource === observation
         ? observation
         : `${windSource}; temperature and altimeter from the ${observation}`;
-    return reported({ ...wind, oatC, altimeterInHg }, source);
+    return readyWith({ ...wind, oatC, altimeterInHg }, source);
   }
 
   const needsTemp = oatC === undefined || gapMs(metar, atMs) > METAR_AIR_SERVES_MS;
@@ -158,10 +164,29 @@ export function runwayWeather(
     problem,
     maxC !== undefined && 'The temperature offered is the TAF’s maximum.',
     !wind && 'No report gives the wind for this time.',
-  ];
-  return {
-    status: 'confirm',
-    reason: reason.filter(Boolean).join(' '),
-    prefill: { ...(wind ?? observed), oatC: maxC ?? oatC, altimeterInHg },
-  };
+  ]
+    .filter(Boolean)
+    .join(' ');
+  const prefill = { ...(wind ?? observed), oatC: maxC ?? oatC, altimeterInHg };
+  const whole = fieldConditionsSchema.safeParse(prefill).data;
+  return whole
+    ? { status: 'confirm', reason, prefill: whole }
+    : { status: 'unavailable', reason, prefill };
+}
+
+/** The conditions to plan one end's runway with: the pilot's, and else those of the reports. */
+export function runwayWeather(
+  plan: RoutedPlan,
+  side: PlanSide,
+  at: Date = endTime(plan, side),
+): RunwayWeather {
+  const { runway, conditions } = plan[side]!;
+  if (!conditions) return reportedWeather(plan, side, at);
+  const { wind, windSource, readyWith } = reportedWind(plan, side, at);
+  if (!conditions.windFromReports || !wind) {
+    return ready(conditions, 'Entered by the pilot', [conditions], runway.headingDeg);
+  }
+  const { oatC, altimeterInHg } = conditions;
+  const source = `${windSource}; temperature and altimeter from the pilot`;
+  return readyWith({ ...wind, oatC, altimeterInHg }, source);
 }

@@ -1,9 +1,12 @@
 export * from './describe-wind.ts';
-export { roughTimeAt, runwayTime, type PlanSide } from './flight-time.ts';
+export { roughTimeAt, routeLengthNm } from './flight-time.ts';
 export { knownWind, PLAUSIBLE } from './groups.ts';
 export * from './metar.ts';
 export { reviewNotams } from './notam-review.ts';
 export { readNotam } from './notam.ts';
+export { describePage, pastedItems } from './pasted/for-route.ts';
+export { pageOf, pasteBriefing } from './pasted/paste.ts';
 export * from './staleness.ts';
+export * from './stations.ts';
 export { readTaf, tafWindsAt, type Taf } from './taf.ts';
 export { clockZ } from './time.ts';

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from '@turboprop/aero';
-import type { Flag, Notam, PlanEnd, RoutedPlan } from '@turboprop/domain';
+import type { Briefing, Flag, Notam, PlanEnd, RoutedPlan } from '@turboprop/domain';
 import { closuresIn, runwayKey } from './closure.ts';
 import { runwayTime } from './flight-time.ts';
 import { scheduleCovers } from './notam-schedule.ts';
@@ -69,7 +69,7 @@ function closureFlag(notam: Notam, end: PlanEnd, at: Date): Flag | undefined {
  * planned runways come first, then the departure's, the arrival's and the rest, newest first.
  */
 export function reviewNotams(
-  plan: RoutedPlan,
+  plan: RoutedPlan & { briefing?: Briefing },
   arrivalAt: Date = runwayTime(plan, 'arrival'),
 ): { notam: Notam; flags: Flag[] }[] {
   const fetched = plan.briefing?.notams;

@@ -1,8 +1,8 @@
 import { readFileSync } from 'node:fs';
 import { distanceNm } from '@turboprop/aero';
 import { bundledCycle } from '@turboprop/bundled-data';
+import { fbLocator } from '@turboprop/weather';
 import { expect, it } from 'vitest';
-import { fbLocator } from '../feeds/stations.ts';
 
 it('places the FB stations where the reference does', async () => {
   const locate = fbLocator(await bundledCycle.navdata());

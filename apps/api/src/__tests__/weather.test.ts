@@ -265,7 +265,7 @@ describe('sample weather', () => {
     expect(feed.requests).toEqual([]);
     for (const { raw } of [...briefing.reports.items, ...briefing.notams.items])
       expect(raw).toContain('SAMPLE');
-    const plan = { ...route, briefing };
+    const plan = { ...route, fetched: briefing, pasted: [] };
     expect(runwayWeather(plan, 'departure').source).toMatch(/^Sample weather/);
     const arrival = runwayWeather(plan, 'arrival');
     expect(Object.values(arrival.conditions ?? arrival.prefill).map(Number.isFinite)).toEqual(

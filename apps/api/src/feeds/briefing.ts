@@ -8,6 +8,7 @@ import {
   type WeatherItem,
 } from '@turboprop/domain';
 import type { Navdata } from '@turboprop/navdata';
+import { fbLocator, namesAirport } from '@turboprop/weather';
 import {
   closuresIn,
   hasExpired,
@@ -23,7 +24,7 @@ import {
 } from '@turboprop/weather/feeds';
 import type { Services } from '../services.ts';
 import { createFeed, oldest, type Harvest } from './feed.ts';
-import { fbLocator, namesAirport, type Station } from './stations.ts';
+import type { Station } from './stations.ts';
 
 export interface Flight {
   route: BriefingRoute;

@@ -1,7 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { screen, waitFor } from '@testing-library/react-native';
 import { withSeat } from '@turboprop/calculators';
-import { DEFAULT_CRUISE_OPTIONS, EMPTY_LOAD, STORED_UNITS } from '@turboprop/domain';
+import { EMPTY_LOAD, STORED_UNITS } from '@turboprop/domain';
+import { newPlan } from '@turboprop/flight-plan';
 import { Dimensions } from 'react-native';
 import { flightLogParams } from '../screens/cruise-altitude/routes.ts';
 import { aircraftRecord } from './support/aircraft.ts';
@@ -29,7 +30,6 @@ const end = (icao, lat, lon, elevFt) => ({
   airport: { icao, name: icao, place: '', lat, lon, elevFt, runways: [runway], frequencies: [] },
   runway,
   flaps: 'up',
-  wet: false,
   conditions: { oatC: 15, altimeterInHg: 29.92, windDirDeg: 280, windKt: 5 },
 });
 const UNAVAILABLE = { status: 'unavailable', reason: 'No feed is set' };
@@ -38,22 +38,20 @@ const UNAVAILABLE = { status: 'unavailable', reason: 'No feed is set' };
 async function open({ fuelLb = 3400, columns = undefined, ...options } = {}) {
   const winds = columns ? { status: 'fetched', fetchedAt: now, items: columns } : UNAVAILABLE;
   const plan = {
-    id: randomUUID(),
+    ...newPlan({ id: randomUUID(), aircraft, load: EMPTY_LOAD, now: new Date() }),
     status: 'weatherFetched',
-    aircraft,
     load: withSeat({ ...EMPTY_LOAD, fuelLb, taxiFuelLb: 100 }, aircraft.seats[0], 200),
     departure: end('KTEB', 40.85, -74.06, 9),
     arrival: end('KORD', 41.98, -87.9, 680),
     waypoints: [],
     etd: now,
-    briefing: {
+    fetched: {
       sample: false,
       reports: UNAVAILABLE,
       notams: UNAVAILABLE,
       frequencies: UNAVAILABLE,
       winds,
     },
-    cruise: DEFAULT_CRUISE_OPTIONS,
     updatedAt: now,
   };
   await renderApp({ records: { plan: [plan] }, path: `plans/${plan.id}?step=6`, ...options });

@@ -3,8 +3,8 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { bundledCycle } from '@turboprop/bundled-data';
 import { EMPTY_LOAD } from '@turboprop/domain';
+import { newPlan } from '@turboprop/flight-plan';
 import { DeviceEventEmitter, Platform } from 'react-native';
-import { editPlan, newPlan } from '../screens/plan/plan-edits.ts';
 import { aircraftRecord } from './support/aircraft.ts';
 import { launch, renderApp, tap, type } from './support/render-app.tsx';
 import { standInApi } from './support/stand-in-api.ts';
@@ -97,7 +97,7 @@ test('acceptance 7: with weather fetched, exactly one ranked level is recommende
   await act(async () => fireEvent(picker, 'valueChange', {}, new Date(NOW)));
   expect(screen.getByLabelText(`Departure: ${NOW.slice(11, 16)} UTC`)).toBeOnTheScreen();
   await tap('Next');
-  await screen.findByRole('button', { name: 'Refresh' });
+  await screen.findByRole('button', { name: 'Refresh', disabled: false });
   await tap('Next');
 
   expect(await screen.findAllByRole('radio', { name: /Recommended/ })).toHaveLength(1);
@@ -114,7 +114,7 @@ test('the summary asks for the arrival conditions when a headwind outlasts the M
   const navdata = await bundledCycle.navdata();
   const end = (code) => {
     const airport = navdata.airport(code);
-    return { airport, runway: airport.runways[0], flaps: 'up', wet: false };
+    return { airport, runway: airport.runways[0], flaps: 'up' };
   };
   const issued = `KCLE ${NOW.slice(8, 16).replace(/\D/g, '')}Z`;
   const [from, to] = [0, 1].map((days) =>
@@ -125,11 +125,11 @@ test('the summary asks for the arrival conditions when a headwind outlasts the M
     { kind: 'TAF', raw: `${issued} ${from}/${to} 25012KT P6SM` },
   ].map((item) => ({ ...item, station: 'KCLE', observedAt: NOW }));
   const plan = {
-    ...newPlan(randomUUID(), aircraft, { ...load, fuelLb: 3400 }),
+    ...newPlan({ id: randomUUID(), aircraft, load: { ...load, fuelLb: 3400 }, now: new Date() }),
     departure: end('KTEB'),
     arrival: end('KCLE'),
     etd: NOW,
-    briefing: { ...briefing, reports: { ...nothing, items } },
+    fetched: { ...briefing, reports: { ...nothing, items } },
     choice: { altitudeFt: 24_000, steps: [] },
   };
   plan.cruise = { ...plan.cruise, mode: 'range', winds: [{ ...westerly, windKt: 110 }] };
@@ -159,57 +159,4 @@ test('a link into a plan meets the paywall, and a purchase leads on to the tool'
   await tap('Decline purchases', 'switch');
   await tap(/Yearly/);
   expect(await screen.findByRole('button', { name: 'New flight' })).toBeOnTheScreen();
-});
-
-describe('an edit drops what depended on it', () => {
-  const choice = { altitudeFt: 21_000, steps: [] };
-  const conditions = { oatC: 10, altimeterInHg: 29.92, windDirDeg: 240, windKt: 8 };
-  let planned;
-
-  beforeAll(async () => {
-    const navdata = await bundledCycle.navdata();
-    const end = (code) => {
-      const airport = navdata.airport(code);
-      return { airport, runway: airport.runways[0], flaps: 'up', wet: false, conditions };
-    };
-    planned = [
-      { etd: NOW },
-      { departure: end('KTEB'), arrival: end('KBOS') },
-      { briefing },
-      { choice, load: { ...load, tripFuelLb: 600 } },
-    ].reduce(editPlan, newPlan(randomUUID(), aircraft, load));
-  });
-
-  test('another runway keeps the level', () => {
-    const next = editPlan(planned, { departure: { ...planned.departure, wet: true } });
-    expect(next).toMatchObject({ status: 'planned', choice, load: { tripFuelLb: 600 } });
-  });
-
-  test.each([
-    ['load', () => ({ load: { ...planned.load, fuelLb: 2500 } })],
-    ['mode', () => ({ cruise: { ...planned.cruise, mode: 'max' } })],
-    ['weather', () => ({ briefing: { ...briefing } })],
-  ])('a change of %s clears the level', (_name, patch) => {
-    const next = editPlan(planned, patch());
-    expect(next).toMatchObject({
-      status: 'weatherFetched',
-      choice: undefined,
-      load: { tripFuelLb: 0 },
-    });
-  });
-
-  test.each([
-    ['route', { waypoints: [{ lat: 41.5, lon: -72.9 }] }, conditions],
-    ['time', { etd: '2031-01-01T00:00:00.000Z' }, undefined],
-  ])('a change of %s clears the weather too', (_name, patch, kept) => {
-    const next = editPlan(planned, patch);
-    expect(next).toMatchObject({ status: 'draft', choice: undefined, briefing: undefined });
-    expect(next.departure.conditions).toEqual(kept);
-  });
-
-  test('conditions from sample weather do not outlive its label', () => {
-    const practice = editPlan(planned, { briefing: { ...briefing, sample: true } });
-    const { departure, arrival } = editPlan(practice, { waypoints: [{ lat: 41.5, lon: -72.9 }] });
-    expect([departure.conditions, arrival.conditions]).toEqual([undefined, undefined]);
-  });
 });

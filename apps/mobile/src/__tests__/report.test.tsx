@@ -60,12 +60,9 @@ it('acceptance 8: when the NOTAMs fail, the report is made and that section is u
   const api = standInApi();
   api.on('POST /plans/:id/weather', ({ body }) => {
     const [item] = body.items;
-    return [
-      200,
-      { sample: false, [item]: item === 'notams' ? unavailable() : plan.briefing[item] },
-    ];
+    return [200, { sample: false, [item]: item === 'notams' ? unavailable() : plan.fetched[item] }];
   });
-  const draft = { ...plan, status: 'draft', briefing: undefined, choice: undefined };
+  const draft = { ...plan, status: 'draft', fetched: undefined, choice: undefined };
   await renderApp({ api, records: { plan: [draft] }, path: `plans/${plan.id}?step=5` });
   await screen.findByRole('button', { name: 'Retry' });
   await tap('Next');

@@ -1,6 +1,8 @@
 import { act, screen } from '@testing-library/react-native';
 import { HOUR_MS } from '@turboprop/aero';
-import { NO_FEED } from '@turboprop/domain';
+import { EMPTY_LOAD, NO_FEED } from '@turboprop/domain';
+import { newPlan } from '@turboprop/flight-plan';
+import { aircraftRecord } from './support/aircraft.ts';
 import { changeDevice, renderApp, tap, type } from './support/render-app.tsx';
 import { standInApi } from './support/stand-in-api.ts';
 
@@ -8,12 +10,12 @@ let mockPlan;
 
 // The step alone, on a screen that holds its plan as the wizard does.
 jest.mock('../screens/plan/routes.ts', () => {
-  const { useState } = require('react');
+  const { usePlanEditing } = require('../hooks/use-plan-editing.ts');
+  const { useBriefing } = require('../screens/weather/use-briefing.ts');
   const { WeatherStep } = require('../screens/weather/weather-step.tsx');
   function Holder() {
-    const [plan, setPlan] = useState(mockPlan);
-    const onChange = (patch) => setPlan((mockPlan = { ...mockPlan, ...patch }));
-    return <WeatherStep plan={plan} onChange={onChange} />;
+    const open = usePlanEditing(mockPlan, (plan) => (mockPlan = plan));
+    return <WeatherStep {...open} fetching={useBriefing(open, true)} />;
   }
   return { planScreens: [{ name: 'Plans', path: 'step', title: 'Weather', component: Holder }] };
 });
@@ -21,7 +23,7 @@ jest.mock('../screens/plan/routes.ts', () => {
 jest.mock('../components/toast.tsx', () => ({ showToast: jest.fn(), ToastHost: () => null }));
 
 const end = (icao, lat, lon, ident, headingDeg) => ({
-  airport: { icao, lat, lon, elevFt: 10 },
+  airport: { icao, lat, lon, elevFt: 10, runways: [], frequencies: [] },
   runway: { ident, headingDeg },
 });
 const dayTime = () => new Date().toISOString().slice(8, 16).replace(/\D/g, '');
@@ -40,10 +42,9 @@ const metars = () =>
 /** `answers` gives an item's result; the others are fetched and empty. */
 async function open(answers = {}, { inHours = 0, ...options } = {}) {
   mockPlan = {
-    id: 'plan',
+    ...newPlan({ id: 'plan', aircraft: aircraftRecord(), load: EMPTY_LOAD, now: new Date() }),
     departure: end('KTEB', 40.85, -74.06, '24', 230),
     arrival: end('KBOS', 42.36, -71.01, '27', 257),
-    waypoints: [],
     etd: new Date(Date.now() + inHours * HOUR_MS).toISOString(),
   };
   const asked = [];
@@ -66,7 +67,7 @@ async function open(answers = {}, { inHours = 0, ...options } = {}) {
 }
 const withoutFeeds = { reports: (sample) => (sample ? metars() : unavailable(NO_FEED)) };
 
-it('marks each item as it arrives, and retries only the one that failed', async () => {
+it('marks each item as it arrives, and refreshes them all after a failure', async () => {
   let answer;
   const asked = await open({ notams: () => new Promise((resolve) => (answer = resolve)) });
   await screen.findByLabelText('METAR/TAF: Fetched. 2 reports');
@@ -75,12 +76,12 @@ it('marks each item as it arrives, and retries only the one that failed', async 
   await act(async () => answer(unavailable('The feed answered 503')));
   await screen.findByLabelText('NOTAM: Failed. Unavailable. The feed answered 503');
   screen.getByLabelText('Headwind: 12 kt');
-  expect(mockPlan).toMatchObject({ status: 'weatherFetched', briefing: { sample: false } });
+  expect(mockPlan).toMatchObject({ status: 'weatherFetched', fetched: { sample: false } });
 
-  await tap('Retry');
+  await tap('Refresh');
   await act(async () => answer(fetched([])));
   await screen.findByLabelText('NOTAM: Fetched. None found');
-  expect(asked.slice(4)).toEqual(['notams']);
+  expect(asked.slice(4)).toEqual(['reports', 'notams', 'winds', 'frequencies']);
 
   await tap('Refresh');
   await act(async () => answer(unavailable('The feed answered 503')));
@@ -128,7 +129,7 @@ it('takes a typed wind as magnetic and a pasted one as true', async () => {
   await type('Altimeter', '2992');
   await tap('Use these conditions');
   await screen.findByText('Enter a number');
-  screen.getByText('Enter 25.00 inHg to 32.50 inHg');
+  screen.getByText('Must be at most 32.50 inHg');
 
   await tap('Close');
   await tap('Enter departure conditions');

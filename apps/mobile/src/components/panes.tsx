@@ -1,7 +1,8 @@
 import { useContext, useLayoutEffect, type ReactNode, type Ref } from 'react';
-import { ScrollView, StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollView } from 'react-native';
 import { SPACE, useWide } from '../theme/theme.ts';
 import { ScreenFilled } from './screen.tsx';
+import { Scroller } from './scroller.tsx';
 
 interface PanesProps {
   children: ReactNode;
@@ -19,14 +20,9 @@ interface PanesProps {
 
 function Pane({ children, ref }: { children: ReactNode; ref?: Ref<ScrollView> }) {
   return (
-    <ScrollView
-      ref={ref}
-      contentContainerStyle={styles.content}
-      keyboardShouldPersistTaps="handled"
-      tabIndex={0}
-    >
+    <Scroller ref={ref} contentContainerStyle={styles.content}>
       {children}
-    </ScrollView>
+    </Scroller>
   );
 }
 

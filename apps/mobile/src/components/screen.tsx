@@ -1,8 +1,9 @@
 import { HeaderHeightContext } from '@react-navigation/elements';
 import { createContext, useContext, useState, type ReactNode, type Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, StyleSheet, View } from 'react-native';
+import { KeyboardAvoidingView, StyleSheet, View, type ScrollView } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { CONTENT_WIDTH, PANES_WIDTH, SPACE, usePalette } from '../theme/theme.ts';
+import { Scroller } from './scroller.tsx';
 
 interface ScreenProps {
   children: ReactNode;
@@ -36,15 +37,13 @@ export function Screen({ children, footer, scroll = true, scrollRef }: ScreenPro
         keyboardVerticalOffset={headerHeight}
       >
         {scroll ? (
-          <ScrollView
+          <Scroller
             ref={scrollRef}
             contentContainerStyle={filled ? styles.filled : styles.content}
             alwaysBounceVertical={!filled}
-            keyboardShouldPersistTaps="handled"
-            tabIndex={0}
           >
             {content}
-          </ScrollView>
+          </Scroller>
         ) : (
           <View style={filled ? styles.filled : styles.fill}>{content}</View>
         )}

@@ -3,6 +3,7 @@ import { readReply } from '@turboprop/sync';
 import axios, { isAxiosError, type AxiosRequestConfig } from 'axios';
 import type { z } from 'zod';
 import { API_URL } from './api-url';
+import { noteServerTime } from './clock.ts';
 
 export const CONNECTION_NEEDED = 'Connection needed';
 
@@ -48,7 +49,9 @@ export function createApi(credentials?: Credentials): Api {
     };
     try {
       const reply = await http.request({ ...config, method, url, data, headers });
-      credentials?.onReply(Date.parse(String(reply.headers['date'])) || undefined);
+      const serverTime = Date.parse(String(reply.headers['date'])) || undefined;
+      if (serverTime) noteServerTime(serverTime);
+      credentials?.onReply(serverTime);
       return ok(reply.data);
     } catch (error) {
       const refusal = refusalOf(error);

@@ -22,7 +22,8 @@ describe('a plan', () => {
     arrival: { airport: navdata.airport('KLAS') },
     waypoints: [],
     etd: updatedAt,
-    briefing: {
+    pasted: [],
+    fetched: {
       sample: true,
       winds: { status: 'fetched', items: [{ ...column, levels: [wind(9000, 220, 50, 0)] }] },
     },
@@ -47,7 +48,7 @@ describe('a plan', () => {
   it('prefers typed winds, and takes zero wind when the fetch failed', () => {
     const cruise = { ...plan.cruise, winds: [wind(9000, 40, 50, 0)] };
     expect(flyIt({ cruise }).flight.headwindKt).toBeGreaterThan(45);
-    expect(flyIt({ briefing: { winds: { status: 'unavailable' } } }).winds.source).toBe('none');
+    expect(flyIt({ fetched: { winds: { status: 'unavailable' } } }).winds.source).toBe('none');
   });
 
   it('uses logged flights only once the pilot turns them on, and never in the prediction', () => {

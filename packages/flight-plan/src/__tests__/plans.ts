@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { bundledCycle } from '@turboprop/bundled-data';
 import { createAircraft } from '@turboprop/calculators';
-import { DEFAULT_CRUISE_OPTIONS, EMPTY_LOAD } from '@turboprop/domain';
+import { EMPTY_LOAD } from '@turboprop/domain';
 import { createPerformance } from '@turboprop/tables';
+import { newPlan } from '../index.ts';
 
 export const unavailable = (reason = 'The feed answered 503') => ({
   status: 'unavailable',
@@ -19,7 +20,6 @@ export async function plannedTrip(at = '2027-01-06T12:00:00.000Z') {
       airport,
       runway: airport.runways.find((each) => each.ident === ident),
       flaps,
-      wet: false,
     };
   };
   const [departure, arrival] = [end('KTEB', '24', 'approach'), end('KBOS', '22L', 'down')];
@@ -45,15 +45,18 @@ export async function plannedTrip(at = '2027-01-06T12:00:00.000Z') {
   });
   const text = 'TWY A BTN TWY B AND TWY C CLSD';
   const plan = {
-    id: randomUUID(),
+    ...newPlan({
+      id: randomUUID(),
+      aircraft,
+      load: { ...EMPTY_LOAD, seats, fuelLb: 2400, taxiFuelLb: 100 },
+      now: new Date(at),
+    }),
     status: 'planned',
-    aircraft,
-    load: { ...EMPTY_LOAD, seats, fuelLb: 2400, taxiFuelLb: 100 },
     departure,
     arrival,
     waypoints: [{ name: 'HFD', lat: 41.64, lon: -72.55 }],
     etd: at,
-    briefing: {
+    fetched: {
       sample: false,
       reports: fetched([
         metar('KTEB', '25012G20KT 10SM FEW250 08/M03 A3012'),
@@ -89,9 +92,7 @@ export async function plannedTrip(at = '2027-01-06T12:00:00.000Z') {
         ),
       ),
     },
-    cruise: DEFAULT_CRUISE_OPTIONS,
     choice: { altitudeFt: 21_000, steps: [] },
-    updatedAt: at,
   };
   const context = {
     performance: createPerformance(await bundledCycle.performance('A')),

@@ -1,7 +1,22 @@
-import { runwayTime } from '@turboprop/weather';
 import { describe, expect, it } from 'vitest';
-import { fetched, planWith } from '../../../weather/src/__tests__/plan.ts';
-import { runwayWeather } from '../index.ts';
+import { endTime, runwayWeather } from '../index.ts';
+
+const NOW = '2025-07-10T12:00:00.000Z';
+const fetched = (items) => ({ status: 'fetched', fetchedAt: NOW, items });
+const end = (icao, lat, lon, headingDeg) => ({
+  airport: { icao, lat, lon },
+  runway: { headingDeg },
+});
+
+/** Aspen to Denver, with as much of a plan as these rules read. */
+const planWith = (briefing, etd = NOW) => ({
+  departure: end('KASE', 39.22, -106.87, 340),
+  arrival: end('KDEN', 39.86, -104.67, 90),
+  waypoints: [],
+  etd,
+  fetched: briefing,
+  pasted: [],
+});
 
 const metar = (hhmm, body = '34008KT 10SM 08/02 A3020') => ({
   station: 'KASE',
@@ -61,9 +76,9 @@ describe('runwayWeather', () => {
     [[metar('1153', '34008KT 10SM 08/02')], 'no altimeter'],
     [[metar('1153', '/////KT 10SM 08/02 A3020')], 'wind'],
     [[TAF], 'no METAR'],
-  ])('asks for what the reports lack (%#)', (items, cause) => {
+  ])('says what the reports lack (%#)', (items, cause) => {
     expect(depart(items, '12:15')).toMatchObject({
-      status: 'confirm',
+      status: 'unavailable',
       reason: expect.stringContaining(cause),
     });
   });
@@ -99,6 +114,6 @@ describe('runwayWeather', () => {
   });
 
   it('estimates the arrival time from the length of the route', () => {
-    expect(runwayTime(planWith(undefined), 'arrival').toISOString()).toMatch('T12:38');
+    expect(endTime(planWith(undefined), 'arrival').toISOString()).toMatch('T12:38');
   });
 });

@@ -17,7 +17,7 @@ const META = { id: plan.id, generatedAt: plan.etd };
 
 const reportOf = (changes = {}, using = {}) =>
   dataOf(buildReport({ ...plan, ...changes }, { ...context, ...using }, META));
-const briefed = (items) => ({ briefing: { ...plan.briefing, ...items } });
+const briefed = (items) => ({ fetched: { ...plan.fetched, ...items } });
 const onRunway = (side, runway) => ({
   [side]: { ...plan[side], runway: { ...plan[side].runway, ...runway } },
 });
@@ -163,11 +163,11 @@ describe('a report', () => {
 
 describe('red flags', () => {
   it('all stand at the top, before the amber ones', () => {
-    const closure = { ...plan.briefing.notams.items[0], id: '01/050', text: 'RWY 04R/22L CLSD' };
+    const closure = { ...plan.fetched.notams.items[0], id: '01/050', text: 'RWY 04R/22L CLSD' };
     const bad = reportOf({
       ...onRunway('departure', { lengthFt: 2000, slopePct: null }),
       ...onRunway('arrival', { landingFt: 1500 }),
-      ...briefed({ notams: fetched([...plan.briefing.notams.items, closure]) }),
+      ...briefed({ notams: fetched([...plan.fetched.notams.items, closure]) }),
       load: {
         ...plan.load,
         fuelLb: 900,
@@ -247,7 +247,7 @@ describe('missing weather', () => {
 
   it('never says none found of a feed that failed', () => {
     const partial = reportOf(
-      briefed({ reports: { ...plan.briefing.reports, note: 'TAFs are missing.' } }),
+      briefed({ reports: { ...plan.fetched.reports, note: 'TAFs are missing.' } }),
     );
     const missing = sectionOf(partial, 'METAR/TAF').parts.flatMap((part) => part.missing ?? []);
     expect(missing).toEqual([
@@ -304,7 +304,7 @@ describe('missing weather', () => {
   it('is as old as its oldest successful fetch', () => {
     const fetchedAt = '2027-01-06T11:20:00.000Z';
     expect(
-      reportOf(briefed({ notams: unavailable(), winds: { ...plan.briefing.winds, fetchedAt } })),
+      reportOf(briefed({ notams: unavailable(), winds: { ...plan.fetched.winds, fetchedAt } })),
     ).toMatchObject({ fetchedAt });
   });
 });

@@ -16,8 +16,8 @@ import { flightSources } from './climb-descent-sections.ts';
 import { briefingLabels, isAboutAir, type FlightFacts } from './flight-facts.ts';
 import { NONE_FOUND, noneFoundPart, section, UNAVAILABLE, unavailablePart } from './parts.ts';
 
-function itemOf<K extends BriefingItem>({ plan }: FlightFacts, item: K): Briefing[K] {
-  return plan.briefing?.[item] ?? { status: 'unavailable', reason: 'It was not fetched.' };
+function itemOf<K extends BriefingItem>({ briefing }: FlightFacts, item: K): Briefing[K] {
+  return briefing?.[item] ?? { status: 'unavailable', reason: 'It was not fetched.' };
 }
 
 const endsOf = ({ plan: { departure, arrival } }: FlightFacts) =>
@@ -73,14 +73,16 @@ export function notamSection(facts: FlightFacts): ReportSection {
   const notams = itemOf(facts, 'notams');
   if (notams.status === 'unavailable') return unavailableSection(title, notams.reason);
   const sources = briefingLabels(facts);
-  const notices = reviewNotams(facts.plan, facts.arrivesAt).map(({ notam, flags }) => ({
-    title: `${notam.location} ${notam.id}`.trim(),
-    flags,
-    raw: notam.raw,
-    groups: [{ rows: validityRows(notam) }],
-    sources,
-  }));
-  const quiet = endsOf(facts)
+  const notices = reviewNotams({ ...facts.plan, briefing: facts.briefing }, facts.arrivesAt).map(
+    ({ notam, flags }) => ({
+      title: `${notam.location} ${notam.id}`.trim(),
+      flags,
+      raw: notam.raw,
+      groups: [{ rows: validityRows(notam) }],
+      sources,
+    }),
+  );
+  const quiet = (notams.note ? [] : endsOf(facts))
     .filter(({ icao }) => !notams.items.some(({ location }) => location === icao))
     .map(({ icao }) => ({ ...noneFoundPart(icao), sources }));
   const scope = {

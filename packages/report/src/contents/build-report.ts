@@ -3,6 +3,7 @@ import { FIGURE, figure, row } from '@turboprop/calculators';
 import {
   flightReportSchema,
   formatInstant,
+  gravestFirst,
   MODELLED_DATA,
   parse,
   REPORT_VERSION,
@@ -16,8 +17,15 @@ import {
   type ReportSection,
   type Result,
   type RoutedPlan,
+  type Row,
 } from '@turboprop/domain';
-import { flyPlan, type PlanContext } from '@turboprop/flight-plan';
+import {
+  flyPlan,
+  planFlags,
+  typedRows,
+  type PlanContext,
+  type PlanSetting,
+} from '@turboprop/flight-plan';
 import { describeChoice } from '@turboprop/planner';
 import { briefingTime } from '@turboprop/weather';
 import { balanceSection } from './balance-section.ts';
@@ -64,17 +72,17 @@ function leadingFlags(sections: ReportSection[]): Flag[] {
   });
 }
 
-function labelsOf({ plan, flown }: FlightFacts, sections: ReportSection[]): string[] {
+function labelsOf({ briefing, flown }: FlightFacts, sections: ReportSection[]): string[] {
   const sources = sections.flatMap(({ parts }) => parts.flatMap((part) => part.sources ?? []));
   const modelled = sources.some((source) => source.includes(MODELLED_DATA));
   return [
-    ...(plan.briefing?.sample ? [SAMPLE_WEATHER] : []),
+    ...(briefing?.sample ? [SAMPLE_WEATHER] : []),
     ...(flown.winds.source === 'none' ? [ZERO_WIND] : []),
     ...(modelled ? [MODELLED_DATA] : []),
   ];
 }
 
-function summaryOf(facts: FlightFacts): ReportPart {
+function summaryOf(facts: FlightFacts, typed: Row[]): ReportPart {
   const { plan, flown, arrivesAt } = facts;
   const { flight } = flown;
   const endRow = (label: string, side: 'departure' | 'arrival', at: string) => {
@@ -101,6 +109,7 @@ function summaryOf(facts: FlightFacts): ReportPart {
           spareFuelRow(facts),
         ],
       },
+      ...(typed.length > 0 ? [{ title: 'Entered by the pilot', rows: typed }] : []),
     ],
   };
 }
@@ -108,10 +117,11 @@ function summaryOf(facts: FlightFacts): ReportPart {
 /** Works out every section of a plan's report. It fails only if the chosen level cannot be flown. */
 export function buildReport(
   plan: RoutedPlan,
-  context: PlanContext,
+  context: PlanContext & Pick<PlanSetting, 'saved'>,
   { id, generatedAt }: Pick<FlightReport, 'id' | 'generatedAt'>,
 ): Result<FlightReport> {
-  const { performance, units = STORED_UNITS } = context;
+  const { performance, saved, units = STORED_UNITS } = context;
+  const setting = { saved, units, now: new Date(generatedAt) };
   const flown = flyPlan(plan, context);
   if (!flown.success) return flown;
   const facts = gatherFacts(plan, flown.data, { performance, units });
@@ -127,11 +137,11 @@ export function buildReport(
     generatedAt,
     etd: plan.etd,
     eta: facts.arrivesAt.toISOString(),
-    fetchedAt: (plan.briefing && briefingTime(plan.briefing)) ?? null,
+    fetchedAt: (facts.briefing && briefingTime(facts.briefing)) ?? null,
     units,
     labels: labelsOf(facts, sections),
-    flags: leadingFlags(sections),
-    summary: summaryOf(facts),
+    flags: gravestFirst([...planFlags(plan, setting), ...leadingFlags(sections)]),
+    summary: summaryOf(facts, typedRows(plan, setting)),
     profile: flown.data,
     prediction: flown.data.prediction,
     sections,

@@ -22,9 +22,13 @@ import {
   levelName,
   type ProfilePoint,
 } from '@turboprop/planner';
-import type { PlanSide } from '@turboprop/weather';
 import { flightSources, phaseRows } from './climb-descent-sections.ts';
-import { isAboutAir, landingWeightLabels, type FlightFacts } from './flight-facts.ts';
+import {
+  isAboutAir,
+  landingWeightLabels,
+  type FlightFacts,
+  type TripSide,
+} from './flight-facts.ts';
 import { calculatorPart, section } from './parts.ts';
 
 const MODE_TITLES: Record<CruiseMode, string> = {
@@ -160,7 +164,7 @@ function holdingPart(facts: FlightFacts): ReportPart {
   );
 }
 
-function stallPart(facts: FlightFacts, side: PlanSide): ReportPart {
+function stallPart(facts: FlightFacts, side: TripSide): ReportPart {
   const { plan, flown, tables } = facts;
   const leaving = side === 'departure';
   const { flaps } = plan[side];

@@ -1,18 +1,33 @@
 import { loadingOf, totalLb } from '@turboprop/calculators';
-import { SAMPLE_WEATHER, type Flag, type RoutedPlan, type UnitPrefs } from '@turboprop/domain';
-import { runwayWeather, type PlannedFlight, type RunwayWeather } from '@turboprop/flight-plan';
+import {
+  SAMPLE_WEATHER,
+  type Briefing,
+  type Flag,
+  type PlanSide,
+  type RoutedPlan,
+  type UnitPrefs,
+} from '@turboprop/domain';
+import {
+  briefingOf,
+  runwayWeather,
+  type PlannedFlight,
+  type RunwayWeather,
+} from '@turboprop/flight-plan';
 import type { Performance } from '@turboprop/tables';
-import type { PlanSide } from '@turboprop/weather';
+
+/** The two ends that a flight is flown between. */
+export type TripSide = Exclude<PlanSide, 'alternate'>;
 
 /** What every section of a report is worked out from. */
 export interface FlightFacts {
   plan: RoutedPlan;
+  briefing: Briefing | undefined;
   flown: PlannedFlight;
   tables: { performance: Performance; units: UnitPrefs };
   arrivesAt: Date;
   takeoffLb: number;
   landingLb: number;
-  weather: Record<PlanSide, RunwayWeather>;
+  weather: Record<TripSide, RunwayWeather>;
   /** The labels of any figure that rests on the winds and temperatures aloft. */
   airLabels: string[];
 }
@@ -32,6 +47,7 @@ export function gatherFacts(
   const arrivesAt = new Date(Date.parse(plan.etd) + Math.round(flown.flight.timeMin) * 60_000);
   return {
     plan,
+    briefing: briefingOf(plan),
     flown,
     tables,
     arrivesAt,
@@ -59,5 +75,5 @@ export const tableBurnNote = ({ flown }: FlightFacts): string | undefined =>
     : undefined;
 
 /** Conditions that the pilot confirms in a practice flight were offered by the sample too. */
-export const briefingLabels = ({ plan }: FlightFacts): string[] =>
-  plan.briefing?.sample ? [SAMPLE_WEATHER] : [];
+export const briefingLabels = ({ briefing }: FlightFacts): string[] =>
+  briefing?.sample ? [SAMPLE_WEATHER] : [];

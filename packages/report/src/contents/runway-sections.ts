@@ -8,6 +8,7 @@ import {
   type InputValues,
 } from '@turboprop/calculators';
 import {
+  DRY_RUNWAY,
   formatInstant,
   OUTSIDE_CHARTED_DATA,
   type FieldConditions,
@@ -15,14 +16,15 @@ import {
   type ReportPart,
   type ReportSection,
 } from '@turboprop/domain';
-import type { RunwayWeather } from '@turboprop/flight-plan';
+import { availableFt, type RunwayWeather } from '@turboprop/flight-plan';
 import { magneticVariationDeg } from '@turboprop/navdata';
-import { describeWind, type PlanSide } from '@turboprop/weather';
+import { describeWind } from '@turboprop/weather';
 import {
   briefingLabels,
   landingWeightLabels,
   tableBurnNote,
   type FlightFacts,
+  type TripSide,
 } from './flight-facts.ts';
 import { calculatorPart, gistOf, section, unavailablePart } from './parts.ts';
 
@@ -30,28 +32,25 @@ type Ready = Extract<RunwayWeather, { status: 'ready' }>;
 
 const TITLES = { departure: 'Takeoff', arrival: 'Landing' };
 
-const availableFt = ({ runway }: PlanEnd, side: PlanSide) =>
-  side === 'departure' ? runway.lengthFt : runway.landingFt;
-
 const fieldInputs = ({ airport }: PlanEnd, { altimeterInHg, oatC }: FieldConditions) => ({
   elevationFt: airport.elevFt,
   altimeterInHg,
   oatC,
 });
 
-const runwayInputs = (end: PlanEnd, side: PlanSide, conditions: FieldConditions) => ({
+const runwayInputs = (end: PlanEnd, side: TripSide, conditions: FieldConditions) => ({
   ...fieldInputs(end, conditions),
   ...trueWindInputs(conditions),
   runwayHeadingDeg: end.runway.headingDeg,
   runwayNorth: 'true',
-  runwayLengthFt: availableFt(end, side),
+  runwayLengthFt: availableFt(end.runway, side),
   slopePct: end.runway.slopePct,
-  surface: end.runway.surface === 'unpaved' ? 'unpaved' : end.wet ? 'wet' : 'dry',
+  ...(end.runway.surface === 'unpaved' ? { surface: 'unpaved' } : (end.condition ?? DRY_RUNWAY)),
   capHeadwind: true,
   flaps: end.flaps,
 });
 
-function runwayPart(facts: FlightFacts, side: PlanSide): ReportPart {
+function runwayPart(facts: FlightFacts, side: TripSide): ReportPart {
   const end = facts.plan[side];
   const weather = facts.weather[side];
   const leaving = side === 'departure';
@@ -60,7 +59,7 @@ function runwayPart(facts: FlightFacts, side: PlanSide): ReportPart {
     leaving
       ? row('Weight', FIGURE.weight(facts.takeoffLb))
       : row('Weight', FIGURE.weight(facts.landingLb), { note: tableBurnNote(facts) }),
-    row('Distance available', FIGURE.runwayAvailable(availableFt(end, side))),
+    row('Distance available', FIGURE.runwayAvailable(availableFt(end.runway, side))),
     row('Elevation', FIGURE.altitude(end.airport.elevFt)),
   ];
   const title = `${end.airport.icao} runway ${end.runway.ident}`;
@@ -77,7 +76,7 @@ function runwayPart(facts: FlightFacts, side: PlanSide): ReportPart {
 }
 
 /** The part that stands in for figures which need one end's conditions. Nothing is assumed. */
-export const lackOfConditions = (title: string, side: PlanSide, { reason }: { reason: string }) =>
+export const lackOfConditions = (title: string, side: TripSide, { reason }: { reason: string }) =>
   unavailablePart(
     title,
     `${reason} The pilot can enter the ${side} conditions in the weather step.`,
@@ -87,7 +86,7 @@ type Calculate = (title: string, kind: CalculatorKind, inputs: InputValues) => R
 
 function runwaySection(
   facts: FlightFacts,
-  side: PlanSide,
+  side: TripSide,
   partsIn: (weather: Ready, part: Calculate) => ReportPart[],
 ): ReportSection {
   const { airport, runway } = facts.plan[side];
@@ -95,7 +94,7 @@ function runwaySection(
   const title = TITLES[side];
   const variationDeg = magneticVariationDeg(airport, new Date(facts.plan.etd));
   const labels =
-    side === 'arrival' && !facts.plan.briefing?.sample
+    side === 'arrival' && !facts.briefing?.sample
       ? landingWeightLabels(facts)
       : briefingLabels(facts);
   const part: Calculate = (name, kind, inputs) =>

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
+import { DEFAULT_SETTINGS, recordKinds, SETTINGS_ID, upgradeRecord } from '@turboprop/domain';
 import { describe, expect, it } from 'vitest';
-import { DEFAULT_SETTINGS, SETTINGS_ID, recordKinds } from '@turboprop/domain';
 import sample from '../../../../test-data/device-v1.json';
 import { createMemoryStorage, openRecordStore } from '../index.ts';
 
@@ -24,7 +24,18 @@ describe('a device of version 1', () => {
     const { store } = await open(sample.records);
     const stored = entriesOf(kind).flatMap(({ data }) => data ?? []);
     expect(stored).not.toEqual([]);
-    expect(new Set(store.list(kind))).toEqual(new Set(stored));
+    // Each upgrade has a test of its own, that it keeps every value.
+    const upgraded = stored.map((data) => upgradeRecord(kind, data).data);
+    expect(new Set(store.list(kind))).toEqual(new Set(upgraded));
+  });
+
+  it('stores an upgraded record only when it is edited, and without a conflict', async () => {
+    const { store, values } = await open(sample.records);
+    const [plan] = store.list('plan');
+    const storedPlan = () => JSON.parse(values.get(keyOf('plan', plan.id)));
+    expect(storedPlan().data.version).toBeUndefined();
+    await store.save('plan', { ...plan, status: 'draft' }, { basedOn: plan });
+    expect(storedPlan()).toMatchObject({ data: { version: 2 }, pending: { rivals: [] } });
   });
 
   it('still has its outbox, conflicts and refusals', async () => {
@@ -50,7 +61,7 @@ describe('what a newer app saved', () => {
 
   it.each([
     ['an entry of a later version', entry(aircraft, 2), false],
-    ['a record of a later version', entry({ ...aircraft, version: 2 }), false],
+    ['a record of a later version', entry({ ...aircraft, version: 99 }), false],
     ['a record with a new field', entry({ ...aircraft, owner: 'Ann' }), true],
     ['a record with a new field deep inside', entry({ ...aircraft, seats }), true],
   ])('is never overwritten: %s', async (_name, text, readable) => {

@@ -6,6 +6,7 @@ import {
   type FlightLog,
   type RoutedPlan,
 } from '@turboprop/domain';
+import { setCruise, updateAircraft, type PlanEdit } from '@turboprop/flight-plan';
 import {
   describeFactors,
   describeReserve,
@@ -29,7 +30,7 @@ import { WindsSheet } from './winds-sheet.tsx';
 
 interface AssumptionsProps {
   plan: RoutedPlan;
-  onChange: (patch: Partial<RoutedPlan>) => void;
+  onEdit: (edit: PlanEdit) => void;
   trip: Trip;
   ranking: Ranking | undefined;
   /** The briefing's winds, even while typed ones replace them. */
@@ -51,13 +52,13 @@ export function Assumptions({
   ranking,
   forecast,
   flightLogs,
-  onChange,
+  onEdit,
 }: AssumptionsProps) {
   const { aircraft, cruise } = plan;
   const { units, survey } = trip;
   const [sheet, setSheet] = useState<'winds' | 'terrain' | 'extra'>();
   const close = () => setSheet(undefined);
-  const set = (patch: Partial<CruiseOptions>) => onChange({ cruise: { ...cruise, ...patch } });
+  const set = (patch: Partial<CruiseOptions>) => onEdit(setCruise(patch));
   const feet = (ft: number, round: 'up' | 'down') =>
     formatQuantity(ft, 'altitude', units, { round });
   const estimate = feet(survey.highestFt, 'up');
@@ -118,7 +119,7 @@ export function Assumptions({
             detail={`From the flight log: ${describeFactors(learned.factors)}`}
             value={aircraft.useLearnedFactors}
             onChange={(useLearnedFactors) =>
-              onChange({ aircraft: { ...aircraft, useLearnedFactors } })
+              onEdit(updateAircraft({ ...aircraft, useLearnedFactors }))
             }
           />
         )}

@@ -1,11 +1,18 @@
 import type { RoutedPlan } from '@turboprop/domain';
-import { planTrip, planWinds, surveyPlan, type PlanContext } from '@turboprop/flight-plan';
+import {
+  briefingOf,
+  chooseLevel,
+  planTrip,
+  planWinds,
+  setCruise,
+  surveyPlan,
+  type PlanContext,
+} from '@turboprop/flight-plan';
 import {
   buildAirField,
   rankAltitudes,
   terrainProfile,
   tripSources,
-  type Flight,
   type Survey,
 } from '@turboprop/planner';
 import { sourceLabel } from '@turboprop/tables';
@@ -15,14 +22,12 @@ import { Disclaimer } from '../../components/disclaimer.tsx';
 import { Stack } from '../../components/layout.tsx';
 import { Awaiting } from '../../components/states.tsx';
 import { usePlanContext } from '../../hooks/use-plan-context.ts';
+import type { PlanProps } from '../../hooks/use-plan-editing.ts';
 import { Assumptions } from './assumptions.tsx';
 import { PowerCard } from './power-card.tsx';
 import { RankingView } from './ranking-view.tsx';
 
-interface StepProps {
-  plan: RoutedPlan;
-  onChange: (patch: Partial<RoutedPlan>) => void;
-}
+type StepProps = PlanProps<RoutedPlan>;
 
 interface ToolProps extends StepProps {
   context: Required<PlanContext>;
@@ -34,15 +39,16 @@ function useSettled<T>(value: T): T {
   return useMemo(() => JSON.parse(json) as T, [json]);
 }
 
-function Tool({ plan, onChange, context, survey }: ToolProps & { survey: Survey }) {
-  const { aircraft, load, cruise, briefing, etd, choice } = plan;
+function Tool({ plan, onEdit, context, survey }: ToolProps & { survey: Survey }) {
+  const { aircraft, load, cruise, fuelPolicy, etd, choice } = plan;
+  const briefing = briefingOf(plan);
   const weather = useSettled({
     etd,
     briefing: briefing && { sample: briefing.sample, winds: briefing.winds },
   });
   const typed = useSettled(cruise.winds ?? []);
   // The trip fuel is a result of the ranking, so choosing a level must not rank again.
-  const inputs = useSettled({ aircraft, cruise, load: { ...load, tripFuelLb: 0 } });
+  const inputs = useSettled({ aircraft, cruise, fuelPolicy, load: { ...load, tripFuelLb: 0 } });
 
   const ground = useMemo(() => terrainProfile(survey, context.terrain), [survey, context.terrain]);
   const forecast = useMemo(
@@ -59,19 +65,7 @@ function Tool({ plan, onChange, context, survey }: ToolProps & { survey: Survey 
   );
   const ranking = useMemo(() => rankAltitudes(trip), [trip]);
 
-  const choose = ({ altitudeFt, steps, tableFuelLb }: Flight) =>
-    onChange({
-      choice: { altitudeFt, steps },
-      // The landing weight follows from this, and learned factors never touch runway figures.
-      load: { ...load, tripFuelLb: tableFuelLb },
-    });
-
-  const power = (
-    <PowerCard
-      cruise={cruise}
-      onChange={(patch) => onChange({ cruise: { ...cruise, ...patch } })}
-    />
-  );
+  const power = <PowerCard cruise={cruise} onChange={(patch) => onEdit(setCruise(patch))} />;
   return (
     <Stack gap="lg">
       {ranking.success ? (
@@ -80,7 +74,7 @@ function Tool({ plan, onChange, context, survey }: ToolProps & { survey: Survey 
           ranking={ranking.data}
           ground={ground}
           choice={choice}
-          onChoose={choose}
+          onChoose={(flight) => onEdit(chooseLevel(flight))}
           controls={power}
         />
       ) : (
@@ -92,7 +86,7 @@ function Tool({ plan, onChange, context, survey }: ToolProps & { survey: Survey 
         ranking={ranking.success ? ranking.data : undefined}
         forecast={forecast}
         flightLogs={context.flightLogs}
-        onChange={onChange}
+        onEdit={onEdit}
       />
       <Disclaimer sources={tripSources(trip).map(sourceLabel)} />
     </Stack>

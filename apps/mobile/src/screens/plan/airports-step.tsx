@@ -1,88 +1,58 @@
-import type { Flaps, PlanEnd, Runway, RunwayUse } from '@turboprop/domain';
-import { Choice, Toggle } from '../../components/choice.tsx';
+import type { PlanSide } from '@turboprop/domain';
+import {
+  chooseAirport,
+  FLAP_CHOICES,
+  runwayUseOf,
+  setFlaps,
+  setRunway,
+} from '@turboprop/flight-plan';
+import { Choice } from '../../components/choice.tsx';
 import { Section } from '../../components/layout.tsx';
+import { Panes } from '../../components/panes.tsx';
+import { ScrollTarget } from '../../components/scroll-target.tsx';
+import type { PlanProps } from '../../hooks/use-plan-editing.ts';
 import { AirportPicker } from '../airports/airport-picker.tsx';
 import { RunwayChooser } from '../airports/runway-chooser.tsx';
-import { RUNWAY_USES } from '../airports/runway-use.ts';
-import type { StepProps } from './plan-edits.ts';
 
-/** The usual setting comes first. */
-const FLAPS: Record<RunwayUse, { value: Flaps; label: string }[]> = {
-  takeoff: [
-    { value: 'approach', label: 'Approach' },
-    { value: 'up', label: 'Up' },
-  ],
-  landing: [
-    { value: 'down', label: 'Down' },
-    { value: 'up', label: 'Up' },
-  ],
-};
+const FLAP_NAMES = { up: 'Up', approach: 'Approach', down: 'Down' };
 
-function longestPaved(runways: readonly Runway[], use: RunwayUse): Runway {
-  const { distance } = RUNWAY_USES[use];
-  const paved = (runway: Runway) => Number(runway.surface === 'paved');
-  return [...runways].sort((a, b) => paved(b) - paved(a) || b[distance] - a[distance])[0]!;
-}
-
-interface EndProps {
-  label: string;
-  use: RunwayUse;
-  end: PlanEnd | undefined;
-  onChange: (end: PlanEnd) => void;
-}
-
-function End({ label, use, end, onChange }: EndProps) {
-  const flaps = end?.flaps ?? FLAPS[use][0]!.value;
+function End({ label, side, plan, onEdit }: PlanProps & { label: string; side: PlanSide }) {
+  const end = plan[side];
+  const use = runwayUseOf(side);
   return (
-    <Section label={label}>
-      <AirportPicker
-        label={`${label} airport`}
-        value={end?.airport}
-        onChange={(airport) =>
-          onChange({ airport, runway: longestPaved(airport.runways, use), flaps, wet: false })
-        }
-      />
-      {end && (
-        <>
-          <RunwayChooser
-            label={`${label} runway`}
-            airport={end.airport}
-            use={use}
-            value={end.runway}
-            onChange={(runway) => onChange({ ...end, runway })}
-          />
-          <Choice
-            label={use === 'takeoff' ? 'Takeoff flaps' : 'Landing flaps'}
-            options={FLAPS[use]}
-            value={flaps}
-            onChange={(value) => onChange({ ...end, flaps: value })}
-          />
-          <Toggle
-            label={`${label} runway is wet`}
-            value={end.wet}
-            onChange={(wet) => onChange({ ...end, wet })}
-          />
-        </>
-      )}
-    </Section>
+    <ScrollTarget name={side}>
+      <Section label={label}>
+        <AirportPicker
+          label={`${label} airport`}
+          value={end?.airport}
+          onChange={(airport) => onEdit(chooseAirport(side, airport))}
+        />
+        {end && (
+          <>
+            <RunwayChooser
+              label={`${label} runway`}
+              airport={end.airport}
+              use={use}
+              value={end.runway}
+              onChange={(runway) => onEdit(setRunway(side, runway))}
+            />
+            <Choice
+              label={use === 'takeoff' ? 'Takeoff flaps' : 'Landing flaps'}
+              options={FLAP_CHOICES[use].map((value) => ({ value, label: FLAP_NAMES[value] }))}
+              value={end.flaps}
+              onChange={(flaps) => onEdit(setFlaps(side, flaps))}
+            />
+          </>
+        )}
+      </Section>
+    </ScrollTarget>
   );
 }
 
-export function AirportsStep({ plan, onChange }: StepProps) {
+export function AirportsStep(props: PlanProps) {
   return (
-    <>
-      <End
-        label="Departure"
-        use="takeoff"
-        end={plan.departure}
-        onChange={(departure) => onChange({ departure })}
-      />
-      <End
-        label="Destination"
-        use="landing"
-        end={plan.arrival}
-        onChange={(arrival) => onChange({ arrival })}
-      />
-    </>
+    <Panes aside={<End label="Destination" side="arrival" {...props} />}>
+      <End label="Departure" side="departure" {...props} />
+    </Panes>
   );
 }

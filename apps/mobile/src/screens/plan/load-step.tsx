@@ -6,21 +6,21 @@ import {
   type Load,
   type Result,
 } from '@turboprop/domain';
+import { chooseAircraft, setFixedItems, setLoad } from '@turboprop/flight-plan';
 import type { RecordStore } from '@turboprop/sync';
 import { useState } from 'react';
 import { Action } from '../../components/action.tsx';
 import { Grow, Row } from '../../components/layout.tsx';
-import { Banner, FailureBanner } from '../../components/banner.tsx';
+import { FailureBanner } from '../../components/banner.tsx';
 import { Awaiting } from '../../components/states.tsx';
 import { Words } from '../../components/words.tsx';
 import { useAccount } from '../../hooks/use-account.tsx';
 import { usePerformance } from '../../hooks/use-performance.ts';
-import { useRecord } from '../../hooks/use-records.ts';
+import type { PlanProps } from '../../hooks/use-plan-editing.ts';
 import { useTask } from '../../hooks/use-task.ts';
 import { AircraftChooser } from '../aircraft/aircraft-chooser.tsx';
 import { LoadEditor } from '../aircraft/load/load-editor.tsx';
 import { LoadSheets } from '../aircraft/load/load-sheets.tsx';
-import type { StepProps } from './plan-edits.ts';
 
 /** A copy of what the weight and balance screen last held for an aircraft. */
 export async function currentLoad(
@@ -34,37 +34,25 @@ export async function currentLoad(
 
 export function LoadStep({
   plan,
-  onChange,
+  onEdit,
   onReadable,
-}: StepProps & { onReadable: (balance: unknown) => void }) {
+}: PlanProps & { onReadable: (balance: unknown) => void }) {
   const { aircraft, load } = plan;
   const { records } = useAccount();
   const performance = usePerformance(aircraft);
-  const { result } = useRecord('aircraft', aircraft.id);
-  const latest = result?.success ? result.data : undefined;
   const [sheetsOpen, setSheetsOpen] = useState(false);
   const { error, run } = useTask();
 
   async function choose(chosen: AircraftConfig) {
     if (chosen.id === aircraft.id) return;
     const loaded = await run(() => currentLoad(records, chosen));
-    if (loaded.success) onChange({ aircraft: chosen, load: loaded.data });
+    if (loaded.success) onEdit(chooseAircraft(chosen, loaded.data));
   }
 
   return (
     <>
       <AircraftChooser value={aircraft} onChange={choose} />
       {error && <FailureBanner error={error} />}
-      {latest && latest.updatedAt !== aircraft.updatedAt && (
-        <Banner
-          tone="caution"
-          message="This aircraft has been edited since the plan copied it"
-          action={{
-            label: 'Use the edited aircraft',
-            onPress: () => onChange({ aircraft: latest }),
-          }}
-        />
-      )}
       <Row>
         <Grow>
           <Words size="small">
@@ -81,8 +69,8 @@ export function LoadStep({
             performance={tables}
             load={load}
             plannedTrip
-            onChange={(changed) => onChange({ load: changed })}
-            onFixedItemsChange={(fixedItems) => onChange({ aircraft: { ...aircraft, fixedItems } })}
+            onChange={(changed) => onEdit(setLoad(changed))}
+            onFixedItemsChange={(fixedItems) => onEdit(setFixedItems(fixedItems))}
             onBalance={onReadable}
           />
         )}
@@ -91,7 +79,7 @@ export function LoadStep({
         <LoadSheets
           configId={aircraft.id}
           load={load}
-          onUse={(changed) => onChange({ load: changed })}
+          onUse={(changed) => onEdit(setLoad(changed))}
           onClose={() => setSheetsOpen(false)}
         />
       )}

@@ -14,9 +14,11 @@ export function PlanScreen(props: ScreenProps<'Plan'>) {
     useCallback(async () => {
       const found = await records.fetchOne('plan', id);
       if (!found.success) return found;
-      return found.data
-        ? ok(found.data)
-        : fail({ kind: 'notFound', message: 'This plan is not on this device.' });
+      if (!found.data)
+        return fail({ kind: 'notFound', message: 'This plan is not on this device.' });
+      // No step shows before it is known whether the aircraft has been edited since.
+      const aircraft = await records.fetchOne('aircraft', found.data.aircraft.id);
+      return aircraft.success ? ok(found.data) : aircraft;
     }, [records, id]),
   );
   if (state.result?.success) return <Wizard key={id} opened={state.result.data} {...props} />;

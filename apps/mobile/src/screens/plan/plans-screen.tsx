@@ -1,4 +1,12 @@
 import { formatInstant, type AircraftConfig, type FlightPlan } from '@turboprop/domain';
+import {
+  furthestStep,
+  newPlan,
+  planTitle,
+  repeatRoute,
+  STEPS,
+  withEdits,
+} from '@turboprop/flight-plan';
 import { randomUUID } from 'expo-crypto';
 import { useState } from 'react';
 import { Action, IconAction } from '../../components/action.tsx';
@@ -13,12 +21,11 @@ import { useRecord, useRecordCount, useRecords } from '../../hooks/use-records.t
 import { useSettings } from '../../hooks/use-settings.ts';
 import { useTask } from '../../hooks/use-task.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
+import { trueNow } from '../../services/clock.ts';
 import { AircraftChooser } from '../aircraft/aircraft-chooser.tsx';
 import { NoAircraft } from '../aircraft/no-aircraft.tsx';
 import { currentLoad } from './load-step.tsx';
 import { OfflineNotice } from './offline-notice.tsx';
-import { newPlan, planTitle, routeToRepeat } from './plan-edits.ts';
-import { furthestStep, STEPS } from './steps.ts';
 
 const RECENT_ROUTES = 5;
 
@@ -41,7 +48,7 @@ export function PlansScreen({ navigation }: ScreenProps<'Plans'>) {
   const plans = useRecords('plan');
   const fleetSize = useRecordCount('aircraft');
   const [chosenId, setChosenId] = useState<string>();
-  const { activeConfigId } = useSettings();
+  const { activeConfigId, fuelPolicy } = useSettings();
   const { result } = useRecord('aircraft', chosenId ?? activeConfigId);
   const aircraft = result?.success ? result.data : undefined;
   const { busy, error, run } = useTask();
@@ -51,10 +58,15 @@ export function PlansScreen({ navigation }: ScreenProps<'Plans'>) {
     const saved = await run(async () => {
       const load = await currentLoad(records, config);
       if (!load.success) return load;
-      return records.save('plan', {
-        ...newPlan(randomUUID(), config, load.data),
-        ...(earlier && routeToRepeat(earlier)),
+      const now = trueNow();
+      const plan = newPlan({
+        id: randomUUID(),
+        aircraft: config,
+        load: load.data,
+        fuelPolicy,
+        now,
       });
+      return records.save('plan', withEdits(plan, earlier ? [repeatRoute(earlier)] : [], now));
     });
     if (saved.success) navigation.navigate('Plan', { id: saved.data.id, step: '1' });
   }

@@ -1,4 +1,4 @@
-import type { RoutedPlan } from '@turboprop/domain';
+import type { AircraftConfig, RoutedPlan } from '@turboprop/domain';
 import { runwayWeather, type PlanContext } from '@turboprop/flight-plan';
 import { buildReport } from '@turboprop/report';
 import { randomUUID } from 'expo-crypto';
@@ -8,24 +8,38 @@ import { FailureBanner } from '../../components/banner.tsx';
 import { Disclaimer } from '../../components/disclaimer.tsx';
 import { Awaiting } from '../../components/states.tsx';
 import { useAccount } from '../../hooks/use-account.tsx';
+import { useNow } from '../../hooks/use-now.ts';
 import { usePlanContext } from '../../hooks/use-plan-context.ts';
+import type { PlanProps } from '../../hooks/use-plan-editing.ts';
 import type { useTask } from '../../hooks/use-task.ts';
+import { trueNow } from '../../services/clock.ts';
 import { ReportOverview } from '../reports/report-overview.tsx';
 import { RunwayConditions } from '../weather/runway-conditions.tsx';
-import type { StepProps } from './plan-edits.ts';
 
-const newReport = (plan: RoutedPlan, context: PlanContext) =>
-  buildReport(plan, context, { id: randomUUID(), generatedAt: new Date().toISOString() });
+interface SummaryProps extends PlanProps<RoutedPlan> {
+  /** The plan's aircraft as it is now stored. */
+  saved: AircraftConfig | undefined;
+}
 
-function Summary({ plan, onChange, context }: StepProps<RoutedPlan> & { context: PlanContext }) {
-  const report = useMemo(() => newReport(plan, context), [plan, context]);
+const newReport = (
+  { plan, saved }: Omit<SummaryProps, 'onEdit'>,
+  context: PlanContext,
+  now: Date,
+) => buildReport(plan, { ...context, saved }, { id: randomUUID(), generatedAt: now.toISOString() });
+
+function Summary({ plan, onEdit, saved, context }: SummaryProps & { context: PlanContext }) {
+  const now = useNow();
+  const report = useMemo(
+    () => newReport({ plan, saved }, context, now),
+    [plan, saved, context, now],
+  );
   if (!report.success) return <FailureBanner error={report.error} />;
   // The weather step had only an estimate of this, and a headwind can outlast its reports.
   const arrivesAt = new Date(report.data.eta);
   return (
     <>
       {runwayWeather(plan, 'arrival', arrivesAt).status === 'confirm' && (
-        <RunwayConditions plan={plan} side="arrival" at={arrivesAt} onChange={onChange} />
+        <RunwayConditions plan={plan} side="arrival" at={arrivesAt} onEdit={onEdit} />
       )}
       <ReportOverview report={report.data} />
       <Disclaimer sources={report.data.labels} />
@@ -34,7 +48,7 @@ function Summary({ plan, onChange, context }: StepProps<RoutedPlan> & { context:
 }
 
 /** The top of the report that the plan would make now, with all of its flags. */
-export function SummaryStep(props: StepProps<RoutedPlan>) {
+export function SummaryStep(props: SummaryProps) {
   return (
     <Awaiting state={usePlanContext(props.plan.aircraft)}>
       {(context) => <Summary {...props} context={context} />}
@@ -42,18 +56,19 @@ export function SummaryStep(props: StepProps<RoutedPlan>) {
   );
 }
 
-interface GenerateActionProps {
-  plan: RoutedPlan;
+interface GenerateActionProps extends Omit<SummaryProps, 'onEdit'> {
+  /** Weather is on its way, and belongs in the report. */
+  waiting: boolean;
   task: ReturnType<typeof useTask>;
   onGenerated: (reportId: string) => Promise<void>;
 }
 
-export function GenerateAction({ plan, task, onGenerated }: GenerateActionProps) {
+export function GenerateAction({ waiting, task, onGenerated, ...props }: GenerateActionProps) {
   const { records } = useAccount();
-  const { result } = usePlanContext(plan.aircraft);
+  const { result } = usePlanContext(props.plan.aircraft);
   const generate = (context: PlanContext) =>
     task.run(async () => {
-      const report = newReport(plan, context);
+      const report = newReport(props, context, trueNow());
       const saved = report.success ? await records.save('report', report.data) : report;
       if (saved.success) await onGenerated(saved.data.id);
       return saved;
@@ -62,7 +77,7 @@ export function GenerateAction({ plan, task, onGenerated }: GenerateActionProps)
     <Action
       kind="primary"
       label="Generate Report"
-      busy={task.busy}
+      busy={task.busy || waiting}
       disabled={!result?.success}
       onPress={() => result?.success && generate(result.data)}
     />

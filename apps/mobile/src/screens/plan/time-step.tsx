@@ -1,12 +1,13 @@
 import { formatDate } from '@turboprop/domain';
+import { setTime } from '@turboprop/flight-plan';
 import dayjs from 'dayjs';
 import { useEffect, useRef } from 'react';
 import { Action } from '../../components/action.tsx';
-import { Banner } from '../../components/banner.tsx';
 import { Stat } from '../../components/figures.tsx';
 import { Card, Grow, Row, Section } from '../../components/layout.tsx';
 import { Words } from '../../components/words.tsx';
-import type { StepProps } from './plan-edits.ts';
+import type { PlanProps } from '../../hooks/use-plan-editing.ts';
+import { trueNow } from '../../services/clock.ts';
 import { UtcPicker } from './utc-picker';
 
 const SOON = [
@@ -16,14 +17,15 @@ const SOON = [
   { label: '+3 h', minutes: 180 },
 ];
 
-const fromNow = (minutes: number) => dayjs().add(minutes, 'minute').startOf('minute').toISOString();
+const fromNow = (minutes: number) =>
+  dayjs(trueNow()).add(minutes, 'minute').startOf('minute').toISOString();
 
-export function TimeStep({ plan: { etd }, onChange }: StepProps) {
+export function TimeStep({ plan: { etd }, onEdit }: PlanProps) {
   const needsFirstTime = useRef(etd === undefined);
   useEffect(() => {
-    if (needsFirstTime.current) onChange({ etd: fromNow(30) });
+    if (needsFirstTime.current) onEdit(setTime(fromNow(30)));
     needsFirstTime.current = false;
-  }, [onChange]);
+  }, [onEdit]);
 
   return (
     <>
@@ -31,7 +33,7 @@ export function TimeStep({ plan: { etd }, onChange }: StepProps) {
         <Stat hero label="Departure" value={etd?.slice(11, 16) ?? '––:––'} unit="UTC" />
         <Words tone="note">
           {etd
-            ? `${formatDate(etd)}. On this device’s clock: ${dayjs(etd).format('ddd D MMM, HH:mm')}.`
+            ? `${formatDate(etd)}. In this device’s time zone: ${dayjs(etd).format('ddd D MMM, HH:mm')}.`
             : 'Enter a date and a time.'}
         </Words>
       </Card>
@@ -39,19 +41,12 @@ export function TimeStep({ plan: { etd }, onChange }: StepProps) {
         <Row gap="xs">
           {SOON.map(({ label, minutes }) => (
             <Grow key={label} style={{ flexBasis: 'auto' }}>
-              <Action label={label} onPress={() => onChange({ etd: fromNow(minutes) })} />
+              <Action label={label} onPress={() => onEdit(setTime(fromNow(minutes)))} />
             </Grow>
           ))}
         </Row>
-        <UtcPicker value={etd} onChange={(instant) => onChange({ etd: instant })} />
+        <UtcPicker value={etd} onChange={(instant) => onEdit(setTime(instant))} />
       </Section>
-      {etd && dayjs().diff(etd, 'minute') > 30 && (
-        <Banner
-          tone="caution"
-          message="This time has passed"
-          detail="Current reports and forecasts may not cover it."
-        />
-      )}
     </>
   );
 }

@@ -1,5 +1,6 @@
 import { distanceNm, formatQuantity, quantityParts } from '@turboprop/aero';
 import { MAX_WAYPOINTS } from '@turboprop/domain';
+import { routePoints, setRoute } from '@turboprop/flight-plan';
 import { formatCoordinates } from '@turboprop/navdata';
 import { useState } from 'react';
 import { Action, IconAction } from '../../components/action.tsx';
@@ -7,12 +8,12 @@ import { Stat } from '../../components/figures.tsx';
 import { Icon } from '../../components/icon.tsx';
 import { Card, Grow, Row, Section } from '../../components/layout.tsx';
 import { Words } from '../../components/words.tsx';
+import type { PlanProps } from '../../hooks/use-plan-editing.ts';
 import { useUnits } from '../../hooks/use-settings.ts';
 import { usePalette } from '../../theme/theme.ts';
 import { WaypointSheet } from '../airports/waypoint-sheet.tsx';
-import { routePoints, type StepProps } from './plan-edits.ts';
 
-export function WaypointsStep({ plan, onChange }: StepProps) {
+export function WaypointsStep({ plan, onEdit }: PlanProps) {
   const units = useUnits();
   const { accent } = usePalette();
   const [adding, setAdding] = useState(false);
@@ -25,7 +26,7 @@ export function WaypointsStep({ plan, onChange }: StepProps) {
   function moveEarlier(index: number) {
     const moved = [...waypoints];
     moved.splice(index - 1, 2, waypoints[index]!, waypoints[index - 1]!);
-    onChange({ waypoints: moved });
+    onEdit(setRoute({ waypoints: moved }));
   }
 
   return (
@@ -69,7 +70,7 @@ export function WaypointsStep({ plan, onChange }: StepProps) {
                   label={`Remove ${name}`}
                   icon="close"
                   onPress={() =>
-                    onChange({ waypoints: waypoints.filter((_, other) => other !== index) })
+                    onEdit(setRoute({ waypoints: waypoints.filter((_, other) => other !== index) }))
                   }
                 />
               )}
@@ -85,7 +86,7 @@ export function WaypointsStep({ plan, onChange }: StepProps) {
       {adding && (
         <WaypointSheet
           near={points.at(-2)!}
-          onPick={(waypoint) => onChange({ waypoints: [...waypoints, waypoint] })}
+          onPick={(waypoint) => onEdit(setRoute({ waypoints: [...waypoints, waypoint] }))}
           onClose={() => setAdding(false)}
         />
       )}

@@ -1,6 +1,8 @@
-import { formatQuantity, quantityText, readQuantity, wrapDeg } from '@turboprop/aero';
+import { quantityText, wrapDeg } from '@turboprop/aero';
 import type { FieldConditions, Quantity, UnitPrefs } from '@turboprop/domain';
 import { PLAUSIBLE } from '@turboprop/weather';
+import { z } from 'zod';
+import { optionalFigure, typedFigure } from '../../components/form.ts';
 
 export const FIGURES = {
   windDirDeg: { label: 'Wind direction', quantity: 'angle', min: 0, max: 360 },
@@ -14,8 +16,6 @@ export type FigureName = keyof typeof FIGURES;
 export interface ConditionsValues extends Record<FigureName, string> {
   metar: string;
   north: 'magnetic' | 'true' | 'variable';
-  /** What the fields were filled from. A figure whose text is unchanged is kept unrounded. */
-  filledFrom: Partial<FieldConditions>;
 }
 
 /** A wind that comes from a report or a stored plan is true. One typed afresh is magnetic. */
@@ -36,46 +36,50 @@ export function conditionsValues(
     gustKt: text('gustKt'),
     oatC: text('oatC'),
     altimeterInHg: text('altimeterInHg'),
-    filledFrom,
   };
 }
 
-/** The conditions with a true wind, or what is wrong with each field. */
-export function readConditions(values: ConditionsValues, units: UnitPrefs, variationDeg: number) {
-  const errors: Partial<Record<FigureName, string>> = {};
-  const filled = conditionsValues(values.filledFrom, units);
-  function figure(name: FigureName): number {
+/** Reads the form as conditions with a true wind. What is left as it was filled stays unrounded. */
+export function conditionsSchema(
+  filledFrom: Partial<FieldConditions>,
+  units: UnitPrefs,
+  variationDeg: number,
+) {
+  const rule = (name: FigureName) => {
     const { quantity, min, max } = FIGURES[name];
-    const kept = values.filledFrom[name];
-    if (typeof kept === 'number' && values[name] === filled[name]) return kept;
-    const read = readQuantity(values[name], quantity, units);
-    if (read.success && read.data >= min && read.data <= max) return read.data;
-    const range = [min, max].map((limit) => formatQuantity(limit, quantity, units)).join(' to ');
-    errors[name] = read.success ? `Enter ${range}` : read.error.message;
-    return NaN;
-  }
-
-  const windKt = figure('windKt');
-  const gustKt = values.gustKt.trim() === '' ? undefined : figure('gustKt');
-  if (gustKt !== undefined && gustKt < windKt) errors.gustKt = 'A gust is at least the wind speed';
-  const calm = windKt === 0 && !gustKt;
-  const offsetDeg = values.north === 'magnetic' ? variationDeg : 0;
-  const windDirDeg = calm
-    ? 0
-    : values.north === 'variable'
-      ? 'VRB'
-      : wrapDeg(figure('windDirDeg') + offsetDeg);
-  const sameDirection = values.north === filled.north && values.windDirDeg === filled.windDirDeg;
-  const sameWind =
-    sameDirection && values.windKt === filled.windKt && values.gustKt === filled.gustKt;
-  const conditions: FieldConditions = {
-    windDirDeg,
-    windKt,
-    gustKt,
-    sectorDeg: sameDirection ? values.filledFrom.sectorDeg : undefined,
-    windFromReports: sameWind ? values.filledFrom.windFromReports : undefined,
-    oatC: figure('oatC'),
-    altimeterInHg: figure('altimeterInHg'),
+    const kept = filledFrom[name];
+    return [quantity, units, { min, max, kept: kept === 'VRB' ? undefined : kept }] as const;
   };
-  return { conditions, errors };
+  return z
+    .object({
+      north: z.enum(['magnetic', 'true', 'variable']),
+      windDirDeg: optionalFigure(...rule('windDirDeg')),
+      windKt: typedFigure(...rule('windKt')),
+      gustKt: optionalFigure(...rule('gustKt')),
+      oatC: typedFigure(...rule('oatC')),
+      altimeterInHg: typedFigure(...rule('altimeterInHg')),
+    })
+    .refine(({ windKt, gustKt = windKt }) => gustKt >= windKt, {
+      path: ['gustKt'],
+      error: 'A gust is at least the wind speed',
+    })
+    .refine(
+      ({ north, windDirDeg, windKt, gustKt }) =>
+        windDirDeg !== undefined || north === 'variable' || !(windKt || gustKt),
+      { path: ['windDirDeg'], error: 'Enter the direction, or choose Variable' },
+    )
+    .transform(({ north, windDirDeg: typedDeg = 0, ...figures }): FieldConditions => {
+      const { windKt, gustKt } = figures;
+      const trueDeg = north === 'magnetic' ? wrapDeg(typedDeg + variationDeg) : typedDeg;
+      const windDirDeg = !(windKt || gustKt) ? 0 : north === 'variable' ? 'VRB' : trueDeg;
+      const sameDirection = windDirDeg === filledFrom.windDirDeg;
+      const sameWind =
+        sameDirection && windKt === filledFrom.windKt && gustKt === filledFrom.gustKt;
+      return {
+        ...figures,
+        windDirDeg,
+        sectorDeg: sameDirection ? filledFrom.sectorDeg : undefined,
+        windFromReports: sameWind ? filledFrom.windFromReports : undefined,
+      };
+    });
 }

@@ -1,21 +1,15 @@
-import { scaleOf } from '@turboprop/aero';
-import { formatInstant, type PlanEnd } from '@turboprop/domain';
+import { formatInstant, type FieldConditions, type PlanEnd } from '@turboprop/domain';
 import { metarConditions, readMetar } from '@turboprop/weather';
-import type { FormikProps } from 'formik';
 import { Action } from '../../components/action.tsx';
 import { Choice } from '../../components/choice.tsx';
+import type { Form } from '../../components/form.ts';
 import { Grow, Row } from '../../components/layout.tsx';
 import { NumberField } from '../../components/number-field.tsx';
 import { Sheet } from '../../components/sheet.tsx';
 import { TextField } from '../../components/text-field.tsx';
 import { Words } from '../../components/words.tsx';
-import { useUnits } from '../../hooks/use-settings.ts';
-import {
-  conditionsValues,
-  FIGURES,
-  type ConditionsValues,
-  type FigureName,
-} from './conditions-form.ts';
+import { trueNow } from '../../services/clock.ts';
+import { FIGURES, type ConditionsValues, type FigureName } from './conditions-form.ts';
 
 const NORTHS = [
   { value: 'magnetic', label: 'Magnetic' },
@@ -25,14 +19,16 @@ const NORTHS = [
 
 interface ConditionsSheetProps {
   airport: PlanEnd['airport'];
-  form: FormikProps<ConditionsValues>;
+  form: Form<ConditionsValues, FieldConditions>;
+  /** Fills the fields from a pasted METAR. */
+  onFill: (conditions: Partial<FieldConditions>, metar: string) => void;
   onClose: () => void;
 }
 
 /** What to say under a pasted METAR. Another airport's may be the best there is, so it is allowed. */
 function remarkOn(text: string, icao: string): { hint?: string; error?: string } {
   if (text.trim() === '') return { hint: 'It fills in the fields below.' };
-  const metar = readMetar(text, new Date());
+  const metar = readMetar(text, trueNow());
   if (!metar.success) return { error: metar.error.message };
   const { station, observedAt } = metar.data;
   if (station !== icao)
@@ -40,25 +36,20 @@ function remarkOn(text: string, icao: string): { hint?: string; error?: string }
   return { hint: observedAt ? `Observed ${formatInstant(observedAt)}` : 'Its time is unknown.' };
 }
 
-export function ConditionsSheet({ airport, form, onClose }: ConditionsSheetProps) {
-  const units = useUnits();
+export function ConditionsSheet({ airport, form, onFill, onClose }: ConditionsSheetProps) {
   const { values } = form;
 
   function paste(metar: string) {
-    const read = readMetar(metar, new Date());
-    const figures = read.success ? conditionsValues(metarConditions(read.data), units) : values;
-    void form.setValues({ ...figures, metar });
+    const read = readMetar(metar, trueNow());
+    if (read.success) onFill(metarConditions(read.data), metar);
+    else void form.setFieldValue('metar', metar);
   }
 
   const field = (name: FigureName) => (
     <NumberField
       label={FIGURES[name].label}
-      unit={scaleOf(FIGURES[name].quantity, units).unit}
-      signed={name === 'oatC'}
       placeholder={name === 'gustKt' ? 'None' : undefined}
-      value={values[name]}
-      onChangeText={form.handleChange(name)}
-      error={form.submitCount > 0 ? form.errors[name] : undefined}
+      {...form.field(name)}
     />
   );
   const pair = (...names: FigureName[]) => (
@@ -84,12 +75,7 @@ export function ConditionsSheet({ airport, form, onClose }: ConditionsSheetProps
         onChangeText={paste}
         {...remarkOn(values.metar, airport.icao)}
       />
-      <Choice
-        label="Wind direction is"
-        options={NORTHS}
-        value={values.north}
-        onChange={(north) => void form.setFieldValue('north', north)}
-      />
+      <Choice label="Wind direction is" options={NORTHS} {...form.bind('north')} />
       <Words size="small">Tower and ATIS winds are magnetic. METAR and TAF winds are true.</Words>
       {values.north !== 'variable' && field('windDirDeg')}
       {pair('windKt', 'gustKt')}

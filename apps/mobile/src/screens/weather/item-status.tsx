@@ -24,22 +24,30 @@ function detailOf(item: BriefingItem, result: ItemResult | undefined): string {
   return result.note ? `${found}. ${result.note}` : found;
 }
 
-function markOf(result: ItemResult) {
+function markOf(result: ItemResult, fetched: ItemResult | undefined) {
   if (result.status === 'unavailable') {
-    return result.reason === NO_FEED
-      ? ({ label: 'Unavailable', tone: 'caution' } as const)
-      : ({ label: 'Failed', tone: 'danger' } as const);
+    const failed = fetched?.status === 'unavailable' && fetched.reason !== NO_FEED;
+    return failed
+      ? ({ label: 'Failed', tone: 'danger' } as const)
+      : ({ label: 'Unavailable', tone: 'caution' } as const);
   }
   return result.note
     ? ({ label: 'Incomplete', tone: 'caution' } as const)
-    : ({ label: 'Fetched', tone: 'good' } as const);
+    : ({ label: fetched?.status === 'fetched' ? 'Fetched' : 'Pasted', tone: 'good' } as const);
 }
 
-/** One item of a briefing. Without a `result` it is still being fetched. */
-export function ItemStatus({ item, result }: { item: BriefingItem; result?: ItemResult }) {
+interface ItemStatusProps {
+  item: BriefingItem;
+  /** Left out while it is being fetched. */
+  result?: ItemResult;
+  /** The server's part of it. */
+  fetched?: ItemResult;
+}
+
+export function ItemStatus({ item, result, fetched }: ItemStatusProps) {
   const { accent } = usePalette();
   const { title } = ITEMS[item];
-  const mark = result && markOf(result);
+  const mark = result && markOf(result, fetched);
   const detail = detailOf(item, result);
   return (
     <Row

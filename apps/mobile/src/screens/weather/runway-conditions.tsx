@@ -1,78 +1,84 @@
+import type { FieldConditions, PlanSide, RoutedPlan } from '@turboprop/domain';
 import {
-  fieldConditionsSchema,
-  type FieldConditions,
-  type FlightPlan,
-  type RoutedPlan,
-} from '@turboprop/domain';
-import { runwayWeather } from '@turboprop/flight-plan';
+  briefingOf,
+  endTime,
+  runwayWeather,
+  setConditions,
+  setSurface,
+} from '@turboprop/flight-plan';
 import { magneticVariationDeg } from '@turboprop/navdata';
-import { clockZ, runwayTime, type PlanSide } from '@turboprop/weather';
-import { useFormik } from 'formik';
+import { clockZ } from '@turboprop/weather';
 import { useState } from 'react';
 import { Action } from '../../components/action.tsx';
 import { Banner } from '../../components/banner.tsx';
+import { Toggle } from '../../components/choice.tsx';
+import { useForm } from '../../components/form.ts';
 import { Section } from '../../components/layout.tsx';
 import { Words } from '../../components/words.tsx';
+import type { PlanProps } from '../../hooks/use-plan-editing.ts';
 import { useUnits } from '../../hooks/use-settings.ts';
 import { ConditionsFacts } from './conditions-facts.tsx';
-import { conditionsValues, readConditions, type ConditionsValues } from './conditions-form.ts';
+import { conditionsSchema, conditionsValues } from './conditions-form.ts';
 import { ConditionsSheet } from './conditions-sheet.tsx';
 
-interface RunwayConditionsProps {
-  plan: RoutedPlan;
+interface RunwayConditionsProps extends PlanProps<RoutedPlan> {
   side: PlanSide;
   /** When the runway is used, if that is known better than the estimate. */
   at?: Date;
   /** While the reports are on their way, their absence is no fault. */
   waiting?: boolean;
-  onChange: (patch: Partial<FlightPlan>) => void;
 }
 
-const PHASES = { departure: 'Takeoff', arrival: 'Landing' };
+const PHASES = { departure: 'Takeoff', arrival: 'Landing', alternate: 'Alternate landing' };
 
 /** The conditions that one end's runway will be planned with, and the ways to confirm or replace them. */
 export function RunwayConditions({
   plan,
   side,
-  at = runwayTime(plan, side),
+  at = endTime(plan, side),
   waiting,
-  onChange,
+  onEdit,
 }: RunwayConditionsProps) {
   const units = useUnits();
   const [editing, setEditing] = useState(false);
-  const end = plan[side];
+  const end = plan[side]!;
   const { airport, runway } = end;
   const weather = runwayWeather(plan, side, at);
+  const windFromReports = end.conditions ? end.conditions.windFromReports : true;
+  const complete = weather.status !== 'unavailable' && {
+    ...(weather.status === 'ready' ? weather.conditions : weather.prefill),
+    windFromReports,
+  };
   const known =
-    weather.status === 'unavailable'
-      ? {}
-      : {
-          ...(weather.status === 'ready' ? weather.conditions : weather.prefill),
-          windFromReports: end.conditions ? end.conditions.windFromReports : true,
-        };
-  const complete = fieldConditionsSchema.safeParse(known).data;
-  const reports = plan.briefing?.reports.status === 'fetched' ? plan.briefing.reports.items : [];
+    weather.status === 'unavailable' ? { ...weather.prefill, windFromReports } : complete;
+  const briefed = briefingOf(plan)?.reports;
+  const reports = briefed?.status === 'fetched' ? briefed.items : [];
 
-  const save = (conditions: FieldConditions | undefined) =>
-    onChange({ [side]: { ...end, conditions } });
-  const read = (values: ConditionsValues) =>
-    readConditions(values, units, magneticVariationDeg(airport, at));
+  const save = (conditions?: FieldConditions) => onEdit(setConditions(side, conditions));
+  const [filledFrom, setFilledFrom] = useState<Partial<FieldConditions>>({});
   // The form outlives its sheet, so that closing it by mistake loses nothing.
-  const form = useFormik({
-    initialValues: conditionsValues({}, units),
-    validate: (values) => read(values).errors,
-    onSubmit(values, { resetForm }) {
-      save(read(values).conditions);
-      resetForm({ values });
+  const form = useForm({
+    initial: conditionsValues({}, units),
+    schema: conditionsSchema(filledFrom, units, magneticVariationDeg(airport, at)),
+    onSubmit(conditions) {
+      save(conditions);
+      form.resetForm({ values: form.values });
       setEditing(false);
     },
   });
+  function fill(conditions: Partial<FieldConditions>, metar: string) {
+    setFilledFrom(conditions);
+    void form.setValues({ ...conditionsValues(conditions, units), metar });
+  }
   function edit() {
-    if (!form.dirty) form.resetForm({ values: conditionsValues(known, units) });
+    if (!form.dirty) {
+      setFilledFrom(known || {});
+      form.resetForm({ values: conditionsValues(known || {}, units) });
+    }
     setEditing(true);
   }
 
-  const time = `${side === 'arrival' ? 'about ' : ''}${clockZ(at.toISOString())}`;
+  const time = `${side === 'departure' ? '' : 'about '}${clockZ(at.toISOString())}`;
   return (
     <Section label={PHASES[side]}>
       <Words size="heading">{`${airport.icao} runway ${runway.ident}, ${time}`}</Words>
@@ -120,8 +126,18 @@ export function RunwayConditions({
           onPress={() => save(undefined)}
         />
       )}
+      <Toggle
+        label={`${airport.icao} runway is wet`}
+        value={end.condition?.surface === 'wet'}
+        onChange={(wet) => onEdit(setSurface(side, wet ? { surface: 'wet' } : undefined))}
+      />
       {editing && (
-        <ConditionsSheet airport={airport} form={form} onClose={() => setEditing(false)} />
+        <ConditionsSheet
+          airport={airport}
+          form={form}
+          onFill={fill}
+          onClose={() => setEditing(false)}
+        />
       )}
     </Section>
   );

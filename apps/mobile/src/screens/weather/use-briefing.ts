@@ -6,103 +6,88 @@ import {
   type Briefing,
   type BriefingItem,
   type BriefingRequest,
+  type BriefingRoute,
   type Failure,
   type Result,
-  type RoutedPlan,
 } from '@turboprop/domain';
-import { briefingTime, isStale } from '@turboprop/weather';
-import { useCallback, useEffect, useRef, useState } from 'react';
+import { needsFetch, receiveWeather } from '@turboprop/flight-plan';
+import { useCallback, useEffect, useEffectEvent, useRef, useState } from 'react';
 import { z } from 'zod';
 import { useAccount, useOnline } from '../../hooks/use-account.tsx';
+import { useNow } from '../../hooks/use-now.ts';
+import type { PlanProps } from '../../hooks/use-plan-editing.ts';
 import type { Api } from '../../services/api-client.ts';
 
 export type ItemResult = Briefing[BriefingItem];
-type ItemResults = Partial<Record<BriefingItem, ItemResult>>;
 
 /** Longer than the server waits for a feed, so that its reason arrives. */
 const TIMEOUT_MS = BRIEFING_ITEM_MS + 10_000;
 
 function fetchItem(
   api: Api,
-  plan: RoutedPlan,
-  item: BriefingItem,
-  sample: boolean,
+  planId: string,
+  request: BriefingRequest,
 ): Promise<Result<ItemResult>> {
-  const request: BriefingRequest = {
-    route: briefingRouteSchema.parse(plan),
-    items: [item],
-    sample,
-  };
+  const item = request.items[0]!;
   const reply = z.object({ [item]: briefingSchema.shape[item] }).transform((items) => items[item]!);
-  return api.call<ItemResult>(reply, 'POST', `/plans/${plan.id}/weather`, request, {
+  return api.call<ItemResult>(reply, 'POST', `/plans/${planId}/weather`, request, {
     timeout: TIMEOUT_MS,
   });
 }
 
-/** A failed update leaves the earlier result in place, with its own time. */
-function settle(reply: Result<ItemResult>, earlier: ItemResult | undefined): ItemResult {
-  const result = reply.success
-    ? reply.data
-    : ({ status: 'unavailable', reason: reply.error.message } as const);
-  return result.status === 'unavailable' && earlier?.status === 'fetched'
-    ? { ...earlier, note: `Not updated: ${result.reason}` }
-    : result;
-}
+export type Fetching = ReturnType<typeof useBriefing>;
 
 /**
- * Fetches a plan's weather when it has none or it is stale. Each item is its own request, so that
- * a slow feed holds up no other.
+ * While `active`, fetches a plan's weather when it has none or it is stale. Each item is its own
+ * request and goes into the plan as it arrives, so that a slow feed holds up no other.
  */
-export function useBriefing(plan: RoutedPlan, onFetched: (briefing: Briefing) => void) {
+export function useBriefing({ plan, onEdit }: PlanProps, active: boolean) {
   const { api } = useAccount();
   const online = useOnline();
-  const [arrived, setArrived] = useState<ItemResults>();
+  const due = needsFetch(plan, useNow());
+  const [pending, setPending] = useState<readonly BriefingItem[]>([]);
   const [error, setError] = useState<Failure>();
-  const latest = useRef({ plan, onFetched });
-  const currentRun = useRef<object>(undefined);
-  useEffect(() => {
-    latest.current = { plan, onFetched };
-  });
+  const running = useRef<{ routeKey: string }>(undefined);
+  const routeKey = JSON.stringify(briefingRouteSchema.safeParse(plan).data);
 
-  const fetchItems = useCallback(
-    async (sample: boolean, items: readonly BriefingItem[] = BRIEFING_ITEMS) => {
-      const run = (currentRun.current = {});
-      const { plan } = latest.current;
-      const earlier = plan.briefing?.sample === sample ? plan.briefing : undefined;
-      const results: ItemResults = { ...earlier };
-      for (const item of items) delete results[item];
+  const fetchAll = useCallback(
+    async (sample: boolean) => {
+      const run = (running.current = { routeKey });
+      const route: BriefingRoute = JSON.parse(routeKey);
+      const keep = (item: BriefingItem, result: ItemResult) =>
+        running.current === run && onEdit(receiveWeather({ route, sample, item, result }));
       setError(undefined);
-      setArrived({ ...results });
-      const replies = await Promise.all(
-        items.map(async (item) => {
-          const reply = await fetchItem(api, plan, item, sample);
-          results[item] = settle(reply, earlier?.[item]);
-          if (currentRun.current === run) setArrived({ ...results });
-          return reply;
+      setPending(BRIEFING_ITEMS);
+      const failures = await Promise.all(
+        BRIEFING_ITEMS.map(async (item) => {
+          const reply = await fetchItem(api, plan.id, { route, items: [item], sample });
+          if (!reply.success) return [{ item, error: reply.error }];
+          keep(item, reply.data);
+          if (running.current === run) setPending((items) => items.filter((each) => each !== item));
+          return [];
         }),
-      );
-      if (currentRun.current !== run) return;
-      const unreached = replies.flatMap((reply) =>
-        !reply.success && reply.error.kind === 'offline' ? [reply.error] : [],
-      );
-      if (unreached.length === items.length) setError(unreached[0]);
-      else latest.current.onFetched(briefingSchema.parse({ ...results, sample }));
-      setArrived(undefined);
+      ).then((each) => each.flat());
+      if (running.current !== run) return;
+      const unreached = failures.filter(({ error }) => error.kind === 'offline');
+      if (unreached.length === BRIEFING_ITEMS.length) setError(unreached[0]!.error);
+      else {
+        for (const { item, error } of failures)
+          keep(item, { status: 'unavailable', reason: error.message });
+      }
+      running.current = undefined;
+      setPending([]);
     },
-    [api],
+    [api, onEdit, plan.id, routeKey],
   );
 
-  const routeKey = JSON.stringify(briefingRouteSchema.parse(plan));
+  const catchUp = useEffectEvent(() => {
+    if (running.current?.routeKey !== routeKey) void fetchAll(plan.fetched?.sample ?? false);
+  });
   useEffect(() => {
-    const { briefing } = latest.current.plan;
-    const fetchedAt = briefing && briefingTime(briefing);
-    if (online && (!fetchedAt || isStale(fetchedAt, new Date())))
-      void fetchItems(briefing?.sample ?? false);
-    return () => {
-      currentRun.current = undefined;
-      setArrived(undefined);
-    };
-  }, [online, routeKey, fetchItems]);
+    if (active && online && due && routeKey) catchUp();
+  }, [active, online, due, routeKey]);
+  // Once its screen has gone, a reply must not overwrite what another has stored since.
+  useEffect(() => () => void (running.current = undefined), []);
 
-  return { results: arrived ?? plan.briefing, busy: arrived !== undefined, error, fetchItems };
+  return { pending, error, fetchAll };
 }

@@ -1,64 +1,57 @@
-import {
-  BRIEFING_ITEMS,
-  formatInstant,
-  SAMPLE_WEATHER,
-  type Briefing,
-  type FlightPlan,
-  type RoutedPlan,
-} from '@turboprop/domain';
+import { BRIEFING_ITEMS, formatInstant, SAMPLE_WEATHER, type RoutedPlan } from '@turboprop/domain';
+import { briefingOf, isAwaited, sidesOf, unreadFlags } from '@turboprop/flight-plan';
 import { briefingTime, reviewNotams } from '@turboprop/weather';
 import { Action } from '../../components/action.tsx';
 import { Banner, FailureBanner, FlagList } from '../../components/banner.tsx';
-import { Section, Stack } from '../../components/layout.tsx';
-import { showToast } from '../../components/toast.tsx';
+import { Section } from '../../components/layout.tsx';
+import { Panes } from '../../components/panes.tsx';
+import { ScrollTarget } from '../../components/scroll-target.tsx';
 import { Words } from '../../components/words.tsx';
 import { useOnline } from '../../hooks/use-account.tsx';
+import type { PlanProps } from '../../hooks/use-plan-editing.ts';
 import { CONNECTION_NEEDED } from '../../services/api-client.ts';
 import { ItemStatus } from './item-status.tsx';
+import { PastedPages } from './pasted-pages.tsx';
 import { RunwayConditions } from './runway-conditions.tsx';
-import { useBriefing } from './use-briefing.ts';
+import type { Fetching } from './use-briefing.ts';
 
-interface WeatherStepProps {
-  plan: RoutedPlan;
-  onChange: (patch: Partial<FlightPlan>) => void;
-}
+type WeatherStepProps = PlanProps<RoutedPlan> & { fetching: Fetching };
 
-/** The wizard's weather step: fetch a briefing, then settle the conditions at both runways. */
-export function WeatherStep({ plan, onChange }: WeatherStepProps) {
+/** The wizard's weather step: fetch or paste a briefing, then settle the conditions at each runway. */
+export function WeatherStep({ plan, onEdit, fetching }: WeatherStepProps) {
+  const { pending, error, fetchAll } = fetching;
   const online = useOnline();
-  const { briefing, departure, arrival } = plan;
-  const { results, busy, error, fetchItems } = useBriefing(plan, keep);
-
-  function keep(fetched: Briefing) {
-    // Conditions confirmed from sample weather must not pass for real ones.
-    const clear =
-      briefing?.sample && !fetched.sample && (departure.conditions ?? arrival.conditions);
-    if (clear) showToast('Conditions entered for the practice flight were cleared');
-    onChange({
-      briefing: fetched,
-      status: 'weatherFetched',
-      ...(clear && {
-        departure: { ...departure, conditions: undefined },
-        arrival: { ...arrival, conditions: undefined },
-      }),
-    });
-  }
-
+  const briefing = briefingOf(plan);
+  const busy = pending.length > 0;
   const sample = briefing?.sample ?? false;
   const fetchedAt = briefing && briefingTime(briefing);
-  const failed = BRIEFING_ITEMS.filter((item) => briefing?.[item].status === 'unavailable');
-  const retry = () => fetchItems(sample, failed.length > 0 ? failed : BRIEFING_ITEMS);
+  const lacks = (item: 'reports' | 'winds') => !busy && briefing?.[item].status !== 'fetched';
+  const listed = BRIEFING_ITEMS.filter(
+    (item) => pending.includes(item) || (briefing && !isAwaited(briefing[item])),
+  );
+  const notamFlags = reviewNotams({ ...plan, briefing }).flatMap(({ flags }) => flags);
 
   return (
-    <Stack gap="lg">
+    <Panes
+      aside={sidesOf(plan).map((side) => (
+        <ScrollTarget key={side} name={side}>
+          <RunwayConditions
+            plan={plan}
+            side={side}
+            waiting={pending.includes('reports')}
+            onEdit={onEdit}
+          />
+        </ScrollTarget>
+      ))}
+    >
       {!online && (
         <Banner
           tone="danger"
           message={CONNECTION_NEEDED}
-          detail="The weather cannot be fetched while you are offline."
+          detail="The weather cannot be fetched while you are offline. You can paste a briefing."
         />
       )}
-      {online && error && <FailureBanner error={error} onRetry={retry} />}
+      {online && error && <FailureBanner error={error} onRetry={() => fetchAll(sample)} />}
       {sample && (
         <Banner
           tone="caution"
@@ -66,38 +59,37 @@ export function WeatherStep({ plan, onChange }: WeatherStepProps) {
           detail="Invented for a practice flight. It is not the real weather."
         />
       )}
-      <FlagList flags={reviewNotams(plan).flatMap(({ flags }) => flags)} />
+      <FlagList flags={[...notamFlags, ...unreadFlags(plan)]} />
 
-      {results && (
+      <ScrollTarget name="briefing">
         <Section label="Briefing">
-          {BRIEFING_ITEMS.map((item) => (
-            <ItemStatus key={item} item={item} result={results[item]} />
+          {listed.map((item) => (
+            <ItemStatus
+              key={item}
+              item={item}
+              result={pending.includes(item) ? undefined : briefing![item]}
+              fetched={plan.fetched?.[item]}
+            />
           ))}
           {!busy && fetchedAt && <Words size="small">{`As of ${formatInstant(fetchedAt)}`}</Words>}
-          {!busy && failed.includes('winds') && (
+          {briefing && lacks('winds') && (
             <Words size="small">
               The cruise altitude tool will assume zero wind and ISA, unless you type winds there.
             </Words>
           )}
-          {online && !busy && !error && (
-            <Action
-              icon="refresh"
-              label={failed.length > 0 ? 'Retry' : 'Refresh'}
-              onPress={retry}
-            />
-          )}
+          <PastedPages plan={plan} onEdit={onEdit} urged={lacks('reports')} />
           {online && (
-            <Action
-              kind={!sample && failed.includes('reports') ? 'secondary' : 'quiet'}
-              label={sample ? 'Use real weather' : 'Use sample weather'}
-              onPress={() => fetchItems(!sample)}
-            />
+            <>
+              <Action icon="refresh" label="Refresh" busy={busy} onPress={() => fetchAll(sample)} />
+              <Action
+                kind="quiet"
+                label={sample ? 'Use real weather' : 'Use sample weather'}
+                onPress={() => fetchAll(!sample)}
+              />
+            </>
           )}
         </Section>
-      )}
-
-      <RunwayConditions plan={plan} side="departure" waiting={busy} onChange={onChange} />
-      <RunwayConditions plan={plan} side="arrival" waiting={busy} onChange={onChange} />
-    </Stack>
+      </ScrollTarget>
+    </Panes>
   );
 }

@@ -8,15 +8,14 @@ import { FailureBanner } from '../../../components/banner.tsx';
 import { Icon } from '../../../components/icon.tsx';
 import { Grow, Row } from '../../../components/layout.tsx';
 import { Screen } from '../../../components/screen.tsx';
+import { useDraft } from '../../../components/use-draft.ts';
 import { Words } from '../../../components/words.tsx';
 import { useAccount } from '../../../hooks/use-account.tsx';
-import { useLeaveGuard } from '../../../components/use-leave-guard.ts';
 import { useUnits } from '../../../hooks/use-settings.ts';
 import { SPACE, usePalette } from '../../../theme/theme.ts';
 import { useFleet } from '../use-fleet.ts';
 import { LoadEditor } from './load-editor.tsx';
 import { LoadSheets } from './load-sheets.tsx';
-import { useAutosave } from './use-autosave.ts';
 import { useUndo } from './use-undo.tsx';
 
 interface WorkingLoadProps {
@@ -58,8 +57,8 @@ export function WorkingLoad({ chooser, stored, performance }: WorkingLoadProps) 
   const { records } = useAccount();
   const fleet = useFleet();
   const { id } = stored.aircraft;
-  const aircraft = useAutosave(stored.aircraft, fleet.save);
-  const load = useAutosave(stored.load, (next) =>
+  const aircraft = useDraft(stored.aircraft, fleet.save);
+  const load = useDraft(stored.load, (next) =>
     records.save('loadSheet', {
       ...next,
       id,
@@ -74,7 +73,6 @@ export function WorkingLoad({ chooser, stored, performance }: WorkingLoadProps) 
   const scroll = useRef<ScrollView>(null);
   const resultsY = useRef(0);
   const failed = [load, aircraft].find(({ error }) => error);
-  useLeaveGuard(Boolean(failed));
 
   function replaceAll(next: Load, message: string) {
     replace(next, message);
@@ -86,7 +84,7 @@ export function WorkingLoad({ chooser, stored, performance }: WorkingLoadProps) 
       scrollRef={scroll}
       footer={
         <>
-          {failed?.error && <FailureBanner error={failed.error} onRetry={failed.retry} />}
+          {failed?.error && <FailureBanner error={failed.error} onRetry={failed.flush} />}
           <Row gap="xs">
             <Grow>
               <Status
