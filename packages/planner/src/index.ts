@@ -14,6 +14,7 @@ export {
   describeReserve,
   leastFuelForBurn,
 } from './fuel-budget.ts';
+export * from './fuel/index.ts';
 export * from './learning.ts';
 export { describeTag } from './level-tags.ts';
 export { median } from './median.ts';
@@ -30,7 +31,7 @@ export {
   type TerrainPoint,
 } from './survey.ts';
 export { tripSources } from './trip-flags.ts';
-export type { Trip, Wording } from './trip.ts';
+export type { Diversion, Trip, Wording } from './trip.ts';
 export { atAltitude, LEVEL_STEP_FT } from './wind-column.ts';
 export * from './rank-request.ts';
 export * from './advice/advice.ts';

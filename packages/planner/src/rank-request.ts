@@ -1,9 +1,11 @@
 import {
   cruiseOptionsSchema,
   DEFAULT_CRUISE_OPTIONS,
+  DEFAULT_FUEL_POLICY,
   DISCLAIMER,
   fail,
   invalid,
+  fuelPolicySchema,
   latLonSchema,
   MAX_WAYPOINTS,
   ok,
@@ -23,6 +25,8 @@ import { buildAirField } from './air-field.ts';
 import { EXCLUSION_REASONS, exclusionDetail } from './exclusion.ts';
 import { filingRules, isFileable } from './filing.ts';
 import { describeReserve } from './fuel-budget.ts';
+import { withAlternate } from './fuel/alternate.ts';
+import { fuelAnswer } from './fuel/fuel-answer.ts';
 import { rankAltitudes, type Ranking } from './ranking.ts';
 import { surveyRoute, type RouteEnd } from './survey.ts';
 import { tripSources } from './trip-flags.ts';
@@ -43,6 +47,10 @@ const rankRequestSchema = z.strictObject({
   to: airportCode,
   fromElevationFt: elevationFt,
   toElevationFt: elevationFt,
+  alternate: airportCode.optional(),
+  alternateElevationFt: elevationFt,
+  /** A part that is left out is the default's. */
+  fuelPolicy: fuelPolicySchema.partial().strict().optional(),
   zeroFuelWeightLb: z.number().positive(),
   fuelLb: z.number().min(0),
   taxiFuelLb: z.number().min(0).optional(),
@@ -63,7 +71,11 @@ interface RankSources {
   now: Date;
 }
 
-function routeEndOf(request: RankRequest, end: 'from' | 'to', navdata: Navdata): Result<RouteEnd> {
+function routeEndOf(
+  request: RankRequest,
+  end: 'from' | 'to' | 'alternate',
+  navdata: Navdata,
+): Result<RouteEnd> {
   const code = request[end];
   if (code === undefined)
     return invalid('Give from, or aloft for a flight that is in the air.', end);
@@ -129,7 +141,7 @@ const toAnswer = (trip: Trip, ranking: Ranking, request: RankRequest) => ({
 export async function answerRanking(
   input: unknown,
   { performanceOf, navdata, terrain, now }: RankSources,
-): Promise<Result<ReturnType<typeof toAnswer>>> {
+): Promise<Result<ReturnType<typeof toAnswer> & ReturnType<typeof fuelAnswer>>> {
   const parsed = parse(rankRequestSchema, input);
   if (!parsed.success) return parsed;
   const request = parsed.data;
@@ -146,9 +158,10 @@ export async function answerRanking(
   if (!survey.success) return survey;
 
   const performance = await performanceOf(request.variant);
-  const trip: Trip = {
+  const winds = { kind: 'typed', levels: request.winds ?? [] } as const;
+  const direct: Trip = {
     survey: survey.data,
-    air: buildAirField(survey.data.route, { kind: 'typed', levels: request.winds ?? [] }),
+    air: buildAirField(survey.data.route, winds),
     performance,
     zeroFuelWeightLb: request.zeroFuelWeightLb,
     fuelLb: request.fuelLb,
@@ -158,9 +171,19 @@ export async function answerRanking(
       ...request,
       ...(swapDirections && { directionRule: 'westOdd' }),
     },
+    fuelPolicy: { ...DEFAULT_FUEL_POLICY, ...request.fuelPolicy },
     rvsmApproved: request.rvsmApproved,
     units: STORED_UNITS,
   };
-  const ranking = rankAltitudes(trip);
-  return ranking.success ? ok(toAnswer(trip, ranking.data, request)) : ranking;
+  const around = { navdata, terrain, winds, at: now };
+  const alternate = request.alternate ? routeEndOf(request, 'alternate', navdata) : undefined;
+  if (alternate && !alternate.success) return alternate;
+  const trip = alternate ? withAlternate(direct, alternate.data, around) : ok(direct);
+  if (!trip.success) return trip;
+  const ranking = rankAltitudes(trip.data);
+  if (!ranking.success) return ranking;
+  return ok({
+    ...toAnswer(trip.data, ranking.data, request),
+    ...fuelAnswer(trip.data, ranking.data.toFile, around),
+  });
 }

@@ -10,6 +10,20 @@ export interface Factors {
   flow: number;
 }
 
+/** The leg from the destination to the alternate. */
+export interface Diversion {
+  icao: string;
+  altitudeFt: number;
+  /** Direct, and as flown: a near alternate takes the miles that its climb and descent need. */
+  distanceNm: number;
+  flownNm: number;
+  /** True, on leaving the destination. */
+  courseDeg: number;
+  timeMin: number;
+  fuelLb: number;
+  winds: Pick<AirField, 'source' | 'coverage'>;
+}
+
 /** Everything that a ranking depends on. The survey and the air are the slow parts: reuse them. */
 export interface Trip {
   survey: Survey;
@@ -22,8 +36,8 @@ export interface Trip {
   cruise: Omit<CruiseOptions, 'winds'>;
   /** Absent, it is the default. */
   fuelPolicy?: FuelPolicy;
-  /** The leg to the alternate: one figure for all levels. */
-  alternate?: { fuelLb: number };
+  /** Its fuel is one figure for all levels. */
+  alternate?: Diversion;
   rvsmApproved: boolean;
   /** Learned factors, where they apply. */
   factors?: Factors;

@@ -1,0 +1,10 @@
+export * from './alternate.ts';
+export { fuelAnswer } from './fuel-answer.ts';
+export { capacityOf, type FuelLimit, type WeightLimit } from './loaded.ts';
+export { limitBroken, mostFuel, type FlightLimits } from './most.ts';
+export * from './required.ts';
+export { routeEndOf, type Surroundings } from './side-trip.ts';
+export { TURNAROUND_MIN, type StopLeg } from './stop-legs.ts';
+export * from './stops.ts';
+export { SCREENING_DAY } from './suitable-airport.ts';
+export * from './tankering.ts';
