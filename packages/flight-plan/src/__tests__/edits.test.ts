@@ -67,7 +67,7 @@ describe('a value knows its subject', () => {
   it('is a fresh plan once both airports have changed, and says what went', () => {
     const pilot = fullPlan().edit(airport('departure', 'KBOS'), airport('arrival', 'KORD'));
     expect(describeDrop(pilot.editing.notice)).toBe(
-      'Cleared for the new airport: the waypoints, the fetched weather, your figures for KAPA runway 35R, your conditions at KAPA, the surface at KAPA, the typed winds aloft, the highest elevation, the chart’s minimum altitude, the direction rule, the extra fuel and the cruise level',
+      'Cleared for the new airport: the waypoints, the fetched weather, your figures for KAPA runway 28, your conditions at KAPA, the surface at KAPA, the typed winds aloft, the highest elevation, the chart’s minimum altitude, the direction rule, the extra fuel and the cruise level',
     );
     expect(inputsOf(pilot.fetch().plan)).toEqual(inputsOf(pilotWith('KBOS', 'KORD').fetch().plan));
   });
@@ -131,7 +131,7 @@ describe('a value knows its subject', () => {
   it('keeps a wet surface for another runway, once it is confirmed', () => {
     const pilot = fullPlan();
     pilot.edit(setRunway('departure', pilot.plan.departure.airport.runways[0]));
-    expect(pilot.cleared).toEqual(['your figures for KAPA runway 35R']);
+    expect(pilot.cleared).toEqual(['your figures for KAPA runway 28']);
     expect(unconfirmedValues(pilot.plan).map(({ name }) => name)).toEqual(['departure.condition']);
   });
 
@@ -155,7 +155,7 @@ describe('a value knows its subject', () => {
 
   it('names everything that was typed', () => {
     expect(typedRows(fullPlan().plan, { units }).map(({ label }) => label)).toEqual([
-      'Figures for KAPA runway 35R',
+      'Figures for KAPA runway 28',
       'Conditions at KAPA',
       'Surface at KAPA',
       'Typed winds aloft',
@@ -225,7 +225,11 @@ describe('an aircraft edited since the plan copied it', () => {
     updatedAt: hoursOn(1).toISOString(),
   };
   const typed = () =>
-    fullPlan().edit(setFixedItems([{ ...chartCases, weightLb: 30 }, cabinet, ...others]), LEVEL);
+    fullPlan().edit(
+      setConditions('arrival', COLD),
+      setFixedItems([{ ...chartCases, weightLb: 30 }, cabinet, ...others]),
+      LEVEL,
+    );
 
   it('is asked about first, and the figures typed in the plan survive the update', () => {
     const pilot = typed();
