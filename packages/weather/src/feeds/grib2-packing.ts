@@ -9,7 +9,14 @@ export function signedAt(section: DataView, offset: number, bytes: 1 | 2 | 4): n
 
 function bitReader(section: DataView, offset: number) {
   let position = offset * 8;
+  const lastWord = section.byteLength - 4;
   const take = (width: number): number => {
+    // Nearly every value lies within one 32-bit word.
+    if (width > 0 && width <= 24 && position >>> 3 <= lastWord) {
+      const word = section.getUint32(position >>> 3) << (position & 7);
+      position += width;
+      return word >>> (32 - width);
+    }
     let value = 0;
     for (let left = width; left > 0;) {
       const free = 8 - (position & 7);
@@ -25,8 +32,9 @@ function bitReader(section: DataView, offset: number) {
     take,
     signed: (width: number): number => (take(1) ? -1 : 1) * take(width - 1),
     /** Each list is padded to a whole byte. */
-    list(count: number, width: number): number[] {
-      const values = Array.from({ length: count }, () => take(width));
+    list(count: number, width: number): Float64Array {
+      const values = new Float64Array(count);
+      for (let at = 0; at < count; at++) values[at] = take(width);
       position = Math.ceil(position / 8) * 8;
       return values;
     },
@@ -72,12 +80,14 @@ function undoDifferences(values: Float64Array, firstValues: number[], least: num
   let seen = 0;
   let last = 0;
   let beforeLast = 0;
-  values.forEach((difference, at) => {
-    if (Number.isNaN(difference)) return;
+  for (let at = 0; at < values.length; at++) {
+    const difference = values[at]!;
+    if (Number.isNaN(difference)) continue;
     const predicted = firstValues.length === 1 ? last : 2 * last - beforeLast;
     beforeLast = last;
-    last = values[at] = firstValues[seen++] ?? predicted + difference + least;
-  });
+    last = values[at] =
+      seen < firstValues.length ? firstValues[seen++]! : predicted + difference + least;
+  }
 }
 
 /** The values of one field, in scanning order. A missing one is NaN. */
@@ -100,8 +110,10 @@ export function unpack(
   const step = 2 ** signedAt(packing, 15, 2);
   const divisor = 10 ** signedAt(packing, 17, 2);
   const present = bitmap && bitReader(bitmap, 6);
-  let next = 0;
-  return new Float32Array(points).map(() =>
-    !present || present.take(1) ? (reference + (packed[next++] ?? NaN) * step) / divisor : NaN,
-  );
+  const values = new Float32Array(points);
+  for (let at = 0, next = 0; at < points; at++) {
+    const isPresent = (!present || present.take(1) === 1) && next < count;
+    values[at] = isPresent ? (reference + packed[next++]! * step) / divisor : NaN;
+  }
+  return values;
 }

@@ -9,6 +9,8 @@ export interface GribField {
   pressurePa: number;
   basedOn: number;
   validAt: number;
+  /** The memory that its values take. */
+  bytes: number;
   /** NaN where the field has no value. */
   valueAt(point: LatLon): number;
 }
@@ -36,7 +38,7 @@ const viewOf = (bytes: Uint8Array) => new DataView(bytes.buffer, bytes.byteOffse
 export const isGrib = (bytes: Uint8Array): boolean =>
   bytes.length >= 4 && viewOf(bytes).getUint32(0) === MAGIC;
 
-function describe(identity: DataView, product: DataView): Omit<GribField, 'valueAt'> | undefined {
+function describe(identity: DataView, product: DataView): Omit<GribField, 'bytes' | 'valueAt'> | undefined {
   const name = NAMES[`${product.getUint8(9)}/${product.getUint8(10)}`];
   if (!name || product.getUint16(7) !== 0 || product.getUint8(22) !== PRESSURE_LEVEL)
     return undefined;
@@ -66,10 +68,11 @@ function* fieldsOf(message: Uint8Array, budget: { values: number }): Generator<G
     const field = number === 7 && describe(section(1), section(4));
     if (!field) continue;
     const grid = readGrid(section(3));
-    if ((budget.values -= grid.points) < 0) throw new GribError('it holds too many values');
+    if ((budget.values -= grid.points) < 0) {
+ throw new GribError(`it holds more than ${MAX_VALUES / 1e6} million winds and temperatures`);}
     const masked = section(6).getUint8(5) !== NO_BITMAP;
     const values = unpack(grid.points, section(5), masked ? bitmap : undefined, current);
-    yield { ...field, valueAt: (point) => grid.valueAt(values, point) };
+    yield { ...field, bytes: values.byteLength, valueAt: (point) => grid.valueAt(values, point) };
   }
 }
 
