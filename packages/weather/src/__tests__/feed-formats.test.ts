@@ -118,3 +118,25 @@ describe('readNotamFeed', () => {
     },
   );
 });
+
+describe('a NOTAM reply with an empty list', () => {
+  const read = (more) => readNotamFeed(JSON.stringify({ items: [], ...more }), NOW);
+
+  it.each([
+    { status: 'Failure' },
+    { status: 'ERROR' },
+    { status: 503 },
+    { success: false },
+    { error: 'Quota exceeded' },
+    { errors: [{ message: 'Timed out' }] },
+    { meta: { status: { code: '500' } } },
+    { totalCount: 24 },
+  ])('is a failure beside %j', (more) => {
+    expect(read(more).error.message).toMatch(/says that it failed|only a part/);
+  });
+
+  it.each([{ status: 'Success' }, { status: 200, error: null, errors: [] }, { totalCount: 0 }])(
+    'means none beside %j',
+    (more) => expect(read(more).data.notices).toEqual([]),
+  );
+});

@@ -38,7 +38,10 @@ const viewOf = (bytes: Uint8Array) => new DataView(bytes.buffer, bytes.byteOffse
 export const isGrib = (bytes: Uint8Array): boolean =>
   bytes.length >= 4 && viewOf(bytes).getUint32(0) === MAGIC;
 
-function describe(identity: DataView, product: DataView): Omit<GribField, 'bytes' | 'valueAt'> | undefined {
+function describe(
+  identity: DataView,
+  product: DataView,
+): Omit<GribField, 'bytes' | 'valueAt'> | undefined {
   const name = NAMES[`${product.getUint8(9)}/${product.getUint8(10)}`];
   if (!name || product.getUint16(7) !== 0 || product.getUint8(22) !== PRESSURE_LEVEL)
     return undefined;
@@ -69,7 +72,8 @@ function* fieldsOf(message: Uint8Array, budget: { values: number }): Generator<G
     if (!field) continue;
     const grid = readGrid(section(3));
     if ((budget.values -= grid.points) < 0) {
- throw new GribError(`it holds more than ${MAX_VALUES / 1e6} million winds and temperatures`);}
+      throw new GribError(`it holds more than ${MAX_VALUES / 1e6} million winds and temperatures`);
+    }
     const masked = section(6).getUint8(5) !== NO_BITMAP;
     const values = unpack(grid.points, section(5), masked ? bitmap : undefined, current);
     yield { ...field, bytes: values.byteLength, valueAt: (point) => grid.valueAt(values, point) };

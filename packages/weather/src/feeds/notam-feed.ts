@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { trailingSchedule } from '../notam-schedule.ts';
 import { ICAO_HEADER, NUMBER, oneLine, readNotam, type Notice } from '../notam.ts';
 import { toIso } from '../time.ts';
+import { REPORTED_FAILURE, reportsFailure } from './reported-failure.ts';
 
 interface NotamPage {
   notices: Notice[];
@@ -30,12 +31,19 @@ const featureSchema = z.object({
   }),
 });
 const listSchema = z.array(z.union([featureSchema, z.object({ raw: z.string() }), z.string()]));
-const replySchema = z.union([
+interface Reply {
+  items: z.infer<typeof listSchema>;
+  pageNum?: number;
+  totalPages?: number;
+  totalCount?: number;
+}
+const replySchema: z.ZodType<Reply> = z.union([
   listSchema.transform((items) => ({ items })),
   z.object({
     items: listSchema,
     pageNum: z.number().optional(),
     totalPages: z.number().optional(),
+    totalCount: z.number().optional(),
   }),
   z.object({ features: listSchema }).transform(({ features }) => ({ items: features })),
   z
@@ -113,6 +121,7 @@ function readJson(body: string, now?: Date): Result<NotamPage> {
   } catch {
     return invalid(UNREADABLE);
   }
+  if (reportsFailure(json)) return invalid(REPORTED_FAILURE);
   const reply = replySchema.safeParse(json);
   if (!reply.success) return invalid(UNREADABLE);
   const notices = reply.data.items.map((item) =>
@@ -122,7 +131,10 @@ function readJson(body: string, now?: Date): Result<NotamPage> {
         ? fromText(item.raw, now)
         : fromFeature(item),
   );
-  const { pageNum = 1, totalPages = 1 } = 'totalPages' in reply.data ? reply.data : {};
+  const { pageNum = 1, totalPages = 1, totalCount = 0 } = reply.data;
+  if (totalPages <= 1 && totalCount > notices.length) {
+    return invalid('The reply holds only a part of the NOTAMs');
+  }
   return ok({ notices, nextPage: pageNum < totalPages ? pageNum + 1 : undefined });
 }
 
@@ -135,7 +147,7 @@ export function readNotamFeed(reply: string, now?: Date): Result<NotamPage> {
     : ok({ notices: body.split(BEFORE_NOTICE).map((raw) => fromText(raw, now)) });
   const readable =
     page.success && (page.data.notices.length === 0 || page.data.notices.some((n) => n.location));
-  return readable ? page : invalid(UNREADABLE);
+  return readable || !page.success ? page : invalid(UNREADABLE);
 }
 
 /** The NOTAMs that stand for one airport, known by any of `codes`, and filed under the first. */
