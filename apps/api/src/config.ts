@@ -53,6 +53,8 @@ const configSchema = z.object({
   SIGN_IN_LIMIT: count(60),
   /** Per e-mail address, per quarter of an hour. */
   MAGIC_LINK_LIMIT: count(5),
+  /** What one account's records may take up. */
+  ACCOUNT_LIMIT_MB: count(10_000),
   ...feedSettings,
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).optional(),
 });

@@ -65,8 +65,8 @@ export function pilotOf(url: string, session: Session): Pilot {
     const reply = await call(method, path, body).catch(() => undefined);
     if (!reply) return fail({ kind: 'offline', message: 'No connection' });
     if (reply.status < 300) return ok(reply.body);
-    const { message } = errorReplySchema.parse(reply.body).error;
-    return fail({ kind: 'server', status: reply.status, message });
+    const { message, code } = errorReplySchema.parse(reply.body).error;
+    return fail({ kind: 'server', status: reply.status, message, code });
   });
   return { ...session, call, transport };
 }

@@ -2,9 +2,19 @@ import { z } from 'zod';
 import { idSchema } from './common.ts';
 import { flightReportSchema } from './report.ts';
 
+/**
+ * The refusals that a device acts on: its account has been deleted, or the server no longer has
+ * the revision that it gave as `seen`.
+ */
+export type RefusalCode = 'accountDeleted' | 'historyLost';
+
 /** The body of every reply that is not 2xx. */
 export const errorReplySchema = z.object({
-  error: z.object({ message: z.string(), field: z.string().optional() }),
+  error: z.object({
+    message: z.string(),
+    field: z.string().optional(),
+    code: z.string().optional(),
+  }),
 });
 export type ErrorReply = z.infer<typeof errorReplySchema>;
 
@@ -78,12 +88,27 @@ export const remoteRecordSchema = z.object({
   revision: revisionSchema,
   edit: editSchema,
   data: contentSchema,
+  /** Lost revisions of the record that this one is known to come after. */
+  replaces: z.array(revisionSchema).optional(),
 });
 export type RemoteRecord = z.infer<typeof remoteRecordSchema>;
 
+/** How many of a record's revisions a device remembers. */
+export const MAX_PAST_REVISIONS = 32;
+
+/** Goes with a change whose `baseRevision` the server has lost. */
+export const lostSchema = z.object({
+  /** The newest revision that the device and the server both know. */
+  after: revisionSchema,
+  /** The revisions of this record that the change comes after, its base among them. */
+  past: z.array(revisionSchema).max(MAX_PAST_REVISIONS),
+  /** Whether the content is that of the base, with no edit on top. */
+  unedited: z.boolean(),
+});
+
 export const changeSchema = remoteRecordSchema
-  .omit({ revision: true })
-  .extend({ baseRevision: revisionSchema });
+  .omit({ revision: true, replaces: true })
+  .extend({ baseRevision: revisionSchema, lost: lostSchema.optional() });
 export type Change = z.infer<typeof changeSchema>;
 
 /** `PUT /aircraft` and its siblings. */
@@ -126,6 +151,19 @@ export type Page = z.infer<typeof pageSchema>;
 /** `GET /revisions`: the newest revision of each kind, so that an idle sync is one request. */
 export const revisionsSchema = z.object({ revisions: z.record(z.string(), revisionSchema) });
 export type Revisions = z.infer<typeof revisionsSchema>;
+
+/** `?seen=REVISION`, on each call of a sync: the newest revision that the device holds. */
+export const seenQuerySchema = z.object({
+  seen: z.coerce.number().pipe(revisionSchema).default(0),
+});
+
+export const MAX_ASKED_REVISIONS = 10_000;
+
+/** `POST /revisions/unknown`, and its reply: those of them that the server has never given. */
+export const revisionListSchema = z.object({
+  revisions: z.array(revisionSchema).max(MAX_ASKED_REVISIONS),
+});
+export type RevisionList = z.infer<typeof revisionListSchema>;
 
 /** `POST /reports/:id/share`. */
 export const shareLinkSchema = z.object({ token: tokenSchema, url: z.string() });

@@ -14,8 +14,8 @@ export type Failure =
       max?: number;
     }
   | { kind: 'invalidInput'; message: string; field?: string }
-  | { kind: 'noSolution' | 'notFound' | 'storage' | 'offline' | 'unauthorized'; message: string }
-  | { kind: 'server'; message: string; status?: number };
+  | { kind: 'noSolution' | 'notFound' | 'storage' | 'offline'; message: string }
+  | { kind: 'server' | 'unauthorized'; message: string; status?: number; code?: string };
 
 export interface Refusal {
   success: false;

@@ -91,7 +91,7 @@ describe('what a newer release wrote', () => {
     const extended = aircraft({ owner: { name: 'Ann' } });
     const reply = await transport.push('aircraft', [
       change(extended),
-      change(aircraft({ version: 2 })),
+      change(aircraft({ version: 99 })),
     ]);
     expect(reply.data.outcomes[1].message).toMatch(/newer version/);
     expect((await transport.pull('aircraft', 0)).data.records).toMatchObject([{ data: extended }]);

@@ -90,7 +90,8 @@ describe('every route', () => {
     const { db, now } = api.services;
     const data = { id: randomUUID(), name: 'N350SECRET' };
     const write = { ...change(data), text: JSON.stringify(data) };
-    for (const kind of recordKinds) await db.records.write(owner.user.id, kind, [write], now());
+    for (const kind of recordKinds)
+      await db.records.write({ userId: owner.user.id, kind, now: now() }, [write]);
     const link = (await owner.call('POST', `/reports/${data.id}/share`)).body;
     const before = (await owner.call('GET', '/revisions')).body;
 
@@ -177,14 +178,14 @@ describe('a share link', () => {
     expect((await open(link)).status).toBe(404);
   });
 
-  it('is revoked by syncing the report as not shared, which spares a newer link', async () => {
+  it('is revoked by syncing the report as not shared, also one that another device made since', async () => {
     const { data, link, put, share, revision } = await shared();
     const revoked = { ...data, shareToken: link.token, shared: false };
     await put(revoked, revision);
     expect((await open(link)).status).toBe(404);
     const next = await share();
     await put(revoked, revision);
-    expect((await open(next)).status).toBe(200);
+    expect((await open(next)).status).toBe(404);
   });
 
   it('stays out of the log, like every token and address', async () => {

@@ -1,5 +1,6 @@
 import { DAY_MS } from '@turboprop/aero';
 import type { Session, User } from '@turboprop/domain';
+import { HttpError, signInNeeded } from '../http.ts';
 import type { Services } from '../services.ts';
 import { tokenDigest, newToken } from './tokens.ts';
 
@@ -16,16 +17,22 @@ export async function startSession({ config, db, now }: Services, user: User): P
   return { token, user };
 }
 
+/** `revision` is the last one given to the account. */
+export type ResumedSession = Session & { revision: number };
+
 export async function resumeSession(
   { config, db, now }: Services,
   token: string,
-): Promise<Session | undefined> {
+): Promise<ResumedSession> {
   const tokenHash = tokenDigest(config, token);
   const found = await db.sessions.find(tokenHash, now());
-  if (!found) return undefined;
-  const { expiresAt, ...user } = found;
+  if (!found) {
+    if (!(await db.sessions.isOrphaned(tokenHash))) throw signInNeeded();
+    throw new HttpError(401, 'This account has been deleted.', { code: 'accountDeleted' });
+  }
+  const { expiresAt, revision, ...user } = found;
   const renewed = now().getTime() + SESSION_MS;
   if (renewed - expiresAt.getTime() > DAY_MS)
     await db.sessions.extend(tokenHash, new Date(renewed));
-  return { token, user };
+  return { token, user, revision: Number(revision) };
 }

@@ -13,15 +13,18 @@ import {
   pushRequestSchema,
   readRecord,
   recordKinds,
+  revisionListSchema,
   type Change,
   type Outcome,
   type PushReply,
   type RecordContent,
   type RecordKind,
   type Result,
+  type RevisionList,
   type Revisions,
 } from '@turboprop/domain';
-import { HttpError, checked, notFound, signInNeeded } from '../http.ts';
+import { HttpError, checked, diskFull, notFound, signInNeeded } from '../http.ts';
+import { requireHistory } from '../middleware/require-history.ts';
 import { sessionOf } from '../middleware/require-session.ts';
 import type { Services } from '../services.ts';
 
@@ -49,7 +52,21 @@ function toWrite(kind: RecordKind, change: Change): Result<Write> {
   }
 }
 
-export function createRecordsRouter({ db, now }: Services): Router {
+export function createRecordsRouter(services: Services): Router {
+  const { config, db, log, now } = services;
+  const inStep = requireHistory(services);
+  const accountLimit = {
+    chars: config.ACCOUNT_LIMIT_MB * 1e6,
+    message: `Your account is full: it holds at most ${config.ACCOUNT_LIMIT_MB.toLocaleString('en')} MB. Delete old reports or plans.`,
+  };
+
+  /** A nearly full disk takes nothing that would grow an account, but still deletes and revokes. */
+  function limit() {
+    if (db.connection.hasRoom()) return accountLimit;
+    log.error('The disk is nearly full, so new records are refused. Free some space in DATA_DIR');
+    return { chars: 0, message: diskFull().message };
+  }
+
   async function apply(res: Response, kind: RecordKind, changes: Change[]): Promise<PushReply> {
     const writes: Write[] = [];
     const refusals: Outcome[] = [];
@@ -58,7 +75,8 @@ export function createRecordsRouter({ db, now }: Services): Router {
       if (write.success) writes.push(write.data);
       else refusals.push({ status: 'refused', id: change.id, message: write.error.message });
     }
-    const reply = await db.records.write(sessionOf(res).user.id, kind, writes, now());
+    const batch = { userId: sessionOf(res).user.id, kind, now: now(), limit: limit() };
+    const reply = await db.records.write(batch, writes);
     if (!reply) throw signInNeeded();
     return { ...reply, outcomes: [...reply.outcomes, ...refusals] };
   }
@@ -77,19 +95,25 @@ export function createRecordsRouter({ db, now }: Services): Router {
     throw new HttpError(409, 'The server has another version of this record.');
   }
 
-  const router = Router().get('/revisions', async (_req, res) => {
-    const revisions = await db.records.revisions(sessionOf(res).user.id);
-    res.json({ revisions } satisfies Revisions);
-  });
+  const router = Router()
+    .get('/revisions', inStep, async (_req, res) => {
+      const revisions = await db.records.revisions(sessionOf(res).user.id);
+      res.json({ revisions } satisfies Revisions);
+    })
+    .post('/revisions/unknown', async (req, res) => {
+      const { revisions } = checked(revisionListSchema, req.body);
+      const unknown = await db.history.unknown(sessionOf(res).user.id, revisions);
+      res.json({ revisions: unknown } satisfies RevisionList);
+    });
 
   for (const kind of recordKinds) {
     const { path } = RECORD_KINDS[kind];
     router
-      .get(path, async (req, res) => {
+      .get(path, inStep, async (req, res) => {
         const { after, limit } = checked(pageQuerySchema, req.query);
         res.json(await db.records.page(sessionOf(res).user.id, kind, after, limit));
       })
-      .put(path, async (req, res) => {
+      .put(path, inStep, async (req, res) => {
         const { changes } = checked(pushRequestSchema, req.body);
         res.json(await apply(res, kind, changes));
       })

@@ -14,7 +14,7 @@ import { sessionOf } from '../middleware/require-session.ts';
 import type { Services } from '../services.ts';
 
 /** Making and revoking links, for the report's owner. */
-export function createShareRouter({ db, publicUrl }: Services): Router {
+export function createShareRouter({ db, now, publicUrl }: Services): Router {
   return Router()
     .post('/reports/:id/share', async (req, res) => {
       const id = checked(idSchema, req.params.id);
@@ -25,7 +25,11 @@ export function createShareRouter({ db, publicUrl }: Services): Router {
     .delete('/reports/:id/share', async (req, res) => {
       const [userId, id] = [sessionOf(res).user.id, checked(idSchema, req.params.id)];
       if (!(await db.records.find(userId, 'report', id))) throw notFound();
-      await db.shares.revoke(userId, id);
+      await db.shares.revoke(userId, id, now());
+      res.status(204).end();
+    })
+    .delete('/shares', async (_req, res) => {
+      await db.shares.revoke(sessionOf(res).user.id, 'all', now());
       res.status(204).end();
     });
 }

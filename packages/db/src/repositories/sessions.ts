@@ -1,5 +1,11 @@
 import type { User } from '@turboprop/domain';
-import type { Queryable } from '../connection.ts';
+import type { Int8, Queryable } from '../connection.ts';
+
+interface LiveSession extends User {
+  expiresAt: Date;
+  /** The last revision given to the account. */
+  revision: Int8;
+}
 
 export const createSessionRepository = (db: Queryable) => ({
   async add(tokenHash: string, userId: string, expiresAt: Date): Promise<void> {
@@ -7,14 +13,20 @@ export const createSessionRepository = (db: Queryable) => ({
     await db.query(sql, [tokenHash, userId, expiresAt]);
   },
 
-  async find(tokenHash: string, now: Date): Promise<(User & { expiresAt: Date }) | undefined> {
-    const [session] = await db.query<User & { expiresAt: Date }>(
-      `SELECT users.id, users.email, expires_at AS "expiresAt"
+  async find(tokenHash: string, now: Date): Promise<LiveSession | undefined> {
+    const [session] = await db.query<LiveSession>(
+      `SELECT users.id, users.email, users.revision, expires_at AS "expiresAt"
        FROM sessions JOIN users ON users.id = user_id
        WHERE token_hash = $1 AND expires_at > $2`,
       [tokenHash, now],
     );
     return session;
+  },
+
+  /** Whether the session ended because its account was deleted. */
+  async isOrphaned(tokenHash: string): Promise<boolean> {
+    const sql = 'SELECT 1 FROM orphaned_sessions WHERE token_hash = $1';
+    return (await db.query(sql, [tokenHash])).length > 0;
   },
 
   async extend(tokenHash: string, expiresAt: Date): Promise<void> {

@@ -1,11 +1,13 @@
 import type { Connection } from '../connection.ts';
+import { lockAccount } from './record-writes.ts';
+import { revokeLinks } from './report-links.ts';
 
 export const createShareRepository = (db: Connection) => ({
   /** The report's live link, made with `token` if it has none. Undefined without such a report. */
   ensure: (userId: string, reportId: string, token: string): Promise<string | undefined> =>
     db.transaction(async (tx) => {
       // Writes to records hold this lock too, so a link cannot slip in behind a deletion.
-      await tx.query('SELECT 1 FROM users WHERE id = $1 FOR UPDATE', [userId]);
+      await lockAccount(tx, userId);
       const [share] = await tx.query<{ token: string }>(
         `INSERT INTO shares AS s (token, user_id, report_id)
          SELECT $3::text, user_id, id FROM records
@@ -16,9 +18,19 @@ export const createShareRepository = (db: Connection) => ({
       return share?.token;
     }),
 
-  async revoke(userId: string, reportId: string): Promise<void> {
-    await db.query('DELETE FROM shares WHERE user_id = $1 AND report_id = $2', [userId, reportId]);
-  },
+  /** Ends one report's link, or every link of the account. */
+  revoke: (userId: string, reportId: string | 'all', now: Date): Promise<void> =>
+    db.transaction(async (tx) => {
+      await lockAccount(tx, userId);
+      const sql = 'SELECT report_id AS id FROM shares WHERE user_id = $1';
+      const reports =
+        reportId === 'all' ? await tx.query<{ id: string }>(sql, [userId]) : [{ id: reportId }];
+      await revokeLinks(
+        tx,
+        { userId, now },
+        reports.map(({ id }) => id),
+      );
+    }),
 
   async findReport(token: string): Promise<unknown> {
     const [report] = await db.query<{ data: string }>(

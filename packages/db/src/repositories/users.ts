@@ -21,10 +21,15 @@ export const createUserRepository = (db: Connection) => ({
     await db.query('UPDATE users SET apple_subject = $2 WHERE id = $1', [id, subject]);
   },
 
-  /** Sessions, records and share links go with the account. */
-  remove: ({ id, email }: User): Promise<void> =>
+  /** Sessions, records and share links go with the account. Its devices are told until `forgetAt`. */
+  remove: ({ id, email }: User, forgetAt: Date): Promise<void> =>
     db.transaction(async (tx) => {
       await tx.query('DELETE FROM magic_links WHERE email = $1', [email]);
+      await tx.query(
+        `INSERT INTO orphaned_sessions (token_hash, expires_at)
+         SELECT token_hash, $2::timestamptz FROM sessions WHERE user_id = $1 ON CONFLICT DO NOTHING`,
+        [id, forgetAt],
+      );
       await tx.query('DELETE FROM users WHERE id = $1', [id]);
     }),
 });
