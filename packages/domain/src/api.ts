@@ -2,12 +2,6 @@ import { z } from 'zod';
 import { idSchema } from './common.ts';
 import { flightReportSchema } from './report.ts';
 
-/**
- * The refusals that a device acts on: its account has been deleted, or the server no longer has
- * the revision that it gave as `seen`.
- */
-export type RefusalCode = 'accountDeleted' | 'historyLost';
-
 /** The body of every reply that is not 2xx. */
 export const errorReplySchema = z.object({
   error: z.object({

@@ -1,6 +1,12 @@
 /** The exact words of every refusal to extrapolate. */
 export const OUTSIDE_CHARTED_DATA = 'Outside charted data';
 
+/**
+ * The refusals that a device acts on: its account has been deleted, or the server no longer has
+ * the revision that it gave as `seen`.
+ */
+export type RefusalCode = 'accountDeleted' | 'historyLost';
+
 /** An expected failure. `message` is always fit to show to a pilot. */
 export type Failure =
   | {
@@ -35,6 +41,10 @@ export const outsideChart = (
   detail: string,
   range?: { input: string; min?: number; max?: number },
 ): Refusal => fail({ kind: 'outsideChart', message: OUTSIDE_CHARTED_DATA, detail, ...range });
+
+/** Whether the server refused for a reason that a device acts on. */
+export const refusedAs = (result: Result<unknown>, code: RefusalCode): boolean =>
+  !result.success && 'code' in result.error && result.error.code === code;
 
 /** Throws a refusal, for callers to whom one is not expected or ends the run. */
 export function dataOf<T>(result: Result<T>): T {

@@ -3,6 +3,7 @@ import {
   FROM_NEWER_APP,
   editSchema,
   invalid,
+  lostSchema,
   parse,
   remoteRecordSchema,
   type Result,
@@ -18,6 +19,8 @@ const entrySchema = z.object({
   version: z.literal(1),
   /** The server's revision that `data` is, or builds on. */
   revision,
+  /** The last few before it, oldest first. They settle which of two lost versions is the later. */
+  past: z.array(revision).optional(),
   data,
   /** Present until the server has `data`. */
   pending: z
@@ -28,6 +31,10 @@ const entrySchema = z.object({
       /** What the edit started from, for the kind that is merged. */
       base: data.optional(),
       refusal: z.string().optional(),
+      /** The edit ends a report's link, and the server has not heard of it yet. */
+      revokes: z.boolean().optional(),
+      /** The server no longer has `revision`. */
+      lost: lostSchema.omit({ past: true }).optional(),
     })
     .optional(),
 });

@@ -3,6 +3,7 @@ import {
   MAX_RECORD_CHARS,
   ok,
   recordKinds,
+  refusedAs,
   type Change,
   type Failure,
   type Outcome,
@@ -12,6 +13,7 @@ import {
 import type { Entry } from './entry.ts';
 import type { Ledger } from './ledger.ts';
 import { applyRemote } from './reconcile.ts';
+import { heal } from './recovery.ts';
 import type { Transport } from './transport.ts';
 
 export interface SyncProgress {
@@ -28,16 +30,49 @@ interface Exchange {
   report(progress: SyncProgress): void;
 }
 
+/** A sync goes round again after healing the server, or merging with what it fetched. */
+const MOST_ROUNDS = 4;
+const MERGED_KINDS = ['settings', 'report'] as const;
+
+/** Makes a call with the newest revision that the device holds. */
+async function withSeen<T>(ledger: Ledger, call: (seen: number) => Promise<Result<T>>) {
+  const seen = await ledger.turn('read', () => ledger.seen());
+  return seen.success ? call(seen.data) : seen;
+}
+
+const revisionOf = (outcome: Outcome) =>
+  outcome.status === 'saved'
+    ? outcome.revision
+    : outcome.status === 'conflict'
+      ? outcome.current.revision
+      : 0;
+
+function changeOf(id: string, { revision, past = [], data, pending }: Entry): Change {
+  const { edit, lost } = pending!;
+  return {
+    id,
+    baseRevision: revision,
+    edit,
+    data,
+    lost: lost && { ...lost, past: [...past, revision] },
+  };
+}
+
 /** Whether the request's content was at fault, and not the connection, the session or the server. */
 const blamesContent = (error: Failure) =>
   error.kind === 'invalidInput' ||
   (error.kind === 'server' && (error.status === 400 || error.status === 413));
 
+type Pending = Entry & Required<Pick<Entry, 'pending'>>;
+
 /** Another tab may have dealt with the edit while the request was under way. */
-const awaits = (entry: Entry | undefined, sent: Change): entry is Required<Entry> =>
+const awaits = (entry: Entry | undefined, sent: Change): entry is Pending =>
   entry?.pending?.edit.id === sent.edit.id && entry.revision === sent.baseRevision;
 
-function applyOutcome(kind: RecordKind, entry: Required<Entry>, sent: Change, outcome: Outcome) {
+function applyOutcome(kind: RecordKind, stored: Pending, sent: Change, outcome: Outcome) {
+  // The server ends a link whatever it makes of the change.
+  const heard = stored.pending.revokes && stored.pending.edit.count === sent.edit.count;
+  const entry = heard ? { ...stored, pending: { ...stored.pending, revokes: undefined } } : stored;
   if (outcome.status === 'conflict') return applyRemote(kind, entry, outcome.current);
   if (outcome.status === 'saved') {
     return applyRemote(kind, entry, { ...sent, revision: outcome.revision });
@@ -53,7 +88,7 @@ async function send(
   changes: Change[],
 ): Promise<Result<void>> {
   const { ledger, transport } = exchange;
-  const reply = await transport.push(kind, changes);
+  const reply = await withSeen(ledger, (seen) => transport.push(kind, changes, seen));
   if (!reply.success && !blamesContent(reply.error)) return reply;
   if (!reply.success && changes.length > 1) {
     const half = changes.length >> 1;
@@ -67,6 +102,7 @@ async function send(
   const sent = new Map(changes.map((change) => [change.id, change]));
   let moved = reply.success ? reply.data.moved : undefined;
   return ledger.turn('save', async () => {
+    await ledger.see(outcomes.map(revisionOf));
     await ledger.update(kind, [...sent.keys()], 'server', (entry, id) => {
       const [change, outcome] = [sent.get(id)!, outcomeOf.get(id)];
       if (outcome && awaits(entry, change)) return applyOutcome(kind, entry, change, outcome);
@@ -93,12 +129,7 @@ async function push(exchange: Exchange, kind: RecordKind): Promise<Result<void>>
         batches.push({ changes: [], chars: 0 });
       }
       const batch = batches.at(-1)!;
-      batch.changes.push({
-        id,
-        baseRevision: entry.revision,
-        edit: entry.pending.edit,
-        data: entry.data,
-      });
+      batch.changes.push(changeOf(id, entry));
       batch.chars += chars;
     }
     for (const { changes } of batches) {
@@ -116,19 +147,23 @@ async function pull(exchange: Exchange, kind: RecordKind, newest: number): Promi
   if (!cursor.success) return cursor;
   let [after, done, more] = [cursor.data, 0, newest > cursor.data];
   while (more) {
-    const page = await transport.pull(kind, after);
+    const page = await withSeen(ledger, (seen) => transport.pull(kind, after, seen));
     if (!page.success) return page;
     const { records, remaining } = page.data;
     if (records.length === 0) break;
     const remote = new Map(records.map((record) => [record.id, record]));
     after = records.at(-1)!.revision;
     const stored = await ledger.turn('save', async () => {
+      await ledger.see([after]);
       await ledger.update(kind, [...remote.keys()], 'server', (entry, id) => {
         const record = remote.get(id)!;
         // Whether an unsent new record conflicts with a deleted one is for the server to say.
         const madeAnew = entry?.revision === 0 && record.data === null;
         const stale = entry && entry.revision >= record.revision;
-        return madeAnew || stale ? entry : applyRemote(kind, entry, record);
+        // So is the fate of a lost version, and a report's edit must reach it to end the link.
+        const unsent =
+          entry?.pending?.rivals.length === 0 && (entry.pending.lost || kind === 'report');
+        return madeAnew || stale || unsent ? entry : applyRemote(kind, entry, record);
       });
       await ledger.setCursor(kind, after);
     });
@@ -140,18 +175,41 @@ async function pull(exchange: Exchange, kind: RecordKind, newest: number): Promi
   return ok(undefined);
 }
 
-/** Sends the outbox, then fetches what is new. Stopping at any point loses nothing. */
-export async function runExchange(exchange: Exchange): Promise<Result<void>> {
+async function round(exchange: Exchange): Promise<Result<void>> {
   for (const kind of recordKinds) {
     const pushed = await push(exchange, kind);
     if (!pushed.success) return pushed;
   }
-  const latest = await exchange.transport.revisions();
+  const latest = await withSeen(exchange.ledger, exchange.transport.revisions);
   if (!latest.success) return latest;
   for (const kind of recordKinds) {
     const pulled = await pull(exchange, kind, latest.data.revisions[kind] ?? 0);
     if (!pulled.success) return pulled;
   }
-  // Settings that met another device's have been merged, and the merger is still to be sent.
-  return push(exchange, 'settings');
+  return ok(undefined);
+}
+
+export interface SyncOutcome {
+  /** How many records the server had lost, which this device offered back. */
+  healed: number;
+}
+
+/** Sends the outbox, then fetches what is new. Stopping at any point loses nothing. */
+export async function runExchange(exchange: Exchange): Promise<Result<SyncOutcome>> {
+  const { ledger, transport } = exchange;
+  const mergerWaits = () =>
+    MERGED_KINDS.some((kind) => {
+      const { outbox, conflicts, refused } = ledger.view(kind);
+      return [...outbox].some((id) => !conflicts.has(id) && !refused.has(id));
+    });
+  let healed = 0;
+  for (let left = MOST_ROUNDS - 1; ; left--) {
+    const result = await round(exchange);
+    if (left > 0 && refusedAs(result, 'historyLost')) {
+      const marked = await heal(ledger, transport);
+      if (!marked.success) return marked;
+      healed += marked.data;
+    } else if (!result.success) return result;
+    else if (left === 0 || !mergerWaits()) return ok({ healed });
+  }
 }

@@ -1,4 +1,5 @@
-export type { SyncProgress } from './exchange.ts';
+export type { Choice } from './choices.ts';
+export type { SyncOutcome, SyncProgress } from './exchange.ts';
 export * from './record-store.ts';
 export { createMemoryStorage, createQueue, type KeyValueStorage } from './storage.ts';
 export * from './transport.ts';

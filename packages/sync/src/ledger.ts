@@ -4,11 +4,12 @@ import {
   ok,
   readRecord,
   recordKinds,
-  SUMMARY_VERSION,
   type RecordKind,
   type Result,
 } from '@turboprop/domain';
+import { isSpared } from './companions.ts';
 import { readEntry, type Entry } from './entry.ts';
+import { keysOf, type Area, type Keys } from './keys.ts';
 import { createQueue, type KeyValueStorage } from './storage.ts';
 import { SummaryList } from './summary-list.ts';
 import { KindView } from './view.ts';
@@ -16,15 +17,8 @@ import { KindView } from './view.ts';
 /** Reading in parts keeps each call to the device small, and lets the screen draw between them. */
 const READ_BATCH = 500;
 
-/**
- * The keys of one kind: `record` holds each entry, and `outbox` marks the unsynced ones. `kept`
- * holds unreadable text that was about to be overwritten. `cursor` is the last revision fetched.
- * `stamp` changes with every write, which tells one browser tab that another has been there.
- * `index` holds the summaries, and `changed` marks the records written since, and unreadable ones.
- */
-type Area = 'record' | 'outbox' | 'kept' | 'cursor' | 'stamp' | 'index' | 'changed';
-
-const INDEX = `v${SUMMARY_VERSION}`;
+/** Whether the entry is of a deletion that the server has. */
+const isGone = (entry: Entry) => entry.data === null && !entry.pending;
 
 type Rewrite = (entry: Entry | undefined, id: string) => Entry | undefined;
 
@@ -37,16 +31,17 @@ function causeOf(error: unknown): string {
 /** One account's entries in storage, and the views of them in memory. */
 export class Ledger {
   readonly views = recordKinds.map((kind) => new KindView(kind));
-  private readonly prefix: string;
+  readonly keys: Keys;
   private readonly queue = createQueue();
   private wiped = false;
 
   constructor(
-    private readonly storage: KeyValueStorage,
+    readonly storage: KeyValueStorage,
     userId: string,
     readonly newId: () => string,
+    readonly now: () => number,
   ) {
-    this.prefix = `records/${userId}/`;
+    this.keys = keysOf(userId);
   }
 
   view(kind: RecordKind): KindView {
@@ -66,18 +61,17 @@ export class Ledger {
 
   /** Brings the views in line with storage. It costs one read when nothing else has written. */
   async refresh(): Promise<void> {
-    const stamps = await this.storage.getMany(recordKinds.map((kind) => this.key(kind, 'stamp')));
+    const stamps = await this.storage.getMany(
+      recordKinds.map((kind) => this.keys.of(kind, 'stamp')),
+    );
     let keys: readonly string[] | undefined;
     for (const [index, view] of this.views.entries()) {
       if (view.stamp === stamps[index]) continue;
       const all = (keys ??= await this.storage.keys());
-      const idsIn = (area: Area) => {
-        const start = this.key(view.kind, area);
-        return all.filter((key) => key.startsWith(start)).map((key) => key.slice(start.length));
-      };
+      const idsIn = (area: Area) => this.keys.idsIn(all, view.kind, area);
       view.ids = new Set(idsIn('record'));
       view.changed = new Set(idsIn('changed'));
-      view.indexed = all.includes(this.key(view.kind, 'index', INDEX));
+      view.indexed = all.includes(this.keys.index(view.kind));
       const unsummarised = view.summaries ? (await this.openIndex(view.kind)).unread : [];
       const known = [...view.records.keys(), ...view.outbox, ...(view.loaded ? view.ids : [])];
       await this.absorb(
@@ -95,7 +89,7 @@ export class Ledger {
     const view = this.view(kind);
     for (let start = 0; start < ids.length; start += READ_BATCH) {
       const batch = ids.slice(start, start + READ_BATCH);
-      const keys = batch.map((id) => this.key(kind, 'record', id));
+      const keys = batch.map((id) => this.keys.of(kind, 'record', id));
       const texts = await this.storage.getMany(keys);
       batch.forEach((id, index) => {
         const [key, text] = [keys[index]!, texts[index]];
@@ -117,7 +111,7 @@ export class Ledger {
 
   async openIndex(kind: RecordKind): Promise<SummaryList> {
     const view = this.view(kind);
-    const [text] = await this.storage.getMany([this.key(kind, 'index', INDEX)]);
+    const [text] = await this.storage.getMany([this.keys.index(kind)]);
     try {
       view.summaries = new SummaryList(JSON.parse(text ?? '[]'), view.ids, view.changed);
     } catch {
@@ -128,32 +122,13 @@ export class Ledger {
     return view.summaries;
   }
 
-  /** Stores summaries that are whole. The marks go last, so a crash costs only time. */
-  async writeIndex(kind: RecordKind): Promise<void> {
-    await this.refresh();
-    const view = this.view(kind);
-    const start = this.key(kind, 'record');
-    const unreadable = [...view.unreadable.keys()].filter((key) => key.startsWith(start));
-    const left = new Set(unreadable.map((key) => key.slice(start.length)));
-    const mark = (id: string) => this.key(kind, 'changed', id);
-    await this.storage.setMany([
-      ...[...left].map((id): [string, string] => [mark(id), '1']),
-      [this.key(kind, 'index', INDEX), JSON.stringify(view.summaries!.list())],
-    ]);
-    const earlier = Array.from({ length: SUMMARY_VERSION }, (_, n) =>
-      this.key(kind, 'index', `v${n}`),
-    );
-    const spent = [...view.changed].filter((id) => !left.has(id)).map(mark);
-    await this.storage.removeMany([...earlier, ...spent]);
-    [view.changed, view.indexed] = [left, true];
-  }
-
   /** The stored entries, with the length of each one's text. Unreadable ones are left out. */
   async entries(
     kind: RecordKind,
     ids: string[],
+    area: 'record' | 'gone' = 'record',
   ): Promise<{ id: string; entry: Entry; chars: number }[]> {
-    const texts = await this.storage.getMany(ids.map((id) => this.key(kind, 'record', id)));
+    const texts = await this.storage.getMany(ids.map((id) => this.keys.of(kind, area, id)));
     return texts.flatMap((text, index) => {
       if (text === null) return [];
       const entry = readEntry(text);
@@ -171,9 +146,10 @@ export class Ledger {
     by: 'pilot' | 'server',
     rewrite: Rewrite,
   ): Promise<void> {
-    const stampKey = this.key(kind, 'stamp');
-    const keys = ids.map((id) => this.key(kind, 'record', id));
-    const [oldStamp, ...texts] = await this.storage.getMany([stampKey, ...keys]);
+    const stampKey = this.keys.of(kind, 'stamp');
+    const keys = ids.map((id) => this.keys.of(kind, 'record', id));
+    const goneKeys = ids.map((id) => this.keys.of(kind, 'gone', id));
+    const [oldStamp, ...texts] = await this.storage.getMany([stampKey, ...keys, ...goneKeys]);
     const stamp = this.newId();
     const marks: [string, string][] = [[stampKey, stamp]];
     const writes: [string, string][] = [];
@@ -182,7 +158,9 @@ export class Ledger {
     const written: string[] = [];
 
     const entries = ids.map((id, index) => {
-      const [key, text] = [keys[index]!, texts[index]];
+      const [key, goneKey] = [keys[index]!, goneKeys[index]!];
+      const goneText = texts[ids.length + index];
+      const text = texts[index] ?? goneText;
       const read = text == null ? undefined : readEntry(text);
       if (by === 'pilot' && read?.success === false && read.error.message === FROM_NEWER_APP) {
         throw new Error(FROM_NEWER_APP);
@@ -193,14 +171,20 @@ export class Ledger {
       // The server may replace what it sent itself. Nothing else unreadable is overwritten.
       if (text != null && (!before || (by === 'pilot' && !readRecord(kind, before.data).success))) {
         kept.push(this.newId());
-        marks.push([this.key(kind, 'kept', kept.at(-1)), text]);
+        marks.push([this.keys.of(kind, 'kept', kept.at(-1)), text]);
       }
-      marks.push([this.key(kind, 'changed', id), '1']);
+      marks.push([this.keys.of(kind, 'changed', id), '1']);
       written.push(id);
-      if (after) writes.push([key, JSON.stringify(after)]);
-      else removals.push(key);
-      if (after?.pending) marks.push([this.key(kind, 'outbox', id), '1']);
-      else if (before?.pending) removals.push(this.key(kind, 'outbox', id));
+      if (before?.data && !after?.data && isSpared(this, kind, before.data)) {
+        const spare = { at: this.now(), data: before.data };
+        marks.push([this.keys.of(kind, 'spare', id), JSON.stringify(spare)]);
+      }
+      const live = after && !isGone(after);
+      if (after) writes.push([live ? key : goneKey, JSON.stringify(after)]);
+      if (!live) removals.push(key);
+      else if (goneText != null) removals.push(goneKey);
+      if (after?.pending) marks.push([this.keys.of(kind, 'outbox', id), '1']);
+      else if (before?.pending) removals.push(this.keys.of(kind, 'outbox', id));
       return after;
     });
 
@@ -213,41 +197,61 @@ export class Ledger {
     if (removals.length > 0) await this.storage.removeMany(removals);
     if (view.stamp === oldStamp) view.stamp = stamp;
     for (const id of written) view.changed.add(id);
-    ids.forEach((id, index) => view.put(id, keys[index]!, entries[index], by === 'pilot'));
+    entries.forEach((entry, index) =>
+      view.put(
+        ids[index]!,
+        keys[index]!,
+        entry && isGone(entry) ? undefined : entry,
+        by === 'pilot',
+      ),
+    );
     if (kept.length > 0) await this.absorbKept(kind, kept);
   }
 
   async cursor(kind: RecordKind): Promise<number> {
-    const [text] = await this.storage.getMany([this.key(kind, 'cursor')]);
+    const [text] = await this.storage.getMany([this.keys.of(kind, 'cursor')]);
     return Number(text) || 0;
   }
 
   setCursor(kind: RecordKind, revision: number): Promise<void> {
-    return this.storage.setMany([[this.key(kind, 'cursor'), String(revision)]]);
+    return this.storage.setMany([[this.keys.of(kind, 'cursor'), String(revision)]]);
+  }
+
+  /** The newest revision that this device holds. The first release stored only its cursors. */
+  async seen(): Promise<number> {
+    const [text] = await this.storage.getMany([this.keys.seen]);
+    if (text != null) return Number(text) || 0;
+    return Math.max(...(await Promise.all(recordKinds.map((kind) => this.cursor(kind)))));
+  }
+
+  setSeen(revision: number): Promise<void> {
+    return this.storage.setMany([[this.keys.seen, String(revision)]]);
+  }
+
+  /** Notes revisions before any entry that holds one is stored. */
+  async see(revisions: number[]): Promise<void> {
+    const newest = Math.max(0, ...revisions);
+    if (newest > (await this.seen())) await this.setSeen(newest);
   }
 
   /** Drops unreadable text. The next sync fetches the kind afresh, in case the server has a copy. */
   async discard(kind: RecordKind, key: string): Promise<void> {
-    await this.storage.setMany([[this.key(kind, 'stamp'), this.newId()]]);
-    await this.storage.removeMany([this.key(kind, 'cursor'), key]);
+    await this.storage.setMany([[this.keys.of(kind, 'stamp'), this.newId()]]);
+    await this.storage.removeMany([this.keys.of(kind, 'cursor'), key]);
     this.view(kind).unreadable.delete(key);
     await this.refresh();
   }
 
   async wipe(): Promise<void> {
     const keys = await this.storage.keys();
-    await this.storage.removeMany(keys.filter((key) => key.startsWith(this.prefix)));
+    await this.storage.removeMany(keys.filter((key) => key.startsWith(this.keys.prefix)));
     this.wiped = true;
     recordKinds.forEach((kind, index) => (this.views[index] = new KindView(kind)));
   }
 
-  private key(kind: RecordKind, area: Area, id = ''): string {
-    return `${this.prefix}${kind}/${area}/${id}`;
-  }
-
   private async absorbKept(kind: RecordKind, ids: string[]): Promise<void> {
     if (ids.length === 0) return;
-    const keys = ids.map((id) => this.key(kind, 'kept', id));
+    const keys = ids.map((id) => this.keys.of(kind, 'kept', id));
     const texts = await this.storage.getMany(keys);
     const reason = 'It could not be read, and a newer version has taken its place';
     keys.forEach((key, index) =>

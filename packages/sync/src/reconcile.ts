@@ -2,6 +2,7 @@ import {
   DEFAULT_SETTINGS,
   FROM_NEWER_APP,
   isNewerRecord,
+  MAX_PAST_REVISIONS,
   readRecord,
   upgradeRecord,
   type RecordContent,
@@ -40,9 +41,27 @@ const mergeSettings = (
   theirs: RecordContent,
 ) => (mine && theirs ? mergeFields(base ?? DEFAULT_SETTINGS, mine, theirs) : (mine ?? theirs));
 
-/** The entry of a record that the server has. A deleted one needs none. */
-const settled = (revision: number, data: RecordContent): Entry | undefined =>
-  data === null ? undefined : { version: 1, revision, data };
+/** Where an entry stands once it has moved on to `revision`. */
+function movedTo(entry: Entry | undefined, revision: number): Pick<Entry, 'revision' | 'past'> {
+  if (!entry?.revision || entry.revision === revision) return { revision, past: entry?.past };
+  return { revision, past: [...(entry.past ?? []), entry.revision].slice(1 - MAX_PAST_REVISIONS) };
+}
+
+/** The entry of a version that the server has. */
+const settled = (entry: Entry | undefined, revision: number, data: RecordContent): Entry => ({
+  version: 1,
+  ...movedTo(entry, revision),
+  data,
+});
+
+/** A report is frozen, so two versions of one that differ only in their link need no decision. */
+function onlyLinkDiffers(kind: RecordKind, a: RecordContent, b: RecordContent): boolean {
+  if (kind !== 'report' || !a || !b) return false;
+  const [first, second] = [a, b].map((version) =>
+    readRecord(kind, { ...version, shared: undefined, shareToken: undefined }),
+  );
+  return first!.success && sameContent(first, second);
+}
 
 /** The entry after one more edit. */
 export function edited(
@@ -52,11 +71,18 @@ export function edited(
   newId: () => string,
 ): Entry {
   const { id, count } = entry?.pending?.edit ?? { id: newId(), count: 0 };
+  const { base, lost } = entry?.pending ?? {};
   return {
     version: 1,
     revision: entry?.revision ?? 0,
+    past: entry?.past,
     data,
-    pending: { edit: { id, count: count + 1 }, rivals, base: entry?.pending?.base },
+    pending: {
+      edit: { id, count: count + 1 },
+      rivals,
+      base,
+      lost: lost && { ...lost, unedited: false },
+    },
   };
 }
 
@@ -91,39 +117,84 @@ export function applyEdit(
   }
   if (extended && data) throw new Error(FROM_NEWER_APP);
   const rival: Rival = { source: 'device', data: stored };
-  return edited(entry, data, overtaken ? [...rivals, rival] : rivals, newId);
+  const conflicts = overtaken && !onlyLinkDiffers(kind, stored, data);
+  const next = edited(entry, data, conflicts ? [...rivals, rival] : rivals, newId);
+  const wasShared = stored?.shared || entry?.pending?.revokes;
+  if (kind === 'report' && wasShared && !data?.shared) next.pending!.revokes = true;
+  return next;
 }
 
 /** Applies a version that the server holds. An unsynced edit is never overwritten. */
 export function applyRemote(
   kind: RecordKind,
   entry: Entry | undefined,
-  { revision, edit, data }: RemoteRecord,
-): Entry | undefined {
-  if (!entry?.pending) return settled(revision, data);
-  const { pending } = entry;
-  const rivals = pending.rivals.filter(({ source }) => source !== 'account');
+  { revision, edit, data, replaces }: RemoteRecord,
+): Entry {
+  if (!entry?.pending) return settled(entry, revision, data);
+  const { lost, ...pending } = entry.pending;
   const agreed = sameContent(entry.data, data);
-  if (agreed && rivals.length === 0) return settled(revision, data);
+  const rivals = pending.rivals.filter(
+    (rival) => rival.source !== 'account' && !(lost && sameContent(rival.data, data)),
+  );
+  // Another device has sent back a later version than the one that this one holds.
+  const outdated = lost?.unedited && replaces?.includes(entry.revision);
+  if ((agreed || outdated) && rivals.length === 0) return settled(entry, revision, data);
 
+  const rebased = { ...entry, ...movedTo(entry, revision) };
   const ownEarlierEdit = edit.id === pending.edit.id && edit.count < pending.edit.count;
   if (kind === 'settings') {
     const merged = ownEarlierEdit ? entry.data : mergeSettings(pending.base, entry.data, data);
-    if (sameContent(merged, data)) return settled(revision, data);
-    return { ...entry, revision, data: merged, pending: { ...pending, base: data } };
+    if (sameContent(merged, data)) return settled(entry, revision, data);
+    return { ...rebased, data: merged, pending: { ...pending, base: data } };
   }
-  if (!agreed && !ownEarlierEdit) rivals.push({ source: 'account', data });
-  return { ...entry, revision, pending: { ...pending, rivals } };
+  if (onlyLinkDiffers(kind, entry.data, data)) {
+    // The server has judged a lost version's link already. Of any other, it is still to hear.
+    if (lost?.unedited) return settled(entry, revision, data);
+  } else if (!agreed && !ownEarlierEdit) {
+    rivals.push({ source: 'account', data });
+  }
+  return { ...rebased, pending: { ...pending, rivals } };
+}
+
+/**
+ * Makes an entry wait to be sent again, since the server has lost its revision. `after` is the
+ * newest revision that both still know.
+ */
+export function applyLoss(entry: Entry, after: number, newId: () => string): Entry {
+  const pending = entry.pending ?? { edit: { id: newId(), count: 1 }, rivals: [] };
+  // What the server had is now known only to devices, so its next version must not replace it.
+  const rivals = pending.rivals.map(({ data }): Rival => ({ source: 'device', data }));
+  const lost = {
+    after: Math.min(after, pending.lost?.after ?? after),
+    unedited: pending.lost?.unedited ?? !entry.pending,
+  };
+  return { ...entry, pending: { ...pending, rivals, lost } };
+}
+
+/** Takes in an entry from an earlier account of the same pilot, beside this account's `own`. */
+export function applyAdoption(
+  kind: RecordKind,
+  own: Entry | undefined,
+  earlier: Entry,
+  newId: () => string,
+): Entry {
+  const adopted = applyLoss(earlier, 0, newId);
+  if (!own) return adopted;
+  const { rivals } = adopted.pending!;
+  if (sameContent(own.data, earlier.data) && rivals.length === 0) return own;
+  if (kind === 'settings') {
+    return edited(own, mergeSettings(undefined, own.data, earlier.data), [], newId);
+  }
+  // The server has `own`, and answers with it unless the adopted one is known to be later.
+  if (!own.pending && earlier.revision > 0) return adopted;
+  const others = [earlier, ...rivals].map(({ data }): Rival => ({ source: 'device', data }));
+  return edited(own, own.data, [...(own.pending?.rivals ?? []), ...others], newId);
 }
 
 /** Settles an entry's first rival, keeping `data`. */
-export function applyChoice(
-  entry: Entry,
-  data: RecordContent,
-  newId: () => string,
-): Entry | undefined {
+export function applyChoice(entry: Entry, data: RecordContent, newId: () => string): Entry {
   const [rival, ...rest] = entry.pending!.rivals;
   const serverHasIt = rival!.source === 'account' && sameContent(rival!.data, data);
-  if (serverHasIt && rest.length === 0) return settled(entry.revision, data);
+  if (serverHasIt && rest.length === 0) return settled(entry, entry.revision, data);
   return edited(entry, data, rest, newId);
 }

@@ -10,10 +10,13 @@ import {
   type Result,
   type SummaryOf,
 } from '@turboprop/domain';
-import { sameContent, type Entry } from './entry.ts';
-import { runExchange, type SyncProgress } from './exchange.ts';
+import { choose, type Choice } from './choices.ts';
+import { dropOldSpares } from './companions.ts';
+import { sameContent } from './entry.ts';
+import { runExchange, type SyncOutcome, type SyncProgress } from './exchange.ts';
 import { Ledger } from './ledger.ts';
-import { applyChoice, applyEdit, edited } from './reconcile.ts';
+import { applyEdit } from './reconcile.ts';
+import { adopt } from './recovery.ts';
 import { createQueue, type KeyValueStorage } from './storage.ts';
 import { loadSummaries, tidySummaries } from './summaries.ts';
 import type { Transport } from './transport.ts';
@@ -24,13 +27,12 @@ interface RecordStoreOptions {
   userId: string;
   /** Makes a random UUID. */
   newId: () => string;
+  /** The time, which only says when what was deleted may be forgotten. Without it, it never is. */
+  now?: () => number;
 }
 
 /** `edit` is a change made here, which leaves something to sync. */
 export type ChangeCause = 'edit' | 'read' | 'sync';
-
-/** `both` keeps the other version and saves this device's as a new record. */
-export type Choice = 'mine' | 'theirs' | 'both';
 
 /** One account's records on this device. Every write is stored here first, and synced later. */
 export interface RecordStore {
@@ -76,9 +78,14 @@ export interface RecordStore {
   status(): SyncStatus;
   /** Takes in what other tabs have written. */
   refresh(): Promise<Result<void>>;
-  sync(transport: Transport, onProgress?: (progress: SyncProgress) => void): Promise<Result<void>>;
+  sync(
+    transport: Transport,
+    onProgress?: (progress: SyncProgress) => void,
+  ): Promise<Result<SyncOutcome>>;
   resolve(conflict: Conflict, choice: Choice): Promise<Result<void>>;
   discard(record: UnreadableRecord): Promise<Result<void>>;
+  /** Moves in the records that another account has on this device, to be synced as this one's. */
+  adopt(userId: string): Promise<Result<void>>;
   /** Removes the account's records from this device. The store is of no more use. */
   wipe(): Promise<Result<void>>;
 }
@@ -102,11 +109,13 @@ function checkAll<K extends RecordKind>(
 }
 
 /** Opens at once: nothing is read until it is asked for. */
-export function openRecordStore({ storage, userId, newId }: RecordStoreOptions): RecordStore {
-  const ledger = new Ledger(storage, userId, newId);
+export function openRecordStore(options: RecordStoreOptions): RecordStore {
+  const { storage, newId, now = () => 0 } = options;
+  const ledger = new Ledger(storage, options.userId, newId, now);
   const listeners = new Set<(cause: ChangeCause) => void>();
   const syncs = createQueue();
   let status = statusOf(ledger.views);
+  let swept: Promise<unknown> | undefined;
 
   function announce(cause: ChangeCause): void {
     const latest = statusOf(ledger.views);
@@ -158,18 +167,7 @@ export function openRecordStore({ storage, userId, newId }: RecordStoreOptions):
   }
 
   async function resolve(shown: Conflict, choice: Choice): Promise<Result<void>> {
-    const { kind, id } = shown;
-    const settled = await run('edit', async () => {
-      await ledger.refresh();
-      if (!sameContent(ledger.view(kind).conflicts.get(id), shown)) return false;
-      const copy = choice === 'both' && shown.mine ? { ...shown.mine, id: newId() } : undefined;
-      const choose = (entry: Entry) =>
-        applyChoice(entry, choice === 'mine' ? entry.data : entry.pending!.rivals[0]!.data, newId);
-      await ledger.update(kind, copy ? [copy.id, id] : [id], 'pilot', (entry, key) =>
-        key === id ? choose(entry!) : edited(undefined, copy!, [], newId),
-      );
-      return true;
-    });
+    const settled = await run('edit', () => choose(ledger, shown, choice));
     if (!settled.success) return settled;
     return settled.data ? ok(undefined) : invalid('This record has changed again. Look once more.');
   }
@@ -198,6 +196,7 @@ export function openRecordStore({ storage, userId, newId }: RecordStoreOptions):
       const tidied = await tidySummaries(ledger, kind);
       if (!tidied.success) return tidied;
     }
+    await (swept ??= ledger.turn('save', () => dropOldSpares(ledger)));
     return ok(undefined);
   }
 
@@ -263,6 +262,11 @@ export function openRecordStore({ storage, userId, newId }: RecordStoreOptions):
         return result;
       }),
     discard: ({ kind, key }) => run('edit', () => ledger.discard(kind, key)),
+    async adopt(userId) {
+      const adopted = await syncs(() => adopt(ledger, new Ledger(storage, userId, newId, now)));
+      announce('edit');
+      return adopted;
+    },
     wipe: () => run('read', () => ledger.wipe()),
   };
 }

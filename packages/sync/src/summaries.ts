@@ -1,4 +1,4 @@
-import { ok, type RecordKind, type Result } from '@turboprop/domain';
+import { ok, SUMMARY_VERSION, type RecordKind, type Result } from '@turboprop/domain';
 import type { Ledger } from './ledger.ts';
 
 /** A list reads this many changed records one by one before the index is written again. */
@@ -21,6 +21,23 @@ export async function loadSummaries(ledger: Ledger, kind: RecordKind): Promise<R
   }
 }
 
+/** Stores summaries that are whole. The marks go last, so a crash costs only time. */
+async function writeIndex(ledger: Ledger, kind: RecordKind): Promise<void> {
+  await ledger.refresh();
+  const { storage, keys } = ledger;
+  const view = ledger.view(kind);
+  const left = new Set(keys.idsIn(view.unreadable.keys(), kind, 'record'));
+  const mark = (id: string) => keys.of(kind, 'changed', id);
+  await storage.setMany([
+    ...[...left].map((id): [string, string] => [mark(id), '1']),
+    [keys.index(kind), JSON.stringify(view.summaries!.list())],
+  ]);
+  const earlier = Array.from({ length: SUMMARY_VERSION }, (_, n) => keys.index(kind, n));
+  const spent = [...view.changed].filter((id) => !left.has(id)).map(mark);
+  await storage.removeMany([...earlier, ...spent]);
+  [view.changed, view.indexed] = [left, true];
+}
+
 /**
  * Writes the index again if it has fallen behind. Afterwards every record of the kind has been read
  * since it was last written, or is in the index, so the unreadable ones are known.
@@ -28,7 +45,7 @@ export async function loadSummaries(ledger: Ledger, kind: RecordKind): Promise<R
 export async function tidySummaries(ledger: Ledger, kind: RecordKind): Promise<Result<void>> {
   const behind = () => {
     const { indexed, ids, changed, unreadable } = ledger.view(kind);
-    return (indexed ? changed.size - unreadable.size : ids.size) > MOST_CHANGED;
+    return Math.max(changed.size, indexed ? 0 : ids.size) - unreadable.size > MOST_CHANGED;
   };
   const few = await ledger.turn('read', async () => {
     await ledger.refresh();
@@ -42,6 +59,6 @@ export async function tidySummaries(ledger: Ledger, kind: RecordKind): Promise<R
   const loaded = await loadSummaries(ledger, kind);
   if (!loaded.success) return loaded;
   // A full device only makes its lists slower.
-  await ledger.turn('save', () => ledger.writeIndex(kind));
+  await ledger.turn('save', () => writeIndex(ledger, kind));
   return loaded;
 }

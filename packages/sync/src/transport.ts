@@ -5,22 +5,31 @@ import {
   pageSchema,
   parse,
   pushReplySchema,
+  revisionListSchema,
   revisionsSchema,
   type Change,
   type Page,
   type PushReply,
   type RecordKind,
   type Result,
+  type RevisionList,
   type Revisions,
 } from '@turboprop/domain';
 
 /** One signed-in call. A refusal by the server is a `server` failure with its `status`. */
-type Request = (method: 'GET' | 'PUT', path: string, body?: unknown) => Promise<Result<unknown>>;
+type Request = (
+  method: 'GET' | 'PUT' | 'POST',
+  path: string,
+  body?: unknown,
+) => Promise<Result<unknown>>;
 
+/** `seen` is the newest revision that the device holds. A server that has lost it refuses the call. */
 export interface Transport {
-  revisions(): Promise<Result<Revisions>>;
-  pull(kind: RecordKind, after: number): Promise<Result<Page>>;
-  push(kind: RecordKind, changes: Change[]): Promise<Result<PushReply>>;
+  revisions(seen?: number): Promise<Result<Revisions>>;
+  pull(kind: RecordKind, after: number, seen?: number): Promise<Result<Page>>;
+  push(kind: RecordKind, changes: Change[], seen?: number): Promise<Result<PushReply>>;
+  /** Those of `revisions` that the server has never given. */
+  unknown(revisions: number[]): Promise<Result<RevisionList>>;
 }
 
 export function readReply<T>(schema: z.ZodType<T>, reply: Result<unknown>): Result<T> {
@@ -34,8 +43,11 @@ export function createTransport(request: Request): Transport {
   const call = async <T>(schema: z.ZodType<T>, ...args: Parameters<Request>) =>
     readReply(schema, await request(...args));
   return {
-    revisions: () => call(revisionsSchema, 'GET', '/revisions'),
-    pull: (kind, after) => call(pageSchema, 'GET', `${RECORD_KINDS[kind].path}?after=${after}`),
-    push: (kind, changes) => call(pushReplySchema, 'PUT', RECORD_KINDS[kind].path, { changes }),
+    revisions: (seen = 0) => call(revisionsSchema, 'GET', `/revisions?seen=${seen}`),
+    pull: (kind, after, seen = 0) =>
+      call(pageSchema, 'GET', `${RECORD_KINDS[kind].path}?after=${after}&seen=${seen}`),
+    push: (kind, changes, seen = 0) =>
+      call(pushReplySchema, 'PUT', `${RECORD_KINDS[kind].path}?seen=${seen}`, { changes }),
+    unknown: (revisions) => call(revisionListSchema, 'POST', '/revisions/unknown', { revisions }),
   };
 }

@@ -37,6 +37,8 @@ export interface UnreadableRecord {
 export interface SyncStatus {
   /** Edits that only this device has, conflicts and refused ones included. */
   unsynced: number;
+  /** Reports among them that are deleted or no longer shared, whose links may still be public. */
+  revoking: string[];
   conflicts: Conflict[];
   refused: RefusedRecord[];
   /** Among the records read so far. */
@@ -54,6 +56,8 @@ export class KindView {
   readonly outbox = new Set<string>();
   /** Ids whose entry holds an unsynced deletion. */
   readonly deleted = new Set<string>();
+  /** Ids whose entry holds an unsynced end to a report's link. */
+  readonly revoking = new Set<string>();
   readonly conflicts = new Map<string, Conflict>();
   readonly refused = new Map<string, RefusedRecord>();
   readonly unreadable = new Map<string, UnreadableRecord>();
@@ -92,12 +96,12 @@ export class KindView {
   /** Takes in what storage holds for `id`. The record is parsed only if someone has asked for it. */
   put(id: string, key: string, entry: Entry | undefined, wanted: boolean): void {
     const { kind } = this;
-    for (const notes of [this.ids, this.outbox, this.deleted, this.conflicts, this.refused]) {
-      notes.delete(id);
-    }
+    const { ids, outbox, deleted, revoking, conflicts, refused } = this;
+    for (const notes of [ids, outbox, deleted, revoking, conflicts, refused]) notes.delete(id);
     if (entry) this.ids.add(id);
     if (entry?.data === null) this.deleted.add(id);
     if (entry?.pending) this.outbox.add(id);
+    if (entry?.pending?.revokes) revoking.add(id);
     const message = entry?.pending?.refusal;
     if (message !== undefined) this.refused.set(id, { kind, id, message });
 
@@ -130,6 +134,7 @@ export class KindView {
 export function statusOf(views: KindView[]): SyncStatus {
   return {
     unsynced: views.reduce((sum, view) => sum + view.outbox.size, 0),
+    revoking: views.flatMap((view) => [...view.revoking]),
     conflicts: views.flatMap((view) => [...view.conflicts.values()]),
     refused: views.flatMap((view) => [...view.refused.values()]),
     unreadable: views.flatMap((view) => [...view.unreadable.values()]),

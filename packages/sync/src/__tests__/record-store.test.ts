@@ -185,7 +185,7 @@ describe('two tabs', () => {
   it.each([
     ['mine', ['right']],
     ['theirs', ['left']],
-    ['both', ['left', 'right']],
+    ['both', ['left', 'right (copy)']],
   ])('keep both edits of one record until the pilot chooses %s', async (choice, expected) => {
     const { left, right, first, loaded } = await tabs();
     await Promise.all([
