@@ -58,7 +58,7 @@ test('a link opened in another tab renews an ended session, and a form keeps its
   await context.pages().at(-1).close();
   await ui.type('Basic empty weight', '9000');
   await ui.type('Empty arm', '195');
-  const sent = page.waitForResponse((reply) => reply.url().endsWith('/aircraft') && reply.ok());
+  const sent = page.waitForResponse((reply) => reply.url().includes('/aircraft?') && reply.ok());
   await ui.tap('Save');
   expect((await sent).request().postData()).toContain('Half typed');
 });

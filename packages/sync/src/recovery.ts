@@ -110,7 +110,9 @@ export async function adopt(ledger: Ledger, earlier: Ledger): Promise<Result<voi
         ...earlier.keys.idsIn(all, kind, 'kept').map((id) => ['kept', id] as const),
       ].filter(([area, id]) => area === 'kept' || !moved.has(`${kind}/${id}`));
       if (sources.length === 0) continue;
-      const texts = await storage.getMany(sources.map((at) => earlier.keys.of(kind, ...at)));
+      const texts = await storage.getMany(
+        sources.map(([area, id]) => earlier.keys.of(kind, area, id)),
+      );
       await storage.setMany([
         [keys.of(kind, 'stamp'), ledger.newId()],
         ...sources.map(([, id], n): [string, string] => [keys.of(kind, 'kept', id), texts[n]!]),

@@ -1,5 +1,5 @@
 import type { UnknownAction } from '@reduxjs/toolkit';
-import { DEFAULT_SETTINGS, fail, SETTINGS_ID, type Result, type User } from '@turboprop/domain';
+import { DEFAULT_SETTINGS, fail, ok, SETTINGS_ID, type Result, type User } from '@turboprop/domain';
 import { createTransport, openRecordStore, type RecordStore } from '@turboprop/sync';
 import { randomUUID } from 'expo-crypto';
 import { AppState } from 'react-native';
@@ -89,7 +89,7 @@ export function openAccount(user: User, store: AppStore): Account {
       : { error: result.error };
     dispatch(syncChanged({ running: false, ...outcome }));
     void records.tidy();
-    return result;
+    return result.success ? ok(undefined) : result;
   }
 
   function start(): () => void {
