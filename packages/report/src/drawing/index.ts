@@ -1,3 +1,4 @@
+export * from './diagram.ts';
 export * from './envelope.ts';
 export * from './palette.ts';
 export { layOutPlot, type PlotAxis, type PlotScales } from './plot.ts';
