@@ -19,6 +19,10 @@ const given = Object.fromEntries(Object.entries(process.env).filter(([, value]) 
 const { data: settings, error } = settingsSchema.safeParse(given);
 if (!settings) throw new Error(z.prettifyError(error));
 
+/** The system opens a sign-in link in the app only for an https server on its usual port. */
+const server = settings.EXPO_PUBLIC_API_URL ? new URL(settings.EXPO_PUBLIC_API_URL) : undefined;
+const linkHost = server?.protocol === 'https:' && !server.port ? server.hostname : undefined;
+
 const GROUND = { light: '#f1f3f9', dark: '#14172b' };
 
 /** Android's default is 6 MB. This is only a ceiling: no space is set aside. */
@@ -47,6 +51,12 @@ const config: ExpoConfig = {
   ios: {
     bundleIdentifier: settings.APP_ID,
     supportsTablet: true,
+    associatedDomains: linkHost ? [`applinks:${linkHost}`] : undefined,
+    infoPlist: {
+      // The App Store refuses an app that links location calls, as Mapbox does, without this.
+      NSLocationWhenInUseUsageDescription:
+        'The map library can show your position. Turboprop Planner does not ask for it.',
+    },
   },
   android: {
     package: settings.APP_ID,
@@ -55,6 +65,16 @@ const config: ExpoConfig = {
       monochromeImage: './assets/adaptive-icon.png',
       backgroundColor: GROUND.dark,
     },
+    intentFilters: linkHost
+      ? [
+          {
+            action: 'VIEW',
+            autoVerify: true,
+            category: ['BROWSABLE', 'DEFAULT'],
+            data: { scheme: 'https', host: linkHost, path: '/open/sign-in' },
+          },
+        ]
+      : [],
     blockedPermissions: UNUSED_PERMISSIONS.map((name) => `android.permission.${name}`),
   },
   web: { output: 'single', lang: 'en', favicon: './assets/favicon.png' },
@@ -69,6 +89,8 @@ const config: ExpoConfig = {
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
+    // iOS 27 stops an app at launch unless it has the scene life cycle.
+    ['expo-build-properties', { ios: { enableSceneSupport: true } }],
     '@rnmapbox/maps',
     // It uploads source maps during a release build, and fails the build when it has no account.
     ...(settings.EXPO_PUBLIC_SENTRY_DSN ? ['@sentry/react-native/expo'] : []),

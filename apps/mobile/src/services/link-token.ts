@@ -1,2 +1,3 @@
+/** A mail filter may have wrapped the link in its own, with the signs escaped. */
 export const tokenInLink = (url: string): string | undefined =>
-  /sign-in#(?:.*&)?token=([\w-]+)/.exec(url)?.[1];
+  /sign-in(?:#|%23)(?:.*&)?token(?:=|%3D)([\w-]+)/i.exec(url)?.[1];

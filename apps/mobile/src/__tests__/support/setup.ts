@@ -27,6 +27,7 @@ jest.mock('react-native/Libraries/Utilities/useColorScheme', () => ({
     require('react').useSyncExternalStore(mockDevice.watch, () => mockDevice.colorScheme),
 }));
 jest.mock('expo-linking', () => ({
+  clearInitialURL: jest.fn(),
   useLinkingURL: () =>
     require('react').useSyncExternalStore(mockDevice.watch, () => mockDevice.url),
 }));

@@ -1,9 +1,10 @@
 import { authOptionsSchema, emailSchema, type MagicLinkRequest } from '@turboprop/domain';
-import { useFormik } from 'formik';
 import { useCallback, useEffect, useState } from 'react';
 import { Platform } from 'react-native';
+import { z } from 'zod';
 import { Action } from '../../components/action.tsx';
 import { Banner, FailureBanner } from '../../components/banner.tsx';
+import { useForm } from '../../components/form.ts';
 import { Card } from '../../components/layout.tsx';
 import { Screen } from '../../components/screen.tsx';
 import { TextField } from '../../components/text-field.tsx';
@@ -15,7 +16,9 @@ import { publicApi } from '../../services/api-client.ts';
 import { useAppSelector } from '../../store/store.ts';
 import { AppleSignIn } from './apple-sign-in.tsx';
 import { Brand } from './brand.tsx';
+import { PasteLinkSheet } from './paste-link-sheet.tsx';
 
+const schema = z.object({ email: emailSchema });
 const client = Platform.OS === 'web' ? 'web' : 'phone';
 
 export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
@@ -32,15 +35,13 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
   const [sentTo, setSentTo] = useState<string>();
   const { busy, error, run } = useTask();
 
-  const form = useFormik({
-    initialValues: { email: knownEmail ?? '' },
-    validateOnChange: false,
-    validate: ({ email }) => {
-      const problem = emailSchema.safeParse(email).error?.issues[0]?.message;
-      return problem ? { email: problem } : {};
-    },
-    onSubmit: async (values) => {
-      const request: MagicLinkRequest = { email: emailSchema.parse(values.email), client };
+  const [pasting, setPasting] = useState(false);
+
+  const form = useForm({
+    initial: { email: knownEmail ?? '' },
+    schema,
+    onSubmit: async ({ email }) => {
+      const request: MagicLinkRequest = { email, client };
       const sent = await run(() => publicApi.request('POST', '/auth/magic-link', request));
       setSentTo(sent.success ? request.email : undefined);
     },
@@ -50,10 +51,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
     <Screen>
       <Brand />
       <Card>
-        <Words tone="note">
-          There is no password. We send you a link, and your aircraft and reports follow you to
-          every device.
-        </Words>
+        <Words tone="note">No password: we e-mail you a link.</Words>
         <TextField
           label="E-mail address"
           inputMode="email"
@@ -61,9 +59,7 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
           autoComplete="email"
           autoCorrect={false}
           returnKeyType="send"
-          value={form.values.email}
-          error={form.errors.email}
-          onChangeText={form.handleChange('email')}
+          {...form.field('email')}
           onSubmitEditing={form.submitForm}
         />
         <Action kind="primary" label="Send sign-in link" busy={busy} onPress={form.submitForm} />
@@ -81,6 +77,8 @@ export function SignInScreen({ navigation }: ScreenProps<'SignIn'>) {
         />
       )}
       {options?.apple && <AppleSignIn options={options.apple} />}
+      <Action kind="quiet" label="Paste a sign-in link" onPress={() => setPasting(true)} />
+      {pasting && <PasteLinkSheet onClose={() => setPasting(false)} />}
     </Screen>
   );
 }
