@@ -42,7 +42,10 @@ export function aircraftChanges(
   const is = withTypedWeights(saved, plan);
   const figure = (label: string, key: 'emptyWeightLb' | 'emptyArmIn', kind: 'weight' | 'arm') =>
     `${label} ${formatQuantity(is[key], kind, units)}, was ${formatQuantity(was[key], kind, units)}`;
-  const keys = ['name', 'registration', ...Object.keys(flyingFigures({ ...was, ...is }))];
+  const keys = [
+    ...['emptyWeightLb', 'emptyArmIn', 'name', 'registration'],
+    ...Object.keys(flyingFigures({ ...was, ...is })),
+  ];
   const changes = (keys as (keyof AircraftConfig)[])
     .filter((key) => !isSame(was[key], is[key]))
     .map((key) => {

@@ -10,6 +10,7 @@ export * from './edits/weather-edits.ts';
 export * from './ends.ts';
 export type { StepName } from './given/given-value.ts';
 export { unconfirmedValues } from './given/values.ts';
+export * from './plan-request.ts';
 export * from './plan-review.ts';
 export * from './plan-trip.ts';
 export * from './plan.ts';

@@ -6,7 +6,6 @@ import {
   type Briefing,
   type FlightLog,
   type FlightPrediction,
-  type PlanEnd,
   type ReportProfile,
   type Result,
   type RoutedPlan,
@@ -18,6 +17,7 @@ import {
   buildAirField,
   flyProfile,
   learnFactors,
+  routeEndOf,
   surveyRoute,
   terrainProfile,
   type AirField,
@@ -39,21 +39,14 @@ export interface PlanContext {
   units?: UnitPrefs;
 }
 
-const toAirfield = ({ airport: { icao, lat, lon, elevFt } }: PlanEnd) => ({
-  name: icao,
-  lat,
-  lon,
-  elevFt,
-});
-
 export const surveyPlan = (
   plan: Pick<RoutedPlan, 'departure' | 'waypoints' | 'arrival' | 'etd'>,
   terrain: Terrain,
 ): Result<Survey> =>
   surveyRoute(
-    toAirfield(plan.departure),
+    routeEndOf(plan.departure.airport),
     plan.waypoints,
-    toAirfield(plan.arrival),
+    routeEndOf(plan.arrival.airport),
     terrain,
     new Date(plan.etd),
   );
@@ -98,6 +91,14 @@ export function planTrip(
   };
 }
 
+/** A plan as a trip, worked out afresh. */
+export function tripOfPlan(plan: RoutedPlan, context: PlanContext): Result<Trip> {
+  const survey = surveyPlan(plan, context.terrain);
+  if (!survey.success) return survey;
+  const winds = planWinds({ briefing: briefingOf(plan), etd: plan.etd }, plan.cruise.winds);
+  return ok(planTrip(plan, survey.data, buildAirField(survey.data.route, winds), context));
+}
+
 export interface PlannedFlight extends FlightProfile {
   terrain: TerrainPoint[];
   /** The departure, each waypoint and the destination. */
@@ -122,19 +123,16 @@ const stopsOf = ({ legs }: Route) =>
 /** A plan's chosen level or step climb, flown in full: what a report and the 3D preview show. */
 export function flyPlan(plan: RoutedPlan, context: PlanContext): Result<PlannedFlight> {
   if (!plan.choice) return invalid('Choose a cruise level first.', 'choice');
-  const survey = surveyPlan(plan, context.terrain);
-  if (!survey.success) return survey;
-  const air = buildAirField(
-    survey.data.route,
-    planWinds({ briefing: briefingOf(plan), etd: plan.etd }, plan.cruise.winds),
-  );
-  const profile = flyProfile(planTrip(plan, survey.data, air, context), plan.choice);
+  const trip = tripOfPlan(plan, context);
+  if (!trip.success) return trip;
+  const { survey, air } = trip.data;
+  const profile = flyProfile(trip.data, plan.choice);
   if (!profile.success) return profile;
   const { aircraft, departure, arrival } = plan;
   return ok({
     ...profile.data,
-    terrain: terrainProfile(survey.data, context.terrain),
-    stops: stopsOf(survey.data.route),
+    terrain: terrainProfile(survey, context.terrain),
+    stops: stopsOf(survey.route),
     terrainIsaDevC: atAltitude(air.warmestDevC, profile.data.highestElevationFt),
     prediction: {
       planId: plan.id,

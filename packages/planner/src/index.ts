@@ -25,6 +25,7 @@ export { rankAltitudes, type Ranking } from './ranking.ts';
 export * from './route.ts';
 export {
   surveyInSteps,
+  routeEndOf,
   surveyRoute,
   terrainProfile,
   type Survey,
@@ -33,6 +34,7 @@ export {
 export { tripSources } from './trip-flags.ts';
 export type { Diversion, Trip, Wording } from './trip.ts';
 export { atAltitude, LEVEL_STEP_FT } from './wind-column.ts';
+export * from './flight-request.ts';
 export * from './rank-request.ts';
 export * from './advice/advice.ts';
 export * from './advice/break-even.ts';

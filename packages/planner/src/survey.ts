@@ -1,6 +1,6 @@
 import { clamp } from '@turboprop/aero';
 import { finish, type Stepwise } from '@turboprop/calculators';
-import { ok, type Result, type Waypoint } from '@turboprop/domain';
+import { ok, type PlanEnd, type Result, type Waypoint } from '@turboprop/domain';
 import type { Terrain } from '@turboprop/navdata';
 import { airspaceOf, type Airspace } from './airspace.ts';
 import { buildRoute, positionAt, type Route } from './route.ts';
@@ -8,6 +8,13 @@ import { buildRoute, positionAt, type Route } from './route.ts';
 export interface RouteEnd extends Waypoint {
   elevFt: number;
 }
+
+export const routeEndOf = ({ icao, lat, lon, elevFt }: PlanEnd['airport']): RouteEnd => ({
+  name: icao,
+  lat,
+  lon,
+  elevFt,
+});
 
 /** Where a flight is now, in place of a departure airport. */
 export interface Aloft extends Waypoint {

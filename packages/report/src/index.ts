@@ -1,3 +1,4 @@
 export { buildReport } from './contents/build-report.ts';
 export { renderNotFound, renderReport } from './html/page.ts';
+export { answerPlan } from './plan-answer.ts';
 export * from './wording.ts';

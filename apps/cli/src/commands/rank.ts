@@ -1,5 +1,5 @@
 import { Command } from 'commander';
-import { openPerformance, tablesOption } from '../performance.ts';
+import { tablesOption } from '../performance.ts';
 
 export const rankCommand = new Command('rank')
   .description('rank cruise altitudes: one JSON request per input line, one result per output line')
@@ -13,16 +13,11 @@ Example:
 docs/cruise-altitude.md lists the fields of a request and of its result.`,
   )
   .action(async ({ tables }: { tables?: string }) => {
-    const [{ bundledCycle }, { answerRanking }, { answerJsonLines }] = await Promise.all([
-      import('@turboprop/bundled-data'),
+    const [{ openSources }, { answerRanking }, { answerJsonLines }] = await Promise.all([
+      import('../request-sources.ts'),
       import('@turboprop/planner'),
       import('../json-lines.ts'),
     ]);
-    const sources = {
-      performanceOf: await openPerformance(tables),
-      navdata: await bundledCycle.navdata(),
-      terrain: await bundledCycle.terrain(),
-      now: new Date(),
-    };
+    const sources = await openSources(tables);
     await answerJsonLines((request) => answerRanking(request, sources));
   });

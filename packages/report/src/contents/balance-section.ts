@@ -1,7 +1,7 @@
 import { balanceSource, FIGURE, weightAndBalance } from '@turboprop/calculators';
 import type { ReportSection } from '@turboprop/domain';
 import { tableBurnNote, type FlightFacts } from './flight-facts.ts';
-import { refusalOf, section } from './parts.ts';
+import { refusalOf, section, UNAVAILABLE, unavailablePart } from './parts.ts';
 
 export function balanceSection(facts: FlightFacts): ReportSection {
   const { plan, flown, tables, takeoffLb, landingLb, airLabels } = facts;
@@ -20,6 +20,11 @@ export function balanceSection(facts: FlightFacts): ReportSection {
     return section('W&B', [[balance.error.message]], [{ title, missing }]);
   }
   const { items, points, burnPath, flags, withinLimits } = balance.data;
+  if (facts.withoutCg) {
+    const weights = flags.filter(({ code }) => code !== 'forwardCg' && code !== 'aftCg');
+    const part = unavailablePart(title, 'No CG was given, so only the weights are checked.');
+    return section('W&B', [[UNAVAILABLE]], [{ ...part, flags: weights }]);
+  }
   const burn = tableBurnNote(facts);
   return section(
     'W&B',

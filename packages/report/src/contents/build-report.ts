@@ -5,6 +5,7 @@ import {
   formatInstant,
   gravestFirst,
   MODELLED_DATA,
+  ok,
   parse,
   REPORT_VERSION,
   SAMPLE_WEATHER,
@@ -114,21 +115,29 @@ function summaryOf(facts: FlightFacts, typed: Row[]): ReportPart {
   };
 }
 
-/** Works out every section of a plan's report. It fails only if the chosen level cannot be flown. */
-export function buildReport(
+export interface ReportContext extends PlanContext, Pick<PlanSetting, 'saved'> {
+  /** The load is known only by its weight, so its balance cannot be checked. */
+  withoutCg?: boolean;
+}
+
+/** A report, and the facts that it was worked out from. */
+export function workReport(
   plan: RoutedPlan,
-  context: PlanContext & Pick<PlanSetting, 'saved'>,
+  context: ReportContext,
   { id, generatedAt }: Pick<FlightReport, 'id' | 'generatedAt'>,
-): Result<FlightReport> {
+): Result<{ report: FlightReport; facts: FlightFacts }> {
   const { performance, saved, units = STORED_UNITS } = context;
   const setting = { saved, units, now: new Date(generatedAt) };
   const flown = flyPlan(plan, context);
   if (!flown.success) return flown;
-  const facts = gatherFacts(plan, flown.data, { performance, units });
+  const facts = {
+    ...gatherFacts(plan, flown.data, { performance, units }),
+    withoutCg: context.withoutCg,
+  };
   const sections = SECTIONS.map((build) => build(facts));
   const { name, registration, variant } = plan.aircraft;
   // The schema drops what a report does not keep, and copies the rest.
-  return parse(flightReportSchema, {
+  const report = parse(flightReportSchema, {
     version: REPORT_VERSION,
     id,
     planId: plan.id,
@@ -146,4 +155,11 @@ export function buildReport(
     prediction: flown.data.prediction,
     sections,
   } satisfies FlightReport);
+  return report.success ? ok({ report: report.data, facts }) : report;
+}
+
+/** Works out every section of a plan's report. It fails only if the chosen level cannot be flown. */
+export function buildReport(...args: Parameters<typeof workReport>): Result<FlightReport> {
+  const worked = workReport(...args);
+  return worked.success ? ok(worked.data.report) : worked;
 }

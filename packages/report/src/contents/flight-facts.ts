@@ -30,6 +30,7 @@ export interface FlightFacts {
   weather: Record<TripSide, RunwayWeather>;
   /** The labels of any figure that rests on the winds and temperatures aloft. */
   airLabels: string[];
+  withoutCg?: boolean;
 }
 
 const AIR_CODES = ['zeroWind', 'sampleWeather', 'typedWinds', 'partialWinds', 'isaAssumed'];

@@ -1,5 +1,7 @@
 import { fieldPressureAltitudeFt } from '@turboprop/aero';
 import {
+  calculate,
+  CALCULATORS,
   FIGURE,
   figure,
   row,
@@ -15,6 +17,7 @@ import {
   type PlanEnd,
   type ReportPart,
   type ReportSection,
+  type RunwayCondition,
 } from '@turboprop/domain';
 import { availableFt, type RunwayWeather } from '@turboprop/flight-plan';
 import { magneticVariationDeg } from '@turboprop/navdata';
@@ -38,6 +41,9 @@ const fieldInputs = ({ airport }: PlanEnd, { altimeterInHg, oatC }: FieldConditi
   oatC,
 });
 
+const conditionOf = ({ runway, condition }: PlanEnd): RunwayCondition =>
+  runway.surface === 'unpaved' ? { surface: 'unpaved' } : (condition ?? DRY_RUNWAY);
+
 const runwayInputs = (end: PlanEnd, side: TripSide, conditions: FieldConditions) => ({
   ...fieldInputs(end, conditions),
   ...trueWindInputs(conditions),
@@ -45,7 +51,7 @@ const runwayInputs = (end: PlanEnd, side: TripSide, conditions: FieldConditions)
   runwayNorth: 'true',
   runwayLengthFt: availableFt(end.runway, side),
   slopePct: end.runway.slopePct,
-  ...(end.runway.surface === 'unpaved' ? { surface: 'unpaved' } : (end.condition ?? DRY_RUNWAY)),
+  ...conditionOf(end),
   capHeadwind: true,
   flaps: end.flaps,
 });
@@ -151,3 +157,28 @@ export const landingSection = (facts: FlightFacts): ReportSection =>
       part('Approach climb', 'approachClimb', goingAround),
     ];
   });
+
+/** The takeoff or the landing as plain figures, for the command line. */
+export function runwayResult(facts: FlightFacts, side: TripSide) {
+  const end = facts.plan[side];
+  const weather = facts.weather[side];
+  const leaving = side === 'departure';
+  const answer =
+    weather.status === 'ready'
+      ? calculate(
+          leaving ? CALCULATORS.takeoff : CALCULATORS.landing,
+          {
+            ...runwayInputs(end, side, weather.conditions),
+            weightLb: leaving ? facts.takeoffLb : facts.landingLb,
+            antiIce: facts.plan.cruise.antiIce,
+          },
+          facts.tables,
+        )
+      : undefined;
+  return {
+    runway: end.runway.ident,
+    availableFt: availableFt(end.runway, side),
+    ...conditionOf(end),
+    outputs: answer?.success ? answer.data.outputs : null,
+  };
+}
