@@ -47,9 +47,9 @@ export interface AirField {
   windsTopFt: number | null;
 }
 
-const CELLS_PER_ROUTE = 40;
-const SHORTEST_CELL_NM = 3;
-const LONGEST_CELL_NM = 30;
+const CELLS_PER_ROUTE = 20;
+const SHORTEST_CELL_NM = 10;
+const LONGEST_CELL_NM = 75;
 
 /** The widest period of use of a forecast is 6 h each way; an hour more allows for the estimate. */
 const FORECAST_LIFE_MS = 7 * 3_600_000;

@@ -1,38 +1,36 @@
 import { isaTempC } from '@turboprop/aero';
 import type { PerfTable } from '@turboprop/domain';
 import type { Chart } from '@turboprop/tables';
+import { LEVEL_STEP_FT } from './wind-column.ts';
 
-/** One output over a patch, exactly: at a fixed altitude a table's cell is bilinear. */
-export interface Surface {
-  isaDevC: number;
-  weightLb: number;
-  value: number;
-  perDeg: number;
-  perLb: number;
-  perDegLb: number;
-}
-
-/** A rectangle of temperature and weight, all of it charted, with no grid line inside. */
-export interface Patch<Output extends string> {
+/**
+ * A range of temperature and weight at one altitude, all of it charted, with no grid line inside.
+ * A table is bilinear there, so four terms give each output exactly.
+ */
+export interface Patch {
   coldestC: number;
   warmestC: number;
   lightestLb: number;
   heaviestLb: number;
-  surfaces: Record<Output, Surface>;
+  /** For each output in turn: the constant, and the terms in degrees, in pounds and in both. */
+  terms: number[];
   /** Axes on which the manual's note stands in for a value below the chart. */
-  heldAxes: string[];
+  heldAxes: string[] | undefined;
 }
 
-/** A chart at one altitude. It answers wherever `chart.lookUp` does, and nowhere else. */
-type ChartSheet<Output extends string> = (
-  isaDevC: number,
-  weightLb: number,
-) => Patch<Output> | undefined;
+export function valueOn({ terms }: Patch, output: number, isaDevC: number, weightLb: number): number {
+  const at = output * 4;
+  return terms[at]! + terms[at + 1]! * isaDevC + (terms[at + 2]! + terms[at + 3]! * isaDevC) * weightLb;
+}
 
-export function valueOn(surface: Surface, isaDevC: number, weightLb: number): number {
-  const deg = isaDevC - surface.isaDevC;
-  const lb = weightLb - surface.weightLb;
-  return surface.value + deg * surface.perDeg + lb * (surface.perLb + deg * surface.perDegLb);
+/** It answers wherever `chart.lookUp` does, and nowhere else. */
+export type PatchReader = (altitudeFt: number, isaDevC: number, weightLb: number) => Patch | undefined;
+
+/** A chart at one altitude: its grid lines of temperature, and the patches read so far. */
+interface ChartSheet {
+  deviations: number[];
+  patches: Map<number, Patch | null>;
+  last: Patch | undefined;
 }
 
 /** Every value of an input at which the table bends or ends. */
@@ -54,72 +52,103 @@ function slotOf(lines: readonly number[], value: number): number {
   return value === lines[line] ? 2 * line : 2 * line + 1;
 }
 
-function createSheet<Output extends string>(
-  chart: Chart<Output>,
-  pressureAltitudeFt: number,
-): ChartSheet<Output> {
-  const { table } = chart;
-  const fromOat = linesOf(table, 'oatC').map((oatC) => oatC - isaTempC(pressureAltitudeFt));
-  const deviations = closed([...linesOf(table, 'isaDevC'), ...fromOat], 1e3);
-  const weights = closed(linesOf(table, 'weightLb'), 1e6);
-  const patches = new Map<number, Patch<Output> | undefined>();
+/** A point on a grid line has a patch of its own, so the patches beside it stop this far short. */
+const HAIR = 1e-9;
 
-  function patchOf(coldestC: number, warmestC: number, lightestLb: number, heaviestLb: number) {
-    const read = (isaDevC: number, weightLb: number) => {
-      const reading = chart.lookUp({ pressureAltitudeFt, isaDevC, weightLb });
-      return reading.success ? reading.data : undefined;
-    };
-    const degrees = warmestC - coldestC;
-    const pounds = heaviestLb - lightestLb;
-    const origin = read(coldestC, lightestLb);
-    const warm = origin && (degrees ? read(warmestC, lightestLb) : origin);
-    const heavy = warm && (pounds ? read(coldestC, heaviestLb) : origin);
-    const both = heavy && (!degrees ? heavy : !pounds ? warm : read(warmestC, heaviestLb));
-    if (!origin || !warm || !heavy || !both) return undefined;
-    const surfaces = {} as Record<Output, Surface>;
-    for (const name of Object.keys(origin.values) as Output[]) {
-      const value = origin.values[name];
-      const lightRise = warm.values[name] - value;
-      const heavyRise = both.values[name] - heavy.values[name];
-      surfaces[name] = {
-        isaDevC: coldestC,
-        weightLb: lightestLb,
-        value,
-        perDeg: lightRise / (degrees || 1),
-        perLb: (heavy.values[name] - value) / (pounds || 1),
-        perDegLb: (heavyRise - lightRise) / (degrees * pounds || 1),
-      };
-    }
-    return { coldestC, warmestC, lightestLb, heaviestLb, surfaces, heldAxes: origin.heldAxes };
+function createPatchReader(chart: Chart, outputs: readonly string[]): PatchReader {
+  const { table } = chart;
+  const read = chart.reader(['pressureAltitudeFt', 'isaDevC', 'weightLb']);
+  const places = outputs.map((name) => table.outputs.findIndex((output) => output.name === name));
+  const hasNotes = table.axes.some((axis) => axis.useFirstBelow);
+  const oats = linesOf(table, 'oatC');
+  const deviations = closed(linesOf(table, 'isaDevC'), 1e3);
+  const weights = closed(linesOf(table, 'weightLb'), 1e6);
+  const sameAtAllAltitudes = oats.length + linesOf(table, 'pressureAltitudeFt').length === 0;
+  const levelSheets: ChartSheet[] = [];
+  const otherSheets = new Map<number, ChartSheet>();
+  const point = [0.5, 0.5, 0.5];
+  const [origin, warm, heavy, both] = [[0.5], [0.5], [0.5], [0.5]];
+
+  function readCorner(isaDevC: number, weightLb: number, out: number[]): boolean {
+    point[1] = isaDevC;
+    point[2] = weightLb;
+    return read(point, out);
   }
 
-  return (isaDevC, weightLb) => {
-    const across = slotOf(deviations, isaDevC);
+  function patchOf(altitudeFt: number, coldC: number, warmC: number, lightLb: number, heavyLb: number) {
+    point[0] = altitudeFt;
+    const charted =
+      readCorner(coldC, lightLb, origin) &&
+      readCorner(warmC, lightLb, warm) &&
+      readCorner(coldC, heavyLb, heavy) &&
+      readCorner(warmC, heavyLb, both);
+    if (!charted) return undefined;
+    const degrees = warmC - coldC;
+    const pounds = heavyLb - lightLb;
+    const terms: number[] = [];
+    for (let output = 0; output < places.length; output++) {
+      const place = places[output]!;
+      const value = origin[place]!;
+      const lightRise = warm[place]! - value;
+      const perDegLb = (both[place]! - heavy[place]! - lightRise) / (degrees * pounds || 1);
+      const perDeg = lightRise / (degrees || 1) - perDegLb * lightLb;
+      const perLb = (heavy[place]! - value) / (pounds || 1) - perDegLb * coldC;
+      terms.push(value - perDeg * coldC - (perLb + perDegLb * coldC) * lightLb, perDeg, perLb, perDegLb);
+    }
+    const noted = hasNotes && chart.lookUp({ pressureAltitudeFt: altitudeFt, isaDevC: coldC, weightLb: lightLb });
+    return {
+      coldestC: degrees ? coldC + HAIR : coldC,
+      warmestC: degrees ? warmC - HAIR : warmC,
+      lightestLb: pounds ? lightLb + HAIR : lightLb,
+      heaviestLb: pounds ? heavyLb - HAIR : heavyLb,
+      terms,
+      heldAxes: noted && noted.success && noted.data.heldAxes.length ? noted.data.heldAxes : undefined,
+    };
+  }
+
+  function sheetAt(altitudeFt: number, level: number): ChartSheet {
+    const known = otherSheets.get(altitudeFt);
+    if (known) return known;
+    const fromOats = oats.map((oatC) => oatC - isaTempC(altitudeFt));
+    const sheet = {
+      deviations: oats.length ? closed([...deviations, ...fromOats], 1e3) : deviations,
+      patches: new Map(),
+      last: undefined,
+    };
+    if (level >= 0) levelSheets[level] = sheet;
+    else otherSheets.set(altitudeFt, sheet);
+    return sheet;
+  }
+
+  return (altitudeFt, isaDevC, weightLb) => {
+    const levels = sameAtAllAltitudes ? 0 : altitudeFt / LEVEL_STEP_FT;
+    const level = (levels | 0) === levels ? levels | 0 : -1;
+    const sheet = (level >= 0 && levelSheets[level]) || sheetAt(altitudeFt, level);
+    const { last } = sheet;
+    if (last && isaDevC >= last.coldestC && isaDevC <= last.warmestC && weightLb >= last.lightestLb && weightLb <= last.heaviestLb) {
+      return last;
+    }
+    const { deviations: lines, patches } = sheet;
+    const across = slotOf(lines, isaDevC);
     const down = slotOf(weights, weightLb);
     const key = across * 2 * weights.length + down;
-    const known = patches.get(key);
-    if (known) return known;
-    if (!patches.has(key)) {
-      const [cold, warm] = [deviations[across >> 1]!, deviations[(across + 1) >> 1]!];
-      const [light, heavy] = [weights[down >> 1]!, weights[(down + 1) >> 1]!];
-      patches.set(key, patchOf(cold, warm, light, heavy));
+    let patch = patches.get(key);
+    if (patch === undefined) {
+      const coldC = lines[across >> 1]!;
+      const warmC = lines[(across + 1) >> 1]!;
+      patch = patchOf(altitudeFt, coldC, warmC, weights[down >> 1]!, weights[(down + 1) >> 1]!) ?? null;
+      patches.set(key, patch);
     }
     // Beside a blank or an edge, the chart itself has the last word.
-    return patches.get(key) ?? patchOf(isaDevC, isaDevC, weightLb, weightLb);
+    return (sheet.last = patch ?? patchOf(altitudeFt, isaDevC, isaDevC, weightLb, weightLb));
   };
 }
 
-const sheetsByChart = new WeakMap<Chart, Map<number, ChartSheet<string>>>();
+const readers = new WeakMap<Chart, PatchReader>();
 
-/** A chart's sheets by altitude. Each patch is read from the chart once, on first use. */
-export function sheetsOf<Output extends string>(
-  chart: Chart<Output>,
-): (altitudeFt: number) => ChartSheet<Output> {
-  const sheets = sheetsByChart.get(chart) ?? new Map<number, ChartSheet<string>>();
-  sheetsByChart.set(chart, sheets);
-  return (altitudeFt) => {
-    let sheet = sheets.get(altitudeFt);
-    if (!sheet) sheets.set(altitudeFt, (sheet = createSheet(chart, altitudeFt)));
-    return sheet;
-  };
+/** Each patch is read from the chart once, on first use. A chart is always asked for the same outputs. */
+export function patchesOf<Output extends string>(chart: Chart<Output>, outputs: readonly Output[]): PatchReader {
+  let reader = readers.get(chart);
+  if (!reader) readers.set(chart, (reader = createPatchReader(chart, outputs)));
+  return reader;
 }

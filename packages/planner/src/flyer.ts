@@ -1,6 +1,6 @@
 import type { Chart } from '@turboprop/tables';
 import { levelName } from './airspace.ts';
-import { sheetsOf, valueOn, type Patch } from './chart-sheet.ts';
+import { patchesOf, valueOn, type Patch } from './chart-sheet.ts';
 import type { Exclusion } from './exclusion.ts';
 import { flowAtLimit, SPEED_LIMIT_BELOW_FT, speedLimitAt } from './speed-limit.ts';
 import { ARRIVAL_FUEL_LB, takeoffWeightLb, type Trip } from './trip.ts';
@@ -47,7 +47,11 @@ export interface Flyer {
   held: Map<Chart, Set<string>>;
 }
 
-type Cumulative = 'timeMin' | 'fuelLb' | 'distanceNm';
+/** The outputs that are read from each kind of chart, and their places in a patch. */
+const TOTALS = ['timeMin', 'fuelLb', 'distanceNm'] as const;
+const [TIME, FUEL, DISTANCE] = [0, 1, 2];
+const RATES = ['tasKt', 'fuelFlowLbPerHr'] as const;
+const [SPEED, FLOW] = [0, 1];
 
 export type PhaseName = 'climb' | 'cruise' | 'descent';
 
@@ -66,16 +70,15 @@ export function createFlyer(trip: Trip, trace?: Trace): Flyer {
   const takeoffLb = takeoffWeightLb(trip);
   const held = new Map<Chart, Set<string>>();
 
-  function reader<Output extends string>(chart: Chart<Output>, phase: string) {
-    const sheets = sheetsOf(chart);
+  function reader<Output extends string>(chart: Chart<Output>, outputs: readonly Output[], phase: string) {
+    const patchAt = patchesOf(chart, outputs);
+    const noting: typeof patchAt = (altitudeFt, isaDevC, weightLb) => {
+      const patch = patchAt(altitudeFt, isaDevC, weightLb);
+      if (patch?.heldAxes) held.set(chart, new Set([...(held.get(chart) ?? []), ...patch.heldAxes]));
+      return patch;
+    };
     return {
-      patchAt(altitudeFt: number, isaDevC: number, weightLb: number) {
-        const patch = sheets(altitudeFt)(isaDevC, weightLb);
-        if (patch?.heldAxes.length) {
-          held.set(chart, new Set([...(held.get(chart) ?? []), ...patch.heldAxes]));
-        }
-        return patch;
-      },
+      patchAt: chart.table.axes.some((axis) => axis.useFirstBelow) ? noting : patchAt,
       refusal(pressureAltitudeFt: number, isaDevC: number, weightLb: number): Exclusion {
         const result = chart.lookUp({ pressureAltitudeFt, isaDevC, weightLb }, units);
         const detail = !result.success && 'detail' in result.error ? result.error.detail : '';
@@ -86,18 +89,18 @@ export function createFlyer(trip: Trip, trace?: Trace): Flyer {
       },
     };
   }
-  const climbChart = reader(performance.chart('climb', { antiIce }), 'Climb');
-  const cruiseChart = reader(performance.chart('cruise', { mode, antiIce }), 'Cruise');
-  const rangeChart = reader(performance.chart('cruise', { mode: 'range', antiIce }), 'Cruise');
-  const descentChart = reader(performance.chart('descent', { antiIce }), 'Descent');
-  const ceilingChart = reader(performance.chart('serviceCeiling', { antiIce }), 'Ceiling');
+  const climbChart = reader(performance.chart('climb', { antiIce }), TOTALS, 'Climb');
+  const cruiseChart = reader(performance.chart('cruise', { mode, antiIce }), RATES, 'Cruise');
+  const rangeChart = reader(performance.chart('cruise', { mode: 'range', antiIce }), RATES, 'Cruise');
+  const descentChart = reader(performance.chart('descent', { antiIce }), TOTALS, 'Descent');
+  const ceilingChart = reader(performance.chart('serviceCeiling', { antiIce }), ['ceilingFt'], 'Ceiling');
 
   /** Changes level in bands of 1,000 ft, each read at the temperature and flown in the wind that it meets. */
   function slope(
     at: Progress,
     toFt: number,
     weightLb: number,
-    chart: ReturnType<typeof reader<Cumulative>>,
+    chart: ReturnType<typeof reader>,
     way: 1 | -1,
   ): Exclusion | undefined {
     const up = toFt > at.altitudeFt ? 1 : -1;
@@ -114,14 +117,14 @@ export function createFlyer(trip: Trip, trace?: Trace): Flyer {
         const index = at.cell;
         const cell = cells[index]!;
         const dev = atAltitude(cell.isaDevC, middleFt) + extraDevC;
-        const bottom = chart.patchAt(bottomFt, dev, weightLb)?.surfaces;
-        const top = chart.patchAt(topFt, dev, weightLb)?.surfaces;
+        const bottom = chart.patchAt(bottomFt, dev, weightLb);
+        const top = chart.patchAt(topFt, dev, weightLb);
         if (!bottom || !top) return chart.refusal(bottom ? topFt : bottomFt, dev, weightLb);
         const minutes =
-          valueOn(top.timeMin, dev, weightLb) - valueOn(bottom.timeMin, dev, weightLb);
-        const fuel = valueOn(top.fuelLb, dev, weightLb) - valueOn(bottom.fuelLb, dev, weightLb);
+          valueOn(top, TIME, dev, weightLb) - valueOn(bottom, TIME, dev, weightLb);
+        const fuel = valueOn(top, FUEL, dev, weightLb) - valueOn(bottom, FUEL, dev, weightLb);
         const airNm =
-          valueOn(top.distanceNm, dev, weightLb) - valueOn(bottom.distanceNm, dev, weightLb);
+          valueOn(top, DISTANCE, dev, weightLb) - valueOn(bottom, DISTANCE, dev, weightLb);
         const east = atAltitude(cell.eastKt, middleFt);
         const north = atAltitude(cell.northKt, middleFt);
         const tailKt = east * cell.trackEast + north * cell.trackNorth - extraHeadKt;
@@ -150,7 +153,7 @@ export function createFlyer(trip: Trip, trace?: Trace): Flyer {
   function checkCeiling(altitudeFt: number, dev: number, weightLb: number): Exclusion | undefined {
     const patch = ceilingChart.patchAt(altitudeFt, dev, weightLb);
     if (!patch) return ceilingChart.refusal(altitudeFt, dev, weightLb);
-    const ceilingFt = valueOn(patch.surfaces.ceilingFt, dev, weightLb);
+    const ceilingFt = valueOn(patch, 0, dev, weightLb);
     return altitudeFt > ceilingFt ? { kind: 'ceiling', ceilingFt } : undefined;
   }
 
@@ -159,7 +162,7 @@ export function createFlyer(trip: Trip, trace?: Trace): Flyer {
     const dev = warmestDevC[altitudeFt / LEVEL_STEP_FT]! + extraDevC;
     const weightLb = takeoffLb - fuelLb;
     const patch = ceilingChart.patchAt(altitudeFt, dev, weightLb);
-    return !!patch && altitudeFt <= valueOn(patch.surfaces.ceilingFt, dev, weightLb);
+    return !!patch && altitudeFt <= valueOn(patch, 0, dev, weightLb);
   }
 
   function cruise(at: Progress, toNm: number): Exclusion | undefined {
@@ -168,7 +171,7 @@ export function createFlyer(trip: Trip, trace?: Trace): Flyer {
     let { nm, cell: index, timeMin, fuelLb, airNm, slowed } = at;
     const extraHeadKt = extraHeadAt ? extraHeadAt(altitudeFt) : 0;
     const limitAt = altitudeFt < SPEED_LIMIT_BELOW_FT ? speedLimitAt(altitudeFt) : undefined;
-    let patch: Patch<'tasKt' | 'fuelFlowLbPerHr'> | undefined;
+    let patch: Patch | undefined;
     let lbPerNm = 0;
     const nearCeiling = !isWellUnderCeiling(at);
     while (nm < toNm) {
@@ -193,15 +196,15 @@ export function createFlyer(trip: Trip, trace?: Trace): Flyer {
         patch = cruiseChart.patchAt(altitudeFt, dev, weight);
         if (!patch) return cruiseChart.refusal(altitudeFt, dev, weight);
       }
-      let tasKt = valueOn(patch.surfaces.tasKt, dev, weight);
-      let flow = valueOn(patch.surfaces.fuelFlowLbPerHr, dev, weight);
+      let tasKt = valueOn(patch, SPEED, dev, weight);
+      let flow = valueOn(patch, FLOW, dev, weight);
       // The limit is on the speed flown, which is the table's times any learned factor.
       const limitKt = limitAt ? limitAt(dev) / speedFactor : tasKt;
       if (tasKt > limitKt) {
-        const range = rangeChart.patchAt(altitudeFt, dev, weight)?.surfaces;
+        const range = rangeChart.patchAt(altitudeFt, dev, weight);
         if (range) {
-          const rangeKt = valueOn(range.tasKt, dev, weight);
-          const rangeFlow = valueOn(range.fuelFlowLbPerHr, dev, weight);
+          const rangeKt = valueOn(range, SPEED, dev, weight);
+          const rangeFlow = valueOn(range, FLOW, dev, weight);
           flow = flowAtLimit(limitKt, tasKt, flow, rangeKt, rangeFlow);
         }
         tasKt = limitKt;

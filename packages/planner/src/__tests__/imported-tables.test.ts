@@ -2,7 +2,7 @@ import { isaTempC } from '@turboprop/aero';
 import { createChart } from '@turboprop/tables';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { sheetsOf, valueOn } from '../chart-sheet.ts';
+import { patchesOf, valueOn } from '../chart-sheet.ts';
 import { tripSources } from '../index.ts';
 import { AIRCRAFT, altitudesOf, levelOf, rank, regrid, tripOf, withTable } from './trips.ts';
 
@@ -50,6 +50,7 @@ describe('the fast path reads as the chart does', () => {
 
   it.each(Object.entries(SHAPES))('%s', (_, table) => {
     const chart = createChart(table);
+    const outputs = ['fuelFlowLbPerHr', 'tasKt'];
     let answers = 0;
     const property = fc.property(
       fc.constantFrom(-500, 7815, ...range(0, 35_000, 1000)),
@@ -57,14 +58,14 @@ describe('the fast path reads as the chart does', () => {
       number(7500, 15_500, [...WEIGHT.values, 14_200]),
       (pressureAltitudeFt, isaDevC, weightLb) => {
         const reading = chart.lookUp({ pressureAltitudeFt, isaDevC, weightLb });
-        const patch = sheetsOf(chart)(pressureAltitudeFt)(isaDevC, weightLb);
+        const patch = patchesOf(chart, outputs)(pressureAltitudeFt, isaDevC, weightLb);
         expect(patch !== undefined).toBe(reading.success);
         if (!reading.success) return;
         answers++;
-        expect(patch.heldAxes).toEqual(reading.data.heldAxes);
-        for (const [name, value] of Object.entries(reading.data.values)) {
-          expect(valueOn(patch.surfaces[name], isaDevC, weightLb)).toBeCloseTo(value, 7);
-        }
+        expect(patch.heldAxes ?? []).toEqual(reading.data.heldAxes);
+        outputs.forEach((name, output) =>
+          expect(valueOn(patch, output, isaDevC, weightLb)).toBeCloseTo(reading.data.values[name], 7),
+        );
       },
     );
     fc.assert(property, { numRuns: 1500 });
