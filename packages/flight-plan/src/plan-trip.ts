@@ -13,13 +13,13 @@ import {
 } from '@turboprop/domain';
 import type { Terrain } from '@turboprop/navdata';
 import {
-  atAltitude,
   buildAirField,
   flyProfile,
   learnFactors,
   routeEndOf,
   surveyRoute,
   terrainProfile,
+  warmestDevC,
   type AirField,
   type FlightProfile,
   type Route,
@@ -133,7 +133,7 @@ export function flyPlan(plan: RoutedPlan, context: PlanContext): Result<PlannedF
     ...profile.data,
     terrain: terrainProfile(survey, context.terrain),
     stops: stopsOf(survey.route),
-    terrainIsaDevC: atAltitude(air.warmestDevC, profile.data.highestElevationFt),
+    terrainIsaDevC: warmestDevC(air, profile.data.highestElevationFt),
     prediction: {
       planId: plan.id,
       configId: aircraft.id,

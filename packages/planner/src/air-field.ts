@@ -1,6 +1,6 @@
 import { clamp, EARTH_RADIUS_NM, fromWindVector, isaTempC } from '@turboprop/aero';
 import type { WindColumn, WindLevel } from '@turboprop/domain';
-import { roughTimeAt } from '@turboprop/weather';
+import { roughDurationMs } from '@turboprop/weather';
 import {
   passageOf,
   rangeNm,
@@ -11,7 +11,19 @@ import {
   type Passage,
 } from './leg-geometry.ts';
 import type { Route, RouteLeg } from './route.ts';
-import { atAltitude, LEVEL_COUNT, toAirColumn, type AirColumn } from './wind-column.ts';
+import {
+  calmColumn,
+  DEVIATION,
+  EAST,
+  NORTH,
+  partAt,
+  PARTS,
+  rungAt,
+  rungsOf,
+  toSounding,
+  type AirColumn,
+  type Sounding,
+} from './wind-column.ts';
 
 export type Winds =
   | { kind: 'none' }
@@ -20,16 +32,13 @@ export type Winds =
   | { kind: 'forecast' | 'sample'; columns: readonly WindColumn[]; departsAt: Date };
 
 /** A stretch of one leg over which the air is taken as constant. */
-interface AirCell {
+export interface AirCell {
   fromNm: number;
   toNm: number;
   /** The true course, as the east and north parts of a unit vector. */
   trackEast: number;
   trackNorth: number;
-  /** One value for every 1,000 ft from sea level up. */
-  eastKt: number[];
-  northKt: number[];
-  isaDevC: number[];
+  column: AirColumn;
   covered: boolean;
 }
 
@@ -37,8 +46,10 @@ export interface AirField {
   /** `none` also when no forecast reaches the route. */
   source: Winds['kind'];
   cells: AirCell[];
-  /** The route's highest ISA deviation at every 1,000 ft. */
-  warmestDevC: number[];
+  /** The altitudes at which each cell's column is given. */
+  rungsFt: number[];
+  /** Its deviations are the route's highest. */
+  warmest: AirColumn;
   /** The share of the route, 0 to 1, that has winds. The rest has zero wind and ISA. */
   coverage: number;
   /** Whether some stretch has winds but no temperatures, and so takes ISA. */
@@ -54,38 +65,46 @@ const LONGEST_CELL_NM = 75;
 /** The widest period of use of a forecast is 6 h each way; an hour more allows for the estimate. */
 const FORECAST_LIFE_MS = 7 * 3_600_000;
 
-/** Stands for calm air, and for ISA. */
-const ZEROS = new Array<number>(LEVEL_COUNT).fill(0);
-
 function toStations(columns: readonly WindColumn[], departsAt: Date) {
-  const etd = departsAt.toISOString();
-  return columns.map((column) => ({
-    column,
-    place: toVector(column),
-    cosReach: Math.cos(Math.min(Math.PI, column.reachNm / EARTH_RADIUS_NM)),
-    isInDateAt: (nm: number) =>
-      Math.abs(Date.parse(column.validAt) - roughTimeAt(etd, nm).getTime()) <= FORECAST_LIFE_MS,
-    /** Filled in only if the route comes within reach. */
-    air: undefined as AirColumn | undefined,
-  }));
+  let validAt: string | undefined;
+  let leadMs = 0;
+  return columns.map((column) => {
+    if (column.validAt !== validAt)
+      leadMs = Date.parse((validAt = column.validAt)) - departsAt.getTime();
+    return {
+      levels: column.levels,
+      reachNm: column.reachNm,
+      place: toVector(column),
+      cosReach: Math.cos(Math.min(Math.PI, column.reachNm / EARTH_RADIUS_NM)),
+      /** From the departure to the forecast's valid time. */
+      leadMs,
+      /** Filled in only if the route comes within reach. */
+      sounding: undefined as Sounding | undefined,
+    };
+  });
 }
 
 interface Source {
   passage: Passage;
   reachNm: number;
-  air: AirColumn;
+  sounding: Sounding;
 }
 
 /** The forecasts that reach a leg and are in date when the flight passes them, nearest the start first. */
-function sourcesOf(leg: RouteLeg, circle: Circle, stations: ReturnType<typeof toStations>) {
+function sourcesOf(
+  leg: RouteLeg,
+  circle: Circle,
+  stations: ReturnType<typeof toStations>,
+  rungsFt: number[],
+) {
   const sources: Source[] = [];
   for (const station of stations) {
     const passage = passageOf(circle, station.place, station.cosReach);
     if (!passage || passage.toNm <= 0 || passage.fromNm >= leg.distanceNm) continue;
     const nearestNm = leg.startNm + clamp(passage.abeamNm, 0, leg.distanceNm);
-    if (!station.isInDateAt(nearestNm)) continue;
-    station.air ??= toAirColumn(station.column.levels);
-    sources.push({ passage, reachNm: station.column.reachNm, air: station.air });
+    if (Math.abs(station.leadMs - roughDurationMs(nearestNm)) > FORECAST_LIFE_MS) continue;
+    station.sounding ??= toSounding(station.levels, rungsFt);
+    sources.push({ passage, reachNm: station.reachNm, sounding: station.sounding });
   }
   return sources.sort((a, b) => a.passage.fromNm - b.passage.fromNm);
 }
@@ -101,59 +120,41 @@ function coverageEdges(sources: readonly Source[], lengthNm: number): number[] {
   return [...edges, coveredTo, lengthNm];
 }
 
-function weightedMean(rows: readonly number[][], weights: readonly number[]): number[] {
-  if (rows.length === 1) return rows[0]!;
-  let total = 0;
-  for (const weight of weights) total += weight;
-  // Summing differences from the first row keeps a value that all rows share exact.
-  const first = rows[0]!;
-  const mean = first.slice();
-  for (let index = 1; index < rows.length; index++) {
-    const row = rows[index]!;
-    const share = weights[index]! / total;
-    for (let level = 0; level < LEVEL_COUNT; level++) {
-      mean[level]! += (row[level]! - first[level]!) * share;
-    }
-  }
-  return mean;
-}
-
 /** Inverse-distance weights that fade to nothing at each forecast's reach (Franke and Little). */
-function blend(sources: readonly Source[], nm: number): AirColumn | undefined {
-  const east: number[][] = [];
-  const north: number[][] = [];
-  const weights: number[] = [];
-  const deviations: number[][] = [];
-  const deviationWeights: number[] = [];
+function blend(sources: readonly Source[], nm: number, calm: AirColumn): Sounding | undefined {
+  const column = calm.slice();
+  const size = column.length;
+  let windWeight = 0;
+  let temperatureWeight = 0;
   let topFt = Infinity;
   for (let index = 0; index < sources.length; index++) {
-    const { passage, reachNm, air } = sources[index]!;
+    const { passage, reachNm, sounding } = sources[index]!;
     if (passage.fromNm > nm) break;
     if (passage.toNm < nm) continue;
-    const weight = (1 / Math.max(0.01, rangeNm(passage, nm)) - 1 / reachNm) ** 2 + 1e-30;
-    east.push(air.eastKt);
-    north.push(air.northKt);
-    weights.push(weight);
-    topFt = Math.min(topFt, air.topFt);
-    if (air.isaDevC) {
-      deviations.push(air.isaDevC);
-      deviationWeights.push(weight);
-    }
+    const nearness = 1 / Math.max(0.01, rangeNm(passage, nm)) - 1 / reachNm;
+    const weight = nearness * nearness + 1e-30;
+    const own = sounding.column;
+    for (let at = 0; at < size; at++) column[at]! += own[at]! * weight;
+    windWeight += weight;
+    if (sounding.hasTemperatures) temperatureWeight += weight;
+    if (sounding.topFt < topFt) topFt = sounding.topFt;
   }
-  if (weights.length === 0) return undefined;
-  return {
-    eastKt: weightedMean(east, weights),
-    northKt: weightedMean(north, weights),
-    isaDevC: deviations.length ? weightedMean(deviations, deviationWeights) : undefined,
-    topFt,
-  };
+  if (windWeight === 0) return undefined;
+  const perWind = 1 / windWeight;
+  const perTemperature = 1 / (temperatureWeight || 1);
+  for (let at = 0; at < size; at += PARTS) {
+    column[at + EAST]! *= perWind;
+    column[at + NORTH]! *= perWind;
+    column[at + DEVIATION]! *= perTemperature;
+  }
+  return { column, hasTemperatures: temperatureWeight > 0, topFt };
 }
 
-function warmestOf(cells: readonly AirCell[]): number[] {
-  const warmest = cells[0]!.isaDevC.slice();
-  for (const { isaDevC } of cells) {
-    for (let level = 0; level < LEVEL_COUNT; level++) {
-      if (isaDevC[level]! > warmest[level]!) warmest[level] = isaDevC[level]!;
+function warmestOf(cells: readonly AirCell[]): AirColumn {
+  const warmest = cells[0]!.column.slice();
+  for (const { column } of cells) {
+    for (let at = DEVIATION; at < column.length; at += PARTS) {
+      if (column[at]! > warmest[at]!) warmest[at] = column[at]!;
     }
   }
   return warmest;
@@ -165,8 +166,11 @@ export function buildAirField(route: Route, winds: Winds): AirField {
     LONGEST_CELL_NM,
     Math.max(SHORTEST_CELL_NM, route.distanceNm / CELLS_PER_ROUTE),
   );
-  const typed = winds.kind === 'typed' && winds.levels.length > 0 && toAirColumn(winds.levels);
   const stations = 'columns' in winds ? toStations(winds.columns, winds.departsAt) : [];
+  const levels = winds.kind === 'typed' ? winds.levels : [];
+  const rungsFt = rungsOf([levels, ...stations.map((station) => station.levels)]);
+  const typed = levels.length > 0 && toSounding(levels, rungsFt);
+  const calm = calmColumn(rungsFt);
   const cells: AirCell[] = [];
   let uncoveredNm = 0;
   let lacksTemperatures = false;
@@ -174,7 +178,7 @@ export function buildAirField(route: Route, winds: Winds): AirField {
 
   for (const leg of route.legs) {
     const circle = toCircle(leg);
-    const sources = sourcesOf(leg, circle, stations);
+    const sources = sourcesOf(leg, circle, stations, rungsFt);
     const edges = coverageEdges(sources, leg.distanceNm);
     for (let edge = 1; edge < edges.length; edge++) {
       const from = edges[edge - 1]!;
@@ -183,19 +187,17 @@ export function buildAirField(route: Route, winds: Winds): AirField {
       const length = (to - from) / count;
       for (let index = 1; index <= count; index++) {
         const middle = from + length * (index - 0.5);
-        const air = typed || blend(sources, middle);
+        const air = typed || blend(sources, middle, calm);
         const track = trackAt(circle, middle);
         if (!air) uncoveredNm += length;
-        else if (!air.isaDevC) lacksTemperatures = true;
+        else if (!air.hasTemperatures) lacksTemperatures = true;
         if (air) windsTopFt = Math.min(windsTopFt, air.topFt);
         cells.push({
-          fromNm: cells[cells.length - 1]?.toNm ?? 0,
+          fromNm: cells.length > 0 ? cells[cells.length - 1]!.toNm : 0,
           toNm: leg.startNm + (index === count ? to : from + length * index),
           trackEast: track.east,
           trackNorth: track.north,
-          eastKt: air?.eastKt ?? ZEROS,
-          northKt: air?.northKt ?? ZEROS,
-          isaDevC: air?.isaDevC ?? ZEROS,
+          column: air ? air.column : calm,
           covered: air !== undefined,
         });
       }
@@ -205,26 +207,36 @@ export function buildAirField(route: Route, winds: Winds): AirField {
   return {
     source: any ? winds.kind : 'none',
     cells,
-    warmestDevC: warmestOf(cells),
+    rungsFt,
+    warmest: warmestOf(cells),
     coverage: any ? 1 - uncoveredNm / route.distanceNm : 0,
     lacksTemperatures,
     windsTopFt: any ? windsTopFt : null,
   };
 }
 
+/** One cell's air at an altitude. */
+export function airAt({ rungsFt }: AirField, { column }: AirCell, altitudeFt: number) {
+  const rung = rungAt(rungsFt, altitudeFt);
+  return {
+    eastKt: partAt(column, EAST, rung),
+    northKt: partAt(column, NORTH, rung),
+    isaDevC: partAt(column, DEVIATION, rung),
+  };
+}
+
+/** No stretch of the route is warmer than this at an altitude. */
+export const warmestDevC = ({ rungsFt, warmest }: AirField, altitudeFt: number): number =>
+  partAt(warmest, DEVIATION, rungAt(rungsFt, altitudeFt));
+
 /** The covered stretches' mean wind and temperature at each altitude, in whole figures. */
 export function meanWinds(air: AirField, altitudesFt: readonly number[]): WindLevel[] {
   const covered = air.cells.filter((cell) => cell.covered);
-  const lengths = covered.map((cell) => cell.toNm - cell.fromNm);
+  const sum = (valueOf: (cell: AirCell) => number) =>
+    covered.reduce((total, cell) => total + valueOf(cell) * (cell.toNm - cell.fromNm), 0);
   return altitudesFt.map((altitudeFt) => {
-    const mean = (row: 'eastKt' | 'northKt' | 'isaDevC') =>
-      atAltitude(
-        weightedMean(
-          covered.map((cell) => cell[row]),
-          lengths,
-        ),
-        altitudeFt,
-      );
+    const mean = (part: 'eastKt' | 'northKt' | 'isaDevC') =>
+      sum((cell) => airAt(air, cell, altitudeFt)[part]) / sum(() => 1);
     const wind = fromWindVector({ eastKt: mean('eastKt'), northKt: mean('northKt') });
     return {
       altitudeFt,

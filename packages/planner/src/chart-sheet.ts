@@ -18,13 +18,24 @@ export interface Patch {
   heldAxes: string[] | undefined;
 }
 
-export function valueOn({ terms }: Patch, output: number, isaDevC: number, weightLb: number): number {
+export function valueOn(
+  { terms }: Patch,
+  output: number,
+  isaDevC: number,
+  weightLb: number,
+): number {
   const at = output * 4;
-  return terms[at]! + terms[at + 1]! * isaDevC + (terms[at + 2]! + terms[at + 3]! * isaDevC) * weightLb;
+  return (
+    terms[at]! + terms[at + 1]! * isaDevC + (terms[at + 2]! + terms[at + 3]! * isaDevC) * weightLb
+  );
 }
 
 /** It answers wherever `chart.lookUp` does, and nowhere else. */
-export type PatchReader = (altitudeFt: number, isaDevC: number, weightLb: number) => Patch | undefined;
+export type PatchReader = (
+  altitudeFt: number,
+  isaDevC: number,
+  weightLb: number,
+) => Patch | undefined;
 
 /** A chart at one altitude: its grid lines of temperature, and the patches read so far. */
 interface ChartSheet {
@@ -75,7 +86,13 @@ function createPatchReader(chart: Chart, outputs: readonly string[]): PatchReade
     return read(point, out);
   }
 
-  function patchOf(altitudeFt: number, coldC: number, warmC: number, lightLb: number, heavyLb: number) {
+  function patchOf(
+    altitudeFt: number,
+    coldC: number,
+    warmC: number,
+    lightLb: number,
+    heavyLb: number,
+  ) {
     point[0] = altitudeFt;
     const charted =
       readCorner(coldC, lightLb, origin) &&
@@ -93,16 +110,24 @@ function createPatchReader(chart: Chart, outputs: readonly string[]): PatchReade
       const perDegLb = (both[place]! - heavy[place]! - lightRise) / (degrees * pounds || 1);
       const perDeg = lightRise / (degrees || 1) - perDegLb * lightLb;
       const perLb = (heavy[place]! - value) / (pounds || 1) - perDegLb * coldC;
-      terms.push(value - perDeg * coldC - (perLb + perDegLb * coldC) * lightLb, perDeg, perLb, perDegLb);
+      terms.push(
+        value - perDeg * coldC - (perLb + perDegLb * coldC) * lightLb,
+        perDeg,
+        perLb,
+        perDegLb,
+      );
     }
-    const noted = hasNotes && chart.lookUp({ pressureAltitudeFt: altitudeFt, isaDevC: coldC, weightLb: lightLb });
+    const noted =
+      hasNotes &&
+      chart.lookUp({ pressureAltitudeFt: altitudeFt, isaDevC: coldC, weightLb: lightLb });
     return {
       coldestC: degrees ? coldC + HAIR : coldC,
       warmestC: degrees ? warmC - HAIR : warmC,
       lightestLb: pounds ? lightLb + HAIR : lightLb,
       heaviestLb: pounds ? heavyLb - HAIR : heavyLb,
       terms,
-      heldAxes: noted && noted.success && noted.data.heldAxes.length ? noted.data.heldAxes : undefined,
+      heldAxes:
+        noted && noted.success && noted.data.heldAxes.length ? noted.data.heldAxes : undefined,
     };
   }
 
@@ -125,7 +150,13 @@ function createPatchReader(chart: Chart, outputs: readonly string[]): PatchReade
     const level = (levels | 0) === levels ? levels | 0 : -1;
     const sheet = (level >= 0 && levelSheets[level]) || sheetAt(altitudeFt, level);
     const { last } = sheet;
-    if (last && isaDevC >= last.coldestC && isaDevC <= last.warmestC && weightLb >= last.lightestLb && weightLb <= last.heaviestLb) {
+    if (
+      last &&
+      isaDevC >= last.coldestC &&
+      isaDevC <= last.warmestC &&
+      weightLb >= last.lightestLb &&
+      weightLb <= last.heaviestLb
+    ) {
       return last;
     }
     const { deviations: lines, patches } = sheet;
@@ -136,7 +167,8 @@ function createPatchReader(chart: Chart, outputs: readonly string[]): PatchReade
     if (patch === undefined) {
       const coldC = lines[across >> 1]!;
       const warmC = lines[(across + 1) >> 1]!;
-      patch = patchOf(altitudeFt, coldC, warmC, weights[down >> 1]!, weights[(down + 1) >> 1]!) ?? null;
+      patch =
+        patchOf(altitudeFt, coldC, warmC, weights[down >> 1]!, weights[(down + 1) >> 1]!) ?? null;
       patches.set(key, patch);
     }
     // Beside a blank or an edge, the chart itself has the last word.
@@ -147,7 +179,10 @@ function createPatchReader(chart: Chart, outputs: readonly string[]): PatchReade
 const readers = new WeakMap<Chart, PatchReader>();
 
 /** Each patch is read from the chart once, on first use. A chart is always asked for the same outputs. */
-export function patchesOf<Output extends string>(chart: Chart<Output>, outputs: readonly Output[]): PatchReader {
+export function patchesOf<Output extends string>(
+  chart: Chart<Output>,
+  outputs: readonly Output[],
+): PatchReader {
   let reader = readers.get(chart);
   if (!reader) readers.set(chart, (reader = createPatchReader(chart, outputs)));
   return reader;

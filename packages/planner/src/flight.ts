@@ -4,7 +4,7 @@ import { levelName, type Airspace } from './airspace.ts';
 import { isExclusion, type Exclusion } from './exclusion.ts';
 import { copyOf, createFlyer, type Flyer, type Progress } from './flyer.ts';
 import { marginLb, type FuelBudget } from './fuel-budget.ts';
-import { createTagger, type LevelStretch, type LevelTag, type Tagger } from './level-tags.ts';
+import { createTagger, type LevelTag, type Tagger } from './level-tags.ts';
 import { highestLevelFt, lowestLevelFt, takeoffWeightLb, type Trip } from './trip.ts';
 
 /** What a minute is worth in the score. */
@@ -47,29 +47,36 @@ interface Track {
   topOfClimb: Progress;
   topOfDescent: Progress;
   descent: Progress;
-  stretches: LevelStretch[];
 }
+
+const AS_CHARTED = { time: 1, fuel: 1 };
 
 /** What learned factors multiply the tables' time and fuel by. */
 export function scalesOf({ factors }: Trip): { time: number; fuel: number } {
-  const { speed = 1, flow = 1 } = factors ?? {};
-  return { time: 1 / speed, fuel: flow / speed };
+  return factors ? { time: 1 / factors.speed, fuel: factors.flow / factors.speed } : AS_CHARTED;
 }
+
+const phaseOf = (
+  scale: ReturnType<typeof scalesOf>,
+  distanceNm: number,
+  timeMin: number,
+  fuelLb: number,
+): Phase => ({
+  distanceNm,
+  timeMin: timeMin * scale.time,
+  fuelLb: fuelLb * scale.fuel,
+});
 
 export function summarise(
   trip: Trip,
   budget: FuelBudget,
   tagsOf: Tagger,
   steps: CruiseChoice['steps'],
-  { topOfClimb, topOfDescent, descent, stretches }: Track,
+  { topOfClimb, topOfDescent, descent }: Track,
 ): Flight {
   const scale = scalesOf(trip);
-  const phase = (distanceNm: number, timeMin: number, fuelLb: number): Phase => ({
-    distanceNm,
-    timeMin: timeMin * scale.time,
-    fuelLb: fuelLb * scale.fuel,
-  });
-  const cruise = phase(
+  const cruise = phaseOf(
+    scale,
     topOfDescent.nm - topOfClimb.nm,
     topOfDescent.timeMin - topOfClimb.timeMin,
     topOfDescent.fuelLb - topOfClimb.fuelLb,
@@ -90,13 +97,18 @@ export function summarise(
     tableFuelLb,
     landingFuelLb: trip.fuelLb - trip.taxiFuelLb - fuelLb,
     marginLb: marginLb(budget, Math.max(fuelLb, tableFuelLb)),
-    climb: phase(topOfClimb.nm, topOfClimb.timeMin, topOfClimb.fuelLb),
+    climb: phaseOf(scale, topOfClimb.nm, topOfClimb.timeMin, topOfClimb.fuelLb),
     cruise,
-    descent: phase(trip.survey.route.distanceNm - descent.nm, descent.timeMin, descent.fuelLb),
+    descent: phaseOf(
+      scale,
+      trip.survey.route.distanceNm - descent.nm,
+      descent.timeMin,
+      descent.fuelLb,
+    ),
     tasKt: airNm * perHour,
     headwindKt: (airNm - cruise.distanceNm) * perHour,
     fuelFlowLbPerHr: cruise.fuelLb * perHour,
-    tags: tagsOf(stretches, cruise.timeMin, topOfDescent.slowed),
+    tags: tagsOf(topOfClimb.altitudeFt, topOfDescent, cruise.timeMin),
   };
 }
 
@@ -115,7 +127,6 @@ function flyTrack(trip: Trip, flyer: Flyer, choice: CruiseChoice): Track | Exclu
   if (topFt > ceilingFt) return { kind: 'ceiling', ceilingFt };
 
   const at = flyer.atDeparture();
-  const stretches: LevelStretch[] = [];
   const levelAt = (altitudeFt: number, weightLb: number) => {
     const blocked =
       altitudeFt < at.altitudeFt
@@ -123,22 +134,18 @@ function flyTrack(trip: Trip, flyer: Flyer, choice: CruiseChoice): Track | Exclu
         : flyer.climb(at, altitudeFt, weightLb);
     return flyer.checkCeiling(at, altitudeFt, weightLb) ?? blocked;
   };
-  const cruiseTo = (nm: number) => {
-    const firstCell = at.cell;
-    const blocked = flyer.cruise(at, nm);
-    stretches.push({ altitudeFt: at.altitudeFt, firstCell, lastCell: at.cell });
-    return blocked;
-  };
 
   let blocked = levelAt(choice.altitudeFt, takeoffWeightLb(trip));
   const topOfClimb = copyOf(at);
   for (const step of choice.steps) {
-    blocked ??= cruiseTo(step.atNm) ?? levelAt(step.altitudeFt, flyer.weightLb(at));
+    blocked ??= flyer.cruise(at, step.atNm) ?? levelAt(step.altitudeFt, flyer.weightLb(at));
   }
   const descent = flyer.atArrival();
   blocked ??=
-    flyer.retraceDescent(descent, topFt) ?? checkOverlap(trip, at, descent) ?? cruiseTo(descent.nm);
-  return blocked ?? { topOfClimb, topOfDescent: at, descent, stretches };
+    flyer.retraceDescent(descent, topFt) ??
+    checkOverlap(trip, at, descent) ??
+    flyer.cruise(at, descent.nm);
+  return blocked ?? { topOfClimb, topOfDescent: at, descent };
 }
 
 /** One choice from takeoff to landing, whether or not it keeps the reserve. */

@@ -1,10 +1,16 @@
+import { isaTempC } from '@turboprop/aero';
 import type { Chart } from '@turboprop/tables';
+import { warmestDevC } from './air-field.ts';
 import { levelName } from './airspace.ts';
 import { patchesOf, valueOn, type Patch } from './chart-sheet.ts';
 import type { Exclusion } from './exclusion.ts';
 import { flowAtLimit, SPEED_LIMIT_BELOW_FT, speedLimitAt } from './speed-limit.ts';
 import { ARRIVAL_FUEL_LB, takeoffWeightLb, type Trip } from './trip.ts';
-import { atAltitude, LEVEL_STEP_FT } from './wind-column.ts';
+import { DEVIATION, EAST, LEVEL_STEP_FT, NORTH, partAt, rungAt } from './wind-column.ts';
+
+/** The temperatures at which cloud can ice an airframe. */
+export const ICING_WARMEST_C = 5;
+export const ICING_COLDEST_C = -20;
 
 /** A place on the route, and what it took by the tables to get there. */
 export interface Progress {
@@ -18,6 +24,8 @@ export interface Progress {
   airNm: number;
   /** Whether the speed limit has held a cruise back. */
   slowed: boolean;
+  /** Whether a cruise has met icing temperatures. */
+  icy: boolean;
 }
 
 export const copyOf = (at: Progress): Progress => ({
@@ -28,6 +36,7 @@ export const copyOf = (at: Progress): Progress => ({
   fuelLb: at.fuelLb,
   airNm: at.airNm,
   slowed: at.slowed,
+  icy: at.icy,
 });
 
 /** Each move advances `at` in place, or says why it cannot be made. */
@@ -49,9 +58,12 @@ export interface Flyer {
 
 /** The outputs that are read from each kind of chart, and their places in a patch. */
 const TOTALS = ['timeMin', 'fuelLb', 'distanceNm'] as const;
-const [TIME, FUEL, DISTANCE] = [0, 1, 2];
+const TIME = 0;
+const FUEL = 1;
+const DISTANCE = 2;
 const RATES = ['tasKt', 'fuelFlowLbPerHr'] as const;
-const [SPEED, FLOW] = [0, 1];
+const SPEED = 0;
+const FLOW = 1;
 
 export type PhaseName = 'climb' | 'cruise' | 'descent';
 
@@ -60,7 +72,7 @@ type Trace = (end: Progress, phase: PhaseName, retraced?: boolean) => void;
 
 export function createFlyer(trip: Trip, trace?: Trace): Flyer {
   const { survey, performance, zeroFuelWeightLb, units } = trip;
-  const { cells, warmestDevC } = trip.air;
+  const { cells, rungsFt } = trip.air;
   const lastCell = cells.length - 1;
   const { mode, antiIce } = trip.cruise;
   const extraHeadAt = trip.forecastError?.headwindAt;
@@ -70,11 +82,16 @@ export function createFlyer(trip: Trip, trace?: Trace): Flyer {
   const takeoffLb = takeoffWeightLb(trip);
   const held = new Map<Chart, Set<string>>();
 
-  function reader<Output extends string>(chart: Chart<Output>, outputs: readonly Output[], phase: string) {
+  function reader<Output extends string>(
+    chart: Chart<Output>,
+    outputs: readonly Output[],
+    phase: string,
+  ) {
     const patchAt = patchesOf(chart, outputs);
     const noting: typeof patchAt = (altitudeFt, isaDevC, weightLb) => {
       const patch = patchAt(altitudeFt, isaDevC, weightLb);
-      if (patch?.heldAxes) held.set(chart, new Set([...(held.get(chart) ?? []), ...patch.heldAxes]));
+      if (patch?.heldAxes)
+        held.set(chart, new Set([...(held.get(chart) ?? []), ...patch.heldAxes]));
       return patch;
     };
     return {
@@ -91,9 +108,17 @@ export function createFlyer(trip: Trip, trace?: Trace): Flyer {
   }
   const climbChart = reader(performance.chart('climb', { antiIce }), TOTALS, 'Climb');
   const cruiseChart = reader(performance.chart('cruise', { mode, antiIce }), RATES, 'Cruise');
-  const rangeChart = reader(performance.chart('cruise', { mode: 'range', antiIce }), RATES, 'Cruise');
+  const rangeChart = reader(
+    performance.chart('cruise', { mode: 'range', antiIce }),
+    RATES,
+    'Cruise',
+  );
   const descentChart = reader(performance.chart('descent', { antiIce }), TOTALS, 'Descent');
-  const ceilingChart = reader(performance.chart('serviceCeiling', { antiIce }), ['ceilingFt'], 'Ceiling');
+  const ceilingChart = reader(
+    performance.chart('serviceCeiling', { antiIce }),
+    ['ceilingFt'],
+    'Ceiling',
+  );
 
   /** Changes level in bands of 1,000 ft, each read at the temperature and flown in the wind that it meets. */
   function slope(
@@ -112,21 +137,21 @@ export function createFlyer(trip: Trip, trace?: Trace): Flyer {
       const topFt = up > 0 ? endFt : fromFt;
       const middleFt = (bottomFt + topFt) / 2;
       const extraHeadKt = extraHeadAt ? extraHeadAt(middleFt) : 0;
+      const rung = rungAt(rungsFt, middleFt);
       let left = 1;
       while (left > 0) {
         const index = at.cell;
         const cell = cells[index]!;
-        const dev = atAltitude(cell.isaDevC, middleFt) + extraDevC;
+        const dev = partAt(cell.column, DEVIATION, rung) + extraDevC;
         const bottom = chart.patchAt(bottomFt, dev, weightLb);
         const top = chart.patchAt(topFt, dev, weightLb);
         if (!bottom || !top) return chart.refusal(bottom ? topFt : bottomFt, dev, weightLb);
-        const minutes =
-          valueOn(top, TIME, dev, weightLb) - valueOn(bottom, TIME, dev, weightLb);
+        const minutes = valueOn(top, TIME, dev, weightLb) - valueOn(bottom, TIME, dev, weightLb);
         const fuel = valueOn(top, FUEL, dev, weightLb) - valueOn(bottom, FUEL, dev, weightLb);
         const airNm =
           valueOn(top, DISTANCE, dev, weightLb) - valueOn(bottom, DISTANCE, dev, weightLb);
-        const east = atAltitude(cell.eastKt, middleFt);
-        const north = atAltitude(cell.northKt, middleFt);
+        const east = partAt(cell.column, EAST, rung);
+        const north = partAt(cell.column, NORTH, rung);
         const tailKt = east * cell.trackEast + north * cell.trackNorth - extraHeadKt;
         const driftNm = ((east * cell.trackNorth - north * cell.trackEast) * minutes) / 60;
         const groundNm = Math.sqrt(airNm * airNm - driftNm * driftNm) + (tailKt * minutes) / 60;
@@ -159,7 +184,7 @@ export function createFlyer(trip: Trip, trace?: Trace): Flyer {
 
   /** Whether a level stays under the ceiling even at its warmest, and with no more fuel burned. */
   function isWellUnderCeiling({ altitudeFt, fuelLb }: Progress): boolean {
-    const dev = warmestDevC[altitudeFt / LEVEL_STEP_FT]! + extraDevC;
+    const dev = warmestDevC(trip.air, altitudeFt) + extraDevC;
     const weightLb = takeoffLb - fuelLb;
     const patch = ceilingChart.patchAt(altitudeFt, dev, weightLb);
     return !!patch && altitudeFt <= valueOn(patch, 0, dev, weightLb);
@@ -167,8 +192,9 @@ export function createFlyer(trip: Trip, trace?: Trace): Flyer {
 
   function cruise(at: Progress, toNm: number): Exclusion | undefined {
     const { altitudeFt } = at;
-    const level = altitudeFt / LEVEL_STEP_FT;
-    let { nm, cell: index, timeMin, fuelLb, airNm, slowed } = at;
+    const rung = rungAt(rungsFt, altitudeFt);
+    const standardC = isaTempC(altitudeFt);
+    let { nm, cell: index, timeMin, fuelLb, airNm, slowed, icy } = at;
     const extraHeadKt = extraHeadAt ? extraHeadAt(altitudeFt) : 0;
     const limitAt = altitudeFt < SPEED_LIMIT_BELOW_FT ? speedLimitAt(altitudeFt) : undefined;
     let patch: Patch | undefined;
@@ -179,7 +205,8 @@ export function createFlyer(trip: Trip, trace?: Trace): Flyer {
       const cell = cells[index]!;
       const endNm = cell.toNm < toNm && index < lastCell ? cell.toNm : toNm;
       const stepNm = endNm - nm;
-      const dev = cell.isaDevC[level]! + extraDevC;
+      const dev = partAt(cell.column, DEVIATION, rung) + extraDevC;
+      icy ||= standardC + dev <= ICING_WARMEST_C && standardC + dev >= ICING_COLDEST_C;
       // The weight halfway through the step. With the tanks dry it falls no further, so that a
       // trip that is short of fuel can still say by how much.
       const halfwayLb = takeoffLb - fuelLb - (lbPerNm * stepNm) / 2;
@@ -210,8 +237,8 @@ export function createFlyer(trip: Trip, trace?: Trace): Flyer {
         tasKt = limitKt;
         slowed = true;
       }
-      const east = cell.eastKt[level]!;
-      const north = cell.northKt[level]!;
+      const east = partAt(cell.column, EAST, rung);
+      const north = partAt(cell.column, NORTH, rung);
       const crossKt = east * cell.trackNorth - north * cell.trackEast;
       const tailKt = east * cell.trackEast + north * cell.trackNorth - extraHeadKt;
       const groundKt = Math.sqrt(tasKt * tasKt - crossKt * crossKt) + tailKt;
@@ -222,7 +249,7 @@ export function createFlyer(trip: Trip, trace?: Trace): Flyer {
       timeMin += hours * 60;
       fuelLb += lbPerNm * stepNm;
       airNm += tasKt * hours;
-      trace?.({ nm, cell: index, altitudeFt, timeMin, fuelLb, airNm, slowed }, 'cruise');
+      trace?.({ nm, cell: index, altitudeFt, timeMin, fuelLb, airNm, slowed, icy }, 'cruise');
     }
     at.nm = nm;
     at.cell = index;
@@ -230,6 +257,7 @@ export function createFlyer(trip: Trip, trace?: Trace): Flyer {
     at.fuelLb = fuelLb;
     at.airNm = airNm;
     at.slowed = slowed;
+    at.icy = icy;
     return undefined;
   }
 
@@ -241,6 +269,7 @@ export function createFlyer(trip: Trip, trace?: Trace): Flyer {
     fuelLb: 0,
     airNm: 0,
     slowed: false,
+    icy: false,
   });
 
   return {
@@ -255,7 +284,7 @@ export function createFlyer(trip: Trip, trace?: Trace): Flyer {
     checkCeiling: (at, altitudeFt, weightLb) =>
       checkCeiling(
         altitudeFt,
-        atAltitude(cells[at.cell]!.isaDevC, altitudeFt) + extraDevC,
+        partAt(cells[at.cell]!.column, DEVIATION, rungAt(rungsFt, altitudeFt)) + extraDevC,
         weightLb,
       ),
   };

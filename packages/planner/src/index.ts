@@ -1,4 +1,4 @@
-export { buildAirField, meanWinds, type AirField, type Winds } from './air-field.ts';
+export { buildAirField, meanWinds, warmestDevC, type AirField, type Winds } from './air-field.ts';
 export { describeDirection, DIRECTION_RULES, levelName, type Airspace } from './airspace.ts';
 export {
   describeExclusion,
@@ -33,7 +33,7 @@ export {
 } from './survey.ts';
 export { tripSources } from './trip-flags.ts';
 export type { Diversion, Trip, Wording } from './trip.ts';
-export { atAltitude, LEVEL_STEP_FT } from './wind-column.ts';
+export { LEVEL_STEP_FT } from './wind-column.ts';
 export * from './flight-request.ts';
 export * from './rank-request.ts';
 export * from './advice/advice.ts';

@@ -8,7 +8,7 @@ import {
   type Result,
   type TableSource,
 } from '@turboprop/domain';
-import type { AirField } from './air-field.ts';
+import { airAt, type AirField } from './air-field.ts';
 import type { Airspace } from './airspace.ts';
 import { describeExclusion, isExclusion } from './exclusion.ts';
 import { describeChoice, fly, scalesOf, type Flight } from './flight.ts';
@@ -19,14 +19,13 @@ import type { ProfilePoint } from './profile-point.ts';
 import { courseAt, positionAt } from './route.ts';
 import { tripFlags, tripSources } from './trip-flags.ts';
 import { highestElevationFt, type Trip } from './trip.ts';
-import { atAltitude } from './wind-column.ts';
 
 /** A choice as it is flown. Plain data, so that a report can freeze it. */
 export interface FlightProfile {
   flight: Flight;
   distanceNm: number;
   highestElevationFt: number;
-  /** From takeoff to landing: at most 1,000 ft or 30 nm apart, and one at every waypoint. */
+  /** From takeoff to landing: at most 1,000 ft or 75 nm apart, and one at every waypoint. */
   points: ProfilePoint[];
   topOfClimb: ProfilePoint;
   topOfDescent: ProfilePoint;
@@ -65,7 +64,7 @@ function toPoint(trip: Trip, { nm, altitudeFt, phase, ...step }: Step): ProfileP
   const cell = trip.air.cells[step.cell]!;
   const fuelLb = step.fuelLb * scale.fuel;
   const fuelRemainingLb = trip.fuelLb - trip.taxiFuelLb - fuelLb;
-  const isaDevC = atAltitude(cell.isaDevC, altitudeFt);
+  const { isaDevC, ...wind } = airAt(trip.air, cell, altitudeFt);
   return {
     nm,
     ...positionAt(route, nm),
@@ -76,10 +75,7 @@ function toPoint(trip: Trip, { nm, altitudeFt, phase, ...step }: Step): ProfileP
     fuelRemainingLb,
     weightLb: trip.zeroFuelWeightLb + Math.max(0, fuelRemainingLb),
     courseDeg: courseAt(route, nm),
-    ...fromWindVector({
-      eastKt: atAltitude(cell.eastKt, altitudeFt),
-      northKt: atAltitude(cell.northKt, altitudeFt),
-    }),
+    ...fromWindVector(wind),
     oatC: isaTempC(altitudeFt) + isaDevC,
     isaDevC,
     covered: cell.covered,

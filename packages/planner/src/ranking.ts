@@ -82,8 +82,7 @@ export function flyLevels(trip: Trip, budget: FuelBudget, flyer = createFlyer(tr
       excluded.push({ altitudeFt, ...exclusion });
       continue;
     }
-    const stretches = [{ altitudeFt, firstCell: top.cell, lastCell: at.cell }];
-    const track = { topOfClimb: top, topOfDescent: at, descent, stretches };
+    const track = { topOfClimb: top, topOfDescent: at, descent };
     const flight = summarise(trip, budget, tagsOf, [], track);
     flights.push(flight);
     if (!keepsReserve(flight)) {
@@ -103,8 +102,13 @@ export function rankAltitudes(trip: Trip): Result<Ranking> {
   const limits = limitFlags(trip);
   const overfull = limits.find(({ code }) => code === 'tankCapacity');
   const toFile = overfull ? undefined : options.find(isFileable);
+  const { reserve, approach, keptLb, contingencyShare, maxTripFuelLb } = budget.data;
   return ok({
-    ...budget.data,
+    reserve,
+    approach,
+    keptLb,
+    contingencyShare,
+    maxTripFuelLb,
     toFile,
     noLevel: overfull ?? (toFile ? undefined : whyNoLevel(trip, levels)),
     options,

@@ -7,13 +7,12 @@ import {
   type TableSource,
 } from '@turboprop/domain';
 import { heldAxisNotes, sourceFlags, sourceLabel } from '@turboprop/tables';
-import type { AirField } from './air-field.ts';
+import { warmestDevC, type AirField } from './air-field.ts';
 import type { Airspace } from './airspace.ts';
 import type { Flyer } from './flyer.ts';
 import { allowanceChart, policyCharts, type FuelBudget } from './fuel-budget.ts';
 import { describeFactors } from './learning.ts';
 import { highestElevationFt, takeoffWeightLb, type Trip } from './trip.ts';
-import { atAltitude } from './wind-column.ts';
 
 const caution = (code: FlagCode, message: string): Flag => ({ level: 'caution', code, message });
 const note = (code: FlagCode, message: string): Flag => ({ level: 'note', code, message });
@@ -41,7 +40,7 @@ function oneEngineFlags(trip: Trip): Flag[] {
   const reading = performance.chart('singleEngineCeiling', { antiIce: cruise.antiIce }).lookUp(
     {
       pressureAltitudeFt: groundFt,
-      isaDevC: atAltitude(air.warmestDevC, groundFt),
+      isaDevC: warmestDevC(air, groundFt),
       weightLb: takeoffWeightLb(trip),
     },
     units,
@@ -60,8 +59,11 @@ function oneEngineFlags(trip: Trip): Flag[] {
 
 function heldFlags({ performance, units }: Trip, budget: FuelBudget, { held }: Flyer): Flag[] {
   const allowances = [budget.reserve, budget.approach].flatMap((each) =>
-    each ? [[allowanceChart(performance, each.power), each.heldAxes] as const] : [],
+    each?.heldAxes.length
+      ? [[allowanceChart(performance, each.power), each.heldAxes] as const]
+      : [],
   );
+  if (held.size + allowances.length === 0) return [];
   const messages = [...held, ...allowances].flatMap(([chart, axes]) =>
     heldAxisNotes(chart, [...axes], units).map((text) => `${chart.title}. ${text}`),
   );

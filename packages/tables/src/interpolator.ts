@@ -43,7 +43,7 @@ export function createInterpolator(
     ),
   );
   // A blank is NaN inside, so that it spoils the sum without a test at each corner.
-  const cells = [NaN];
+  const cells = new Array<number>(data.length).fill(NaN);
   for (let index = 0; index < data.length; index++) cells[index] = data[index] ?? NaN;
   const cubeWeights = [0.5];
   const cubeOffsets = [0];

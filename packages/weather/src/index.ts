@@ -1,5 +1,5 @@
 export * from './describe-wind.ts';
-export { roughTimeAt, routeLengthNm } from './flight-time.ts';
+export { roughDurationMs, roughTimeAt, routeLengthNm } from './flight-time.ts';
 export { knownWind, PLAUSIBLE } from './groups.ts';
 export * from './metar.ts';
 export { reviewNotams } from './notam-review.ts';

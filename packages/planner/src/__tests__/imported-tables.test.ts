@@ -64,7 +64,10 @@ describe('the fast path reads as the chart does', () => {
         answers++;
         expect(patch.heldAxes ?? []).toEqual(reading.data.heldAxes);
         outputs.forEach((name, output) =>
-          expect(valueOn(patch, output, isaDevC, weightLb)).toBeCloseTo(reading.data.values[name], 7),
+          expect(valueOn(patch, output, isaDevC, weightLb)).toBeCloseTo(
+            reading.data.values[name],
+            7,
+          ),
         );
       },
     );

@@ -6,7 +6,7 @@ import { scoreOf } from '../flight.ts';
 import { budgetFuel } from '../fuel-budget.ts';
 import { buildRoute, courseAt, positionAt } from '../index.ts';
 import { orderLevels } from '../ranking.ts';
-import { atAltitude, toAirColumn } from '../wind-column.ts';
+import { airAt } from '../air-field.ts';
 import { tripOf, wind, withTable } from './trips.ts';
 
 const casesOf = (id) => examples.vectors.find((vector) => vector.id === id).cases;
@@ -20,12 +20,11 @@ function expectWithin(actual, expected, tolerance) {
 describe('worked examples', () => {
   it.each(casesOf('V11'))('V11: winds between levels', ({ inputs, expected, tolerance }) => {
     const { lower, upper, altFt } = inputs;
-    const air = toAirColumn([upper, lower].map((l) => wind(l.altFt, l.deg, l.kt, l.tempC)));
-    const { windDirDeg, windKt } = fromWindVector({
-      eastKt: atAltitude(air.eastKt, altFt),
-      northKt: atAltitude(air.northKt, altFt),
-    });
-    const tempC = isaTempC(altFt) + atAltitude(air.isaDevC, altFt);
+    const levels = [upper, lower].map((l) => wind(l.altFt, l.deg, l.kt, l.tempC));
+    const { air } = tripOf('KTEB', 'KBOS', { levels });
+    const { isaDevC, ...vector } = airAt(air, air.cells[0], altFt);
+    const { windDirDeg, windKt } = fromWindVector(vector);
+    const tempC = isaTempC(altFt) + isaDevC;
     expectWithin({ fromDeg: windDirDeg, kt: windKt, tempC }, expected, tolerance);
   });
 
