@@ -78,16 +78,21 @@ export const FLAG_CODES = [
   'windHeld',
 
   // Weather
+  'antiIce',
   'isaAssumed',
   'metar',
   'partialWinds',
   'sampleWeather',
+  'surfaceDoubt',
+  'surfaceNeeded',
   'typedWinds',
   'unusualAltimeter',
   'zeroWind',
 
   // NOTAMs
+  'notamUnread',
   'runwayClosed',
+  'runwayLimited',
 
   // Tables
   'chartNote',

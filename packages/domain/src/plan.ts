@@ -21,6 +21,8 @@ export const fieldConditionsSchema = z.object({
   sectorDeg: z.tuple([z.number(), z.number()]).optional(),
   /** The pilot left the wind as it was offered, so the reports overrule it whenever they give one. */
   windFromReports: z.boolean().optional(),
+  /** The METAR that these were filled from, whose weather then gives the surface. */
+  metar: z.string().optional(),
 });
 export type FieldConditions = z.infer<typeof fieldConditionsSchema>;
 

@@ -1,4 +1,5 @@
 export { aircraftChanges, awaitsAircraftChoice } from './aircraft-changes.ts';
+export * from './best-runway.ts';
 export { briefingOf, isAwaited, isBriefed } from './briefing.ts';
 export * from './editing.ts';
 export * from './edits/aircraft-edits.ts';
@@ -15,5 +16,7 @@ export * from './plan-review.ts';
 export * from './plan-trip.ts';
 export * from './plan.ts';
 export * from './readiness.ts';
+export { lacksCode, surfaceChoices } from './runway-surface.ts';
+export * from './runway-today.ts';
 export * from './runway-weather.ts';
 export { applyEdit, withEdits } from './settle.ts';

@@ -31,7 +31,7 @@ import { endTime } from './ends.ts';
 
 const METAR_WIND_MAX_AGE_MS = 90 * MINUTE_MS;
 const METAR_WIND_AHEAD_MS = HOUR_MS;
-const METAR_AIR_SERVES_MS = 2 * HOUR_MS;
+export const METAR_AIR_SERVES_MS = 2 * HOUR_MS;
 
 export type RunwayWeather =
   | {
@@ -73,14 +73,14 @@ export function reportsAt(plan: RoutedPlan, icao: string, at: Date) {
   const reports = briefingOf(plan)?.reports;
   const { report: metar, fetchedMs } = latest(reports, icao, 'METAR', readMetar);
   const { report: taf } = latest(reports, icao, 'TAF', readTaf);
-  const observed =
-    metar &&
+  const metarServes =
     gapMs(metar, fetchedMs) <= METAR_WIND_MAX_AGE_MS &&
-    Math.abs(at.getTime() - fetchedMs) <= METAR_WIND_AHEAD_MS &&
-    knownWind(metar);
-  if (observed) return { metar, taf, winds: [observed], windSource: nameOf(metar) };
+    Math.abs(at.getTime() - fetchedMs) <= METAR_WIND_AHEAD_MS;
+  const observed = metar && metarServes && knownWind(metar);
+  const both = { metar, taf, metarServes };
+  if (observed) return { ...both, winds: [observed], windSource: nameOf(metar) };
   const windSource = `Worst TAF wind at ${clockZ(at.toISOString())}`;
-  return { metar, taf, winds: taf ? tafWindsAt(taf, at) : [], windSource };
+  return { ...both, winds: taf ? tafWindsAt(taf, at) : [], windSource };
 }
 
 /** The least headwind lengthens the runway most; a tie goes to the stronger crosswind. */

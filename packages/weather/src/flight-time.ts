@@ -1,7 +1,5 @@
 import { distanceNm, HOUR_MS, MINUTE_MS } from '@turboprop/aero';
-import { pathOf, type LatLon, type RoutedPlan } from '@turboprop/domain';
-
-export type PlanSide = 'departure' | 'arrival';
+import type { LatLon } from '@turboprop/domain';
 
 // Weather is fetched before a level is chosen. These err on the slow side, so that a report that
 // is fresh enough for the estimate is nearly always fresh enough for the planned arrival.
@@ -18,10 +16,3 @@ export const roughTimeAt = (etd: string, nm: number): Date =>
 
 export const routeLengthNm = (points: LatLon[]): number =>
   points.slice(1).reduce((sum, point, index) => sum + distanceNm(points[index]!, point), 0);
-
-/** When the runway at one end of a plan is used: the departure time, or a rough arrival time. */
-export function runwayTime(plan: RoutedPlan, side: PlanSide): Date {
-  if (side === 'departure') return new Date(plan.etd);
-  const route = pathOf(plan);
-  return roughTimeAt(plan.etd, routeLengthNm(route));
-}

@@ -11,15 +11,19 @@ import {
   withoutHeading,
   type ReportedWind,
 } from './groups.ts';
+import { readRunwayState, type RunwayState } from './runway-state.ts';
+import { flightCategory, readSky, type FlightCategory, type Sky } from './sky.ts';
+import { groupsOf } from './split-groups.ts';
 import { issueTime, toIso } from './time.ts';
 
 /** What an observation says about runway performance. `null` is unknown. */
-export interface Metar extends ReportedWind {
+export interface Metar extends ReportedWind, Sky {
   station: string;
   observedAt: string | null;
-  visibilityM: number | null;
+  category: FlightCategory | null;
   tempC: number | null;
   altimeterInHg: number | null;
+  runwayStates: RunwayState[];
   raw: string;
 }
 
@@ -30,19 +34,11 @@ const TAF_VALIDITY = /^\d{4}\/\d{4}\b/;
 /** What follows these is a forecast or a remark, not the observation. */
 const END_OF_OBSERVATION = / (?:RMK|NOSIG|BECMG|TEMPO|INTER|FM\d{4})\b/;
 
-function readVisibilityM(observation: string): number | null {
-  const metres = / (\d{4})(?:NDV)?(?= |$)/.exec(observation);
-  if (metres) return Number(metres[1]);
-  const miles = / [MP]?(?:(\d{1,2})|(?:(\d) )?(\d)\/([1-9]\d?))SM\b/.exec(observation);
-  if (!miles) return observation.includes(' CAVOK') ? 9999 : null;
-  const [, whole, mixed = 0, top, bottom] = miles;
-  const total = whole ? Number(whole) : Number(mixed) + Number(top) / Number(bottom);
-  return convert('length', total, 'sm', 'm');
-}
-
 function readTempC(groups: string[], remarks: string): number | null {
   const main = firstMatch(groups, /^(M?\d\d)\/(?:M?\d\d?|M|\/\/|XX)?(?:[AQ]\d{4})?$/);
-  const whole = main ? signedTemp(main[1]!) : null;
+  // An M by itself may be the minus sign, or may stand for a missing cloud group.
+  const ambiguous = main && !main[0].startsWith('M') && groups[groups.indexOf(main[0]) - 1] === 'M';
+  const whole = main && !ambiguous ? signedTemp(main[1]!) : null;
   // North American remarks repeat the temperature in tenths of a degree.
   const remark = / T([01])(\d{3})(?:[01]\d{3}|\/{4})?(?= |$)/.exec(remarks);
   const tenths = remark ? (remark[1] === '1' ? -1 : 1) * (Number(remark[2]) / 10) + 0 : null;
@@ -72,7 +68,8 @@ export function readMetar(text: string, now: Date): Result<Metar> {
   }
   if (ANOTHER_REPORT.test(` ${rest}`)) return invalid('This holds several reports. Give one METAR');
   const observation = ` ${rest}`.split(END_OF_OBSERVATION)[0]!;
-  const groups = observation.split(' ');
+  const groups = groupsOf(observation);
+  const sky = readSky(groups);
   const wind = readWind(groups);
   const tempC = readTempC(groups, rest.slice(observation.length - 1));
   const altimeterInHg = readAltimeterInHg(groups);
@@ -84,9 +81,14 @@ export function readMetar(text: string, now: Date): Result<Metar> {
     station: header[1]!,
     observedAt: observedMs === null ? null : toIso(observedMs),
     ...wind,
-    visibilityM: readVisibilityM(observation),
+    ...sky,
+    category: flightCategory(sky),
     tempC,
     altimeterInHg,
+    // Some countries put these after the trend.
+    runwayStates: [...groups, ...rest.slice(observation.length).split(' ')].flatMap(
+      (group) => readRunwayState(group) ?? [],
+    ),
     raw,
   });
 }

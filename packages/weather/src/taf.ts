@@ -9,82 +9,71 @@ import {
   tidyReport,
   withoutHeading,
 } from './groups.ts';
+import { readSky, type Sky } from './sky.ts';
+import { groupsOf } from './split-groups.ts';
+import { periodsAt, periodsOf, readSpan, tafLines, type Period, type Span } from './taf-periods.ts';
 import { forecastTime, issueTime, toIso } from './time.ts';
 
-/** A forecast wind and the time in which it may blow. `null` is a wind that could not be read. */
-export interface ForecastWind {
-  from: string;
-  to: string;
-  wind: SurfaceWind | null;
+interface Periods {
+  /** `null` is a wind that could not be read. */
+  winds: Period<{ wind: SurfaceWind | null }>[];
+  weather: Period<{ value: Sky['weather'] }>[];
+  visibilitiesM: Period<{ value: Sky['visibilityM'] }>[];
+  ceilingsFt: Period<{ value: Sky['ceilingFt'] }>[];
 }
 
-export interface Taf {
+const NO_PERIODS: Periods = { winds: [], weather: [], visibilitiesM: [], ceilingsFt: [] };
+
+export interface Taf extends Periods {
   station: string;
   issuedAt: string | null;
   validFrom: string | null;
   validTo: string | null;
-  /** Spans overlap where a change is gradual, temporary or only probable. */
-  winds: ForecastWind[];
   maxTemps: { tempC: number; at: string }[];
   raw: string;
-}
-
-interface Span {
-  from: number;
-  to: number;
 }
 
 const HEADER =
   /^(?:[\d/-]{10} \d\d:\d\d )?(?:(?:TAF|AMD|COR|RTD) )*([A-Z][A-Z\d]{2,3}) (?:(?:AMD|COR) )?(?:(\d{6})Z? ?)?(?:(\d{4})\/(\d{4})\b)?/;
 /** Bulletins sometimes run two forecasts together. */
 export const NEXT_TAF = /(?<!TAF|:\d\d) (?=TAF (?:AMD |COR )?[A-Z\d]{4} \d{6}Z)/;
-const BEFORE_CHANGE = / (?=FM ?\d|BECM|TEMPO|INTER |PROB\d)/;
 const WIND_LIKE = /^(?!WS).*(KTS?|MPS|KMH|\dG\d\d)$/;
 const NOT_A_TAF = 'This is not a TAF. One starts like "TAF KTEB 061120Z 0612/0712"';
 
-function readSpan(from: string | undefined, to: string | undefined, nearMs: number): Span | null {
-  const fromMs = from ? forecastTime(from, nearMs) : null;
-  const toMs = to ? forecastTime(to, nearMs) : null;
-  return fromMs !== null && toMs !== null && fromMs < toMs ? { from: fromMs, to: toMs } : null;
-}
-
-const windsOf = (part: string): (SurfaceWind | null)[] =>
-  part
+const windsOf = (line: string) =>
+  line
     .split(' ')
     .filter((group) => WIND_LIKE.test(group))
-    .map((group) => knownWind(readWind([group])));
+    .map((group) => ({ wind: knownWind(readWind([group])) }));
 
-/** When a change begins, and when it is complete. A temporary one never is. */
-function readChange(part: string, validity: Span): { span: Span; settledMs?: number } {
-  const sudden = /^FM ?(\d{6})Z?\b/.exec(part);
-  const fromMs = sudden && forecastTime(sudden[1]!, validity.from);
-  if (fromMs) return { span: { from: fromMs, to: validity.to }, settledMs: fromMs };
-  const period = / (\d{4})\/(\d{4})\b/.exec(part);
-  const span = readSpan(period?.[1], period?.[2], validity.from);
-  // A change whose time is garbled may come at any time.
-  if (!span) return { span: validity };
-  if (!part.startsWith('BECM')) return { span };
-  return { span: { from: span.from, to: validity.to }, settledMs: span.to };
-}
-
-function readWinds(forecast: string, validity: Span): ForecastWind[] {
-  const spans: (Span & { wind: SurfaceWind | null; prevailing: boolean })[] = [];
-  forecast.split(BEFORE_CHANGE).forEach((part, index) => {
-    const { span, settledMs } =
-      index === 0 ? { span: validity, settledMs: validity.from } : readChange(part, validity);
-    const [first, ...others] = windsOf(part);
-    const needsWind = index === 0 || part.startsWith('FM');
-    if (first === undefined && !needsWind) return;
-    for (const earlier of spans) {
-      if (earlier.prevailing) earlier.to = Math.min(earlier.to, settledMs ?? Infinity);
-    }
-    spans.push({ ...span, wind: first ?? null, prevailing: settledMs !== undefined });
-    // A second wind in one part belongs to a change whose keyword was garbled.
-    for (const wind of others) spans.push({ ...validity, wind, prevailing: false });
-  });
-  return spans
-    .filter(({ from, to }) => from < to)
-    .map(({ from, to, wind }) => ({ from: toIso(from), to: toIso(to), wind }));
+function readPeriods(forecast: string, validity: Span): Periods {
+  const lines = tafLines(forecast);
+  const skies = lines.map((line) => readSky(line.split(' ')));
+  const follow = <Name extends keyof Sky>(
+    name: Name,
+    unsaid: Sky[Name],
+    isSaid: (value: Sky[Name], line: string) => boolean,
+  ) =>
+    periodsOf(
+      lines,
+      validity,
+      (line, index) => (isSaid(skies[index]![name], line) ? [{ value: skies[index]![name] }] : []),
+      { value: unsaid },
+    );
+  return {
+    winds: periodsOf(lines, validity, windsOf, { wind: null }),
+    weather: follow(
+      'weather',
+      [],
+      (groups, line) => groups.length > 0 || /\b(?:NSW|CAVOK)\b/.test(line),
+    ),
+    visibilitiesM: follow('visibilityM', null, (metres) => metres !== null),
+    ceilingsFt: follow(
+      'ceilingFt',
+      null,
+      (ft, line) => ft !== null || /\b(?:BKN|OVC|VV)/.test(line),
+    ),
+  };
 }
 
 const readMaxTemps = (forecast: string, nearMs: number): Taf['maxTemps'] =>
@@ -103,7 +92,7 @@ export function readTaf(text: string, now: Date): Result<Taf> {
   if (!header) return invalid(NOT_A_TAF);
   const [head, station, issued, from, to] = header;
   if (!from && !(issued && /\bTAF\b|\bNIL\b/.test(raw))) return invalid(NOT_A_TAF);
-  const forecast = report.slice(head.length).split(' RMK')[0]!;
+  const forecast = ` ${groupsOf(report.slice(head.length).split(' RMK')[0]!).join(' ')}`;
   if (/ \d{6}Z \d{4}\/\d{4} /.test(forecast)) {
     return invalid('This holds several forecasts. Give one TAF');
   }
@@ -116,7 +105,7 @@ export function readTaf(text: string, now: Date): Result<Taf> {
     issuedAt: issuedMs === null ? null : toIso(issuedMs),
     validFrom: validity && toIso(validity.from),
     validTo: validity && toIso(validity.to),
-    winds: inForce ? readWinds(forecast, validity) : [],
+    ...(inForce ? readPeriods(forecast, validity) : NO_PERIODS),
     maxTemps: inForce ? readMaxTemps(forecast, validity.from) : [],
     raw,
   });
@@ -124,7 +113,24 @@ export function readTaf(text: string, now: Date): Result<Taf> {
 
 /** Every wind that may blow at a time. Empty if the TAF does not cover it, or one is unreadable. */
 export function tafWindsAt(taf: Taf, at: Date): SurfaceWind[] {
-  const time = at.toISOString();
-  const winds = taf.winds.filter(({ from, to }) => from <= time && time < to).map((w) => w.wind);
+  const winds = periodsAt(taf.winds, at).map(({ wind }) => wind);
   return winds.every((wind) => wind !== null) ? winds : [];
+}
+
+/** The worst of all that is forecast at a time, or from it `until` another. */
+export function tafSkyAt(taf: Taf, at: Date, until = at): Sky | undefined {
+  const values = <T>(periods: Period<{ value: T }>[]) =>
+    periodsAt(periods, at, until).map(({ value }) => value);
+  const [weather, metres, ceilings] = [
+    values(taf.weather),
+    values(taf.visibilitiesM),
+    values(taf.ceilingsFt),
+  ];
+  if (weather.length === 0) return undefined;
+  const heights = ceilings.filter((ft) => typeof ft === 'number');
+  return {
+    weather: weather.flat(),
+    visibilityM: metres.every((each) => each !== null) ? Math.min(...metres) : null,
+    ceilingFt: ceilings.includes(null) ? null : heights.length > 0 ? Math.min(...heights) : 'none',
+  };
 }

@@ -3,11 +3,8 @@ import { Argument, Command } from 'commander';
 type Kind = 'metar' | 'taf' | 'notam';
 
 async function decode(kind: Kind, text: string, now?: string) {
-  const [{ invalid }, { readMetar, readNotam, readTaf }, { z }] = await Promise.all([
-    import('@turboprop/domain'),
-    import('@turboprop/weather'),
-    import('zod'),
-  ]);
+  const [{ invalid, ok }, { readMetar, readNotam, readTaf, runwayEffects }, { z }] =
+    await Promise.all([import('@turboprop/domain'), import('@turboprop/weather'), import('zod')]);
   const { iso } = z;
   const instant = z.union([
     iso.datetime({ offset: true }),
@@ -17,17 +14,17 @@ async function decode(kind: Kind, text: string, now?: string) {
   if (now !== undefined && !instant.safeParse(now).success) {
     return invalid('--now must be an ISO time with its zone, such as 2027-01-06T12:00:00Z', 'now');
   }
-  return { metar: readMetar, taf: readTaf, notam: readNotam }[kind](
-    text,
-    new Date(now ?? Date.now()),
-  );
+  const at = new Date(now ?? Date.now());
+  if (kind !== 'notam') return { metar: readMetar, taf: readTaf }[kind](text, at);
+  const notam = readNotam(text, at);
+  return notam.success ? ok({ ...notam.data, runways: runwayEffects(notam.data) }) : notam;
 }
 
 export const decodeCommand = new Command('decode')
   .description('read a METAR, TAF or NOTAM, and print the result as JSON')
   .addArgument(new Argument('<kind>', 'the kind of report').choices(['metar', 'taf', 'notam']))
   .argument('<text...>', 'the report')
-  .option('--now <iso>', 'when it is read, which gives a METAR or TAF its month and year')
+  .option('--now <iso>', 'when it is read, which gives a METAR, TAF or SNOWTAM its month and year')
   .addHelpText(
     'after',
     `

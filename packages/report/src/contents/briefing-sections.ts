@@ -1,4 +1,4 @@
-import { formatCount, formatLevel, formatNumber } from '@turboprop/aero';
+import { formatCount, formatLevel } from '@turboprop/aero';
 import { FIGURE, figure, row } from '@turboprop/calculators';
 import {
   formatInstant,
@@ -11,9 +11,19 @@ import {
   type ReportSection,
 } from '@turboprop/domain';
 import type { NavLogLeg } from '@turboprop/planner';
-import { reviewNotams } from '@turboprop/weather';
+import { movementOf, sidesOf } from '@turboprop/flight-plan';
+import {
+  describeCategory,
+  describeCeiling,
+  isAirspace,
+  notamTitle,
+  readMetar,
+  reviewNotams,
+  tafLines,
+} from '@turboprop/weather';
 import { flightSources } from './climb-descent-sections.ts';
-import { briefingLabels, isAboutAir, type FlightFacts } from './flight-facts.ts';
+import { briefingLabels, type FlightFacts } from './flight-facts.ts';
+import { forecastParts, windText } from './forecast-parts.ts';
 import { NONE_FOUND, noneFoundPart, section, UNAVAILABLE, unavailablePart } from './parts.ts';
 
 function itemOf<K extends BriefingItem>({ briefing }: FlightFacts, item: K): Briefing[K] {
@@ -35,6 +45,17 @@ const gapParts = (title: string, note?: string): ReportPart[] =>
 const unavailableSection = (title: string, reason: string, rest: ReportPart[] = []) =>
   section(title, [[UNAVAILABLE]], [unavailablePart(title, reason), ...rest]);
 
+function skyGroups(raw: string, at: string): ReportPart['groups'] {
+  const metar = readMetar(raw, new Date(at));
+  if (!metar.success) return undefined;
+  const { data } = metar;
+  return [
+    {
+      rows: [row('Flight category', describeCategory(data)), row('Ceiling', describeCeiling(data))],
+    },
+  ];
+}
+
 export function reportsSection(facts: FlightFacts): ReportSection {
   const title = 'METAR/TAF';
   const reports = itemOf(facts, 'reports');
@@ -43,7 +64,9 @@ export function reportsSection(facts: FlightFacts): ReportSection {
   const sources = briefingLabels(facts);
   const issued = items.map(({ station, kind, raw, observedAt }) => ({
     title: `${station} ${kind}${observedAt ? `, ${formatInstant(observedAt)}` : ''}`,
-    raw,
+    ...(kind === 'TAF'
+      ? { raw: tafLines(raw).join('\n') }
+      : { raw, groups: skyGroups(raw, observedAt ?? reports.fetchedAt) }),
     sources,
   }));
   // With a feed down, a report that is not here may still exist.
@@ -73,34 +96,48 @@ export function notamSection(facts: FlightFacts): ReportSection {
   const notams = itemOf(facts, 'notams');
   if (notams.status === 'unavailable') return unavailableSection(title, notams.reason);
   const sources = briefingLabels(facts);
-  const notices = reviewNotams({ ...facts.plan, briefing: facts.briefing }, facts.arrivesAt).map(
-    ({ notam, flags }) => ({
-      title: `${notam.location} ${notam.id}`.trim(),
-      flags,
-      raw: notam.raw,
-      groups: [{ rows: validityRows(notam) }],
-      sources,
-    }),
+  const { plan, arrivesAt } = facts;
+  const movements = sidesOf(plan).map((side) =>
+    movementOf(plan, side, side === 'arrival' ? arrivesAt : undefined),
   );
+  const notices = reviewNotams(notams.items, movements).map(({ notam, flags }) => ({
+    title: notamTitle(notam),
+    flags,
+    raw: notam.raw,
+    groups: [{ rows: validityRows(notam) }],
+    sources,
+  }));
+  const airspace = notams.items.filter(isAirspace).length;
   const quiet = (notams.note ? [] : endsOf(facts))
     .filter(({ icao }) => !notams.items.some(({ location }) => location === icao))
     .map(({ icao }) => ({ ...noneFoundPart(icao), sources }));
   const scope = {
     title: 'Along the route',
-    sources: ['Only closures are listed for airports other than the two ends.'],
+    sources: [
+      'Only closures are listed for airports other than the two ends.',
+      'Airspace notices are listed, but not checked against the route.',
+    ],
   };
   return section(
     title,
-    [[countOf(notices.length, 'notice', 'notices')]],
+    [
+      [countOf(notices.length, 'notice', 'notices')],
+      ...(airspace > 0 ? [[`${airspace} on airspace`]] : []),
+    ],
     [...gapParts(title, notams.note), ...notices, ...quiet, scope],
   );
 }
 
-function windCell({ coverage, windDirDeg, windKt }: NavLogLeg): string {
-  if (coverage === 0) return 'Zero wind';
-  const wind =
-    windKt < 0.5 ? 'Calm' : `${FIGURE.bearing(windDirDeg)} ${formatNumber(windKt)}\u00a0kt`;
-  return coverage < 1 ? `${wind}, partly zero wind` : wind;
+function windCell(leg: NavLogLeg, startFt: number, topFt: number | null): string {
+  if (leg.coverage === 0) return 'Zero wind';
+  const held = topFt !== null && Math.max(startFt, leg.altitudeFt) > topFt;
+  return [
+    windText(leg),
+    leg.coverage < 1 && 'partly zero wind',
+    held && `held from ${formatLevel(topFt)}`,
+  ]
+    .filter(Boolean)
+    .join(', ');
 }
 
 /** The means of a climb or a descent are not those of the altitude where it ends. */
@@ -108,18 +145,20 @@ const heightOf = ({ phase, altitudeFt }: NavLogLeg): string =>
   ({ climb: 'climbing', cruise: `at ${formatLevel(altitudeFt)}`, descent: 'descending' })[phase];
 
 function legParts(facts: FlightFacts): ReportPart[] {
-  const { legs, flags } = facts.flown;
+  const { legs, winds } = facts.flown;
   const sources = flightSources(facts);
   return [
     {
       title: 'Winds and temperatures, averaged over each leg',
-      flags: flags.filter(({ code }) => code === 'partialWinds' || code === 'isaAssumed'),
+      flags: facts.airFlags.filter(({ code }) =>
+        ['partialWinds', 'isaAssumed', 'windHeld'].includes(code),
+      ),
       table: {
         columns: ['Leg to', 'Wind, true', 'OAT', 'ISA dev.', 'Fuel left'],
-        rows: legs.map((leg) => ({
+        rows: legs.map((leg, index) => ({
           cells: [
             `${leg.to}\n${heightOf(leg)}`,
-            windCell(leg),
+            windCell(leg, legs[index - 1]?.altitudeFt ?? 0, winds.windsTopFt),
             FIGURE.temperature(leg.oatC),
             FIGURE.isaDeviation(leg.isaDevC),
             figure(leg.fuelRemainingLb, 'weight', { round: 'down' }),
@@ -149,7 +188,7 @@ function legParts(facts: FlightFacts): ReportPart[] {
 
 export function windsSection(facts: FlightFacts): ReportSection {
   const title = 'Winds/Temps';
-  const { winds, flags, legs } = facts.flown;
+  const { winds, legs } = facts.flown;
   const forecast = itemOf(facts, 'winds');
   if (winds.source === 'none') {
     const reason =
@@ -164,11 +203,8 @@ export function windsSection(facts: FlightFacts): ReportSection {
     winds.source !== 'typed' && forecast.status === 'fetched' ? forecast.note : undefined;
   return section(
     title,
-    [
-      [countOf(legs.length, 'leg', 'legs')],
-      ...flags.filter(isAboutAir).map(({ message }) => [message]),
-    ],
-    [...gapParts(title, note), ...legParts(facts)],
+    [[countOf(legs.length, 'leg', 'legs')], ...facts.airLabels.map((label) => [label])],
+    [...gapParts(title, note), ...legParts(facts), ...forecastParts(facts)],
   );
 }
 

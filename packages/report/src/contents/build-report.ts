@@ -66,9 +66,9 @@ function leadingFlags(sections: ReportSection[]): Flag[] {
       }
     }
     return [...raised].map(([message, { code, by }]) => {
-      const names = [...new Set(by)].join(', ');
-      const named = names.split(' ').every((word) => message.includes(word));
-      return { level, code, message: named ? message : `${names}: ${message}` };
+      const isNamed = (title: string) => title.split(' ').every((word) => message.includes(word));
+      const names = [...new Set(by)].filter((title) => !isNamed(title)).join(', ');
+      return { level, code, message: names ? `${names}: ${message}` : message };
     });
   });
 }

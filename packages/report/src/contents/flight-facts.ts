@@ -9,10 +9,13 @@ import {
 } from '@turboprop/domain';
 import {
   briefingOf,
+  runwayToday,
   runwayWeather,
   type PlannedFlight,
+  type RunwayToday,
   type RunwayWeather,
 } from '@turboprop/flight-plan';
+import { describeTag } from '@turboprop/planner';
 import type { Performance } from '@turboprop/tables';
 
 /** The two ends that a flight is flown between. */
@@ -28,6 +31,9 @@ export interface FlightFacts {
   takeoffLb: number;
   landingLb: number;
   weather: Record<TripSide, RunwayWeather>;
+  runways: Record<TripSide, RunwayToday>;
+  /** The winds and temperatures aloft that are assumed, or held beyond the forecast. */
+  airFlags: Flag[];
   /** The labels of any figure that rests on the winds and temperatures aloft. */
   airLabels: string[];
   withoutCg?: boolean;
@@ -46,6 +52,8 @@ export function gatherFacts(
   const zeroFuelLb = totalLb(loadingOf(tables.performance.airframe, aircraft, load).items);
   const takeoffLb = zeroFuelLb + load.fuelLb - load.taxiFuelLb;
   const arrivesAt = new Date(Date.parse(plan.etd) + Math.round(flown.flight.timeMin) * 60_000);
+  const held = flown.flight.tags.includes('windHeld') ? [describeTag('windHeld', flown.winds)] : [];
+  const airFlags = [...flown.flags.filter(isAboutAir), ...held];
   return {
     plan,
     briefing: briefingOf(plan),
@@ -59,14 +67,19 @@ export function gatherFacts(
       departure: runwayWeather(plan, 'departure'),
       arrival: runwayWeather(plan, 'arrival', arrivesAt),
     },
-    airLabels: flown.flags.filter(isAboutAir).map(({ message }) => message),
+    runways: {
+      departure: runwayToday(plan, 'departure'),
+      arrival: runwayToday(plan, 'arrival', arrivesAt),
+    },
+    airFlags,
+    airLabels: airFlags.map(({ message }) => message),
   };
 }
 
 /** Whatever the winds aloft lack reaches the landing weight, through the trip fuel. */
-export const landingWeightLabels = ({ flown }: FlightFacts): string[] =>
-  flown.flags
-    .filter((flag) => isAboutAir(flag) && flag.level !== 'note')
+export const landingWeightLabels = ({ airFlags }: FlightFacts): string[] =>
+  airFlags
+    .filter((flag) => flag.level !== 'note')
     .map(({ message }) => `Trip fuel, and so this weight: ${message}`);
 
 /** With learned factors, the landing weight does not follow from the trip fuel in the summary. */

@@ -5,23 +5,21 @@ import {
   FIGURE,
   figure,
   row,
-  trueWindInputs,
   type CalculatorKind,
   type InputValues,
 } from '@turboprop/calculators';
 import {
-  DRY_RUNWAY,
+  describeCondition,
   formatInstant,
   OUTSIDE_CHARTED_DATA,
   type FieldConditions,
   type PlanEnd,
   type ReportPart,
   type ReportSection,
-  type RunwayCondition,
 } from '@turboprop/domain';
-import { availableFt, type RunwayWeather } from '@turboprop/flight-plan';
+import { runwayInputs, type RunwayWeather } from '@turboprop/flight-plan';
 import { magneticVariationDeg } from '@turboprop/navdata';
-import { describeWind } from '@turboprop/weather';
+import { describeCategory, describeCeiling, describeWind } from '@turboprop/weather';
 import {
   briefingLabels,
   landingWeightLabels,
@@ -41,32 +39,27 @@ const fieldInputs = ({ airport }: PlanEnd, { altimeterInHg, oatC }: FieldConditi
   oatC,
 });
 
-const conditionOf = ({ runway, condition }: PlanEnd): RunwayCondition =>
-  runway.surface === 'unpaved' ? { surface: 'unpaved' } : (condition ?? DRY_RUNWAY);
-
-const runwayInputs = (end: PlanEnd, side: TripSide, conditions: FieldConditions) => ({
-  ...fieldInputs(end, conditions),
-  ...trueWindInputs(conditions),
-  runwayHeadingDeg: end.runway.headingDeg,
-  runwayNorth: 'true',
-  runwayLengthFt: availableFt(end.runway, side),
-  slopePct: end.runway.slopePct,
-  ...conditionOf(end),
-  capHeadwind: true,
-  flaps: end.flaps,
-});
-
 function runwayPart(facts: FlightFacts, side: TripSide): ReportPart {
   const end = facts.plan[side];
   const weather = facts.weather[side];
+  const { availableFt, lengthSource, condition, conditionSource, sky } = facts.runways[side];
   const leaving = side === 'departure';
   const rows = [
     row('Time', formatInstant(leaving ? facts.plan.etd : facts.arrivesAt.toISOString())),
     leaving
       ? row('Weight', FIGURE.weight(facts.takeoffLb))
       : row('Weight', FIGURE.weight(facts.landingLb), { note: tableBurnNote(facts) }),
-    row('Distance available', FIGURE.runwayAvailable(availableFt(end.runway, side))),
+    row('Distance available', FIGURE.runwayAvailable(availableFt), {
+      note: lengthSource && `Declared by ${lengthSource}`,
+    }),
+    row('Surface', describeCondition(condition), { note: conditionSource }),
     row('Elevation', FIGURE.altitude(end.airport.elevFt)),
+    ...(sky
+      ? [
+          row('Flight category', describeCategory(sky), { note: sky.source }),
+          row('Ceiling', describeCeiling(sky)),
+        ]
+      : []),
   ];
   const title = `${end.airport.icao} runway ${end.runway.ident}`;
   if (weather.status !== 'ready') return { title, groups: [{ rows }] };
@@ -103,29 +96,35 @@ function runwaySection(
     side === 'arrival' && !facts.briefing?.sample
       ? landingWeightLabels(facts)
       : briefingLabels(facts);
+  const { condition, noticeFlags, weatherFlags } = facts.runways[side];
+  // One red flag says why snow without a code has no distance, in place of each refusal.
+  const surfaceNeeded = weatherFlags.some(({ code }) => code === 'surfaceNeeded');
   const part: Calculate = (name, kind, inputs) =>
-    calculatorPart(
-      name,
-      kind,
-      { ...inputs, antiIce: facts.plan.cruise.antiIce },
-      {
-        ...facts.tables,
-        airfield: { airport, runway, variationDeg },
-        ifRefused: kind === 'torque' ? 'caution' : 'danger',
-        labels,
-      },
-    );
+    surfaceNeeded && 'surface' in inputs
+      ? { title: name, missing: { message: 'surface unknown' } }
+      : calculatorPart(
+          name,
+          kind,
+          { ...inputs, antiIce: facts.plan.cruise.antiIce },
+          {
+            ...facts.tables,
+            airfield: { airport, runway, variationDeg },
+            ifRefused: kind === 'torque' ? 'caution' : 'danger',
+            labels,
+          },
+        );
   const unpaved: ReportPart = {
     title,
     missing: { message: OUTSIDE_CHARTED_DATA, detail: 'The runway is unpaved.', level: 'danger' },
   };
-  const [main, ...rest] =
+  const [first, ...rest] =
     weather.status === 'ready'
       ? partsIn(weather, part)
-      : [runway.surface === 'unpaved' ? unpaved : lackOfConditions(title, side, weather)];
+      : [condition.surface === 'unpaved' ? unpaved : lackOfConditions(title, side, weather)];
+  const main = { ...first!, flags: [...noticeFlags, ...weatherFlags, ...(first!.flags ?? [])] };
   // A landing's third figure, the ground roll, would pass for its distance.
-  const gist = gistOf(main!).slice(0, side === 'arrival' ? 2 : undefined);
-  return section(title, gist, [main!, runwayPart(facts, side), ...rest]);
+  const gist = gistOf(main).slice(0, side === 'arrival' ? 2 : undefined);
+  return section(title, gist, [main, runwayPart(facts, side), ...rest]);
 }
 
 export const takeoffSection = (facts: FlightFacts): ReportSection =>
@@ -133,7 +132,7 @@ export const takeoffSection = (facts: FlightFacts): ReportSection =>
     const end = facts.plan.departure;
     const weightLb = facts.takeoffLb;
     return [
-      part('Takeoff', 'takeoff', { ...runwayInputs(end, 'departure', conditions), weightLb }),
+      part('Takeoff', 'takeoff', { ...runwayInputs(facts.plan, 'departure'), weightLb }),
       part('Takeoff torque', 'torque', {
         pressureAltitudeFt: fieldPressureAltitudeFt(end.airport.elevFt, conditions.altimeterInHg),
         oatC: conditions.oatC,
@@ -146,7 +145,7 @@ export const landingSection = (facts: FlightFacts): ReportSection =>
   runwaySection(facts, 'arrival', ({ conditions }, part) => {
     const end = facts.plan.arrival;
     const weightLb = facts.landingLb;
-    const onRunway = runwayInputs(end, 'arrival', conditions);
+    const onRunway = runwayInputs(facts.plan, 'arrival', facts.arrivesAt)!;
     const goingAround = { ...fieldInputs(end, conditions), weightLb };
     const heaviest = part('Maximum landing weight', 'maxLandingWeight', onRunway);
     return [
@@ -160,25 +159,21 @@ export const landingSection = (facts: FlightFacts): ReportSection =>
 
 /** The takeoff or the landing as plain figures, for the command line. */
 export function runwayResult(facts: FlightFacts, side: TripSide) {
-  const end = facts.plan[side];
-  const weather = facts.weather[side];
   const leaving = side === 'departure';
+  const inputs = runwayInputs(facts.plan, side, leaving ? undefined : facts.arrivesAt);
   const answer =
-    weather.status === 'ready'
-      ? calculate(
-          leaving ? CALCULATORS.takeoff : CALCULATORS.landing,
-          {
-            ...runwayInputs(end, side, weather.conditions),
-            weightLb: leaving ? facts.takeoffLb : facts.landingLb,
-            antiIce: facts.plan.cruise.antiIce,
-          },
-          facts.tables,
-        )
-      : undefined;
+    inputs &&
+    calculate(
+      leaving ? CALCULATORS.takeoff : CALCULATORS.landing,
+      { ...inputs, weightLb: leaving ? facts.takeoffLb : facts.landingLb },
+      facts.tables,
+    );
+  const { availableFt, lengthSource = null, condition } = facts.runways[side];
   return {
-    runway: end.runway.ident,
-    availableFt: availableFt(end.runway, side),
-    ...conditionOf(end),
+    runway: facts.plan[side].runway.ident,
+    availableFt,
+    lengthSource,
+    ...condition,
     outputs: answer?.success ? answer.data.outputs : null,
   };
 }

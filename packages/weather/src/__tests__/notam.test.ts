@@ -1,12 +1,22 @@
 import { describe, expect, it } from 'vitest';
 import { readNotam, reviewNotams } from '../index.ts';
 import { scheduleCovers } from '../notam-schedule.ts';
-import { fetched, planWith } from './plan.ts';
+import { runwayStatus } from '../notices/runway-status.ts';
 
 const icao = (text, times = 'B) 2507010000 C) 2507312359', place = 'KASE') =>
-  readNotam(`A0012/25 NOTAMN\nQ) KZDV/QMRLC/IV/NBO/A/000/999/\nA) ${place} ${times}\nE) ${text}`)
+  readNotam(`A0012/25 NOTAMN\nQ) KZDV/QXXXX/IV/NBO/A/000/999/\nA) ${place} ${times}\nE) ${text}`)
     .data;
-const review = (notams, etd?) => reviewNotams(planWith({ notams: fetched(notams) }, etd));
+const use = (icao, ident, movement, time = '2025-07-10T12:00Z') => ({
+  icao,
+  runway: { ident, surface: 'paved', lengthFt: 8000, landingFt: 7000 },
+  movement,
+  at: new Date(time),
+});
+const review = (notams, etd?) =>
+  reviewNotams(notams, [
+    use('KASE', '33', 'takeoff', etd),
+    use('KDEN', '08', 'landing', '2025-07-10T12:38Z'),
+  ]);
 const levels = (notam, etd?) => review([notam], etd)[0].flags.map(({ level }) => level);
 
 describe('readNotam', () => {
@@ -52,6 +62,33 @@ describe('readNotam', () => {
   ])('reads %s as it does the clean text', (text) => {
     const clean = readNotam('!ASE 07/029 ASE RWY 15/33 CLSD 2507181100-2507312000EST').data;
     expect(readNotam(text).data).toEqual({ ...clean, raw: expect.any(String) });
+  });
+
+  it.each([
+    'B) 2027-03-01 06:00 C) 2027-03-02 18:00',
+    'B) 2027-03-01T06:00:00Z C) 2027-03-02T18:00:00.000Z',
+    'B) 2027/03/01 0600 UTC C) 2027/03/02 1800 UTC',
+    'B) 01 MAR 2027 06:00 C) 2 Mar 2027 18:00',
+    'B) 2027-MAR-01 06:00 C) Mar 2, 2027 18:00',
+    'B) 202703010600 C) 202703021800',
+  ])('reads %s, as web pages show times', (times) => {
+    const from = { validFrom: '2027-03-01T06:00:00.000Z', validTo: '2027-03-02T18:00:00.000Z' };
+    expect(icao('TEXT', times)).toMatchObject({ ...from, end: 'fixed' });
+    expect(icao('TEXT', `${times} EST`)).toMatchObject({ ...from, end: 'estimated' });
+  });
+
+  it('does not guess which of day and month comes first', () => {
+    expect(icao('TEXT', 'B) 03/01/2027 06:00 C) PERM').validFrom).toBeNull();
+  });
+
+  it('gives a SNOWTAM its year, and eight hours', () => {
+    const text = `SWEN0149 ENTC 12312350\n(SNOWTAM 0149\nENTC\n12312350 18 5/3/3 100/100/100 NR/NR/04 WET/ICE/SLUSH)`;
+    expect(readNotam(text, new Date('2027-01-01T01:00Z')).data).toMatchObject({
+      id: 'SNOWTAM 0149',
+      location: 'ENTC',
+      validFrom: '2026-12-31T23:50:00.000Z',
+      validTo: '2027-01-01T07:50:00.000Z',
+    });
   });
 
   it('leaves an impossible time unknown, and refuses other text', () => {
@@ -105,7 +142,12 @@ describe('reviewNotams', () => {
     ['RWY 15/33 SOUTH 1000FT CLSD', ['caution']],
     ['RWY 15 CLSD', ['caution']],
     ['RWY 15/33 CLSD EXC MON-FRI 1400-2000', ['caution']],
-    ['RWY 15L/33R CLSD', []],
+    ['THR 15 DISPLACED 900M', ['caution']],
+    ['GRASS RWY 15/33 CLSD', ['caution']],
+    ['RWY 33 ZORBLE', ['caution']],
+    ['RWY 15L/33R CLSD', ['caution']],
+    ['RWY 15 CLSD FOR TKOF', []],
+    ['RWY 33 AVBL FOR DEP ONLY', []],
     ['RWY 08/26 CLSD', []],
     ['TWY A BTN RWY 15/33 AND TWY B CLSD', []],
     ['CRANE WILL ONLY OPR WHEN RWY 15/33 CLSD', []],
@@ -138,7 +180,43 @@ describe('reviewNotams', () => {
       'ELSEWHERE',
     ]);
     expect(reviewed[0].flags[0].message).toBe(
-      'KDEN runway 08 is closed at 1238Z. NOTAM A0012/25: RWY 8/26 CLSD',
+      'KDEN runway 08 is closed for landing at 1238Z. NOTAM A0012/25: RWY 8/26 CLSD',
     );
+  });
+});
+
+describe('runwayStatus', () => {
+  const landing = use('KASE', '33', 'landing');
+
+  it('takes the least distance in force, and names its notice', () => {
+    const notams = [
+      icao('RWY 33 LDA 5000FT'),
+      icao('RWY 33 TORA 3000FT LDA 2400FT'),
+      icao('RWY 33 LDA 1000FT', 'B) 2507200000 C) PERM'),
+      icao('RWY 15 LDA 900FT'),
+    ];
+    expect(runwayStatus(notams, landing).declared).toEqual({ ft: 2400, notam: notams[1] });
+    expect(runwayStatus(notams, use('KASE', '33', 'takeoff')).declared.ft).toBe(3000);
+  });
+
+  it('uses a distance whose times cannot be read, and lengthens only by a stated unit', () => {
+    const declaredFt = (...notam) => runwayStatus([icao(...notam)], landing).declared?.ft;
+    expect(declaredFt('RWY 33 LDA 2400FT', 'B) 2507010000 C) PERM D) SR-SS')).toBe(2400);
+    expect(declaredFt('RWY 33 LDA 7500FT')).toBe(7500);
+    expect(declaredFt('RWY 33 LDA 7500')).toBeUndefined();
+  });
+
+  it('takes the worst surface in force, and warns of one that has lapsed', () => {
+    const notams = [icao('RWY 15 FICON 3/2/3 SLUSH'), icao('RWY 33 FICON 5/5/5 WET')];
+    expect(runwayStatus(notams, landing)).toMatchObject({
+      flags: [],
+      surface: { condition: { conditionCode: 2 } },
+    });
+    const lapsed = runwayStatus(
+      [icao('RWY 33 FICON 1/1/1 ICE', 'B) 2507090900 C) 2507100900')],
+      landing,
+    );
+    expect(lapsed.surface).toBeUndefined();
+    expect(lapsed.flags).toMatchObject([{ flag: { level: 'caution', code: 'surfaceDoubt' } }]);
   });
 });

@@ -94,7 +94,10 @@ export function runwayEffects(notam: Worded): RunwayEffect[] {
 
 /** Contamination without a code could be anything, so only code 0 is worse. */
 const grip = ({ surface, conditionCode }: RunwayCondition): number =>
-  conditionCode ?? (surface === 'contaminated' ? 0.5 : surface === 'wet' ? 5.5 : 6.5);
+  conditionCode ?? (surface === 'contaminated' ? 0.5 : surface.startsWith('wet') ? 5 : 6);
+
+export const isWorse = (one: RunwayCondition, other: RunwayCondition): boolean =>
+  grip(one) < grip(other);
 
 export const worstCondition = (conditions: RunwayCondition[]): RunwayCondition | null =>
   [...conditions].sort((a, b) => grip(a) - grip(b))[0] ?? null;

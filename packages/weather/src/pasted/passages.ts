@@ -9,9 +9,10 @@ const STATION = String.raw`(?!TAF|AMD|COR|RMK|RWY|FROM|VALID)[A-Z][A-Z\d]{2,3}`;
 const REPORT = String.raw`(?:(?:METAR|SPECI|TAF)\s+)?(?:(?:AMD|COR)\s+)?${STATION} +(?:(?:AMD|COR) +)?(?:\d{6}Z|\d{4}/\d{4} +(?:\d{5}|VRB))`;
 const DOMESTIC = String.raw`!\w+ +${NUMBER} `;
 const ICAO = String.raw`\(?${NUMBER} +NOTAM[NRC]`;
+const SNOWTAM = String.raw`(?:SW[A-Z]{2}\d{4} [A-Z]{4} \d{8}(?: \w{3})?\s+)?\(?(?<!E\)[^)]{0,40})SNOWTAM +\d{1,4}\s`;
 const WINDS = String.raw`FD\d[A-Z]{2}\d\s+DATA BASED ON|DATA BASED ON`;
 const START = new RegExp(
-  String.raw`(?<![\w/])(?:(${WINDS})|(${DOMESTIC}|${ICAO}(?:[^\n]*\s+Q\))?|Q\) ?[A-Z]{4}/)|${REPORT})`,
+  String.raw`(?<![\w/])(?:(${WINDS})|(${DOMESTIC}|${SNOWTAM}|${ICAO}(?:[^\n]*\s+Q\))?|Q\) ?[A-Z]{4}/)|${REPORT})`,
   'g',
 );
 

@@ -57,7 +57,7 @@ export function readBriefingPage(text: string, now: Date): BriefingPage {
   const page: BriefingPage = { reports: [], notices: [], bulletins: [], unread: [] };
   for (const { kind, text: passage } of passagesOf(text)) {
     const report = kind === 'report' && reportOf(passage, now);
-    const notice = kind === 'notam' && readNotam(passage);
+    const notice = kind === 'notam' && readNotam(passage, now);
     const winds = kind === 'winds' && readFbBulletins(inColumns(passage), now);
     if (report) page.reports.push(report);
     else if (notice && notice.success) page.notices.push(notice.data);

@@ -2,16 +2,15 @@ import type { FieldConditions, PlanSide, RoutedPlan } from '@turboprop/domain';
 import {
   briefingOf,
   endTime,
+  runwayToday,
   runwayWeather,
   setConditions,
-  setSurface,
 } from '@turboprop/flight-plan';
 import { magneticVariationDeg } from '@turboprop/navdata';
-import { clockZ } from '@turboprop/weather';
+import { clockZ, readMetar, tafLines } from '@turboprop/weather';
 import { useState } from 'react';
 import { Action } from '../../components/action.tsx';
 import { Banner } from '../../components/banner.tsx';
-import { Toggle } from '../../components/choice.tsx';
 import { useForm } from '../../components/form.ts';
 import { Section } from '../../components/layout.tsx';
 import { Words } from '../../components/words.tsx';
@@ -20,6 +19,7 @@ import { useUnits } from '../../hooks/use-settings.ts';
 import { ConditionsFacts } from './conditions-facts.tsx';
 import { conditionsSchema, conditionsValues } from './conditions-form.ts';
 import { ConditionsSheet } from './conditions-sheet.tsx';
+import { RunwayOffer, RunwayState } from './runway-state.tsx';
 
 interface RunwayConditionsProps extends PlanProps<RoutedPlan> {
   side: PlanSide;
@@ -61,7 +61,8 @@ export function RunwayConditions({
     initial: conditionsValues({}, units),
     schema: conditionsSchema(filledFrom, units, magneticVariationDeg(airport, at)),
     onSubmit(conditions) {
-      save(conditions);
+      const metar = readMetar(form.values.metar, at);
+      save({ ...conditions, ...(metar.success && { metar: metar.data.raw }) });
       form.resetForm({ values: form.values });
       setEditing(false);
     },
@@ -73,7 +74,9 @@ export function RunwayConditions({
   function edit() {
     if (!form.dirty) {
       setFilledFrom(known || {});
-      form.resetForm({ values: conditionsValues(known || {}, units) });
+      form.resetForm({
+        values: { ...conditionsValues(known || {}, units), metar: end.conditions?.metar ?? '' },
+      });
     }
     setEditing(true);
   }
@@ -82,6 +85,10 @@ export function RunwayConditions({
   return (
     <Section label={PHASES[side]}>
       <Words size="heading">{`${airport.icao} runway ${runway.ident}, ${time}`}</Words>
+      <RunwayOffer plan={plan} side={side} at={at} onEdit={onEdit} />
+      {!waiting && (
+        <RunwayState plan={plan} side={side} today={runwayToday(plan, side, at)} onEdit={onEdit} />
+      )}
       {weather.status === 'confirm' && (
         <Banner tone="caution" message="Confirm the conditions" detail={weather.reason} />
       )}
@@ -107,7 +114,7 @@ export function RunwayConditions({
         .filter(({ station }) => station === airport.icao)
         .map(({ kind, raw }) => (
           <Words key={kind} size="small" selectable>
-            {raw}
+            {kind === 'TAF' ? tafLines(raw).join('\n') : raw}
           </Words>
         ))}
       {weather.status === 'confirm' && complete && (
@@ -126,11 +133,6 @@ export function RunwayConditions({
           onPress={() => save(undefined)}
         />
       )}
-      <Toggle
-        label={`${airport.icao} runway is wet`}
-        value={end.condition?.surface === 'wet'}
-        onChange={(wet) => onEdit(setSurface(side, wet ? { surface: 'wet' } : undefined))}
-      />
       {editing && (
         <ConditionsSheet
           airport={airport}

@@ -1,6 +1,6 @@
 import { BRIEFING_ITEMS, formatInstant, SAMPLE_WEATHER, type RoutedPlan } from '@turboprop/domain';
 import { briefingOf, isAwaited, sidesOf, unreadFlags } from '@turboprop/flight-plan';
-import { briefingTime, reviewNotams } from '@turboprop/weather';
+import { briefingTime } from '@turboprop/weather';
 import { Action } from '../../components/action.tsx';
 import { Banner, FailureBanner, FlagList } from '../../components/banner.tsx';
 import { Section } from '../../components/layout.tsx';
@@ -11,6 +11,7 @@ import { useOnline } from '../../hooks/use-account.tsx';
 import type { PlanProps } from '../../hooks/use-plan-editing.ts';
 import { CONNECTION_NEEDED } from '../../services/api-client.ts';
 import { ItemStatus } from './item-status.tsx';
+import { NotamList } from './notam-list.tsx';
 import { PastedPages } from './pasted-pages.tsx';
 import { RunwayConditions } from './runway-conditions.tsx';
 import type { Fetching } from './use-briefing.ts';
@@ -29,7 +30,6 @@ export function WeatherStep({ plan, onEdit, fetching }: WeatherStepProps) {
   const listed = BRIEFING_ITEMS.filter(
     (item) => pending.includes(item) || (briefing && !isAwaited(briefing[item])),
   );
-  const notamFlags = reviewNotams({ ...plan, briefing }).flatMap(({ flags }) => flags);
 
   return (
     <Panes
@@ -59,7 +59,7 @@ export function WeatherStep({ plan, onEdit, fetching }: WeatherStepProps) {
           detail="Invented for a practice flight. It is not the real weather."
         />
       )}
-      <FlagList flags={[...notamFlags, ...unreadFlags(plan)]} />
+      <FlagList flags={unreadFlags(plan)} />
 
       <ScrollTarget name="briefing">
         <Section label="Briefing">
@@ -90,6 +90,7 @@ export function WeatherStep({ plan, onEdit, fetching }: WeatherStepProps) {
           )}
         </Section>
       </ScrollTarget>
+      <NotamList plan={plan} />
     </Panes>
   );
 }

@@ -1,0 +1,123 @@
+import { formatQuantity, planningWind } from '@turboprop/aero';
+import { calculate, CALCULATORS, loadingOf, totalLb } from '@turboprop/calculators';
+import { STORED_UNITS, type PlanSide, type RoutedPlan, type Runway } from '@turboprop/domain';
+import { endTime, runwayUseOf } from './ends.ts';
+import type { PlanContext } from './plan-trip.ts';
+import { runwayInputs, runwayToday } from './runway-today.ts';
+import { runwayWeather } from './runway-weather.ts';
+
+type Tables = Pick<PlanContext, 'performance' | 'units'>;
+
+/** A wind changes by this much from one report to the next, so less is no reason to move. */
+const WORTHWHILE_KT = 3;
+
+/** Best first. */
+const STANDINGS = ['fits', 'tight', 'noFigure', 'short', 'closed'] as const;
+type Standing = (typeof STANDINGS)[number];
+
+const FAULTS: Record<Standing, string> = {
+  fits: 'has less headwind',
+  tight: 'leaves little to spare',
+  noFigure: 'has no figures',
+  short: 'is too short',
+  closed: 'is closed',
+};
+
+/** Before a level is chosen the trip fuel is unknown, so a landing is judged at its heaviest. */
+function weightLb({ aircraft, load }: RoutedPlan, side: PlanSide, { performance }: Tables): number {
+  const { airframe } = performance;
+  const takeoffLb =
+    totalLb(loadingOf(airframe, aircraft, load).items) + load.fuelLb - load.taxiFuelLb;
+  return side === 'departure'
+    ? takeoffLb
+    : Math.min(takeoffLb - load.tripFuelLb, airframe.limits.landingLb);
+}
+
+function judge(plan: RoutedPlan, side: PlanSide, at: Date, tables: Tables) {
+  const weather = runwayWeather(plan, side, at);
+  const inputs = runwayInputs(plan, side, at);
+  if (weather.status !== 'ready' || !inputs) return undefined;
+  const { runway } = plan[side]!;
+  const today = runwayToday(plan, side, at);
+  const calculator = CALCULATORS[runwayUseOf(side)];
+  const answer = calculate(
+    calculator,
+    { ...inputs, weightLb: weightLb(plan, side, tables) },
+    tables,
+  );
+  const raises = (code: string) =>
+    answer.success && answer.data.flags.some((flag) => flag.code === code);
+  const found: Record<Standing, boolean> = {
+    closed: today.closed,
+    short: raises('runwayExceeded'),
+    noFigure: !answer.success,
+    tight: raises('thinMargin'),
+    fits: true,
+  };
+  const standing = STANDINGS.findLast((each) => found[each])!;
+  return {
+    runway,
+    today,
+    standing,
+    rank: STANDINGS.indexOf(standing),
+    headwindKt: planningWind(runway.headingDeg, weather.conditions).headwindKt,
+    variable: weather.conditions.windDirDeg === 'VRB',
+  };
+}
+
+/**
+ * A better runway end than the chosen one, once the weather is known: one that is open and long
+ * enough, and then the one most into the wind. A variable wind favours none.
+ */
+export function betterRunway(
+  plan: RoutedPlan,
+  side: PlanSide,
+  tables: Tables,
+  at: Date = endTime(plan, side),
+): { runway: Runway; reason: string } | undefined {
+  const end = plan[side]!;
+  const chosen = judge(plan, side, at, tables);
+  if (!chosen) return undefined;
+  const others = end.airport.runways
+    .filter(({ ident }) => ident !== end.runway.ident)
+    // What the pilot said of the surface holds for another runway of the same kind.
+    .map((runway) => ({
+      ...end,
+      runway,
+      climb: undefined,
+      condition: runway.surface === end.runway.surface ? end.condition : undefined,
+    }))
+    .flatMap((other) => judge({ ...plan, [side]: other }, side, at, tables) ?? [])
+    .filter(({ standing }) => standing === 'fits' || standing === 'tight');
+  const bestRank = Math.min(chosen.rank, ...others.map(({ rank }) => rank));
+  const usable = others.filter(({ rank }) => rank === bestRank);
+  const mostKt = Math.max(...usable.map(({ headwindKt }) => headwindKt));
+  const [best] = usable
+    .filter(({ headwindKt }) => headwindKt > mostKt - WORTHWHILE_KT)
+    .sort(
+      (a, b) =>
+        a.today.noticeFlags.length - b.today.noticeFlags.length ||
+        b.today.availableFt - a.today.availableFt ||
+        b.headwindKt - a.headwindKt,
+    );
+  if (!best) return undefined;
+  if (chosen.rank === bestRank && best.headwindKt < chosen.headwindKt + WORTHWHILE_KT)
+    return undefined;
+
+  const { units = STORED_UNITS } = tables;
+  const knots = (kt: number, round: 'up' | 'down') => formatQuantity(kt, 'speed', units, { round });
+  const wind = ({ headwindKt }: typeof best) =>
+    headwindKt < -1e-6
+      ? `${knots(-headwindKt, 'up')} of tailwind`
+      : `${knots(headwindKt, 'down')} of headwind`;
+  const has = [
+    formatQuantity(best.today.availableFt, 'runwayLength', units, { round: 'down' }),
+    !best.variable && wind(best),
+    best.today.noticeFlags.length > 0 && 'a notice to read',
+  ].filter(Boolean);
+  const fault = chosen.rank === bestRank ? `has ${wind(chosen)}` : FAULTS[chosen.standing];
+  return {
+    runway: best.runway,
+    reason: `It has ${has.join(', ')}. Runway ${end.runway.ident} ${fault}.`,
+  };
+}
