@@ -7,7 +7,11 @@ const outdir = process.argv[2] ?? join(here, 'dist');
 
 await rm(outdir, { recursive: true, force: true });
 await build({
-  entryPoints: [join(here, 'src/main.ts')],
+  entryPoints: {
+    main: join(here, 'src/main.ts'),
+    // The server starts its feed threads from this name, beside its own file.
+    'feed-worker': join(here, '../api/src/feeds/worker.ts'),
+  },
   // Every file lies in dist/code, so each finds the migrations and the web build by the same
   // relative path as its source does.
   outdir: join(outdir, 'code'),

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { mkdtemp, rm, writeFile } from 'node:fs/promises';
+import { mkdtemp, rm, utimes, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { gzipSync } from 'node:zlib';
@@ -8,6 +8,8 @@ import { BRIEFING_ITEMS, briefingSchema } from '@turboprop/domain';
 import { runwayWeather } from '@turboprop/flight-plan';
 import { afterAll, beforeEach, describe, expect, it } from 'vitest';
 import { readConfig } from '../config.ts';
+import { createFeedWeather } from '../feeds/briefing.ts';
+import { routeStations } from '../feeds/stations.ts';
 import { startTestApi } from '../testing.ts';
 import { startStandInFeed } from './stand-in-feed.ts';
 
@@ -16,14 +18,20 @@ let clock = START;
 const now = () => clock;
 const navdata = await bundledCycle.navdata();
 const [feed, elsewhere] = await Promise.all([startStandInFeed(now), startStandInFeed(now)]);
-const api = await startTestApi({ LOG_LEVEL: 'silent' }, { now });
+const api = await startTestApi({ ...feed.env, LOG_LEVEL: 'silent' }, { now });
 const pilot = await api.signIn();
 const folder = await mkdtemp(join(tmpdir(), 'feeds-'));
 
+/** The server keeps its settings. Feeds with others are read here, as its threads read them. */
+let weather;
 const configure = (env) => {
-  const settings = Object.entries(readConfig(env)).filter(([name]) => name.includes('FEED'));
-  Object.assign(api.services.config, Object.fromEntries(settings));
+  weather = createFeedWeather({ settings: readConfig(env), now, warn() {} });
 };
+async function writeFeed(name, content, changedAt = START) {
+  await writeFile(join(folder, name), content);
+  await utimes(join(folder, name), changedAt, changedAt);
+  return join(folder, name);
+}
 const end = (code) => ({
   airport: navdata.airport(code),
   runway: navdata.airport(code).runways[0],
@@ -35,8 +43,12 @@ const routeOf = (from, to, etd = '2027-01-31T23:50:00Z') => ({
   etd,
 });
 const post = (body) => pilot.call('POST', `/plans/${randomUUID()}/weather`, body);
-const brief = async (body = {}) =>
-  briefingSchema.parse((await post({ route: routeOf('KTEB', 'KBOS'), ...body })).body);
+async function brief({ route = routeOf('KTEB', 'KBOS'), sample } = {}) {
+  const { body } = await post({ route, sample, items: weather && ['frequencies'] });
+  const flight = { route, navdata, stations: routeStations(route, navdata) };
+  const own = Object.entries(weather ?? {}).map(async ([item, read]) => [item, await read(flight)]);
+  return briefingSchema.parse({ ...body, ...Object.fromEntries(await Promise.all(own)) });
+}
 const failed = (briefing) =>
   BRIEFING_ITEMS.filter((item) => briefing[item].status === 'unavailable');
 const asked = (name, server = feed) => server.requests.filter((request) => request.feed === name);
@@ -45,7 +57,7 @@ const notam = (number, place, text, to = 'PERM') =>
 
 beforeEach(() => {
   clock = START;
-  configure(feed.env);
+  weather = undefined;
   for (const server of [feed, elsewhere]) {
     server.set('all', 'ok');
     server.requests.length = 0;
@@ -187,7 +199,7 @@ describe('feeds', () => {
   });
 
   it.each([
-    ['too many pages', (_url, res) => res.writeHead(200, { link: '</notam>; rel=next' }).end()],
+    ['too many pages', (_url, res) => res.writeHead(200, { link: '</notam>; rel=next' }).end('[]')],
     ['answered 302', (_url, res) => res.writeHead(302, { location: '/notam' }).end()],
     ['bad link', (_url, res) => res.writeHead(302, { location: `file://${folder}/none` }).end()],
     ['too large', (_url, res) => res.end('x'.repeat(20_000))],
@@ -215,12 +227,9 @@ describe('feeds', () => {
       notam(2, 'TEB', 'RWY 01 CLSD', '2701020000'),
       notam(3, 'LAX', 'AD AP CLSD'),
     ];
-    await writeFile(join(folder, 'all metars.gz'), gzipSync(metars.join('\r\n')));
-    await writeFile(
-      join(folder, 'KBOS.taf'),
-      'TAF KBOS 312320Z 0100/0206 05005KT\n  FM010600 06005KT',
-    );
-    await writeFile(join(folder, 'notams'), notams.join('\n'));
+    await writeFeed('all metars.gz', gzipSync(metars.join('\r\n')));
+    await writeFeed('KBOS.taf', 'TAF KBOS 312320Z 0100/0206 05005KT\n  FM010600 06005KT');
+    await writeFeed('notams', notams.join('\n'));
     configure({
       METAR_FEED: join(folder, 'all metars.gz'),
       TAF_FEED: join(folder, '{station}.taf'),
@@ -238,6 +247,29 @@ describe('feeds', () => {
     expect(winds.note).toBe('Some forecasts are missing. The feed’s file is missing.');
   });
 
+  it('never takes last month’s reports and forecasts for this month’s', async () => {
+    const copy = async (name, query = '') =>
+      writeFeed(
+        name,
+        await (await fetch(`${feed.url}/${name}${query}`)).text(),
+        new Date('2026-12-31T23:20Z'),
+      );
+    configure({
+      METAR_FEED: await copy('metar', '?ids=KTEB'),
+      WINDS_FEED: await copy('winds'),
+      FEED_MAX_AGE_HOURS: '1000',
+    });
+    const { reports, winds } = await brief();
+    expect(reports.reason).toBe('The feed’s reports are over 36 hours old');
+    expect(winds.reason).toContain('No forecast covers');
+  });
+
+  it('does not find none when one feed has nothing and the other fails', async () => {
+    feed.set('metar', 404);
+    feed.set('taf', 'empty');
+    expect((await brief()).reports.reason).toBe('The feed answered 404');
+  });
+
   it.each([{ METAR_FEED: 'ftp://example.com/metars' }, { NOTAM_FEED_HEADERS: 'Bearer secret' }])(
     'refuses to start with %j',
     (env) => expect(() => readConfig(env)).toThrow(Object.keys(env)[0]),
@@ -246,8 +278,9 @@ describe('feeds', () => {
 
 describe('sample weather', () => {
   it('is never used unless it is asked for', async () => {
-    configure({});
-    const briefing = await brief();
+    const bare = await startTestApi({}, { now });
+    const request = ['POST', `/plans/${randomUUID()}/weather`, { route: routeOf('KTEB', 'KBOS') }];
+    const { body: briefing } = await (await bare.signIn()).call(...request).finally(bare.close);
     expect([briefing.sample, ...failed(briefing)]).toEqual([false, 'reports', 'notams', 'winds']);
     expect(briefing.winds.reason).toBe('No feed is set on the server');
   });

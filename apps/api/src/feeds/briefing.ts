@@ -1,106 +1,101 @@
 import { HOUR_MS } from '@turboprop/aero';
-import {
-  ok,
-  pathOf,
-  type Briefing,
-  type BriefingItem,
-  type BriefingRoute,
-  type WeatherItem,
-} from '@turboprop/domain';
-import type { Navdata } from '@turboprop/navdata';
+import { ok, pathOf, type WeatherItem } from '@turboprop/domain';
 import { fbLocator, namesAirport } from '@turboprop/weather';
 import {
   closuresIn,
   hasExpired,
+  indexReportFeed,
   isGrib,
   notamsOf,
   readFbBulletins,
   readGrib2,
   readNotamFeed,
-  readReportFeed,
   windColumns,
+  windPoints,
   type FbBulletin,
   type GribField,
+  type ReportIndex,
 } from '@turboprop/weather/feeds';
-import type { Services } from '../services.ts';
-import { createFeed, oldest, type Harvest } from './feed.ts';
-import type { Station } from './stations.ts';
-
-export interface Flight {
-  route: BriefingRoute;
-  stations: Station[];
-  navdata: Navdata;
-}
-
-/** Gives each item of a briefing that comes from outside the database. */
-export type WeatherSource = {
-  [Item in Exclude<BriefingItem, 'frequencies'>]: (flight: Flight) => Promise<Briefing[Item]>;
-};
+import { createFeed, oldest, type FeedServices, type Harvest } from './feed.ts';
+import { fetched, unavailable, type Flight, type WeatherSource } from './source.ts';
 
 /** The longest TAF has run out by then. */
 const OLDEST_REPORT_MS = 36 * HOUR_MS;
 
-const unavailable = (reason = 'The feed gave nothing') =>
-  ({ status: 'unavailable', reason }) as const;
-
-export const fetched = <T>(items: T[], at: Date, note?: string) =>
-  ({ status: 'fetched', fetchedAt: at.toISOString(), items, note }) as const;
-
 const codesOf = ({ stations }: Flight) => stations.map(({ icao }) => icao);
 
-/** Each station's newest report of each kind. */
-function latestReports(items: WeatherItem[], flight: Flight, now: Date): WeatherItem[] {
+const wantedBy = (flight: Flight) => ({
+  stations: codesOf(flight),
+  timesMs: windPoints(pathOf(flight.route), flight.route.etd).points.map(({ atMs }) => atMs),
+});
+
+/** Each station's newest report. A feed that has only old ones has stopped. */
+function latestReports(
+  harvest: Harvest<ReportIndex>,
+  flight: Flight,
+  now: Date,
+): Harvest<WeatherItem> {
+  const newest = codesOf(flight).flatMap((icao) =>
+    harvest.items
+      .flatMap((index) => index.reportsOf((code) => namesAirport(code, icao, flight.navdata)))
+      .sort((a, b) => (b.observedAt ?? '').localeCompare(a.observedAt ?? ''))
+      .slice(0, 1)
+      .map((item) => ({ ...item, station: icao })),
+  );
   const since = new Date(now.getTime() - OLDEST_REPORT_MS).toISOString();
-  return codesOf(flight).flatMap((icao) => {
-    const own = items
-      .filter(({ station }) => namesAirport(station, icao, flight.navdata))
-      .filter(({ observedAt }) => observedAt === null || observedAt >= since)
-      .sort((a, b) => (b.observedAt ?? '').localeCompare(a.observedAt ?? ''));
-    return ['METAR', 'TAF']
-      .flatMap((kind) => own.find((item) => item.kind === kind) ?? [])
-      .map((item) => ({ ...item, station: icao }));
-  });
+  const items = newest.filter(({ observedAt }) => observedAt === null || observedAt >= since);
+  if (items.length > 0 || newest.length === 0) return { ...harvest, items };
+  const failure = `The feed’s reports are over ${OLDEST_REPORT_MS / HOUR_MS} hours old`;
+  return { ...harvest, items, fetchedAt: undefined, failure };
 }
 
-/** The weather from the operator's feeds. */
-export function createFeedWeather(services: Services): WeatherSource {
+/** The weather from the operator's feeds, read in this thread. */
+export function createFeedWeather(services: FeedServices): WeatherSource {
   const { now } = services;
-  const reportFeed = (kind: WeatherItem['kind']) =>
-    createFeed(services, kind, (bytes) => {
-      const read = readReportFeed(kind, bytes.toString(), now());
-      return read.success ? ok({ items: read.data }) : read;
+  function reportFeed(kind: WeatherItem['kind']) {
+    const feed = createFeed(services, kind, (bytes, asOf) => {
+      const read = indexReportFeed(kind, bytes.toString(), asOf);
+      return read.success ? ok({ items: [read.data] }) : read;
     });
+    return async (flight: Flight) => latestReports(await feed(wantedBy(flight)), flight, now());
+  }
   const metarFeed = reportFeed('METAR');
   const tafFeed = reportFeed('TAF');
-  const notamFeed = createFeed(services, 'NOTAM', (bytes) => {
-    const read = readNotamFeed(bytes.toString());
+  const notamFeed = createFeed(services, 'NOTAM', (bytes, asOf) => {
+    const read = readNotamFeed(bytes.toString(), asOf);
     return read.success ? ok({ items: read.data.notices, nextPage: read.data.nextPage }) : read;
   });
-  const windsFeed = createFeed<GribField | FbBulletin>(services, 'WINDS', (bytes) => {
-    const read = isGrib(bytes) ? readGrib2(bytes) : readFbBulletins(bytes.toString(), now());
-    return read.success ? ok({ items: read.data }) : read;
+  const windsFeed = createFeed<GribField | FbBulletin>(services, 'WINDS', (bytes, asOf) => {
+    if (!isGrib(bytes)) {
+      const read = readFbBulletins(bytes.toString(), asOf);
+      return read.success ? ok({ items: read.data }) : read;
+    }
+    const read = readGrib2(bytes);
+    if (!read.success) return read;
+    return ok({
+      items: read.data,
+      heldBytes: read.data.reduce((sum, { bytes }) => sum + bytes, 0),
+    });
   });
 
   return {
     async reports(flight) {
-      const [metars, tafs] = await Promise.all([
-        metarFeed(codesOf(flight)),
-        tafFeed(codesOf(flight)),
-      ]);
+      const [metars, tafs] = await Promise.all([metarFeed(flight), tafFeed(flight)]);
+      const items = codesOf(flight).flatMap((icao) =>
+        [...metars.items, ...tafs.items].filter(({ station }) => station === icao),
+      );
       const at = oldest([metars.fetchedAt, tafs.fetchedAt]);
-      if (!at) return unavailable(metars.failure);
+      const failure = metars.failure ?? tafs.failure;
+      // With nothing from either, a note of the failure would stand beside "None found".
+      if (!at || (failure && items.length === 0)) return unavailable(failure);
       const gap = (kind: string, { failure }: Harvest<unknown>) =>
         failure ? [`${kind} are missing. ${failure}.`] : [];
       const note = [...gap('METARs', metars), ...gap('TAFs', tafs)].join(' ');
-      return fetched(
-        latestReports([...metars.items, ...tafs.items], flight, now()),
-        at,
-        note || undefined,
-      );
+      return fetched(items, at, note || undefined);
     },
 
     async notams(flight) {
-      const { items, fetchedAt, failure } = await notamFeed(codesOf(flight));
+      const { items, fetchedAt, failure } = await notamFeed(wantedBy(flight));
       // A part of the NOTAMs would read as all of them.
       if (failure || !fetchedAt) return unavailable(failure);
       const { route, navdata } = flight;
@@ -116,8 +111,9 @@ export function createFeedWeather(services: Services): WeatherSource {
       return fetched(notams, fetchedAt);
     },
 
-    async winds({ route, navdata }) {
-      const { items, fetchedAt, failure } = await windsFeed();
+    async winds(flight) {
+      const { route, navdata } = flight;
+      const { items, fetchedAt, failure } = await windsFeed(wantedBy(flight));
       if (!fetchedAt) return unavailable(failure);
       const forecasts = {
         fields: items.filter((item) => 'pressurePa' in item),

@@ -2,19 +2,10 @@ import { readFile, stat } from 'node:fs/promises';
 import { promisify } from 'node:util';
 import { gunzip } from 'node:zlib';
 import axios, { isAxiosError } from 'axios';
+import { FeedError } from './feed-error.ts';
 import { isAddress } from './settings.ts';
 
-/** Its message is shown to the pilot, so it never names an address or a path. */
-export class FeedError extends Error {
-  constructor(
-    message: string,
-    readonly details: { status?: number; final?: boolean } = {},
-  ) {
-    super(message);
-  }
-}
-
-interface Access {
+export interface Access {
   /** The source that the operator set. Only its origin is ever sent `headers`. */
   source: string;
   headers: Record<string, string>;
@@ -22,14 +13,22 @@ interface Access {
   signal: AbortSignal;
 }
 
-interface Download {
+export interface Download {
   bytes: Buffer;
+  /** The feed said in so many words that it has nothing: HTTP's 204. */
+  none?: boolean;
+  /** A file's last change, or a reply's `Last-Modified`. */
+  changedAt?: Date;
   /** The address in a `Link: rel="next"` header. */
   next?: string;
 }
 
 const MOST_REDIRECTS = 5;
 const NEXT_LINK = /<([^>]+)>[^,]*\brel="?next\b/;
+/** Any other success, such as 202 Accepted or 206 Partial Content, is not the whole answer. */
+const WHOLE_ANSWERS = [200, 203, 204];
+/** After a 429 that names no wait, or none at all. */
+const LEAST_WAIT_MS = 1000;
 
 const tooLarge = () => new FeedError('The reply is too large', { final: true });
 
@@ -38,6 +37,17 @@ function follow(link: string, from: string): string {
   const address = URL.canParse(link, from) ? new URL(link, from).href : '';
   if (!isAddress(address)) throw new FeedError('The feed gave a bad link', { final: true });
   return address;
+}
+
+/** `Retry-After` is a number of seconds or a date. */
+function refusal(status: number, retryAfter = ''): FeedError {
+  const askedMs = /^\d+$/.test(retryAfter)
+    ? Number(retryAfter) * 1000
+    : Date.parse(retryAfter) - Date.now();
+  const retryAfterMs =
+    status === 429 || askedMs > 0 ? Math.max(askedMs || 0, LEAST_WAIT_MS) : undefined;
+  const final = status < 500 && retryAfterMs === undefined;
+  return new FeedError(`The feed answered ${status}`, { status, final, retryAfterMs });
 }
 
 async function get(address: string, access: Access, redirects = 0): Promise<Download> {
@@ -54,15 +64,21 @@ async function get(address: string, access: Access, redirects = 0): Promise<Down
   if (status >= 300 && status < 400 && headers.location && redirects < MOST_REDIRECTS) {
     return get(follow(headers.location, address), access, redirects + 1);
   }
-  if (status >= 300)
-    throw new FeedError(`The feed answered ${status}`, { status, final: status < 500 });
+  if (!WHOLE_ANSWERS.includes(status)) throw refusal(status, headers['retry-after']);
   const next = NEXT_LINK.exec(headers.link ?? '')?.[1];
-  return { bytes: data, next: next && follow(next, address) };
+  const changedMs = Date.parse(headers['last-modified']);
+  return {
+    bytes: data,
+    none: status === 204,
+    changedAt: Number.isNaN(changedMs) ? undefined : new Date(changedMs),
+    next: next && follow(next, address),
+  };
 }
 
 async function open(path: string, { maxBytes, signal }: Access): Promise<Download> {
-  if ((await stat(path)).size > maxBytes) throw tooLarge();
-  return { bytes: await readFile(path, { signal }) };
+  const { size, mtime } = await stat(path);
+  if (size > maxBytes) throw tooLarge();
+  return { bytes: await readFile(path, { signal }), changedAt: mtime };
 }
 
 function explain(error: unknown, { signal }: Access): FeedError {
@@ -70,7 +86,9 @@ function explain(error: unknown, { signal }: Access): FeedError {
   if (signal.aborted) return new FeedError('The feed did not answer in time');
   const { code = '', message } = error as NodeJS.ErrnoException;
   if (code === 'ERR_BUFFER_TOO_LARGE' || message.startsWith('maxContentLength')) return tooLarge();
-  if (code === 'ENOENT') return new FeedError('The feed’s file is missing', { status: 404 });
+  if (code === 'ENOENT') {
+    return new FeedError('The feed’s file is missing', { status: 404, final: true });
+  }
   return new FeedError(`The feed could not be ${isAxiosError(error) ? 'reached' : 'read'}`);
 }
 

@@ -1,3 +1,4 @@
+import { fetched, type Flight } from '../feeds/source.ts';
 import { Router } from 'express';
 import { bundledCycle } from '@turboprop/bundled-data';
 import {
@@ -7,8 +8,8 @@ import {
   type Briefing,
   type BriefingRoute,
 } from '@turboprop/domain';
-import { createFeedWeather, fetched, type Flight } from '../feeds/briefing.ts';
 import { routeStations } from '../feeds/stations.ts';
+import { createThreadedWeather } from '../feeds/threads.ts';
 import { checked, notFound } from '../http.ts';
 import { sessionOf } from '../middleware/require-session.ts';
 import type { Services } from '../services.ts';
@@ -16,7 +17,7 @@ import { createSampleWeather } from '../stand-ins/sample-weather.ts';
 
 export function createWeatherRouter(services: Services): Router {
   const { db, now } = services;
-  const feeds = createFeedWeather(services);
+  const feeds = createThreadedWeather(services);
   const samples = createSampleWeather(now);
 
   async function storedRoute(userId: string, planId: string): Promise<BriefingRoute> {

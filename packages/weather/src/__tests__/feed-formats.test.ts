@@ -1,5 +1,6 @@
+import { readReportFeed } from './whole-feed.ts';
 import { describe, expect, it } from 'vitest';
-import { notamsOf, readNotamFeed, readReportFeed } from '../feeds/index.ts';
+import { notamsOf, readNotamFeed } from '../feeds/index.ts';
 
 const NOW = new Date('2027-01-06T12:00:00Z');
 const METAR = 'KTEB 061151Z 27010KT 10SM 02/M05 A3001';
@@ -14,6 +15,19 @@ describe('readReportFeed', () => {
       `No errors\n1 results\nraw_text,observation_time,sky,sky\n"${METAR}",2027-01-06T11:51:00Z,,`,
     ],
     ['METAR', `<response><data><METAR><raw_text>${METAR}</raw_text></METAR></data></response>`],
+    [
+      'METAR',
+      JSON.stringify([{ icaoId: 'KTEB', obsTime: 1_799_236_260, rawOb: METAR, rawTaf: TAF }]),
+    ],
+    ['METAR', JSON.stringify({ rawOb: METAR }, null, 2)],
+    [
+      'METAR',
+      JSON.stringify({
+        features: [{ properties: { obsTime: '2027-01-06T11:51:00Z', rawOb: METAR } }],
+      }),
+    ],
+    ['TAF', JSON.stringify([{ issueTime: '2027-01-06 11:20:00', rawTAF: TAF }])],
+    ['TAF', JSON.stringify([{ obsTime: 1, rawOb: METAR, rawTaf: TAF }])],
     ['TAF', TAF.replace(' FM', '\n     FM')],
     ['TAF', TAF.replace(' FM', '\nFM').replace('TAF ', 'TAF\n')],
     [
@@ -40,19 +54,31 @@ describe('readReportFeed', () => {
     expect(data[0].observedAt).toBe('2025-03-06T11:51:00.000Z');
   });
 
-  it.each(['', ' \n', 'raw_text,station_id\n', '<response><data num_results="0"/></response>'])(
-    'finds none in %j',
-    (text) => {
-      expect(readReportFeed('METAR', text, NOW).data).toEqual([]);
-    },
-  );
+  it.each([
+    '',
+    ' \n',
+    '[]',
+    'raw_text,station_id\n',
+    '<response><data num_results="0"/></response>',
+  ])('finds none in %j', (text) => {
+    expect(readReportFeed('METAR', text, NOW).data).toEqual([]);
+  });
 
-  it.each(['Service unavailable', '<html><p>Sign in</html>', '<!-- cut', '{"error":"quota"}'])(
-    'refuses %s',
-    (text) => {
-      expect(readReportFeed('METAR', text, NOW).success).toBe(false);
-    },
-  );
+  it.each([
+    'Service unavailable',
+    '<html><p>Sign in</html>',
+    '<!-- cut',
+    '{"error":"quota"}',
+    '{}',
+    '{"status":"error","features":[]}',
+    `[{"text":"${METAR}"}]`,
+    `[{"rawOb":"${METAR}"`,
+    '<response><errors><error>Busy</error></errors><data num_results="0"/></response>',
+    `<response><data><METAR><raw_text>${METAR}</raw_text></METAR>`,
+    'Query timed out\nNo warnings\n0 results\nraw_text,station_id\n',
+  ])('refuses %s', (text) => {
+    expect(readReportFeed('METAR', text, NOW).success).toBe(false);
+  });
 });
 
 describe('readNotamFeed', () => {

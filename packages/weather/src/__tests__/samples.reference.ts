@@ -1,14 +1,9 @@
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { readReportFeed } from './whole-feed.ts';
 import Papa from 'papaparse';
 import { describe, expect, it } from 'vitest';
-import {
-  notamsOf,
-  readFbBulletins,
-  readGrib2,
-  readNotamFeed,
-  readReportFeed,
-} from '../feeds/index.ts';
+import { notamsOf, readFbBulletins, readGrib2, readNotamFeed } from '../feeds/index.ts';
 import { readMetar, readNotam, readTaf } from '../index.ts';
 import { scheduleCovers } from '../notam-schedule.ts';
 import { tafWindsAt } from '../taf.ts';
