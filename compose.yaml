@@ -9,6 +9,9 @@ services:
       TRUST_PROXY: ${TRUST_PROXY:-1}
     ports:
       - 127.0.0.1:3000:3000
+    volumes:
+      # For feed files, such as WINDS_FEED=/feeds/winds.grib2.
+      - ./feeds:/feeds:ro
     depends_on:
       database:
         condition: service_healthy

@@ -1,7 +1,7 @@
 import { resolve } from 'node:path';
 import { z } from 'zod';
 import { StartupError } from '@turboprop/db';
-import { feedSettings } from './feeds/settings.ts';
+import { feedSettings, missingClientSettings } from './feeds/settings.ts';
 
 const count = (fallback: number, least = 1) => z.coerce.number().int().min(least).default(fallback);
 const folder = z.string().transform((path) => resolve(path));
@@ -82,6 +82,7 @@ export function readConfig(env: Env): Config {
   const parsed = configSchema.safeParse(given);
   const faults =
     parsed.error?.issues.map(({ path, message }) => `${path.join('.')}: ${message}`) ?? [];
+  faults.push(...missingClientSettings(given));
   if (given.NODE_ENV === 'production') {
     const missing = NEEDED_IN_PRODUCTION.filter((name) => !given[name]);
     faults.push(...missing.map((name) => `${name}: Needed in production`));

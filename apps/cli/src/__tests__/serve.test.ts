@@ -1,7 +1,7 @@
 import { execFileSync, spawn } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
-import { mkdirSync, mkdtempSync, rmSync } from 'node:fs';
+import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { afterAll, afterEach, expect, it } from 'vitest';
 import { TEST_ENV, callerOf, createTestDatabase, pilotOf } from '@turboprop/api/testing';
@@ -34,8 +34,8 @@ function run(env = {}) {
   return { output, ended, stop };
 }
 
-async function serve() {
-  const { output, stop } = run();
+async function serve(env) {
+  const { output, stop } = run(env);
   await expect.poll(() => output.text, { timeout: 50_000 }).toContain('Ctrl-C');
   const [, url, token] = /(http:\/\/127\.0\.0\.1:\d+)\/app\/sign-in#token=(\S+)/.exec(output.text);
   const session = (await callerOf(url)('POST', '/auth/verify', { token })).body;
@@ -89,4 +89,20 @@ it('does not start in production without its settings', async () => {
   const { code, text } = await run({ NODE_ENV: 'production' }).ended;
   expect(code).toBe(1);
   expect(text).toContain('SESSION_SECRET: Needed in production');
+});
+
+it('reads a feed in a thread of the built command, and still stops when told', async () => {
+  const NOTAM_FEED = join(scratch, 'notams.txt');
+  writeFileSync(NOTAM_FEED, '!TEB 01/001 TEB RWY 06 PAPI U/S 2001010000-PERM');
+  const { pilot, stop } = await serve({ NOTAM_FEED });
+  const end = (icao, lat, lon) => ({ airport: { icao, lat, lon, elevFt: 10 } });
+  const route = {
+    departure: end('KTEB', 40.85, -74.06),
+    arrival: end('KBOS', 42.36, -71.01),
+    waypoints: [],
+    etd: new Date().toISOString(),
+  };
+  const { body } = await pilot.call('POST', `/plans/${randomUUID()}/weather`, { route });
+  expect(body.notams.items).toMatchObject([{ id: '01/001', location: 'KTEB' }]);
+  expect((await stop('SIGTERM')).code).toBe(0);
 });
