@@ -14,11 +14,11 @@ Example:
 docs/command-line.md lists the fields of a request and of its result.`,
   )
   .action(async ({ tables }: { tables?: string }) => {
-    const [{ openSources }, { answerPlan }, { answerJsonLines }] = await Promise.all([
+    const [{ openSources }, { answerPlan }, { answerFlightLines }] = await Promise.all([
       import('../request-sources.ts'),
       import('@turboprop/report'),
-      import('../json-lines.ts'),
+      import('../flight-requests.ts'),
     ]);
     const sources = { ...(await openSources(tables)), newId: randomUUID };
-    await answerJsonLines((request) => answerPlan(request, sources));
+    await answerFlightLines(sources, (request) => answerPlan(request, sources));
   });

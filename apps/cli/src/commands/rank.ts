@@ -13,11 +13,11 @@ Example:
 docs/cruise-altitude.md lists the fields of a request and of its result.`,
   )
   .action(async ({ tables }: { tables?: string }) => {
-    const [{ openSources }, { answerRanking }, { answerJsonLines }] = await Promise.all([
+    const [{ openSources }, { answerRanking }, { answerFlightLines }] = await Promise.all([
       import('../request-sources.ts'),
       import('@turboprop/planner'),
-      import('../json-lines.ts'),
+      import('../flight-requests.ts'),
     ]);
     const sources = await openSources(tables);
-    await answerJsonLines((request) => answerRanking(request, sources));
+    await answerFlightLines(sources, (request) => answerRanking(request, sources));
   });

@@ -152,9 +152,12 @@ export function readNotamFeed(reply: string, now?: Date): Result<NotamPage> {
 
 /** The NOTAMs that stand for one airport, known by any of `codes`, and filed under the first. */
 export function notamsOf(notices: Notice[], codes: [string, ...string[]]): Notam[] {
-  const here = notices.filter(({ location, raw }) =>
-    (location || raw).split(/\W+/).some((word) => codes.includes(word)),
-  );
+  const here = notices.filter(({ location, raw }) => {
+    const place = location || raw;
+    // Splitting every notice of a large feed into words would take seconds.
+    const mentions = codes.some((code) => place.includes(code));
+    return mentions && place.split(/\W+/).some((word) => codes.includes(word));
+  });
   const withdrawn = new Set(
     here.flatMap(({ id, supersedes, cancellation }) =>
       cancellation ? [supersedes ?? id] : supersedes === id ? [] : [supersedes],
