@@ -7,7 +7,9 @@ import { oneWayFolders } from './apps/mobile/folder-order.mjs';
 
 /** Imports run one way: a package may import only those listed before it. */
 const PURE =
-  'domain aero tables navdata cycle route weather calculators planner flight-plan report sync'.split(' ');
+  'domain aero tables navdata cycle route weather calculators planner flight-plan report sync'.split(
+    ' ',
+  );
 const LAYERS = [...PURE, 'db', 'bundled-data'];
 const APPS = ['api', 'cli', 'mobile'];
 const TOOLS = ['flight-model', 'benchmarks'];

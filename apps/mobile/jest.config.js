@@ -6,7 +6,7 @@ const project = (platform) => ({
   setupFilesAfterEnv: ['<rootDir>/src/__tests__/support/setup.ts'],
   transformIgnorePatterns: [
     // These ship as ES modules or untranspiled. pnpm keeps each under .pnpm/NAME@VERSION.
-    'node_modules/\\.pnpm/(?!.*(react-native|expo|react-navigation|redux|hucre|metar-taf-parser|immer|d3-|internmap|rnmapbox|sentry|standard-navigation))',
+    'node_modules/\\.pnpm/(?!.*(react-native|expo|react-navigation|redux|exodus|hucre|metar-taf-parser|immer|d3-|internmap|rnmapbox|sentry|standard-navigation))',
     // Both projects load this at once, so each would transform the Babel config as the other reads it.
     'jest-expo/src/snapshot/',
   ],

@@ -108,6 +108,7 @@ export const FLAG_CODES = [
   'briefingTime',
   'departurePassed',
   'pastedUnread',
+  'routeSkipped',
   'typedOverReport',
   'unconfirmed',
 

@@ -41,7 +41,9 @@ export const loadAtlas = loadOnce(async (): Promise<Atlas> => {
     (await import('world-atlas/countries-50m.json')).default,
     (await import('us-atlas/states-10m.json')).default,
   ] as unknown as [Topology, Topology];
-  const countries = feature(world, 'countries') as unknown as FeatureCollection<Polygon | MultiPolygon>;
+  const countries = feature(world, 'countries') as unknown as FeatureCollection<
+    Polygon | MultiPolygon
+  >;
   const states = mesh(us, us.objects.states as Shapes, (one, other) => one !== other);
   return {
     land: countries.features

@@ -4,10 +4,18 @@ import { drawRouteMap, loadAtlas } from '../map.ts';
 
 const atlas = await loadAtlas();
 const size = { width: 358, height: 240 };
-const draw = (...points) => drawRouteMap(points.map(([name, lat, lon]) => ({ name, lat, lon })), atlas, size);
+const draw = (...points) =>
+  drawRouteMap(
+    points.map(([name, lat, lon]) => ({ name, lat, lon })),
+    atlas,
+    size,
+  );
 
 it('draws a route to scale, north up, with coasts and state lines', () => {
-  const { marks, land, stateLines, scaleBar } = draw(['KTEB', 40.85, -74.06], ['KBOS', 42.36, -71.01]);
+  const { marks, land, stateLines, scaleBar } = draw(
+    ['KTEB', 40.85, -74.06],
+    ['KBOS', 42.36, -71.01],
+  );
   const [from, to] = marks;
   expect([to.x > from.x, to.y < from.y, land !== '', stateLines !== '']).not.toContain(false);
   const nm = (Math.hypot(to.x - from.x, to.y - from.y) / scaleBar.width) * scaleBar.nm;

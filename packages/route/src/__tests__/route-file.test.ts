@@ -25,7 +25,13 @@ describe('a route file', () => {
     ['no types in the route', fpl.replace(/<waypoint-(type|country).*/g, '')],
     ['decimal commas', fpl.replace(/(<l\w+>-?\d+)\./g, '$1,')],
     ['CDATA and entities', gpx.replace('MERIT', '<![CDATA[MERIT]]>').replace('HFD', '&#72;FD')],
-    ['a track', gpx.replace('<rte>', '<trk><trkseg>').replace('</rte>', '</trkseg></trk>').replaceAll('rtept', 'trkpt')],
+    [
+      'a track',
+      gpx
+        .replace('<rte>', '<trk><trkseg>')
+        .replace('</rte>', '</trkseg></trk>')
+        .replaceAll('rtept', 'trkpt'),
+    ],
     ['a list of points', gpx.replace(/<\/?rte>/g, '').replaceAll('rtept', 'wpt')],
     ['ends without names', gpx.replace(/<name>K\w+<\/name>/g, '')],
   ])('is read with %s', (_, content) => {
@@ -48,7 +54,10 @@ describe('a route file', () => {
     expect(waypoints.map(({ lat }) => lat)).toEqual([41.38195, 41.641106]);
   });
 
-  const nested = Array.from({ length: 9 }, (_, n) => `<!ENTITY e${n + 1} "${`&e${n};`.repeat(10)}">`);
+  const nested = Array.from(
+    { length: 9 },
+    (_, n) => `<!ENTITY e${n + 1} "${`&e${n};`.repeat(10)}">`,
+  );
   it.each([
     ['', /empty/],
     ['KTEB HFD KBOS', /not a Garmin/],
@@ -61,9 +70,15 @@ describe('a route file', () => {
     [fpl.replace('MERIT', 'OTHER'), /no position for MERIT/],
     [fpl.replaceAll('MERIT', 'HFD').replaceAll('>INT<', '>VOR<'), /more than one position for HFD/],
     [gpx.replace(/<rte>[^]*<\/rte>/, '$&$&'), /holds 2 routes/],
-    [gpx.replace(/<rtept.*MERIT.*/, (point) => point.repeat(200)), /201 waypoints. The most is 200/],
+    [
+      gpx.replace(/<rtept.*MERIT.*/, (point) => point.repeat(200)),
+      /201 waypoints. The most is 200/,
+    ],
     [fpl + ' '.repeat(2 ** 21), /at most 2 MB/],
-    [`<!DOCTYPE gpx [<!ENTITY e0 "ha">${nested.join('')}]><gpx>&e9;</gpx>`, /no route|not a Garmin/],
+    [
+      `<!DOCTYPE gpx [<!ENTITY e0 "ha">${nested.join('')}]><gpx>&e9;</gpx>`,
+      /no route|not a Garmin/,
+    ],
   ])('is refused in case %#', (content, message) => {
     expect(read(content).error.message).toMatch(message);
   });
@@ -85,7 +100,10 @@ describe('an exported route', () => {
     const point = fc.record({
       lat: fc.double({ min: -90, max: 90, noNaN: true }),
       lon: fc.double({ min: -180, max: 180, noNaN: true }),
-      name: fc.oneof(fc.constantFrom('WPT1', 'KTEB', '<a>&amp;"', '\u0001'), fc.string({ maxLength: 60 })),
+      name: fc.oneof(
+        fc.constantFrom('WPT1', 'KTEB', '<a>&amp;"', '\u0001'),
+        fc.string({ maxLength: 60 }),
+      ),
     });
     fc.assert(
       fc.property(fc.array(point), fc.constantFrom('fpl', 'gpx'), (points, format) => {
@@ -104,15 +122,24 @@ describe('an exported route', () => {
 
 describe('a request with a route', () => {
   const files = { fpl, adrift: gpx.replace('40.850101', '39.2').replace('KTEB', 'L52') };
-  const sources = { navdata, now: new Date(0), readFile: async (name) => ok(Buffer.from(files[name])) };
+  const sources = {
+    navdata,
+    now: new Date(0),
+    readFile: async (name) => ok(Buffer.from(files[name])),
+  };
   async function answer(request) {
-    const result = await answerWithRoute(request, sources, async (got) => ok({ ...got, flags: [] }));
+    const result = await answerWithRoute(request, sources, async (got) =>
+      ok({ ...got, flags: [] }),
+    );
     const { waypoints, ...rest } = result.data ?? result.error;
     return { ...rest, via: waypoints?.map(({ name }) => name.split(' ')[0]) };
   }
 
   it.each([
-    [{ from: 'KTEB', to: 'KBOS' }, { skipped: [], via: undefined, flags: [] }],
+    [
+      { from: 'KTEB', to: 'KBOS' },
+      { skipped: [], via: undefined, flags: [] },
+    ],
     [
       { from: 'TEB', to: 'KBOS', route: 'KTEB V3 HFD DCT MERIT', fuelLb: 9 },
       { skipped: ['V3', 'MERIT'], via: ['HFD'], fuelLb: 9, flags: [{ code: 'routeSkipped' }] },
@@ -121,7 +148,10 @@ describe('a request with a route', () => {
     [{ routeFile: 'fpl' }, { from: 'KTEB', to: 'KBOS', via: ['MERIT', 'HFD'], skipped: [] }],
     [{ routeFile: 'fpl', aloft: { lat: 41.5, lon: -72.9 } }, { via: ['HFD'] }],
     [{ route: 'HFD PVD', to: 'KBOS', aloft: { lat: 41, lon: -73.5 } }, { via: ['HFD', 'PVD'] }],
-    [{ routeFile: 'adrift', from: 'KACY' }, { from: 'KACY', via: ['L52', 'MERIT', 'HFD'] }],
+    [
+      { routeFile: 'adrift', from: 'KACY' },
+      { from: 'KACY', via: ['L52', 'MERIT', 'HFD'] },
+    ],
     [{ routeFile: 'adrift' }, { message: expect.stringMatching(/begins at L52.*give from/) }],
     [{ routeFile: 'fpl', to: 'KPVD' }, { message: 'The route ends at KBOS, but to is KPVD.' }],
     [{ route: 'HFD', waypoints: [] }, { message: 'Give only one of route and waypoints.' }],

@@ -9,8 +9,16 @@ const now = new Date('2027-01-06');
 const between = (from, to) => ({ departure: navdata.airport(from), arrival: navdata.airport(to) });
 
 function read(text, more = {}) {
-  const { departure, arrival, waypoints, skipped } = readRouteText(text, { navdata, now, ...more }).data;
-  const codes = [departure?.icao, ...waypoints.map(({ name }) => name.split(' ')[0]), arrival?.icao];
+  const { departure, arrival, waypoints, skipped } = readRouteText(text, {
+    navdata,
+    now,
+    ...more,
+  }).data;
+  const codes = [
+    departure?.icao,
+    ...waypoints.map(({ name }) => name.split(' ')[0]),
+    arrival?.icao,
+  ];
   const words = skipped.map(({ word, reason }) => `${word} ${reason}`);
   return { route: codes.join(' '), skipped: words, waypoints };
 }
@@ -42,7 +50,13 @@ describe('a route string', () => {
   it('names airways, procedures and unknown fixes as skipped', () => {
     expect(read('KTEB RUUDY6.MERIT.V3 HFD UL607 ROBUC3 KBOS')).toMatchObject({
       route: 'KTEB HFD KBOS',
-      skipped: ['RUUDY6 procedure', 'MERIT unknown', 'V3 airway', 'UL607 airway', 'ROBUC3 procedure'],
+      skipped: [
+        'RUUDY6 procedure',
+        'MERIT unknown',
+        'V3 airway',
+        'UL607 airway',
+        'ROBUC3 procedure',
+      ],
     });
   });
 
@@ -54,7 +68,10 @@ describe('a route string', () => {
 
   it('takes the namesake on the way, and skips one on another continent', () => {
     expect(navdata.navaids('BOS').length).toBeGreaterThan(0);
-    expect(read('EGLL BOS DVR EBBR')).toMatchObject({ route: 'EGLL DVR EBBR', skipped: ['BOS far'] });
+    expect(read('EGLL BOS DVR EBBR')).toMatchObject({
+      route: 'EGLL DVR EBBR',
+      skipped: ['BOS far'],
+    });
     expect(navdata.navaids('DVR').length + navdata.navaids('SPA').length).toBeGreaterThan(2);
     const [spartanburg] = read('KATL SPA KRDU').waypoints;
     expect(distanceNm(spartanburg, navdata.airport('KGSP'))).toBeLessThan(30);
@@ -109,14 +126,20 @@ describe('a route string', () => {
   });
 
   it('accounts for every word, whatever is typed', () => {
-    const word = fc.stringMatching(/^[A-Z]{2,5}$/).filter((text) => !/^(DCT|[IV]FR|[OG]AT)$/.test(text));
+    const word = fc
+      .stringMatching(/^[A-Z]{2,5}$/)
+      .filter((text) => !/^(DCT|[IV]FR|[OG]AT)$/.test(text));
     fc.assert(
-      fc.property(fc.array(word, { maxLength: 12 }), fc.string({ unit: 'grapheme' }), (words, junk) => {
-        const { waypoints, skipped } = read(`KTEB ${words.join(' ')} KBOS`);
-        expect(waypoints.length + skipped.length).toBe(words.length);
-        for (const { name } of waypoints) expect(words).toContain(name.split(' ')[0]);
-        expect(readRouteText(junk, { navdata, now }).success).toBe(true);
-      }),
+      fc.property(
+        fc.array(word, { maxLength: 12 }),
+        fc.string({ unit: 'grapheme' }),
+        (words, junk) => {
+          const { waypoints, skipped } = read(`KTEB ${words.join(' ')} KBOS`);
+          expect(waypoints.length + skipped.length).toBe(words.length);
+          for (const { name } of waypoints) expect(words).toContain(name.split(' ')[0]);
+          expect(readRouteText(junk, { navdata, now }).success).toBe(true);
+        },
+      ),
     );
   });
 });

@@ -97,7 +97,11 @@ function RouteSheet({ departure, arrival, text, onChangeText, onUse, onClose }: 
 
   const read = useMemo((): Result<ReadRoute> | undefined => {
     if (file) {
-      return ok({ ...file, departure: file.departure ?? departure, arrival: file.arrival ?? arrival });
+      return ok({
+        ...file,
+        departure: file.departure ?? departure,
+        arrival: file.arrival ?? arrival,
+      });
     }
     if (!navdata || settled.trim() === '') return undefined;
     return readRouteText(settled, { navdata, fixes, departure, arrival, now: new Date() });
@@ -183,9 +187,19 @@ export function EnterRoute({ onUse, ...ends }: EnterRouteProps) {
   }
   return (
     <>
-      <Action icon="map-marker-path" label="Paste or import a route" onPress={() => setOpen(true)} />
+      <Action
+        icon="map-marker-path"
+        label="Paste or import a route"
+        onPress={() => setOpen(true)}
+      />
       {open && (
-        <RouteSheet {...ends} text={text} onChangeText={setText} onUse={accept} onClose={() => setOpen(false)} />
+        <RouteSheet
+          {...ends}
+          text={text}
+          onChangeText={setText}
+          onUse={accept}
+          onClose={() => setOpen(false)}
+        />
       )}
     </>
   );

@@ -31,15 +31,36 @@ function Layers({ points, atlas, width, height }: RouteMapProps & { atlas: Atlas
   return (
     <>
       <Rect width={width} height={height} fill={atlas === NO_LAND ? card : accentSoft} />
-      <Path testID="land" d={land} fill={card} stroke={outline} strokeWidth={0.8} strokeLinejoin="round" />
+      <Path
+        testID="land"
+        d={land}
+        fill={card}
+        stroke={outline}
+        strokeWidth={0.8}
+        strokeLinejoin="round"
+      />
       <Path d={stateLines} fill="none" stroke={outline} strokeWidth={0.5} strokeOpacity={0.7} />
       <Path d={graticule} fill="none" stroke={outline} strokeWidth={0.5} strokeOpacity={0.25} />
       <Path d={route} fill="none" stroke={accent} strokeWidth={3} strokeLinejoin="round" />
       {marks.map(({ x, y, isEnd, label }, index) => (
         <Fragment key={index}>
-          <Circle cx={x} cy={y} r={isEnd ? 5 : 3} fill={isEnd ? accent : card} stroke={isEnd ? card : accent} strokeWidth={1.5} />
+          <Circle
+            cx={x}
+            cy={y}
+            r={isEnd ? 5 : 3}
+            fill={isEnd ? accent : card}
+            stroke={isEnd ? card : accent}
+            strokeWidth={1.5}
+          />
           {label && (
-            <DrawnText x={label.x} y={label.y} textAnchor="middle" fontSize={LABEL_HEIGHT} fontWeight={isEnd ? '700' : '400'} fill={text}>
+            <DrawnText
+              x={label.x}
+              y={label.y}
+              textAnchor="middle"
+              fontSize={LABEL_HEIGHT}
+              fontWeight={isEnd ? '700' : '400'}
+              fill={text}
+            >
               {label.text}
             </DrawnText>
           )}
@@ -59,7 +80,10 @@ export function RouteMap({ points, height }: RouteMapProps) {
   const atlas = result?.success ? result.data : NO_LAND;
   return (
     <Card flush>
-      <Drawing label={`Map of the route from ${points[0]!.name} to ${points.at(-1)!.name}`} height={height}>
+      <Drawing
+        label={`Map of the route from ${points[0]!.name} to ${points.at(-1)!.name}`}
+        height={height}
+      >
         {(width) => <Layers {...{ points, atlas, width, height }} />}
       </Drawing>
     </Card>
