@@ -14,6 +14,7 @@ const endSchema = z.object({
 export const briefingRouteSchema = z.object({
   departure: endSchema,
   arrival: endSchema,
+  alternate: endSchema.optional(),
   waypoints: z.array(latLonSchema).max(MAX_WAYPOINTS).default([]),
   etd: instantSchema,
 });
@@ -28,9 +29,21 @@ export const briefingRequestSchema = z.object({
 });
 export type BriefingRequest = z.infer<typeof briefingRequestSchema>;
 
+/** The airports whose runways a flight may use. */
+export const airportsOf = <Airport>(route: {
+  departure: { airport: Airport };
+  arrival: { airport: Airport };
+  alternate?: { airport: Airport };
+}): Airport[] =>
+  [route.departure, route.arrival, route.alternate].flatMap((end) => end?.airport ?? []);
+
 /** From departure to destination. */
 export const pathOf = ({ departure, waypoints, arrival }: BriefingRoute): LatLon[] => [
   departure.airport,
   ...waypoints,
   arrival.airport,
 ];
+
+/** On to the alternate, if there is one: all that the winds must cover. */
+export const wholePathOf = (route: BriefingRoute): LatLon[] =>
+  route.alternate ? [...pathOf(route), route.alternate.airport] : pathOf(route);

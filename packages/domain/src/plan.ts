@@ -36,6 +36,8 @@ export const planEndSchema = z.object({
   conditions: fieldConditionsSchema.optional(),
   /** Of a departure. */
   climb: climbRequirementSchema.optional(),
+  /** In any currency, so long as both ends have the same. */
+  fuelPricePerGal: z.number().positive().optional(),
 });
 export type PlanEnd = z.infer<typeof planEndSchema>;
 
@@ -69,6 +71,8 @@ export const flightPlanSchema = z.object({
   /** Its fuel is 0 until the pilot has settled it. */
   load: loadSchema,
   fuelPolicy: fuelPolicySchema,
+  /** The fuel in the tanks before any uplift. */
+  inTanksLb: z.number().min(0).optional(),
   departure: planEndSchema.optional(),
   arrival: planEndSchema.optional(),
   alternate: planEndSchema.optional(),

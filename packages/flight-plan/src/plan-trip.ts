@@ -23,6 +23,7 @@ import {
   type AirField,
   type FlightProfile,
   type Route,
+  type Surroundings,
   type Survey,
   type TerrainPoint,
   type Trip,
@@ -30,6 +31,8 @@ import {
 } from '@turboprop/planner';
 import type { Performance } from '@turboprop/tables';
 import { briefingOf } from './briefing.ts';
+import { isFuelBlank } from './fuel/amounts.ts';
+import { fuelledTrip } from './fuel/fuelled-trip.ts';
 
 export interface PlanContext {
   performance: Performance;
@@ -91,15 +94,24 @@ export function planTrip(
   };
 }
 
+/** What a plan's other legs are flown over and in. */
+export const planSurroundings = (plan: RoutedPlan, terrain: Terrain): Surroundings => ({
+  terrain,
+  winds: planWinds({ briefing: briefingOf(plan), etd: plan.etd }, plan.cruise.winds),
+  at: new Date(plan.etd),
+});
+
 /** A plan as a trip, worked out afresh. */
 export function tripOfPlan(plan: RoutedPlan, context: PlanContext): Result<Trip> {
   const survey = surveyPlan(plan, context.terrain);
   if (!survey.success) return survey;
-  const winds = planWinds({ briefing: briefingOf(plan), etd: plan.etd }, plan.cruise.winds);
-  return ok(planTrip(plan, survey.data, buildAirField(survey.data.route, winds), context));
+  const around = planSurroundings(plan, context.terrain);
+  const air = buildAirField(survey.data.route, around.winds);
+  return fuelledTrip(planTrip(plan, survey.data, air, context), plan.alternate?.airport, around);
 }
 
 export interface PlannedFlight extends FlightProfile {
+  trip: Trip;
   terrain: TerrainPoint[];
   /** The departure, each waypoint and the destination. */
   stops: ReportProfile['stops'];
@@ -123,6 +135,7 @@ const stopsOf = ({ legs }: Route) =>
 /** A plan's chosen level or step climb, flown in full: what a report and the 3D preview show. */
 export function flyPlan(plan: RoutedPlan, context: PlanContext): Result<PlannedFlight> {
   if (!plan.choice) return invalid('Choose a cruise level first.', 'choice');
+  if (isFuelBlank(plan.load)) return invalid('The fuel has not been loaded yet.', 'fuelLb');
   const trip = tripOfPlan(plan, context);
   if (!trip.success) return trip;
   const { survey, air } = trip.data;
@@ -131,6 +144,7 @@ export function flyPlan(plan: RoutedPlan, context: PlanContext): Result<PlannedF
   const { aircraft, departure, arrival } = plan;
   return ok({
     ...profile.data,
+    trip: trip.data,
     terrain: terrainProfile(survey, context.terrain),
     stops: stopsOf(survey.route),
     terrainIsaDevC: warmestDevC(air, profile.data.highestElevationFt),

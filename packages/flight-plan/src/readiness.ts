@@ -12,6 +12,7 @@ import { briefingTime, isStale } from '@turboprop/weather';
 import { awaitsAircraftChoice } from './aircraft-changes.ts';
 import { isAwaited, isBriefed } from './briefing.ts';
 import { sidesOf } from './ends.ts';
+import { isFuelBlank } from './fuel/amounts.ts';
 import type { StepName } from './given/given-value.ts';
 import { unconfirmedValues } from './given/values.ts';
 import { routePoints } from './plan.ts';
@@ -39,7 +40,11 @@ export const STEPS: readonly Step[] = [
     lacks: ({ aircraft, load }) =>
       !hasPilot(aircraft, load)
         ? { at: 'cabin', message: 'The pilot’s seat is empty. Tap it and enter a weight.' }
-        : load.fuelLb <= load.taxiFuelLb && { at: 'fuel', message: 'Enter the fuel on board.' },
+        : !isFuelBlank(load) &&
+          load.fuelLb <= load.taxiFuelLb && {
+            at: 'fuel',
+            message: 'Enter more fuel than the taxi takes, or leave it blank.',
+          },
   },
   {
     name: 'airports',
@@ -76,7 +81,10 @@ export const STEPS: readonly Step[] = [
   {
     name: 'cruise',
     title: 'Cruise altitude',
-    lacks: ({ choice }) => !choice && { at: 'level', message: 'Choose a cruise level.' },
+    lacks: ({ choice, load }) =>
+      isFuelBlank(load)
+        ? { at: 'fuel', message: 'Load the fuel for this flight.' }
+        : !choice && { at: 'level', message: 'Choose a cruise level.' },
   },
   { name: 'summary', title: 'Summary', lacks: () => undefined },
 ];

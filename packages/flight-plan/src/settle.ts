@@ -67,6 +67,7 @@ function rankedOn(plan: FlightPlan): unknown[] {
     plan.departure?.airport.elevFt,
     plan.arrival?.airport.elevFt,
     plan.alternate?.airport.icao,
+    plan.alternate?.airport.elevFt,
     plan.etd,
     winds?.status === 'fetched' && !plan.cruise.winds ? winds.items : undefined,
   ];

@@ -1,4 +1,4 @@
-import { pathOf, type Airport, type BriefingRoute } from '@turboprop/domain';
+import { airportsOf, pathOf, type Airport, type BriefingRoute } from '@turboprop/domain';
 import type { Navdata } from '@turboprop/navdata';
 import { routePoints } from '@turboprop/weather/feeds';
 
@@ -11,10 +11,10 @@ const CORRIDOR_NM = 35;
 const longestRunwayFt = ({ runways }: Airport) =>
   Math.max(0, ...runways.map(({ lengthFt }) => lengthFt));
 
-/** Both ends, and between them the largest airport near each of a few points, in order of flight. */
+/** Both ends and any alternate, and between the ends the largest airport near each of a few points, in order of flight. */
 export function routeStations(route: BriefingRoute, navdata: Navdata): Station[] {
   const { points } = routePoints(pathOf(route), route.etd, SPACING_NM, MOST_POINTS);
-  const ends = [route.departure.airport, route.arrival.airport] as const;
+  const ends = airportsOf(route);
   const between = points.slice(1, -1).flatMap((point) =>
     navdata
       .airportsNear(point, CORRIDOR_NM)
@@ -25,5 +25,7 @@ export function routeStations(route: BriefingRoute, navdata: Navdata): Station[]
       )
       .slice(0, 1),
   );
-  return [...new Map([ends[0], ...between, ends[1]].map((each) => [each.icao, each])).values()];
+  return [
+    ...new Map([ends[0]!, ...between, ...ends.slice(1)].map((each) => [each.icao, each])).values(),
+  ];
 }

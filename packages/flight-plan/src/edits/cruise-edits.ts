@@ -1,5 +1,6 @@
 import type { CruiseOptions } from '@turboprop/domain';
 import type { Flight } from '@turboprop/planner';
+import { isFuelBlank } from '../fuel/amounts.ts';
 import { CHOICE } from '../settle.ts';
 import type { PlanEdit } from './plan-edit.ts';
 
@@ -8,7 +9,7 @@ export const setCruise = (options: Partial<CruiseOptions>): PlanEdit => ({
   apply: (plan) => ({ ...plan, cruise: { ...plan.cruise, ...options } }),
 });
 
-type ChosenFlight = Pick<Flight, 'altitudeFt' | 'steps' | 'tableFuelLb'>;
+export type ChosenFlight = Pick<Flight, 'altitudeFt' | 'steps' | 'tableFuelLb'>;
 
 export const chooseLevel = ({ altitudeFt, steps, tableFuelLb }: ChosenFlight): PlanEdit => ({
   changes: 'level',
@@ -17,7 +18,7 @@ export const chooseLevel = ({ altitudeFt, steps, tableFuelLb }: ChosenFlight): P
     ...plan,
     choice: { altitudeFt, steps },
     // The landing weight follows from this, and learned factors never touch runway figures.
-    load: { ...plan.load, tripFuelLb: tableFuelLb },
+    load: { ...plan.load, tripFuelLb: isFuelBlank(plan.load) ? 0 : tableFuelLb },
   }),
 });
 

@@ -1,10 +1,16 @@
 import type { FlightPlan } from '@turboprop/domain';
 import { END_VALUES } from './end-values.ts';
+import { FUEL_VALUES } from './fuel-values.ts';
 import type { GivenValue } from './given-value.ts';
 import { ROUTE_PARTS, ROUTE_VALUES } from './route-values.ts';
 
 /** Every value that has a subject. A value's subject is made only of those before it. */
-export const GIVEN_VALUES: readonly GivenValue[] = [...ROUTE_PARTS, ...END_VALUES, ...ROUTE_VALUES];
+export const GIVEN_VALUES: readonly GivenValue[] = [
+  ...ROUTE_PARTS,
+  ...END_VALUES,
+  ...ROUTE_VALUES,
+  ...FUEL_VALUES,
+];
 
 /** The values that a plan holds, and that wait for the pilot's word. */
 export const unconfirmedValues = (plan: FlightPlan): GivenValue[] =>

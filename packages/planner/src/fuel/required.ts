@@ -156,6 +156,12 @@ export function requiredFuel(
     : { status: 'solved', parts: partsOf(trip, budget, solution), flight, budget };
 }
 
+/** The same level flown with another ramp fuel, unless that is too heavy for it. */
+export function flightWith(trip: Trip, need: RequiredFuel, fuelLb: number): Flight | undefined {
+  const flight = flyWith(trip, need.budget, need.flight, fuelLb);
+  return isExclusion(flight) ? undefined : flight;
+}
+
 /** "Out of range by 410 lb. Tank capacity allows 3,611 lb." */
 export function describeOutOfRange({ capacity, shortLb }: OutOfRange, units: UnitPrefs): string {
   const short = formatQuantity(shortLb, 'weight', units, { round: 'up' });

@@ -1,7 +1,5 @@
-import { isExclusion } from '../exclusion.ts';
 import type { Trip } from '../trip.ts';
-import { flyWith } from './loaded.ts';
-import type { RequiredFuel } from './required.ts';
+import { flightWith, type RequiredFuel } from './required.ts';
 
 /** For the same amount of fuel, in one currency. */
 export interface PricesPerLb {
@@ -40,18 +38,18 @@ const POINTS_PER_ROUND = 8;
 /** Absent when not even one step more fits. All the fuel that arrives is taken to be used later. */
 export function planTankering(
   trip: Trip,
-  { budget, flight: choice }: RequiredFuel,
+  need: RequiredFuel,
   { baseLb, mostLb, stepLb }: Range,
   prices: PricesPerLb,
 ): Tankering | undefined {
-  const base = flyWith(trip, budget, choice, baseLb);
+  const base = flightWith(trip, need, baseLb);
   const mostSteps = Math.floor((mostLb - baseLb) / stepLb + 1e-9);
-  if (isExclusion(base) || mostSteps < 1) return undefined;
+  if (!base || mostSteps < 1) return undefined;
 
   const carry = (steps: number): Carry | undefined => {
     const addedLb = steps * stepLb;
-    const flight = flyWith(trip, budget, choice, baseLb + addedLb);
-    if (isExclusion(flight)) return undefined;
+    const flight = flightWith(trip, need, baseLb + addedLb);
+    if (!flight) return undefined;
     const burnLb = flight.fuelLb - base.fuelLb;
     const saving = (addedLb - burnLb) * prices.arrival - addedLb * prices.departure;
     return { addedLb, burnLb, addedMin: flight.timeMin - base.timeMin, saving };

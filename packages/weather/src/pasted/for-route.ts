@@ -1,6 +1,6 @@
 import { distanceNm, formatCount } from '@turboprop/aero';
 import {
-  pathOf,
+  wholePathOf,
   type Briefing,
   type BriefingRoute,
   type Notam,
@@ -38,7 +38,7 @@ export function pastedItems(
   airports: readonly string[],
 ): Pick<Briefing, 'reports' | 'notams' | 'winds'> {
   const page = pageOf(pasted);
-  const path = pathOf(route);
+  const path = wholePathOf(route);
   const { points, reachNm } = windPoints(path, route.etd);
   const nameOf = (code: string) => pasted.airports[code]?.icao ?? code;
   // A code that is no airport's may be that of the airspace, so it stays.

@@ -2,6 +2,7 @@ import type { RoutedPlan } from '@turboprop/domain';
 import {
   briefingOf,
   chooseLevel,
+  fuelledTrip,
   planTrip,
   planWinds,
   setCruise,
@@ -59,11 +60,24 @@ function Tool({ plan, onEdit, context, survey }: ToolProps & { survey: Survey })
     () => (typed.length ? buildAirField(survey.route, planWinds(weather, typed)) : forecast),
     [survey, weather, typed, forecast],
   );
-  const trip = useMemo(
+  const alternate = useSettled(plan.alternate?.airport ?? null);
+  const around = useMemo(
+    () => ({ terrain: context.terrain, winds: planWinds(weather, typed), at: new Date(etd) }),
+    [context.terrain, weather, typed, etd],
+  );
+  const direct = useMemo(
     () => planTrip(inputs, survey, air, context),
     [inputs, survey, air, context],
   );
-  const ranking = useMemo(() => rankAltitudes(trip), [trip]);
+  const fuelled = useMemo(
+    () => fuelledTrip(direct, alternate ?? undefined, around),
+    [direct, alternate, around],
+  );
+  const trip = fuelled.success ? fuelled.data : direct;
+  const ranking = useMemo(
+    () => (fuelled.success ? rankAltitudes(fuelled.data) : fuelled),
+    [fuelled],
+  );
 
   const power = <PowerCard cruise={cruise} onChange={(patch) => onEdit(setCruise(patch))} />;
   return (
