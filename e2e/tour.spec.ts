@@ -10,12 +10,13 @@ const SIZES = [
   [360, 740],
   [390, 844],
   [820, 1180],
+  [1180, 820],
 ];
 const VIEWS = folder
   ? SIZES.flatMap((size) => ['light', 'dark'].map((theme) => [size, theme]))
   : [
       [SIZES[0], 'light'],
-      [SIZES[0], 'dark'],
+      [SIZES[2], 'dark'],
     ];
 const TABLE = fileURLToPath(
   new URL('../packages/tables/src/__tests__/fixtures/takeoff-grid.csv', import.meta.url),
@@ -167,6 +168,9 @@ for (const [[width, height], colorScheme] of VIEWS) {
     await see('flight-log', ui.text('Flight log'));
     await page.goto('/app/reports');
     await see('reports', ui.button(/^KSNA to KLAS/));
+
+    await page.goto('/app');
+    await see('home-flown', ui.button(/^Next flight: KSNA to KLAS/));
 
     await page.goto('/app/settings');
     await see('settings', ui.button('Sign out'));

@@ -1,7 +1,6 @@
 import { balanceTable, formatCell } from '@turboprop/calculators';
 import {
   formatInstant,
-  MODELLED_DATA,
   SAMPLE_WEATHER,
   ZERO_WIND,
   type FlightReport,
@@ -42,9 +41,9 @@ export const describeGist = ({ gist }: ReportSection, units: UnitPrefs): string 
 
 export const LEVEL_WORDS = { danger: 'Red flag', caution: 'Caution' };
 
-/** Whether a source is a warning about the figures, and not merely their origin. */
+/** Whether a source needs a look. Modelled data is always labelled, but amber on every figure would hide the rest. */
 export const isWarning = (source: string): boolean =>
-  [MODELLED_DATA, SAMPLE_WEATHER, ZERO_WIND].some((label) => source.includes(label));
+  [SAMPLE_WEATHER, ZERO_WIND].some((label) => source.includes(label));
 
 export interface ShownTable {
   columns: string[];

@@ -31,8 +31,12 @@ const open = (options = {}) =>
 const profileNm = () => screen.UNSAFE_getByType(SideProfile).props.position.nm;
 const routeLine = () => screen.getByTestId('route-line').props.d;
 const flownMin = () => parseInt(screen.getByText(/min flown$/).props.children[0]);
-const scrubTo = (value) =>
-  act(async () => fireEvent(screen.getByLabelText('Flight time'), 'valueChange', value));
+const slider = () => screen.getByLabelText('Flight time');
+function scrubTo(share) {
+  const { minimumValue, maximumValue } = slider().props;
+  const value = minimumValue + share * (maximumValue - minimumValue);
+  return act(async () => fireEvent(slider(), 'valueChange', value));
+}
 const drawn = (text) => screen.UNSAFE_queryAllByProps({ children: text }).length > 0;
 
 /** Takes over the display's frames. The function that it returns lets them run for a while. */
@@ -94,6 +98,16 @@ describe('without a Mapbox token', () => {
     await tap('Replay');
     await tap('Pause');
     expect(flownMin()).toBe(0);
+  });
+
+  test('the slider reaches the landing, and Replay sends its thumb back to the start', async () => {
+    await open();
+    await screen.findByRole('img', { name: RELIEF });
+    holdFrames();
+    await scrubTo(1);
+    expect(profileNm()).toBeCloseTo(landing.nm, 6);
+    await tap('Replay');
+    expect(slider().props.value).toBe(slider().props.minimumValue);
   });
 
   test('a report that is gone says so', async () => {

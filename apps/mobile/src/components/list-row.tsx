@@ -14,14 +14,25 @@ interface ListRowProps {
   trailing?: ReactNode;
   onPress: () => void;
   expanded?: boolean;
+  /** Of a row whose record shows beside its list. */
+  current?: boolean;
 }
 
+/** As a browser and as a phone say it. */
+const CURRENT = { 'aria-current': true, accessibilityState: { selected: true } };
+
 /** A row that opens something. Put rows in a `flush` card. */
-export function ListRow({ title, detail, icon, trailing, onPress, expanded }: ListRowProps) {
-  const { accent, muted } = usePalette();
+export function ListRow(props: ListRowProps) {
+  const { title, detail, icon, trailing, onPress, expanded, current } = props;
+  const { accent, accentSoft, muted } = usePalette();
   const chevron = expanded === undefined ? 'right' : expanded ? 'up' : 'down';
   return (
-    <Tap aria-expanded={expanded} onPress={() => onPress()} style={styles.row}>
+    <Tap
+      aria-expanded={expanded}
+      onPress={() => onPress()}
+      {...(current && CURRENT)}
+      style={[styles.row, current && { backgroundColor: accentSoft }]}
+    >
       {icon && <Icon name={icon} color={accent} size={24} />}
       <Grow>
         <Words size="strong">{title}</Words>

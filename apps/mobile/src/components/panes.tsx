@@ -8,6 +8,10 @@ interface PanesProps {
   children: ReactNode;
   /** The right-hand pane. On a phone it follows the children. */
   aside: ReactNode;
+  /** When it changes, the right-hand pane starts afresh from its top. */
+  asideKey?: string;
+  /** On a tablet only: stays under the right-hand pane. */
+  asideFooter?: ReactNode;
   /** On a phone only: stays in sight above the rest, which scrolls. */
   pinned?: ReactNode;
   /** The first pane's part of the width, from 0 to 1. */
@@ -31,7 +35,16 @@ function Pane({ children, ref }: { children: ReactNode; ref?: Ref<ScrollView> })
  * `Screen`, so it comes last there, with no `Stack` or `View` around it.
  */
 export function Panes(props: PanesProps) {
-  const { children, aside, pinned, share = 0.5, scroll = true, scrollRef } = props;
+  const {
+    children,
+    aside,
+    asideKey,
+    asideFooter,
+    pinned,
+    share = 0.5,
+    scroll = true,
+    scrollRef,
+  } = props;
   const wide = useWide();
   const fills = wide || Boolean(pinned);
   const setFilled = useContext(ScreenFilled);
@@ -46,8 +59,9 @@ export function Panes(props: PanesProps) {
         <View style={[styles.pane, { flex: share }]}>
           {scroll ? <Pane ref={scrollRef}>{children}</Pane> : children}
         </View>
-        <View testID="aside" style={[styles.pane, { flex: 1 - share }]}>
+        <View key={asideKey} testID="aside" style={[styles.pane, { flex: 1 - share }]}>
           <Pane>{aside}</Pane>
+          {asideFooter && <View style={styles.footer}>{asideFooter}</View>}
         </View>
       </View>
     );
@@ -71,6 +85,7 @@ const styles = StyleSheet.create({
   fill: { flex: 1, minHeight: 0 },
   row: { flexDirection: 'row', gap: SPACE.lg },
   stack: { gap: SPACE.sm },
+  footer: { paddingVertical: SPACE.md },
   pane: { minWidth: 0 },
   content: { gap: SPACE.lg, paddingBottom: SPACE.lg },
 });

@@ -1,5 +1,7 @@
 import { VARIANTS, type Variant } from '@turboprop/domain';
 import { Choice } from './choice.tsx';
+import { Stack } from './layout.tsx';
+import { Words } from './words.tsx';
 
 const OPTIONS = VARIANTS.map((value) => ({ value, label: `Variant ${value}` }));
 
@@ -9,4 +11,9 @@ interface VariantChoiceProps {
   onChange(variant: Variant): void;
 }
 
-export const VariantChoice = (props: VariantChoiceProps) => <Choice {...props} options={OPTIONS} />;
+export const VariantChoice = (props: VariantChoiceProps) => (
+  <Stack gap="xs">
+    <Choice {...props} options={OPTIONS} />
+    <Words size="small">A is modelled on the King Air 350, and B on the B200.</Words>
+  </Stack>
+);

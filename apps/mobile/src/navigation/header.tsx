@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { IconAction } from '../components/action.tsx';
 import { Grow, Row } from '../components/layout.tsx';
 import { Words } from '../components/words.tsx';
-import { CONTENT_WIDTH, SPACE, usePalette } from '../theme/theme.ts';
+import { PANES_WIDTH, SPACE, usePalette } from '../theme/theme.ts';
 
 export function Header({ navigation, options, back }: NativeStackHeaderProps) {
   const { top, left, right } = useSafeAreaInsets();
@@ -28,7 +28,7 @@ const styles = StyleSheet.create({
   bar: {
     minHeight: 56,
     width: '100%',
-    maxWidth: CONTENT_WIDTH,
+    maxWidth: PANES_WIDTH,
     alignSelf: 'center',
     paddingHorizontal: SPACE.xs,
   },

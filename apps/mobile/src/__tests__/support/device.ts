@@ -1,3 +1,5 @@
+import { Dimensions } from 'react-native';
+
 const listeners = new Set();
 const FRESH = { online: true, colorScheme: 'light', url: null };
 
@@ -14,7 +16,12 @@ export const mockDevice = {
     Object.assign(mockDevice, patch);
     listeners.forEach((listener) => listener());
   },
+  /** Before the app starts. */
+  resize(width, height) {
+    Dimensions.set({ window: { ...Dimensions.get('window'), width, height } });
+  },
   reset() {
+    mockDevice.resize(390, 844);
     Object.assign(mockDevice, FRESH, { secrets: new Map() });
   },
 };

@@ -26,7 +26,7 @@ const CRUISE_MODES = [
   { mode: 'singleEngine', title: 'Single-Engine Cruise', summary: 'With one propeller feathered' },
 ];
 
-const ENTRIES = Object.values(CALCULATORS).flatMap((calculator): Entry[] =>
+export const ENTRIES = Object.values(CALCULATORS).flatMap((calculator): Entry[] =>
   calculator === CALCULATORS.cruise
     ? CRUISE_MODES.map((mode) => ({ ...calculator, ...mode }))
     : [calculator],

@@ -3,6 +3,7 @@ import { formatDate } from '@turboprop/domain';
 import { Action, Tap } from '../../components/action.tsx';
 import { Tag } from '../../components/figures.tsx';
 import { Row, Stack } from '../../components/layout.tsx';
+import { Panes } from '../../components/panes.tsx';
 import { Screen } from '../../components/screen.tsx';
 import { Words } from '../../components/words.tsx';
 import { useEntitlement } from '../../hooks/use-entitlement.ts';
@@ -12,7 +13,9 @@ import type { ScreenProps } from '../../navigation/routes.ts';
 import { useCycle } from '../../hooks/use-cycle.ts';
 import { LostCycleBanner } from '../settings/lost-cycle-banner.tsx';
 import { describeEntitlement } from '../subscription/describe-entitlement.ts';
+import { HomeFlights } from './home-flights.tsx';
 import { HomeNotices } from './home-notices.tsx';
+import { RecentCalculators, useRecentCalculators } from './recent-calculators.tsx';
 import { Tile } from './tile.tsx';
 
 const figure = (count?: number) => (count === undefined ? undefined : formatNumber(count));
@@ -25,20 +28,16 @@ export function HomeScreen({ navigation: { navigate } }: ScreenProps<'Home'>) {
   const { effectiveDate } = useCycle().info;
   const entitlement = useEntitlement();
   const status = entitlement && describeEntitlement(entitlement);
+  const recent = useRecentCalculators();
 
   // In the footer, so that it moves no tile when the count arrives.
   const firstAircraft = aircraftCount === 0 && (
-    <>
-      <Words tone="note">
-        Loading and flight plans start from your aircraft’s empty weight and cabin layout.
-      </Words>
-      <Action
-        kind="primary"
-        icon="plus"
-        label="Add your first aircraft"
-        onPress={() => navigate('AircraftEditor')}
-      />
-    </>
+    <Action
+      kind="primary"
+      icon="plus"
+      label="Add your first aircraft"
+      onPress={() => navigate('AircraftEditor')}
+    />
   );
 
   return (
@@ -53,47 +52,65 @@ export function HomeScreen({ navigation: { navigate } }: ScreenProps<'Home'>) {
         </Tap>
         <Words size="small">{`Database ${formatDate(effectiveDate)}`}</Words>
       </Row>
-      <HomeNotices />
-      <LostCycleBanner />
-      <Stack>
-        <Tile
-          lead
-          title="Plan Flight"
-          detail="Find the best cruise altitude and get a full report"
-          icon="airplane-takeoff"
-          onPress={() => navigate('Plans')}
-        />
-        <Row>
-          <Tile
-            title="Aircraft"
-            detail={(active?.success && active.data?.name) || 'Configurations and loading'}
-            icon="airplane"
-            figure={figure(aircraftCount)}
-            onPress={() => navigate('AircraftList')}
-          />
-          <Tile
-            title="Calculators"
-            detail="Takeoff to landing, with the working"
-            icon="calculator-variant-outline"
-            onPress={() => navigate('Calculators')}
-          />
-        </Row>
-        <Row>
-          <Tile
-            title="Reports"
-            detail="Saved flights, to read and share"
-            icon="file-document-outline"
-            figure={figure(reportCount)}
-            onPress={() => navigate('Reports')}
-          />
-          <Tile
-            title="Settings"
-            detail={`${units.weight}, °${units.temperature}, ${units.pressure}, ${units.length}`}
-            icon="cog-outline"
-            onPress={() => navigate('Settings')}
-          />
-        </Row>
-      </Stack>
+      <Panes
+        aside={
+          <>
+            <HomeFlights />
+            <RecentCalculators recent={recent} />
+          </>
+        }
+      >
+        <HomeNotices />
+        <LostCycleBanner />
+        <Stack gap="sm">
+          <Row gap="sm">
+            <Tile
+              lead
+              title="Plan Flight"
+              detail="From load to report"
+              icon="airplane-takeoff"
+              onPress={() => navigate('Plans')}
+            />
+            <Tile
+              lead
+              title="Best altitude"
+              detail="Every level, ranked"
+              icon="chart-timeline-variant"
+              onPress={() => navigate('Plans')}
+            />
+          </Row>
+          <Row gap="sm">
+            <Tile
+              title="Aircraft"
+              detail={(active?.success && active.data?.name) || 'Cabins and loading'}
+              icon="airplane"
+              figure={figure(aircraftCount)}
+              onPress={() => navigate('AircraftList')}
+            />
+            <Tile
+              title="Calculators"
+              detail="Takeoff to landing"
+              icon="calculator-variant-outline"
+              onPress={() => navigate('Calculators')}
+            />
+          </Row>
+          <Row gap="sm">
+            <Tile
+              title="Reports"
+              detail="Read and share"
+              icon="file-document-outline"
+              figure={figure(reportCount)}
+              onPress={() => navigate('Reports')}
+            />
+            <Tile
+              title="Settings"
+              detail={`${units.weight}, °${units.temperature}, ${units.pressure}, ${units.length}`}
+              icon="cog-outline"
+              onPress={() => navigate('Settings')}
+            />
+          </Row>
+        </Stack>
+      </Panes>
     </Screen>
   );
 }

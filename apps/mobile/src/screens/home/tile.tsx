@@ -3,44 +3,44 @@ import { Tap } from '../../components/action.tsx';
 import { Icon, type IconName } from '../../components/icon.tsx';
 import { Grow, Row, Stack } from '../../components/layout.tsx';
 import { Words } from '../../components/words.tsx';
-import { RADIUS, SPACE, usePalette } from '../../theme/theme.ts';
+import { RADIUS, SPACE, usePalette, useWide } from '../../theme/theme.ts';
 
 interface TileProps {
   title: string;
   detail: string;
   icon: IconName;
   figure?: string;
-  /** The filled, full-width tile. */
+  /** Filled with the accent. */
   lead?: boolean;
   onPress: () => void;
 }
 
 export function Tile({ title, detail, icon, figure, lead, onPress }: TileProps) {
   const { accent, onAccent, card } = usePalette();
+  const wide = useWide();
   const ink = lead && { color: onAccent };
   return (
     <Tap
       onPress={onPress}
-      style={[styles.tile, !lead && styles.half, { backgroundColor: lead ? accent : card }]}
+      style={[styles.tile, wide && styles.tall, { backgroundColor: lead ? accent : card }]}
     >
       <Stack gap="xs">
-        <Words size={lead ? 'title' : 'heading'} style={ink}>
+        <Words size="heading" style={ink}>
           {title}
         </Words>
-        <Words size={lead ? 'body' : 'small'} style={ink}>
+        <Words size="small" numberOfLines={2} style={ink}>
           {detail}
         </Words>
       </Stack>
       <Row style={styles.top}>
         <Grow>
-          <Icon name={icon} size={30} color={lead ? onAccent : accent} />
+          <Icon name={icon} size={wide ? 34 : 26} color={lead ? onAccent : accent} />
         </Grow>
         {figure && (
-          <Words size={figure.length > 3 ? 'title' : 'hero'} tone="accent">
+          <Words size="title" tone="accent">
             {figure}
           </Words>
         )}
-        {lead && <Icon name="arrow-right" size={26} color={onAccent} />}
       </Row>
     </Tap>
   );
@@ -49,12 +49,15 @@ export function Tile({ title, detail, icon, figure, lead, onPress }: TileProps) 
 const styles = StyleSheet.create({
   // Reversed, so that a screen reader starts with the title.
   tile: {
+    flex: 1,
+    alignSelf: 'stretch',
     flexDirection: 'column-reverse',
-    justifyContent: 'flex-end',
+    justifyContent: 'space-between',
     borderRadius: RADIUS,
-    padding: SPACE.lg,
-    gap: SPACE.sm,
+    paddingHorizontal: SPACE.lg,
+    paddingVertical: SPACE.md,
+    gap: SPACE.xs,
   },
-  half: { flex: 1, alignSelf: 'stretch' },
-  top: { minHeight: 46 },
+  tall: { minHeight: 150, paddingVertical: SPACE.lg },
+  top: { minHeight: 30 },
 });

@@ -42,5 +42,5 @@ export function Controls({ playback, durationMin }: { playback: Playback; durati
 const styles = StyleSheet.create({
   controls: { marginTop: -SPACE.sm },
   bottom: { alignItems: 'flex-start' },
-  play: { minWidth: 128 },
+  play: { minWidth: 104 },
 });

@@ -13,6 +13,8 @@ import type { FlightViewProps } from './flight-path.ts';
 import { loadMapView } from './mapbox/load-map-view';
 import { ReliefView } from './relief/relief-view.tsx';
 
+const LEAST_HEIGHT = 180;
+
 function BundledTerrain(props: FlightViewProps) {
   const cycle = useCycle();
   const terrain = useAsync(useCallback(() => cycle.terrain().then(ok), [cycle]));
@@ -23,8 +25,10 @@ function BundledTerrain(props: FlightViewProps) {
   );
 }
 
-/** The map where there is one and it loads; otherwise the terrain that the app carries. */
-export function FlightView(props: FlightViewProps) {
+/** The map where there is one and it loads; otherwise the terrain that the app carries. It fills its parent. */
+export function FlightView(flight: Omit<FlightViewProps, 'height'>) {
+  const [height, setHeight] = useState(LEAST_HEIGHT);
+  const props = { ...flight, height };
   const online = useOnline();
   const { result, retry } = useAsync(loadMapView);
   const [tilesFailed, setTilesFailed] = useState(false);
@@ -32,15 +36,20 @@ export function FlightView(props: FlightViewProps) {
   const MapView = result?.success && online && !tilesFailed ? result.data : null;
   const failed = tilesFailed || result?.success === false;
   return (
-    <>
-      <View style={[styles.view, { height: props.height }]}>
-        {!result ? (
-          <Loading label="Loading terrain" />
-        ) : MapView ? (
-          <MapView {...props} onFailure={onFailure} />
-        ) : (
-          <BundledTerrain {...props} />
-        )}
+    <View style={styles.fill}>
+      <View
+        style={styles.view}
+        onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height || height)}
+      >
+        <View style={styles.picture}>
+          {!result ? (
+            <Loading label="Loading terrain" />
+          ) : MapView ? (
+            <MapView {...props} onFailure={onFailure} />
+          ) : (
+            <BundledTerrain {...props} />
+          )}
+        </View>
       </View>
       {failed && (
         <Row style={styles.notice}>
@@ -57,11 +66,14 @@ export function FlightView(props: FlightViewProps) {
           />
         </Row>
       )}
-    </>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  view: { justifyContent: 'center' },
+  fill: { flexGrow: 1 },
+  view: { flexGrow: 1, minHeight: LEAST_HEIGHT },
+  // Out of the flow, so that the picture's last size does not hold its frame open.
+  picture: { position: 'absolute', inset: 0, justifyContent: 'center' },
   notice: { paddingLeft: SPACE.md },
 });

@@ -1,6 +1,7 @@
 import type { FlightReport } from '@turboprop/domain';
 import { describeFetch, NO_RED_FLAGS, STALE_ADVICE } from '@turboprop/report';
 import { Banner, FlagList } from '../../components/banner.tsx';
+import { SourceTag } from '../../components/disclaimer.tsx';
 import { Tag } from '../../components/figures.tsx';
 import { Card, Row, Stack } from '../../components/layout.tsx';
 import { SideProfile } from '../../components/side-profile.tsx';
@@ -21,8 +22,9 @@ export function ReportOverview({ report }: { report: FlightReport }) {
         <Words>{aircraft}</Words>
         <Words size="small">{describeFetch(report)}</Words>
         <Row wrap gap="xs">
-          {[...(stale ? ['Stale'] : []), ...labels].map((label) => (
-            <Tag key={label} tone="caution" label={label} />
+          {stale && <Tag tone="caution" label="Stale" />}
+          {labels.map((label) => (
+            <SourceTag key={label} source={label} />
           ))}
         </Row>
         {stale && (

@@ -6,19 +6,27 @@ import { Disclaimer } from '../../components/disclaimer.tsx';
 import { Tag } from '../../components/figures.tsx';
 import { Stack } from '../../components/layout.tsx';
 import { Fold } from '../../components/list-row.tsx';
+import { Panes } from '../../components/panes.tsx';
 import { Words } from '../../components/words.tsx';
 import { useUnits } from '../../hooks/use-settings.ts';
 import { SPACE, usePalette } from '../../theme/theme.ts';
 import { PartView } from './part-view.tsx';
 import { ReportOverview } from './report-overview.tsx';
 
+interface ReportViewProps {
+  report: FlightReport;
+  /** For a report that is itself a pane. */
+  column?: boolean;
+  children?: ReactNode;
+}
+
 /** A whole report, for its owner and for whoever has its link. The children stand above the disclaimer. */
-export function ReportView({ report, children }: { report: FlightReport; children?: ReactNode }) {
+export function ReportView({ report, column, children }: ReportViewProps) {
   const units = useUnits();
   const { raised } = usePalette();
-  return (
+  const overview = <ReportOverview report={report} />;
+  const sections = (
     <>
-      <ReportOverview report={report} />
       <Stack gap="sm">
         {report.sections.map((section) => (
           <Fold
@@ -43,6 +51,14 @@ export function ReportView({ report, children }: { report: FlightReport; childre
         <Disclaimer sources={report.labels} />
       </Stack>
     </>
+  );
+  return column ? (
+    <>
+      {overview}
+      {sections}
+    </>
+  ) : (
+    <Panes aside={sections}>{overview}</Panes>
   );
 }
 

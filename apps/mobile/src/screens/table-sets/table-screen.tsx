@@ -78,7 +78,7 @@ function TableDetail({ set, modelled, slot, navigation }: Props) {
         />
         <Row>
           <Tag
-            tone={own ? 'good' : 'caution'}
+            tone={own ? 'good' : 'note'}
             label={own ? sourceLabel({ ...set, kind: 'imported' }) : MODELLED_DATA}
           />
         </Row>

@@ -35,11 +35,6 @@ import { SeatsSection } from './seats-section.tsx';
 import { TablesChoice } from './tables-choice.tsx';
 import { WeighingDate } from './weighing-date';
 
-const VARIANT_HINTS = {
-  A: 'The longer, heavier model, with wing lockers.',
-  B: 'The shorter, lighter model.',
-};
-
 /** `stored` is read once: if a sync changes it meanwhile, saving keeps both versions. */
 export function AircraftEditor({ stored }: { stored: AircraftConfig | undefined }) {
   const navigation = useNavigation<ScreenProps<'AircraftEditor'>['navigation']>();
@@ -152,7 +147,6 @@ export function AircraftEditor({ stored }: { stored: AircraftConfig | undefined 
             variant !== values.variant && refit(withVariant(values, variant, units))
           }
         />
-        <Words size="small">{VARIANT_HINTS[values.variant]}</Words>
       </Section>
       <Section label="Weighing report">
         <Row style={styles.pair}>

@@ -1,7 +1,7 @@
-import { VARIANTS, type AircraftConfig, type Variant } from '@turboprop/domain';
+import { type AircraftConfig, type Variant } from '@turboprop/domain';
 import type { Performance } from '@turboprop/tables';
 import { Banner, FailureBanner } from '../../../components/banner.tsx';
-import { Choice } from '../../../components/choice.tsx';
+import { VariantChoice } from '../../../components/variant-choice.tsx';
 import { Card } from '../../../components/layout.tsx';
 import type { AsyncState } from '../../../hooks/use-async.ts';
 import { useTask } from '../../../hooks/use-task.ts';
@@ -35,9 +35,8 @@ export function AircraftInView({ savedFor, ...aircraft }: AircraftState & { save
         <AircraftChooser value={config} onChange={(next) => switching.run(() => activate(next))} />
       ) : (
         <Card>
-          <Choice
+          <VariantChoice
             label="Aircraft"
-            options={VARIANTS.map((value) => ({ value, label: variantName(value) }))}
             value={variant}
             onChange={(chosen) => dispatch(variantChosen(chosen))}
           />

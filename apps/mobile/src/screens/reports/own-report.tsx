@@ -1,0 +1,87 @@
+import { useNavigation } from '@react-navigation/native';
+import type { FlightReport } from '@turboprop/domain';
+import { useState } from 'react';
+import { Action } from '../../components/action.tsx';
+import { FailureBanner } from '../../components/banner.tsx';
+import { useConfirm } from '../../components/confirm.tsx';
+import { Grow, Row } from '../../components/layout.tsx';
+import { showToast } from '../../components/toast.tsx';
+import { useAccount, useOnline } from '../../hooks/use-account.tsx';
+import { useTask } from '../../hooks/use-task.ts';
+import { flightLogParams } from '../cruise-altitude/routes.ts';
+import { deleteReport, endLink, LINK_STAYS_LIVE } from './report-actions.ts';
+import { ReportView } from './report-view.tsx';
+import { ShareSheet } from './share-sheet.tsx';
+
+/** The main things to do with a report. They stay in sight under it. */
+export function ReportButtons({ report }: { report: FlightReport }) {
+  const { navigate } = useNavigation();
+  const [sharing, setSharing] = useState(false);
+  return (
+    <Row>
+      <Grow>
+        <Action
+          icon="cube-outline"
+          label="3D Preview"
+          onPress={() => navigate('Preview', { id: report.id })}
+        />
+      </Grow>
+      <Grow>
+        <Action
+          kind="primary"
+          icon="share-variant"
+          label="Share"
+          onPress={() => setSharing(true)}
+        />
+      </Grow>
+      {sharing && <ShareSheet report={report} onClose={() => setSharing(false)} />}
+    </Row>
+  );
+}
+
+interface OwnReportProps {
+  report: FlightReport;
+  column?: boolean;
+  onDeleted?: () => void;
+}
+
+/** A report as its owner sees it, on its own screen or beside the list. */
+export function OwnReport({ report, column, onDeleted }: OwnReportProps) {
+  const { navigate } = useNavigation();
+  const account = useAccount();
+  const online = useOnline();
+  const confirm = useConfirm();
+  const { busy, error, run } = useTask();
+
+  async function remove() {
+    const link = !report.shared ? '' : online ? ' Its link stops working.' : ` ${LINK_STAYS_LIVE}`;
+    const agreed = await confirm({
+      title: 'Delete this report?',
+      message: `${report.title} is deleted from all your devices.${link}`,
+      confirmLabel: 'Delete',
+      destructive: true,
+    });
+    if (!agreed || !(await run(() => deleteReport(account, report))).success) return;
+    onDeleted?.();
+    const live = report.shared && !(await endLink(account, report));
+    showToast(live ? `Report deleted. ${LINK_STAYS_LIVE}` : 'Report deleted');
+  }
+
+  return (
+    <ReportView report={report} column={column}>
+      <Action
+        icon="notebook-edit-outline"
+        label="Log this flight"
+        onPress={() => navigate('FlightLog', flightLogParams(report.prediction))}
+      />
+      {error && <FailureBanner error={error} />}
+      <Action
+        kind="danger"
+        icon="trash-can-outline"
+        label="Delete report"
+        busy={busy}
+        onPress={remove}
+      />
+    </ReportView>
+  );
+}
