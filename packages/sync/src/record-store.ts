@@ -73,6 +73,7 @@ export interface RecordStore {
     records: readonly RecordOf<K>[],
   ): Promise<Result<RecordOf<K>[]>>;
   remove(kind: RecordKind, id: string): Promise<Result<void>>;
+  removeMany(kind: RecordKind, ids: readonly string[]): Promise<Result<void>>;
   subscribe(listener: (cause: ChangeCause) => void): () => void;
   /** The same object until it changes. Complete after the first `load`, `count` or `refresh`. */
   status(): SyncStatus;
@@ -245,6 +246,7 @@ export function openRecordStore(options: RecordStoreOptions): RecordStore {
     },
     saveMany: (kind, records) => saveAll(kind, records),
     remove: (kind, id) => edit(kind, new Map([[id, null]])),
+    removeMany: (kind, ids) => edit(kind, new Map(ids.map((id) => [id, null]))),
     subscribe(listener) {
       listeners.add(listener);
       return () => void listeners.delete(listener);
