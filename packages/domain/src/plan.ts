@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { aircraftConfigSchema, loadSchema } from './aircraft.ts';
-import { airportSchema, runwaySchema, waypointSchema } from './airport.ts';
+import { airportSchema, runwaySchema, skippedWordSchema, waypointSchema } from './airport.ts';
 import { flapsSchema, idSchema, instantSchema } from './common.ts';
 import { cruiseChoiceSchema, cruiseOptionsSchema } from './cruise-options.ts';
 import { fuelPolicySchema } from './fuel-policy.ts';
@@ -77,6 +77,8 @@ export const flightPlanSchema = z.object({
   arrival: planEndSchema.optional(),
   alternate: planEndSchema.optional(),
   waypoints: z.array(waypointSchema).max(MAX_WAYPOINTS),
+  /** The words of a pasted route that are not flown, until the pilot has allowed for them. */
+  skipped: z.array(skippedWordSchema).optional(),
   etd: instantSchema.optional(),
   /** The server's part of the weather. `briefingOf` joins it with what was pasted. */
   fetched: briefingSchema.optional(),

@@ -11,6 +11,7 @@ import {
   type PlanSide,
   type Result,
   type RoutedPlan,
+  type SkippedWord,
 } from '@turboprop/domain';
 import { flightRequestSchema, LEVEL_STEP_FT, type RequestedFlight } from '@turboprop/planner';
 import type { Navdata } from '@turboprop/navdata';
@@ -83,13 +84,15 @@ interface RequestSetting {
   navdata: Navdata;
   now: Date;
   newId: () => string;
+  /** The words of the request's route that are not flown. */
+  skipped?: SkippedWord[];
 }
 
 /** The plan that a pilot would have made in the wizard, up to the choice of a level. */
 export function planOfRequest(
   request: PlanRequest,
   { from, to, alternate, waypoints, cruise, fuelPolicy }: RequestedFlight,
-  { performance: { airframe }, navdata, now, newId }: RequestSetting,
+  { performance: { airframe }, navdata, now, newId, skipped }: RequestSetting,
 ): Result<RoutedPlan> {
   if (!from) return invalid('from: Missing', 'from');
   const text = request.briefing?.trim();
@@ -110,7 +113,7 @@ export function planOfRequest(
   let plan = withEdits(
     newPlan({ id: newId(), aircraft, load, fuelPolicy, now }),
     [
-      setRoute({ from, to, waypoints }),
+      setRoute({ from, to, waypoints, skipped }),
       ...(alternate ? [chooseAirport('alternate', alternate)] : []),
       setTime((request.etd ?? now).toISOString()),
       ...(page ? [addPasted(page.data)] : []),

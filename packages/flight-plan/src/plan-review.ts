@@ -10,6 +10,7 @@ import {
   type Row,
   type UnitPrefs,
 } from '@turboprop/domain';
+import { skippedFlags } from '@turboprop/route/skipped';
 import { pageOf } from '@turboprop/weather';
 import { aircraftChanges } from './aircraft-changes.ts';
 import { sidesOf } from './ends.ts';
@@ -85,6 +86,7 @@ export function planFlags(plan: RoutedPlan, { now, units, saved }: PlanSetting):
     ),
     ...sidesOf(plan).flatMap((side) => kinderFlags(plan, side)),
     ...unreadFlags(plan),
+    ...skippedFlags(plan.skipped ?? []),
   ].filter((flag): flag is Flag => Boolean(flag));
 }
 

@@ -1,4 +1,4 @@
-import { DISCLAIMER, ok, parse, type Result } from '@turboprop/domain';
+import { DISCLAIMER, ok, parse, type Result, type SkippedWord } from '@turboprop/domain';
 import {
   planFlags,
   planOfRequest,
@@ -13,7 +13,7 @@ import { runwayResult } from './contents/runway-sections.ts';
 /** Checks and answers one request of `turboprop plan`. With no level to file, there is no report. */
 export async function answerPlan(
   input: unknown,
-  sources: RequestSources & { newId: () => string },
+  sources: RequestSources & { newId: () => string; skipped?: SkippedWord[] },
 ): Promise<Result<Record<string, unknown>>> {
   const parsed = parse(planRequestSchema, input);
   if (!parsed.success) return parsed;

@@ -1,4 +1,4 @@
-export { rememberFixes } from './fixes.ts';
+export * from './fixes.ts';
 export { pointsOf, routeLengths, waypointsAhead, type ReadRoute } from './read-route.ts';
 export * from './request.ts';
 export * from './route-file.ts';

@@ -20,5 +20,7 @@ docs/command-line.md lists the fields of a request and of its result.`,
       import('../flight-requests.ts'),
     ]);
     const sources = { ...(await openSources(tables)), newId: randomUUID };
-    await answerFlightLines(sources, (request) => answerPlan(request, sources));
+    await answerFlightLines(sources, (request, skipped) =>
+      answerPlan(request, { ...sources, skipped }),
+    );
   });

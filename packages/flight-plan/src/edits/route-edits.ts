@@ -1,4 +1,13 @@
-import type { Flaps, FlightPlan, PlanEnd, PlanSide, Runway, Waypoint } from '@turboprop/domain';
+import type {
+  Flaps,
+  FlightPlan,
+  PlanEnd,
+  PlanSide,
+  Runway,
+  SkippedWord,
+  Waypoint,
+} from '@turboprop/domain';
+import type { ReadRoute } from '@turboprop/route';
 import { defaultEnd, listedRunway } from '../ends.ts';
 import { endValueName, withEnd } from '../given/end-values.ts';
 import type { PlanEdit } from './plan-edit.ts';
@@ -39,30 +48,73 @@ interface NewRoute {
   from?: PlanAirport;
   to?: PlanAirport;
   waypoints: Waypoint[];
+  /** Left out, those of the route before still stand. */
+  skipped?: SkippedWord[];
 }
 
 /** The waypoints, with either end if it comes with them. */
-export const setRoute = ({ from, to, waypoints }: NewRoute): PlanEdit => ({
+export const setRoute = ({ from, to, waypoints, skipped }: NewRoute): PlanEdit => ({
   changes: 'route',
-  gives: ['waypoints'],
+  gives: skipped ? ['waypoints', 'skipped'] : ['waypoints'],
   apply(plan) {
     const leaving = from ? withAirport(plan, 'departure', from) : plan;
-    return { ...(to ? withAirport(leaving, 'arrival', to) : leaving), waypoints };
+    return {
+      ...(to ? withAirport(leaving, 'arrival', to) : leaving),
+      waypoints,
+      ...(skipped && { skipped: skipped.length > 0 ? skipped : undefined }),
+    };
   },
 });
 
+export type RouteEnds = Partial<Record<'departure' | 'arrival', PlanAirport>>;
+
+/**
+ * The edit that puts a pasted or imported route in a plan, or the end that the pilot must choose
+ * first. `chosen` are the pilot's own airports, whose elevations stand.
+ */
+export function takeRoute(
+  plan: FlightPlan,
+  route: ReadRoute,
+  chosen: RouteEnds,
+): { edit: PlanEdit } | { lacks: keyof RouteEnds; why?: string } {
+  const ends: RouteEnds = {};
+  for (const side of ['departure', 'arrival'] as const) {
+    const airport = route[side];
+    if (!airport) return { lacks: side };
+    const elevFt = airport.icao === chosen[side]?.icao ? chosen[side].elevFt : airport.elevFt;
+    if (elevFt === null) {
+      return {
+        lacks: side,
+        why: `The database has no elevation for ${airport.icao}. Choose it, to enter one.`,
+      };
+    }
+    ends[side] = { ...airport, elevFt };
+  }
+  const edit = setRoute({ ...route, from: ends.departure, to: ends.arrival });
+  return {
+    edit: plan.waypoints.length > 0 ? { ...edit, replaces: 'the earlier waypoints' } : edit,
+  };
+}
+
+/** The pilot has added what was skipped, or judged that it makes no difference. */
+export const acceptSkipped = (): PlanEdit => ({
+  changes: 'route',
+  apply: (plan) => ({ ...plan, skipped: undefined }),
+});
+
 /** An earlier plan's route, without its weather or what the pilot corrected for that day. */
-export function repeatRoute({ departure, arrival, waypoints }: FlightPlan): PlanEdit {
+export function repeatRoute({ departure, arrival, waypoints, skipped }: FlightPlan): PlanEdit {
   const afresh = (end?: PlanEnd) =>
     end && { airport: end.airport, runway: listedRunway(end), flaps: end.flaps };
   return {
     changes: 'route',
-    gives: ['waypoints'],
+    gives: ['waypoints', 'skipped'],
     apply: (plan) => ({
       ...plan,
       departure: afresh(departure),
       arrival: afresh(arrival),
       waypoints,
+      skipped,
     }),
   };
 }

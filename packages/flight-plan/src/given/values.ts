@@ -3,10 +3,12 @@ import { END_VALUES } from './end-values.ts';
 import { FUEL_VALUES } from './fuel-values.ts';
 import type { GivenValue } from './given-value.ts';
 import { ROUTE_PARTS, ROUTE_VALUES } from './route-values.ts';
+import { SKIPPED_WORDS } from './skipped-words.ts';
 
 /** Every value that has a subject. A value's subject is made only of those before it. */
 export const GIVEN_VALUES: readonly GivenValue[] = [
   ...ROUTE_PARTS,
+  SKIPPED_WORDS,
   ...END_VALUES,
   ...ROUTE_VALUES,
   ...FUEL_VALUES,

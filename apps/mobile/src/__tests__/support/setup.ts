@@ -51,6 +51,15 @@ jest.mock('react-native-toast-message/lib/src/components/AnimatedContainer', () 
   AnimatedContainer: ({ children }) => children,
 }));
 
+// A phone has no Buffer. Seeing Node's, the decoder of route files would take Expo's TextDecoder for Node's.
+jest.mock('@turboprop/route', () => {
+  const hidden = Object.getOwnPropertyDescriptor(globalThis, 'Buffer');
+  delete globalThis.Buffer;
+  const route = jest.requireActual('@turboprop/route');
+  Object.defineProperty(globalThis, 'Buffer', hidden);
+  return route;
+});
+
 configure({ asyncUtilTimeout: 15_000 });
 
 beforeEach(async () => {

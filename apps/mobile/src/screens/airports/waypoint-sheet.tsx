@@ -1,9 +1,10 @@
 import { distanceNm, formatQuantity } from '@turboprop/aero';
 import type { LatLon, Waypoint } from '@turboprop/domain';
 import { formatCoordinates, type Navdata } from '@turboprop/navdata';
+import { findWaypoints } from '@turboprop/route';
 import { useCallback } from 'react';
 import { Sheet } from '../../components/sheet.tsx';
-import { useUnits } from '../../hooks/use-settings.ts';
+import { useSettings } from '../../hooks/use-settings.ts';
 import { NavdataSearch } from './navdata-search.tsx';
 
 interface WaypointSheetProps {
@@ -17,10 +18,10 @@ const FORMS = 'N41 30 W72 54, 4130N07254W or 41.5, -72.9';
 
 /** Finds a navaid or an airport, or reads a typed position. It closes on a pick. */
 export function WaypointSheet({ near, onPick, onClose }: WaypointSheetProps) {
-  const units = useUnits();
+  const { units, fixes } = useSettings();
   const find = useCallback(
-    (navdata: Navdata, text: string) => navdata.findWaypoints(text, near),
-    [near],
+    (navdata: Navdata, text: string) => findWaypoints(text, near, navdata, fixes),
+    [near, fixes],
   );
 
   function describe(waypoint: Waypoint) {
@@ -35,7 +36,7 @@ export function WaypointSheet({ near, onPick, onClose }: WaypointSheetProps) {
       <NavdataSearch
         label="Navaid, airport or coordinates"
         help={`Type a navaid such as HFD, an airport, or coordinates such as ${FORMS}.`}
-        advice={`Named fixes are not in the database: type their coordinates, such as ${FORMS}.`}
+        advice={`Named fixes are not in the database: import a file that has them, or type their coordinates, such as ${FORMS}.`}
         find={find}
         describe={describe}
         onPick={(waypoint) => {

@@ -13,6 +13,7 @@ import { ScrollTarget } from '../../components/scroll-target.tsx';
 import type { PlanProps } from '../../hooks/use-plan-editing.ts';
 import { AirportPicker } from '../airports/airport-picker.tsx';
 import { RunwayChooser } from '../airports/runway-chooser.tsx';
+import { EnterRoute } from '../route/enter-route.tsx';
 
 const FLAP_NAMES = { up: 'Up', approach: 'Approach', down: 'Down' };
 
@@ -52,6 +53,7 @@ function End({ label, side, plan, onEdit }: PlanProps & { label: string; side: P
 export function AirportsStep(props: PlanProps) {
   return (
     <Panes aside={<End label="Destination" side="arrival" {...props} />}>
+      <EnterRoute {...props} />
       <End label="Departure" side="departure" {...props} />
     </Panes>
   );

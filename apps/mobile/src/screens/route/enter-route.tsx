@@ -1,129 +1,60 @@
-import { formatQuantity } from '@turboprop/aero';
-import { ok, type Airport, type Fix, type Result } from '@turboprop/domain';
+import { formatCount } from '@turboprop/aero';
+import { ok, type Result } from '@turboprop/domain';
+import { takeRoute, type PlanEdit, type RouteEnds } from '@turboprop/flight-plan';
 import type { Navdata } from '@turboprop/navdata';
-import {
-  MAX_ROUTE_FILE_MB,
-  pointsOf,
-  readRouteFile,
-  readRouteText,
-  rememberFixes,
-  routeLengths,
-  type ReadRoute,
-  type RouteFile,
-} from '@turboprop/route';
-import { useDeferredValue, useMemo, useState } from 'react';
+import { rememberFixes } from '@turboprop/route';
+import { useState } from 'react';
 import { Action } from '../../components/action.tsx';
-import { Banner, FailureBanner } from '../../components/banner.tsx';
+import { FailureBanner } from '../../components/banner.tsx';
 import { Sheet } from '../../components/sheet.tsx';
 import { Awaiting } from '../../components/states.tsx';
 import { TextField } from '../../components/text-field.tsx';
 import { Words } from '../../components/words.tsx';
 import { useNavdata } from '../../hooks/use-navdata.ts';
-import { useSettings, useUnits, useUpdateSettings } from '../../hooks/use-settings.ts';
+import type { PlanProps } from '../../hooks/use-plan-editing.ts';
+import { useSettings, useUpdateSettings } from '../../hooks/use-settings.ts';
 import { useTask } from '../../hooks/use-task.ts';
-import { pickFile } from '../../services/files.ts';
-import { RouteMap } from './route-map.tsx';
-import { SkippedBanner } from './skipped-banner.tsx';
+import { AirportSheet } from '../airports/airport-sheet.tsx';
+import { openRouteFile, useReadRoute, type RouteEntry } from './route-entry.ts';
+import { RoutePreview } from './route-preview.tsx';
 
-interface EnterRouteProps {
-  /** The ends chosen so far. They stay, unless the route names others. */
-  departure?: Airport;
-  arrival?: Airport;
-  /** A refusal is shown, and keeps the sheet open. */
-  onUse: (route: ReadRoute) => Result<unknown>;
-}
+type Side = keyof RouteEnds;
 
-interface OpenedFile extends RouteFile {
-  name: string;
-}
+const SIDE_NAMES: Record<Side, string> = { departure: 'departure', arrival: 'destination' };
+const NO_ENTRY: RouteEntry = { text: '' };
 
-/** An end of the file that is no known airport is flown as a waypoint, from the end already chosen. */
-function EndBanners({ file, route }: { file?: OpenedFile; route: ReadRoute }) {
-  const ends = [
-    { side: 'departure', point: file?.waypoints[0], word: 'departure' },
-    { side: 'arrival', point: file?.waypoints.at(-1), word: 'destination' },
-  ] as const;
-  return ends.map(({ side, point, word }) => {
-    if (!point || file![side]) return null;
-    const airport = route[side]?.icao;
-    return (
-      <Banner
-        key={side}
-        tone="caution"
-        message={`${point.name} is not an airport in the database`}
-        detail={`It is kept as a waypoint. ${airport ? `The ${word} stays ${airport}.` : `Choose the ${word} next.`}`}
-      />
-    );
-  });
-}
-
-function Preview({ route, file }: { route: ReadRoute; file?: OpenedFile }) {
-  const units = useUnits();
-  const points = useMemo(() => pointsOf(route), [route]);
-  const { departure, arrival, waypoints, skipped } = route;
-  const facts = points.length > 1 && [
-    `${departure?.icao ?? '…'} to ${arrival?.icao ?? '…'}`,
-    waypoints.length === 1 ? '1 waypoint' : `${waypoints.length} waypoints`,
-    formatQuantity(routeLengths(points).totalNm, 'distance', units),
-  ];
-  return (
-    <>
-      {facts && (
-        <Words size="strong" aria-live="polite">
-          {facts.join(' · ')}
-        </Words>
-      )}
-      <EndBanners file={file} route={route} />
-      <SkippedBanner skipped={skipped} />
-      {facts && <RouteMap points={points} height={180} />}
-    </>
-  );
-}
-
-interface RouteSheetProps extends EnterRouteProps {
-  text: string;
-  onChangeText: (text: string) => void;
+interface RouteSheetProps extends PlanProps {
+  entry: RouteEntry;
+  onChange: (entry: RouteEntry) => void;
+  onChooseEnd: (side: Side) => void;
   onClose: () => void;
 }
 
-function RouteSheet({ departure, arrival, text, onChangeText, onUse, onClose }: RouteSheetProps) {
+function RouteSheet({ plan, entry, onChange, onEdit, onChooseEnd, onClose }: RouteSheetProps) {
   const database = useNavdata();
   const navdata = database.result?.success ? database.result.data : undefined;
-  const { fixes } = useSettings();
+  const { fixes = [] } = useSettings();
   const updateSettings = useUpdateSettings();
   const task = useTask();
-  const [file, setFile] = useState<OpenedFile>();
-  const settled = useDeferredValue(text);
-
-  const read = useMemo((): Result<ReadRoute> | undefined => {
-    if (file) {
-      return ok({
-        ...file,
-        departure: file.departure ?? departure,
-        arrival: file.arrival ?? arrival,
-      });
-    }
-    if (!navdata || settled.trim() === '') return undefined;
-    return readRouteText(settled, { navdata, fixes, departure, arrival, now: new Date() });
-  }, [file, settled, navdata, fixes, departure, arrival]);
+  const { text, file } = entry;
+  const { read, chosen } = useReadRoute(plan, entry, navdata);
+  const route = read?.success ? read.data : undefined;
+  const taken = route && takeRoute(plan, route, chosen);
 
   async function openFile(from: Navdata): Promise<Result<unknown>> {
-    const picked = await pickFile(MAX_ROUTE_FILE_MB);
-    if (!picked.success || !picked.data) return picked;
-    const opened = readRouteFile(picked.data.bytes, from);
-    setFile(opened.success ? { ...opened.data, name: picked.data.name } : undefined);
+    const opened = await openRouteFile(from);
+    if (opened.success && opened.data) onChange({ text, file: opened.data });
     return opened;
   }
 
-  async function takeRoute(route: ReadRoute, found: Fix[] = []): Promise<Result<unknown>> {
-    if (found.length > 0) {
-      const saved = await updateSettings({ fixes: rememberFixes(fixes ?? [], found) });
-      if (!saved.success) return saved;
-    }
-    return onUse(route);
+  async function accept(edit: PlanEdit): Promise<Result<unknown>> {
+    const saved = file?.fixes.length
+      ? await updateSettings({ fixes: rememberFixes(fixes, file.fixes) })
+      : ok(null);
+    if (saved.success) onEdit(edit);
+    return saved;
   }
 
-  const route = read?.success ? read.data : undefined;
   return (
     <Sheet
       title="Enter a route"
@@ -131,12 +62,23 @@ function RouteSheet({ departure, arrival, text, onChangeText, onUse, onClose }: 
       footer={
         <>
           {task.error && <FailureBanner error={task.error} />}
-          <Action
-            kind="primary"
-            label="Use this route"
-            disabled={!route || settled !== text}
-            onPress={() => task.run(() => takeRoute(route!, file?.fixes))}
-          />
+          {taken && 'lacks' in taken ? (
+            <>
+              {taken.why && <Words size="small">{taken.why}</Words>}
+              <Action
+                kind="primary"
+                label={`Choose the ${SIDE_NAMES[taken.lacks]}`}
+                onPress={() => onChooseEnd(taken.lacks)}
+              />
+            </>
+          ) : (
+            <Action
+              kind="primary"
+              label="Use this route"
+              disabled={!taken}
+              onPress={() => task.run(() => accept(taken!.edit))}
+            />
+          )}
         </>
       }
     >
@@ -146,10 +88,7 @@ function RouteSheet({ departure, arrival, text, onChangeText, onUse, onClose }: 
         hint={file ? `Showing ${file.name}` : 'A route string, or field 15 of an ICAO flight plan.'}
         error={read?.success === false ? read.error.message : undefined}
         value={text}
-        onChangeText={(typed) => {
-          setFile(undefined);
-          onChangeText(typed);
-        }}
+        onChangeText={(typed) => onChange({ ...entry, text: typed, file: undefined })}
         multiline
         autoCapitalize="characters"
         autoCorrect={false}
@@ -164,11 +103,11 @@ function RouteSheet({ departure, arrival, text, onChangeText, onUse, onClose }: 
           />
         )}
       </Awaiting>
-      {route && <Preview route={route} file={file} />}
-      {!route && fixes && fixes.length > 0 && (
+      {route && <RoutePreview route={route} file={file} />}
+      {!route && fixes.length > 0 && (
         <Action
           kind="quiet"
-          label={`Forget the ${fixes.length === 1 ? 'fix' : `${fixes.length} fixes`} remembered from files`}
+          label={`Forget ${formatCount(fixes.length, 'fix', 'fixes')} from earlier files`}
           onPress={() => task.run(() => updateSettings({ fixes: [] }))}
         />
       )}
@@ -177,14 +116,10 @@ function RouteSheet({ departure, arrival, text, onChangeText, onUse, onClose }: 
 }
 
 /** A button that takes a whole route, as text or as a file. Nothing changes until it is accepted. */
-export function EnterRoute({ onUse, ...ends }: EnterRouteProps) {
+export function EnterRoute({ plan, onEdit }: PlanProps) {
   const [open, setOpen] = useState(false);
-  const [text, setText] = useState('');
-  function accept(route: ReadRoute) {
-    const used = onUse(route);
-    if (used.success) setOpen(false);
-    return used;
-  }
+  const [choosing, setChoosing] = useState<Side>();
+  const [entry, setEntry] = useState(NO_ENTRY);
   return (
     <>
       <Action
@@ -192,13 +127,30 @@ export function EnterRoute({ onUse, ...ends }: EnterRouteProps) {
         label="Paste or import a route"
         onPress={() => setOpen(true)}
       />
-      {open && (
+      {choosing && (
+        <AirportSheet
+          title={`Choose the ${SIDE_NAMES[choosing]}`}
+          onPick={(airport) =>
+            setEntry({ ...entry, picked: { ...entry.picked, [choosing]: airport } })
+          }
+          onClose={() => setChoosing(undefined)}
+        />
+      )}
+      {open && !choosing && (
         <RouteSheet
-          {...ends}
-          text={text}
-          onChangeText={setText}
-          onUse={accept}
-          onClose={() => setOpen(false)}
+          plan={plan}
+          entry={entry}
+          onChange={setEntry}
+          onChooseEnd={setChoosing}
+          onEdit={(edit) => {
+            onEdit(edit);
+            setEntry(NO_ENTRY);
+            setOpen(false);
+          }}
+          onClose={() => {
+            setEntry({ ...entry, picked: undefined });
+            setOpen(false);
+          }}
         />
       )}
     </>
