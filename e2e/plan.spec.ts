@@ -48,6 +48,26 @@ test('a draft survives a restart, on the step where it was left', async ({ page,
   await expect(ui.figure('Departure')).toContainText('09:05');
 });
 
+test('a refused Next goes to what is missing, and a retyped time loses nothing', async ({ ui }) => {
+  await planToWeather(ui, { to: ['KORD'] });
+  await ui.tap('Use sample weather');
+  await expect(ui.button('Use real weather')).toBeVisible();
+  const confirm = ui.button('Confirm arrival conditions');
+  await expect(confirm).not.toBeInViewport();
+  await ui.tap('Next');
+  await expect(confirm).toBeInViewport();
+  await confirm.click();
+
+  await ui.tap('Previous');
+  const time = await ui.field('Time, UTC').inputValue();
+  await ui.field('Time, UTC').press('End');
+  await ui.field('Time, UTC').press('Backspace');
+  await ui.field('Time, UTC').press(time.at(-1));
+  await expect(ui.text(/^Cleared for/)).toBeHidden();
+  await ui.tap('Next');
+  await expect(ui.text(/temperature and altimeter from the pilot/)).toBeVisible();
+});
+
 test.describe(() => {
   test.use({ serviceWorkers: 'allow' });
 

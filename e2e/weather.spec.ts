@@ -3,7 +3,7 @@ import { test } from './support/feed.ts';
 import { expect } from './support/fixtures.ts';
 import { planToWeather } from './support/plan.ts';
 
-test('a failed item is marked alone, and a retry brings its closure', async ({
+test('a failed item is marked alone, and a refresh brings its closure', async ({
   ui,
   pilot,
   feed,
@@ -17,6 +17,6 @@ test('a failed item is marked alone, and a retry brings its closure', async ({
   await expect(ui.figure('Winds aloft')).toContainText('Fetched');
 
   feed.set('notam', (_url, res) => res.end('!TEB 01/001 TEB RWY 06/24 CLSD 2001010000-PERM'));
-  await ui.tap('Retry');
+  await ui.tap('Refresh');
   await expect(ui.text('KTEB runway 24 is closed')).toBeVisible();
 });

@@ -32,5 +32,5 @@ export async function planToWeather(
   await ui.tap('Next');
   await ui.tap('Now');
   await ui.tap('Next');
-  await expect(ui.button(/^(Retry|Refresh)$/)).toBeVisible();
+  await expect(ui.button('Refresh')).toBeEnabled();
 }

@@ -9,6 +9,7 @@ import {
   type ReportTable,
   type UnitPrefs,
 } from '@turboprop/domain';
+import { departurePassedFlag } from '@turboprop/flight-plan';
 import { isStale } from '@turboprop/weather';
 
 /** The path of a shared report within the app, less its token. */
@@ -22,13 +23,22 @@ export const NOT_FOUND = {
 
 export const NO_RED_FLAGS = 'No red flags in what could be checked';
 
-export const STALE_ADVICE =
-  'More than 60 minutes old. Fetch the weather and NOTAMs again before flying.';
+const STALE_ADVICE = 'More than 60 minutes old. Fetch the weather and NOTAMs again before flying.';
 
 export const isReportStale = (
   { fetchedAt, generatedAt }: Pick<FlightReport, 'fetchedAt' | 'generatedAt'>,
   now: Date,
 ): boolean => isStale(fetchedAt ?? generatedAt, now);
+
+/** What time has done to a report since it was made. */
+export function ageNotes(report: FlightReport, now: Date): string[] {
+  const flagged = report.flags.some(({ code }) => code === 'departurePassed');
+  const passed = flagged ? undefined : departurePassedFlag(report.etd, now);
+  return [
+    ...(passed ? [passed.message] : []),
+    ...(isReportStale(report, now) ? [STALE_ADVICE] : []),
+  ];
+}
 
 export const describeFetch = ({ fetchedAt }: FlightReport): string =>
   fetchedAt ? `Fetched ${formatInstant(fetchedAt)}` : 'Nothing was fetched';

@@ -83,7 +83,7 @@ export const ROUTE_VALUES: GivenValue[] = [
     isSuperseded: (plan, givenFor) => hasForecast(plan) || wasForSample(givenFor),
     describe: (winds, plan) => ({
       text: formatCount(winds.length, 'level', 'levels'),
-      instead: hasForecast(plan) ? 'In place of the forecast' : undefined,
+      instead: hasForecast(plan) ? 'In place of the forecast' : 'No forecast was available',
     }),
   }),
   givenValue({

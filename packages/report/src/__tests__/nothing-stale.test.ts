@@ -258,7 +258,9 @@ it('never lets a value from another route, hour, report or aircraft into a repor
           ({ code, message }) =>
             ['aircraftEdited', 'briefingTime'].includes(code) ||
             (/^(METAR|NOTAM|Winds)/.test(message) && lessThanWhole.test(message)),
-        ) || isReportStale(report, day.pilot.now);
+        ) ||
+        named?.rows.some(({ note }) => note === 'No forecast was available') ||
+        isReportStale(report, day.pilot.now);
       if (flagged) return void outcomes.flagged++;
       // Weather under an hour old is current by the spec, so the new plan gets that of the same moment.
       day.pilot.now = new Date(report.fetchedAt);

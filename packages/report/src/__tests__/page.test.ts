@@ -32,6 +32,11 @@ it('is stale only after 60 minutes', () => {
   expect(textOf({}, { now: after(60.1) })).toContain('Stale');
 });
 
+it('says when its departure time has passed', () => {
+  expect(textOf({}, { now: after(30) })).not.toContain('The departure time');
+  expect(textOf({}, { now: after(185) })).toContain('12:00 UTC, passed 3 h 05 min ago');
+});
+
 it('puts the labels and the red flags above the summary', () => {
   const flags = [{ level: 'danger', code: 'reserve', message: 'Short of fuel' }];
   const top = textOf({ flags, labels: [SAMPLE_WEATHER, ZERO_WIND] }).split('Summary')[0];

@@ -7,6 +7,7 @@ import {
 } from '@turboprop/domain';
 import { describeSideProfile, drawSideProfile } from '../drawing/side-profile.ts';
 import {
+  ageNotes,
   describeFetch,
   describeGeneration,
   describeGist,
@@ -15,7 +16,6 @@ import {
   NO_RED_FLAGS,
   NOT_FOUND,
   SHARED_REPORT_PATH,
-  STALE_ADVICE,
 } from '../wording.ts';
 import { markup, PAGE_PALETTE, svg, type Markup } from './markup.ts';
 import { banner, CHART_WIDTH, renderPart } from './part.ts';
@@ -53,7 +53,7 @@ export function renderReport(report: FlightReport, options: PageOptions): string
     markup`${[
       markup`<header><h4>Turboprop Planner · Flight report</h4><h1>${title}</h1><p>${aircraft}</p><p class="aside">${describeFetch(report)}</p>`,
       markup`<p class="tags">${tags.map((label) => markup`<span class="tag caution">${label}</span> `)}</p>`,
-      stale && markup`<p class="aside caution">${STALE_ADVICE}</p>`,
+      ageNotes(report, now).map((note) => markup`<p class="aside caution">${note}</p>`),
       markup`</header><section aria-label="Flags">`,
       !flags.some(({ level }) => level === 'danger') && banner('note', NO_RED_FLAGS),
       flags.map(({ level, message }) => banner(level, message)),

@@ -1,18 +1,19 @@
 import type { FlightReport } from '@turboprop/domain';
-import { describeFetch, NO_RED_FLAGS, STALE_ADVICE } from '@turboprop/report';
+import { ageNotes, describeFetch, isReportStale, NO_RED_FLAGS } from '@turboprop/report';
 import { Banner, FlagList } from '../../components/banner.tsx';
 import { SourceTag } from '../../components/disclaimer.tsx';
 import { Tag } from '../../components/figures.tsx';
 import { Card, Row, Stack } from '../../components/layout.tsx';
 import { SideProfile } from '../../components/side-profile.tsx';
 import { Words } from '../../components/words.tsx';
+import { useNow } from '../../hooks/use-now.ts';
 import { PartView } from './part-view.tsx';
-import { useStale } from './use-stale.ts';
 
 /** What stands above the sections: the labels, every flag, and the flight in brief. */
 export function ReportOverview({ report }: { report: FlightReport }) {
   const { title, aircraft, labels, flags, summary, profile } = report;
-  const stale = useStale(report);
+  const now = useNow();
+  const stale = isReportStale(report, now);
   return (
     <>
       <Stack gap="xs">
@@ -27,11 +28,11 @@ export function ReportOverview({ report }: { report: FlightReport }) {
             <SourceTag key={label} source={label} />
           ))}
         </Row>
-        {stale && (
-          <Words size="small" tone="caution">
-            {STALE_ADVICE}
+        {ageNotes(report, now).map((note) => (
+          <Words key={note} size="small" tone="caution">
+            {note}
           </Words>
-        )}
+        ))}
       </Stack>
       <Stack gap="sm">
         {!flags.some(({ level }) => level === 'danger') && (

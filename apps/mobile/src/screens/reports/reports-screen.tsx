@@ -1,5 +1,5 @@
 import { formatInstant, SAMPLE_WEATHER, type SummaryOf } from '@turboprop/domain';
-import { LEVEL_WORDS } from '@turboprop/report';
+import { isReportStale, LEVEL_WORDS } from '@turboprop/report';
 import { useState } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 import { Action } from '../../components/action.tsx';
@@ -9,11 +9,11 @@ import { ListRow } from '../../components/list-row.tsx';
 import { Panes } from '../../components/panes.tsx';
 import { Screen, screenContent } from '../../components/screen.tsx';
 import { Awaiting, EmptyState } from '../../components/states.tsx';
+import { useNow } from '../../hooks/use-now.ts';
 import { useRecord, useSummaries } from '../../hooks/use-records.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { SPACE, useWide } from '../../theme/theme.ts';
 import { OwnReport, ReportButtons } from './own-report.tsx';
-import { useStale } from './use-stale.ts';
 
 interface ReportRowProps {
   report: SummaryOf<'report'>;
@@ -23,7 +23,7 @@ interface ReportRowProps {
 
 function ReportRow({ report, ...row }: ReportRowProps) {
   const { title, aircraft, etd, fetchedAt, at, danger, sampleWeather, shared } = report;
-  const stale = useStale({ fetchedAt, generatedAt: at });
+  const stale = isReportStale({ fetchedAt, generatedAt: at }, useNow());
   const lines = [
     `Departs ${formatInstant(etd)}`,
     aircraft,
