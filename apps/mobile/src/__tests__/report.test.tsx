@@ -64,7 +64,7 @@ it('acceptance 8: when the NOTAMs fail, the report is made and that section is u
   });
   const draft = { ...plan, status: 'draft', fetched: undefined, choice: undefined };
   await renderApp({ api, records: { plan: [draft] }, path: `plans/${plan.id}?step=5` });
-  await screen.findByRole('button', { name: 'Retry' });
+  await screen.findByRole('button', { name: 'Refresh', disabled: false });
   await tap('Next');
   await tap(/^Choose FL/);
   await tap('Next');
