@@ -38,10 +38,12 @@ test('a draft survives a restart, on the step where it was left', async ({ page,
   await ui.type('Date, UTC', '2031-02-30');
   await expect(ui.text('Type it as 2027-03-21')).toBeVisible();
   await ui.type('Date, UTC', '2031-02-28');
+  const stored = page.waitForRequest((request) => request.postData()?.includes('2031-02-28T09:05'));
   await ui.type('Time, UTC', '0905z');
   await ui.tap('Previous');
   await expect(ui.figure('Route distance')).toBeVisible();
 
+  await stored;
   await page.reload();
   await expect(ui.text('HFD Hartford')).toBeVisible();
   await ui.tap('Next');

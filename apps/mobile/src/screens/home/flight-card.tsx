@@ -1,7 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { formatCell } from '@turboprop/calculators';
 import { formatInstant, type FlightReport } from '@turboprop/domain';
-import { LEVEL_WORDS } from '@turboprop/report';
+import { isReportStale, LEVEL_WORDS } from '@turboprop/report';
 import { StyleSheet } from 'react-native';
 import { Tap } from '../../components/action.tsx';
 import { SourceTag } from '../../components/disclaimer.tsx';
@@ -10,10 +10,10 @@ import { Icon } from '../../components/icon.tsx';
 import { Grow, Row, Section } from '../../components/layout.tsx';
 import { SideProfile } from '../../components/side-profile.tsx';
 import { Words } from '../../components/words.tsx';
+import { useNow } from '../../hooks/use-now.ts';
 import { useUnits } from '../../hooks/use-settings.ts';
 import { SPACE, usePalette, useWide } from '../../theme/theme.ts';
 import { Figure } from '../calculators/answer/answer-view.tsx';
-import { useStale } from '../reports/use-stale.ts';
 
 /** A report's key figures, with whatever qualifies them. It opens the report. */
 export function FlightCard({ next, report }: { next: boolean; report: FlightReport }) {
@@ -25,7 +25,7 @@ export function FlightCard({ next, report }: { next: boolean; report: FlightRepo
   const { id, title, etd, flags, labels, summary, profile } = report;
   const figures = summary.headline?.slice(0, 3) ?? [];
   const red = flags.some(({ level }) => level === 'danger');
-  const stale = useStale(report) && next;
+  const stale = isReportStale(report, useNow()) && next;
   const spoken = [
     `${label}: ${title}`,
     formatInstant(etd),

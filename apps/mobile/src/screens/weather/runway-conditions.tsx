@@ -109,6 +109,9 @@ export function RunwayConditions({
           crosswindKt={weather.status === 'ready' ? weather.crosswindKt : undefined}
         />
       )}
+      {weather.status === 'confirm' && complete && (
+        <Action icon="check" label={`Confirm ${side} conditions`} onPress={() => save(complete)} />
+      )}
       {weather.status === 'ready' && <Words size="small">{weather.source}</Words>}
       {reports
         .filter(({ station }) => station === airport.icao)
@@ -117,9 +120,6 @@ export function RunwayConditions({
             {kind === 'TAF' ? tafLines(raw).join('\n') : raw}
           </Words>
         ))}
-      {weather.status === 'confirm' && complete && (
-        <Action icon="check" label={`Confirm ${side} conditions`} onPress={() => save(complete)} />
-      )}
       <Action
         kind={complete ? 'quiet' : 'secondary'}
         icon="pencil-outline"
