@@ -13,6 +13,7 @@ import { useAsync } from './hooks/use-async.ts';
 import { Navigator } from './shell/navigator.tsx';
 import { DisclaimerScreen } from './screens/onboarding/disclaimer-screen.tsx';
 import { SignInLinkScreen } from './screens/onboarding/sign-in-link-screen.tsx';
+import { DeletedAccountScreen } from './screens/sync/deleted-account-screen.tsx';
 import { watchConnection } from './services/connection';
 import { recallDownloadedCycle } from './services/cycle-storage.ts';
 import { recallDevice } from './services/device.ts';
@@ -24,11 +25,12 @@ import { connectionChanged } from './store/status-slice.ts';
 import { createAppStore, useAppDispatch, useAppSelector } from './store/store.ts';
 import { ThemeProvider } from './shell/theme-provider.tsx';
 
-/** The notice comes first, then a magic link if one opened the app, then the screens. */
+/** The notice comes first, then a magic link if one opened the app, then each new pilot's notice. */
 function Entrance() {
   const dispatch = useAppDispatch();
   const account = useOptionalAccount();
   const accepted = useAppSelector((state) => state.session.disclaimerAcceptedAt !== null);
+  const note = useAppSelector((state) => state.session.note);
   const [linkToken, dismissLink] = useSignInLink();
   const device = useAsync(
     useCallback(async () => ok(dispatch(deviceRecalled(await recallDevice()))), [dispatch]),
@@ -56,6 +58,8 @@ function Entrance() {
   }
   if (!accepted) return <DisclaimerScreen />;
   if (linkToken) return <SignInLinkScreen key={linkToken} token={linkToken} onDone={dismissLink} />;
+  if (note?.deleted) return <DeletedAccountScreen />;
+  if (note && !note.disclaimerAcceptedAt) return <DisclaimerScreen />;
   return <Navigator signedIn={account !== null} />;
 }
 

@@ -3,6 +3,7 @@ import { AIRCRAFT_VERSION, aircraftRecordSchema, loadSheetSchema } from './aircr
 import { calculationSchema } from './calculation.ts';
 import { flightLogSchema } from './flight-log.ts';
 import { flightPlanSchema, PLAN_VERSION } from './plan.ts';
+import { receiptSchema } from './receipt.ts';
 import { REPORT_VERSION, flightReportSchema } from './report.ts';
 import { settingsSchema } from './settings.ts';
 import { TABLE_SET_VERSION, tableSetSchema } from './table-set.ts';
@@ -13,6 +14,7 @@ import { TABLE_SET_VERSION, tableSetSchema } from './table-set.ts';
  */
 export const RECORD_KINDS = {
   settings: { path: '/settings', schema: settingsSchema, version: 1 },
+  receipt: { path: '/receipts', schema: receiptSchema, version: 1 },
   aircraft: { path: '/aircraft', schema: aircraftRecordSchema, version: AIRCRAFT_VERSION },
   tableSet: { path: '/table-sets', schema: tableSetSchema, version: TABLE_SET_VERSION },
   loadSheet: { path: '/load-sheets', schema: loadSheetSchema, version: 1 },

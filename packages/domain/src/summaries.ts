@@ -8,6 +8,7 @@ export const SUMMARY_VERSION = 1;
 /** `at` is when the record was last changed or made. */
 const SUMMARIES = {
   settings: ({ id }) => ({ id }),
+  receipt: ({ id }) => ({ id }),
   aircraft: (aircraft) => {
     const { id, name, registration, variant, seatTemplate, favourite, tableSetId } = aircraft;
     const order = aircraftOrder(aircraft);

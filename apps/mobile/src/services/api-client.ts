@@ -24,20 +24,18 @@ export interface Api {
 
 interface Credentials {
   token(): string | null;
-  onReply(serverTime: number | undefined): void;
-  onRejected(token: string | null): void;
+  onReply?(serverTime: number | undefined): void;
+  onRejected?(token: string | null, refusal: Refusal): Promise<void>;
 }
 
 function refusalOf(error: unknown): Refusal {
   if (!isAxiosError(error)) throw error;
   if (!error.response) return fail({ kind: 'offline', message: CONNECTION_NEEDED });
   const { status, data } = error.response;
-  const message =
-    errorReplySchema.safeParse(data).data?.error.message ??
-    `The server could not answer (error ${status}). Try again in a moment.`;
-  return fail(
-    status === 401 ? { kind: 'unauthorized', message } : { kind: 'server', message, status },
-  );
+  const { message, code } = errorReplySchema.safeParse(data).data?.error ?? {
+    message: `The server could not answer (error ${status}). Try again in a moment.`,
+  };
+  return fail({ kind: status === 401 ? 'unauthorized' : 'server', message, status, code });
 }
 
 export function createApi(credentials?: Credentials): Api {
@@ -51,11 +49,11 @@ export function createApi(credentials?: Credentials): Api {
       const reply = await http.request({ ...config, method, url, data, headers });
       const serverTime = Date.parse(String(reply.headers['date'])) || undefined;
       if (serverTime) noteServerTime(serverTime);
-      credentials?.onReply(serverTime);
+      credentials?.onReply?.(serverTime);
       return ok(reply.data);
     } catch (error) {
       const refusal = refusalOf(error);
-      if (refusal.error.kind === 'unauthorized') credentials?.onRejected(token);
+      if (refusal.error.kind === 'unauthorized') await credentials?.onRejected?.(token, refusal);
       return refusal;
     }
   };

@@ -1,10 +1,11 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { userSchema, type Session, type User } from '@turboprop/domain';
 import { z } from 'zod';
+import { DISCLAIMER_KEY, noteAccount, recallAccount, type AccountNote } from './account-notes.ts';
+import { retireToken } from './old-tokens.ts';
 import { watchOtherTabs } from './other-tabs';
 import { secretStore } from './secret-store';
 
-const DISCLAIMER_KEY = 'disclaimer-accepted-at';
 const USER_KEY = 'user';
 const TOKEN_KEY = 'session-token';
 
@@ -12,8 +13,10 @@ const storedUserSchema = z.object({ version: z.literal(1), user: userSchema });
 
 /** What the device remembers between starts, apart from an account's records. */
 export interface DeviceMemory {
+  /** The acceptance that opens the way to sign-in. Each pilot's own is in their `note`. */
   disclaimerAcceptedAt: string | null;
   user: User | null;
+  note: AccountNote | null;
   /** `null` beside a user means that the session has ended, and the local data is still theirs. */
   token: string | null;
 }
@@ -26,7 +29,8 @@ export async function recallDevice(): Promise<DeviceMemory> {
     secretStore.get(TOKEN_KEY).catch(() => null),
   ]);
   const stored = storedUserSchema.safeParse(JSON.parse(user ?? 'null')).data;
-  return { disclaimerAcceptedAt, user: stored?.user ?? null, token: stored ? token : null };
+  if (!stored) return { disclaimerAcceptedAt, user: null, note: null, token: null };
+  return { disclaimerAcceptedAt, user: stored.user, note: await recallAccount(stored.user), token };
 }
 
 /** Calls back when another tab signs in or out. */
@@ -37,9 +41,13 @@ export const rememberDisclaimer = (acceptedAt: string): Promise<void> =>
   AsyncStorage.setItem(DISCLAIMER_KEY, acceptedAt);
 
 /** The old token goes first, so that no failure can pair one account's records with another's token. */
-export async function rememberSession(session: Session | null): Promise<void> {
+export async function rememberSession(session: Session | null): Promise<AccountNote | null> {
+  const { user, token } = await recallDevice();
+  if (user && token && token !== session?.token) await retireToken(token, user.id);
   await secretStore.remove(TOKEN_KEY);
-  if (!session) return AsyncStorage.removeItem(USER_KEY);
+  if (!session) return AsyncStorage.removeItem(USER_KEY).then(() => null);
+  const note = await noteAccount(session.user, { deleted: false });
   await AsyncStorage.setItem(USER_KEY, JSON.stringify({ version: 1, user: session.user }));
   await secretStore.set(TOKEN_KEY, session.token);
+  return note;
 }

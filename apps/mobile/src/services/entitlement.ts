@@ -1,8 +1,10 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { fail, ok, type Result } from '@turboprop/domain';
-import { createQueue } from '@turboprop/sync';
+import { fail, formatDate, ok, type RecordOf, type Result } from '@turboprop/domain';
+import { createQueue, type RecordStore } from '@turboprop/sync';
 import dayjs from 'dayjs';
+import { randomUUID } from 'expo-crypto';
 import { z } from 'zod';
+import { openRecords } from './account-records.ts';
 import { PLANS, TRIAL_DAYS, TRIAL_ID, type SubscriptionPlan } from './subscription-plans.ts';
 
 export interface Entitlement {
@@ -22,25 +24,27 @@ export interface EntitlementService {
   listPlans(): Promise<readonly SubscriptionPlan[]>;
   /** `TRIAL_ID` starts the trial. */
   purchase(productId: string): Promise<Result<Entitlement>>;
+  /** Looks among the account's receipts, so sync first. */
   restore(): Promise<Result<Entitlement>>;
 }
 
-/** The store is simulated on the device, and nothing is charged. */
+/** The store is simulated, and nothing is charged. Its receipts are records of the account. */
 export interface LocalEntitlementService extends EntitlementService {
   /** Records a successful signed-in reply from the API, with the server's time if it gave one. */
   noteContact(serverTime?: number): Promise<Result<Entitlement>>;
   simulateRefusal(refuse: boolean): void;
   simulateExpiry(): Promise<Result<Entitlement>>;
-  /** Removes a deleted account's entitlement from the device. */
-  forget(): Promise<void>;
 }
 
 const OFFLINE_TRUST_MS = 72 * 60 * 60 * 1000;
 
+type Receipt = RecordOf<'receipt'>;
+
+/** This device's account of the time. */
 const ledgerSchema = z.object({
-  version: z.literal(1),
-  held: z.object({ productId: z.string(), expiresAt: z.number() }).nullable(),
-  trialUsed: z.boolean(),
+  version: z.int().min(1),
+  /** Version 1 kept the purchase here. It stays until it has been stored as a receipt. */
+  held: z.object({ productId: z.string(), expiresAt: z.number() }).nullish(),
   contactAt: z.number(),
   /** The latest time seen, and how far the device's clock is behind it; negative when ahead. */
   seenAt: z.number(),
@@ -48,25 +52,29 @@ const ledgerSchema = z.object({
 });
 type Ledger = z.infer<typeof ledgerSchema>;
 
-const EMPTY: Ledger = {
-  version: 1,
-  held: null,
-  trialUsed: false,
-  contactAt: 0,
-  seenAt: 0,
-  clockBehindMs: 0,
-};
+const EMPTY: Ledger = { version: 2, contactAt: 0, seenAt: 0, clockBehindMs: 0 };
 
-function entitlementOf({ held, trialUsed, contactAt, seenAt }: Ledger): Entitlement {
-  const untilExpiry = (held?.expiresAt ?? 0) - seenAt;
+const receiptFor = (productId: string, endsAt: number): Receipt => ({
+  id: randomUUID(),
+  productId,
+  expiresAt: new Date(endsAt).toISOString(),
+});
+
+const endOf = (receipt: Receipt | undefined) => (receipt ? Date.parse(receipt.expiresAt) : 0);
+const longest = (receipts: readonly Receipt[]): Receipt | undefined =>
+  [...receipts].sort((a, b) => endOf(b) - endOf(a))[0];
+
+function entitlementOf({ contactAt, seenAt }: Ledger, receipts: readonly Receipt[]): Entitlement {
+  const held = longest(receipts);
+  const untilExpiry = endOf(held) - seenAt;
   const validForMs = Math.max(0, Math.min(untilExpiry, contactAt + OFFLINE_TRUST_MS - seenAt));
   const active = validForMs > 0;
   return {
     active,
     productId: held?.productId ?? null,
-    expiresAt: held && new Date(held.expiresAt).toISOString(),
+    expiresAt: held?.expiresAt ?? null,
     inTrial: active && held?.productId === TRIAL_ID,
-    trialAvailable: !trialUsed && !held,
+    trialAvailable: !held,
     lapse: !held || active ? null : untilExpiry > 0 ? 'offline' : 'expired',
     validForMs,
   };
@@ -74,13 +82,34 @@ function entitlementOf({ held, trialUsed, contactAt, seenAt }: Ledger): Entitlem
 
 const refusal = (message: string) => fail({ kind: 'server', message });
 
-export function createLocalEntitlementService(userId: string): LocalEntitlementService {
+/** Succeeds only on a current purchase, and otherwise says what the account has in its place. */
+function findPurchase({ seenAt }: Ledger, receipts: readonly Receipt[]): Result<Change> {
+  const bought = longest(receipts.filter(({ productId }) => productId !== TRIAL_ID));
+  if (endOf(bought) > seenAt) return ok({});
+  const trial = longest(receipts);
+  const message = bought
+    ? `This account’s last purchase ended on ${formatDate(bought.expiresAt)}.`
+    : trial
+      ? `This account has no purchase. Its free trial ${endOf(trial) > seenAt ? 'runs until' : 'ended on'} ${formatDate(trial.expiresAt)}.`
+      : 'This account has no purchase.';
+  return fail({ kind: 'notFound', message });
+}
+
+interface Change {
+  ledger?: Partial<Ledger>;
+  receipts?: Receipt[];
+}
+
+export function createLocalEntitlementService(
+  userId: string,
+  records: RecordStore = openRecords(userId),
+): LocalEntitlementService {
   const key = `entitlement/${userId}`;
   let refusing = false;
   const queue = createQueue();
 
   /** Brings the ledger's time forward, applies a change and stores it, one caller at a time. */
-  function update(change: (ledger: Ledger) => Result<Partial<Ledger>>) {
+  function update(change: (ledger: Ledger, receipts: readonly Receipt[]) => Result<Change>) {
     const run = async (): Promise<Result<Entitlement>> => {
       const text = await AsyncStorage.getItem(key);
       const found = text === null ? EMPTY : JSON.parse(text);
@@ -88,17 +117,29 @@ export function createLocalEntitlementService(userId: string): LocalEntitlementS
         const message = 'A newer version of the app saved your subscription. Update the app.';
         return fail({ kind: 'storage', message });
       }
-      const stored = ledgerSchema.parse(found);
+      const loaded = await records.load('receipt');
+      if (!loaded.success) return loaded;
+      const { held, ...stored } = ledgerSchema.parse(found);
+      const old = held && receiptFor(held.productId, held.expiresAt);
+      const unmoved = old && !(await records.save('receipt', old)).success;
+      const receipts = () => [...records.list('receipt'), ...(unmoved ? [old] : [])];
+
       const clockBehindMs = Math.max(stored.clockBehindMs, stored.seenAt - Date.now());
       const current = { ...stored, clockBehindMs, seenAt: Date.now() + clockBehindMs };
-      const changed = change(current);
+      const changed = change(current, receipts());
       if (!changed.success) return changed;
-      const next = { ...current, ...changed.data };
-      await AsyncStorage.setItem(key, JSON.stringify(next)).catch((error: unknown) => {
-        // A full device cannot buy, but what it holds stays open.
-        if (next.held !== stored.held) throw error;
-      });
-      return ok(entitlementOf(next));
+      const saved =
+        changed.data.receipts && (await records.saveMany('receipt', changed.data.receipts));
+      if (saved && !saved.success) return saved;
+      const next = {
+        ...current,
+        ...changed.data.ledger,
+        version: EMPTY.version,
+        ...(unmoved && { held }),
+      };
+      // A full device cannot buy, but what it holds stays open.
+      await AsyncStorage.setItem(key, JSON.stringify(next)).catch(() => {});
+      return ok(entitlementOf(next, receipts()));
     };
     return queue(run).catch(() =>
       fail({
@@ -109,47 +150,53 @@ export function createLocalEntitlementService(userId: string): LocalEntitlementS
   }
 
   function buy(
-    { held, trialUsed, seenAt, contactAt }: Ledger,
+    { seenAt, contactAt }: Ledger,
+    receipts: readonly Receipt[],
     productId: string,
-  ): Result<Partial<Ledger>> {
+  ): Result<Change> {
     if (seenAt - contactAt >= OFFLINE_TRUST_MS) {
       return fail({ kind: 'offline', message: 'Connection needed: go online, then try again.' });
     }
     if (productId === TRIAL_ID) {
-      if (trialUsed || held) return refusal('This account has already had its trial.');
-      const expiresAt = seenAt + TRIAL_DAYS * 24 * 60 * 60 * 1000;
-      return ok({ held: { productId, expiresAt }, trialUsed: true });
+      if (receipts.length > 0) return refusal('This account has already had its trial.');
+      return ok({ receipts: [receiptFor(productId, seenAt + TRIAL_DAYS * 24 * 60 * 60 * 1000)] });
     }
     const plan = PLANS.find((candidate) => candidate.productId === productId);
     if (!plan) return fail({ kind: 'notFound', message: 'That plan is not on offer.' });
     if (refusing) return refusal('The purchase was declined. Nothing has changed.');
     // Time that is left is kept: the new period starts where the current one ends.
-    const from = Math.max(seenAt, held?.expiresAt ?? 0);
-    return ok({ held: { productId, expiresAt: dayjs(from).add(plan.months, 'month').valueOf() } });
+    const from = Math.max(seenAt, endOf(longest(receipts)));
+    return ok({
+      receipts: [receiptFor(productId, dayjs(from).add(plan.months, 'month').valueOf())],
+    });
   }
+
+  let buying: Promise<Result<Entitlement>> | undefined;
 
   return {
     getEntitlement: () => update(() => ok({})),
     listPlans: async () => PLANS,
-    purchase: (productId) => update((ledger) => buy(ledger, productId)),
-    restore: () =>
-      update(({ held, seenAt }) =>
-        held && held.expiresAt > seenAt
-          ? ok({})
-          : fail({ kind: 'notFound', message: 'There is no current purchase to restore.' }),
-      ),
+    // A second call while one is under way is the same purchase.
+    purchase: (productId) =>
+      (buying ??= update((ledger, receipts) => buy(ledger, receipts, productId)).finally(() => {
+        buying = undefined;
+      })),
+    restore: () => update(findPurchase),
     noteContact: (serverTime) =>
       update(({ seenAt }) => {
         // The server settles the time, so a wrong clock neither costs nor adds anything.
         const now = serverTime ?? seenAt;
-        return ok({ contactAt: now, seenAt: now, clockBehindMs: now - Date.now() });
+        return ok({ ledger: { contactAt: now, seenAt: now, clockBehindMs: now - Date.now() } });
       }),
-    forget: () => queue(() => AsyncStorage.removeItem(key)),
     simulateRefusal: (refuse) => {
       refusing = refuse;
     },
     simulateExpiry: () =>
-      // A minute back, so that the server's whole-second time cannot revive it.
-      update(({ held, seenAt }) => ok({ held: held && { ...held, expiresAt: seenAt - 60_000 } })),
+      update(({ seenAt }, receipts) => {
+        // A minute back, so that the server's whole-second time cannot revive it.
+        const expiresAt = new Date(seenAt - 60_000).toISOString();
+        const current = receipts.filter((receipt) => receipt.expiresAt > expiresAt);
+        return ok({ receipts: current.map((receipt) => ({ ...receipt, expiresAt })) });
+      }),
   };
 }

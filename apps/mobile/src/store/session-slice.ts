@@ -1,9 +1,15 @@
 import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
+import type { AccountNote } from '../services/account-notes.ts';
 import type { DeviceMemory } from '../services/device.ts';
 
-export type SignedIn = Pick<DeviceMemory, 'user' | 'token'>;
+export type SignedIn = Pick<DeviceMemory, 'user' | 'note' | 'token'>;
 
-const initialState: DeviceMemory = { disclaimerAcceptedAt: null, user: null, token: null };
+const initialState: DeviceMemory = {
+  disclaimerAcceptedAt: null,
+  user: null,
+  note: null,
+  token: null,
+};
 
 export const sessionSlice = createSlice({
   name: 'session',
@@ -16,10 +22,16 @@ export const sessionSlice = createSlice({
     /** Another account, or none. */
     sessionChanged(state, { payload }: PayloadAction<SignedIn>) {
       state.user = payload.user;
+      state.note = payload.note;
       state.token = payload.token;
     },
-    tokenChanged(state, { payload }: PayloadAction<string | null>) {
-      state.token = payload;
+    /** The same account. */
+    sessionRenewed(state, { payload }: PayloadAction<SignedIn>) {
+      state.note = payload.note;
+      state.token = payload.token;
+    },
+    noteChanged(state, { payload }: PayloadAction<Partial<AccountNote>>) {
+      if (state.note) Object.assign(state.note, payload);
     },
     tokenRejected(state, { payload }: PayloadAction<string | null>) {
       if (state.token === payload) state.token = null;
@@ -27,5 +39,11 @@ export const sessionSlice = createSlice({
   },
 });
 
-export const { deviceRecalled, disclaimerAccepted, sessionChanged, tokenChanged, tokenRejected } =
-  sessionSlice.actions;
+export const {
+  deviceRecalled,
+  disclaimerAccepted,
+  sessionChanged,
+  sessionRenewed,
+  noteChanged,
+  tokenRejected,
+} = sessionSlice.actions;

@@ -23,8 +23,9 @@ export async function shareReport(account: Account, report: FlightReport): Promi
 }
 
 /** Whether the link is now dead. If not, the next sync ends it. */
-export async function endLink({ api }: Account, report: FlightReport): Promise<boolean> {
+export async function endLink({ api, syncNow }: Account, report: FlightReport): Promise<boolean> {
   const reply = await api.request('DELETE', sharePath(report));
+  if (reply.success) await syncNow();
   return reply.success || (reply.error.kind === 'server' && reply.error.status === 404);
 }
 

@@ -1,34 +1,41 @@
+import { fail } from '@turboprop/domain';
 import { Action } from '../../components/action.tsx';
 import { FailureBanner } from '../../components/banner.tsx';
 import { useConfirm } from '../../components/confirm.tsx';
 import { Section } from '../../components/layout.tsx';
 import { Words } from '../../components/words.tsx';
-import { useAccount } from '../../hooks/use-account.tsx';
+import { useAccount, useOnline } from '../../hooks/use-account.tsx';
 import { useTask } from '../../hooks/use-task.ts';
 import { changeSession } from '../../store/session-actions.ts';
 import { useAppDispatch } from '../../store/store.ts';
+import { describeRevoking, describeUnsynced } from '../sync/use-sync-state.ts';
+
+const NO_ANSWER =
+  'No answer came, so the account may or may not be deleted. This device will say so if it is, once it reaches the server.';
 
 export function AccountSection() {
-  const { user, api, records, subscription, syncNow } = useAccount();
+  const { user, api, records, removeFromDevice, syncNow } = useAccount();
   const dispatch = useAppDispatch();
+  const online = useOnline();
   const confirm = useConfirm();
   const { busy, error, run } = useTask();
 
   async function signOut() {
     if (records.status().unsynced > 0) await run(syncNow);
-    const { unsynced } = records.status();
+    const { unsynced, revoking } = records.status();
+    const links =
+      revoking.length > 0
+        ? `${describeRevoking(revoking.length)}, until this device reaches the server. `
+        : '';
     const sure =
       unsynced === 0 ||
       (await confirm({
         title: 'Sign out with unsynced edits?',
-        message: `${unsynced === 1 ? 'One edit is' : `${unsynced} edits are`} only on this device. Signing in here again will sync what is left.`,
+        message: `${links}${describeUnsynced(unsynced)}. Signing in here again will sync what is left.`,
         confirmLabel: 'Sign out anyway',
         destructive: true,
       }));
-    if (!sure) return;
-    // Offline, the server's copy of the session simply runs out.
-    void api.request('POST', '/auth/sign-out');
-    await run(() => dispatch(changeSession(null)));
+    if (sure) await run(() => dispatch(changeSession(null)));
   }
 
   async function deleteAccount() {
@@ -42,12 +49,11 @@ export function AccountSection() {
     if (!sure) return;
     await run(async () => {
       const deleted = await api.request('DELETE', '/account');
-      if (!deleted.success) return deleted;
-      const wiped = await records.wipe();
-      if (!wiped.success) return wiped;
-      const signedOut = await dispatch(changeSession(null));
-      await subscription.forget();
-      return signedOut;
+      if (deleted.success) return removeFromDevice();
+      if (!online || deleted.error.kind !== 'offline') return deleted;
+      // If it was only the reply that got lost, the server says so to this call or a later one.
+      const exists = await api.request('GET', '/account');
+      return exists.success ? deleted : fail({ kind: 'offline', message: NO_ANSWER });
     });
   }
 

@@ -12,6 +12,7 @@ import { useSyncStatus } from '../../hooks/use-records.ts';
 import { useSettings, useUpdateSettings } from '../../hooks/use-settings.ts';
 import { useTask } from '../../hooks/use-task.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
+import { useAppSelector } from '../../store/store.ts';
 import { describeEntitlement } from '../subscription/describe-entitlement.ts';
 import { AccountSection } from './account-section.tsx';
 import { DatabaseSection } from './database-section.tsx';
@@ -27,6 +28,7 @@ export function SettingsScreen({ navigation: { navigate } }: ScreenProps<'Settin
   const updateSettings = useUpdateSettings();
   const entitlement = useEntitlement();
   const { unsynced } = useSyncStatus();
+  const failed = useAppSelector((state) => state.status.sync.error !== undefined);
   const { error, run } = useTask();
   const save = (patch: Partial<Settings>) => run(() => updateSettings(patch));
 
@@ -83,7 +85,13 @@ export function SettingsScreen({ navigation: { navigate } }: ScreenProps<'Settin
         <ListRow
           icon="sync"
           title="Sync"
-          detail={unsynced === 0 ? 'No edits waiting' : `Edits waiting: ${unsynced}`}
+          detail={
+            unsynced > 0
+              ? `Edits waiting: ${unsynced}`
+              : failed
+                ? 'The last sync failed'
+                : 'No edits waiting'
+          }
           onPress={() => navigate('Sync')}
         />
       </Card>

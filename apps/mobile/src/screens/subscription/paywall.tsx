@@ -1,8 +1,9 @@
-import { ok, type Result } from '@turboprop/domain';
+import { formatDate, ok, type Result } from '@turboprop/domain';
 import { useCallback, useState } from 'react';
 import { Action } from '../../components/action.tsx';
 import { Banner, FailureBanner } from '../../components/banner.tsx';
 import { Toggle } from '../../components/choice.tsx';
+import { useConfirm } from '../../components/confirm.tsx';
 import { Icon, type IconName } from '../../components/icon.tsx';
 import { Grow, Row, Section, Stack } from '../../components/layout.tsx';
 import { Fold, ListRow } from '../../components/list-row.tsx';
@@ -15,7 +16,7 @@ import { useAsync } from '../../hooks/use-async.ts';
 import { useTask } from '../../hooks/use-task.ts';
 import type { LockedTool } from '../../navigation/routes.ts';
 import type { Entitlement } from '../../services/entitlement.ts';
-import { TRIAL_DAYS, TRIAL_ID } from '../../services/subscription-plans.ts';
+import { TRIAL_DAYS, TRIAL_ID, type SubscriptionPlan } from '../../services/subscription-plans.ts';
 import { useAppSelector } from '../../store/store.ts';
 import { usePalette } from '../../theme/theme.ts';
 import { describeEntitlement } from './describe-entitlement.ts';
@@ -32,7 +33,8 @@ const INCLUDED: [IconName, string, string][] = [
 ];
 
 function Offer({ tool, entitlement }: { tool?: LockedTool; entitlement: Entitlement }) {
-  const { api, subscription, checkEntitlement } = useAccount();
+  const { subscription, checkEntitlement, syncNow } = useAccount();
+  const confirm = useConfirm();
   const { accent } = usePalette();
   const plans = useAsync(
     useCallback(async () => ok(await subscription.listPlans()), [subscription]),
@@ -41,19 +43,48 @@ function Offer({ tool, entitlement }: { tool?: LockedTool; entitlement: Entitlem
   const [declining, setDeclining] = useState(false);
   const { badge, detail, tone } = describeEntitlement(entitlement);
 
-  async function change(action: () => Promise<Result<Entitlement>>, done: string) {
+  async function change(
+    action: (synced: Result<void>) => Promise<Result<Entitlement>>,
+    done: (now: Entitlement) => string,
+  ) {
     if (busy) return;
     const result = await run(async () => {
-      // A signed-in reply renews the 72 hours of offline use.
-      const reply = await api.request('GET', '/account');
+      // A sync fetches the account's receipts, and renews the 72 hours of offline use.
+      const synced = await syncNow();
       subscription.simulateRefusal(declining);
-      return reply.success || entitlement.lapse !== 'offline' ? action() : reply;
+      return synced.success || entitlement.lapse !== 'offline' ? action(synced) : synced;
     });
     await checkEntitlement();
-    if (result.success) showToast(done);
+    if (result.success) showToast(done(result.data));
   }
 
-  const startTrial = () => change(() => subscription.purchase(TRIAL_ID), 'Your trial has started');
+  async function buy({ productId, title, priceUsd }: SubscriptionPlan) {
+    if (busy) return;
+    const { active, expiresAt } = entitlement;
+    const start = active ? `It starts when your access ends, on ${formatDate(expiresAt!)}. ` : '';
+    const sure = await confirm({
+      title: `${title} plan for $${priceUsd.toFixed(2)}?`,
+      message: `${start}Purchases are simulated, so nothing is charged.`,
+      confirmLabel: 'Subscribe',
+    });
+    if (sure)
+      await change(
+        () => subscription.purchase(productId),
+        () => 'You are subscribed',
+      );
+  }
+
+  const startTrial = () =>
+    change(
+      () => subscription.purchase(TRIAL_ID),
+      () => 'Your trial has started',
+    );
+  // Only the account can say that it has no purchase.
+  const restore = () =>
+    change(
+      async (synced) => (synced.success ? subscription.restore() : synced),
+      (found) => `Found: ${describeEntitlement(found).detail}`,
+    );
   return (
     <Screen
       footer={
@@ -89,13 +120,15 @@ function Offer({ tool, entitlement }: { tool?: LockedTool; entitlement: Entitlem
       <Section label="Subscription plans" flush>
         <Awaiting state={plans}>
           {(list) =>
-            list.map(({ productId, title, months, priceUsd }) => (
+            list.map((plan) => (
               <ListRow
-                key={productId}
-                title={title}
-                detail={`$${(priceUsd / months).toFixed(2)} a month`}
-                trailing={<Words size="heading" tone="accent">{`$${priceUsd.toFixed(2)}`}</Words>}
-                onPress={() => change(() => subscription.purchase(productId), 'You are subscribed')}
+                key={plan.productId}
+                title={plan.title}
+                detail={`$${(plan.priceUsd / plan.months).toFixed(2)} a month`}
+                trailing={
+                  <Words size="heading" tone="accent">{`$${plan.priceUsd.toFixed(2)}`}</Words>
+                }
+                onPress={() => buy(plan)}
               />
             ))
           }
@@ -113,17 +146,14 @@ function Offer({ tool, entitlement }: { tool?: LockedTool; entitlement: Entitlem
           </Row>
         ))}
       </Section>
-      <Action
-        label="Restore purchases"
-        onPress={() => change(subscription.restore, 'Your purchase is restored')}
-      />
+      <Action label="Restore purchases" onPress={restore} />
       <Fold title="Simulated store" detail="See how a refusal and an expiry look">
         <Toggle label="Decline purchases" value={declining} onChange={setDeclining} />
         <Action
           kind="danger"
           label="End my access now"
           disabled={!entitlement.active}
-          onPress={() => change(subscription.simulateExpiry, 'Your access has ended')}
+          onPress={() => change(subscription.simulateExpiry, () => 'Your access has ended')}
         />
       </Fold>
     </Screen>

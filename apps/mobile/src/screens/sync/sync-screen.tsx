@@ -10,6 +10,7 @@ import { useAsync } from '../../hooks/use-async.ts';
 import { useSyncStatus } from '../../hooks/use-records.ts';
 import { useAppSelector } from '../../store/store.ts';
 import { ConflictCard } from './conflict-card.tsx';
+import { EarlierAccountCard } from './earlier-account-card.tsx';
 import { describeRecord } from './record-names.ts';
 import { SyncSummary } from './sync-summary.tsx';
 import { UnreadableCard } from './unreadable-card.tsx';
@@ -42,6 +43,7 @@ export function SyncScreen() {
   const { conflicts, refused, unreadable } = useSyncStatus();
   const running = useAppSelector((state) => state.status.sync.running);
   const signedIn = useAppSelector((state) => state.session.token !== null);
+  const earlier = useAppSelector((state) => state.status.earlier);
   const online = useOnline();
   // A record is known to be unreadable only once it has been read.
   const checked = useAsync(records.tidy);
@@ -59,6 +61,9 @@ export function SyncScreen() {
       }
     >
       <SyncSummary />
+      <Troubles label="Left on this device" items={earlier}>
+        {(account) => <EarlierAccountCard key={account.id} earlier={account} />}
+      </Troubles>
       <Troubles label="Changed in two places" items={conflicts}>
         {(conflict) => <ConflictCard key={conflict.kind + conflict.id} conflict={conflict} />}
       </Troubles>

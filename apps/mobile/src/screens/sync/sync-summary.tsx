@@ -1,5 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatNumber } from '@turboprop/aero';
+import { formatCount } from '@turboprop/aero';
 import { formatInstant } from '@turboprop/domain';
 import { Banner, FailureBanner } from '../../components/banner.tsx';
 import { Card } from '../../components/layout.tsx';
@@ -8,20 +8,21 @@ import { useOnline } from '../../hooks/use-account.tsx';
 import { useSyncStatus } from '../../hooks/use-records.ts';
 import { useAppSelector } from '../../store/store.ts';
 import { describeProgress } from './sync-progress.tsx';
+import { describeRevoking, describeUnsynced } from './use-sync-state.ts';
 
 export function SyncSummary() {
   const { navigate } = useNavigation();
   const online = useOnline();
   const expired = useAppSelector((state) => state.session.token === null);
-  const { running, progress, error, succeededAt } = useAppSelector((state) => state.status.sync);
-  const { unsynced } = useSyncStatus();
+  const { progress, error, succeededAt, healed } = useAppSelector((state) => state.status.sync);
+  const { unsynced, revoking } = useSyncStatus();
 
   function headline(): string {
     if (progress) return describeProgress(progress);
-    if (unsynced === 1) return 'One edit is only on this device';
-    if (unsynced > 1) return `${formatNumber(unsynced)} edits are only on this device`;
-    if (succeededAt && !error) return 'Everything is synced';
-    return running ? 'Syncing…' : 'No edits are waiting';
+    if (unsynced > 0) return describeUnsynced(unsynced);
+    if (error) return 'The last sync failed';
+    if (!online || expired) return 'No edits are waiting';
+    return succeededAt ? 'Everything is synced' : 'Syncing…';
   }
 
   function obstacle() {
@@ -47,6 +48,13 @@ export function SyncSummary() {
         </Words>
       </Card>
       {obstacle()}
+      {revoking.length > 0 && <Banner tone="caution" message={describeRevoking(revoking.length)} />}
+      {healed !== undefined && (
+        <Banner
+          tone="note"
+          message={`The server had lost ${formatCount(healed, 'change', 'changes')}, which this device has sent back.`}
+        />
+      )}
     </>
   );
 }
