@@ -23,6 +23,8 @@ test('every tab follows a change of account and a sign-out', async ({
   const link = await server.linkAfter(() => request.post('/auth/magic-link', { data }));
   const other = await openTab(context, link);
   await other.tap('Continue');
+  await expect(ui.button('I understand')).toBeVisible();
+  await other.tap('I understand');
   await expect(other.button('Add your first aircraft')).toBeVisible();
   await expect(ui.text('Add your first aircraft')).toBeVisible();
   await expect(ui.text('Private tail')).toBeHidden();

@@ -15,7 +15,7 @@ test('a newer cycle replaces the database, but only when it arrives whole', asyn
   pilot,
   ui,
 }) => {
-  const info = { version: '20990101.1', effectiveDate: '2099-01-01' };
+  const info = { version: '20261101.1', effectiveDate: '2026-11-01' };
   writeFileSync(CYCLE_FILE, JSON.stringify({ ...JSON.parse(readFileSync(SAMPLE, 'utf8')), info }));
   await pilot.signIn({ trial: false });
   await ui.tap('Settings');
@@ -32,5 +32,5 @@ test('a newer cycle replaces the database, but only when it arrives whole', asyn
   await ui.tap('Update database');
   await expect(ui.figure('Cycle')).toContainText(info.version);
   await page.goto('/');
-  await expect(ui.text('Database 1 Jan 2099')).toBeVisible();
+  await expect(ui.text('Database 1 Nov 2026')).toBeVisible();
 });

@@ -1,5 +1,6 @@
 import { ok, SETTINGS_ID } from '@turboprop/domain';
 import { useCallback, useEffect, useState } from 'react';
+import { AppState } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
@@ -15,11 +16,10 @@ import { DisclaimerScreen } from './screens/onboarding/disclaimer-screen.tsx';
 import { SignInLinkScreen } from './screens/onboarding/sign-in-link-screen.tsx';
 import { DeletedAccountScreen } from './screens/sync/deleted-account-screen.tsx';
 import { watchConnection } from './services/connection';
-import { recallDownloadedCycle } from './services/cycle-storage.ts';
 import { recallDevice } from './services/device.ts';
 import { prepareOfflineStart } from './services/offline-start';
 import { useSignInLink } from './services/sign-in-link';
-import { cycleRecalled } from './store/cycle-slice.ts';
+import { chooseCycle } from './store/cycle-actions.ts';
 import { deviceRecalled } from './store/session-slice.ts';
 import { connectionChanged } from './store/status-slice.ts';
 import { createAppStore, useAppDispatch, useAppSelector } from './store/store.ts';
@@ -35,9 +35,14 @@ function Entrance() {
   const device = useAsync(
     useCallback(async () => ok(dispatch(deviceRecalled(await recallDevice()))), [dispatch]),
   );
-  const cycle = useAsync(
-    useCallback(async () => ok(dispatch(cycleRecalled(await recallDownloadedCycle()))), [dispatch]),
-  );
+  const cycle = useAsync(useCallback(() => dispatch(chooseCycle()), [dispatch]));
+  // A held cycle's day may have come while the app was away.
+  useEffect(() => {
+    const watch = AppState.addEventListener('change', (state) => {
+      if (state === 'active') dispatch(chooseCycle()).catch(() => {});
+    });
+    return () => watch.remove();
+  }, [dispatch]);
   // No figure may show before the pilot's units are known.
   const settings = useAsync<unknown>(
     useCallback(

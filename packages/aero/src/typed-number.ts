@@ -1,5 +1,8 @@
 import { invalid, ok, type Result } from '@turboprop/domain';
 
+/** No figure is near this long. A pasted page is refused before any pattern has to read it. */
+const MAX_CHARS = 40;
+
 const PLAIN = /^(\d+[.,]?\d*|[.,]\d+)$/;
 const GROUPED = /^([1-9]\d{0,2}([ ,.'’])\d{3}(?:\2\d{3})*)(?:(?!\2)[.,](\d*))?$/;
 const ONE_MARK = /^[1-9]\d{0,2}[.,]\d{3}$/;
@@ -14,6 +17,7 @@ const ONE_MARK = /^[1-9]\d{0,2}[.,]\d{3}$/;
 export function parseTypedNumber(text: string, scale?: 'large' | 'small'): Result<number> {
   const trimmed = text.replace(/[\u00a0\u2009\u202f]/g, ' ').trim();
   if (trimmed === '') return invalid('Enter a number');
+  if (trimmed.length > MAX_CHARS) return invalid(`A number has at most ${MAX_CHARS} characters`);
   const sign = /^[-−–]/.test(trimmed) ? -1 : 1;
   const body = trimmed.replace(/^[-−–+] ?/, '');
   const isDecimal = ONE_MARK.test(body) && (scale ? scale === 'small' : body.includes('.'));

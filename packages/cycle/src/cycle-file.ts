@@ -22,7 +22,13 @@ import { z } from 'zod';
 import type { Cycle, CycleInfo } from './cycle.ts';
 
 /** Raised whenever an older app could misread a cycle file. */
-export const CYCLE_FORMAT = 1;
+export const CYCLE_FORMAT = 2;
+
+/** Format 1 lacks tables that the calculators need. Its airports and terrain are still good. */
+export const hasCurrentTables = (format: number): boolean => format >= 2;
+
+/** Every format that has been released. */
+export const cycleFormatSchema = z.int().min(1).max(CYCLE_FORMAT);
 
 export const cycleInfoSchema = z.object({
   /** The effective date's digits and a revision: 20260903.1. */
@@ -31,7 +37,7 @@ export const cycleInfoSchema = z.object({
 });
 
 const cycleFileSchema = z.object({
-  format: z.literal(CYCLE_FORMAT),
+  format: cycleFormatSchema,
   info: cycleInfoSchema,
   navdata: navdataFileSchema,
   terrain: terrainFileSchema,
@@ -60,6 +66,10 @@ export const isNewerCycle = (cycle: CycleInfo, than: CycleInfo): boolean =>
   cycle.effectiveDate === than.effectiveDate
     ? revisionOf(cycle) > revisionOf(than)
     : cycle.effectiveDate > than.effectiveDate;
+
+/** A cycle comes into force at the start of its date, in UTC. */
+export const isInForce = ({ effectiveDate }: CycleInfo, now: Date): boolean =>
+  effectiveDate <= now.toISOString().slice(0, 10);
 
 export function parseCycleFile(text: string): Result<CycleFile> {
   let json: unknown;

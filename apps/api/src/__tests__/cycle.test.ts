@@ -3,7 +3,7 @@ import { mkdtemp, rm, writeFile } from 'node:fs/promises';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { bundledCycle, bundledParts } from '@turboprop/bundled-data';
-import { assembleCycleFile, cycleInfoFor, parseCycleFile } from '@turboprop/cycle';
+import { CYCLE_FORMAT, assembleCycleFile, cycleInfoFor, parseCycleFile } from '@turboprop/cycle';
 import { afterAll, expect, it } from 'vitest';
 import { cyclePublisher } from '../published-cycle.ts';
 import { startTestApi } from '../testing.ts';
@@ -37,7 +37,7 @@ it.each(['gzip', 'identity'])('sends what the manifest describes, as %s', async 
   expect(manifest).toEqual({
     version: '20990101.1',
     effectiveDate: '2099-01-01',
-    format: 1,
+    format: CYCLE_FORMAT,
     bytes: bytes.length,
     sha256: createHash('sha256').update(bytes).digest('hex'),
   });

@@ -1,4 +1,5 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
+import { openRecords } from '../services/account-records.ts';
 import { createLocalEntitlementService } from '../services/entitlement.ts';
 import { TRIAL_ID } from '../services/subscription-plans.ts';
 
@@ -71,7 +72,7 @@ test('a trial started with the clock a year ahead still lasts 14 days', async ()
 test('a full device keeps its access, and a purchase on it fails openly', async () => {
   await service.purchase(TRIAL_ID);
   const full = new Error('The disk is full');
-  AsyncStorage.setItem.mockRejectedValueOnce(full).mockRejectedValueOnce(full);
+  AsyncStorage.multiSet.mockRejectedValueOnce(full).mockRejectedValueOnce(full);
   expect((await service.purchase('monthly')).error.kind).toBe('storage');
   expect(await read()).toMatchObject({ active: true, inTrial: true });
 });
@@ -87,12 +88,20 @@ test('a purchase adds to the time that is left, and a refusal changes nothing', 
   expect(data.expiresAt.slice(0, 10)).toBe('2027-07-29');
 });
 
-test('only a current purchase can be restored', async () => {
-  expect((await service.restore()).error.kind).toBe('notFound');
+test('a restore says what it found', async () => {
+  const finding = async () => (await service.restore()).error.message;
+  expect(await finding()).toBe('This account has no purchase.');
+  await service.purchase(TRIAL_ID);
+  expect(await finding()).toMatch(/no purchase. Its free trial runs until 29 Jan 2027/);
   await service.purchase('monthly');
   expect((await createLocalEntitlementService('first').restore()).data.active).toBe(true);
   await service.simulateExpiry();
-  expect((await service.restore()).error.kind).toBe('notFound');
+  expect(await finding()).toMatch(/last purchase ended on 15 Jan 2027/);
+});
+
+test('two calls at once buy once', async () => {
+  await Promise.all([service.purchase('yearly'), service.purchase('yearly')]);
+  expect((await read()).expiresAt.slice(0, 10)).toBe('2028-01-15');
 });
 
 test('version 1 of the stored entitlement opens', async () => {
@@ -105,4 +114,6 @@ test('version 1 of the stored entitlement opens', async () => {
     productId: 'yearly',
     expiresAt: '2028-01-01T00:00:00.000Z',
   });
+  await read();
+  expect((await openRecords('first').count('receipt')).data).toBe(1);
 });

@@ -3,7 +3,8 @@ import { screen } from '@testing-library/react-native';
 import { savedAnswer } from '@turboprop/calculators';
 import { Platform } from 'react-native';
 import sample from '../../../../test-data/device-v1.json';
-import { recallDownloadedCycle } from '../services/cycle-storage.ts';
+import { cycleFiles } from '../services/cycle-files.ts';
+import { recallCycles } from '../services/cycle-storage.ts';
 import { recallDevice } from '../services/device.ts';
 import { createLocalEntitlementService } from '../services/entitlement.ts';
 import { recordStorage } from '../services/record-storage.ts';
@@ -23,12 +24,22 @@ describe('a device of version 1', () => {
   it('remembers its pilot, trial and cycle', async () => {
     expect(await recallDevice()).toEqual({
       user,
+      note: {
+        email: user.email,
+        disclaimerAcceptedAt: sample.keys['disclaimer-accepted-at'],
+        fetched: true,
+      },
       token: sample.secrets['session-token'],
       disclaimerAcceptedAt: sample.keys['disclaimer-accepted-at'],
     });
     const held = await createLocalEntitlementService(user.id).noteContact(Date.UTC(2027, 0, 7));
     expect(held.data).toMatchObject({ inTrial: true, expiresAt: '2027-01-20T07:05:10.002Z' });
-    expect(await recallDownloadedCycle()).toEqual(JSON.parse(sample.keys['downloaded-cycle']).info);
+    const pointer = JSON.parse(sample.keys['downloaded-cycle']);
+    for (const part of ['navdata', 'terrain', 'A', 'B']) {
+      await cycleFiles.write(`${pointer.info.version}-${part}.json`, '{}');
+    }
+    const { downloaded, held: waiting } = await recallCycles();
+    expect(downloaded ?? waiting).toEqual(pointer);
   });
 
   it('starts offline on its active aircraft', async () => {
@@ -48,10 +59,10 @@ describe('a device of version 1', () => {
 });
 
 it('leaves alone a subscription that a newer app saved', async () => {
-  await AsyncStorage.setItem(ENTITLEMENT, '{"version":2}');
+  await AsyncStorage.setItem(ENTITLEMENT, '{"version":3}');
   const read = await createLocalEntitlementService(user.id).getEntitlement();
   expect(read.error.message).toMatch(/newer version/);
-  expect(await AsyncStorage.getItem(ENTITLEMENT)).toBe('{"version":2}');
+  expect(await AsyncStorage.getItem(ENTITLEMENT)).toBe('{"version":3}');
 });
 
 describe('a long record', () => {

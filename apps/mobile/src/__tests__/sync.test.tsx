@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen } from '@testing-library/react-native';
+import { seatTemplateOf } from '@turboprop/calculators';
 import { STORED_UNITS } from '@turboprop/domain';
 import { differences } from '../screens/sync/differences.ts';
 import { aircraftRecord } from './support/aircraft.ts';
@@ -23,18 +24,44 @@ function answeringOnce(outcome) {
   return api;
 }
 
-it('lists differences in the pilot’s units, matching rows by name', () => {
-  const [cabinet, raft] = [
-    { label: 'Cabinet', weightLb: 22 },
-    { label: 'Raft', weightLb: 44 },
-  ];
-  const mine = { emptyArmIn: 195, rvsmApproved: true, notes: '', fixedItems: [raft, cabinet] };
-  const theirs = { emptyArmIn: 195.25, rvsmApproved: false, fixedItems: [cabinet] };
-  expect(differences(mine, theirs, { ...STORED_UNITS, weight: 'kg' })).toEqual([
-    ['Empty arm', '195.00 in', '195.25 in'],
-    ['RVSM approved', 'Yes', 'No'],
-    ['Fixed items, Raft, weight', '20 kg', '—'],
-  ]);
+describe('two versions are compared', () => {
+  const compare = (mine, theirs, units = {}) =>
+    differences(
+      'aircraft',
+      { ...tail, ...mine },
+      { ...tail, ...theirs },
+      { ...STORED_UNITS, ...units },
+    );
+
+  it('in the pilot’s units, with enough digits to differ, matching rows by name', () => {
+    const raft = { id: randomUUID(), label: 'Raft', weightLb: 44, armIn: 300 };
+    const mine = {
+      emptyWeightLb: 9000.2,
+      rvsmApproved: true,
+      fixedItems: [raft, ...tail.fixedItems],
+    };
+    expect(compare(mine, { emptyArmIn: 195.004 }, { weight: 'kg' })).toEqual([
+      ['Empty weight', '4,082.4 kg', '4,082.3 kg'],
+      ['Empty arm', '195.000 in', '195.004 in'],
+      ['Raft', '20 kg', '—'],
+      ['RVSM approved', 'Yes', 'No'],
+    ]);
+  });
+
+  it('in a few lines, when the whole cabin has changed', () => {
+    const seatTemplate = 'highDensity';
+    const { seats } = seatTemplateOf('A', seatTemplate);
+    expect(compare({ seats, seatTemplate }, {}).map(([topic]) => topic)).toEqual([
+      'Cabin',
+      'Seats',
+    ]);
+  });
+
+  it('where two long notes part', () => {
+    const notes = (word) => ({ notes: `${'Hangar three. '.repeat(20)}Tanks ${word}.` });
+    const [[, mine, theirs]] = compare(notes('full'), notes('empty'));
+    expect([mine, theirs]).toEqual(['…three. Tanks full.', '…three. Tanks empty.']);
+  });
 });
 
 it('shows both versions of a conflict, and syncs the one chosen', async () => {

@@ -5,7 +5,7 @@ import { z } from 'zod';
 export const DISCLAIMER_KEY = 'disclaimer-accepted-at';
 /** Set once the acceptance made before sign-in has been given to a pilot. */
 const CLAIMED_KEY = 'disclaimer-claimed';
-const PREFIX = 'account/';
+export const NOTE_PREFIX = 'account/';
 /** The first release kept no notes, but left one of these for each account. */
 const ENTITLEMENT_PREFIX = 'entitlement/';
 
@@ -22,7 +22,7 @@ const noteSchema = z.looseObject({
 export type AccountNote = z.infer<typeof noteSchema>;
 
 async function readNote(userId: string): Promise<AccountNote | undefined> {
-  const text = await AsyncStorage.getItem(PREFIX + userId);
+  const text = await AsyncStorage.getItem(NOTE_PREFIX + userId);
   try {
     return noteSchema.parse(JSON.parse(text!));
   } catch {
@@ -46,7 +46,7 @@ async function firstNote({ id, email }: User): Promise<AccountNote> {
 export async function noteAccount(user: User, patch: Partial<AccountNote>): Promise<AccountNote> {
   const note = { ...((await readNote(user.id)) ?? (await firstNote(user))), ...patch };
   await AsyncStorage.multiSet([
-    [PREFIX + user.id, JSON.stringify(note)],
+    [NOTE_PREFIX + user.id, JSON.stringify(note)],
     [CLAIMED_KEY, '1'],
   ]);
   return note;
@@ -63,11 +63,11 @@ export async function recallAccount(user: User): Promise<AccountNote> {
 
 /** The ids of other accounts that had this address: one since deleted, or lost by the server. */
 export async function earlierAccountIds({ id, email }: User): Promise<string[]> {
-  const others = (await idsUnder(PREFIX)).filter((other) => other !== id);
+  const others = (await idsUnder(NOTE_PREFIX)).filter((other) => other !== id);
   const notes = await Promise.all(others.map(readNote));
   return others.filter((_, index) => notes[index]?.email === email);
 }
 
 /** Removes all that the device holds of an account, but for its records. */
 export const forgetAccount = (userId: string): Promise<void> =>
-  AsyncStorage.multiRemove([ENTITLEMENT_PREFIX + userId, PREFIX + userId]);
+  AsyncStorage.multiRemove([ENTITLEMENT_PREFIX + userId, NOTE_PREFIX + userId]);

@@ -1,12 +1,5 @@
-import {
-  CYCLE_FORMAT,
-  cycleManifestSchema,
-  isNewerCycle,
-  parseCycleFile,
-  type CycleFile,
-  type CycleInfo,
-} from '@turboprop/cycle';
-import { fail, ok, type Result } from '@turboprop/domain';
+import { CYCLE_FORMAT, parseCycleFile, type CycleFile, type CycleManifest } from '@turboprop/cycle';
+import { fail, type Result } from '@turboprop/domain';
 import { CryptoDigestAlgorithm, digestStringAsync } from 'expo-crypto';
 import { z } from 'zod';
 import type { Api } from './api-client.ts';
@@ -16,21 +9,19 @@ const DOWNLOAD_TIMEOUT_MS = 10 * 60_000;
 
 const refuse = (message: string) => fail({ kind: 'server', message });
 
-/** The server's cycle, verified; `null` when it is no newer than `current`. */
-export async function downloadNewerCycle(
+/** The cycle that the manifest describes, verified. */
+export async function downloadCycle(
   api: Api,
-  current: CycleInfo,
+  { format, version, bytes, sha256 }: CycleManifest,
+  signal: AbortSignal,
   onProgress: (share: number) => void,
-): Promise<Result<CycleFile | null>> {
-  const manifest = await api.call(cycleManifestSchema, 'GET', '/db/cycle');
-  if (!manifest.success) return manifest;
-  const { format, version, bytes, sha256 } = manifest.data;
-  if (!isNewerCycle(manifest.data, current)) return ok(null);
-  if (format !== CYCLE_FORMAT) return refuse('The new database needs a newer version of the app.');
+): Promise<Result<CycleFile>> {
+  if (format > CYCLE_FORMAT) return refuse('The new database needs a newer version of the app.');
 
   onProgress(0);
   const text = await api.call(z.string(), 'GET', '/db/download', undefined, {
     responseType: 'text',
+    signal,
     timeout: DOWNLOAD_TIMEOUT_MS,
     onDownloadProgress: ({ loaded }) => onProgress(Math.min(1, loaded / bytes)),
   });

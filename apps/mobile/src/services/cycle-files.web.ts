@@ -4,6 +4,7 @@ import type { CycleFiles } from './cycle-files.ts';
 const store = createStore('turboprop-cycles', 'files');
 
 export const cycleFiles: CycleFiles = {
+  names: () => keys<string>(store),
   async read(name) {
     const text = await get<string>(name, store);
     if (text === undefined) throw new Error(`${name} is missing`);

@@ -1,7 +1,13 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { userSchema, type Session, type User } from '@turboprop/domain';
 import { z } from 'zod';
-import { DISCLAIMER_KEY, noteAccount, recallAccount, type AccountNote } from './account-notes.ts';
+import {
+  DISCLAIMER_KEY,
+  NOTE_PREFIX,
+  noteAccount,
+  recallAccount,
+  type AccountNote,
+} from './account-notes.ts';
 import { retireToken } from './old-tokens.ts';
 import { watchOtherTabs } from './other-tabs';
 import { secretStore } from './secret-store';
@@ -33,9 +39,9 @@ export async function recallDevice(): Promise<DeviceMemory> {
   return { disclaimerAcceptedAt, user: stored.user, note: await recallAccount(stored.user), token };
 }
 
-/** Calls back when another tab signs in or out. */
+/** Calls back when another tab signs in or out, or learns something of the account. */
 export const watchSession = (listener: (memory: DeviceMemory) => void): (() => void) =>
-  watchOtherTabs([USER_KEY, TOKEN_KEY], () => void recallDevice().then(listener));
+  watchOtherTabs([USER_KEY, TOKEN_KEY, NOTE_PREFIX], () => void recallDevice().then(listener));
 
 export const rememberDisclaimer = (acceptedAt: string): Promise<void> =>
   AsyncStorage.setItem(DISCLAIMER_KEY, acceptedAt);

@@ -1,8 +1,10 @@
+import { bundledCycle } from '@turboprop/bundled-data';
 import { formatDate } from '@turboprop/domain';
-import { updateCycle } from '../../store/cycle-actions.ts';
+import { cancelCycleUpdate, leaveCycle, updateCycle } from '../../store/cycle-actions.ts';
 import { StyleSheet, View } from 'react-native';
 import { Action } from '../../components/action.tsx';
 import { Banner } from '../../components/banner.tsx';
+import { useConfirm } from '../../components/confirm.tsx';
 import { Fact } from '../../components/figures.tsx';
 import { Section, Stack } from '../../components/layout.tsx';
 import { Words } from '../../components/words.tsx';
@@ -37,7 +39,20 @@ export function DatabaseSection() {
   const { api } = useAccount();
   const { info } = useCycle();
   const dispatch = useAppDispatch();
-  const update = useAppSelector((state) => state.cycle.update);
+  const confirm = useConfirm();
+  const { update, downloaded, held, lost } = useAppSelector((state) => state.cycle);
+  const busy = update.stage === 'checking' || update.stage === 'downloading';
+
+  async function returnToBundled() {
+    const sure = await confirm({
+      title: 'Remove the downloaded database?',
+      message: `The app’s own, of ${formatDate(bundledCycle.info.effectiveDate)}, is used until you update again.`,
+      confirmLabel: 'Remove download',
+      destructive: true,
+    });
+    if (sure) await dispatch(leaveCycle('downloaded'));
+  }
+
   return (
     <Section label="Database">
       <Stack gap="xs">
@@ -45,6 +60,15 @@ export function DatabaseSection() {
         <Fact label="Cycle" value={info.version} />
       </Stack>
       <LostCycleBanner />
+      {held && (
+        <Banner
+          tone="note"
+          message={`Cycle ${held.info.version} is held until ${formatDate(held.info.effectiveDate)}`}
+          action={
+            busy ? undefined : { label: 'Discard', onPress: () => dispatch(leaveCycle('held')) }
+          }
+        />
+      )}
       {update.stage === 'downloading' && <Progress share={update.share} />}
       {update.stage === 'upToDate' && <Banner tone="good" message="There is no newer database" />}
       {update.stage === 'updated' && <Banner tone="good" message="The database is updated" />}
@@ -54,9 +78,13 @@ export function DatabaseSection() {
       <Action
         icon="download"
         label="Update database"
-        busy={update.stage === 'checking' || update.stage === 'downloading'}
-        onPress={() => dispatch(updateCycle(api, info))}
+        busy={busy}
+        onPress={() => dispatch(updateCycle(api))}
       />
+      {busy && <Action kind="quiet" label="Cancel download" onPress={cancelCycleUpdate} />}
+      {!busy && (downloaded || lost) && (
+        <Action kind="quiet" label="Use the app’s own database" onPress={returnToBundled} />
+      )}
       <Words size="small">
         Airports from OurAirports and the FAA. Terrain from pvlib, Mapzen and CesiumJS. A cycle also
         holds the modelled tables.

@@ -7,7 +7,7 @@ export function LostCycleBanner() {
     <Banner
       tone="caution"
       message="The downloaded database could not be read"
-      detail="The app’s own, older one is in use. Update the database in Settings."
+      detail="An older one is in use. Update the database in Settings."
     />
   );
 }

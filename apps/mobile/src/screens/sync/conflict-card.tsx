@@ -1,3 +1,4 @@
+import { formatInstant } from '@turboprop/domain';
 import type { Choice, Conflict } from '@turboprop/sync';
 import { useMemo, useState } from 'react';
 import { Action } from '../../components/action.tsx';
@@ -12,31 +13,38 @@ import { useTask } from '../../hooks/use-task.ts';
 import { differences, type Difference } from './differences.ts';
 import { describeRecord } from './record-names.ts';
 
-const ROWS_AT_A_TIME = 12;
+const FIRST_ROWS = 5;
 
 const stateOf = (version: Conflict['theirs']) =>
   version ? 'Edited' : version === null ? 'Deleted' : 'Cannot be read';
+
+function savedTimes({ mine, theirs }: Conflict): Difference[] {
+  if (!mine || !theirs || !('updatedAt' in mine) || !('updatedAt' in theirs)) return [];
+  return [['Saved', formatInstant(mine.updatedAt), formatInstant(theirs.updatedAt)]];
+}
 
 export function ConflictCard({ conflict }: { conflict: Conflict }) {
   const { kind, mine, theirs, source } = conflict;
   const { records } = useAccount();
   const units = useUnits();
   const { busy, error, run } = useTask();
-  const [shown, setShown] = useState(ROWS_AT_A_TIME);
+  const [all, setAll] = useState(false);
   const rows = useMemo<Difference[]>(
     () =>
       mine && theirs
-        ? differences(mine, theirs, units)
+        ? differences(kind, mine, theirs, units)
         : [['Record', stateOf(mine), stateOf(theirs)]],
-    [mine, theirs, units],
+    [kind, mine, theirs, units],
   );
   const title = describeRecord(kind, mine ?? theirs);
-  // Two versions of a report differ only in their link, which cannot be shared by a copy.
-  const canKeepBoth = mine !== null && theirs !== null && kind !== 'report';
+  // A copy of one of these would count a flight or a purchase twice.
+  const canKeepBoth =
+    mine !== null && theirs !== null && !['report', 'flightLog', 'receipt'].includes(kind);
 
   async function choose(choice: Choice) {
     const resolved = await run(() => records.resolve(conflict, choice));
-    if (resolved.success) showToast(choice === 'both' ? 'Kept as two records' : 'Choice saved');
+    if (resolved.success)
+      showToast(choice === 'both' ? 'Kept both. This edit is marked as a copy.' : 'Choice saved');
   }
   const choice = (value: Choice, label: string) => (
     <Action
@@ -53,17 +61,19 @@ export function ConflictCard({ conflict }: { conflict: Conflict }) {
       <Words size="small">
         {source === 'account'
           ? 'This was changed on another device before your edit here was synced.'
-          : 'This was changed in another window, or by a sync, while you were editing it.'}
+          : 'Another version reached this device while this one was open or unsent.'}
       </Words>
       <DataTable
-        columns={[{ title: 'Difference' }, { title: 'This edit' }, { title: 'Other edit' }]}
-        rows={rows.slice(0, shown).map((cells) => ({ cells }))}
+        columns={[{ title: '' }, { title: 'This edit' }, { title: 'Other edit' }]}
+        rows={[...(all ? rows : rows.slice(0, FIRST_ROWS)), ...savedTimes(conflict)].map(
+          (cells) => ({ cells }),
+        )}
       />
-      {rows.length > shown && (
+      {!all && rows.length > FIRST_ROWS && (
         <Action
           kind="quiet"
-          label={`Show more (${rows.length - shown} left)`}
-          onPress={() => setShown(shown * 2)}
+          label={`Show ${rows.length - FIRST_ROWS} more`}
+          onPress={() => setAll(true)}
         />
       )}
       {error && <FailureBanner error={error} />}
