@@ -91,7 +91,10 @@ export function createRecordsRouter(services: Services): Router {
     const edit = { id: randomUUID(), count: 1 };
     const [outcome] = (await apply(res, kind, [{ id, baseRevision, edit, data }])).outcomes;
     if (outcome?.status === 'saved') return { id, revision: outcome.revision };
-    if (outcome?.status === 'refused') throw new HttpError(400, outcome.message);
+    if (outcome?.status === 'refused') {
+      const noRoom = [accountLimit.message, diskFull().message].includes(outcome.message);
+      throw new HttpError(noRoom ? 507 : 400, outcome.message);
+    }
     throw new HttpError(409, 'The server has another version of this record.');
   }
 

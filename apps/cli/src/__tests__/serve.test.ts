@@ -1,4 +1,4 @@
-import { execFileSync, spawn } from 'node:child_process';
+import { execFileSync, spawn, spawnSync } from 'node:child_process';
 import { randomUUID } from 'node:crypto';
 import { once } from 'node:events';
 import { mkdirSync, mkdtempSync, rmSync, writeFileSync } from 'node:fs';
@@ -31,7 +31,7 @@ function run(env = {}) {
   const ended = once(child, 'close').then(([code]) => ({ code, text: output.text }));
   const stop = (signal) => (child.kill(signal), ended);
   running.push({ stop });
-  return { output, ended, stop };
+  return { output, ended, stop, pid: child.pid };
 }
 
 async function serve(env) {
@@ -39,7 +39,7 @@ async function serve(env) {
   await expect.poll(() => output.text, { timeout: 50_000 }).toContain('Ctrl-C');
   const [, url, token] = /(http:\/\/127\.0\.0\.1:\d+)\/app\/sign-in#token=(\S+)/.exec(output.text);
   const session = (await callerOf(url)('POST', '/auth/verify', { token })).body;
-  return { url, stop, pilot: pilotOf(url, session) };
+  return { ...server, url, pilot: pilotOf(url, session) };
 }
 
 it('keeps every acknowledged record through kill -9 during writes', async () => {
@@ -74,6 +74,20 @@ it('keeps every acknowledged record through kill -9 during writes', async () => 
   expect(records.map(({ id }) => id)).toEqual(expect.arrayContaining(acknowledged));
   expect((await second.stop('SIGTERM')).code).toBe(0);
 }, 120_000);
+
+// A limit on the size of its files makes writes fail as they do on a disk that fills up unseen.
+it.skipIf(database || spawnSync('prlimit', ['--version']).error)(
+  'stops with the cause when the embedded database cannot write, and starts again',
+  async () => {
+    const { pid, pilot, ended } = await serve();
+    execFileSync('prlimit', [`--pid=${pid}`, '--fsize=1']);
+    await expect(pilot.call('POST', '/auth/sign-out')).rejects.toThrow();
+    expect(await ended).toEqual({ code: 1, text: expect.stringMatching(/cannot go on.*MB free/) });
+    const { url } = await serve();
+    expect((await pilotOf(url, pilot).call('GET', '/account')).status).toBe(200);
+  },
+  120_000,
+);
 
 it('refuses a port or a folder in use, and stops cleanly on Ctrl-C', async () => {
   const { url, stop } = await serve();

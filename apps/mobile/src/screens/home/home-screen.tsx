@@ -13,6 +13,7 @@ import type { ScreenProps } from '../../navigation/routes.ts';
 import { useCycle } from '../../hooks/use-cycle.ts';
 import { LostCycleBanner } from '../settings/lost-cycle-banner.tsx';
 import { describeEntitlement } from '../subscription/describe-entitlement.ts';
+import { useFirstSyncFailed } from '../sync/use-sync-state.ts';
 import { HomeFlights } from './home-flights.tsx';
 import { HomeNotices } from './home-notices.tsx';
 import { RecentCalculators, useRecentCalculators } from './recent-calculators.tsx';
@@ -26,12 +27,13 @@ export function HomeScreen({ navigation: { navigate } }: ScreenProps<'Home'>) {
   const reportCount = useRecordCount('report');
   const { result: active } = useRecord('aircraft', activeConfigId);
   const { effectiveDate } = useCycle().info;
+  const unfetched = useFirstSyncFailed();
   const entitlement = useEntitlement();
   const status = entitlement && describeEntitlement(entitlement);
   const recent = useRecentCalculators();
 
   // In the footer, so that it moves no tile when the count arrives.
-  const firstAircraft = aircraftCount === 0 && (
+  const firstAircraft = aircraftCount === 0 && !unfetched && (
     <Action
       kind="primary"
       icon="plus"

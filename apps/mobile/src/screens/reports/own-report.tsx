@@ -11,6 +11,7 @@ import { useTask } from '../../hooks/use-task.ts';
 import { flightLogParams } from '../cruise-altitude/routes.ts';
 import { deleteReport, endLink, LINK_STAYS_LIVE } from './report-actions.ts';
 import { ReportView } from './report-view.tsx';
+import { RevocationNotice } from './revocation-notice.tsx';
 import { ShareSheet } from './share-sheet.tsx';
 
 /** The main things to do with a report. They stay in sight under it. */
