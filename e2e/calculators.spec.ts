@@ -238,10 +238,15 @@ test('a saved result syncs, and stays readable on a device with no subscription'
   await ui.tap('Calculate');
   const figure = await ui.figure('Stall speed').innerText();
   const synced = page.waitForResponse(
-    (reply) => reply.url().endsWith('/calculations') && reply.request().method() === 'PUT',
+    (reply) => reply.url().includes('/calculations?') && reply.request().method() === 'PUT',
   );
   await ui.tap('Save to history');
   await synced;
+  await page.goto('/app/subscription');
+  await ui.tap(/^Simulated store/);
+  const ended = page.waitForResponse(/\/receipts\?seen/);
+  await ui.tap('End my access now');
+  await ended;
 
   const second = await browser.newPage();
   const other = controls(second);

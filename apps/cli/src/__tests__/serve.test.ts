@@ -35,7 +35,7 @@ function run(env = {}) {
 }
 
 async function serve(env) {
-  const { output, stop } = run(env);
+  const { output, ...server } = run(env);
   await expect.poll(() => output.text, { timeout: 50_000 }).toContain('Ctrl-C');
   const [, url, token] = /(http:\/\/127\.0\.0\.1:\d+)\/app\/sign-in#token=(\S+)/.exec(output.text);
   const session = (await callerOf(url)('POST', '/auth/verify', { token })).body;

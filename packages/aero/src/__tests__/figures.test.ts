@@ -59,6 +59,9 @@ describe('a typed number', () => {
     '9'.repeat(400),
   ])('%j is refused', (text) => expect(parseTypedNumber(text).error.kind).toBe('invalidInput'));
 
+  it('is refused for its length before it is read', () =>
+    expect(parseTypedNumber(`${'1'.repeat(200_000)}x`).error.message).toMatch(/at most 40/));
+
   it('reads back whatever was formatted', () =>
     fc.assert(
       fc.property(fc.integer({ min: -1e9, max: 1e9 }), fc.nat(2), (whole, digits) => {

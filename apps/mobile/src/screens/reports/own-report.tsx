@@ -19,24 +19,27 @@ export function ReportButtons({ report }: { report: FlightReport }) {
   const { navigate } = useNavigation();
   const [sharing, setSharing] = useState(false);
   return (
-    <Row>
-      <Grow>
-        <Action
-          icon="cube-outline"
-          label="3D Preview"
-          onPress={() => navigate('Preview', { id: report.id })}
-        />
-      </Grow>
-      <Grow>
-        <Action
-          kind="primary"
-          icon="share-variant"
-          label="Share"
-          onPress={() => setSharing(true)}
-        />
-      </Grow>
-      {sharing && <ShareSheet report={report} onClose={() => setSharing(false)} />}
-    </Row>
+    <>
+      <RevocationNotice reportId={report.id} />
+      <Row>
+        <Grow>
+          <Action
+            icon="cube-outline"
+            label="3D Preview"
+            onPress={() => navigate('Preview', { id: report.id })}
+          />
+        </Grow>
+        <Grow>
+          <Action
+            kind="primary"
+            icon="share-variant"
+            label="Share"
+            onPress={() => setSharing(true)}
+          />
+        </Grow>
+        {sharing && <ShareSheet report={report} onClose={() => setSharing(false)} />}
+      </Row>
+    </>
   );
 }
 
