@@ -19,6 +19,12 @@ const BY_SLOPE = ['referenceFt', 'slopePct', 'pressureAltitudeFt', 'weightLb'] a
 const BY_WIND = ['referenceFt', 'headwindKt', 'pressureAltitudeFt', 'weightLb'] as const;
 const CUMULATIVE = ['timeMin', 'fuelLb', 'distanceNm'] as const;
 
+const takeoffTable = <const Outputs>(title: string, outputs: Outputs) =>
+  ({ title, selectors: { flaps: takeoffFlaps, antiIce }, axes: FIELD, outputs }) as const;
+
+const correction = <const Flaps, const Axes>(title: string, flaps: Flaps, axes: Axes) =>
+  ({ title, selectors: { flaps }, axes, outputs: ['correctedFt'] }) as const;
+
 /**
  * The shape of every kind of table. Runway distances are for a dry, level, paved runway in still
  * air; the slope table corrects them first and the wind table second. Climb and descent figures
@@ -31,25 +37,21 @@ export const CATALOGUE = {
     axes: ['weightLb'],
     outputs: ['v1Kt', 'vrKt', 'v2Kt'],
   },
-  takeoff: {
-    title: 'Takeoff field length',
-    selectors: { flaps: takeoffFlaps, antiIce },
-    axes: FIELD,
-    outputs: ['fieldLengthFt'],
-  },
-  takeoffSlope: {
-    title: 'Takeoff slope correction',
-    selectors: { flaps: takeoffFlaps },
-    axes: BY_SLOPE,
-    outputs: ['correctedFt'],
-  },
-  takeoffWind: {
-    title: 'Takeoff wind correction',
-    selectors: { flaps: takeoffFlaps },
-    // The slope decides whether stopping or going governs, and wind acts on the two differently.
-    axes: [...BY_WIND, 'slopePct'],
-    outputs: ['correctedFt'],
-  },
+  takeoff: takeoffTable('Takeoff field length', ['fieldLengthFt']),
+  takeoffSlope: correction('Takeoff slope correction', takeoffFlaps, BY_SLOPE),
+  // The slope decides whether stopping or going governs, and wind acts on the two differently.
+  takeoffWind: correction('Takeoff wind correction', takeoffFlaps, [...BY_WIND, 'slopePct']),
+  takeoffDistance: takeoffTable('All-engine takeoff distance', ['allEngineFt', 'groundRollFt']),
+  takeoffDistanceSlope: correction('All-engine slope correction', takeoffFlaps, BY_SLOPE),
+  takeoffDistanceWind: correction('All-engine wind correction', takeoffFlaps, BY_WIND),
+  accelerateStop: takeoffTable('Accelerate-stop distance', ['accelerateStopFt']),
+  accelerateStopSlope: correction('Accelerate-stop slope correction', takeoffFlaps, BY_SLOPE),
+  accelerateStopWind: correction('Accelerate-stop wind correction', takeoffFlaps, BY_WIND),
+  accelerateGo: takeoffTable('Accelerate-go distance', ['accelerateGoFt']),
+  accelerateGoSlope: correction('Accelerate-go slope correction', takeoffFlaps, BY_SLOPE),
+  accelerateGoWind: correction('Accelerate-go wind correction', takeoffFlaps, BY_WIND),
+  netGradient: takeoffTable('Net one-engine takeoff gradient', ['gradientPct']),
+  allEngineGradient: takeoffTable('All-engine climb gradient', ['gradientPct']),
   takeoffClimbWeight: {
     title: 'Climb-limited takeoff weight',
     selectors: { flaps: takeoffFlaps, antiIce },
@@ -93,6 +95,12 @@ export const CATALOGUE = {
     axes: ['isaDevC', 'weightLb'],
     outputs: ['ceilingFt'],
   },
+  singleEngineClimb: {
+    title: 'Single-engine rate of climb',
+    selectors: { antiIce },
+    axes: AIR,
+    outputs: ['rateFpm'],
+  },
   stall: {
     title: 'Stall speed, wings level',
     selectors: { flaps: ['up', 'approach', 'down'] },
@@ -129,23 +137,23 @@ export const CATALOGUE = {
     axes: FIELD,
     outputs: ['distanceFt', 'groundRollFt'],
   },
-  landingSlope: {
-    title: 'Landing slope correction',
+  landingReverse: {
+    title: 'Landing distance with reverse',
     selectors: { flaps: landingFlaps },
-    axes: BY_SLOPE,
-    outputs: ['correctedFt'],
+    axes: FIELD,
+    outputs: ['distanceFt', 'groundRollFt'],
   },
-  landingWind: {
-    title: 'Landing wind correction',
-    selectors: { flaps: landingFlaps },
-    axes: BY_WIND,
-    outputs: ['correctedFt'],
-  },
+  landingSlope: correction('Landing slope correction', landingFlaps, BY_SLOPE),
+  landingWind: correction('Landing wind correction', landingFlaps, BY_WIND),
 } as const satisfies Record<TableKind, TableDescription>;
 
 export type OutputOf<K extends TableKind> = (typeof CATALOGUE)[K]['outputs'][number];
 
 export const describeKind = (kind: TableKind): TableDescription => CATALOGUE[kind];
+
+/** The slope and wind tables, which correct another table's distance. */
+export const isCorrection = (kind: TableKind): boolean =>
+  describeKind(kind).outputs.includes('correctedFt');
 
 const SELECTOR_ORDER = ['flaps', 'mode', 'rating', 'antiIce'] as const;
 

@@ -59,12 +59,19 @@ const CORRECTION = ['pressureAltitudeFt', 'weightLb'] as const;
 const OPTIONAL_AXES: Partial<Record<TableKind, readonly FieldName[]>> = {
   takeoffSlope: CORRECTION,
   takeoffWind: [...CORRECTION, 'slopePct'],
+  takeoffDistanceSlope: CORRECTION,
+  takeoffDistanceWind: CORRECTION,
+  accelerateStopSlope: CORRECTION,
+  accelerateStopWind: CORRECTION,
+  accelerateGoSlope: CORRECTION,
+  accelerateGoWind: CORRECTION,
   landingSlope: CORRECTION,
   landingWind: CORRECTION,
   cruise: ['weightLb'],
   holding: ['isaDevC', 'weightLb'],
   descent: ['isaDevC'],
   landing: ['weightLb'],
+  landingReverse: ['weightLb'],
 };
 
 const CONDITIONS = ['pressureAltitudeFt', 'oatC', 'isaDevC', 'weightLb'] as const;

@@ -21,6 +21,13 @@ describe.each([...new Set(cruise.map(({ target }) => target))])('%s', (target) =
   });
 });
 
+test.each(['rangeSpeed', 'rangeFlow'])('%s meets its target at ISA−30 too', async (target) => {
+  const cold = rows.filter((row) => row.isa_dev_c === -30).flatMap(cruiseFigures);
+  const group = (await compare('B', cold)).filter((one) => one.target === target);
+  expect(group).toHaveLength(15);
+  expect(rms(group.map(({ error }) => error))).toBeLessThanOrEqual(TARGETS[target].rms);
+});
+
 test('whole trips burn within 2 per cent of the published parts', async () => {
   expect(misses(await compare('B', tripFigures(rows)))).toEqual([]);
 });

@@ -1,5 +1,5 @@
 import { isaTempC, speedOfSoundKt } from '@turboprop/aero';
-import { createChart } from '@turboprop/tables';
+import { createChart, isCorrection } from '@turboprop/tables';
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
 import { CHAINS } from '../accuracy/chain.ts';
@@ -21,6 +21,20 @@ const TRENDS = {
   // Slope has its own tests: uphill shortens accelerate-stop.
   takeoffSlope: { referenceFt: RISES },
   takeoffWind: { referenceFt: RISES, headwindKt: FALLS },
+  takeoffDistance: worseWith(RISES, 'oatC'),
+  takeoffDistanceSlope: { referenceFt: RISES, slopePct: RISES },
+  takeoffDistanceWind: { referenceFt: RISES, headwindKt: FALLS },
+  accelerateStop: worseWith(RISES, 'oatC'),
+  accelerateStopSlope: { referenceFt: RISES },
+  accelerateStopWind: { referenceFt: RISES, headwindKt: FALLS },
+  accelerateGo: worseWith(RISES, 'oatC'),
+  accelerateGoSlope: { referenceFt: RISES, slopePct: RISES },
+  accelerateGoWind: { referenceFt: RISES, headwindKt: FALLS },
+  netGradient: worseWith(FALLS, 'oatC'),
+  allEngineGradient: worseWith(FALLS, 'oatC'),
+  // Weight has no trend: in a descent, a heavier aircraft can sink more slowly at the same speed.
+  singleEngineClimb: { isaDevC: FALLS, pressureAltitudeFt: FALLS },
+  landingReverse: worseWith(RISES, 'oatC'),
   takeoffClimbWeight: { pressureAltitudeFt: FALLS, oatC: FALLS },
   torque: { isaDevC: FALLS, pressureAltitudeFt: FALLS },
   climb: worseWith(RISES, 'isaDevC'),
@@ -41,6 +55,10 @@ const TRENDS = {
 /** Which way anti-ice moves an output. */
 const ANTI_ICE = {
   fieldLengthFt: RISES,
+  groundRollFt: RISES,
+  allEngineFt: RISES,
+  accelerateStopFt: RISES,
+  accelerateGoFt: RISES,
   maxWeightLb: FALLS,
   timeMin: RISES,
   fuelLb: RISES,
@@ -140,7 +158,7 @@ describe.each(BUNDLED)('variant $variant', ({ variant, tables, performance, airf
     },
   );
 
-  test.each(ofKind('takeoffSlope', 'takeoffWind', 'landingSlope', 'landingWind'))(
+  test.each(tables.filter(({ kind }) => isCorrection(kind)))(
     '$id changes nothing on a level runway in still air',
     (table) => {
       everywhere(
@@ -173,6 +191,46 @@ describe.each(BUNDLED)('variant $variant', ({ variant, tables, performance, airf
           return harderFt >= distanceFt(run);
         }),
       );
+    },
+  );
+
+  test.each(tables.filter(({ kind }) => kind.endsWith('Wind')))(
+    '$id adds at least a quarter for 10 kt of tailwind',
+    (table) => {
+      everywhere(table, ({ point, read }) => {
+        const correctedFt = read({ ...point, headwindKt: -10 })?.correctedFt ?? Infinity;
+        return correctedFt >= 1.25 * point.referenceFt;
+      });
+    },
+  );
+
+  test.each(ofKind('takeoffDistance', 'landing', 'landingReverse'))(
+    '$id has a ground roll shorter than its distance',
+    (table) => {
+      everywhere(table, ({ here }) => here.groundRollFt < (here.allEngineFt ?? here.distanceFt));
+    },
+  );
+
+  test.each(ofKind('landingReverse'))('$id is shorter than without reverse', (table) => {
+    everywhere(table, ({ point, here }) =>
+      moves(RISES, here, values('landing', table.selectors, point)),
+    );
+  });
+
+  test.each(ofKind('netGradient'))('$id is below the all-engine gradient', (table) => {
+    everywhere(table, ({ point, here }) =>
+      moves(RISES, here, values('allEngineGradient', table.selectors, point)),
+    );
+  });
+
+  test.each(ofKind('singleEngineCeiling'))(
+    '$id is where the rate of climb is 50 ft/min',
+    (table) => {
+      everywhere(table, ({ point, here: { ceilingFt } }) => {
+        const at = { ...point, pressureAltitudeFt: Math.min(airframe.ceilingFt, ceilingFt) };
+        const { rateFpm } = values('singleEngineClimb', table.selectors, at);
+        return ceilingFt > airframe.ceilingFt - 500 || Math.abs(rateFpm - 50) < 15;
+      });
     },
   );
 

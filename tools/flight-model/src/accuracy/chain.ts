@@ -1,7 +1,7 @@
 import { isaTempC } from '@turboprop/aero';
 import type { Performance } from '@turboprop/tables';
 import type { Aircraft } from '../aircraft/aircraft.ts';
-import { fieldLengthCase, landingCase, type Day } from '../evidence/cases.ts';
+import { landingCase, takeoffCase, type Day } from '../evidence/cases.ts';
 import { LOWEST_FT } from '../physics/climb.ts';
 import {
   COLDEST_OAT_C,
@@ -14,9 +14,9 @@ import { randomShares } from './interpolation.ts';
 
 export const CHAINS = {
   'takeoff, flaps up': (day: Day, weightLb: number, antiIce: boolean) =>
-    fieldLengthCase(day, 'up', weightLb, antiIce),
+    takeoffCase('fieldLengthFt', day, 'up', weightLb, antiIce),
   'takeoff, approach flap': (day: Day, weightLb: number, antiIce: boolean) =>
-    fieldLengthCase(day, 'approach', weightLb, antiIce),
+    takeoffCase('fieldLengthFt', day, 'approach', weightLb, antiIce),
   'landing, flaps up': (day: Day, weightLb: number) => landingCase(day, 'up', weightLb),
   'landing, flaps down': (day: Day, weightLb: number) => landingCase(day, 'down', weightLb),
 };

@@ -1,5 +1,5 @@
-import type { PerfTable, TableKind } from '@turboprop/domain';
-import { createChart, describeKind, type ColumnName } from '@turboprop/tables';
+import type { PerfTable } from '@turboprop/domain';
+import { createChart, type ColumnName } from '@turboprop/tables';
 import fc from 'fast-check';
 import type { Aircraft } from '../aircraft/aircraft.ts';
 import { recipeFor } from '../tables/generate.ts';
@@ -14,10 +14,6 @@ export const NEAR_ZERO: Partial<Record<ColumnName, number>> = {
   fuelLb: 30,
   distanceNm: 6,
 };
-
-/** The slope and wind tables, which are measured as a chain. */
-export const isCorrection = (kind: TableKind): boolean =>
-  describeKind(kind).outputs.includes('correctedFt');
 
 type Point = Record<ColumnName, number>;
 

@@ -1,17 +1,12 @@
 import { formatNumber } from '@turboprop/aero';
 import { loadBundledPerformance } from '@turboprop/bundled-data';
 import { tableKindSchema, VARIANTS, type Variant } from '@turboprop/domain';
-import { createPerformance, describeKind } from '@turboprop/tables';
+import { createPerformance, describeKind, isCorrection } from '@turboprop/tables';
 import { AIRCRAFT } from '../aircraft/aircraft.ts';
 import { rms, TARGETS } from '../evidence/figure.ts';
 import { chainErrors, CHAINS, type Chain } from './chain.ts';
 import type { Comparison } from './compare.ts';
-import {
-  INTERPOLATION_LIMIT_PCT,
-  interpolationErrors,
-  isCorrection,
-  percentile,
-} from './interpolation.ts';
+import { INTERPOLATION_LIMIT_PCT, interpolationErrors, percentile } from './interpolation.ts';
 
 export const POINTS = 4000;
 

@@ -20,8 +20,8 @@ const TEMPERATURE_LIMITS = [
 ];
 
 /**
- * Published limits and loading data. A's ramp weight, taxi fuel, temperature limits, cabin limit
- * and icing speed are assumed.
+ * Published limits and loading data. A's ramp weight, taxi fuel, temperature limits, cabin limit,
+ * icing speed and demonstrated crosswind are assumed.
  */
 export const AIRFRAMES: Record<Variant, Airframe> = {
   A: {
@@ -52,6 +52,7 @@ export const AIRFRAMES: Record<Variant, Airframe> = {
     cabin: { differentialPsi: 6.5, limitPsi: 6.6 },
     fullTorqueFtLb: 3200,
     speeds: { vmoKt: 263, mmo: 0.58, vmcaKt: 94, vyseKt: 125, leastIcingKt: 140 },
+    demonstratedCrosswindKt: 20,
     climbSchedule: [
       { upToFt: 10_000, iasKt: 170 },
       { upToFt: 15_000, iasKt: 160 },
@@ -86,6 +87,7 @@ export const AIRFRAMES: Record<Variant, Airframe> = {
     cabin: { differentialPsi: 6.5, limitPsi: 6.6 },
     fullTorqueFtLb: 2230,
     speeds: { vmoKt: 259, mmo: 0.52, vmcaKt: 86, vyseKt: 121, leastIcingKt: 140 },
+    demonstratedCrosswindKt: 25,
     climbSchedule: [
       { upToFt: 10_000, iasKt: 160 },
       { upToFt: 20_000, iasKt: 140 },

@@ -2,17 +2,16 @@ import { isaDeviationC, isaTempC } from '@turboprop/aero';
 import type { CruiseMode, Flaps } from '@turboprop/domain';
 import type { OutputOf } from '@turboprop/tables';
 import { airAt, isaAir } from '../physics/air.ts';
-import { singleEngineCeilingFt, singleEngineRateFpm, steadyClimb } from '../physics/climb.ts';
-import { CLEAN } from '../physics/forces.ts';
+import { singleEngineCeilingFt, singleEngineRateFpm, allEngineClimb } from '../physics/climb.ts';
 import { cruise } from '../physics/level-flight.ts';
 import { climbTo, descentFrom, type Totals } from '../physics/profile.ts';
-import { fieldLengthFt, landing } from '../physics/runway.ts';
+import { landing, TAKEOFF, type TakeoffDistance } from '../physics/runway.ts';
 import { stallKcas, type LandingFlaps, type TakeoffFlaps } from '../physics/speeds.ts';
 import type { Figure } from './figure.ts';
 import { calculated, read } from './read-tables.ts';
 
 /** A question that can be put to the model and, where one holds the answer, to a table. */
-export type Case = Pick<Figure, 'unit' | 'model' | 'tables' | 'step'>;
+export type Case = Pick<Figure, 'unit' | 'model' | 'tables' | 'step' | 'dependent'>;
 
 export const figure = (
   target: Figure['target'],
@@ -45,11 +44,17 @@ export const runOf = <F>(day: Day, flaps: F, weightLb: number) => ({
 
 const STILL_AND_LEVEL = { headwindKt: 0, slopePct: 0 };
 
-export const fieldLengthCase = (day: Day, flaps: TakeoffFlaps, weightLb: number, antiIce = false) =>
+export const takeoffCase = (
+  output: TakeoffDistance,
+  day: Day,
+  flaps: TakeoffFlaps,
+  weightLb: number,
+  antiIce = false,
+) =>
   ({
     unit: 'ft',
-    model: (aircraft) => fieldLengthFt(aircraft, runOf(day, flaps, weightLb), antiIce),
-    tables: calculated('takeoff', 'fieldLengthFt', {
+    model: (aircraft) => TAKEOFF[output](aircraft, runOf(day, flaps, weightLb), antiIce),
+    tables: calculated('takeoff', output, {
       ...STILL_AND_LEVEL,
       ...day,
       flaps,
@@ -70,8 +75,24 @@ export const landingCase = (
     tables: calculated('landing', output, { ...STILL_AND_LEVEL, ...day, flaps, weightLb }),
   }) satisfies Case;
 
+export const reverseCase = (
+  day: Day,
+  flaps: LandingFlaps,
+  weightLb: number,
+  output: OutputOf<'landing'> = 'distanceFt',
+): Case => ({
+  unit: 'ft',
+  model: (aircraft) => landing(aircraft, runOf(day, flaps, weightLb), true)[output],
+  tables: calculated('landing', output === 'distanceFt' ? 'reverseDistanceFt' : 'reverseRollFt', {
+    ...day,
+    flaps,
+    weightLb,
+  }),
+});
+
 export const stallCase = (flaps: Flaps, weightLb: number): Case => ({
   unit: 'kt',
+  dependent: 'input',
   model: (aircraft) => stallKcas(aircraft, flaps, weightLb),
   tables: read('stall', 'stallKcas', { flaps }, { weightLb }),
 });
@@ -98,16 +119,26 @@ export const singleEngineCeilingCase = (isaDevC: number, weightLb: number): Case
   tables: read('singleEngineCeiling', 'ceilingFt', {}, { isaDevC, weightLb }),
 });
 
-export const oneEngineRateCase = (day: Day, weightLb: number): Case => ({
-  unit: 'ft/min',
-  model: (aircraft) => singleEngineRateFpm(aircraft, airOf(day), weightLb),
-});
+export function oneEngineRateCase({ pressureAltitudeFt, oatC }: Day, weightLb: number): Case {
+  const isaDevC = isaDeviationC(pressureAltitudeFt, oatC);
+  return {
+    unit: 'ft/min',
+    model: (aircraft) => singleEngineRateFpm(aircraft, pressureAltitudeFt, isaDevC, weightLb),
+    tables: read('singleEngineClimb', 'rateFpm', {}, { pressureAltitudeFt, isaDevC, weightLb }),
+  };
+}
 
 /** At maximum continuous power and the best-rate speed, which the climb tables do not use. */
-export const bestRateCase = (day: Day, weightLb: number): Case => ({
+export const bestRateCase = (day: Day, weightLb: number, flaps: TakeoffFlaps = 'up'): Case => ({
   unit: 'ft/min',
-  model: (aircraft) =>
-    steadyClimb(aircraft, CLEAN, 'takeoff', airOf(day), aircraft.bestClimbKt, weightLb).rateFpm,
+  model: (aircraft) => allEngineClimb(aircraft, flaps, airOf(day), weightLb).rateFpm,
+});
+
+export const allEngineGradientCase = (day: Day, weightLb: number, flaps: TakeoffFlaps): Case => ({
+  unit: '%',
+  step: 0.1,
+  model: (aircraft) => allEngineClimb(aircraft, flaps, airOf(day), weightLb).gradientPct,
+  tables: read('allEngineGradient', 'gradientPct', { flaps }, { ...day, weightLb }),
 });
 
 const TOTALS = {
@@ -128,6 +159,8 @@ export function profileCase(
     totalAt(top.pressureAltitudeFt) - totalAt(0);
   return {
     ...TOTALS[output],
+    // The descent's rate is given.
+    dependent: kind === 'descent' && output === 'timeMin' ? 'input' : undefined,
     model: (aircraft) =>
       span(
         (ft) =>

@@ -21,7 +21,9 @@ export type CruiseRow = z.infer<typeof rowSchema>;
 
 /** B's published cruise tables, which may not be redistributed. */
 export const readCruiseRows = (referenceDir: string): CruiseRow[] =>
-  readCsv(join(referenceDir, 'aircraft', 'b-cruise.csv'), rowSchema);
+  ['b-cruise.csv', 'b-cruise-cold.csv'].flatMap((name) =>
+    readCsv(join(referenceDir, 'aircraft', name), rowSchema),
+  );
 
 /** The fit sees nothing of one temperature, one weight and two altitudes. */
 const isHeldOut = (row: CruiseRow): boolean =>
@@ -29,6 +31,9 @@ const isHeldOut = (row: CruiseRow): boolean =>
 
 export function cruiseFigures(row: CruiseRow): Figure[] {
   const { mode, pressure_alt_ft: altitudeFt, isa_dev_c: isaDevC, weight_lb: weightLb } = row;
+  const atTorqueLimit = row.torque_ftlb_per_engine === AIRFRAMES.B.fullTorqueFtLb;
+  const why = (output: OutputOf<'cruise'>): Figure['dependent'] =>
+    output === 'iasKt' ? 'restated' : output === 'torquePct' && atTorqueLimit ? 'input' : undefined;
   const of = (
     target: Figure['target'],
     output: OutputOf<'cruise'>,
@@ -42,7 +47,7 @@ export function cruiseFigures(row: CruiseRow): Figure[] {
           isHeldOut(row) ? 'held out' : 'fitted',
           `${mode}, ${altitudeFt} ft, ISA ${isaDevC}, ${weightLb} lb`,
           value * scale,
-          cruiseCase(output, mode, altitudeFt, isaDevC, weightLb),
+          { ...cruiseCase(output, mode, altitudeFt, isaDevC, weightLb), dependent: why(output) },
         );
   const flow = (target: Figure['target']) =>
     of(target, 'fuelFlowLbPerHr', row.fuel_flow_pph_per_engine, mode === 'singleEngine' ? 1 : 2);

@@ -1,3 +1,4 @@
+import { clamp } from '@turboprop/aero';
 import type { Performance } from '@turboprop/tables';
 import type { Aircraft } from '../aircraft/aircraft.ts';
 
@@ -35,9 +36,18 @@ export const TARGETS = {
   vSpeed: within('B V-speeds and stall', 2, { absolute: true }),
   accelerateGo: within('B accelerate-go', 3, { above: 5 }),
   runway: within('Other runway distances', 3, { above: 10 }),
+  landingShape: within('B landing distance, as a ratio to sea level', 3, { above: 8 }),
   speedOfA: within('A speeds', 4),
   highSpeedOfA: within('A speed at FL350', 6),
   rateOfA: within('A rates, times, flows and ceilings', 8),
+};
+
+/** Why a figure that must meet its target is still no test of the model. */
+export const DEPENDENCE = {
+  input: 'An input of the model, or matched by a parameter of its own',
+  restated: 'Follows from another figure of the same case',
+  assembled: 'Put together from other figures',
+  chosen: 'Matched by choosing its configuration',
 };
 
 /** One published number, and how to get the same number from the model and from its tables. */
@@ -45,9 +55,12 @@ export interface Figure {
   target: keyof typeof TARGETS;
   label: string;
   published: number;
+  /** Where two sources differ, the higher. Anything between the two has no error. */
+  publishedHigh?: number;
   unit: string;
   /** An unverified figure nudges the fit, but is no evidence of accuracy. */
   use: 'fitted' | 'held out' | 'unverified';
+  dependent?: keyof typeof DEPENDENCE;
   /** The chart's reading step: an error no larger than this meets any target. */
   step?: number;
   model(aircraft: Aircraft): number;
@@ -56,8 +69,15 @@ export interface Figure {
 }
 
 /** In the target's terms: per cent, or the figure's own unit. */
-export const errorOf = ({ target, published }: Figure, value: number): number =>
-  TARGETS[target].absolute ? value - published : 100 * (value / published - 1);
+export function errorOf(figure: Figure, value: number): number {
+  const { target, published, publishedHigh = published } = figure;
+  const nearest = clamp(value, published, publishedHigh);
+  return TARGETS[target].absolute ? value - nearest : 100 * (value / nearest - 1);
+}
+
+/** Only these count toward the totals. */
+export const isEvidence = ({ use, dependent }: Figure): boolean =>
+  use !== 'unverified' && !dependent;
 
 export function meetsTarget(figure: Figure, value: number): boolean {
   const { below, above } = TARGETS[figure.target];

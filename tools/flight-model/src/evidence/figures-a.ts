@@ -3,7 +3,7 @@ import { takeoffSpeeds } from '../physics/speeds.ts';
 import {
   bestRateCase,
   cruiseCase,
-  fieldLengthCase,
+  takeoffCase,
   figure,
   landingCase,
   airOf,
@@ -21,6 +21,7 @@ const MAX_LB = 15_000;
 const takeoffSpeed = (label: string, output: 'v1Kt' | 'vrKt' | 'v2Kt', published: number) =>
   figure('speedOfA', 'fitted', `${label}, flaps approach`, published, {
     unit: 'kt',
+    dependent: 'input',
     model: (aircraft) => takeoffSpeeds(aircraft, 'approach', MAX_LB)[output],
     tables: read('takeoffSpeeds', output, { flaps: 'approach' }, { weightLb: MAX_LB }),
   });
@@ -40,19 +41,30 @@ export const FIGURES_A: Figure[] = [
     'fitted',
     'Field length, flaps approach',
     3300,
-    fieldLengthCase(SEA_LEVEL, 'approach', MAX_LB),
+    takeoffCase('fieldLengthFt', SEA_LEVEL, 'approach', MAX_LB),
+  ),
+  figure(
+    'runway',
+    'unverified',
+    'Field length, flaps up',
+    4000,
+    takeoffCase('fieldLengthFt', SEA_LEVEL, 'up', MAX_LB),
   ),
   figure(
     'runway',
     'unverified',
     'Field length at 5000 ft and 25 °C',
     5376,
-    fieldLengthCase({ pressureAltitudeFt: 5000, oatC: 25 }, 'approach', MAX_LB),
+    takeoffCase('fieldLengthFt', { pressureAltitudeFt: 5000, oatC: 25 }, 'approach', MAX_LB),
   ),
-  figure('runway', 'fitted', 'Landing, flaps down', 2692, landingCase(SEA_LEVEL, 'down', MAX_LB)),
+  figure('runway', 'fitted', 'Landing, flaps down', 2692, {
+    ...landingCase(SEA_LEVEL, 'down', MAX_LB),
+    dependent: 'input',
+  }),
   figure('rateOfA', 'fitted', 'Best rate of climb', 2731, bestRateCase(SEA_LEVEL, MAX_LB)),
   figure('rateOfA', 'fitted', 'One-engine climb, taken to be at V2, flaps approach', 552, {
     unit: 'ft/min',
+    dependent: 'chosen',
     model: (aircraft) => secondSegment(aircraft, 'approach', airOf(SEA_LEVEL), MAX_LB).rateFpm,
   }),
   figure('rateOfA', 'fitted', 'One-engine ceiling', 21_500, singleEngineCeilingCase(0, MAX_LB)),

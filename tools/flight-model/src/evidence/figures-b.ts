@@ -1,25 +1,27 @@
 import { isaDeviationC, RAD_PER_DEG } from '@turboprop/aero';
-import { balkedLanding, climbLimitedWeightLb, secondSegment } from '../physics/climb.ts';
+import { COLUMNS } from '@turboprop/tables';
+import { balkedLanding, climbLimitedWeightLb, netGradientPct } from '../physics/climb.ts';
 import type { Totals } from '../physics/profile.ts';
-import { takeoff } from '../physics/runway.ts';
-import { takeoffSpeeds, vrefKt, type TakeoffFlaps } from '../physics/speeds.ts';
+import type { TakeoffDistance } from '../physics/runway.ts';
+import { takeoffSpeeds, vrefKt, type LandingFlaps, type TakeoffFlaps } from '../physics/speeds.ts';
 import {
   airOf,
+  allEngineGradientCase,
   bestRateCase,
-  fieldLengthCase,
   figure,
   landingCase,
   oneEngineRateCase,
   profileCase,
-  runOf,
+  reverseCase,
   singleEngineCeilingCase,
   stallCase,
   standardDay,
-  type Case,
+  takeoffCase,
   type Day,
 } from './cases.ts';
 import type { Figure } from './figure.ts';
-import { read } from './read-tables.ts';
+import { LANDING_SHAPE } from './landing-shape.ts';
+import { calculated, read } from './read-tables.ts';
 
 // The worked examples of flight manual 101-590010-147, section 5.
 const DEPARTURE = { pressureAltitudeFt: 5430, oatC: 28, headwindKt: 9.5 };
@@ -29,11 +31,13 @@ const SEA_LEVEL = standardDay(0);
 
 const SPEED_WEIGHTS = [12_500, 12_000, 11_000, 10_000, 9000];
 const speedUse = (weightLb: number) => (weightLb % 2000 === 0 ? 'held out' : 'fitted');
+const speedDependence = (weightLb: number) => (weightLb === 12_500 ? 'input' : undefined);
 
 const v2 = (flaps: TakeoffFlaps, speeds: number[]) =>
   SPEED_WEIGHTS.map((weightLb, index) =>
     figure('vSpeed', speedUse(weightLb), `V2, flaps ${flaps}, ${weightLb} lb`, speeds[index]!, {
       unit: 'kt',
+      dependent: speedDependence(weightLb),
       model: (aircraft) => takeoffSpeeds(aircraft, flaps, weightLb).v2Kt,
       tables: read('takeoffSpeeds', 'v2Kt', { flaps }, { weightLb }),
     }),
@@ -43,44 +47,34 @@ const vref = (flaps: 'up' | 'down', speeds: number[]) =>
   SPEED_WEIGHTS.map((weightLb, index) =>
     figure('vSpeed', speedUse(weightLb), `VREF, flaps ${flaps}, ${weightLb} lb`, speeds[index]!, {
       unit: 'kt',
+      dependent: speedDependence(weightLb),
       model: (aircraft) => vrefKt(aircraft, flaps, weightLb),
       tables: read('landingSpeeds', 'vrefKt', { flaps }, { weightLb }),
     }),
   );
 
-const allEngine = (
-  day: Day,
-  flaps: TakeoffFlaps,
-  output: 'groundRollFt' | 'allEngineFt',
-): Case => ({
-  unit: 'ft',
-  model: (aircraft) => takeoff(aircraft, runOf(day, flaps, 12_500), 50)[output],
-});
-
-const accelerateStop = (
-  use: Figure['use'],
-  flaps: TakeoffFlaps,
-  weightLb: number,
-  published: number,
-) =>
-  figure('runway', use, `Accelerate-stop, flaps ${flaps}, ${weightLb} lb`, published, {
-    unit: 'ft',
-    model: (aircraft) => takeoff(aircraft, runOf(DEPARTURE, flaps, weightLb)).accelerateStopFt,
-  });
-
-const accelerateGo = (
+const takeoff = (
+  output: Exclude<TakeoffDistance, 'fieldLengthFt'>,
   use: Figure['use'],
   flaps: TakeoffFlaps,
   weightLb: number,
   published: number,
 ) =>
   figure(
-    'accelerateGo',
+    output === 'accelerateGoFt' ? 'accelerateGo' : 'runway',
     use,
-    `Accelerate-go, flaps ${flaps}, ${weightLb} lb`,
+    `${COLUMNS[output].label}, flaps ${flaps}, ${weightLb} lb`,
     published,
-    fieldLengthCase(DEPARTURE, flaps, weightLb),
+    takeoffCase(output, DEPARTURE, flaps, weightLb),
   );
+
+const withReverse = (
+  use: Figure['use'],
+  label: string,
+  published: number,
+  flaps: LandingFlaps,
+  output?: 'groundRollFt',
+) => figure('runway', use, label, published, reverseCase(ARRIVAL, flaps, 10_937, output));
 
 const netGradient = (
   use: Figure['use'],
@@ -91,9 +85,8 @@ const netGradient = (
   figure('climb', use, `Net gradient, flaps ${flaps}, ${weightLb} lb`, published, {
     unit: '%',
     step: 0.1,
-    model: (aircraft) =>
-      secondSegment(aircraft, flaps, airOf(DEPARTURE), weightLb).gradientPct -
-      aircraft.netMarginPct,
+    model: (aircraft) => netGradientPct(aircraft, flaps, airOf(DEPARTURE), weightLb),
+    tables: calculated('takeoff', 'netGradientPct', { ...DEPARTURE, flaps, weightLb }),
   });
 
 const balked = (
@@ -104,6 +97,7 @@ const balked = (
 ) =>
   figure('climb', use, 'Balked landing', published, {
     unit,
+    dependent: output === 'gradientPct' ? 'restated' : undefined,
     model: (aircraft) => balkedLanding(aircraft, airOf(ARRIVAL), 10_937)[output],
     tables: read('balkedLanding', output, {}, { ...ARRIVAL, weightLb: 10_937 }),
   });
@@ -153,47 +147,23 @@ export const FIGURES_B: Figure[] = [
     tables: undefined,
   }),
 
-  figure(
-    'runway',
-    'fitted',
-    'Takeoff roll, flaps up',
-    2870,
-    allEngine(DEPARTURE, 'up', 'groundRollFt'),
-  ),
-  figure(
-    'runway',
-    'fitted',
-    'Takeoff to 50 ft, flaps up',
-    4900,
-    allEngine(DEPARTURE, 'up', 'allEngineFt'),
-  ),
-  figure(
-    'runway',
-    'fitted',
-    'Takeoff roll, flaps approach',
-    2700,
-    allEngine(DEPARTURE, 'approach', 'groundRollFt'),
-  ),
-  figure(
-    'runway',
-    'held out',
-    'Takeoff to 50 ft, flaps approach',
-    3750,
-    allEngine(DEPARTURE, 'approach', 'allEngineFt'),
-  ),
+  takeoff('groundRollFt', 'fitted', 'up', 12_500, 2870),
+  takeoff('allEngineFt', 'fitted', 'up', 12_500, 4900),
+  takeoff('groundRollFt', 'fitted', 'approach', 12_500, 2700),
+  takeoff('allEngineFt', 'held out', 'approach', 12_500, 3750),
   figure(
     'runway',
     'unverified',
     'Takeoff to 50 ft, flaps approach, sea level',
     2579,
-    allEngine(SEA_LEVEL, 'approach', 'allEngineFt'),
+    takeoffCase('allEngineFt', SEA_LEVEL, 'approach', 12_500),
   ),
-  accelerateStop('fitted', 'up', 12_500, 4375),
-  accelerateStop('held out', 'approach', 12_300, 4370),
-  accelerateGo('fitted', 'up', 12_500, 10_950),
-  accelerateGo('fitted', 'up', 10_470, 6370),
-  accelerateGo('fitted', 'approach', 12_300, 8080),
-  accelerateGo('held out', 'approach', 10_475, 5050),
+  takeoff('accelerateStopFt', 'fitted', 'up', 12_500, 4375),
+  takeoff('accelerateStopFt', 'held out', 'approach', 12_300, 4370),
+  takeoff('accelerateGoFt', 'fitted', 'up', 12_500, 10_950),
+  takeoff('accelerateGoFt', 'fitted', 'up', 10_470, 6370),
+  takeoff('accelerateGoFt', 'fitted', 'approach', 12_300, 8080),
+  takeoff('accelerateGoFt', 'held out', 'approach', 10_475, 5050),
   netGradient('fitted', 'up', 10_650, 4.3),
   netGradient('held out', 'up', 9900, 5.2),
   netGradient('fitted', 'approach', 11_700, 2.1),
@@ -221,6 +191,10 @@ export const FIGURES_B: Figure[] = [
     2845,
     landingCase(SEA_LEVEL, 'down', 12_500),
   ),
+  withReverse('fitted', 'Landing roll with reverse, flaps down', 1240, 'down', 'groundRollFt'),
+  withReverse('fitted', 'Landing with reverse, flaps down', 2260, 'down'),
+  withReverse('fitted', 'Landing with reverse, flaps up', 2820, 'up'),
+  ...LANDING_SHAPE,
   balked('fitted', 'rateFpm', 'ft/min', 1450),
   balked('fitted', 'gradientPct', '%', 12.8),
 
@@ -229,6 +203,21 @@ export const FIGURES_B: Figure[] = [
   ...profile('fitted', LEGS.descentFromCruise),
   ...profile('held out', LEGS.descentFromField),
   figure('climb', 'fitted', 'Best rate of climb at 18000 ft', 1400, bestRateCase(EN_ROUTE, 12_405)),
+  figure('climb', 'held out', 'Two-engine gradient at 18000 ft, flaps up', 8, {
+    ...allEngineGradientCase(EN_ROUTE, 12_405, 'up'),
+    dependent: 'restated',
+  }),
+  figure(
+    'climb',
+    'fitted',
+    'Two-engine gradient at 18000 ft, flaps approach',
+    6.9,
+    allEngineGradientCase(EN_ROUTE, 12_405, 'approach'),
+  ),
+  figure('climb', 'held out', 'Best rate of climb at 18000 ft, flaps approach', 1190, {
+    ...bestRateCase(EN_ROUTE, 12_405, 'approach'),
+    dependent: 'restated',
+  }),
   figure(
     'climb',
     'unverified',

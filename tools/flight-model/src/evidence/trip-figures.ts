@@ -53,6 +53,7 @@ export const tripFigures = (rows: CruiseRow[]): Figure[] =>
       );
       return figure('trip', 'held out', `${tripNm} nm at FL260, ${mode}`, published, {
         unit: 'lb',
+        dependent: 'assembled',
         model: (aircraft) => fuelBy(({ model }) => model(aircraft)),
         tables: (performance) => fuelBy(({ tables }) => tables(performance)),
       });

@@ -10,6 +10,8 @@ export const LOWEST_FT = -2000;
 export const SERVICE_CEILING_FPM = 100;
 export const SINGLE_ENGINE_CEILING_FPM = 50;
 export const SECOND_SEGMENT_PCT = 2;
+/** A net flight path is this much below the gross one. */
+export const NET_MARGIN_PCT = 0.8;
 /** A discontinued approach is flown this much above the landing speed. */
 export const APPROACH_CLIMB_OVER_VREF_KT = 10;
 /** At a constant calibrated airspeed, this times Mach² of the excess power goes into true speed. */
@@ -65,9 +67,18 @@ export const serviceCeilingFt = (
       climbRateFpm(aircraft, isaAir(altitudeFt, isaDevC), weightLb, antiIce) >= SERVICE_CEILING_FPM,
   );
 
-export const singleEngineRateFpm = (aircraft: Aircraft, air: Air, weightLb: number): number =>
-  steadyClimb(aircraft, ONE_ENGINE, 'takeoff', air, aircraft.airframe.speeds.vyseKt, weightLb)
-    .rateFpm;
+/** At VYSE. Anti-ice costs as much as some extra altitude. */
+export function singleEngineRateFpm(
+  aircraft: Aircraft,
+  altitudeFt: number,
+  isaDevC: number,
+  weightLb: number,
+  antiIce = false,
+): number {
+  const air = isaAir(altitudeFt + (antiIce ? ANTI_ICE.singleEngineCeilingLossFt : 0), isaDevC);
+  const { vyseKt } = aircraft.airframe.speeds;
+  return steadyClimb(aircraft, ONE_ENGINE, 'takeoff', air, vyseKt, weightLb).rateFpm;
+}
 
 export function singleEngineCeilingFt(
   aircraft: Aircraft,
@@ -75,11 +86,10 @@ export function singleEngineCeilingFt(
   weightLb: number,
   antiIce: boolean,
 ): number {
-  const lossFt = antiIce ? ANTI_ICE.singleEngineCeilingLossFt : 0;
   return ceilingFt(
     aircraft,
     (altitudeFt) =>
-      singleEngineRateFpm(aircraft, isaAir(altitudeFt + lossFt, isaDevC), weightLb) >=
+      singleEngineRateFpm(aircraft, altitudeFt, isaDevC, weightLb, antiIce) >=
       SINGLE_ENGINE_CEILING_FPM,
   );
 }
@@ -107,6 +117,28 @@ export function secondSegment(
 ) {
   const { v2Kt } = takeoffSpeeds(aircraft, flaps, weightLb);
   return nearRunway(aircraft, { ...ONE_ENGINE, flaps }, air, v2Kt, weightLb, antiIce);
+}
+
+export function netGradientPct(
+  aircraft: Aircraft,
+  flaps: TakeoffFlaps,
+  air: Air,
+  weightLb: number,
+  antiIce = false,
+): number {
+  const { gradientPct } = secondSegment(aircraft, flaps, air, weightLb, antiIce);
+  return Math.min(gradientPct, aircraft.netShare * gradientPct) - NET_MARGIN_PCT;
+}
+
+/** Both engines at maximum continuous power, gear up, at the best-rate speed. */
+export function allEngineClimb(
+  aircraft: Aircraft,
+  flaps: TakeoffFlaps,
+  air: Air,
+  weightLb: number,
+  antiIce = false,
+) {
+  return nearRunway(aircraft, { ...CLEAN, flaps }, air, aircraft.bestClimbKt, weightLb, antiIce);
 }
 
 /**

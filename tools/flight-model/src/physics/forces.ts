@@ -50,9 +50,10 @@ export function dragCoefficient(
   lift: number,
 ): number {
   const aspectRatio = aircraft.spanFt ** 2 / aircraft.wingAreaSqFt;
+  const approachFlap = aircraft.approachFlapDrag + aircraft.approachFlapLiftDrag * lift * lift;
   return (
     aircraft.cleanDrag +
-    (flaps === 'up' ? 0 : flaps === 'down' ? aircraft.fullFlapDrag : aircraft.approachFlapDrag) +
+    (flaps === 'up' ? 0 : flaps === 'down' ? aircraft.fullFlapDrag : approachFlap) +
     gear * aircraft.gearDrag +
     (engines === 1 ? aircraft.featheredDrag : 0) +
     ((1 - groundEffect) * lift * lift) / (Math.PI * aspectRatio * aircraft.spanEfficiency)

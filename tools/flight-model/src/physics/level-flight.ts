@@ -1,4 +1,4 @@
-import { clamp } from '@turboprop/aero';
+import { clamp, isaTempC, temperatureRatio } from '@turboprop/aero';
 import type { CruiseMode } from '@turboprop/domain';
 import type { Aircraft } from '../aircraft/aircraft.ts';
 import { calibratedKt, trueKt, type Air } from './air.ts';
@@ -37,8 +37,14 @@ const indicatedKt = (aircraft: Aircraft, air: Air, tasKt: number): number =>
   calibratedKt(air, tasKt) - aircraft.positionErrorKt;
 
 function rangeKt(aircraft: Aircraft, air: Air, weightLb: number): number {
-  const low = aircraft.rangeLowKt * air.delta ** aircraft.rangePressure;
-  const high = speedForLiftKt(aircraft, weightLb, aircraft.rangeLift);
+  const warmth = air.theta / temperatureRatio(isaTempC(air.altitudeFt));
+  const low =
+    aircraft.rangeLowKt *
+    air.delta ** aircraft.rangePressure *
+    warmth ** aircraft.rangeLowWarmth *
+    (weightLb / aircraft.descentWeightLb) ** aircraft.rangeLowWeight;
+  const highWarmth = aircraft.rangeLiftWarmth - aircraft.rangeLiftBend * (warmth - 1);
+  const high = speedForLiftKt(aircraft, weightLb, aircraft.rangeLift) * warmth ** highWarmth;
   return (low ** 4 + high ** 4) ** 0.25 / Math.sqrt(air.sigma);
 }
 

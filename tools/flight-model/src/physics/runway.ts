@@ -1,4 +1,4 @@
-import { RAD_PER_DEG } from '@turboprop/aero';
+import { ALL_ENGINE_FACTOR } from '@turboprop/calculators';
 import type { Flaps } from '@turboprop/domain';
 import type { Aircraft } from '../aircraft/aircraft.ts';
 import { dynamicPressurePsf, FPS_PER_KT, GRAVITY_FPS2, trueKt, warmer, type Air } from './air.ts';
@@ -8,9 +8,9 @@ import { integrate } from './numeric.ts';
 import { takeoffSpeeds, vrefKt, type LandingFlaps, type TakeoffFlaps } from './speeds.ts';
 
 export const WIND_CREDIT = { headwind: 0.5, tailwind: 1.5 };
-const ALL_ENGINE_FACTOR = 1.15;
-const TAKEOFF_SCREEN_FT = 35;
-const LANDING_SCREEN_FT = 50;
+/** The least that each knot of tailwind adds, after the charts of a smaller aircraft of the family. */
+const LEAST_PER_TAILWIND_KT = { accelerateStop: 0.03, other: 0.026 };
+const SCREEN_FT = { oneEngine: 35, allEngines: 50 };
 
 /** One use of a dry, paved runway. Uphill is positive, and the wind is as reported. */
 export interface Run<Setting> {
@@ -40,7 +40,13 @@ class Segments {
     return (tasKt - this.windKt) * FPS_PER_KT * seconds;
   }
 
-  roll(fromKt: number, toKt: number, engines: 0 | 1 | 2, friction = this.aircraft.rollingFriction) {
+  /** `friction` is the retarding force over the weight on the wheels, at a ground speed. */
+  roll(
+    fromKt: number,
+    toKt: number,
+    engines: 0 | 1 | 2,
+    friction = (_groundKt: number) => this.aircraft.rollingFriction,
+  ) {
     if (fromKt === toKt) return 0;
     const { aircraft } = this;
     const { air, weightLb, flaps } = this.run;
@@ -55,7 +61,7 @@ class Segments {
       const net =
         thrust * aircraft.rollThrustShare -
         force * drag -
-        friction * (weightLb - force * aircraft.rollLift) -
+        friction(tasKt - this.windKt) * (weightLb - force * aircraft.rollLift) -
         weightLb * this.slope;
       if (engines && net <= 0) return Infinity;
       const secondsPerKt = (FPS_PER_KT * weightLb) / (GRAVITY_FPS2 * net);
@@ -67,7 +73,7 @@ class Segments {
     return this.roll(this.windKt, toKt, 2);
   }
 
-  brake(fromKt: number, friction: number): number {
+  brake(fromKt: number, friction: (groundKt: number) => number): number {
     return this.roll(fromKt, this.windKt, 0, friction);
   }
 
@@ -89,42 +95,102 @@ class Segments {
   }
 }
 
-/** Accelerate-go is infinite where one engine cannot reach the screen. */
-export function takeoff(aircraft: Aircraft, run: Run<TakeoffFlaps>, screenFt = TAKEOFF_SCREEN_FT) {
+type TakeoffRun = Run<TakeoffFlaps>;
+
+function startOf(aircraft: Aircraft, run: TakeoffRun) {
   const path = new Segments(aircraft, run);
   const { v1Kt, vrKt, v2Kt } = takeoffSpeeds(aircraft, run.flaps, run.weightLb);
   const [v1, vr, v2] = [trueKt(run.air, v1Kt), trueKt(run.air, vrKt), trueKt(run.air, v2Kt)];
+  return { path, v1, vr, v2, toV1Ft: path.accelerate(v1) };
+}
+
+function groundRoll(aircraft: Aircraft, run: TakeoffRun): number {
+  const { path, v1, vr, toV1Ft } = startOf(aircraft, run);
   const rotationS = run.flaps === 'up' ? aircraft.rotationUpS : aircraft.rotationApproachS;
-  const toV1Ft = path.accelerate(v1);
-  const groundRollFt = toV1Ft + path.roll(v1, vr, 2) + path.coast(vr, rotationS);
-  return {
-    groundRollFt,
-    allEngineFt:
-      groundRollFt + path.coast(vr, aircraft.pullUpS) + path.climbOut(2, vr, v2, screenFt),
-    accelerateStopFt:
-      toV1Ft + path.coast(v1, aircraft.abortDelayS) + path.brake(v1, aircraft.abortFriction),
-    accelerateGoFt:
-      toV1Ft +
-      path.roll(v1, vr, 1) +
-      path.coast(vr, aircraft.failureDelayS) +
-      path.climbOut(1, vr, v2, screenFt),
+  return toV1Ft + path.roll(v1, vr, 2) + path.coast(vr, rotationS);
+}
+
+function allEngine(aircraft: Aircraft, run: TakeoffRun): number {
+  const { path, vr, v2 } = startOf(aircraft, run);
+  const airFt = path.coast(vr, aircraft.pullUpS) + path.climbOut(2, vr, v2, SCREEN_FT.allEngines);
+  return groundRoll(aircraft, run) + airFt;
+}
+
+function accelerateStop(aircraft: Aircraft, run: TakeoffRun): number {
+  const { path, v1, toV1Ft } = startOf(aircraft, run);
+  return (
+    toV1Ft + path.coast(v1, aircraft.abortDelayS) + path.brake(v1, () => aircraft.abortFriction)
+  );
+}
+
+/** Infinite where one engine cannot reach the screen. */
+function accelerateGo(aircraft: Aircraft, run: TakeoffRun): number {
+  const { path, v1, vr, v2, toV1Ft } = startOf(aircraft, run);
+  const delayS = aircraft.failureDelayS + (run.flaps === 'up' ? aircraft.flapsUpDelayS : 0);
+  return (
+    toV1Ft +
+    path.roll(v1, vr, 1) +
+    path.coast(vr, delayS) +
+    path.climbOut(1, vr, v2, SCREEN_FT.oneEngine)
+  );
+}
+
+/** A distance with the allowances for anti-ice and a tailwind. */
+const allowing =
+  (distanceFt: typeof groundRoll, antiIceC: number, perTailwindKt: number) =>
+  (aircraft: Aircraft, day: TakeoffRun, antiIce = false): number => {
+    const run = antiIce ? { ...day, air: warmer(day.air, antiIceC) } : day;
+    const { headwindKt = 0 } = run;
+    const flownFt = distanceFt(aircraft, run);
+    if (headwindKt >= 0) return flownFt;
+    const calmFt = distanceFt(aircraft, { ...run, headwindKt: 0 });
+    return Math.max(flownFt, calmFt * (1 - perTailwindKt * headwindKt));
   };
-}
 
-export function fieldLengthFt(aircraft: Aircraft, run: Run<TakeoffFlaps>, antiIce = false): number {
-  const { takeoff: takeoffC, accelerateGo: goC } = ANTI_ICE.warmerC;
-  const both = takeoff(aircraft, antiIce ? { ...run, air: warmer(run.air, takeoffC) } : run);
-  const one = antiIce ? takeoff(aircraft, { ...run, air: warmer(run.air, goC) }) : both;
-  return Math.max(both.accelerateStopFt, one.accelerateGoFt, ALL_ENGINE_FACTOR * both.allEngineFt);
-}
+const { warmerC } = ANTI_ICE;
+const { other } = LEAST_PER_TAILWIND_KT;
+const PARTS = {
+  groundRollFt: allowing(groundRoll, warmerC.takeoff, other),
+  allEngineFt: allowing(allEngine, warmerC.takeoff, other),
+  accelerateStopFt: allowing(accelerateStop, warmerC.takeoff, LEAST_PER_TAILWIND_KT.accelerateStop),
+  accelerateGoFt: allowing(accelerateGo, warmerC.accelerateGo, other),
+};
 
-/** From 50 ft, with brakes and no reverse. Slope acts on the roll alone. */
-export function landing(aircraft: Aircraft, run: Run<LandingFlaps>) {
-  const path = new Segments(aircraft, run);
+/** Each takeoff distance, by the name of its column. */
+export const TAKEOFF = {
+  ...PARTS,
+  fieldLengthFt: (aircraft: Aircraft, run: TakeoffRun, antiIce = false): number =>
+    Math.max(
+      PARTS.accelerateStopFt(aircraft, run, antiIce),
+      PARTS.accelerateGoFt(aircraft, run, antiIce),
+      ALL_ENGINE_FACTOR * PARTS.allEngineFt(aircraft, run, antiIce),
+    ),
+};
+export type TakeoffDistance = keyof typeof TAKEOFF;
+
+/**
+ * From 50 ft. The air distance is a share of the level roll, as on the maker's charts, and the
+ * brakes fade with ground speed. Slope acts on the roll alone.
+ */
+function flownLanding(aircraft: Aircraft, run: Run<LandingFlaps>, reverse: boolean) {
+  const name = run.flaps === 'up' ? 'Up' : 'Down';
   const vref = trueKt(run.air, vrefKt(aircraft, run.flaps, run.weightLb));
-  const glideFt = LANDING_SCREEN_FT / Math.tan(aircraft.glidePathDeg * RAD_PER_DEG);
-  const airFt = path.coast(vref, glideFt / (vref * FPS_PER_KT) + aircraft.flareS);
-  const share = run.flaps === 'up' ? aircraft.touchdownUpShare : aircraft.touchdownDownShare;
-  const groundRollFt = path.brake(share * vref, aircraft.landingFriction);
+  const rollFt = (slopePct = 0, reverseFriction = 0) =>
+    new Segments(aircraft, { ...run, slopePct }).brake(
+      aircraft[`touchdown${name}Share`] * vref,
+      (groundKt) =>
+        aircraft.landingFriction / (1 + (aircraft.brakeFade * groundKt) / 100) + reverseFriction,
+    );
+  const airFt = aircraft[`air${name}Share`] * rollFt() * (reverse ? aircraft.reverseAirShare : 1);
+  const groundRollFt = rollFt(run.slopePct, reverse ? aircraft.reverseLb / run.weightLb : 0);
   return { distanceFt: airFt + groundRollFt, groundRollFt };
+}
+
+export function landing(aircraft: Aircraft, run: Run<LandingFlaps>, reverse = false) {
+  const flown = flownLanding(aircraft, run, reverse);
+  const { headwindKt = 0 } = run;
+  if (headwindKt >= 0) return flown;
+  const calm = flownLanding(aircraft, { ...run, headwindKt: 0 }, reverse);
+  const addedFt = Math.max(0, calm.distanceFt * (1 - other * headwindKt) - flown.distanceFt);
+  return { distanceFt: flown.distanceFt + addedFt, groundRollFt: flown.groundRollFt + addedFt };
 }

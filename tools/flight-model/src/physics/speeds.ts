@@ -36,5 +36,6 @@ export function takeoffSpeeds(aircraft: Aircraft, flaps: TakeoffFlaps, weightLb:
 export function vrefKt(aircraft: Aircraft, flaps: LandingFlaps, weightLb: number): number {
   const name = flaps === 'up' ? 'Up' : 'Down';
   const speed = scheduled(aircraft, weightLb);
-  return speed(aircraft[`vref${name}Kt`], aircraft[`vref${name}Exponent`], 1.05);
+  const scheduledKt = speed(aircraft[`vref${name}Kt`], aircraft[`vref${name}Exponent`], 1.05);
+  return Math.max(scheduledKt, aircraft.leastVrefKt);
 }

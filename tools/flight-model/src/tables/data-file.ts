@@ -1,4 +1,4 @@
-import type { PerformanceData, Variant } from '@turboprop/domain';
+import { packPerformance, type PerformanceData, type Variant } from '@turboprop/domain';
 
 export const dataFile = (variant: Variant): URL =>
   new URL(
@@ -7,5 +7,7 @@ export const dataFile = (variant: Variant): URL =>
   );
 
 /** One table to a line, so that a change shows which tables it touched. */
-export const dataFileText = ({ airframe, tables }: PerformanceData): string =>
-  `{"airframe":${JSON.stringify(airframe)},"tables":[\n${tables.map((table) => JSON.stringify(table)).join(',\n')}\n]}\n`;
+export function dataFileText(data: PerformanceData): string {
+  const { airframe, tables } = packPerformance(data);
+  return `{"airframe":${JSON.stringify(airframe)},"tables":[\n${tables.map((table) => JSON.stringify(table)).join(',\n')}\n]}\n`;
+}

@@ -9,6 +9,7 @@ import {
   serviceCeilingFt,
   SINGLE_ENGINE_CEILING_FPM,
   singleEngineCeilingFt,
+  singleEngineRateFpm,
 } from '../physics/climb.ts';
 import { availableShp, rpmOf, torquePct } from '../physics/engine.ts';
 import { canHold, cruise, holding } from '../physics/level-flight.ts';
@@ -152,6 +153,16 @@ export const EN_ROUTE_RECIPES = {
     conditions: [
       `${SINGLE_ENGINE_CEILING_FPM} ft/min at ${aircraft.airframe.speeds.vyseKt} KIAS, maximum continuous power, propeller feathered, gear and flaps up`,
       ...antiIceNote(aircraft, antiIce, `${ANTI_ICE.singleEngineCeilingLossFt} ft lower`),
+    ],
+  }),
+  singleEngineClimb: (aircraft, { antiIce }) => ({
+    grid: GRIDS.singleEngineClimb(aircraft),
+    at: ({ pressureAltitudeFt, isaDevC, weightLb }) => ({
+      rateFpm: singleEngineRateFpm(aircraft, pressureAltitudeFt, isaDevC, weightLb, antiIce),
+    }),
+    conditions: [
+      `${aircraft.airframe.speeds.vyseKt} KIAS, maximum continuous power, propeller feathered, gear and flaps up; negative is a descent`,
+      ...antiIceNote(aircraft, antiIce, `as if ${ANTI_ICE.singleEngineCeilingLossFt} ft higher`),
     ],
   }),
   descent: (aircraft, { antiIce }) => ({

@@ -22,7 +22,7 @@ import { RUNWAY_RECIPES } from './runway-recipes.ts';
 
 const RECIPES: Recipes = { ...RUNWAY_RECIPES, ...CORRECTION_RECIPES, ...EN_ROUTE_RECIPES };
 
-const SOURCE = { kind: 'modelled', name: 'Turboprop Planner flight model', revision: '1' } as const;
+const SOURCE = { kind: 'modelled', name: 'Turboprop Planner flight model', revision: '2' } as const;
 
 /** Decimal places kept. Cumulative figures keep more, since segments are their differences. */
 const DECIMALS: Partial<Record<ColumnName, number>> = {

@@ -1,7 +1,6 @@
 import type { CruiseMode } from '@turboprop/domain';
 import type { Aircraft } from '../aircraft/aircraft.ts';
 import { LOWEST_FT } from '../physics/climb.ts';
-import type { TakeoffFlaps } from '../physics/speeds.ts';
 
 // Grid lines are close where the model bends (the knee of the torque curve, the ceiling, a heavy
 // takeoff on one engine) and far apart elsewhere, which keeps the data under its size limit.
@@ -13,6 +12,8 @@ export const HOTTEST_ISA_DEV_C = 37;
 export const LONGEST_RUNWAY_FT = 12_000;
 /** A field at 10,000 ft stays below this at any plausible altimeter setting. */
 export const HIGHEST_FIELD_FT = 12_000;
+/** Above the top of the gradient of almost any departure procedure. */
+const HIGHEST_CLIMB_OUT_FT = 18_000;
 /** ISA+37 at the lowest altitude. */
 const HOTTEST_OAT_C = 56;
 
@@ -58,19 +59,37 @@ const levels = ({ airframe }: Aircraft, topStepFt: number, ...lower: Stretch[]) 
 const deviations = (warmStepC: number, ...colder: Stretch[]) =>
   spaced(COLDEST_ISA_DEV_C, ...colder, [warmStepC, HOTTEST_ISA_DEV_C]);
 
+/** With a line near each weight at which one of A's takeoff speeds meets its floor. */
+const SPEED_KNEES_OF_A = [LIGHTEST_LB, 9500, 10_950, 11_500, 12_900, 14_000, 15_000, 15_100];
+
 const isB = ({ airframe }: Aircraft) => airframe.variant === 'B';
 
 export const GRIDS = {
   speeds: (aircraft: Aircraft) => ({ weightLb: limitWeights(aircraft, 500) }),
-  takeoff(aircraft: Aircraft, flaps: TakeoffFlaps) {
-    // Near these weights, accelerate-go takes over from accelerate-stop for A with flaps up.
-    const knee = !isB(aircraft) && flaps === 'up' ? [9750, 10_250] : [];
-    const lines = [...limitWeights(aircraft, isB(aircraft) ? 250 : 500), ...knee];
-    return {
-      ...days(1000, [isB(aircraft) ? 24 : 12, -30], [5, 50]),
-      weightLb: lines.sort((a, b) => a - b),
-    };
-  },
+  // A's field length has a knee where accelerate-go takes over from accelerate-stop.
+  takeoff: (aircraft: Aircraft, stepOfALb = 500) => ({
+    ...days(1000, [isB(aircraft) ? 24 : 12, -30], [5, 50]),
+    weightLb: limitWeights(aircraft, isB(aircraft) ? 250 : stepOfALb),
+  }),
+  allEngines: (aircraft: Aircraft) => ({
+    ...days(1000, [isB(aircraft) ? 24 : 12, -30], [5, 50]),
+    weightLb: isB(aircraft) ? limitWeights(aircraft, 1125) : SPEED_KNEES_OF_A,
+  }),
+  climbOut: (aircraft: Aircraft, engines: 1 | 2) => ({
+    pressureAltitudeFt: spaced(LOWEST_FT, [1000, HIGHEST_CLIMB_OUT_FT]),
+    oatC: spaced(COLDEST_OAT_C, [8, HOTTEST_OAT_C]),
+    weightLb: weights(aircraft, engines === 1 ? 1100 : 1200),
+  }),
+  correction: (aircraft: Aircraft) => ({
+    referenceFt: [400, 1000, 1500, 2000, 2600, 3300, 4200, 5500, 7500, 9500, LONGEST_RUNWAY_FT],
+    pressureAltitudeFt: fieldAltitudes(4700),
+    weightLb: weights(aircraft, 1500),
+  }),
+  singleEngineClimb: (aircraft: Aircraft) => ({
+    pressureAltitudeFt: levels(aircraft, 2000, [1500, 22_000]),
+    isaDevC: deviations(8),
+    weightLb: weights(aircraft, 1200),
+  }),
   takeoffWind: (aircraft: Aircraft) => ({
     referenceFt: [1000, 2000, 2600, 3300, 4200, 5500, 7500, 9500, LONGEST_RUNWAY_FT],
     headwindKt: [-10, 0, 30],
@@ -120,14 +139,14 @@ export const GRIDS = {
   cruise(aircraft: Aircraft, mode: CruiseMode) {
     if (mode === 'range') {
       return {
-        pressureAltitudeFt: levels(aircraft, 1000, [4000, 26_000], [2000, 28_000]),
-        isaDevC: deviations(10, [20, 0]),
-        weightLb: weights(aircraft, 1000),
+        pressureAltitudeFt: levels(aircraft, 1000, [3000, 28_000]),
+        isaDevC: deviations(7.5, [10, 0]),
+        weightLb: weights(aircraft, isB(aircraft) ? 900 : 1200),
       };
     }
     if (mode === 'singleEngine') {
       return {
-        pressureAltitudeFt: levels(aircraft, 1500, [2000, 16_000], [1000, 32_000]),
+        pressureAltitudeFt: levels(aircraft, 1500, [2000, 14_000], [1000, 32_000]),
         isaDevC: deviations(5, [10, 0]),
         weightLb: weights(aircraft, 1000),
       };
@@ -141,7 +160,7 @@ export const GRIDS = {
   holding: (aircraft: Aircraft) => ({
     pressureAltitudeFt: levels(aircraft, 2000, [3000, 10_000]),
     isaDevC: deviations(isB(aircraft) ? 20 : 26),
-    weightLb: weights(aircraft, 500),
+    weightLb: weights(aircraft, 400),
   }),
   ceiling: (aircraft: Aircraft) => ({
     isaDevC: deviations(4),
