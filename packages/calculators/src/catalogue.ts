@@ -1,6 +1,7 @@
 import { card } from './calculators/card.ts';
 import { climb, descent } from './calculators/climb-descent.ts';
 import { cruise } from './calculators/cruise.ts';
+import { driftDown } from './calculators/drift-down.ts';
 import { approachClimb, balkedLanding } from './calculators/go-around.ts';
 import { holding } from './calculators/holding.ts';
 import { landing } from './calculators/landing.ts';
@@ -40,6 +41,7 @@ export const CALCULATORS = {
   holding,
   cabinAltitude,
   singleEngineCeiling,
+  driftDown,
   stall,
   descent,
   landing,

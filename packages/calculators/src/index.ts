@@ -1,8 +1,9 @@
 export * from './carry.ts';
 export * from './catalogue.ts';
+export { climbInputs } from './conditions/climb-requirement.ts';
 export { trueWindInputs } from './conditions/surface-wind.ts';
 export * from './core/answer.ts';
-export { calculate, type CalculateOptions } from './core/calculate.ts';
+export { calculate, compareRunwayEnds, type CalculateOptions } from './core/calculate.ts';
 export * from './core/calculator.ts';
 export { chartedRange, describeRange } from './core/charted-range.ts';
 export { FIGURE } from './core/figures.ts';
@@ -11,4 +12,7 @@ export type { Either, Input, InputGroup, InputValues, NumberInput } from './core
 export * from './history.ts';
 export * from './request.ts';
 export { isStrongHeadwind } from './runway/distance.ts';
+export * from './runway/quick.ts';
+export { ALL_ENGINE_FACTOR } from './runway/required-length.ts';
+export { offersRule } from './runway/takeoff-distances.ts';
 export * from './weight-balance/index.ts';

@@ -1,4 +1,4 @@
-import { trueWindInputs } from '@turboprop/calculators';
+import { climbInputs, trueWindInputs } from '@turboprop/calculators';
 import {
   gravestFirst,
   type Flag,
@@ -101,7 +101,7 @@ export function runwayToday(
 export function runwayInputs(plan: RoutedPlan, side: PlanSide, at: Date = endTime(plan, side)) {
   const weather = runwayWeather(plan, side, at);
   if (weather.status !== 'ready') return undefined;
-  const { airport, runway, flaps } = plan[side]!;
+  const { airport, runway, flaps, climb } = plan[side]!;
   const { availableFt, condition } = runwayToday(plan, side, at);
   return {
     elevationFt: airport.elevFt,
@@ -113,6 +113,7 @@ export function runwayInputs(plan: RoutedPlan, side: PlanSide, at: Date = endTim
     runwayLengthFt: availableFt,
     slopePct: runway.slopePct,
     ...condition,
+    ...(side === 'departure' && climb && climbInputs(climb)),
     capHeadwind: true,
     flaps,
     antiIce: plan.cruise.antiIce,

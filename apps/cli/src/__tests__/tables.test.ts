@@ -112,7 +112,7 @@ describe('a folder of tables', () => {
     expect(takeoff.data.source).toContain('Example manual, revision C4');
     expect(takeoff.data.source).toContain('Modelled data');
     expect(takeoff.data.flags.at(-1).message).toMatch(
-      /^From your manual: Takeoff field length, flaps up, anti-ice off\. Still modelled: Takeoff speeds; /,
+      /^From your manual: Takeoff field length\. Still modelled: .*Takeoff speeds; /,
     );
     expect(iced.data.source).toBe('Modelled data, not from a flight manual');
     expect(tooHigh.error.message).toBe('Outside charted data');

@@ -59,6 +59,7 @@ export const ORDINARY = {
   holding: { ...AIR, weightLb, timeMin: 30 },
   cabinAltitude: { pressureAltitudeFt: 25_000, differentialPsi: 6.5 },
   singleEngineCeiling: { weightLb, isaDevC: 5 },
+  driftDown: { pressureAltitudeFt: 27_000, isaDevC: 5, weightLb },
   stall: { weightLb, flaps: 'up' },
   descent: { fromAltitudeFt: 20_000, toAltitudeFt: 1000 },
   landing: { ...FIELD, weightLb, flaps: 'down' },

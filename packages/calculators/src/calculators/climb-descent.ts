@@ -1,4 +1,4 @@
-import { formatNumber, isaTempC } from '@turboprop/aero';
+import { formatNumber, isaDeviationC, isaTempC } from '@turboprop/aero';
 import { fail, invalid, ok, type Result } from '@turboprop/domain';
 import {
   ANTI_ICE,
@@ -36,7 +36,7 @@ const BOTTOM = { carry: 'field.altitude', passesTo: [] };
 const altitude = (end: End, label: string, carried: typeof TOP) =>
   number(`${end}AltitudeFt`, label, 'altitude', { axis: 'pressureAltitudeFt', ...carried });
 
-const HEADWIND = number('headwindKt', 'Average headwind', 'speed', {
+export const HEADWIND = number('headwindKt', 'Average headwind', 'speed', {
   default: 0,
   min: -300,
   max: 300,
@@ -48,6 +48,11 @@ function airAt(end: End, inputs: SegmentInputs): Air {
   const pressureAltitudeFt = inputs[`${end}AltitudeFt`];
   const oatC = inputs[`${end}OatC`] ?? isaTempC(pressureAltitudeFt) + inputs.isaDevC!;
   return { pressureAltitudeFt, oatC };
+}
+
+function deviationAt(end: End, inputs: SegmentInputs): number {
+  const oatC = inputs[`${end}OatC`];
+  return oatC === undefined ? inputs.isaDevC! : isaDeviationC(inputs[`${end}AltitudeFt`], oatC);
 }
 
 function readEnd(kind: 'climb' | 'descent', end: End, inputs: SegmentInputs, sheet: Worksheet) {
@@ -65,6 +70,65 @@ function readEnd(kind: 'climb' | 'descent', end: End, inputs: SegmentInputs, she
   return fail({ ...read.error, input: input && (fields[input] ?? input) });
 }
 
+const TOTALS = [
+  ['timeMin', 'time'],
+  ['fuelLb', 'weight'],
+  ['distanceNm', 'distance'],
+] as const;
+type Totals = Record<(typeof TOTALS)[number][0], number>;
+
+const BANDS = 8;
+
+/**
+ * A cumulative total holds its own temperature all the way up from the lowest altitude, so totals
+ * at two deviations cannot be subtracted. Each band is read at one: that of its middle, on a
+ * straight line from a warmer start to the top.
+ */
+function byBands(inputs: SegmentInputs, sheet: Worksheet): Result<Totals> {
+  const { fromAltitudeFt, toAltitudeFt, weightLb } = inputs;
+  const [fromC, toC] = [deviationAt('from', inputs), deviationAt('to', inputs)];
+  const altitudeFt = (band: number) =>
+    fromAltitudeFt + ((toAltitudeFt - fromAltitudeFt) * band) / BANDS;
+  const totals: Totals = { timeMin: 0, fuelLb: 0, distanceNm: 0 };
+  const lines: (() => string)[] = [];
+  for (let band = 0; band < BANDS; band++) {
+    const isaDevC = fromC + ((toC - fromC) * (band + 0.5)) / BANDS;
+    const read = (edge: number) =>
+      sheet
+        .aside()
+        .read('climb', inputs, { pressureAltitudeFt: altitudeFt(edge), isaDevC, weightLb });
+    const [low, high] = [read(band), read(band + 1)];
+    if (!low.success) return low;
+    if (!high.success) return high;
+    for (const [name] of TOTALS) totals[name] += high.data[name] - low.data[name];
+    lines.push(() => {
+      const parts = TOTALS.map(([name, quantity]) =>
+        sheet.show(figure(high.data[name] - low.data[name], quantity, { digits: 1 })),
+      );
+      const top = sheet.show(FIGURE.altitude(altitudeFt(band + 1)));
+      return `To ${top} at ISA ${sheet.show(FIGURE.isaDeviation(isaDevC))}: ${parts.join(', ')}`;
+    });
+  }
+  sheet.step('Top less bottom, band by band', () => lines.map((line) => line()).join('\n'));
+  return ok(totals);
+}
+
+function topLessBottom(top: Totals, bottom: Totals, sheet: Worksheet): Result<Totals> {
+  sheet.step('Top less bottom', () =>
+    TOTALS.map(([name, quantity]) => {
+      const [high, low, rest] = [top[name], bottom[name], top[name] - bottom[name]].map((value) =>
+        sheet.show(figure(value, quantity, { digits: 1 })),
+      );
+      return `${high} − ${low} = ${rest}`;
+    }).join('\n'),
+  );
+  return ok({
+    timeMin: top.timeMin - bottom.timeMin,
+    fuelLb: top.fuelLb - bottom.fuelLb,
+    distanceNm: top.distanceNm - bottom.distanceNm,
+  });
+}
+
 /** The tables are cumulative, so a segment is its top less its bottom. */
 function segment(
   kind: 'climb' | 'descent',
@@ -78,34 +142,26 @@ function segment(
   }
   const top = readEnd(kind, topEnd, inputs, sheet);
   if (!top.success) return top;
-  const bottom = readEnd(kind, bottomEnd, inputs, sheet);
+  const [topC, bottomC] = [deviationAt(topEnd, inputs), deviationAt(bottomEnd, inputs)];
+  const given = readEnd(kind, bottomEnd, inputs, bottomC < topC ? sheet.aside() : sheet);
+  if (!given.success) return given;
+  // The manual reads a climb at the temperature of its top, so a colder start earns no credit.
+  const asAtTop = { ...inputs, isaDevC: topC, fromOatC: undefined };
+  const bottom = bottomC < topC ? readEnd(kind, bottomEnd, asAtTop, sheet) : given;
   if (!bottom.success) return bottom;
 
-  const timeMin = top.data.timeMin - bottom.data.timeMin;
-  const fuelLb = top.data.fuelLb - bottom.data.fuelLb;
-  const stillAirNm = top.data.distanceNm - bottom.data.distanceNm;
+  const totals =
+    bottomC > topC ? byBands(inputs, sheet) : topLessBottom(top.data, bottom.data, sheet);
+  if (!totals.success) return totals;
+  const { timeMin, fuelLb, distanceNm: stillAirNm } = totals.data;
   if (Math.min(timeMin, fuelLb, stillAirNm) < 0) {
-    return invalid('The two temperatures are too far apart for so short a climb', 'toOatC');
+    return invalid(`The ${kind} table gives less at the top than at the bottom`, 'toAltitudeFt');
   }
   const distanceNm = stillAirNm - (inputs.headwindKt * timeMin) / 60;
   if (distanceNm < 0) return invalid('This headwind is more than the airspeed', 'headwindKt');
 
   const fine = (value: number, quantity: 'time' | 'weight' | 'distance') =>
     sheet.show(figure(value, quantity, { digits: 1 }));
-  sheet.step('Top less bottom', () =>
-    (
-      [
-        ['timeMin', 'time'],
-        ['fuelLb', 'weight'],
-        ['distanceNm', 'distance'],
-      ] as const
-    )
-      .map(([name, quantity]) => {
-        const [high, low] = [top.data[name], bottom.data[name]];
-        return `${fine(high, quantity)} − ${fine(low, quantity)} = ${fine(high - low, quantity)}`;
-      })
-      .join('\n'),
-  );
   if (inputs.headwindKt !== 0) {
     sheet.step('Wind', () => {
       const wind = `${inputs.headwindKt > 0 ? '−' : '+'} ${formatNumber(Math.abs(inputs.headwindKt))} kt`;

@@ -19,7 +19,7 @@ import { figure, row } from '../core/answer.ts';
 import type { AircraftCalculator } from '../core/calculator.ts';
 import { FIGURE, NOT_CHARTED } from '../core/figures.ts';
 import { choice, group } from '../core/input.ts';
-import { torqueFtLb, torqueRow } from './torque.ts';
+import { torqueFtLb, torqueRows } from './torque.ts';
 
 const MODES: Record<CruiseMode, string> = {
   normal: 'Normal',
@@ -73,8 +73,9 @@ export const cruise: AircraftCalculator<CruiseInputs> = {
     return ok({
       outputs: {
         ...read.data,
+        torquePct: torquePct ?? null,
         fuelFlowPerEngineLbPerHr: perEngine,
-        torqueFtLb: torqueFtLb(sheet, torquePct),
+        torqueFtLb: torquePct === undefined ? null : torqueFtLb(sheet, torquePct),
         mach,
         nmPer100Lb: nmPer100Lb(read.data),
         ...airOutputs(air),
@@ -82,7 +83,7 @@ export const cruise: AircraftCalculator<CruiseInputs> = {
       headline: [
         row('True airspeed', FIGURE.speed(tasKt)),
         row('Total fuel flow', FIGURE.fuelFlow(fuelFlowLbPerHr)),
-        torqueRow(sheet, 'Torque', torquePct),
+        ...torqueRows(sheet, torquePct),
       ],
       sections: [
         {

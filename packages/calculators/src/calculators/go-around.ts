@@ -67,10 +67,12 @@ export const balkedLanding: AircraftCalculator<GoAroundInputs> = {
     if (!read.success) return read;
     const { air, climb } = read.data;
     return ok({
-      outputs: { ...climb, ...airOutputs(air) },
+      outputs: { ...climb, rateFpm: climb.rateFpm ?? null, ...airOutputs(air) },
       headline: [
         againstRule(sheet, 'balkedLanding', climb.gradientPct),
-        row('Rate of climb', FIGURE.climbRate(climb.rateFpm)),
+        ...(climb.rateFpm === undefined
+          ? []
+          : [row('Rate of climb', FIGURE.climbRate(climb.rateFpm))]),
       ],
       sections: [airSection(air)],
     });

@@ -19,7 +19,7 @@ import { row } from '../core/answer.ts';
 import type { AircraftCalculator } from '../core/calculator.ts';
 import { FIGURE } from '../core/figures.ts';
 import { either, group, number } from '../core/input.ts';
-import { torqueRow } from './torque.ts';
+import { torqueRows } from './torque.ts';
 
 type HoldingInputs = AirInputs &
   ({ timeMin: number } | { fuelLb: number }) & { weightLb: number; antiIce: boolean };
@@ -71,11 +71,11 @@ export const holding: AircraftCalculator<HoldingInputs> = {
       sheet.flag('danger', 'aboveFuelCapacity', `This is more fuel than the tanks hold, ${full}.`);
     }
     return ok({
-      outputs: { ...read.data, fuelLb, timeMin, ...airOutputs(air) },
+      outputs: { ...read.data, torquePct: torquePct ?? null, fuelLb, timeMin, ...airOutputs(air) },
       headline: [
         byTime ? row('Fuel required', fuel) : row('Holding time', time),
         row('Indicated airspeed', FIGURE.speed(iasKt)),
-        torqueRow(sheet, 'Torque', torquePct),
+        ...torqueRows(sheet, torquePct),
       ],
       sections: [
         {

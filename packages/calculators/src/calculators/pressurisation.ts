@@ -22,6 +22,9 @@ const LANDING_MARGIN_FT = 500;
 /** So that the cabin stays clear of the relief valve in the cruise. */
 const CRUISE_MARGIN_FT = 1000;
 
+/** What the controller's dial can be set to. */
+const DIAL_FT = { lowest: -1000, highest: 15_000 };
+
 const psi = (value: number, digits = 1) => figure(value, 'differential', { digits });
 
 /** The cabin's limits come with the bundled airframe, whichever tables the aircraft has. */
@@ -106,13 +109,31 @@ export const cabinAltitude: AircraftCalculator<{
   },
 };
 
-export function landingSettingFt(fieldAltitudeFt: number, sheet: Worksheet): number {
+export function landingSettingFt(fieldAltitudeFt: number, sheet: Worksheet): Result<number> {
   const settingFt = fieldAltitudeFt + LANDING_MARGIN_FT;
-  sheet.step('Controller for landing', () => {
-    const [field, setting] = [fieldAltitudeFt, settingFt].map(FIGURE.altitude).map(sheet.show);
-    return `Field pressure altitude ${field} + ${LANDING_MARGIN_FT} ft = ${setting}.`;
-  });
-  return settingFt;
+  const [field, setting, lowest, highest, high] = [
+    fieldAltitudeFt,
+    settingFt,
+    DIAL_FT.lowest,
+    DIAL_FT.highest,
+    HIGH_CABIN_FT,
+  ].map((ft) => sheet.show(FIGURE.altitude(ft)));
+  if (settingFt > DIAL_FT.highest) {
+    const detail = `This field needs a setting of ${setting}; the controller runs up to ${highest}.`;
+    return outsideChart(detail, { input: 'elevationFt' });
+  }
+  sheet.step(
+    'Controller for landing',
+    () => `Field pressure altitude ${field} + ${LANDING_MARGIN_FT} ft = ${setting}.`,
+  );
+  if (settingFt > HIGH_CABIN_FT) {
+    const message = `The cabin is above ${high} for this field, and some controllers stop there.`;
+    sheet.flag('caution', 'highCabin', message);
+  }
+  if (settingFt >= DIAL_FT.lowest) return ok(settingFt);
+  const message = `This field asks for ${setting}, but the controller stops at ${lowest}. The cabin will descend with the aircraft below that.`;
+  sheet.flag('caution', 'controllerLimit', message);
+  return ok(DIAL_FT.lowest);
 }
 
 /** `fieldFt` is the pressure altitude of the departure field, where it is known. */
@@ -127,7 +148,12 @@ export function cruiseSettingFt(
     const margin = sheet.show(FIGURE.altitude(CRUISE_MARGIN_FT));
     return `Set the cabin altitude for ${margin} above the cruise level, at the normal differential.`;
   });
-  const cabinFt = cabinAt(levelFt + CRUISE_MARGIN_FT, sheet.airframe.cabin.differentialPsi, sheet);
+  const lowestFt = cabinAt(levelFt + CRUISE_MARGIN_FT, sheet.airframe.cabin.differentialPsi, sheet);
+  const cabinFt = Math.max(lowestFt, DIAL_FT.lowest);
+  if (cabinFt !== lowestFt) {
+    sheet.step('Within the dial', () => 'That cannot be dialled, so the lowest setting stands in.');
+    sheet.flag('note', 'seaLevelCabin', 'A sea-level cabin is available.');
+  }
   const rule = `at least ${LANDING_MARGIN_FT} ft above the pressure altitude of the departure field`;
   if (fieldFt === undefined) {
     sheet.flag('note', 'cabinAboveField', `For takeoff, keep the setting ${rule}.`);
@@ -161,7 +187,7 @@ export const pressureController: AircraftCalculator<Altimetry | { cruiseAltitude
     cite(sheet);
     const setting =
       'elevationFt' in inputs
-        ? ok(landingSettingFt(pressureAltitudeOf(inputs, sheet), sheet))
+        ? landingSettingFt(pressureAltitudeOf(inputs, sheet), sheet)
         : cruiseSettingFt(inputs.cruiseAltitudeFt, sheet);
     if (!setting.success) return setting;
     return ok({

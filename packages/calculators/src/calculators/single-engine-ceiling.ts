@@ -9,7 +9,7 @@ import type { Worksheet } from '../core/worksheet.ts';
 
 const MOUNTAIN_CLEARANCE_FT = 2000;
 
-function marginRow(sheet: Worksheet, marginFt: number): Row {
+export function marginRow(sheet: Worksheet, marginFt: number): Row {
   const cell = figure(marginFt, 'altitude', { round: 'down', step: 100, signed: true });
   let level: AlertLevel | undefined;
   if (marginFt < 0) {
@@ -23,6 +23,13 @@ function marginRow(sheet: Worksheet, marginFt: number): Row {
   sheet.flag('note', 'trueAltitude', 'In low pressure or cold air the true altitude is lower.');
   return row('Margin over terrain', cell, { level });
 }
+
+export const TERRAIN = number('terrainFt', 'Terrain height', 'altitude', {
+  min: -1500,
+  max: 30_000,
+  optional: true,
+  carry: 'terrain',
+});
 
 interface CeilingInputs {
   weightLb: number;
@@ -41,14 +48,7 @@ export const singleEngineCeiling: AircraftCalculator<CeilingInputs> = {
   form: [
     group('Air', ISA_DEVIATION, ifCharted(number('oatC', 'OAT at the ceiling', 'temperature'))),
     group('Aircraft', WEIGHT, ANTI_ICE),
-    group(
-      'Terrain',
-      number('terrainFt', 'Terrain height', 'altitude', {
-        min: -1500,
-        max: 30_000,
-        optional: true,
-      }),
-    ),
+    group('Terrain', TERRAIN),
   ],
   solve({ weightLb, isaDevC, oatC, antiIce, terrainFt }, sheet) {
     const read = sheet.read('singleEngineCeiling', { antiIce }, { isaDevC, oatC, weightLb });

@@ -35,6 +35,10 @@ export function torqueRow(sheet: Worksheet, label: string, torquePct: number): R
   return row(label, ftLb, { note: sheet.show(percent) });
 }
 
+/** A manual may leave the torque out. */
+export const torqueRows = (sheet: Worksheet, torquePct: number | undefined): Row[] =>
+  torquePct === undefined ? [] : [torqueRow(sheet, 'Torque', torquePct)];
+
 type TorqueInputs = AirInputs &
   Required<Pick<Selectors, 'rating' | 'antiIce'>> & { weightLb?: number };
 

@@ -1,14 +1,28 @@
-import { ok, outsideChart, type Result, type RunwayUse } from '@turboprop/domain';
-import { choice, either, group, number, toggle, type InputValues } from '../core/input.ts';
-import type { Notes } from '../core/worksheet.ts';
 import {
-  runwayWindOf,
-  WIND_BY_DIRECTION,
-  type RunwayWind,
-  type WindByDirection,
-} from './surface-wind.ts';
+  MAX_RUNWAY_FACTOR,
+  SURFACE_NAMES,
+  TAKEOFF_RULE_NAMES,
+  type RunwayCondition,
+  type RunwayUse,
+  type TakeoffRule,
+} from '@turboprop/domain';
+import { choice, either, group, number, toggle, type InputValues } from '../core/input.ts';
+import { WIND_BY_DIRECTION, type WindByDirection } from './surface-wind.ts';
 
-const SURFACES = { dry: 'Dry', wet: 'Wet', contaminated: 'Contaminated', unpaved: 'Unpaved' };
+/** Left out, it is the aircraft's own. */
+export const TAKEOFF_RULE = choice('takeoffRule', 'Runway rule', TAKEOFF_RULE_NAMES, {
+  optional: true,
+  hidden: true,
+});
+
+export const LANDING_FACTOR = number('landingFactor', 'Landing factor', 'number', {
+  min: 1,
+  max: MAX_RUNWAY_FACTOR,
+  digits: 2,
+  optional: true,
+  hint: "Blank uses the aircraft's. 1.67 is 60 % of the runway.",
+  carry: 'landing.factor',
+});
 
 /** The distance for landing can be shorter, so the two never carry over to each other. */
 export const lengthInput = (use: RunwayUse) =>
@@ -35,7 +49,13 @@ export const runwayGroups = (
       carry: 'field.slope',
       when,
     }),
-    choice('surface', 'Surface', SURFACES, { default: 'dry', carry: 'field.surface', when }),
+    choice('surface', 'Surface', SURFACE_NAMES, { default: 'dry', carry: 'field.surface', when }),
+    number('conditionCode', 'Runway condition code', 'number', {
+      among: [6, 5, 4, 3, 2, 1, 0],
+      optional: true,
+      carry: 'field.conditionCode',
+      when,
+    }),
   ),
   group(
     'Wind',
@@ -59,32 +79,11 @@ export const runwayGroups = (
   ),
 ];
 
-export type RunwayInputs = ({ headwindKt: number } | WindByDirection) & {
-  slopePct: number | null;
-  surface: keyof typeof SURFACES;
-  runwayLengthFt?: number;
-  capHeadwind: boolean;
-};
-
-export interface RunwayState extends RunwayWind {
-  /** Null is unknown. */
-  slopePct: number | null;
-  wet: boolean;
-  availableFt?: number;
-  /** Credit no more than the charted headwind, instead of refusing a stronger one. */
-  capHeadwind: boolean;
-}
-
-export function runwayOf(inputs: RunwayInputs, notes: Notes): Result<RunwayState> {
-  const { slopePct, surface, runwayLengthFt, capHeadwind } = inputs;
-  if (surface !== 'dry' && surface !== 'wet') {
-    return outsideChart(`The runway is ${surface}; the charts are for dry or wet paved runways.`, {
-      input: 'surface',
-    });
-  }
-  const wind =
-    'headwindKt' in inputs ? ok({ headwindKt: inputs.headwindKt }) : runwayWindOf(inputs, notes);
-  if (!wind.success) return wind;
-  const wet = surface === 'wet';
-  return ok({ ...wind.data, slopePct, wet, availableFt: runwayLengthFt, capHeadwind });
-}
+export type RunwayInputs = ({ headwindKt: number } | WindByDirection) &
+  RunwayCondition & {
+    slopePct: number | null;
+    runwayLengthFt?: number;
+    capHeadwind: boolean;
+    takeoffRule?: TakeoffRule;
+    landingFactor?: number;
+  };

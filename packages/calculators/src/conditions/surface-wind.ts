@@ -1,8 +1,10 @@
 import { planningWind, wrapDeg, wrapSignedDeg, type SurfaceWind } from '@turboprop/aero';
 import { invalid, ok, type Result } from '@turboprop/domain';
 import { decimalsOf, figure, row, type Row } from '../core/answer.ts';
+import { FIGURE } from '../core/figures.ts';
 import { choice, number, toggle, type Input, type InputValues } from '../core/input.ts';
-import type { Notes } from '../core/worksheet.ts';
+import type { Notes, Worksheet } from '../core/worksheet.ts';
+import { exceeds } from './aircraft.ts';
 
 const NORTH = { magnetic: 'Magnetic', true: 'True' };
 type North = keyof typeof NORTH;
@@ -141,6 +143,31 @@ export function windRows({ headwindKt, crosswindKt }: RunwayWind): Row[] {
       : row('Headwind', figure(headwindKt, 'speed', { round: 'down' }));
   if (crosswindKt === undefined) return [along];
   return [along, row('Crosswind', figure(crosswindKt, 'speed', { round: 'up' }))];
+}
+
+export const exceedsCrosswind = ({ airframe }: Worksheet, { crosswindKt = 0 }: RunwayWind) =>
+  exceeds(crosswindKt, airframe.demonstratedCrosswindKt ?? Infinity);
+
+/** The wind's components, with the crosswind against the demonstrated one. */
+export function runwayWindRows(sheet: Worksheet, wind: RunwayWind): Row[] {
+  const [along, across] = windRows(wind) as [Row, Row?];
+  const mostKt = sheet.airframe.demonstratedCrosswindKt;
+  if (!across || mostKt === undefined) return windRows(wind);
+  const above = exceedsCrosswind(sheet, wind);
+  const note = `${above ? 'Above' : 'Within'} the demonstrated ${sheet.show(FIGURE.speed(mostKt))}`;
+  return [along, { ...across, note, level: above ? 'caution' : undefined }];
+}
+
+/** A demonstrated crosswind is no limitation, so it is amber. */
+export function checkCrosswind(sheet: Worksheet, wind: RunwayWind): void {
+  if (!exceedsCrosswind(sheet, wind)) return;
+  const given = sheet.show(windRows(wind)[1]!.cell);
+  const most = sheet.show(FIGURE.speed(sheet.airframe.demonstratedCrosswindKt!));
+  sheet.flag(
+    'caution',
+    'crosswind',
+    `The crosswind of ${given} is above the demonstrated ${most}.`,
+  );
 }
 
 /** "Headwind 10 kt, crosswind 6 kt". */

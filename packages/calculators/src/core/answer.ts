@@ -7,6 +7,7 @@ import {
 } from '@turboprop/aero';
 import {
   cellSchema,
+  diagramSchema,
   flagSchema,
   alertLevelSchema,
   rowSchema,
@@ -22,7 +23,11 @@ import { z } from 'zod';
 
 export type { Cell, Figure, AlertLevel, Row };
 
-const sectionSchema = z.object({ title: z.string(), rows: z.array(rowSchema) });
+const sectionSchema = z.object({
+  title: z.string(),
+  diagram: diagramSchema.optional(),
+  rows: z.array(rowSchema),
+});
 export type Section = z.infer<typeof sectionSchema>;
 
 const comparisonSchema = z.object({
@@ -66,6 +71,8 @@ export const answerSchema = z.object({
   sources: z.array(z.string()),
   /** Whether any figure rests on modelled data. */
   modelled: z.boolean(),
+  /** The aircraft has tables of its own, but the first figure does not rest on them alone. */
+  besideManual: z.boolean().optional(),
   /** In the order that it was done. Present only when asked for. */
   working: z.array(stepSchema).optional(),
 });

@@ -4,16 +4,18 @@ import {
   invalid,
   ok,
   STORED_UNITS,
+  type Flag,
   type Result,
+  type TableKind,
   type UnitPrefs,
 } from '@turboprop/domain';
 import { sourceFlags, type Performance } from '@turboprop/tables';
-import { decimalsOf, figure, row, type Answer, type Row } from './answer.ts';
+import { decimalsOf, figure, row, type Answer, type Row, type RunwayBar } from './answer.ts';
 import { usesAircraft, type Airfield, type Calculator } from './calculator.ts';
 import { chartedRange, restateTemperature } from './charted-range.ts';
 import type { Input, InputValue, InputValues } from './input.ts';
 import { readInputs } from './read-inputs.ts';
-import { createNotes, createWorksheet, type Notes, type Trail } from './worksheet.ts';
+import { createNotes, createWorksheet, newTrail, type Notes, type Trail } from './worksheet.ts';
 
 export interface CalculateOptions {
   /** Needed by all but the flight tools and the converter. */
@@ -23,12 +25,15 @@ export interface CalculateOptions {
   /** Build the working too. */
   explain?: boolean;
   airfield?: Airfield;
+  /** What must be said of where the inputs came from, such as an old report. */
+  flags?: Flag[];
 }
 
 export const NEEDS_VARIANT = invalid('variant: Must be A or B', 'variant');
 
 function echo(input: Input, value: InputValue, units: UnitPrefs): Row[] {
-  if (input.type === 'switch') return input.hidden ? [] : [row(input.label, value ? 'On' : 'Off')];
+  if (input.hidden) return [];
+  if (input.type === 'switch') return [row(input.label, value ? 'On' : 'Off')];
   if (input.type === 'choice') {
     return [row(input.label, input.options.find((option) => option.value === value)!.label)];
   }
@@ -69,6 +74,15 @@ function noteAirfield({ airport, runway }: Airfield, values: InputValues, notes:
   return row('Filled from', `${airport.icao} runway ${runway.ident}`);
 }
 
+/** Whether an aircraft with tables of its own still got this kind of table from the model. */
+const isBesideManual = (
+  kind: TableKind | undefined,
+  { charts }: Trail,
+  performance?: Performance,
+) =>
+  Boolean(performance?.tableSet?.tables.length) &&
+  [...charts].find(({ table }) => table.kind === kind)?.table.source.kind === 'modelled';
+
 /** Checks the inputs, which are in stored units, and runs the calculator. */
 export function calculate(
   calculator: Calculator,
@@ -82,24 +96,22 @@ export function calculate(
   // The description has just vouched for the shape that its own function takes.
   const checked = values as never;
 
-  const trail: Trail = {
-    flags: [],
-    sources: new Map(),
-    charts: new Set(),
-    working: explain ? [] : undefined,
-  };
+  const trail = newTrail(explain);
   const notes = createNotes(trail, units);
   if (!usesAircraft(calculator)) notes.cite(calculator.source);
   const airfield = isAt(values, options.airfield) ? options.airfield : undefined;
   if (options.airfield && !airfield) noteOtherPlace(options.airfield, notes);
   const filledFrom = airfield ? [noteAirfield(airfield, values, notes)] : [];
-  const findings = !usesAircraft(calculator)
+  const sheet = performance && createWorksheet(performance, trail, units);
+  const solved = !usesAircraft(calculator)
     ? calculator.solve(checked, notes)
-    : performance
-      ? calculator.solve(checked, createWorksheet(performance, trail, units), airfield)
+    : sheet
+      ? calculator.solve(checked, sheet)
       : NEEDS_VARIANT;
-  if (!findings.success)
-    return restateTemperature(findings, calculator, read.data, performance, units);
+  if (!solved.success) return restateTemperature(solved, calculator, read.data, performance, units);
+  const { restsOn, ...findings } = solved.data;
+  const charted = usesAircraft(calculator) ? calculator : undefined;
+  const runwayEnds = airfield && sheet && charted?.ends?.(checked, sheet, airfield);
 
   const isRead = (input: Input) =>
     input.type !== 'number' ||
@@ -107,14 +119,36 @@ export function calculate(
     chartedRange(calculator, input, values, performance) !== undefined;
   return ok({
     sections: [],
-    ...findings.data,
+    ...findings,
+    ...(runwayEnds && { runwayEnds }),
+    ...(isBesideManual(restsOn ?? charted?.tables[0], trail, performance) && {
+      besideManual: true,
+    }),
     given: [
       ...filledFrom,
       ...used.filter(isRead).flatMap((input) => echo(input, values[input.name]!, units)),
     ],
-    flags: gravestFirst([...trail.flags, ...sourceFlags([...trail.charts])]),
+    flags: gravestFirst([
+      ...trail.flags,
+      ...(options.flags ?? []),
+      ...sourceFlags([...trail.charts]),
+    ]),
     sources: [...trail.sources.keys()],
     modelled: [...trail.sources.values()].includes(true),
     ...(trail.working && { working: trail.working }),
   });
+}
+
+/** The airport's runway ends alone, for when the chosen one has no answer. */
+export function compareRunwayEnds(
+  calculator: Calculator,
+  inputs: InputValues,
+  { performance, units = STORED_UNITS, airfield }: CalculateOptions,
+): RunwayBar[] | undefined {
+  const read = readInputs(calculator, inputs, units);
+  if (!read.success || !performance || !airfield || !usesAircraft(calculator)) return undefined;
+  if (!isAt(read.data.values, airfield)) return undefined;
+  const sheet = createWorksheet(performance, newTrail(), units);
+  const ends = calculator.ends?.(read.data.values as never, sheet, airfield);
+  return ends?.some(({ requiredFt }) => requiredFt !== null) ? ends : undefined;
 }

@@ -1,5 +1,12 @@
-import type { Airport, Result, Runway, Selectors, TableKind } from '@turboprop/domain';
-import type { Answer } from './answer.ts';
+import type {
+  Airport,
+  ClimbRequirement,
+  Result,
+  Runway,
+  Selectors,
+  TableKind,
+} from '@turboprop/domain';
+import type { Answer, RunwayBar } from './answer.ts';
 import type { InputGroup, InputValues } from './input.ts';
 import type { Notes, Worksheet } from './worksheet.ts';
 
@@ -7,13 +14,18 @@ export type FlightStage = 'takeoff' | 'enRoute' | 'landing';
 
 /** What a calculator works out. The inputs in words, flags, sources and working are added to it. */
 export type Findings = Pick<Answer, 'outputs' | 'headline'> &
-  Partial<Pick<Answer, 'sections' | 'comparison' | 'runway' | 'runwayEnds'>>;
+  Partial<Pick<Answer, 'sections' | 'comparison' | 'runway'>> & {
+    /** The table that the first figure comes from, where that is not the calculator's first. */
+    restsOn?: TableKind;
+  };
 
 /** The airport that a form was filled from. Its runway ends are compared in the same conditions. */
 export interface Airfield {
   airport: Airport;
   runway?: Runway;
   variationDeg: number;
+  /** What the pilot has given for the climb from each runway end, by its number. */
+  climbs?: Record<string, ClimbRequirement | undefined>;
 }
 
 interface Description {
@@ -32,7 +44,9 @@ export interface AircraftCalculator<Inputs = never> extends Description {
   selectors?: Selectors;
   /** What a new form starts with, where that depends on the aircraft. */
   suggest?: (airframe: Worksheet['airframe']) => InputValues;
-  solve: (inputs: Inputs, sheet: Worksheet, airfield?: Airfield) => Result<Findings>;
+  solve: (inputs: Inputs, sheet: Worksheet) => Result<Findings>;
+  /** The same case on each runway end of the airport. It does not depend on `solve` succeeding. */
+  ends?: (inputs: Inputs, sheet: Worksheet, airfield: Airfield) => RunwayBar[] | undefined;
 }
 
 export interface Tool<Inputs = never> extends Description {

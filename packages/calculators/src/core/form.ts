@@ -39,7 +39,7 @@ export function chosenOf(item: ChoiceInput | Either, values: FormValues): string
 
 /** The fields that one item of a form shows now, in order. */
 export function fieldsOf(item: Input | Either, values: FormValues): (Input | Either)[] {
-  if (!applies(item, values) || (item.type === 'switch' && item.hidden)) return [];
+  if (!applies(item, values) || item.hidden) return [];
   if (item.type !== 'either') return [item];
   const way = item.ways.find(({ value }) => value === chosenOf(item, values))!;
   return [item, ...way.inputs.filter((input) => applies(input, values))];

@@ -12,6 +12,8 @@ interface BaseInput {
   label: string;
   hint?: string;
   when?: Applies;
+  /** Set by an action or a request, never by a field. */
+  hidden?: boolean;
   /** Inputs that share this key carry over from one calculator to the next. */
   carry?: string;
   /** The keys that it passes its value to, where these are not just the one that it starts from. */
@@ -31,6 +33,8 @@ export interface NumberInput extends BaseInput {
   min?: number;
   max?: number;
   positive?: boolean;
+  /** The only values that it takes, which a form offers as choices. */
+  among?: number[];
   /** Stands in when a request leaves the input out. A form shows it, and a blank is still refused. */
   default?: number;
   optional?: boolean;
@@ -54,12 +58,11 @@ export interface ChoiceInput extends BaseInput {
   type: 'choice';
   options: Option[];
   default?: string;
+  optional?: boolean;
 }
 
 export interface SwitchInput extends BaseInput {
   type: 'switch';
-  /** Set by an action, never by a field. */
-  hidden?: boolean;
 }
 
 export type Input = NumberInput | ChoiceInput | SwitchInput;

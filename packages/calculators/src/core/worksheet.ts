@@ -44,6 +44,7 @@ export interface Notes {
 export interface Worksheet extends Notes {
   performance: Performance;
   airframe: Airframe;
+  chart: Performance['chart'];
   read<K extends TableKind>(
     kind: K,
     selectors: Selectors,
@@ -67,32 +68,60 @@ export const createNotes = ({ flags, sources, working }: Trail, units: UnitPrefs
   },
 });
 
+export const newTrail = (explain = false): Trail => ({
+  flags: [],
+  sources: new Map(),
+  charts: new Set(),
+  working: explain ? [] : undefined,
+});
+
+/** A search reads the same few charts under the same selectors hundreds of times. */
+function chartFinder(performance: Performance): Worksheet['chart'] {
+  let latest: Selectors | undefined;
+  let found = new Map<TableKind, Chart>();
+  return (kind, selectors) => {
+    if (selectors !== latest) {
+      latest = selectors;
+      found = new Map();
+    }
+    let chart = found.get(kind);
+    if (!chart) found.set(kind, (chart = performance.chart(kind, selectors)));
+    return chart;
+  };
+}
+
 export function createWorksheet(
   performance: Performance,
   trail: Trail,
   units: UnitPrefs,
 ): Worksheet {
-  const notes = createNotes(trail, units);
-  return {
+  const chart = chartFinder(performance);
+  const sheetOf = (notes: Notes, working?: Step[]): Worksheet => ({
     ...notes,
     performance,
     airframe: performance.airframe,
+    chart,
     read(kind, selectors, conditions, curve) {
-      const chart = performance.chart(kind, selectors);
-      const reading = chart.lookUp(conditions, units);
+      const found = chart(kind, selectors);
+      const reading = found.lookUp(conditions, units);
       if (!reading.success) return reading;
-      const { values, heldAxes } = reading.data;
-      const { source } = chart.table;
-      notes.cite(sourceLabel(source), { modelled: source.kind === 'modelled' });
-      trail.charts.add(chart);
-      for (const note of heldAxisNotes(chart, heldAxes, units)) {
-        notes.flag('note', 'chartNote', note);
+      if (!trail.charts.has(found)) {
+        const { source } = found.table;
+        notes.cite(sourceLabel(source), { modelled: source.kind === 'modelled' });
+        trail.charts.add(found);
       }
-      trail.working?.push({ table: explainReading(chart, reading.data, { ...curve, units }) });
+      const { values, heldAxes } = reading.data;
+      if (heldAxes.length > 0) {
+        for (const note of heldAxisNotes(found, heldAxes, units))
+          notes.flag('note', 'chartNote', note);
+      }
+      working?.push({ table: explainReading(found, reading.data, { ...curve, units }) });
       return ok(values);
     },
-    isModelled: (kind, selectors) =>
-      performance.chart(kind, selectors).table.source.kind === 'modelled',
-    aside: () => createWorksheet(performance, { ...trail, flags: [], working: undefined }, units),
-  };
+    isModelled: (kind, selectors) => chart(kind, selectors).table.source.kind === 'modelled',
+    aside: () => aside,
+  });
+  const notes = createNotes(trail, units);
+  const aside = sheetOf({ ...notes, flag() {}, step() {} });
+  return sheetOf(notes, trail.working);
 }

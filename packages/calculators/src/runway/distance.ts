@@ -1,57 +1,51 @@
-import {
-  fail,
-  ok,
-  type Failure,
-  type Flaps,
-  type Refusal,
-  type Result,
-  type RunwayUse,
-} from '@turboprop/domain';
-import type { Air } from '../conditions/atmosphere.ts';
-import type { RunwayState } from '../conditions/runway.ts';
+import { fail, ok, type Failure, type Refusal, type Result } from '@turboprop/domain';
+import type { Chart, ColumnName } from '@turboprop/tables';
 import { figure } from '../core/answer.ts';
 import { FIGURE } from '../core/figures.ts';
 import type { Worksheet } from '../core/worksheet.ts';
+import type { RunwayCase } from './runway-case.ts';
 
-const WET_FACTOR = 1.15;
-const UNKNOWN_SLOPE_PCT = 1;
+export const UNKNOWN_SLOPE_PCT = 1;
 
-/** Everything that decides a takeoff or a landing, but for the weight. */
-export interface RunwayCase extends Air, RunwayState {
-  use: RunwayUse;
-  flaps: Flaps;
-  antiIce: boolean;
+const chain = <const Kind extends string, const Output>(kind: Kind, output: Output, name: string) =>
+  ({ output, name, slope: `${kind}Slope`, wind: `${kind}Wind` }) as const;
+
+/** The tables of runway distances, each with the figure that its slope and wind tables correct. */
+const CHAINS = {
+  takeoff: chain('takeoff', 'fieldLengthFt', ''),
+  takeoffDistance: chain('takeoffDistance', 'allEngineFt', 'all engines'),
+  accelerateStop: chain('accelerateStop', 'accelerateStopFt', 'accelerate-stop'),
+  accelerateGo: chain('accelerateGo', 'accelerateGoFt', 'accelerate-go'),
+  landing: chain('landing', 'distanceFt', ''),
+};
+export type DistanceKind = keyof typeof CHAINS;
+
+export interface Distance {
+  /** As charted, before the slope and wind tables. */
+  chartedFt: number;
+  /** Left out where the table has no ground roll. */
+  chartedRollFt?: number;
+  /** On a dry, paved runway. */
+  dryFt: number;
+  distanceFt: number;
 }
 
-/** The conditions for every table in the chain: a manual's may use any of them. */
-export const conditionsOf = (runway: RunwayCase, weightLb: number) => ({
-  pressureAltitudeFt: runway.pressureAltitudeFt,
-  oatC: runway.oatC,
-  weightLb,
-});
+const axisOf = ({ table }: Chart, name: ColumnName) =>
+  table.axes.find((axis) => axis.name === name);
 
-function worseSlopePct(sheet: Worksheet, runway: RunwayCase, weightLb: number, levelFt: number) {
-  const [down, up] = [-UNKNOWN_SLOPE_PCT, UNKNOWN_SLOPE_PCT].map((slopePct) => {
-    const conditions = { ...conditionsOf(runway, weightLb), referenceFt: levelFt, slopePct };
-    const corrected = sheet.aside().read(`${runway.use}Slope`, runway, conditions);
-    // A slope that the chart refuses is the worse one, and the reading proper will say so.
-    return corrected.success ? corrected.data.correctedFt : Infinity;
-  });
-  const uphill = up! >= down!;
-  const taken = `${UNKNOWN_SLOPE_PCT} % ${uphill ? 'uphill' : 'downhill'}`;
-  const message = `Slope unknown: ${taken} is assumed, the worse case for ${runway.use}.`;
-  sheet.flag('caution', 'slopeUnknown', message);
-  return uphill ? UNKNOWN_SLOPE_PCT : -UNKNOWN_SLOPE_PCT;
+/** A manual's graph may have the wind or the slope as an axis of the distance table itself. */
+const hasOwn = (sheet: Worksheet, kind: DistanceKind, runway: RunwayCase, name: ColumnName) =>
+  !sheet.isModelled(kind, runway) && Boolean(axisOf(sheet.chart(kind, runway), name));
+
+export function chartedHeadwindKt(sheet: Worksheet, kind: DistanceKind, runway: RunwayCase) {
+  const holder = hasOwn(sheet, kind, runway, 'headwindKt') ? kind : CHAINS[kind].wind;
+  return axisOf(sheet.chart(holder, runway), 'headwindKt')?.values.at(-1) ?? Infinity;
 }
 
-export function chartedHeadwindKt(sheet: Worksheet, runway: RunwayCase): number {
-  const { axes } = sheet.performance.chart(`${runway.use}Wind`, runway).table;
-  return axes.find((axis) => axis.name === 'headwindKt')?.values.at(-1) ?? Infinity;
-}
-
-function creditedHeadwindKt(sheet: Worksheet, runway: RunwayCase): number {
+function creditedHeadwindKt(sheet: Worksheet, kind: DistanceKind, runway: RunwayCase): number {
   const { headwindKt, capHeadwind } = runway;
-  const mostKt = capHeadwind ? chartedHeadwindKt(sheet, runway) : Infinity;
+  if (!capHeadwind || headwindKt <= 0) return headwindKt;
+  const mostKt = chartedHeadwindKt(sheet, kind, runway);
   if (headwindKt <= mostKt) return headwindKt;
   const most = sheet.show(FIGURE.speed(mostKt));
   sheet.flag('note', 'headwindCapped', `Headwind is credited up to the charted maximum, ${most}.`);
@@ -64,108 +58,133 @@ const CAP_HINT = 'Less headwind is on the safe side, so the charted maximum may 
 export const isStrongHeadwind = (error: Failure): boolean =>
   error.kind === 'outsideChart' && error.detail.endsWith(CAP_HINT);
 
-/** A correction table's refusal, in the pilot's terms. */
-function reword(
-  sheet: Worksheet,
-  refusal: Refusal,
-  distanceFt: number,
-  headwindKt: number,
-): Refusal {
+/** A table's refusal of a distance or a wind, in the pilot's terms. */
+function reword(sheet: Worksheet, refusal: Refusal, at: Point): Refusal {
   const { error } = refusal;
   if (error.kind !== 'outsideChart') return refusal;
   const { input, min = 0, max = Infinity } = error;
-  if (input === 'referenceFt' && distanceFt > max) {
+  if (input === 'referenceFt' && at.referenceFt > max) {
     const longest = sheet.show(FIGURE.runwayAvailable(max));
     return fail({ ...error, detail: `The distance needed is beyond the charted ${longest}.` });
   }
   if (input !== 'headwindKt') return refusal;
-  if (headwindKt > max) return fail({ ...error, detail: `${error.detail} ${CAP_HINT}` });
-  if (headwindKt >= 0) return refusal;
-  const tailwind = sheet.show(figure(-headwindKt, 'speed', { round: 'up' }));
+  if (at.headwindKt > max) return fail({ ...error, detail: `${error.detail} ${CAP_HINT}` });
+  if (at.headwindKt >= 0) return refusal;
+  const tailwind = sheet.show(figure(-at.headwindKt, 'speed', { round: 'up' }));
   const most = sheet.show(FIGURE.speed(Math.max(0, -min)));
   return fail({ ...error, detail: `Tailwind is ${tailwind}; the chart runs up to ${most}.` });
 }
 
-/** Corrects a distance for a dry, level runway in still air: slope, then wind, then wet. */
+type Point = Record<
+  'pressureAltitudeFt' | 'oatC' | 'weightLb' | 'slopePct' | 'headwindKt' | 'referenceFt',
+  number
+>;
+
+const ALONG = {
+  distance: { along: 'oatC' },
+  slope: { along: 'slopePct' },
+  wind: { along: 'headwindKt' },
+} as const;
+
+/** Moves `at.referenceFt` through one correction table, or refuses. */
 function correct(
   sheet: Worksheet,
+  kind: DistanceKind,
+  cause: 'slope' | 'wind',
+  runway: RunwayCase,
+  at: Point,
+): Refusal | undefined {
+  const { along } = ALONG[cause];
+  if (hasOwn(sheet, kind, runway, along)) return undefined;
+  const table = CHAINS[kind][cause];
+  // A correction of nothing still bounds the distance, but a modelled one must not bound a manual's.
+  const idle = at[along] === 0;
+  if (idle && sheet.isModelled(table, runway) && !sheet.isModelled(kind, runway)) return undefined;
+  const corrected = (idle ? sheet.aside() : sheet).read(table, runway, at, ALONG[cause]);
+  if (!corrected.success) return reword(sheet, corrected, at);
+  if (!idle) at.referenceFt = corrected.data.correctedFt;
+  return undefined;
+}
+
+/** Reads the distance, then corrects it for slope, for wind and for the surface. */
+function onSlope(
+  sheet: Worksheet,
+  kind: DistanceKind,
   runway: RunwayCase,
   weightLb: number,
-  levelFt: number,
-): Result<number> {
-  const slopePct = runway.slopePct ?? worseSlopePct(sheet, runway, weightLb, levelFt);
-  const corrections = [
-    ['Slope', 'slopePct', slopePct],
-    ['Wind', 'headwindKt', creditedHeadwindKt(sheet, runway)],
-  ] as const;
-  const stages: [string, number][] = [['Level, dry, no wind', levelFt]];
-  let distanceFt = levelFt;
-  for (const [name, axis, value] of corrections) {
-    const kind = `${runway.use}${name}` as const;
-    // A correction of nothing still bounds the distance, but a modelled one must not bound a manual's.
-    const idle = value === 0;
-    if (idle && sheet.isModelled(kind, runway) && !sheet.isModelled(runway.use, runway)) continue;
-    const conditions = {
-      ...conditionsOf(runway, weightLb),
-      referenceFt: distanceFt,
-      slopePct,
-      [axis]: value,
-    };
-    const corrected = (idle ? sheet.aside() : sheet).read(kind, runway, conditions, {
-      along: axis,
+  slopePct: number,
+): Result<Distance> {
+  const { pressureAltitudeFt, oatC, surface } = runway;
+  const headwindKt = creditedHeadwindKt(sheet, kind, runway);
+  const at = { pressureAltitudeFt, oatC, weightLb, slopePct, headwindKt, referenceFt: 0 };
+  const read = sheet.read(kind, runway, at, ALONG.distance);
+  if (!read.success) return reword(sheet, read, at);
+  const { output, name } = CHAINS[kind];
+  const chartedFt = (at.referenceFt = read.data[output]);
+  const slopeRefusal = correct(sheet, kind, 'slope', runway, at);
+  const slopedFt = at.referenceFt;
+  const refusal = slopeRefusal ?? correct(sheet, kind, 'wind', runway, at);
+  if (refusal) return refusal;
+  const dryFt = at.referenceFt;
+  const distanceFt = dryFt * (surface?.factor ?? 1);
+
+  if (distanceFt !== chartedFt) {
+    sheet.step(name ? `Corrections to ${name}, in order` : 'Corrections, in order', () => {
+      const charted = axisOf(sheet.chart(kind, runway), 'headwindKt')
+        ? 'As charted'
+        : 'Level, dry, no wind';
+      const stages = [
+        [charted, chartedFt],
+        ['After slope', slopedFt],
+        ['After wind', dryFt],
+        [`${surface?.name}, × ${surface?.factor}`, distanceFt],
+      ] as const;
+      return stages
+        .filter(([, ft], index) => ft !== stages[index - 1]?.[1])
+        .map(([stage, ft]) => `${stage}: ${sheet.show(figure(ft, 'runwayLength'))}`)
+        .join('\n');
     });
-    if (!corrected.success) return reword(sheet, corrected, distanceFt, runway.headwindKt);
-    if (idle) continue;
-    distanceFt = corrected.data.correctedFt;
-    stages.push([`After ${name.toLowerCase()}`, distanceFt]);
   }
-  if (runway.wet) {
-    distanceFt *= WET_FACTOR;
-    stages.push([`Wet, × ${WET_FACTOR}`, distanceFt]);
-    sheet.flag('caution', 'wetRunway', `Wet runway: the dry distance × ${WET_FACTOR}.`);
-  }
-  if (stages.length > 1) {
-    sheet.step('Corrections, in order', () =>
-      stages.map(([name, ft]) => `${name}: ${sheet.show(figure(ft, 'runwayLength'))}`).join('\n'),
+  return ok({ chartedFt, chartedRollFt: read.data.groundRollFt, dryFt, distanceFt });
+}
+
+/** One distance with every correction. An unknown slope is the worse of uphill and downhill. */
+export function readDistance(
+  sheet: Worksheet,
+  kind: DistanceKind,
+  runway: RunwayCase,
+  weightLb: number,
+): Result<Distance> {
+  if (runway.slopePct !== null) return onSlope(sheet, kind, runway, weightLb, runway.slopePct);
+  const aside = sheet.aside();
+  const up = onSlope(aside, kind, runway, weightLb, UNKNOWN_SLOPE_PCT);
+  if (!up.success) return up;
+  const down = onSlope(aside, kind, runway, weightLb, -UNKNOWN_SLOPE_PCT);
+  if (!down.success) return down;
+  const uphill = up.data.distanceFt >= down.data.distanceFt;
+  if (sheet === aside) return uphill ? up : down;
+
+  const taken = CHAINS[kind].name
+    ? 'uphill or downhill is assumed, the worse case for each distance'
+    : `${uphill ? 'uphill' : 'downhill'} is assumed, the worse case for ${runway.use}`;
+  sheet.flag('caution', 'slopeUnknown', `Slope unknown: ${UNKNOWN_SLOPE_PCT} % ${taken}.`);
+  return onSlope(sheet, kind, runway, weightLb, uphill ? UNKNOWN_SLOPE_PCT : -UNKNOWN_SLOPE_PCT);
+}
+
+/** The corrections are charted for the whole distance. Either way, this errs on the long side. */
+export function groundRollFt(sheet: Worksheet, distance: Distance): number | null {
+  const { chartedFt, chartedRollFt, distanceFt } = distance;
+  if (chartedRollFt === undefined) return null;
+  const addedFt = distanceFt - chartedFt;
+  if (addedFt === 0) return chartedRollFt;
+  const rollFt = addedFt > 0 ? chartedRollFt + addedFt : chartedRollFt * (distanceFt / chartedFt);
+  sheet.step('Ground roll', () => {
+    const [roll, before, after, result] = [chartedRollFt, chartedFt, distanceFt, rollFt].map((ft) =>
+      sheet.show(figure(ft, 'runwayLength')),
     );
-  }
-  return ok(distanceFt);
-}
-
-export function landingDistances(sheet: Worksheet, runway: RunwayCase, weightLb: number) {
-  const level = sheet.read('landing', runway, conditionsOf(runway, weightLb), { along: 'oatC' });
-  if (!level.success) return level;
-  const corrected = correct(sheet, runway, weightLb, level.data.distanceFt);
-  if (!corrected.success) return corrected;
-  const distanceFt = corrected.data;
-  const addedFt = distanceFt - level.data.distanceFt;
-  // The corrections are charted for the whole distance. Either way, this errs on the long side.
-  const groundRollFt =
-    addedFt > 0
-      ? level.data.groundRollFt + addedFt
-      : level.data.groundRollFt * (distanceFt / level.data.distanceFt);
-  if (addedFt !== 0) {
-    sheet.step('Ground roll', () => {
-      const [roll, before, after, result] = [
-        level.data.groundRollFt,
-        level.data.distanceFt,
-        distanceFt,
-        groundRollFt,
-      ].map((ft) => sheet.show(figure(ft, 'runwayLength')));
-      return addedFt > 0
-        ? `It takes the whole increase: ${roll} + ${after} − ${before} = ${result}`
-        : `It shortens in proportion: ${roll} × ${after} ÷ ${before} = ${result}`;
-    });
-  }
-  return ok({ distanceFt, groundRollFt });
-}
-
-/** The takeoff field length, or the landing distance from 50 ft, with every correction. */
-export function requiredFt(sheet: Worksheet, runway: RunwayCase, weightLb: number): Result<number> {
-  if (runway.use === 'landing') {
-    const landing = landingDistances(sheet, runway, weightLb);
-    return landing.success ? ok(landing.data.distanceFt) : landing;
-  }
-  const level = sheet.read('takeoff', runway, conditionsOf(runway, weightLb), { along: 'oatC' });
-  return level.success ? correct(sheet, runway, weightLb, level.data.fieldLengthFt) : level;
+    return addedFt > 0
+      ? `It takes the whole increase: ${roll} + ${after} − ${before} = ${result}`
+      : `It shortens in proportion: ${roll} × ${after} ÷ ${before} = ${result}`;
+  });
+  return rollFt;
 }

@@ -1,11 +1,11 @@
-import type { RunwayUse } from '@turboprop/domain';
 import { exceeds } from '../conditions/aircraft.ts';
 import { asShown, figure, row, type AlertLevel, type Row, type RunwayBar } from '../core/answer.ts';
 import { FIGURE } from '../core/figures.ts';
-import type { Notes } from '../core/worksheet.ts';
+import type { Notes, Worksheet } from '../core/worksheet.ts';
+import { requiredName, type RequiredLength } from './required-length.ts';
+import type { RunwayCase } from './runway-case.ts';
 
 const THIN_MARGIN = 0.15;
-const DISTANCE_NAMES = { takeoff: 'Takeoff field length', landing: 'Landing distance' };
 
 export function marginLevel(requiredFt: number, availableFt: number): AlertLevel | undefined {
   if (exceeds(requiredFt, availableFt)) return 'danger';
@@ -37,23 +37,36 @@ export function distanceRow(
   return row(label, cell, { note, level: marginLevel(requiredFt, availableFt) });
 }
 
+/** An operator's landing factor is a margin in itself, so amber is judged without it. */
+export function lengthLevel(
+  { requiredFt, governing }: RequiredLength,
+  availableFt: number,
+): AlertLevel | undefined {
+  if (exceeds(requiredFt, availableFt)) return 'danger';
+  return marginLevel(
+    requiredFt / (governing.kind === 'landing' ? governing.factor : 1),
+    availableFt,
+  );
+}
+
 /** Flags a runway that is too short, or nearly so. */
 export function checkRunway(
-  notes: Notes,
-  use: RunwayUse,
-  requiredFt: number,
-  availableFt: number | undefined,
+  sheet: Worksheet,
+  runway: RunwayCase,
+  required: RequiredLength,
 ): RunwayBar | undefined {
+  const { availableFt } = runway;
   if (availableFt === undefined) return undefined;
-  const level = marginLevel(requiredFt, availableFt);
-  const label = DISTANCE_NAMES[use];
-  const note = describeMargin(notes, requiredFt, availableFt);
-  const available = notes.show(FIGURE.runwayAvailable(availableFt));
+  const { requiredFt } = required;
+  const level = lengthLevel(required, availableFt);
+  const label = requiredName(sheet, runway);
+  const note = describeMargin(sheet, requiredFt, availableFt);
+  const available = sheet.show(FIGURE.runwayAvailable(availableFt));
   if (level === 'danger') {
-    notes.flag(level, 'runwayExceeded', `${label} exceeds the ${available} available: ${note}.`);
+    sheet.flag(level, 'runwayExceeded', `${label} exceeds the ${available} available: ${note}.`);
   } else if (level) {
     const within = `within ${THIN_MARGIN * 100} % of the ${available} available`;
-    notes.flag(level, 'thinMargin', `${label} is ${within}: ${note}.`);
+    sheet.flag(level, 'thinMargin', `${label} is ${within}: ${note}.`);
   }
   return { label, requiredFt, availableFt, level, note };
 }

@@ -1,75 +1,143 @@
-import { OUTSIDE_CHARTED_DATA, type Runway } from '@turboprop/domain';
-import { runwayOf, type RunwayInputs } from '../conditions/runway.ts';
-import { describeWind } from '../conditions/surface-wind.ts';
+import {
+  isGrass,
+  OUTSIDE_CHARTED_DATA,
+  type Runway,
+  type RunwayUse,
+  type Surface,
+} from '@turboprop/domain';
+import { exceeds } from '../conditions/aircraft.ts';
+import { climbInputs } from '../conditions/climb-requirement.ts';
+import { describeWind, exceedsCrosswind } from '../conditions/surface-wind.ts';
 import type { RunwayBar } from '../core/answer.ts';
 import type { Airfield } from '../core/calculator.ts';
 import { FIGURE } from '../core/figures.ts';
 import type { Worksheet } from '../core/worksheet.ts';
-import { chartedHeadwindKt, requiredFt, type RunwayCase } from './distance.ts';
-import { heaviest } from './limits.ts';
-import { describeMargin, marginLevel } from './margin.ts';
+import { chartedHeadwindKt } from './distance.ts';
+import { heaviest, LIMIT_NAMES } from './limits.ts';
+import { describeMargin, lengthLevel } from './margin.ts';
+import { requiredLength } from './required-length.ts';
+import { runwayCaseOf, type RunwayCaseInputs } from './runway-case.ts';
 import { failedClimb } from './what-can-i-take.ts';
 
-/** The inputs for one end of a runway. A component says nothing about any other end, unless calm. */
-function inputsFor(inputs: RunwayInputs, end: Runway, variationDeg: number): RunwayInputs {
-  const surface = end.surface === 'unpaved' ? 'unpaved' : inputs.surface;
-  const common = { ...inputs, slopePct: end.slopePct, surface, capHeadwind: true };
-  if ('headwindKt' in inputs) return common;
-  return { ...common, runwayHeadingDeg: end.headingDeg, runwayNorth: 'true', variationDeg };
+const PAVED: Partial<Record<Surface, Surface>> = {
+  dryGrass: 'dry',
+  wetGrass: 'wet',
+  unpaved: 'dry',
+};
+
+/** The airport's data says whether an end is paved, and the form what the weather has done to it. */
+function surfaceOf(end: Runway, chosen: Surface): Surface {
+  if (end.surface === 'unpaved') return isGrass(chosen) ? chosen : 'unpaved';
+  return (end.surface === 'paved' && PAVED[chosen]) || chosen;
 }
 
-/** Every runway end in the same weather: at this weight, or with none, at the heaviest for each. */
-export function runwayEnds(
-  sheet: Worksheet,
-  inputs: RunwayInputs,
-  chosen: RunwayCase,
-  airfield: Airfield | undefined,
-  weightLb?: number,
-): RunwayBar[] | undefined {
-  if (!airfield?.airport.runways.length) return undefined;
-  if ('headwindKt' in inputs && inputs.headwindKt !== 0) {
-    sheet.flag('note', 'endsNeedDirection', 'Give the wind by direction to compare every runway.');
-    return undefined;
+/** The chosen end is as the form has it, so that one runway never has two answers. */
+function inputsFor(
+  use: RunwayUse,
+  inputs: RunwayCaseInputs,
+  end: Runway,
+  { runway: chosen, variationDeg, climbs }: Airfield,
+): RunwayCaseInputs {
+  const lengthFt = use === 'takeoff' ? end.lengthFt : end.landingFt;
+  if (end.ident === chosen?.ident) {
+    return { ...inputs, runwayLengthFt: inputs.runwayLengthFt ?? lengthFt, capHeadwind: true };
   }
-  const aside = sheet.aside();
-
-  return airfield.airport.runways.map((end): RunwayBar => {
-    const availableFt = chosen.use === 'takeoff' ? end.lengthFt : end.landingFt;
-    const bar = { label: `Runway ${end.ident}`, availableFt };
-    const unusable = (note: string) => ({
-      ...bar,
-      requiredFt: null,
-      level: 'danger' as const,
-      note,
-    });
-    const state = runwayOf(inputsFor(inputs, end, airfield.variationDeg), aside);
-    if (!state.success) return unusable(`${OUTSIDE_CHARTED_DATA}: unpaved`);
-
-    const runway = { ...chosen, ...state.data, availableFt };
-    const wind = describeWind(runway, sheet);
-    const limit = heaviest(aside, runway);
-    const mostLb = limit.success ? limit.data.value : null;
-    const takenLb = weightLb ?? mostLb;
-    if (takenLb === null && limit.success) return unusable(`No charted weight fits. ${wind}`);
-    const required = takenLb === null ? undefined : requiredFt(aside, runway, takenLb);
-    if (!required?.success) return unusable(`${OUTSIDE_CHARTED_DATA}. ${wind}`);
-
-    const tooHeavy = takenLb! > (mostLb ?? 0) + 0.01;
-    const note = [
-      describeMargin(sheet, required.data, availableFt),
-      failedClimb(sheet, runway, takenLb!),
-      mostLb !== null && `Up to ${sheet.show(FIGURE.limitingWeight(mostLb))}`,
-      wind,
-      runway.headwindKt > chartedHeadwindKt(sheet, runway) && 'Credited up to the charted headwind',
-      end.slopePct === null && 'Slope unknown: the worse of ±1 %',
-      end.headingEstimated && 'Heading estimated',
-      end.surface === 'unknown' && 'Surface unknown: taken as paved',
-    ];
-    return {
-      ...bar,
-      requiredFt: required.data,
-      level: tooHeavy ? 'danger' : marginLevel(required.data, availableFt),
-      note: note.filter(Boolean).join('. '),
-    };
-  });
+  const climb = climbs?.[end.ident];
+  return {
+    ...inputs,
+    ...((climb || inputs.requiredEngines) && climbInputs(climb)),
+    ...(!('headwindKt' in inputs) && {
+      runwayHeadingDeg: end.headingDeg,
+      runwayNorth: 'true',
+      variationDeg,
+    }),
+    runwayLengthFt: lengthFt,
+    slopePct: end.slopePct,
+    surface: surfaceOf(end, inputs.surface),
+    capHeadwind: true,
+  };
 }
+
+function barOf(
+  sheet: Worksheet,
+  use: RunwayUse,
+  inputs: RunwayCaseInputs & { weightLb?: number },
+  end: Runway,
+  anyClimb: boolean,
+): RunwayBar {
+  const label = `Runway ${end.ident}`;
+  const availableFt = inputs.runwayLengthFt!;
+  const unusable = (note: string): RunwayBar => ({
+    label,
+    availableFt,
+    requiredFt: null,
+    level: 'danger',
+    note,
+  });
+  const found = runwayCaseOf(use, inputs, sheet);
+  if (!found.success) {
+    const { error } = found;
+    return unusable('detail' in error ? `${error.message}. ${error.detail}` : error.message);
+  }
+  const runway = found.data;
+  const wind = describeWind(runway, sheet);
+  const limit = heaviest(sheet, runway);
+  const { value: mostLb = null, by = 'chart' } = limit.success ? limit.data : {};
+  const most =
+    mostLb !== null &&
+    `Up to ${sheet.show(FIGURE.limitingWeight(mostLb))} (${LIMIT_NAMES[by].toLowerCase()})`;
+  const weightLb = inputs.weightLb ?? mostLb;
+  if (weightLb === null && limit.success) return unusable(`No charted weight fits. ${wind}`);
+  const required = weightLb === null ? undefined : requiredLength(sheet, runway, weightLb);
+  if (!required?.success)
+    return unusable([OUTSIDE_CHARTED_DATA, most, wind].filter(Boolean).join('. '));
+
+  const { requiredFt, governing } = required.data;
+  const tooHeavy = exceeds(weightLb!, (mostLb ?? 0) + 0.01);
+  const crosswind = exceedsCrosswind(sheet, runway);
+  const capped = runway.headwindKt > chartedHeadwindKt(sheet, governing.kind, runway);
+  const note = [
+    describeMargin(sheet, requiredFt, availableFt),
+    tooHeavy && failedClimb(sheet, runway, weightLb!),
+    most,
+    wind,
+    crosswind && 'Above the demonstrated crosswind',
+    capped && 'Credited up to the charted headwind',
+    anyClimb && !runway.climb && 'Obstacle clearance not assessed',
+    runway.slopePct === null && 'Slope unknown: the worse of ±1 %',
+    end.headingEstimated && 'Heading estimated',
+    isGrass(inputs.surface)
+      ? 'Taken as grass'
+      : end.surface === 'unknown' && 'Surface unknown: taken as paved',
+  ];
+  return {
+    label,
+    availableFt,
+    requiredFt,
+    level: tooHeavy
+      ? 'danger'
+      : (lengthLevel(required.data, availableFt) ?? (crosswind ? 'caution' : undefined)),
+    note: note.filter(Boolean).join('. '),
+  };
+}
+
+/** Every runway end in the same weather: at the inputs' weight, or with none, at the heaviest. */
+export const runwayEnds =
+  (use: RunwayUse) =>
+  (inputs: RunwayCaseInputs, sheet: Worksheet, airfield: Airfield): RunwayBar[] | undefined => {
+    const { runways } = airfield.airport;
+    if (runways.length === 0) return undefined;
+    // A component says nothing about any other end, unless it is calm.
+    if ('headwindKt' in inputs && inputs.headwindKt !== 0) {
+      sheet.flag(
+        'note',
+        'endsNeedDirection',
+        'Give the wind by direction to compare every runway.',
+      );
+      return undefined;
+    }
+    const each = runways.map((end) => inputsFor(use, inputs, end, airfield));
+    const anyClimb =
+      use === 'takeoff' && each.some((one) => one.requiredFtPerNm ?? one.obstacle1HeightFt);
+    return runways.map((end, index) => barOf(sheet.aside(), use, each[index]!, end, anyClimb));
+  };

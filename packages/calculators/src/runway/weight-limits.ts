@@ -3,9 +3,8 @@ import { checkLandingWeight, checkTakeoffWeight, flagOverweight } from '../condi
 import { row, type Section } from '../core/answer.ts';
 import { FIGURE } from '../core/figures.ts';
 import type { Worksheet } from '../core/worksheet.ts';
-import type { RunwayCase } from './distance.ts';
 import {
-  CLIMBS,
+  climbsOf,
   heaviest,
   LIMIT_NAMES,
   meets,
@@ -14,10 +13,13 @@ import {
   type LimitName,
   type Requirement,
 } from './limits.ts';
+import type { RunwayCase } from './runway-case.ts';
 import { limitRow } from './what-can-i-take.ts';
 
 const CLIMB_LIMITS = {
   climb: { code: 'aboveClimbLimit', name: 'climb-limited takeoff weight' },
+  gradient: { code: 'gradientNotMet', name: 'limit for the required gradient' },
+  obstacle: { code: 'obstacleNotCleared', name: 'limit for obstacle clearance' },
   approachClimb: { code: 'aboveApproachClimbLimit', name: 'approach-climb limit' },
   balkedLanding: { code: 'aboveBalkedLandingLimit', name: 'balked-landing limit' },
 } as const;
@@ -25,7 +27,7 @@ const CLIMB_LIMITS = {
 /** Flags a weight above the structural limit or above any climb limit. */
 export function checkWeight(sheet: Worksheet, runway: RunwayCase, weightLb: number): void {
   (runway.use === 'takeoff' ? checkTakeoffWeight : checkLandingWeight)(sheet, weightLb);
-  for (const requirement of CLIMBS[runway.use]) {
+  for (const requirement of climbsOf(runway)) {
     const { code, name } = CLIMB_LIMITS[requirement];
     const met = meets(sheet, runway, weightLb, requirement);
     if (met.success && met.data) continue;
@@ -55,7 +57,7 @@ interface WeightLimit {
 /** The least of all the limits, with each one beside it and the readings at that weight. */
 export function weightLimit(sheet: Worksheet, runway: RunwayCase): Result<WeightLimit> {
   const hasLength = runway.availableFt !== undefined;
-  const requirements: Requirement[] = [...CLIMBS[runway.use]];
+  const requirements: Requirement[] = climbsOf(runway);
   if (hasLength || runway.use === 'takeoff') requirements.push('field');
   const limit = heaviest(sheet, runway, requirements);
   if (!limit.success) return limit;
@@ -67,10 +69,12 @@ export function weightLimit(sheet: Worksheet, runway: RunwayCase): Result<Weight
     });
   }
 
-  for (const requirement of requirements) meets(sheet, runway, maxWeightLb, requirement);
+  // A takeoff's distances and gradients are shown, with their working, in sections of their own.
+  const unshown: Requirement[] = runway.use === 'takeoff' ? ['climb'] : requirements;
+  for (const requirement of unshown) meets(sheet, runway, maxWeightLb, requirement);
   sheet.step('Limiting weight', () => {
     const weight = sheet.show(FIGURE.weight(maxWeightLb));
-    return `The tables above are read at ${weight}, the heaviest weight that meets every limit.`;
+    return `The tables are read at ${weight}, the heaviest weight that meets every limit.`;
   });
   if (!hasLength) sheet.flag('note', 'noRunwayLength', 'Runway length not assessed');
 

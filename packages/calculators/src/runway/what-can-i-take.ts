@@ -3,9 +3,10 @@ import { FLAP_WORDS } from '../conditions/aircraft.ts';
 import { row, type Figure, type Row, type Section } from '../core/answer.ts';
 import { FIGURE, NOT_CHARTED } from '../core/figures.ts';
 import type { Worksheet } from '../core/worksheet.ts';
-import { requiredFt, type RunwayCase } from './distance.ts';
-import { CLIMBS, heaviest, hottest, LIMIT_NAMES, meets, setBy, type Limit } from './limits.ts';
-import { distanceRow } from './margin.ts';
+import { climbsOf, heaviest, hottest, LIMIT_NAMES, meets, setBy, type Limit } from './limits.ts';
+import { distanceRow, lengthLevel } from './margin.ts';
+import { requiredLength } from './required-length.ts';
+import type { RunwayCase } from './runway-case.ts';
 
 const HOTTER_C = 5;
 const MORE_TAILWIND_KT = 5;
@@ -24,7 +25,7 @@ export const otherFlaps = ({ use, flaps }: RunwayCase): Flaps =>
 
 /** Names the climb requirement that this weight fails, since fitting the runway is not enough. */
 export function failedClimb(sheet: Worksheet, runway: RunwayCase, weightLb: number) {
-  const failed = CLIMBS[runway.use].find((requirement) => {
+  const failed = climbsOf(runway).find((requirement) => {
     const met = meets(sheet.aside(), runway, weightLb, requirement);
     return met.success && !met.data;
   });
@@ -32,9 +33,13 @@ export function failedClimb(sheet: Worksheet, runway: RunwayCase, weightLb: numb
 }
 
 function whatIf(sheet: Worksheet, label: string, runway: RunwayCase, weightLb: number): Row {
-  const required = requiredFt(sheet.aside(), runway, weightLb);
+  const required = requiredLength(sheet.aside(), runway, weightLb);
   if (!required.success) return row(label, NOT_CHARTED, { level: 'caution' });
-  const distance = distanceRow(sheet, label, required.data, runway.availableFt);
+  const { availableFt } = runway;
+  const distance = {
+    ...distanceRow(sheet, label, required.data.requiredFt, availableFt),
+    level: availableFt === undefined ? undefined : lengthLevel(required.data, availableFt),
+  };
   const failed = failedClimb(sheet, runway, weightLb);
   if (!failed) return distance;
   const note = distance.note ? `${distance.note}. ${failed}` : failed;

@@ -9,6 +9,7 @@ import { MODELLED_DATA, type Result } from '@turboprop/domain';
 import { StyleSheet, View } from 'react-native';
 import { FlagList } from '../../../components/banner.tsx';
 import { DataTable } from '../../../components/data-table.tsx';
+import { DiagramView } from '../../../components/diagram-view.tsx';
 import { Disclaimer } from '../../../components/disclaimer.tsx';
 import { Fact, Stat, Tag } from '../../../components/figures.tsx';
 import { Card, Grow, Row, Section, Stack } from '../../../components/layout.tsx';
@@ -38,11 +39,16 @@ export function Figure({ row, hero, tone }: { row: AnswerRow; hero?: boolean; to
 }
 
 function Headline({ answer, caption }: Pick<AnswerViewProps, 'answer' | 'caption'>) {
-  const { headline, flags, runway, modelled } = answer;
+  const { headline, flags, runway, modelled, besideManual } = answer;
   const [main, ...others] = headline;
   // Whatever raised a red flag, the answer must not look like a good one.
   const red = flags.some((flag) => flag.level === 'danger');
   const mixed = flags.some((flag) => flag.code === 'mixedSources');
+  const source = besideManual
+    ? 'Modelled, not your manual'
+    : mixed
+      ? 'Partly modelled'
+      : 'Modelled';
   return (
     <Card>
       {caption && (
@@ -50,7 +56,7 @@ function Headline({ answer, caption }: Pick<AnswerViewProps, 'answer' | 'caption
           <Grow>
             <Words size="strong">{caption}</Words>
           </Grow>
-          {modelled && <Tag label={mixed ? 'Partly modelled' : 'Modelled'} tone="caution" />}
+          {modelled && <Tag label={source} tone="caution" />}
         </Row>
       )}
       {main && <Figure hero row={main} tone={red ? 'danger' : undefined} />}
@@ -117,8 +123,9 @@ export function AnswerView({ answer, caption, explain, showInputs }: AnswerViewP
         </Section>
       )}
       {comparison && <ComparisonTable {...comparison} />}
-      {sections.map(({ title, rows }) => (
+      {sections.map(({ title, diagram, rows }) => (
         <Section key={title} label={title}>
+          {diagram && <DiagramView diagram={diagram} />}
           <Facts rows={rows} />
         </Section>
       ))}

@@ -78,7 +78,19 @@ export function InputFields(props: InputFieldsProps) {
   function control(field: Input | Either): ReactNode {
     const { name, label } = field;
     const onChange = (value: string | boolean) => void setFieldValue(name, value);
-    if (field.type === 'number') return numberField(field);
+    if (field.type === 'number') {
+      if (!field.among) return numberField(field);
+      const figures = field.among.map(String).map((value) => ({ value, label: value }));
+      const options = [{ value: '', label: 'None' }, ...figures];
+      return (
+        <Choice
+          label={label}
+          options={options}
+          value={String(values[name] ?? '')}
+          onChange={onChange}
+        />
+      );
+    }
     if (field.type === 'switch') {
       return (
         <Toggle
@@ -116,7 +128,8 @@ export function InputFields(props: InputFieldsProps) {
 }
 
 const isNarrow = (field: Input | Either) =>
-  field.type === 'number' || (field.type === 'choice' && field.options.length === 2);
+  (field.type === 'number' && !field.among) ||
+  (field.type === 'choice' && field.options.length === 2);
 
 const styles = StyleSheet.create({
   grid: { alignItems: 'flex-start' },
