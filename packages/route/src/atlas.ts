@@ -50,7 +50,9 @@ export const loadAtlas = loadOnce(async (): Promise<Atlas> => {
       .flatMap(({ geometry: { type, coordinates } }) =>
         type === 'Polygon' ? [coordinates] : coordinates,
       )
-      .map((coordinates) => outline({ type: 'Polygon', coordinates })),
+      // The longest ring is the coast or border. It is not the first in Antarctica.
+      .map((rings) => rings.reduce((a, b) => (b.length > a.length ? b : a)))
+      .map((ring) => outline({ type: 'Polygon', coordinates: [ring] })),
     stateLines: states.coordinates.map((line) =>
       outline({ type: 'MultiLineString', coordinates: [line] }),
     ),

@@ -42,7 +42,10 @@ export function choosePlaces(
       costNm: costNm + skipNm,
       chosen: [...chosen, undefined],
     }));
-    paths = [...through, ...around];
+    const all = [...through, ...around];
+    const lead = cheapest(all);
+    // A path can never win once the leader could fly to its end for less.
+    paths = all.filter((path) => path === lead || !path.at || path.costNm < onTo(lead, path.at));
   }
   return cheapest(paths.map((path) => ({ ...path, costNm: onTo(path, to) }))).chosen;
 }

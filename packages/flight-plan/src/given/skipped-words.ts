@@ -4,7 +4,7 @@ import { endsKey, givenValue } from './given-value.ts';
 export const SKIPPED_WORDS = givenValue({
   name: 'skipped',
   step: 'waypoints',
-  label: () => 'the route’s skipped words',
+  label: () => 'the list of what was skipped',
   read: ({ skipped }) => skipped,
   write: (plan, skipped) => ({ ...plan, skipped }),
   subject: (plan) => ({ place: endsKey(plan) }),

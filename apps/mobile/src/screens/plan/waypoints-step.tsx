@@ -1,7 +1,7 @@
 import { MAX_WAYPOINTS, type Waypoint } from '@turboprop/domain';
 import { setRoute } from '@turboprop/flight-plan';
 import { pointsOf } from '@turboprop/route';
-import { useMemo, useState } from 'react';
+import { useState } from 'react';
 import { Action } from '../../components/action.tsx';
 import { Card, Section } from '../../components/layout.tsx';
 import { Panes } from '../../components/panes.tsx';
@@ -22,10 +22,7 @@ export function WaypointsStep({ plan, onEdit }: PlanProps) {
   const [adding, setAdding] = useState(false);
   const { waypoints } = plan;
   const [departure, arrival] = [plan.departure?.airport, plan.arrival?.airport];
-  const points = useMemo(
-    () => pointsOf({ departure, waypoints, arrival }),
-    [departure, waypoints, arrival],
-  );
+  const points = pointsOf({ departure, waypoints, arrival });
   const change = (changed: Waypoint[]) => onEdit(setRoute({ waypoints: changed }));
 
   const list = (

@@ -84,7 +84,7 @@ function RouteSheet({ plan, entry, onChange, onEdit, onChooseEnd, onClose }: Rou
     >
       <TextField
         label="Route"
-        placeholder="KDAL SPS PNH TBE DBL KASE"
+        placeholder={file ? undefined : 'Such as KDAL SPS PNH TBE DBL KASE'}
         hint={file ? `Showing ${file.name}` : 'A route string, or field 15 of an ICAO flight plan.'}
         error={read?.success === false ? read.error.message : undefined}
         value={text}

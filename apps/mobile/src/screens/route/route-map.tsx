@@ -10,7 +10,7 @@ import { useUnits } from '../../hooks/use-settings.ts';
 import { SPACE, usePalette } from '../../theme/theme.ts';
 
 interface RouteMapProps {
-  /** From the departure to the destination. Keep the same list between renders. */
+  /** From the departure to the destination. */
   points: readonly Waypoint[];
   height: number;
 }
@@ -23,9 +23,11 @@ const NO_LAND: Atlas = { land: [], stateLines: [] };
 function Layers({ points, atlas, width, height }: RouteMapProps & { atlas: Atlas; width: number }) {
   const { accent, accentSoft, card, outline, text, muted } = usePalette();
   const units = useUnits();
-  const { land, stateLines, graticule, route, marks, scaleBar } = useMemo(
-    () => drawRouteMap(points, atlas, { width, height }),
-    [points, atlas, width, height],
+  // By value, since typing a route makes a new list of the same points on most keystrokes.
+  const places = JSON.stringify(points);
+  const { land, stateLines, route, marks, scaleBar } = useMemo(
+    () => drawRouteMap(JSON.parse(places), atlas, { width, height }),
+    [places, atlas, width, height],
   );
   const barY = height - SPACE.sm;
   return (
@@ -40,7 +42,6 @@ function Layers({ points, atlas, width, height }: RouteMapProps & { atlas: Atlas
         strokeLinejoin="round"
       />
       <Path d={stateLines} fill="none" stroke={outline} strokeWidth={0.5} strokeOpacity={0.7} />
-      <Path d={graticule} fill="none" stroke={outline} strokeWidth={0.5} strokeOpacity={0.25} />
       <Path d={route} fill="none" stroke={accent} strokeWidth={3} strokeLinejoin="round" />
       {marks.map(({ x, y, isEnd, label }, index) => (
         <Fragment key={index}>

@@ -1,6 +1,5 @@
 import { formatCount, formatQuantity } from '@turboprop/aero';
 import { pointsOf, routeLengths, type ReadRoute } from '@turboprop/route';
-import { useMemo } from 'react';
 import { Banner } from '../../components/banner.tsx';
 import { Words } from '../../components/words.tsx';
 import { useUnits } from '../../hooks/use-settings.ts';
@@ -15,7 +14,7 @@ interface RoutePreviewProps {
 
 export function RoutePreview({ route, file }: RoutePreviewProps) {
   const units = useUnits();
-  const points = useMemo(() => pointsOf(route), [route]);
+  const points = pointsOf(route);
   const { departure, arrival, waypoints, skipped } = route;
   const facts = points.length > 1 && [
     `${departure?.icao ?? '…'} to ${arrival?.icao ?? '…'}`,
