@@ -1,10 +1,10 @@
-import { distanceNm, NM_PER_DEG } from '@turboprop/aero';
+import { distanceNm, NM_PER_DEG, wrapSignedDeg } from '@turboprop/aero';
 import { airportSchema, type Airport, type LatLon } from '@turboprop/domain';
 import { z } from 'zod';
 import { parseCoordinates } from './coordinates.ts';
-import type { AirportPin, Navdata } from './sources.ts';
+import type { AirportPin, Box, Navdata } from './sources.ts';
 import { once } from './once.ts';
-import { decodeAirport, decodeNavaid, decodePosition } from './rows.ts';
+import { decodeAirport, decodeNavaid, decodeLongitude } from './rows.ts';
 import { searchRows, type SearchSource } from './search.ts';
 import { openTermIndex } from './term-index.ts';
 import { airportWaypoint, navaidWaypoint, positionWaypoint } from './waypoints.ts';
@@ -21,6 +21,7 @@ export const navdataFileSchema = z.object({
 });
 export type NavdataFile = z.infer<typeof navdataFileSchema>;
 
+const ROWS_AT_A_TIME = 1000;
 const DEFAULT_LIMIT = 20;
 const MOST_WAYPOINTS = 12;
 /** In a route, HFD means the VOR and not the nearby airport that shares its code. */
@@ -53,13 +54,25 @@ export function openNavdata(file: NavdataFile): Navdata {
     words: openTermIndex(file.airportWords),
     wordsOf: (row) => (wordLists[row] ??= ` ${airportWords(airportAt(row)).join(' ')} `),
   }));
-  const latitudes = once(() => lines.map((line) => parseFloat(line)));
+  const latitudes = new Array<number | undefined>(lines.length);
+  const longitudes = new Array<number | undefined>(lines.length);
   const navaidLines = once(() => file.navaids.split('\n'));
   const navaidKeys = once(() => openTermIndex(file.navaidKeys));
 
-  function pinAt(row: number): AirportPin {
-    const { lat, lon } = airports[row] ?? decodePosition(lines[row]!);
-    return { lat, lon, read: () => airportAt(row) };
+  function pinsAmong(fromRow: number, toRow: number, box: Box): AirportPin[] {
+    const pins: AirportPin[] = [];
+    const pin = (row: number, lat: number, lon: number) => ({
+      lat,
+      lon,
+      read: () => airportAt(row),
+    });
+    for (let row = fromRow; row < toRow; row++) {
+      const lat = (latitudes[row] ??= parseFloat(lines[row]!));
+      if (lat - box.lat > box.latSpanDeg || box.lat - lat > box.latSpanDeg) continue;
+      const lon = (longitudes[row] ??= decodeLongitude(lines[row]!));
+      if (Math.abs(wrapSignedDeg(lon - box.lon)) <= box.lonSpanDeg) pins.push(pin(row, lat, lon));
+    }
+    return pins;
   }
 
   const search = (query: string, limit = DEFAULT_LIMIT) =>
@@ -80,22 +93,14 @@ export function openNavdata(file: NavdataFile): Navdata {
     },
 
     airportsNear(point, nm) {
-      const reachDeg = nm / NM_PER_DEG;
-      const lats = latitudes();
-      const near: Airport[] = [];
-      for (let row = 0; row < lats.length; row++) {
-        const gapDeg = lats[row]! - point.lat;
-        if (gapDeg > reachDeg || gapDeg < -reachDeg) continue;
-        const position = airports[row] ?? decodePosition(lines[row]!);
-        if (distanceNm(point, position) <= nm) near.push(airportAt(row));
-      }
-      return nearestFirst(near, point);
+      const band = { lat: point.lat, lon: point.lon, latSpanDeg: nm / NM_PER_DEG, lonSpanDeg: 180 };
+      const near = pinsAmong(0, lines.length, band).filter((pin) => distanceNm(point, pin) <= nm);
+      return nearestFirst(near, point).map((pin) => pin.read());
     },
 
-    *pinsBetween(southDeg, northDeg) {
-      const lats = latitudes();
-      for (let row = 0; row < lats.length; row++) {
-        if (lats[row]! >= southDeg && lats[row]! <= northDeg) yield pinAt(row);
+    *pinsIn(box) {
+      for (let row = 0; row < lines.length; row += ROWS_AT_A_TIME) {
+        yield pinsAmong(row, Math.min(lines.length, row + ROWS_AT_A_TIME), box);
       }
     },
 

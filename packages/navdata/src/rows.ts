@@ -84,6 +84,5 @@ export function decodeNavaid(line: string): Navaid {
   return { lat: Number(lat), lon: Number(lon), ident: ident!, name: name!, type: type! };
 }
 
-export function decodePosition(line: string): LatLon {
-  return { lat: parseFloat(line), lon: parseFloat(line.slice(line.indexOf('|') + 1)) };
-}
+export const decodeLongitude = (line: string): number =>
+  parseFloat(line.slice(line.indexOf('|') + 1));

@@ -1,6 +1,12 @@
 import type { Airport, LatLon, Waypoint } from '@turboprop/domain';
 import type { Navaid } from './rows.ts';
 
+/** So many degrees to each side of a place. It may cross the antimeridian. */
+export interface Box extends LatLon {
+  latSpanDeg: number;
+  lonSpanDeg: number;
+}
+
 /** Where an airport is. Reading the rest of it takes far longer. */
 export interface AirportPin extends LatLon {
   read(): Airport;
@@ -13,8 +19,8 @@ export interface Navdata {
   airport(code: string): Airport | undefined;
   /** Nearest first. */
   airportsNear(point: LatLon, nm: number): Airport[];
-  /** In no order, and one at a time, so that a wide search can pause. */
-  pinsBetween(southDeg: number, northDeg: number): Iterable<AirportPin>;
+  /** In no order, and a few at a time, so that a wide search can pause. */
+  pinsIn(box: Box): Iterable<AirportPin[]>;
   /** Every navaid in the world with exactly this ident. */
   navaids(ident: string): Navaid[];
   /** Typed coordinates, or the navaids and airports that match. Like codes come nearest first. */

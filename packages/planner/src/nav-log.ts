@@ -1,4 +1,5 @@
 import { formatLevel, fromWindVector, toWindVector, windComponents } from '@turboprop/aero';
+import type { LatLon } from '@turboprop/domain';
 import type { PhaseName } from './flyer.ts';
 import type { ProfilePoint } from './profile-point.ts';
 import { courseAt, type Route } from './route.ts';
@@ -7,6 +8,10 @@ import { courseAt, type Route } from './route.ts';
 export interface NavLogLeg {
   from: string;
   to: string;
+  /** `to` in a few letters: its code, TOC, STEP or TOD, or else WP and its number. */
+  ident: string;
+  start: LatLon;
+  end: LatLon;
   phase: PhaseName;
   distanceNm: number;
   /** True, at the start. */
@@ -27,7 +32,14 @@ export interface NavLogLeg {
   coverage: number;
 }
 
-function summariseLeg(route: Route, points: readonly ProfilePoint[], from: string, to: string) {
+type Names = [name: string, ident: string];
+
+function summariseLeg(
+  route: Route,
+  points: readonly ProfilePoint[],
+  from: string,
+  [to, ident]: Names,
+) {
   const first = points[0]!;
   const last = points[points.length - 1]!;
   const timeMin = last.timeMin - first.timeMin;
@@ -43,6 +55,9 @@ function summariseLeg(route: Route, points: readonly ProfilePoint[], from: strin
   return {
     from,
     to,
+    ident,
+    start: { lat: first.lat, lon: first.lon },
+    end: { lat: last.lat, lon: last.lon },
     phase: last.phase,
     distanceNm,
     courseDeg: first.courseDeg,
@@ -65,11 +80,19 @@ function summariseLeg(route: Route, points: readonly ProfilePoint[], from: strin
   };
 }
 
-function turningPointName(point: ProfilePoint, next: ProfilePoint, afterTop: boolean): string {
-  if (next.phase === 'descent') return 'Top of descent';
-  if (next.phase === 'climb') return 'Step climb';
-  return afterTop ? `Level at ${formatLevel(point.altitudeFt)}` : 'Top of climb';
+function turningPointNames(point: ProfilePoint, next: ProfilePoint, afterTop: boolean): Names {
+  if (next.phase === 'descent') return ['Top of descent', 'TOD'];
+  if (next.phase === 'climb') return ['Step climb', 'STEP'];
+  return [afterTop ? `Level at ${formatLevel(point.altitudeFt)}` : 'Top of climb', 'TOC'];
 }
+
+/** The name of a navaid or an airport begins with its code. */
+const CODE = /^(?=\d*[A-Z])[A-Z\d-]{1,7}(?= |$)/;
+
+const placeNames = (name: string, number: number): Names => [
+  name,
+  CODE.exec(name)?.[0] ?? `WP${number}`,
+];
 
 export function navLog(route: Route, points: readonly ProfilePoint[]): NavLogLeg[] {
   const lines: NavLogLeg[] = [];
@@ -81,16 +104,17 @@ export function navLog(route: Route, points: readonly ProfilePoint[]): NavLogLeg
     const point = points[index]!;
     const next = points[index + 1];
     const following = route.legs[leg + 1];
-    let to: string;
-    if (!next) to = route.legs[route.legs.length - 1]!.to.name ?? 'Destination';
+    let to: Names;
+    if (!next)
+      to = placeNames(route.legs[route.legs.length - 1]!.to.name ?? 'Destination', leg + 1);
     else if (following && point.nm >= following.startNm) {
       leg++;
-      to = following.from.name ?? `Waypoint ${leg}`;
-    } else if (next.phase !== point.phase) to = turningPointName(point, next, afterTop);
+      to = placeNames(following.from.name ?? `Waypoint ${leg}`, leg);
+    } else if (next.phase !== point.phase) to = turningPointNames(point, next, afterTop);
     else continue;
     lines.push(summariseLeg(route, points.slice(start, index + 1), from, to));
     afterTop ||= next?.phase === 'cruise';
-    from = to;
+    from = to[0];
     start = index;
   }
   return lines;

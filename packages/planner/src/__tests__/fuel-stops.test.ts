@@ -66,7 +66,7 @@ describe('a fuel stop', () => {
             );
           const airports = [...new Set(picks.map((pick) => near[pick % near.length]))];
           const pins = airports.map((each) => ({ ...each, read: () => each }));
-          const where = { ...around(levels), navdata: { pinsBetween: () => pins } };
+          const where = { ...around(levels), navdata: { pinsIn: () => [pins] } };
 
           const every = airports
             .flatMap((airport) => finish(flyVia(trip, airport, 0, where, {})) ?? [])

@@ -1,5 +1,4 @@
 import { distanceNm, initialCourseDeg, pointAlong } from '@turboprop/aero';
-import { finish } from '@turboprop/calculators';
 import {
   dataOf,
   fail,
@@ -17,11 +16,11 @@ import { fly } from '../flight.ts';
 import { budgetFuel, policyOf } from '../fuel-budget.ts';
 import { canFile } from '../filing.ts';
 import { buildRoute } from '../route.ts';
-import type { RouteEnd } from '../survey.ts';
+import { surveyRoute, type RouteEnd } from '../survey.ts';
 import { highestLevelFt, lowestLevelFt, type Trip } from '../trip.ts';
 import { LEVEL_STEP_FT } from '../wind-column.ts';
 import { requiredFuel } from './required.ts';
-import { arrivalOf, later, sideTripInSteps, type Surroundings } from './side-trip.ts';
+import { arrivalOf, later, sideTrip, type Surroundings } from './side-trip.ts';
 import { fittingRunway, isUsable, type UsableAirport } from './suitable-airport.ts';
 
 /** Only to pick the forecast that is in date for the diversion. */
@@ -56,13 +55,14 @@ export function withAlternate(trip: Trip, alternate: RouteEnd, around: Surroundi
     return invalid('The alternate must be another airport than the destination.', 'alternate');
   }
   const winds = later(around.winds, trip.survey.route.distanceNm / ROUGH_NM_PER_MIN);
-  const side = finish(sideTripInSteps(trip, from, [], alternate, { ...around, winds }));
-  if (!side.success) return side;
-  const budget = budgetFuel({ ...side.data, alternate: undefined, taxiFuelLb: 0 });
+  const survey = surveyRoute(from, [], alternate, around.terrain, around.at);
+  if (!survey.success) return survey;
+  const side = sideTrip(trip, survey.data, winds);
+  const budget = budgetFuel({ ...side, alternate: undefined, taxiFuelLb: 0 });
   if (!budget.success) return budget;
 
   let leg: Trip = {
-    ...side.data,
+    ...side,
     alternate: undefined,
     fuelPolicy: { ...policyOf(trip), contingencyPct: 0 },
     taxiFuelLb: 0,

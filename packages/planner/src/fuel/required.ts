@@ -1,5 +1,5 @@
 import { clamp, formatQuantity } from '@turboprop/aero';
-import type { CruiseChoice, Failure, UnitPrefs } from '@turboprop/domain';
+import { dataOf, type CruiseChoice, type Failure, type UnitPrefs } from '@turboprop/domain';
 import { describeExclusion, isExclusion, type Exclusion } from '../exclusion.ts';
 import type { Flight } from '../flight.ts';
 import { budgetFuel, type FuelBudget } from '../fuel-budget.ts';
@@ -154,6 +154,13 @@ export function requiredFuel(
   return flight.marginLb < 0
     ? { status: 'outOfRange', capacity, flight, shortLb: -flight.marginLb }
     : { status: 'solved', parts: partsOf(trip, budget, solution), flight, budget };
+}
+
+/** What a flight needs as it was flown, with the trip's own fuel and so perhaps heavier. */
+export function fuelAsFlown(trip: Trip, flight: Flight): RequiredFuel {
+  const budget = dataOf(budgetFuel(trip));
+  const parts = partsOf(trip, budget, { fuelLb: trip.fuelLb - flight.marginLb, flight });
+  return { status: 'solved', parts, flight, budget };
 }
 
 /** The same level flown with another ramp fuel, unless that is too heavy for it. */

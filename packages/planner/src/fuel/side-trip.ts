@@ -1,8 +1,9 @@
-import type { Stepwise } from '@turboprop/calculators';
-import { DEFAULT_CRUISE_OPTIONS, ok, type Result, type Waypoint } from '@turboprop/domain';
+import { DEFAULT_CRUISE_OPTIONS, type Waypoint } from '@turboprop/domain';
 import type { Terrain } from '@turboprop/navdata';
 import { buildAirField, type Winds } from '../air-field.ts';
-import { surveyInSteps, type RouteEnd } from '../survey.ts';
+import { airspaceOf } from '../airspace.ts';
+import { buildRoute, positionAt } from '../route.ts';
+import type { RouteEnd, Survey } from '../survey.ts';
 import type { Trip } from '../trip.ts';
 import type { UsableAirport } from './suitable-airport.ts';
 
@@ -38,23 +39,39 @@ export const later = (winds: Winds, minutes: number): Winds =>
     : winds;
 
 /** The same aircraft on another route, without what the pilot gave for the first one. */
-export function* sideTripInSteps(
-  trip: Trip,
+export function sideTrip(trip: Trip, survey: Survey, winds: Winds): Trip {
+  const { mode, antiIce, extraFuelLb } = trip.cruise;
+  const cruise = { ...DEFAULT_CRUISE_OPTIONS, mode, antiIce, extraFuelLb };
+  return { ...trip, survey, air: buildAirField(survey.route, winds), cruise };
+}
+
+const ROUGH_STEP_NM = 100;
+/** Circles of this radius leave no gap in the 4 nm corridor. */
+const ROUGH_RADIUS_NM = 55;
+
+/** A quick survey that reads no terrain tile. It takes the ground to be as high as it can be. */
+export function roughSurvey(
   from: RouteEnd,
   waypoints: readonly Waypoint[],
   to: RouteEnd,
-  { terrain, winds, at }: Surroundings,
-): Stepwise<Result<Trip>> {
-  const survey = yield* surveyInSteps(from, waypoints, to, terrain, at);
-  if (!survey.success) return survey;
-  yield;
-  const air = buildAirField(survey.data.route, winds);
-  yield;
-  const { mode, antiIce, extraFuelLb } = trip.cruise;
-  return ok({
-    ...trip,
-    survey: survey.data,
-    air,
-    cruise: { ...DEFAULT_CRUISE_OPTIONS, mode, antiIce, extraFuelLb },
-  });
+  { terrain, at }: Surroundings,
+): Survey | undefined {
+  const built = buildRoute([from, ...waypoints, to]);
+  if (!built.success) return undefined;
+  const route = built.data;
+  const count = Math.ceil(route.distanceNm / ROUGH_STEP_NM);
+  let boundFt = Math.max(from.elevFt, to.elevFt);
+  for (let index = 0; index <= count; index++) {
+    const place = positionAt(route, (route.distanceNm * index) / count);
+    boundFt = Math.max(boundFt, terrain.boundFt(place, ROUGH_RADIUS_NM));
+  }
+  return {
+    route,
+    aloft: false,
+    departureFt: from.elevFt,
+    arrivalFt: to.elevFt,
+    highestFt: boundFt,
+    boundFt,
+    airspace: airspaceOf(route, at),
+  };
 }

@@ -1,8 +1,7 @@
-import { distanceNm, NM_PER_DEG } from '@turboprop/aero';
-import type { Stepwise } from '@turboprop/calculators';
+import { distanceNm, NM_PER_DEG, RAD_PER_DEG, wrapSignedDeg } from '@turboprop/aero';
 import type { LatLon } from '@turboprop/domain';
-import type { AirportPin, Navdata } from '@turboprop/navdata';
-import type { Route } from '../route.ts';
+import type { AirportPin, Box, Navdata } from '@turboprop/navdata';
+import { positionAt, type Route } from '../route.ts';
 
 /** An airport as a break in a route: it is flown to from the start of leg `legIndex`. */
 export interface StopPlace {
@@ -12,10 +11,12 @@ export interface StopPlace {
   secondNm: number;
 }
 
+const DETOUR_BANDS_NM = [10, 40, 120, 300, Infinity];
+const SAMPLE_NM = 50;
 const DISTANCES_PER_STEP = 400;
 
 /** The break that adds the least distance, of those that keep both parts within reach. */
-export function breakAt(
+function breakAt(
   { legs, distanceNm: wholeNm }: Route,
   point: LatLon,
   reachNm: number,
@@ -37,29 +38,57 @@ export function breakAt(
   return best;
 }
 
-/** Every airport within reach of both ends of a route, the least detour first. */
+/** A box around every place that is within reach of both ends, and adds no more than this. */
+function boxAround(route: Route, reachNm: number, addedNm: number): Box {
+  const wholeNm = route.distanceNm;
+  const fromNm = Math.max(0, wholeNm - reachNm);
+  const spanNm = Math.min(wholeNm, reachNm) - fromNm;
+  const count = Math.ceil(spanNm / SAMPLE_NM) + 1;
+  const centre = positionAt(route, fromNm + spanNm / 2);
+  const points = Array.from({ length: count + 1 }, (_, index) =>
+    positionAt(route, fromNm + (spanNm * index) / count),
+  );
+  // Such places fill an ellipse, which is a little wider on a sphere than this.
+  const widthDeg =
+    (1.1 * Math.sqrt((wholeNm * addedNm) / 2 + addedNm ** 2 / 4) + SAMPLE_NM) / NM_PER_DEG;
+  const latSpanDeg = widthDeg + Math.max(...points.map(({ lat }) => Math.abs(lat - centre.lat)));
+  const polewardDeg = Math.min(90, Math.abs(centre.lat) + latSpanDeg);
+  const lonSpanDeg =
+    widthDeg / Math.cos(polewardDeg * RAD_PER_DEG) +
+    Math.max(...points.map(({ lon }) => Math.abs(wrapSignedDeg(lon - centre.lon))));
+  return { lat: centre.lat, lon: centre.lon, latSpanDeg, lonSpanDeg };
+}
+
+/**
+ * Every airport within reach of both ends of a route, the least detour first. Those far to the side
+ * are looked for only if they are asked for. It yields nothing where it can pause.
+ */
 export function* placesAlong(
   route: Route,
   reachNm: number,
-  navdata: Pick<Navdata, 'pinsBetween'>,
-): Stepwise<StopPlace[]> {
-  if (route.distanceNm > 2 * reachNm) return [];
-  const { legs } = route;
-  const lats = [legs[0]!.from.lat, legs[legs.length - 1]!.to.lat];
-  const reachDeg = reachNm / NM_PER_DEG;
-  const places: StopPlace[] = [];
+  navdata: Pick<Navdata, 'pinsIn'>,
+): Generator<StopPlace | undefined, void> {
+  const mostNm = 2 * reachNm - route.distanceNm;
+  const addedBy = (place: Omit<StopPlace, 'pin'>) =>
+    place.firstNm + place.secondNm - route.distanceNm;
+  let doneNm = -1;
   let work = 0;
-  for (const pin of navdata.pinsBetween(
-    Math.max(...lats) - reachDeg,
-    Math.min(...lats) + reachDeg,
-  )) {
-    const found = breakAt(route, pin, reachNm);
-    if (found) places.push({ pin, ...found });
-    work += legs.length;
-    if (work >= DISTANCES_PER_STEP) {
-      work = 0;
+  for (const bandNm of DETOUR_BANDS_NM) {
+    if (doneNm >= mostNm || mostNm < 0) return;
+    const places: StopPlace[] = [];
+    for (const pins of navdata.pinsIn(boxAround(route, reachNm, Math.min(bandNm, mostNm)))) {
       yield;
+      for (const pin of pins) {
+        const found = breakAt(route, pin, reachNm);
+        if (found && addedBy(found) > doneNm && addedBy(found) <= bandNm)
+          places.push({ pin, ...found });
+        work += route.legs.length;
+        if (work < DISTANCES_PER_STEP) continue;
+        work = 0;
+        yield;
+      }
     }
+    yield* places.sort((a, b) => addedBy(a) - addedBy(b));
+    doneNm = bandNm;
   }
-  return places.sort((a, b) => a.firstNm + a.secondNm - b.firstNm - b.secondNm);
 }

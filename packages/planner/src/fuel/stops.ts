@@ -8,10 +8,9 @@ import type { Trip } from '../trip.ts';
 import { capacityOf, loadedWith } from './loaded.ts';
 import type { FlightLimits } from './most.ts';
 import type { Surroundings } from './side-trip.ts';
-import { legEstimator, type LegEstimate } from './stop-estimate.ts';
 import { flyVia, type TwoLegs } from './stop-legs.ts';
-import { placesAlong, type StopPlace } from './stop-places.ts';
-import { fittingRunway, isUsable, type UsableAirport } from './suitable-airport.ts';
+import { createShortlist, least } from './stop-shortlist.ts';
+import { fittingRunway } from './suitable-airport.ts';
 
 /** What a stop adds to the same trip flown without one, were there fuel for it. */
 export interface FuelStop extends TwoLegs {
@@ -24,27 +23,14 @@ export interface FuelStop extends TwoLegs {
 export const FUEL_NOT_CONFIRMED = 'Fuel at these airports is not confirmed.';
 
 export const STOPS_OFFERED = 3;
-/** A leg may have better winds than the whole trip, and so reach this much further. */
-const REACH = 1.25;
 /** An estimate is trusted to this share of the score, and of a leg's burn once it is calibrated. */
 const SCORE_DOUBT = 0.03;
-const BURN_DOUBT = 0.01;
-/** The miles that are flown in full before the search settles for the stops that it has. */
-const EFFORT_NM = 7000;
-const MOST_EFFORT_NM = 60_000;
-/** Legs that are tried although the estimate puts them out of range. */
+const BURN_DOUBT = 0.005;
+/** Airports that are flown in full before the search settles for the stops that it has. */
+const EFFORT = 6;
+const MOST_EFFORT = 30;
+/** Airports that are tried although the estimate puts them out of range. */
 const LONG_SHOTS = 3;
-const READS_PER_STEP = 40;
-
-interface Candidate {
-  place: StopPlace;
-  airport: UsableAirport;
-  legs: [LegEstimate, LegEstimate];
-  score: number;
-}
-
-const least = <T>(all: readonly T[], valueOf: (each: T) => number): T | undefined =>
-  all.reduce<T | undefined>((a, b) => (a && valueOf(a) <= valueOf(b) ? a : b), undefined);
 
 /**
  * The best few airports at which one stop brings a trip within range, lowest score first. A quick
@@ -52,11 +38,9 @@ const least = <T>(all: readonly T[], valueOf: (each: T) => number): T | undefine
  */
 export function* searchForStops(
   trip: Trip,
-  around: Surroundings & { navdata: Pick<Navdata, 'pinsBetween'> },
+  around: Surroundings & { navdata: Pick<Navdata, 'pinsIn'> },
   limits: FlightLimits = {},
 ): Stepwise<FuelStop[]> {
-  const { survey, taxiFuelLb, zeroFuelWeightLb } = trip;
-  const wholeNm = survey.route.distanceNm;
   const full = { ...trip, fuelLb: capacityOf(trip).fuelLb };
   const budget = budgetFuel(full);
   const firstBudget = budgetFuel({ ...full, alternate: undefined });
@@ -70,63 +54,30 @@ export function* searchForStops(
   if (Math.min(...mostLb) <= 0) return [];
   yield;
 
-  const thriftiestLb = Math.min(...fileable.map(({ fuelLb }) => fuelLb));
-  const reachNm = (REACH * wholeNm * Math.max(...mostLb)) / thriftiestLb;
-  const places = yield* placesAlong(survey.route, reachNm, around.navdata);
-  const estimate = legEstimator(trip, fileable);
-  /** Flown burn over estimated, for each leg: the winds of the two are seldom alike. */
-  const calibration = [1, 1];
-  const overOf = ({ legs }: Candidate) =>
-    Math.max(
-      (legs[0].fuelLb * calibration[0]!) / mostLb[0],
-      (legs[1].fuelLb * calibration[1]!) / mostLb[1],
-    ) - 1;
-  const floorOf = ({ firstNm, secondNm }: StopPlace) =>
-    ((firstNm + secondNm) * direct.score) / wholeNm;
-
+  const shortlist = createShortlist(trip, fileable, mostLb, around.navdata);
   const found: TwoLegs[] = [];
-  let pool: Candidate[] = [];
-  let read = 0;
-  let flownNm = 0;
   let longShots = 0;
-  while (flownNm < MOST_EFFORT_NM) {
-    const settling = flownNm >= EFFORT_NM;
+  for (let flown = 0; flown < MOST_EFFORT;) {
+    const settling = flown >= EFFORT;
     if (settling && found.length >= STOPS_OFFERED) break;
-    const inRange = (each: Candidate) => overOf(each) <= (settling ? -BURN_DOUBT : BURN_DOUBT) / 2;
-    let next = least(pool.filter(inRange), ({ score }) => score);
-    while (read < places.length && !(next && next.score < floorOf(places[read]!))) {
-      const place = places[read++]!;
-      if (read % READS_PER_STEP === 0) yield;
-      const airport = place.pin.read();
-      if (!isUsable(airport)) continue;
-      const there = estimate(place.firstNm, survey.departureFt, airport.elevFt);
-      const onward = estimate(place.secondNm, airport.elevFt, survey.arrivalFt);
-      const score = there.score + taxiFuelLb + onward.score;
-      const candidate: Candidate = { place, airport, legs: [there, onward], score };
-      pool.push(candidate);
-      if (inRange(candidate) && score < (next?.score ?? Infinity)) next = candidate;
-    }
-    const candidate = next ?? least(pool, overOf);
-    const toBeat = found[STOPS_OFFERED - 1]?.score ?? Infinity;
-    if (!candidate || (next && next.score > toBeat * (1 + SCORE_DOUBT))) break;
-    if (!next && longShots === LONG_SHOTS) break;
-    pool = pool.filter((each) => each !== candidate);
+    const taken = yield* shortlist.take(settling ? -BURN_DOUBT : BURN_DOUBT);
+    if (!taken) break;
+    const { candidate, longShot } = taken;
+    const toBeat = (found[STOPS_OFFERED - 1]?.score ?? Infinity) * (1 + SCORE_DOUBT);
+    if (longShot ? longShots === LONG_SHOTS : candidate.score > toBeat) break;
 
-    const { airport, place, legs } = candidate;
-    const onwardLb = Math.min(legs[1].fuelLb * calibration[1]!, mostLb[1]) * (1 - SCORE_DOUBT);
-    const mayFit = fittingRunway(trip.performance, airport, {
-      takeoff: zeroFuelWeightLb + budget.data.keptLb + onwardLb,
-    });
+    const { airport, place } = candidate;
+    const onwardLb = Math.min(shortlist.burnLb(candidate, 1), mostLb[1]) * (1 - SCORE_DOUBT);
+    const takeoff = trip.zeroFuelWeightLb + budget.data.keptLb + onwardLb;
+    const mayFit = fittingRunway(trip.performance, airport, { takeoff });
     yield;
     if (!mayFit) continue;
-    const stop = yield* flyVia(trip, airport, place.legIndex, around, limits, (index, burnLb) => {
-      const legNm = index ? place.secondNm : place.firstNm;
-      flownNm += legNm;
-      if (burnLb > mostLb[index] * 0.7) calibration[index] = burnLb / legs[index].fuelLb;
-    });
-    flownNm += 100;
+    flown++;
+    const stop = yield* flyVia(trip, airport, place.legIndex, around, limits, (index, burnLb) =>
+      shortlist.calibrate(candidate, index, burnLb),
+    );
     if (stop) found.push(stop);
-    else if (!next) longShots++;
+    else if (longShot) longShots++;
     found.sort((a, b) => a.score - b.score);
   }
   return found.slice(0, STOPS_OFFERED).map((stop) => against(stop, direct, trip));
