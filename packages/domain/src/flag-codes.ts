@@ -15,8 +15,11 @@ export const FLAG_CODES = [
 
   // Fuel
   'aboveFuelCapacity',
+  'aboveMostFuel',
+  'alternateMinima',
   'enoughFuel',
   'reserve',
+  'runwayUnchecked',
   'tankCapacity',
 
   // Runway

@@ -102,6 +102,17 @@ const sectionSchema = z.object({
 });
 export type ReportSection = z.infer<typeof sectionSchema>;
 
+/** What a pilot flies with. A report of the first release has none. */
+const kneeboardSchema = z.object({
+  fuel: partSchema,
+  log: partSchema.required({ table: true }),
+  /** The speeds and distances of each runway, and the cruise. */
+  figures: z.array(partSchema),
+  /** The log's fuel at the destination is before this is burned. */
+  approachLb: z.number(),
+});
+export type Kneeboard = z.infer<typeof kneeboardSchema>;
+
 /** A frozen flight report. Its figures are unrounded and in stored units; its times are UTC. */
 export const flightReportSchema = z.object({
   version: z.literal(REPORT_VERSION),
@@ -121,6 +132,7 @@ export const flightReportSchema = z.object({
   /** Every red flag of every section, then the amber ones. */
   flags: z.array(flagSchema),
   summary: partSchema,
+  kneeboard: kneeboardSchema.optional(),
   profile: reportProfileSchema,
   prediction: flightPredictionSchema,
   sections: z.array(sectionSchema),

@@ -51,7 +51,13 @@ export const STEPS: readonly Step[] = [
     title: 'Airports and runways',
     lacks(plan) {
       const at = (['departure', 'arrival'] as const).find((side) => !plan[side]);
-      return at && { at, message: `Choose the ${SIDE_NAMES[at]} airport.` };
+      if (at) return { at, message: `Choose the ${SIDE_NAMES[at]} airport.` };
+      return (
+        plan.alternate?.airport.icao === plan.arrival!.airport.icao && {
+          at: 'alternate',
+          message: 'The alternate must be another airport than the destination.',
+        }
+      );
     },
   },
   {

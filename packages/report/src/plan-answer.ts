@@ -1,12 +1,19 @@
 import { DISCLAIMER, ok, parse, type Result, type SkippedWord } from '@turboprop/domain';
 import {
   planFlags,
+  planLimits,
   planOfRequest,
   planRequestSchema,
+  planSurroundings,
   tripOfPlan,
   type PlanContext,
 } from '@turboprop/flight-plan';
-import { rankAltitudes, requestedFlight, type RequestSources } from '@turboprop/planner';
+import {
+  fuelAnswer,
+  rankAltitudes,
+  requestedFlight,
+  type RequestSources,
+} from '@turboprop/planner';
 import { workReport } from './contents/build-report.ts';
 import { runwayResult } from './contents/runway-sections.ts';
 
@@ -31,8 +38,15 @@ export async function answerPlan(
   const ranking = rankAltitudes(trip.data);
   if (!ranking.success) return ranking;
   const { toFile, noLevel } = ranking.data;
-  const shared = { fileAltitudeFt: toFile?.altitudeFt ?? null, disclaimer: DISCLAIMER };
   const altitudeFt = request.altitudeFt ?? toFile?.altitudeFt;
+  const limits = planLimits(plan.data, performance);
+  const fuel = fuelAnswer(
+    trip.data,
+    altitudeFt === undefined ? undefined : { altitudeFt, steps: [] },
+    { ...planSurroundings(plan.data, sources.terrain), navdata: sources.navdata },
+    { ...limits, items: request.zeroFuelCgIn === undefined ? undefined : limits.items },
+  );
+  const shared = { fileAltitudeFt: toFile?.altitudeFt ?? null, ...fuel, disclaimer: DISCLAIMER };
   if (altitudeFt === undefined) {
     const flags = [
       { ...noLevel!, level: 'danger' },

@@ -2,6 +2,7 @@ import { fetched, type Flight } from '../feeds/source.ts';
 import { Router } from 'express';
 import { bundledCycle } from '@turboprop/bundled-data';
 import {
+  airportsOf,
   briefingRequestSchema,
   briefingRouteSchema,
   idSchema,
@@ -27,7 +28,7 @@ export function createWeatherRouter(services: Services): Router {
   }
 
   function frequencies({ route, navdata }: Flight): Briefing['frequencies'] {
-    const codes = new Set([route.departure.airport.icao, route.arrival.airport.icao]);
+    const codes = new Set(airportsOf(route).map(({ icao }) => icao));
     const items = [...codes].flatMap((airportIcao) =>
       (navdata.airport(airportIcao)?.frequencies ?? []).map((each) => ({ ...each, airportIcao })),
     );

@@ -9,7 +9,7 @@ export const setCruise = (options: Partial<CruiseOptions>): PlanEdit => ({
   apply: (plan) => ({ ...plan, cruise: { ...plan.cruise, ...options } }),
 });
 
-export type ChosenFlight = Pick<Flight, 'altitudeFt' | 'steps' | 'tableFuelLb'>;
+type ChosenFlight = Pick<Flight, 'altitudeFt' | 'steps' | 'tableFuelLb'>;
 
 export const chooseLevel = ({ altitudeFt, steps, tableFuelLb }: ChosenFlight): PlanEdit => ({
   changes: 'level',

@@ -1,13 +1,14 @@
+import type { Flight } from '@turboprop/planner';
 import { withEnd } from '../given/end-values.ts';
 import { CHOICE } from '../settle.ts';
-import { chooseLevel, type ChosenFlight } from './cruise-edits.ts';
+import { chooseLevel } from './cruise-edits.ts';
 import type { PlanEdit } from './plan-edit.ts';
 
 /** A ramp fuel, and the flight that was flown with it on board. */
 export interface Fuelling {
   fuelLb: number;
   taxiFuelLb: number;
-  flight: ChosenFlight;
+  flight: Flight;
 }
 
 /** Sets the fuel, and keeps the level that it was worked out for. */

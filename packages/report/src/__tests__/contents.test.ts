@@ -22,7 +22,11 @@ const onRunway = (side, runway) => ({
   [side]: { ...plan[side], runway: { ...plan[side].runway, ...runway } },
 });
 const sectionOf = (report, title) => report.sections.find((each) => each.title === title);
-const partsOf = (report) => report.sections.flatMap(({ parts }) => parts);
+const partsOf = (report) => [
+  report.kneeboard.fuel,
+  report.kneeboard.log,
+  ...report.sections.flatMap(({ parts }) => parts),
+];
 const partOf = (report, title) => partsOf(report).find((each) => each.title.startsWith(title));
 const valueOf = (part, label) =>
   [...(part.headline ?? []), ...part.groups.flatMap(({ rows }) => rows)].find(
@@ -134,7 +138,7 @@ describe('a report', () => {
     const metric = reportOf(onRunway('departure', { lengthFt: 2000 }), { units });
     const shown = (rows, label) => formatCell(rows.find((row) => row.label === label).cell, units);
     expect(shown(partOf(metric, 'Takeoff').given, 'Runway for takeoff')).toBe('609 m');
-    expect(shown(partOf(metric, 'Fuel').groups[0].rows, 'Taxi')).toBe('45 kg');
+    expect(shown(partOf(metric, 'Fuel plan').groups[0].rows, 'Taxi')).toBe('45 kg');
   });
 
   it('does not give the first level of a step climb as the level of the flight', () => {
@@ -180,7 +184,7 @@ describe('red flags', () => {
       'Landing distance exceeds',
       'KBOS runway 22L is closed',
       'Aft',
-      'Fuel: ',
+      'Fuel plan: ',
     ]) {
       expect(red).toContain(words);
     }
@@ -282,7 +286,8 @@ describe('missing weather', () => {
     for (const title of [
       'Climb to',
       'Cruise at',
-      'Fuel',
+      'Fuel plan',
+      'Navigation log',
       'Holding',
       'Descent from',
       'Weight and balance',

@@ -29,6 +29,7 @@ import {
 } from '@turboprop/flight-plan';
 import { describeChoice } from '@turboprop/planner';
 import { briefingTime } from '@turboprop/weather';
+import { alternateSection } from './alternate-section.ts';
 import { balanceSection } from './balance-section.ts';
 import {
   frequencySection,
@@ -37,8 +38,9 @@ import {
   windsSection,
 } from './briefing-sections.ts';
 import { climbSection, descentSection } from './climb-descent-sections.ts';
-import { cruiseSection, spareFuelRow } from './cruise-section.ts';
+import { cruiseSection } from './cruise-section.ts';
 import { gatherFacts, type FlightFacts } from './flight-facts.ts';
+import { kneeboardOf, spareFuelRow } from './kneeboard.ts';
 import { flagsOf } from './parts.ts';
 import { landingSection, takeoffSection } from './runway-sections.ts';
 
@@ -48,6 +50,7 @@ const SECTIONS = [
   cruiseSection,
   descentSection,
   landingSection,
+  alternateSection,
   balanceSection,
   reportsSection,
   notamSection,
@@ -56,8 +59,7 @@ const SECTIONS = [
 ];
 
 /** Red, then amber. Each is said once, after the parts that raised it unless it names them itself. */
-function leadingFlags(sections: ReportSection[]): Flag[] {
-  const parts = sections.flatMap((section) => section.parts);
+function leadingFlags(parts: ReportPart[]): Flag[] {
   return (['danger', 'caution'] as const).flatMap((level) => {
     const raised = new Map<string, { code: FlagCode; by: string[] }>();
     for (const part of parts) {
@@ -103,6 +105,14 @@ function summaryOf(facts: FlightFacts, typed: Row[]): ReportPart {
         rows: [
           endRow('Departure', 'departure', plan.etd),
           endRow('Arrival', 'arrival', arrivesAt.toISOString()),
+          ...(plan.alternate
+            ? [
+                row(
+                  'Alternate',
+                  `${plan.alternate.airport.icao} runway ${plan.alternate.runway.ident}`,
+                ),
+              ]
+            : []),
           ...(via.length > 0 ? [row('Via', via.join(', '))] : []),
           ...(flight.steps.length > 0 ? [row('Step climb', describeChoice(flight, flown))] : []),
           row('Distance', FIGURE.distance(flown.distanceNm)),
@@ -134,7 +144,9 @@ export function workReport(
     ...gatherFacts(plan, flown.data, { performance, units }),
     withoutCg: context.withoutCg,
   };
-  const sections = SECTIONS.map((build) => build(facts));
+  const sections = SECTIONS.flatMap((build) => build(facts) ?? []);
+  const kneeboard = kneeboardOf(facts, sections);
+  const parts = [kneeboard.fuel, ...sections.flatMap((section) => section.parts)];
   const { name, registration, variant } = plan.aircraft;
   // The schema drops what a report does not keep, and copies the rest.
   const report = parse(flightReportSchema, {
@@ -149,8 +161,9 @@ export function workReport(
     fetchedAt: (facts.briefing && briefingTime(facts.briefing)) ?? null,
     units,
     labels: labelsOf(facts, sections),
-    flags: gravestFirst([...planFlags(plan, setting), ...leadingFlags(sections)]),
+    flags: gravestFirst([...planFlags(plan, setting), ...leadingFlags(parts)]),
     summary: summaryOf(facts, typedRows(plan, setting)),
+    kneeboard,
     profile: flown.data,
     prediction: flown.data.prediction,
     sections,

@@ -16,19 +16,13 @@ import {
 } from '@turboprop/domain';
 import {
   describeChoice,
-  describeReserve,
   LEVEL_STEP_FT,
   describeTag,
   levelName,
   type ProfilePoint,
 } from '@turboprop/planner';
 import { flightSources, phaseRows } from './climb-descent-sections.ts';
-import {
-  isAboutAir,
-  landingWeightLabels,
-  type FlightFacts,
-  type TripSide,
-} from './flight-facts.ts';
+import { landingWeightLabels, type FlightFacts, type TripSide } from './flight-facts.ts';
 import { calculatorPart, section } from './parts.ts';
 
 const MODE_TITLES: Record<CruiseMode, string> = {
@@ -88,36 +82,6 @@ function plannedPart(facts: FlightFacts): ReportPart {
               note: 'An estimate, without obstacles',
             },
           ),
-        ],
-      },
-    ],
-    sources: flightSources(facts),
-  };
-}
-
-export const spareFuelRow = ({ flown: { flight } }: FlightFacts) =>
-  row('Fuel to spare', figure(flight.marginLb, 'weight', { round: 'down' }), {
-    level: flight.marginLb < 0 ? 'danger' : undefined,
-    note: 'Beyond reserve and extra',
-  });
-
-function fuelPart(facts: FlightFacts): ReportPart {
-  const { plan, flown, tables } = facts;
-  const shownElsewhere = ['heldAxis', 'learned', 'oneEngineCeiling'];
-  return {
-    title: 'Fuel',
-    flags: flown.flags.filter((flag) => !isAboutAir(flag) && !shownElsewhere.includes(flag.code)),
-    groups: [
-      {
-        rows: [
-          row('On board', FIGURE.weight(plan.load.fuelLb)),
-          row('Taxi', FIGURE.weight(plan.load.taxiFuelLb)),
-          row('Trip', FIGURE.fuelRequired(flown.flight.fuelLb)),
-          row('Reserve', FIGURE.fuelRequired(flown.reserve.fuelLb), {
-            note: describeReserve(flown.reserve, tables.units),
-          }),
-          row('Alternate or extra', FIGURE.weight(plan.cruise.extraFuelLb)),
-          spareFuelRow(facts),
         ],
       },
     ],
@@ -205,7 +169,6 @@ export function cruiseSection(facts: FlightFacts): ReportSection {
     ],
     [
       plannedPart(facts),
-      fuelPart(facts),
       ...[...modes].map((mode) => modePart(facts, mode, topOfClimb.altitudeFt)),
       modePart(facts, 'singleEngine', oneEngineLevelFt(facts)),
       aloftPart(

@@ -14,6 +14,7 @@ import {
   OUTSIDE_CHARTED_DATA,
   type FieldConditions,
   type PlanEnd,
+  type PlanSide,
   type ReportPart,
   type ReportSection,
 } from '@turboprop/domain';
@@ -75,7 +76,7 @@ function runwayPart(facts: FlightFacts, side: TripSide): ReportPart {
 }
 
 /** The part that stands in for figures which need one end's conditions. Nothing is assumed. */
-export const lackOfConditions = (title: string, side: TripSide, { reason }: { reason: string }) =>
+export const lackOfConditions = (title: string, side: PlanSide, { reason }: { reason: string }) =>
   unavailablePart(
     title,
     `${reason} The pilot can enter the ${side} conditions in the weather step.`,

@@ -17,13 +17,14 @@ import {
   NOT_FOUND,
   SHARED_REPORT_PATH,
 } from '../wording.ts';
+import { KNEEBOARD_STYLE, renderKneeboard } from './kneeboard.ts';
 import { markup, PAGE_PALETTE, svg, type Markup } from './markup.ts';
 import { banner, CHART_WIDTH, renderPart } from './part.ts';
 import { STYLE } from './style.ts';
 
 /** A whole document. It has no script and loads nothing. */
 const page = (title: string, body: Markup): string =>
-  markup`<!doctype html><html lang="en"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width, initial-scale=1"><title>${title}</title><link rel="icon" href="data:,"><style>${{ safe: STYLE }}</style></head><body><main>${body}</main></body></html>`
+  markup`<!doctype html><html lang="en"><head><meta charset="utf-8"><meta name="viewport" content="width=device-width, initial-scale=1"><title>${title}</title><link rel="icon" href="data:,"><style>${{ safe: STYLE + KNEEBOARD_STYLE }}</style></head><body><main>${body}</main></body></html>`
     .safe;
 
 /** Sections start open, since a closed one would be left out of a print. */
@@ -58,6 +59,7 @@ export function renderReport(report: FlightReport, options: PageOptions): string
       !flags.some(({ level }) => level === 'danger') && banner('note', NO_RED_FLAGS),
       flags.map(({ level, message }) => banner(level, message)),
       markup`</section><section class="card summary"><h2 hidden>Summary</h2>${renderPart(summary, units)}<figure>${svg(drawSideProfile(profile, canvas), canvas, describeSideProfile(profile))}</figure></section>`,
+      renderKneeboard(report, units),
       markup`<nav>${sections.map((section, index) => markup`<a href="#section-${index + 1}">${section.title}</a>`)}${shareToken && markup`<a class="open" href="${APP_SCHEME}://app/${SHARED_REPORT_PATH}/${shareToken}">Open in the app</a>`}</nav>`,
       sections.map((section, index) => renderSection(section, index, units)),
       markup`<footer><p class="aside">${describeGeneration(report)}</p>${labels.map((label) => markup`<p class="aside caution">${label}</p>`)}<p>${DISCLAIMER}</p></footer>`,

@@ -2,17 +2,21 @@ import type { PlanSide } from '@turboprop/domain';
 import {
   chooseAirport,
   FLAP_CHOICES,
+  removeAlternate,
   runwayUseOf,
   setFlaps,
   setRunway,
 } from '@turboprop/flight-plan';
+import { Action } from '../../components/action.tsx';
 import { Choice } from '../../components/choice.tsx';
 import { Section } from '../../components/layout.tsx';
+import { Fold } from '../../components/list-row.tsx';
 import { Panes } from '../../components/panes.tsx';
 import { ScrollTarget } from '../../components/scroll-target.tsx';
 import type { PlanProps } from '../../hooks/use-plan-editing.ts';
 import { AirportPicker } from '../airports/airport-picker.tsx';
 import { RunwayChooser } from '../airports/runway-chooser.tsx';
+import { AlternateChoices } from '../fuel/alternate-choices.tsx';
 import { EnterRoute } from '../route/enter-route.tsx';
 
 const FLAP_NAMES = { up: 'Up', approach: 'Approach', down: 'Down' };
@@ -45,14 +49,44 @@ function End({ label, side, plan, onEdit }: PlanProps & { label: string; side: P
             />
           </>
         )}
+        {side === 'alternate' && (
+          <Action
+            kind="quiet"
+            label="Remove the alternate"
+            onPress={() => onEdit(removeAlternate())}
+          />
+        )}
       </Section>
     </ScrollTarget>
   );
 }
 
+function Alternate(props: PlanProps) {
+  const { arrival, alternate } = props.plan;
+  if (alternate) return <End label="Alternate" side="alternate" {...props} />;
+  if (!arrival) return null;
+  return (
+    <Fold
+      flush
+      icon="directions-fork"
+      title="Add an alternate"
+      detail="Optional. Its fuel is worked out for you."
+    >
+      <AlternateChoices {...props} />
+    </Fold>
+  );
+}
+
 export function AirportsStep(props: PlanProps) {
   return (
-    <Panes aside={<End label="Destination" side="arrival" {...props} />}>
+    <Panes
+      aside={
+        <>
+          <End label="Destination" side="arrival" {...props} />
+          <Alternate {...props} />
+        </>
+      }
+    >
       <EnterRoute {...props} />
       <End label="Departure" side="departure" {...props} />
     </Panes>

@@ -17,6 +17,7 @@ import { trueNow } from '../../services/clock.ts';
 import { AircraftChooser } from '../aircraft/aircraft-chooser.tsx';
 import { NoAircraft } from '../aircraft/no-aircraft.tsx';
 import { DraftList } from './draft-list.tsx';
+import { LastFlight } from './last-flight.tsx';
 import { currentLoad } from './load-step.tsx';
 import { OfflineNotice } from './offline-notice.tsx';
 import { RecentRoutes } from './recent-routes.tsx';
@@ -96,6 +97,7 @@ export function PlansScreen({ navigation }: ScreenProps<'Plans'>) {
               onOpen={(id, step) => navigation.navigate('Plan', { id, step: String(step + 1) })}
               onDelete={remove}
             />
+            <LastFlight />
             {aircraft && <RecentRoutes plans={list} onPick={(plan) => start(aircraft, plan)} />}
             {list.length === 0 && fleetSize !== 0 && (
               <EmptyState

@@ -6,6 +6,7 @@ import { useMemo } from 'react';
 import { Action } from '../../components/action.tsx';
 import { FailureBanner } from '../../components/banner.tsx';
 import { Disclaimer } from '../../components/disclaimer.tsx';
+import { Section } from '../../components/layout.tsx';
 import { Awaiting } from '../../components/states.tsx';
 import { useAccount } from '../../hooks/use-account.tsx';
 import { useNow } from '../../hooks/use-now.ts';
@@ -13,6 +14,7 @@ import { usePlanContext } from '../../hooks/use-plan-context.ts';
 import type { PlanProps } from '../../hooks/use-plan-editing.ts';
 import type { useTask } from '../../hooks/use-task.ts';
 import { trueNow } from '../../services/clock.ts';
+import { FollowOnActions } from '../fuel/follow-on-actions.tsx';
 import { ReportOverview } from '../reports/report-overview.tsx';
 import { RunwayConditions } from '../weather/runway-conditions.tsx';
 
@@ -42,6 +44,9 @@ function Summary({ plan, onEdit, saved, context }: SummaryProps & { context: Pla
         <RunwayConditions plan={plan} side="arrival" at={arrivesAt} onEdit={onEdit} />
       )}
       <ReportOverview report={report.data} />
+      <Section label="After this flight">
+        <FollowOnActions report={report.data} plan={plan} />
+      </Section>
       <Disclaimer sources={report.data.labels} />
     </>
   );

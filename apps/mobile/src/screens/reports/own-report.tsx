@@ -9,6 +9,7 @@ import { showToast } from '../../components/toast.tsx';
 import { useAccount, useOnline } from '../../hooks/use-account.tsx';
 import { useTask } from '../../hooks/use-task.ts';
 import { flightLogParams } from '../cruise-altitude/routes.ts';
+import { FollowOnActions } from '../fuel/follow-on-actions.tsx';
 import { deleteReport, endLink, LINK_STAYS_LIVE } from './report-actions.ts';
 import { ReportView } from './report-view.tsx';
 import { RevocationNotice } from './revocation-notice.tsx';
@@ -73,6 +74,7 @@ export function OwnReport({ report, column, onDeleted }: OwnReportProps) {
 
   return (
     <ReportView report={report} column={column}>
+      <FollowOnActions report={report} />
       <Action
         icon="notebook-edit-outline"
         label="Log this flight"

@@ -10,6 +10,7 @@ import { Panes } from '../../components/panes.tsx';
 import { Words } from '../../components/words.tsx';
 import { useUnits } from '../../hooks/use-settings.ts';
 import { SPACE, usePalette } from '../../theme/theme.ts';
+import { KneeboardView } from './kneeboard-view.tsx';
 import { PartView } from './part-view.tsx';
 import { ReportOverview } from './report-overview.tsx';
 
@@ -24,7 +25,12 @@ interface ReportViewProps {
 export function ReportView({ report, column, children }: ReportViewProps) {
   const units = useUnits();
   const { raised } = usePalette();
-  const overview = <ReportOverview report={report} />;
+  const overview = (
+    <>
+      <ReportOverview report={report} />
+      {report.kneeboard && <KneeboardView kneeboard={report.kneeboard} />}
+    </>
+  );
   const sections = (
     <>
       <Stack gap="sm">

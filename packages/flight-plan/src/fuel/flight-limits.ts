@@ -1,0 +1,54 @@
+import { calculate, CALCULATORS, loadingOf } from '@turboprop/calculators';
+import type { PlanSide, RoutedPlan } from '@turboprop/domain';
+import type { FlightLimits, WeightLimit } from '@turboprop/planner';
+import type { Performance } from '@turboprop/tables';
+import { runwayUseOf, sidesOf } from '../ends.ts';
+import { runwayInputs } from '../runway-today.ts';
+
+export interface PlanLimits extends FlightLimits {
+  /** The airports whose runway has no figure, for want of conditions or of a chart. */
+  unchecked: string[];
+}
+
+const KEYS = { departure: 'takeoff', arrival: 'landing', alternate: 'alternate' } as const;
+
+function runwayLimit(
+  plan: RoutedPlan,
+  side: PlanSide,
+  performance: Performance,
+  at: Date | undefined,
+): WeightLimit | undefined {
+  const inputs = runwayInputs(plan, side, at);
+  const found =
+    inputs &&
+    calculate(
+      CALCULATORS[runwayUseOf(side) === 'takeoff' ? 'maxTakeoffWeight' : 'maxLandingWeight'],
+      inputs,
+      { performance },
+    );
+  if (!found?.success) return undefined;
+  const { maxWeightLb: weightLb, limitedBy } = found.data.outputs as {
+    maxWeightLb: number;
+    limitedBy: string;
+  };
+  const limitName = limitedBy === 'field' ? 'Runway length' : 'Climb limit';
+  // The airframe's own limits are checked anyway, under their own names.
+  if (limitedBy === 'structural') return { weightLb: Infinity, limit: limitName };
+  return { weightLb: weightLb ?? 0, limit: `${limitName} at ${plan[side]!.airport.icao}` };
+}
+
+/** A plan's balance and runways, as limits on its fuel. Without `times`, arrivals are estimated. */
+export function planLimits(
+  plan: RoutedPlan,
+  performance: Performance,
+  times: Partial<Record<PlanSide, Date>> = {},
+): PlanLimits {
+  const { items } = loadingOf(performance.airframe, plan.aircraft, plan.load);
+  const limits: PlanLimits = { items, unchecked: [] };
+  for (const side of sidesOf(plan)) {
+    const limit = runwayLimit(plan, side, performance, times[side]);
+    if (limit) limits[KEYS[side]] = limit;
+    else limits.unchecked.push(plan[side]!.airport.icao);
+  }
+  return limits;
+}

@@ -1,0 +1,66 @@
+import {
+  DISCLAIMER,
+  formatInstant,
+  type FlightReport,
+  type Kneeboard,
+  type UnitPrefs,
+} from '@turboprop/domain';
+import { formatCount } from '@turboprop/aero';
+import { showLog } from '../show-log.ts';
+import { markup } from './markup.ts';
+import { banner, renderPart } from './part.ts';
+
+/** Left empty on paper, for the pilot's pencil. */
+const ACTUALS = ['ATA', 'Actual fuel'];
+
+function logTable({ log }: Kneeboard, units: UnitPrefs) {
+  const { columns, rows } = showLog(log.table, units);
+  const head = markup`<tr>${columns.map((title) => markup`<th>${title}</th>`)}${ACTUALS.map((title) => markup`<th class="paper">${title}</th>`)}</tr>`;
+  const lines = rows.map(
+    ({ cells, strong }) =>
+      markup`<tr class="${strong && 'strong'}">${cells.map((cell) => markup`<td>${cell}</td>`)}${ACTUALS.map(() => markup`<td class="paper"></td>`)}</tr>`,
+  );
+  return markup`<table class="log"><thead>${head}</thead><tbody>${lines}</tbody></table>`;
+}
+
+/** In print it is a page of its own, so it repeats what it must not be read without. */
+export function renderKneeboard(report: FlightReport, units: UnitPrefs) {
+  const { kneeboard, title, aircraft, etd, labels, flags } = report;
+  if (!kneeboard) return undefined;
+  const { fuel, log, figures } = kneeboard;
+  const reds = flags.filter(({ level }) => level === 'danger').length;
+  return markup`<section class="card kneeboard">${[
+    markup`<div class="paper"><h2>${title}</h2><p>${aircraft} · ${formatInstant(etd)}</p>`,
+    reds > 0 &&
+      banner(
+        'danger',
+        `This flight has ${formatCount(reds, 'red flag', 'red flags')}: see the first page.`,
+      ),
+    markup`</div><div class="part"><h2>${log.title}</h2>${logTable(kneeboard, units)}`,
+    log.sources?.map((source) => markup`<p class="aside">${source}</p>`),
+    markup`</div><div class="figures">${[fuel, ...figures].map((part) => renderPart(part, units))}</div>`,
+    markup`<p class="paper aside">${[...labels, DISCLAIMER].join(' · ')}</p>`,
+  ]}</section>`;
+}
+
+export const KNEEBOARD_STYLE = `
+.paper { display: none; }
+.log th, .log td { padding-left: .25em; white-space: pre; }
+.figures > .part { margin-top: .9em; padding-top: .9em; border-top: 1px solid var(--raised); }
+@media print {
+  .kneeboard { break-before: page; break-after: page; }
+  .kneeboard > * + * { margin-top: .6em; }
+  .kneeboard > .part { break-inside: auto; }
+  .paper { display: revert; }
+  .log { font-size: 10.5pt; }
+  .log th { font-size: 8.5pt; }
+  .log td { white-space: nowrap; }
+  .log td.paper { width: 12%; border-left: 1px solid var(--raised); }
+  .log th + .paper, .log td:nth-last-child(3) { padding-right: .4em; }
+  .log tbody td { border-top-color: var(--outline); }
+  .figures { columns: 3; column-gap: 1.6em; }
+  .figures > .part { margin: 0; padding: 0 0 .8em; border: 0; }
+  .figures .facts dd { display: block; }
+  .figures .part > .aside { display: none; }
+}
+`;
