@@ -95,6 +95,18 @@ export default defineConfig(
     rules: { 'app/one-way-folders': 'error' },
   },
   {
+    files: ['apps/mobile/src/screens/**'],
+    rules: {
+      'no-restricted-syntax': [
+        'error',
+        {
+          selector: 'JSXIdentifier[name=/^(Pressable|Touchable.*|Button|IconButton|Switch)$/]',
+          message: 'Use Tap, Action or Toggle from components, which count a double tap once.',
+        },
+      ],
+    },
+  },
+  {
     // Jest's mock factories and the Expo tool configs are CommonJS.
     files: ['apps/mobile/*.js', 'apps/mobile/**/__tests__/**'],
     rules: { '@typescript-eslint/no-require-imports': 'off' },

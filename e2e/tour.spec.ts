@@ -144,7 +144,7 @@ for (const [[width, height], colorScheme] of VIEWS) {
     await ui.tap('Now');
     await see('plan-time', ui.figure('Departure'));
     await ui.tap('Next');
-    await see('plan-no-weather', ui.button('Retry'));
+    await see('plan-no-weather', ui.button('Use sample weather'));
     await ui.tap('Use sample weather');
     await see('plan-weather', ui.button('Refresh'), { top: true });
     await ui.tap('Next');

@@ -58,7 +58,8 @@ it('asks for an elevation that the database lacks', async () => {
   await tap(/^Destination/);
   await type('Airport code or name', icao);
   await tap(new RegExp(`^${icao} `));
-  expect(screen.getByRole('button', { name: 'Use this airport' })).toBeDisabled();
+  await tap('Use this airport');
+  expect(screen.getByText('Enter a number')).toBeTruthy();
   await type(/^Field elevation/, '4,200');
   await tap('Use this airport');
   expect(screen.getByText(/elevation 4,200 ft/)).toBeTruthy();

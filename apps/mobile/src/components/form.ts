@@ -46,6 +46,14 @@ function messagesOf({ error }: z.ZodSafeParseResult<unknown>): Record<string, st
   return Object.fromEntries(issues.map(({ path, message }) => [path.join('.'), message]));
 }
 
+/** The rule of the field at a path, inside any objects and arrays. */
+function ruleAt(schema: unknown, [key, ...rest]: string[]): z.ZodType | undefined {
+  if (key === undefined) return schema as z.ZodType | undefined;
+  if (schema instanceof z.ZodPipe) return ruleAt(schema.in, [key, ...rest]);
+  if (schema instanceof z.ZodArray) return ruleAt(schema.element, rest);
+  return schema instanceof z.ZodObject ? ruleAt(schema.shape[key], rest) : undefined;
+}
+
 interface FormOptions<Values, Output> {
   initial: Values;
   schema: z.ZodType<Output>;
@@ -73,11 +81,10 @@ export function useForm<Values extends FormikValues, Output>(options: FormOption
     onChange: (value: unknown) => void formik.setFieldValue(path, value),
   });
 
-  /** Spread into a `TextField` or a `NumberField`. A figure at the top of the schema brings its unit. */
+  /** Spread into a `TextField` or a `NumberField`. A figure brings its unit. */
   function field(path: string) {
     const { value, onChange } = bind(path);
-    const rule = schema instanceof z.ZodPipe ? schema.in : schema;
-    const figure = rule instanceof z.ZodObject ? rule.shape[path]?.meta() : undefined;
+    const figure = ruleAt(schema, path.split('.'))?.meta();
     return {
       ...(figure as { unit?: string; signed?: boolean } | undefined),
       value: (value ?? '') as string,

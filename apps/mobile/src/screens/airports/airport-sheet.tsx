@@ -2,8 +2,10 @@ import { formatQuantity } from '@turboprop/aero';
 import type { Airport, PlanEnd, UnitPrefs } from '@turboprop/domain';
 import type { Navdata } from '@turboprop/navdata';
 import { useState } from 'react';
+import { z } from 'zod';
 import { Action } from '../../components/action.tsx';
-import { QuantityField } from '../../components/quantity-field.tsx';
+import { typedFigure, useForm } from '../../components/form.ts';
+import { NumberField } from '../../components/number-field.tsx';
 import { Sheet } from '../../components/sheet.tsx';
 import { Words } from '../../components/words.tsx';
 import { useUnits } from '../../hooks/use-settings.ts';
@@ -32,7 +34,11 @@ function describe({ icao, name, place, runways }: Airport, units: UnitPrefs) {
 export function AirportSheet({ title, onPick, onClose }: AirportSheetProps) {
   const units = useUnits();
   const [unsurveyed, setUnsurveyed] = useState<Airport>();
-  const [typedFt, setTypedFt] = useState<number>();
+  const form = useForm({
+    initial: { elevFt: '' },
+    schema: z.object({ elevFt: typedFigure('altitude', units, ELEVATION_FT) }),
+    onSubmit: ({ elevFt }) => pick(unsurveyed!, elevFt),
+  });
 
   function pick(airport: Airport, elevFt: number | null | undefined) {
     if (elevFt == null) return setUnsurveyed(airport);
@@ -45,20 +51,8 @@ export function AirportSheet({ title, onPick, onClose }: AirportSheetProps) {
       {unsurveyed ? (
         <>
           <Words>{`The database has no elevation for ${unsurveyed.icao} ${unsurveyed.name}. Enter it from the chart.`}</Words>
-          <QuantityField
-            label="Field elevation"
-            quantity="altitude"
-            {...ELEVATION_FT}
-            value={typedFt}
-            onChange={setTypedFt}
-            autoFocus
-          />
-          <Action
-            kind="primary"
-            label="Use this airport"
-            disabled={typedFt === undefined}
-            onPress={() => pick(unsurveyed, typedFt)}
-          />
+          <NumberField label="Field elevation" autoFocus {...form.field('elevFt')} />
+          <Action kind="primary" label="Use this airport" onPress={form.submitForm} />
         </>
       ) : (
         <NavdataSearch

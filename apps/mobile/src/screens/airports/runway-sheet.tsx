@@ -1,9 +1,12 @@
+import { quantityText } from '@turboprop/aero';
 import type { Runway, RunwayUse } from '@turboprop/domain';
-import { useState } from 'react';
+import { z } from 'zod';
 import { Action } from '../../components/action.tsx';
 import { Choice } from '../../components/choice.tsx';
-import { QuantityField } from '../../components/quantity-field.tsx';
+import { optionalFigure, typedFigure, useForm } from '../../components/form.ts';
+import { NumberField } from '../../components/number-field.tsx';
 import { Sheet } from '../../components/sheet.tsx';
+import { useUnits } from '../../hooks/use-settings.ts';
 import { RUNWAY_USES } from './runway-use.ts';
 
 interface RunwaySheetProps {
@@ -21,15 +24,37 @@ const SURFACES = [
 /** Replaces the database's figures for a runway end with those of a chart or a NOTAM. */
 export function RunwaySheet({ runway, use, onSave, onClose }: RunwaySheetProps) {
   const { distance, label } = RUNWAY_USES[use];
-  const [draft, setDraft] = useState(runway);
-  const [faults, setFaults] = useState<Record<string, boolean>>({});
-
-  const edit =
-    (field: string, patch: (value: number | undefined) => Partial<Runway>) =>
-    (value: number | undefined, valid: boolean) => {
-      setFaults({ ...faults, [field]: !valid });
-      if (valid) setDraft({ ...draft, ...patch(value) });
-    };
+  const units = useUnits();
+  const slopePct = runway.slopePct ?? undefined;
+  const form = useForm({
+    initial: {
+      distanceFt: quantityText(runway[distance], 'runwayLength', units),
+      slopePct: quantityText(slopePct, 'percent', units),
+      headingDeg: quantityText(runway.headingDeg, 'angle', units),
+      surface: runway.surface,
+    },
+    schema: z.object({
+      distanceFt: typedFigure('runwayLength', units, {
+        min: 500,
+        max: 25_000,
+        kept: runway[distance],
+      }),
+      slopePct: optionalFigure('percent', units, { min: -20, max: 20, kept: slopePct }),
+      headingDeg: typedFigure('angle', units, { min: 0, max: 360, kept: runway.headingDeg }),
+      surface: z.custom<Runway['surface']>(),
+    }),
+    live: true,
+    onSubmit({ distanceFt, ...typed }) {
+      onSave({
+        ...runway,
+        ...typed,
+        [distance]: distanceFt,
+        slopePct: typed.slopePct ?? null,
+        ...(typed.headingDeg !== runway.headingDeg && { headingEstimated: false }),
+      });
+      onClose();
+    },
+  });
 
   return (
     <Sheet
@@ -39,47 +64,23 @@ export function RunwaySheet({ runway, use, onSave, onClose }: RunwaySheetProps) 
         <Action
           kind="primary"
           label="Use these figures"
-          disabled={Object.values(faults).includes(true)}
-          onPress={() => {
-            onSave(draft);
-            onClose();
-          }}
+          disabled={!form.output}
+          onPress={form.submitForm}
         />
       }
     >
-      <QuantityField
-        label={label}
-        quantity="runwayLength"
-        min={500}
-        max={25_000}
-        value={draft[distance]}
-        onChange={edit('distance', (ft) => ({ [distance]: ft }))}
-      />
-      <QuantityField
+      <NumberField label={label} {...form.field('distanceFt')} />
+      <NumberField
         label="Slope"
-        hint="Uphill is positive. Leave it blank if you do not know it."
-        quantity="percent"
-        optional
-        min={-20}
-        max={20}
-        value={draft.slopePct ?? undefined}
-        onChange={edit('slope', (pct) => ({ slopePct: pct ?? null }))}
+        hint="Uphill is positive. Blank if unknown."
+        {...form.field('slopePct')}
       />
-      <QuantityField
+      <NumberField
         label="True heading"
-        hint="Charts usually give the magnetic heading: add easterly variation to it."
-        quantity="angle"
-        min={0}
-        max={360}
-        value={draft.headingDeg}
-        onChange={edit('heading', (headingDeg) => ({ headingDeg, headingEstimated: false }))}
+        hint="Magnetic, plus easterly variation."
+        {...form.field('headingDeg')}
       />
-      <Choice<Runway['surface']>
-        label="Surface"
-        options={SURFACES}
-        value={draft.surface}
-        onChange={(surface) => setDraft({ ...draft, surface })}
-      />
+      <Choice label="Surface" options={SURFACES} {...form.bind('surface')} />
     </Sheet>
   );
 }
