@@ -1,4 +1,4 @@
-import { calculate, CALCULATORS, loadingOf } from '@turboprop/calculators';
+import { heaviestWeight, loadingOf } from '@turboprop/calculators';
 import type { PlanSide, RoutedPlan } from '@turboprop/domain';
 import type { FlightLimits, WeightLimit } from '@turboprop/planner';
 import type { Performance } from '@turboprop/tables';
@@ -19,19 +19,9 @@ function runwayLimit(
   at: Date | undefined,
 ): WeightLimit | undefined {
   const inputs = runwayInputs(plan, side, at);
-  const found =
-    inputs &&
-    calculate(
-      CALCULATORS[runwayUseOf(side) === 'takeoff' ? 'maxTakeoffWeight' : 'maxLandingWeight'],
-      inputs,
-      { performance },
-    );
+  const found = inputs && heaviestWeight(performance, runwayUseOf(side), inputs);
   if (!found?.success) return undefined;
-  const { maxWeightLb: weightLb, limitedBy } = found.data.outputs as {
-    maxWeightLb: number;
-    limitedBy: string;
-  };
-  const limitName = limitedBy === 'field' ? 'Runway length' : 'Climb limit';
+  const { weightLb, limitedBy, limitName } = found.data;
   // The airframe's own limits are checked anyway, under their own names.
   if (limitedBy === 'structural') return { weightLb: Infinity, limit: limitName };
   return { weightLb: weightLb ?? 0, limit: `${limitName} at ${plan[side]!.airport.icao}` };

@@ -29,10 +29,12 @@ export function fuelPartRows(trip: Trip, { parts, flight, budget }: RequiredFuel
   const { units } = trip;
   const part = (label: string, fuelLb: number, note?: string) =>
     fuelLb > 0 ? [row(label, FIGURE.fuelRequired(fuelLb), { note })] : [];
+  const entered = (label: string, fuelLb: number) =>
+    fuelLb > 0 ? [row(label, FIGURE.weight(fuelLb))] : [];
   const share = formatNumber(budget.contingencyShare * 100, { digits: 1 });
   const byTables = parts.tripLb > flight.fuelLb ? ', by the tables' : '';
   return [
-    ...part('Taxi', parts.taxiLb),
+    ...entered('Taxi', parts.taxiLb),
     ...part(
       'Trip',
       parts.tripLb,
@@ -46,7 +48,7 @@ export function fuelPartRows(trip: Trip, { parts, flight, budget }: RequiredFuel
     ),
     ...part('Alternate', parts.alternateLb, describeDiversion(trip)),
     ...part('Reserve', parts.reserveLb, describeReserve(budget.reserve, units)),
-    ...part('Extra', parts.extraLb),
+    ...entered('Extra', parts.extraLb),
     ...part('Required', parts.requiredLb),
   ];
 }

@@ -1,5 +1,5 @@
 import { isaTempC } from '@turboprop/aero';
-import { calculate, CALCULATORS } from '@turboprop/calculators';
+import { runwayFit } from '@turboprop/calculators';
 import type { Airport, Runway, RunwayUse } from '@turboprop/domain';
 import type { Performance } from '@turboprop/tables';
 
@@ -37,21 +37,17 @@ export function fittingRunway(
     const weightLb = weightsLb[use];
     if (weightLb === undefined) return true;
     const { flaps, surface, length } = USES[use];
-    const fit = calculate(
-      CALCULATORS[use],
-      {
-        pressureAltitudeFt: elevFt,
-        oatC: isaTempC(elevFt) + SCREENING_ISA_DEV_C,
-        headwindKt: 0,
-        slopePct: runway.slopePct,
-        runwayLengthFt: runway[length],
-        surface,
-        flaps,
-        weightLb,
-      },
-      { performance },
-    );
-    return fit.success && !fit.data.flags.some(({ level }) => level === 'danger');
+    const fit = runwayFit(performance, use, {
+      pressureAltitudeFt: elevFt,
+      oatC: isaTempC(elevFt) + SCREENING_ISA_DEV_C,
+      headwindKt: 0,
+      slopePct: runway.slopePct,
+      runwayLengthFt: runway[length],
+      surface,
+      flaps,
+      weightLb,
+    });
+    return fit.success && fit.data.fits;
   };
   return runways
     .filter(({ surface }) => surface === 'paved')
