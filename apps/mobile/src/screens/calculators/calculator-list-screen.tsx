@@ -3,6 +3,7 @@ import { Card, Section } from '../../components/layout.tsx';
 import { Tag } from '../../components/figures.tsx';
 import { Icon } from '../../components/icon.tsx';
 import { ListRow } from '../../components/list-row.tsx';
+import { Panes } from '../../components/panes.tsx';
 import { Screen } from '../../components/screen.tsx';
 import { useEntitlement } from '../../hooks/use-entitlement.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
@@ -37,45 +38,47 @@ export function CalculatorListScreen({ navigation }: ScreenProps<'Calculators'>)
   const locked = useEntitlement()?.active === false;
   const lock = locked && <Icon name="lock-outline" size={18} color={muted} />;
   const { converter } = CALCULATORS;
+  const [takeoff, enRoute, ...rest] = Object.entries(GROUPS).map(([group, label]) => (
+    <Section key={group} label={label} flush>
+      {ENTRIES.filter((entry) => entry.group === group).map(({ kind, mode, title, summary }) => (
+        <ListRow
+          key={title}
+          title={title}
+          detail={summary}
+          trailing={lock}
+          onPress={() => navigation.navigate('Calculator', mode ? { kind, mode } : { kind })}
+        />
+      ))}
+    </Section>
+  ));
   return (
     <Screen>
-      <Card flush>
-        <ListRow
-          icon="scale-balance"
-          title="Weight and Balance"
-          detail="Load the cabin and see the CG on the envelope"
-          trailing={lock}
-          onPress={() => navigation.navigate('WeightBalance')}
-        />
-        <ListRow
-          icon="swap-horizontal"
-          title={converter.title}
-          detail={converter.summary}
-          trailing={locked && <Tag label="Free" tone="good" />}
-          onPress={() => navigation.navigate('Calculator', { kind: converter.kind })}
-        />
-        <ListRow
-          icon="history"
-          title="History"
-          detail="The results that you have saved"
-          onPress={() => navigation.navigate('History')}
-        />
-      </Card>
-      {Object.entries(GROUPS).map(([group, label]) => (
-        <Section key={group} label={label} flush>
-          {ENTRIES.filter((entry) => entry.group === group).map(
-            ({ kind, mode, title, summary }) => (
-              <ListRow
-                key={title}
-                title={title}
-                detail={summary}
-                trailing={lock}
-                onPress={() => navigation.navigate('Calculator', mode ? { kind, mode } : { kind })}
-              />
-            ),
-          )}
-        </Section>
-      ))}
+      <Panes aside={rest}>
+        <Card flush>
+          <ListRow
+            icon="scale-balance"
+            title="Weight and Balance"
+            detail="Cabin, CG and envelope"
+            trailing={lock}
+            onPress={() => navigation.navigate('WeightBalance')}
+          />
+          <ListRow
+            icon="swap-horizontal"
+            title={converter.title}
+            detail={converter.summary}
+            trailing={locked && <Tag label="Free" tone="good" />}
+            onPress={() => navigation.navigate('Calculator', { kind: converter.kind })}
+          />
+          <ListRow
+            icon="history"
+            title="History"
+            detail="Saved results"
+            onPress={() => navigation.navigate('History')}
+          />
+        </Card>
+        {takeoff}
+        {enRoute}
+      </Panes>
     </Screen>
   );
 }

@@ -5,6 +5,7 @@ import { Choice } from '../../components/choice.tsx';
 import { Disclaimer } from '../../components/disclaimer.tsx';
 import { Card, Grow, Row, Section } from '../../components/layout.tsx';
 import { ListRow } from '../../components/list-row.tsx';
+import { Panes } from '../../components/panes.tsx';
 import { Screen } from '../../components/screen.tsx';
 import { UnitChoice } from '../../components/unit-choice.tsx';
 import { useEntitlement } from '../../hooks/use-entitlement.ts';
@@ -45,59 +46,66 @@ export function SettingsScreen({ navigation: { navigate } }: ScreenProps<'Settin
 
   return (
     <Screen>
-      {error && <FailureBanner error={error} />}
-      <Section label="Display">
-        <Row>
-          {unitChoice('weight', 'Weight')}
-          {unitChoice('temperature', 'Temperature')}
-        </Row>
-        <Row>
-          {unitChoice('pressure', 'Altimeter')}
-          {unitChoice('length', 'Runway length')}
-        </Row>
-        <Row>{unitChoice('arm', 'Arms')}</Row>
-        <Choice
-          label="Theme"
-          options={THEMES}
-          value={theme}
-          onChange={(value) => save({ theme: value })}
-        />
-      </Section>
-      <Card flush>
-        <ListRow
-          icon="gas-station-outline"
-          title="Fuel policy"
-          detail={describePolicy(fuelPolicy, units)}
-          onPress={() => navigate('FuelPolicy')}
-        />
-        <ListRow
-          icon="book-open-variant"
-          title="Your manual’s tables"
-          detail="Calculate from the book’s own numbers"
-          onPress={() => navigate('TableSets')}
-        />
-        <ListRow
-          icon="star-outline"
-          title="Subscription"
-          detail={entitlement && describeEntitlement(entitlement).badge}
-          onPress={() => navigate('Subscription')}
-        />
-        <ListRow
-          icon="sync"
-          title="Sync"
-          detail={
-            unsynced > 0
-              ? `Edits waiting: ${unsynced}`
-              : failed
-                ? 'The last sync failed'
-                : 'No edits waiting'
-          }
-          onPress={() => navigate('Sync')}
-        />
-      </Card>
-      <DatabaseSection />
-      <AccountSection />
-      <Disclaimer />
+      <Panes
+        aside={
+          <>
+            <DatabaseSection />
+            <AccountSection />
+            <Disclaimer />
+          </>
+        }
+      >
+        {error && <FailureBanner error={error} />}
+        <Section label="Display">
+          <Row>
+            {unitChoice('weight', 'Weight')}
+            {unitChoice('temperature', 'Temperature')}
+          </Row>
+          <Row>
+            {unitChoice('pressure', 'Altimeter')}
+            {unitChoice('length', 'Runway length')}
+          </Row>
+          <Row>{unitChoice('arm', 'Arms')}</Row>
+          <Choice
+            label="Theme"
+            options={THEMES}
+            value={theme}
+            onChange={(value) => save({ theme: value })}
+          />
+        </Section>
+        <Card flush>
+          <ListRow
+            icon="gas-station-outline"
+            title="Fuel policy"
+            detail={describePolicy(fuelPolicy, units)}
+            onPress={() => navigate('FuelPolicy')}
+          />
+          <ListRow
+            icon="book-open-variant"
+            title="Your manual’s tables"
+            detail="Calculate from the book’s own numbers"
+            onPress={() => navigate('TableSets')}
+          />
+          <ListRow
+            icon="star-outline"
+            title="Subscription"
+            detail={entitlement && describeEntitlement(entitlement).badge}
+            onPress={() => navigate('Subscription')}
+          />
+          <ListRow
+            icon="sync"
+            title="Sync"
+            detail={
+              unsynced > 0
+                ? `Edits waiting: ${unsynced}`
+                : failed
+                  ? 'The last sync failed'
+                  : 'No edits waiting'
+            }
+            onPress={() => navigate('Sync')}
+          />
+        </Card>
+      </Panes>
     </Screen>
   );
 }
