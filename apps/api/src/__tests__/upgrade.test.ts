@@ -15,8 +15,14 @@ import { openDevice } from './records.ts';
 const ARCHIVE = new URL('../../../../test-data/release-1/data-folder.tar.br', import.meta.url);
 
 const folder = await mkdtemp(join(tmpdir(), 'turboprop-upgrade-'));
-execFileSync('tar', ['-xf', '-'], { cwd: folder, input: brotliDecompressSync(await readFile(ARCHIVE)) });
-const api = await startTestApi({}, { connect: () => connectEmbedded(folder), now: () => new Date(device.at) });
+execFileSync('tar', ['-xf', '-'], {
+  cwd: folder,
+  input: brotliDecompressSync(await readFile(ARCHIVE)),
+});
+const api = await startTestApi(
+  {},
+  { connect: () => connectEmbedded(folder), now: () => new Date(device.at) },
+);
 afterAll(() => api.close().finally(() => rm(folder, { recursive: true })));
 
 const { user } = JSON.parse(device.keys.user);
@@ -27,10 +33,17 @@ const storedOf = (kind) =>
     .map(([, text]) => JSON.parse(text).data);
 
 it('carries the data folder and the device of release 1 across, and a new device gets it all', async () => {
-  const phone = await openDevice(pilot, createMemoryStorage(new Map(Object.entries(device.records))));
+  const phone = await openDevice(
+    pilot,
+    createMemoryStorage(new Map(Object.entries(device.records))),
+  );
   expect(await phone.sync(pilot.transport)).toEqual({ success: true, data: { healed: 0 } });
   const [conflict, ...others] = phone.status().conflicts;
-  expect([conflict.mine.emptyWeightLb, conflict.theirs.emptyWeightLb, others]).toEqual([8215, 8240, []]);
+  expect([conflict.mine.emptyWeightLb, conflict.theirs.emptyWeightLb, others]).toEqual([
+    8215,
+    8240,
+    [],
+  ]);
   await phone.resolve(conflict, 'mine');
   await phone.sync(pilot.transport);
 
@@ -40,7 +53,9 @@ it('carries the data folder and the device of release 1 across, and a new device
   expect(kinds).toHaveLength(8);
   for (const kind of kinds) {
     const { records } = (await pilot.transport.pull(kind, 0)).data;
-    expect(new Set(records.flatMap(({ data }) => data ?? [])), kind).toEqual(new Set(storedOf(kind)));
+    expect(new Set(records.flatMap(({ data }) => data ?? [])), kind).toEqual(
+      new Set(storedOf(kind)),
+    );
     for (const store of [phone, tablet]) {
       const opened = (await store.select(kind, () => true)).data;
       const expected = storedOf(kind).map((data) => readRecord(kind, data).data);

@@ -22,7 +22,7 @@ describe('what the screens of release 1 stored shows, offline,', () => {
     ['aircraft', ['Executive 350', 'Medevac 200']],
     ['plans', ['KASE to KDEN', 'KTEB to KBOS']],
     ['history', [/^Field length: /]],
-    ['table-sets', ['N200 manual']],
+    ['tables', ['N200 manual']],
     ['sync', ['8,215 lb', '8,240 lb']],
   ])('on %s', async (path, texts) => {
     await launch(path);

@@ -69,7 +69,7 @@ export function SyncScreen() {
       </Troubles>
       <Awaiting state={checked} label="Checking your records">
         {() => (
-          <Stack gap="lg" testID="records-checked">
+          <>
             <Troubles label="Refused by the server" items={refused}>
               {({ kind, id, message }) => (
                 <Banner
@@ -83,7 +83,7 @@ export function SyncScreen() {
             <Troubles label="Cannot be read" items={unreadable}>
               {(record) => <UnreadableCard key={record.key} record={record} />}
             </Troubles>
-          </Stack>
+          </>
         )}
       </Awaiting>
     </Screen>
