@@ -45,7 +45,9 @@ test('a link opened in another tab renews an ended session, and a form keeps its
   request,
   ui,
 }) => {
+  const synced = page.waitForResponse(/\/settings\?seen/);
   await pilot.signIn({ trial: false });
+  await synced;
   const token = await page.evaluate(() => localStorage.getItem('session-token'));
   await request.post('/auth/sign-out', { headers: { Authorization: `Bearer ${token}` } });
   await page.reload();
