@@ -20,6 +20,8 @@ export function createWeatherRouter(services: Services): Router {
   const { db, now } = services;
   const feeds = createThreadedWeather(services);
   const samples = createSampleWeather(now);
+  // Left to the first briefing, opening the airports would hold up every other request.
+  void bundledCycle.navdata().then((navdata) => navdata.airportsNear({ lat: 0, lon: 0 }, 0));
 
   async function storedRoute(userId: string, planId: string): Promise<BriefingRoute> {
     const plan = await db.records.find(userId, 'plan', planId);

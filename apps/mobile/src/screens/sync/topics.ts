@@ -124,6 +124,7 @@ const planTopics = (plan: FlightPlan): Topics => ({
   etd: text('Departure time', plan.etd && formatInstant(plan.etd)),
   choice: text('Level', plan.choice && formatLevel(plan.choice.altitudeFt)),
   waypoints: text('Waypoints', String(plan.waypoints.length)),
+  skipped: text('Skipped in the route', plan.skipped?.map(({ word }) => word).join(', ')),
   aircraft: text('Aircraft', plan.aircraft.name),
   load: {
     ...figure('Load: fuel', plan.load.fuelLb, 'weight'),
