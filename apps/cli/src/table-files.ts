@@ -1,75 +1,121 @@
 import { randomUUID } from 'node:crypto';
-import { readdir, readFile, stat } from 'node:fs/promises';
+import { readFile, stat } from 'node:fs/promises';
 import { basename, join, resolve } from 'node:path';
 import { loadBundledPerformance } from '@turboprop/bundled-data';
-import { invalid, ok, type Result, type TableSet, type Variant } from '@turboprop/domain';
+import { invalid, ok, type Result } from '@turboprop/domain';
 import {
+  conflictOf,
   FILE_TOO_LARGE,
   importTable,
+  isWorkbookName,
   MAX_FILE_BYTES,
-  openTableFile,
+  openSheets,
+  readCsv,
   reviewTable,
   slotKey,
+  slotTitle,
+  tablesOf,
+  unreadSheet,
   withGrid,
+  type Answers,
   type Chosen,
   type Finding,
   type Grid,
+  type Sheet,
   type TableFile,
 } from '@turboprop/tables/own';
+import type { Manual } from './table-cache.ts';
 
-interface CheckedFile {
+/** A CSV file as its one sheet, or a workbook as its sheets. */
+export async function readSheets(path: string): Promise<Result<Sheet[]>> {
+  let bytes: Uint8Array;
+  try {
+    if ((await stat(path)).size > MAX_FILE_BYTES) return invalid(FILE_TOO_LARGE);
+    bytes = await readFile(path);
+  } catch (error) {
+    return invalid((error as Error).message);
+  }
+  if (isWorkbookName(path)) return (await import('@turboprop/tables/workbook')).readWorkbook(bytes);
+  const sheet = readCsv(new TextDecoder().decode(bytes));
+  return sheet.success ? ok([sheet.data]) : sheet;
+}
+
+interface CheckedTable {
   file: TableFile;
   grid: Grid;
   findings: Finding[];
 }
 
-/** Reads one CSV file as the app's import would. */
-export async function checkTableFile(path: string, chosen?: Chosen): Promise<Result<CheckedFile>> {
-  let text: string;
-  try {
-    if ((await stat(path)).size > MAX_FILE_BYTES) return invalid(FILE_TOO_LARGE);
-    text = new TextDecoder().decode(await readFile(path));
-  } catch (error) {
-    return invalid((error as Error).message);
-  }
-  const file = openTableFile(text, chosen);
-  if (!file.success) return file;
-  const modelled = await loadBundledPerformance(file.data.variant);
-  const imported = importTable(file.data, modelled.airframe);
-  if (!imported.success) return imported;
-  const { findings } = reviewTable(file.data, imported.data, modelled);
-  return ok({ file: file.data, grid: imported.data.grid, findings });
+export interface CheckOptions {
+  chosen?: Chosen;
+  answers?: Answers;
+  /** The names of the only sheets to read. */
+  only?: string[];
 }
 
-type Sets = Partial<Record<Variant, TableSet>>;
-
-/** The CSV files of a folder as one set per variant. A table that names no manual takes the folder's name. */
-export async function readTableFolder(folder: string): Promise<Result<Sets>> {
-  let names: string[];
-  try {
-    names = (await readdir(folder)).filter((name) => /^[^.~].*\.(csv|tsv)$/i.test(name)).sort();
-  } catch (error) {
-    return invalid((error as Error).message);
+/** Reads each table of a file as the app's import would. */
+export async function checkTableFile(
+  path: string,
+  { chosen = {}, answers, only }: CheckOptions = {},
+): Promise<Result<CheckedTable[]>> {
+  const read = await readSheets(path);
+  if (!read.success) return read;
+  const absent = only?.find((wanted) => !read.data.some(({ name }) => name === wanted));
+  if (absent !== undefined) return invalid(`There is no sheet "${absent}".`);
+  const sheets = openSheets(
+    read.data.filter(({ name }) => !only || only.includes(name!)),
+    chosen,
+  );
+  const unread = unreadSheet(sheets);
+  if (unread) return invalid(unread);
+  const files = tablesOf(sheets);
+  if (files.length === 0) return invalid('No sheet holds a table with a header row.');
+  const tables: CheckedTable[] = [];
+  for (const file of files) {
+    const modelled = await loadBundledPerformance(file.variant);
+    const imported = importTable(file, modelled.airframe, { answers });
+    if (!imported.success) return imported;
+    const findings = reviewTable(file, imported.data, modelled).findings.map((finding) =>
+      files.length > 1
+        ? { ...finding, message: `${slotTitle(file)}: ${finding.message}` }
+        : finding,
+    );
+    tables.push({ file, grid: imported.data.grid, findings });
   }
-  if (names.length === 0) return invalid(`${folder} holds no CSV file.`);
-  const sets: Sets = {};
+  for (const { name } of sheets.filter(({ opened }) => !opened)) {
+    tables[0]!.findings.push({
+      level: 'note',
+      message: `Sheet "${name}" holds no table and was left out.`,
+    });
+  }
+  return ok(tables);
+}
+
+/** A folder's files as one set per variant. A table that names no manual takes the folder's name. */
+export async function readManual(folder: string, names: string[]): Promise<Result<Manual>> {
+  const { sets, cautions }: Manual = { sets: {}, cautions: [] };
+  const label = { name: basename(resolve(folder)), revision: '' };
   const filled = new Map<string, string>();
   for (const name of names) {
     const checked = await checkTableFile(join(folder, name));
     if (!checked.success) return invalid(`${name}: ${checked.error.message}`);
-    const { file, grid, findings } = checked.data;
-    const key = `${file.variant}/${slotKey(file)}`;
-    if (filled.has(key)) return invalid(`${filled.get(key)} and ${name} hold the same table.`);
-    filled.set(key, name);
-    for (const { level, message } of findings) {
-      if (level === 'caution') console.error(`${name}: ${message}`);
+    for (const { file, grid, findings } of checked.data) {
+      const key = `${file.variant}/${slotKey(file)}`;
+      if (filled.has(key)) return invalid(`${filled.get(key)} and ${name} hold the same table.`);
+      filled.set(key, name);
+      for (const { level, message } of findings) {
+        if (level === 'caution') cautions.push(`${name}: ${message}`);
+      }
+      const set = sets[file.variant] ?? { id: randomUUID(), variant: file.variant, tables: [] };
+      sets[file.variant] = {
+        ...withGrid({ ...set, ...label, ...file.manual }, file, grid),
+        ...label,
+      };
     }
-    const label = { name: basename(resolve(folder)), revision: '' };
-    const set = sets[file.variant] ?? { id: randomUUID(), variant: file.variant, tables: [] };
-    sets[file.variant] = {
-      ...withGrid({ ...set, ...label, ...file.manual }, file, grid),
-      ...label,
-    };
   }
-  return ok(sets);
+  for (const set of Object.values(sets)) {
+    const conflict = conflictOf(set, (await loadBundledPerformance(set.variant)).airframe);
+    if (conflict) return invalid(`${filled.get(`${set.variant}/limits`)}: ${conflict}`);
+  }
+  return ok({ sets, cautions });
 }

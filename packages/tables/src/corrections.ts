@@ -48,12 +48,13 @@ export const CORRECTIONS: Record<CorrectionName, Rule> = {
   vrefKt: { label: 'VREF', unit: 'kt', touches: (_, output) => output === 'vrefKt' },
 };
 
+/** "+3 %". */
+export const correctionAmount = (name: CorrectionName, by: number): string =>
+  `${formatNumber(by, { digits: Number.isInteger(by) ? 0 : 1, signed: true })} ${CORRECTIONS[name].unit}`;
+
 /** "Fuel flow +3 %". */
-export function describeCorrection(name: CorrectionName, by: number): string {
-  const { label, unit } = CORRECTIONS[name];
-  const digits = Number.isInteger(by) ? 0 : 1;
-  return `${label} ${formatNumber(by, { digits, signed: true })} ${unit}`;
-}
+export const describeCorrection = (name: CorrectionName, by: number): string =>
+  `${CORRECTIONS[name].label} ${correctionAmount(name, by)}`;
 
 /** A correction that bears on a table. */
 export interface TableCorrection {

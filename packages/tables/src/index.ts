@@ -1,3 +1,5 @@
+export * from './airframe-checks.ts';
+export * from './book-check.ts';
 export * from './catalogue.ts';
 export * from './chart.ts';
 export * from './columns.ts';

@@ -14,7 +14,7 @@ import {
   type Tail,
   type Variant,
 } from '@turboprop/domain';
-import { describeKind, tableKey, type OutputOf } from './catalogue.ts';
+import { describeKind, isCorrection, tableKey, type OutputOf } from './catalogue.ts';
 import { createChart, type Chart } from './chart.ts';
 import { correctTable } from './corrections.ts';
 
@@ -25,6 +25,8 @@ export interface Performance {
   /** The pilot's own tables, when the aircraft has them. */
   tableSet?: TableSet;
   tail: Tail;
+  /** The table in use for each slot, before any correction. */
+  tables: readonly PerfTable[];
   chart<K extends TableKind>(kind: K, selectors?: Selectors): Chart<OutputOf<K>>;
 }
 
@@ -66,6 +68,7 @@ export function createPerformance(
     variant,
     tableSet,
     tail,
+    tables: [...tables.values()],
     airframe,
     chart(kind, selectors = {}) {
       const key = tableKey(kind, selectors);
@@ -117,3 +120,15 @@ export const sourceFlags = (charts: readonly Chart[]): Flag[] => [
   ...correctionFlags(charts),
   ...mixedSourceFlags(charts),
 ];
+
+/** The titles of the kinds of table that stop below this weight. Slope and wind go with their distance. */
+export function tablesShortOf({ tables, airframe }: Performance, weightLb: number): string[] {
+  const isShort = ({ kind, axes, source }: PerfTable) =>
+    kind === 'takeoffClimbWeight'
+      ? source.kind === 'modelled' && weightLb > airframe.limits.rampLb
+      : weightLb > (axes.find(({ name }) => name === 'weightLb')?.values.at(-1) ?? Infinity);
+  const kinds = tables.filter(isShort).map(({ kind }) => kind);
+  return [...new Set(kinds)]
+    .filter((kind) => !isCorrection(kind))
+    .map((kind) => describeKind(kind).title);
+}

@@ -49,16 +49,17 @@ describe.each(VARIANTS)('the bundled data of variant %s', async (variant) => {
     }
   });
 
-  it('raises no false alarm of a typing error where it is smooth', () => {
-    // Near the ceiling or the climb limit, the model does kink in these.
-    const smooth = SLOTS.filter(
-      (slot) => !/takeoffSlope|mode:(singleEngine|range)/.test(slotKey(slot)),
+  it.each([1, 1.08])('raises no false alarm on any of its tables, times %d', (factor) => {
+    // A pilot's table is never the model's to the digit, and has the same kinks.
+    const slots = SLOTS.filter(
+      (slot) => factor === 1 || /^(takeoff|cruise|landing|climb)\//.test(slotKey(slot)),
     );
-    const alarms = smooth.flatMap((slot) =>
-      cautions(slot, modelled(slot))
+    const alarms = slots.flatMap((slot) => {
+      const grid = modelled(slot);
+      return cautions(slot, { ...grid, data: grid.data.map((cell) => cell && cell * factor) })
         .filter((message) => !message.startsWith('These are the modelled figures'))
-        .map((message) => `${slotKey(slot)}: ${message}`),
-    );
+        .map((message) => `${slotKey(slot)}: ${message}`);
+    });
     expect(alarms).toEqual([]);
   });
 });

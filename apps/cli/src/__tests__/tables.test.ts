@@ -12,6 +12,7 @@ const turboprop = (args, ...requests) =>
   spawnSync(process.execPath, ['--import', 'tsx', MAIN, ...args], {
     input: requests.map((request) => JSON.stringify(request)).join('\n'),
     encoding: 'utf8',
+    env: { ...process.env, XDG_CACHE_HOME: join(scratch, 'cache') },
   });
 const answers = ({ stdout }) =>
   stdout
@@ -124,6 +125,30 @@ describe('a folder of tables', () => {
     expect(otherVariant.data.source).not.toContain('Example manual');
   });
 
+  it('is checked once, says the same from then on, and follows an edit at once', () => {
+    const slipped = folderOf('slipped', { 'takeoff.csv': TAKEOFF.replace('3290,', '3920,') });
+    const inputs = { pressureAltitudeFt: 2000, oatC: 10, weightLb: 11_500, flaps: 'up' };
+    const run = () =>
+      turboprop(['calc', '--tables', slipped], { kind: 'takeoff', variant: 'B', inputs });
+    const [first, second] = [run(), run()];
+    expect(first.stderr).toContain('3,920 ft breaks the trend');
+    expect([second.stdout, second.stderr]).toEqual([first.stdout, first.stderr]);
+    writeFileSync(join(slipped, 'takeoff.csv'), TAKEOFF);
+    expect(answers(run())[0].data.outputs.fieldLengthFt).toBe(3290);
+  });
+
+  it('is refused when its takeoff weight is above its envelope', () => {
+    const limits =
+      '# Table: limits\n# Variant: B\nRamp,Takeoff,Landing,Zero fuel,Usable fuel\n13510,13420,12500,11000,3645';
+    const { status, stderr } = turboprop([
+      'calc',
+      '--tables',
+      folderOf('heavy', { 'limits.csv': limits }),
+    ]);
+    expect(status).toBe(1);
+    expect(stderr).toContain('limits.csv: The takeoff weight, 13,420 lb, is above the CG envelope');
+  });
+
   it('keeps rank on its charts', () => {
     const trip = {
       variant: 'B',
@@ -140,6 +165,21 @@ describe('a folder of tables', () => {
       'Outside charted data',
     );
   });
+});
+
+it("works an exported aircraft's own tail", () => {
+  const file = join(
+    import.meta.dirname,
+    '../../../../packages/domain/src/__tests__/fixtures/aircraft-v2.json',
+  );
+  const inputs = { pressureAltitudeFt: 0, oatC: 15, weightLb: 9000, flaps: 'down' };
+  const [{ data }] = answers(
+    turboprop(['calc', '--aircraft', file], { kind: 'landing', variant: 'B', inputs }),
+  );
+  expect(data.outputs.vrefKt).toBe(97);
+  expect(JSON.stringify(data.flags)).toMatch(
+    /Corrected for this aircraft: .*Landing distances \+10 %/,
+  );
 });
 
 it('ends quietly when its reader stops early', () => {

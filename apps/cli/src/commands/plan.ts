@@ -1,10 +1,11 @@
 import { randomUUID } from 'node:crypto';
 import { Command } from 'commander';
-import { tablesOption } from '../performance.ts';
+import { aircraftOption, tablesOption, type PerformanceOptions } from '../performance.ts';
 
 export const planCommand = new Command('plan')
   .description('plan whole flights: one JSON request per input line, one result per output line')
   .addOption(tablesOption)
+  .addOption(aircraftOption)
   .addHelpText(
     'after',
     `
@@ -13,13 +14,13 @@ Example:
 
 docs/command-line.md lists the fields of a request and of its result.`,
   )
-  .action(async ({ tables }: { tables?: string }) => {
+  .action(async (options: PerformanceOptions) => {
     const [{ openSources }, { answerPlan }, { answerFlightLines }] = await Promise.all([
       import('../request-sources.ts'),
       import('@turboprop/report'),
       import('../flight-requests.ts'),
     ]);
-    const sources = { ...(await openSources(tables)), newId: randomUUID };
+    const sources = { ...(await openSources(options)), newId: randomUUID };
     await answerFlightLines(sources, (request, skipped) =>
       answerPlan(request, { ...sources, skipped }),
     );

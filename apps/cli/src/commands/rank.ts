@@ -1,9 +1,10 @@
 import { Command } from 'commander';
-import { tablesOption } from '../performance.ts';
+import { aircraftOption, tablesOption, type PerformanceOptions } from '../performance.ts';
 
 export const rankCommand = new Command('rank')
   .description('rank cruise altitudes: one JSON request per input line, one result per output line')
   .addOption(tablesOption)
+  .addOption(aircraftOption)
   .addHelpText(
     'after',
     `
@@ -12,12 +13,12 @@ Example:
 
 docs/cruise-altitude.md lists the fields of a request and of its result.`,
   )
-  .action(async ({ tables }: { tables?: string }) => {
+  .action(async (options: PerformanceOptions) => {
     const [{ openSources }, { answerRanking }, { answerFlightLines }] = await Promise.all([
       import('../request-sources.ts'),
       import('@turboprop/planner'),
       import('../flight-requests.ts'),
     ]);
-    const sources = await openSources(tables);
+    const sources = await openSources(options);
     await answerFlightLines(sources, (request) => answerRanking(request, sources));
   });

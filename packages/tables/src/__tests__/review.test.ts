@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { pointsOf } from '../own/grid.ts';
 import { openTableFile, reviewTable, withGrid } from '../own/index.ts';
 import { findTrendBreaks } from '../own/trend.ts';
 import { gridFrom, read, TAKEOFF_CSV } from './own-helpers.ts';
@@ -40,6 +41,103 @@ describe('the review of an import', () => {
       return !findings[0]?.message.includes(`(cell ${index})`);
     });
     expect(missed.length / filled.length).toBeLessThan(0.05);
+  });
+
+  it('blames 31000 for 3100 on that cell alone, wherever it stands in a small page', () => {
+    const page =
+      'Altitude,Weight \\ OAT,0,20,40\n0,11500,2790,3100,3560\n0,12500,3110,3470,4020\n4000,11500,3500,3960,4770\n4000,12500,3950,4510,-';
+    for (const cell of page.match(/(?<=,)[234]\d{3}\b/g)) {
+      const imported = read(page.replace(`,${cell}`, `,${cell}0`), {
+        ...slot,
+        ...slot.selectors,
+      }).data;
+      const blamed = reviewOf(imported).findings.filter(({ message }) =>
+        /breaks the trend/.test(message),
+      );
+      expect(blamed.map(({ message }) => message.replace(',', '').match(/\d+/)[0])).toEqual([
+        `${cell}0`,
+      ]);
+    }
+  });
+
+  it('raises no alarm on straight lines, however uneven their steps', () => {
+    let seed = 5;
+    const random = () => (seed = (seed * 16_807) % 2_147_483_647) / 2_147_483_647;
+    for (let trial = 0; trial < 400; trial++) {
+      const axes = ['pressureAltitudeFt', 'oatC', 'weightLb']
+        .slice(0, 1 + (trial % 3))
+        .map((name) => {
+          let value = 0;
+          const values = Array.from(
+            { length: 2 + Math.floor(random() * 4) },
+            (_, step) => (value += step && 10 ** (2 * random())),
+          );
+          return { name, values, slope: (random() - 0.3) * 20 };
+        });
+      const start = trial % 2 ? 3000 : 0;
+      const figureAt = (point) =>
+        trial % 4 === 1
+          ? point.reduce((product, x, axis) => product * (1 + (x * axes[axis].slope) / 4000), start)
+          : point.reduce((sum, x, axis) => sum + x * axes[axis].slope, start);
+      const data = pointsOf(axes).map(figureAt).map(Math.round);
+      expect(
+        findTrendBreaks({ axes, outputs: ['fieldLengthFt'], data }, 1),
+        `trial ${trial}`,
+      ).toEqual([]);
+    }
+  });
+
+  const reviewAlone = (text, chosen) => {
+    const file = openTableFile(text, { variant: 'B', antiIce: false, ...chosen }).data;
+    const imported = read(text, { variant: 'B', antiIce: false, ...chosen }).data;
+    const model = withGrid({ name: '', revision: '', variant: 'B', tables: [] }, file, {
+      ...imported.grid,
+      data: imported.grid.data.map(() => null),
+    });
+    const { findings } = reviewTable(file, imported, { airframe: {}, tables: model.tables });
+    return findings
+      .filter(({ level }) => level === 'caution')
+      .map(({ message }) => message)
+      .join('\n');
+  };
+
+  it('notices true and indicated airspeed swapped', () => {
+    const rows =
+      '\n10000,0,260,225,800\n10000,10,258,219,780\n20000,0,280,207,700\n20000,10,277,201,680';
+    const cruise = { kind: 'cruise', mode: 'normal' };
+    expect(reviewAlone(`Altitude,ISA,TAS,IAS,Fuel flow${rows}`, cruise)).toBe('');
+    expect(reviewAlone(`Altitude,ISA,IAS,TAS,Fuel flow${rows}`, cruise)).toMatch(/look swapped/);
+  });
+
+  it.each([
+    [
+      '0,11000,3000,-,-\n0,12500,-,3600,-\n4000,11000,-,-,4200\n4000,12500,-,-,-',
+      /mostly blank, and cannot answer anywhere/,
+    ],
+    [
+      '0,11000,3000,3200,3400\n0,12500,3400,3600,3800\n4000,11000,3800,-,4200\n4000,12500,4200,4400,4600',
+      /cannot answer anywhere/,
+    ],
+  ])('notices a table that cannot answer inside its own range (%#)', (rows, message) => {
+    expect(
+      reviewAlone(`Altitude,Weight \\ OAT,0,20,40\n${rows}`, { kind: 'takeoff', flaps: 'up' }),
+    ).toMatch(message);
+  });
+
+  it('notices a single cell left out', () => {
+    expect(messages(TAKEOFF_CSV.replace('3290,3490', ',3490'))).toEqual([
+      expect.stringMatching(/^There is no figure at .*2,000 ft, OAT 10 °C/),
+    ]);
+  });
+
+  it('notices an aft limit of 280 for 208', () => {
+    const part = { kind: 'envelope', selectors: {}, variant: 'A' };
+    const text = 'Weight (lb),Fwd,Aft\n7000,191.4,208\n15000,199.4,208';
+    const airframe = withGrid({ tables: [] }, part, gridFrom(text, part));
+    const grid = gridFrom(text.replaceAll('208', '280'), part);
+    expect(reviewTable(part, { grid }, { airframe, tables: [] }).findings[0].message).toMatch(
+      /^A CG limit is 280.00 in. .* to 208.00 in/,
+    );
   });
 
   it('takes the fall of torque past its limit for a knee', () => {

@@ -3,7 +3,7 @@ import { ok, STORED_UNITS, type Result } from '@turboprop/domain';
 import { FIELDS, leastPossible } from './fields.ts';
 import { showField } from './grid.ts';
 import { findUnit, isLarge, toStored, type Heading, type UnitContext } from './headings.ts';
-import { quote, refuseCell, type Row } from './sheet.ts';
+import { quote, refuseCell, rowName, type Row } from './sheet.ts';
 
 const BLANK = /^([-−–—‑]*|n\/?a)$/i;
 /** Nearly every cell is this, and needs no more thought. */
@@ -31,9 +31,10 @@ function findDecimalMarks(rows: readonly Row[], columns: readonly number[]) {
   for (const row of rows) {
     for (const column of columns) {
       const text = row.cells[column] ?? '';
+      if (WHOLE.test(text)) continue;
       const mark = text.length <= LONGEST_NUMBER && DECIMAL_MARK.exec(text)?.[1];
       if (!mark || marks.has(mark) || EITHER_WAY.test(text) || GROUPS_ONLY.test(text)) continue;
-      marks.set(mark, `${quote(text)} in row ${row.number}`);
+      marks.set(mark, `${quote(text)} in ${rowName(row)}`);
     }
   }
   return marks;
@@ -46,12 +47,14 @@ export interface CellReader {
   assumed: Set<Heading['name']>;
 }
 
-/** Reads the numbers of one file, whose `columns` of `rows`, header first, show its decimal mark. */
+/** Reads the numbers of one table, whose `columns` of `headers` and `body` show its decimal mark. */
 export function createCellReader(
-  rows: readonly Row[],
+  headers: readonly Row[],
+  body: readonly Row[],
   columns: readonly number[],
   context: UnitContext,
 ): CellReader {
+  const rows = [...headers, ...body];
   const marks = findDecimalMarks(rows, columns);
   const marksByColumn = new Map<number, typeof marks>();
   const assumed: CellReader['assumed'] = new Set();
@@ -67,7 +70,7 @@ export function createCellReader(
     if (!large || !marks.has(mark)) return undefined;
     // Decimals in the time column are no proof that an altitude of "5.000" is five feet.
     if (!marksByColumn.has(column)) marksByColumn.set(column, findDecimalMarks(rows, [column]));
-    if (row !== rows[0] && marksByColumn.get(column)!.has(mark)) return undefined;
+    if (!headers.includes(row) && marksByColumn.get(column)!.has(mark)) return undefined;
     return `could be thousands, or a decimal like ${marks.get(mark)}. Type it without a thousands separator`;
   }
 
@@ -111,7 +114,7 @@ export function createCellReader(
       return refuse('may not be in the unit of the cells before it. Put the unit in the heading');
     }
 
-    if (!unit) assumed.add(name);
+    if (!unit || unit.assumes) assumed.add(name);
     const stored = toStored({ name, unit }, value, context);
     if (stored >= leastPossible(name)) return ok(stored);
     const least = showField(name, leastPossible(name), STORED_UNITS);

@@ -1,6 +1,7 @@
 import { valueOf, type Conditions } from '../conditions.ts';
 import { createInterpolator } from '../interpolator.ts';
 import { pointsOf, type Grid } from './grid.ts';
+import { OWN_CORRECTIONS } from './shapes.ts';
 
 /**
  * The modelled figure for each cell of the pilot's grid, or null where the model has none. An axis
@@ -20,11 +21,18 @@ export function modelledCells(own: Grid, modelled: Grid): (number | null)[] {
     isaDevC: hasOat ? undefined : 0,
     weightLb: weights && (weights[0]! + weights[weights.length - 1]!) / 2,
   };
+  const places = own.outputs.map((name) => modelled.outputs.indexOf(name));
+  // The modelled table is for a level runway in still air.
+  const corrects = own.axes.map(
+    ({ name }) =>
+      OWN_CORRECTIONS.includes(name) && !modelled.axes.some((axis) => axis.name === name),
+  );
   const out: number[] = [];
   return pointsOf(own.axes).flatMap((point) => {
     const conditions: Record<string, number | undefined> = { ...usual };
     own.axes.forEach(({ name }, axis) => (conditions[name] = point[axis]));
     const at = modelled.axes.map(({ name }) => valueOf(name, conditions) ?? NaN);
-    return read(at, out) ? [...out] : own.outputs.map(() => null);
+    const isLike = point.every((value, axis) => value === 0 || !corrects[axis]) && read(at, out);
+    return places.map((place) => (isLike ? (out[place] ?? null) : null));
   });
 }

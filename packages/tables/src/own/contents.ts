@@ -3,14 +3,18 @@ import {
   MAX_RECORD_CHARS,
   STORED_UNITS,
   TABLE_SET_VERSION,
+  type Airframe,
   type Envelope,
+  type UnitPrefs,
   type TableSet,
   type Variant,
   type WeightLimits,
 } from '@turboprop/domain';
+import { aboveEnvelope } from '../airframe-checks.ts';
 import { FIELDS, type FieldName } from './fields.ts';
-import type { Grid } from './grid.ts';
-import { isPart, shapeOf, slotKey, type Part, type Slot } from './slots.ts';
+import { caution, showField, type Finding, type Grid } from './grid.ts';
+import { shapeOf } from './shapes.ts';
+import { isPart, slotKey, type Part, type Slot } from './slots.ts';
 
 /** The tables and loading data of a set, or of a cycle. */
 export type Contents = Pick<TableSet, 'tables' | Part>;
@@ -132,6 +136,38 @@ export function overflowOf(set: TableSet): string | undefined {
   const megabytes = (count: number) => formatNumber(count / 1e6, { digits: 1, round: 'up' });
   return `With this table the set would take ${megabytes(length)} MB, and a set may take ${megabytes(MAX_RECORD_CHARS)} MB. Give the table fewer rows, or remove another from the set.`;
 }
+
+/** Why a set's own weight limits cannot be used, if its envelope does not reach them. */
+export const conflictOf = (
+  { limits, envelope }: Contents,
+  published: Airframe,
+  units?: UnitPrefs,
+): string | undefined =>
+  limits && aboveEnvelope({ limits, envelope: envelope ?? published.envelope }, units);
+
+/** A replacement keeps the manual's notes of the table before it, where it starts at the same value. */
+export const withNotesOf = (grid: Grid, before: Grid | undefined): Grid => ({
+  ...grid,
+  axes: grid.axes.map((axis) => {
+    const old = before?.axes.find(({ name }) => name === axis.name);
+    return old?.useFirstBelow && old.values[0] === axis.values[0]
+      ? { ...axis, useFirstBelow: true }
+      : axis;
+  }),
+});
+
+/** Asks about each such note that the replacement does not keep. */
+export const lostNotes = (grid: Grid, before: Grid | undefined, units: UnitPrefs): Finding[] =>
+  (before?.axes ?? [])
+    .filter(
+      ({ name, useFirstBelow }) =>
+        useFirstBelow && grid.axes.some((axis) => axis.name === name && !axis.useFirstBelow),
+    )
+    .map(({ name, values }) =>
+      caution(
+        `The table that this replaces uses ${showField(name, values[0]!, units)} for any ${FIELDS[name].label} below it. This one starts elsewhere: turn its note on if your manual has one.`,
+      ),
+    );
 
 /** Each table names its set, so a new name or revision goes to all of them. */
 export const renamed = (set: TableSet, naming: Named): TableSet => ({

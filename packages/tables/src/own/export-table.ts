@@ -4,9 +4,11 @@ import type { FieldName } from './fields.ts';
 import { pointCount, pointsOf, strideOf, type Grid } from './grid.ts';
 import { writeHeading } from './headings.ts';
 import { identityRemarks, type Identity } from './identity.ts';
-import { CELLS, FIGURE } from './layout.ts';
+import { CELLS } from './across.ts';
+import { FIGURE } from './header-columns.ts';
 import { FORMAT, remarksOf } from './remarks.ts';
-import { isTemperature, shapeOf, slotKey, type SlotKind } from './slots.ts';
+import { isTemperature, shapeOf } from './shapes.ts';
+import { slotKey, type SlotKind } from './slots.ts';
 
 /** One row per point, or a grid with one axis across the top. */
 export const CSV_LAYOUTS = ['rows', 'grid'] as const;

@@ -1,4 +1,5 @@
 import type { Quantity } from '@turboprop/domain';
+import { LIMIT_LABELS } from '../airframe-checks.ts';
 import { COLUMNS } from '../columns.ts';
 
 const field = (label: string, quantity: Quantity) => ({ label, quantity });
@@ -9,18 +10,23 @@ export const FIELDS = {
   forwardIn: field('Forward limit', 'arm'),
   aftIn: field('Aft limit', 'arm'),
   momentLbIn: field('Moment', 'moment'),
-  rampLb: field('Ramp weight', 'weight'),
-  takeoffLb: field('Takeoff weight', 'weight'),
-  landingLb: field('Landing weight', 'weight'),
-  zeroFuelLb: field('Zero-fuel weight', 'weight'),
-  usableFuelLb: field('Usable fuel', 'weight'),
+  rampLb: field(LIMIT_LABELS.rampLb, 'weight'),
+  takeoffLb: field(LIMIT_LABELS.takeoffLb, 'weight'),
+  landingLb: field(LIMIT_LABELS.landingLb, 'weight'),
+  zeroFuelLb: field(LIMIT_LABELS.zeroFuelLb, 'weight'),
+  usableFuelLb: field(LIMIT_LABELS.usableFuelLb, 'weight'),
 };
 
 export type FieldName = keyof typeof FIELDS;
 
+const overObstacle = (own: string) =>
+  ['', own, 'distance', 'total', 'total distance'].flatMap((name) =>
+    ['over 50 ft', 'from 50 ft', 'to 50 ft', 'over 50 ft obstacle'].map((end) => `${name} ${end}`),
+  );
+
 /** What manuals and scripts call each column, beside its label. */
 export const OTHER_NAMES: Partial<Record<FieldName, string[]>> = {
-  pressureAltitudeFt: ['altitude', 'alt', 'pressure alt', 'press alt', 'pa'],
+  pressureAltitudeFt: ['altitude', 'alt', 'pressure alt', 'press alt', 'pa', 'pressure height'],
   oatC: ['temperature', 'temp', 'outside air temperature'],
   isaDevC: ['isa', 'isa dev', 'delta isa'],
   weightLb: ['gross weight', 'takeoff weight', 'landing weight', 'mass'],
@@ -30,11 +36,21 @@ export const OTHER_NAMES: Partial<Record<FieldName, string[]>> = {
   correctedFt: ['corrected'],
   stallKcas: ['stall'],
   fieldLengthFt: ['takeoff field length', 'tofl'],
-  distanceFt: ['distance'],
+  distanceFt: ['distance', 'total distance', '50 ft', ...overObstacle('landing distance')],
+  allEngineFt: [
+    'takeoff distance',
+    'distance',
+    'total distance',
+    '50 ft',
+    ...overObstacle('takeoff distance'),
+  ],
+  accelerateStopFt: ['accelerate-stop distance', 'accel-stop', 'asd', 'distance'],
+  accelerateGoFt: ['accelerate-go distance', 'accel-go', 'distance'],
+  groundRollFt: ['roll', 'ground run'],
   maxWeightLb: ['max weight', 'maximum weight'],
   tasKt: ['tas', 'ktas'],
   iasKt: ['ias', 'kias'],
-  fuelFlowLbPerHr: ['fuel flow', 'fuel flow total'],
+  fuelFlowLbPerHr: ['fuel flow', 'fuel flow total', 'ff'],
   rateFpm: ['rate'],
   gradientPct: ['climb gradient'],
   ceilingFt: ['service ceiling'],

@@ -25,6 +25,9 @@ export interface Finding {
   message: string;
 }
 
+export const caution = (message: string): Finding => ({ level: 'caution', message });
+export const note = (message: string): Finding => ({ level: 'note', message });
+
 export const pointCount = (axes: readonly GridAxis[]): number =>
   axes.reduce((count, { values }) => count * values.length, 1);
 
@@ -38,6 +41,10 @@ export const pointsOf = (axes: readonly GridAxis[]): number[][] =>
     (points, { values }) => points.flatMap((point) => values.map((value) => [...point, value])),
     [[]],
   );
+
+/** The point at this place in the order of the grid's data. */
+export const pointAt = (axes: readonly GridAxis[], place: number): number[] =>
+  axes.map(({ values }, axis) => values[Math.floor(place / strideOf(axes, axis)) % values.length]!);
 
 export const showField = (name: FieldName, value: number, units: UnitPrefs): string =>
   formatQuantity(value, FIELDS[name].quantity, units);

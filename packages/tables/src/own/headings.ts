@@ -23,6 +23,9 @@ interface Unit {
   store(value: number, context: UnitContext): number;
   /** Its figures run to thousands, although those of the stored unit do not. */
   large?: boolean;
+  /** It leaves open whether the figures are in lb or kg. */
+  assumes?: boolean;
+  perEngine?: boolean;
 }
 
 const unit = (spelling: string, store: Unit['store'] = (value) => value): Unit => ({
@@ -30,15 +33,20 @@ const unit = (spelling: string, store: Unit['store'] = (value) => value): Unit =
   store,
 });
 
+const METRIC: UnitPrefs = { ...STORED_UNITS, weight: 'kg', arm: 'mm' };
 const LB = '(lbs?|pounds?)';
 const KG = '(kgs?|kilograms?)';
 const PER_HOUR = '(per)?(h|hr|hour)';
 const PER_ENGINE = '(per)?eng(ine)?';
 const fromKg = (kg: number) => convert('weight', kg, 'kg', 'lb');
 const perEngine = (flow: string) => `${PER_ENGINE}(${flow})|(${flow})${PER_ENGINE}`;
+const eachEngine = (spelling: string, store: Unit['store']): Unit => ({
+  ...unit(spelling, (flow, context) => store(flow, context) * context.engines),
+  perEngine: true,
+});
 const LENGTHS = [unit('ft|feet'), unit('m|met(re|er)s?', (m) => convert('length', m, 'm', 'ft'))];
 const temperatures = (dimension: 'temperature' | 'temperatureDifference') => [
-  unit('c|celsius'),
+  unit('c|cel[sc]ius'),
   unit('f|fahrenheit', (f) => convert(dimension, f, 'F', 'C')),
 ];
 
@@ -53,16 +61,21 @@ const UNITS: Partial<Record<Quantity, Unit[]>> = {
   time: [unit('min(ute)?s?')],
   distance: [unit('nm|nauticalmiles')],
   percent: [unit('pct')],
-  arm: [unit('in|inch(es)?')],
+  arm: [unit('in|inch(es)?'), { ...unit('mm', scaleOf('arm', METRIC).store), large: true }],
   fuelFlow: [
     unit(`${LB}${PER_HOUR}|pph`),
     unit(`${KG}${PER_HOUR}`, fromKg),
-    unit(perEngine(`${LB}${PER_HOUR}|pph`), (flow, { engines }) => flow * engines),
-    unit(perEngine(`${KG}${PER_HOUR}`), (flow, { engines }) => fromKg(flow) * engines),
+    eachEngine(perEngine(`${LB}${PER_HOUR}|pph`), (flow) => flow),
+    eachEngine(perEngine(`${KG}${PER_HOUR}`), fromKg),
+    {
+      ...eachEngine(PER_ENGINE, (flow, { assumed }) => scaleOf('fuelFlow', assumed).store(flow)),
+      assumes: true,
+    },
   ],
   moment: [
     unit(`${LB}in|in${LB}`),
     unit(`${KG}in`, fromKg),
+    unit(`${KG}mm`, scaleOf('moment', METRIC).store),
     unit(`100(${LB}in|in${LB})?|(${LB}in|in${LB})100`, (moment) => moment * 100),
   ],
 };
@@ -83,6 +96,14 @@ export function findUnit(name: FieldName, text: string): Unit | undefined {
   const units = name === 'torquePct' ? TORQUE_UNITS : UNITS[FIELDS[name].quantity]!;
   const squashed = squash(text);
   return units.find(({ spelling }) => spelling.test(squashed));
+}
+
+const ALL_UNITS = [...Object.values(UNITS).flat(), ...TORQUE_UNITS];
+
+/** Whether the text spells a unit of any column. */
+export function isUnit(text: string): boolean {
+  const squashed = squash(text);
+  return ALL_UNITS.some(({ spelling }) => spelling.test(squashed));
 }
 
 /** A column as a file heads it. */
@@ -141,4 +162,24 @@ export const toStored = ({ name, unit }: Heading, value: number, context: UnitCo
 export function writeHeading(name: FieldName): string {
   const { label, quantity } = FIELDS[name];
   return `${label} (${scaleOf(quantity, STORED_UNITS).unit.replace('°', '').replace('·', '-')})`;
+}
+
+const OTHER_UNITS: Partial<Record<Quantity | FieldName, string[]>> = {
+  weight: ['kg'],
+  altitude: ['m'],
+  runwayLength: ['m'],
+  temperature: ['F'],
+  temperatureDifference: ['F'],
+  arm: ['mm'],
+  fuelFlow: ['kg/h', 'lb/h per engine', 'kg/h per engine'],
+  moment: ['lb-in/100', 'kg-in', 'kg-mm'],
+  torquePct: ['ft-lb'],
+};
+
+/** A heading for each unit that a column may be in, the stored one first. */
+export function headingChoices(name: FieldName): string[] {
+  const { label, quantity } = FIELDS[name];
+  const others = OTHER_UNITS[name] ?? OTHER_UNITS[quantity] ?? [];
+  const bare = name === 'fuelFlowLbPerHr' ? 'Fuel flow' : label;
+  return [writeHeading(name), ...others.map((other) => `${bare} (${other})`)];
 }

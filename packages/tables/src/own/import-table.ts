@@ -1,43 +1,13 @@
 import { scaleOf } from '@turboprop/aero';
-import {
-  invalid,
-  ok,
-  STORED_UNITS,
-  type Airframe,
-  type Result,
-  type UnitPrefs,
-} from '@turboprop/domain';
+import { ok, STORED_UNITS, type Airframe, type Result, type UnitPrefs } from '@turboprop/domain';
+import { withAnswers, type Answers } from './answers.ts';
 import { FIELDS, type FieldName } from './fields.ts';
-import type { Finding, Grid } from './grid.ts';
-import { squash } from './headings.ts';
-import { identify, titleCautions, type Chosen, type Identity } from './identity.ts';
+import { note, type Finding, type Grid } from './grid.ts';
+import type { TableFile } from './open-tables.ts';
 import { readGrid, type ReadGrid } from './read-grid.ts';
-import { applyRemarks, FORMAT } from './remarks.ts';
+import { applyRemarks } from './remarks.ts';
 import { checkRules } from './rules.ts';
-import { readSheet, type Spreadsheet } from './sheet.ts';
-import { shapeOf } from './slots.ts';
-
-/** A file that is cut into cells, and known to be for one table of one variant. */
-export interface TableFile extends Identity {
-  sheet: Spreadsheet;
-  /** The manual and its revision, where the file names them. */
-  manual?: { name: string; revision: string };
-}
-
-export function openTableFile(text: string, chosen: Chosen = {}): Result<TableFile> {
-  const sheet = readSheet(text);
-  if (!sheet.success) return sheet;
-  const { remarks } = sheet.data;
-  const stated = (wanted: string) => remarks.find(({ key }) => key === wanted)?.value;
-  if (Number(stated(squash(FORMAT.label))) > FORMAT.version) {
-    return invalid('This file is from a newer version of the app. Update the app to read it.');
-  }
-  const identity = identify(chosen, sheet.data);
-  if (!identity.success) return identity;
-  const name = stated('source');
-  const manual = name ? { name, revision: stated('revision') ?? '' } : undefined;
-  return ok({ ...identity.data, sheet: sheet.data, manual });
-}
+import { shapeOf, type Shape } from './shapes.ts';
 
 export interface Imported {
   grid: Grid;
@@ -48,8 +18,8 @@ export interface Imported {
   placeOf: ReadGrid['placeOf'];
 }
 
-const OTHER_UNITS = { weight: 'kg', temperature: 'F', length: 'm' } as const;
-type OpenUnit = keyof typeof OTHER_UNITS;
+const OTHER_UNITS = { weight: 'kg', temperature: 'F', length: 'm', arm: 'mm' } as const;
+export type OpenUnit = keyof typeof OTHER_UNITS;
 
 const unitOf = (name: FieldName, units: UnitPrefs) => scaleOf(FIELDS[name].quantity, units).unit;
 
@@ -60,27 +30,42 @@ const choicesFor = (name: FieldName) =>
       unitOf(name, STORED_UNITS),
   );
 
-/** Reads the figures into stored units. A column that names no unit is in the `assumed` one. */
+export interface ImportOptions {
+  /** For a column that names no unit. */
+  assumed?: UnitPrefs;
+  answers?: Answers;
+  /** In place of the kind's own, for a panel that is only a part of a table. */
+  shape?: Shape;
+}
+
+/** Reads the figures into stored units. */
 export function importTable(
-  { sheet, kind, selectors }: TableFile,
-  { fullTorqueFtLb }: Airframe,
-  assumed: UnitPrefs = STORED_UNITS,
+  file: TableFile,
+  { fullTorqueFtLb }: Pick<Airframe, 'fullTorqueFtLb'>,
+  { assumed = STORED_UNITS, answers = {}, shape = shapeOf(file.kind) }: ImportOptions = {},
 ): Result<Imported> {
+  const { kind, selectors } = file;
+  const sheets = withAnswers(file.sheets, answers);
   const context = { assumed, fullTorqueFtLb, engines: selectors.mode === 'singleEngine' ? 1 : 2 };
-  const read = readGrid(sheet, shapeOf(kind), context);
+  const read = readGrid(sheets, shape, context);
   if (!read.success) return read;
   const refusal = checkRules(kind, read.data);
   if (refusal) return refusal;
-  const grid = applyRemarks(read.data, sheet.remarks, kind, context);
+  const grid = applyRemarks(
+    read.data,
+    sheets.flatMap(({ remarks }) => remarks),
+    kind,
+    context,
+  );
   if (!grid.success) return grid;
 
   const { placeOf } = read.data;
-  const findings = [...titleCautions(sheet, selectors), ...read.data.findings];
+  const findings = [...file.findings, ...read.data.findings];
   const unitless = read.data.assumed.filter((name) => choicesFor(name).length > 0);
   if (unitless.length > 0) {
     const readings = unitless.map((name) => `${FIELDS[name].label} in ${unitOf(name, assumed)}`);
     const message = `With no unit in the file, it was read with ${readings.join(', ')}.`;
-    findings.push({ level: 'note', message });
+    findings.push(note(message));
   }
   const openUnits = [...new Set(unitless.flatMap(choicesFor))];
   return ok({ grid: grid.data, findings, openUnits, placeOf });

@@ -1,204 +1,240 @@
 import { invalid, ok, type Refusal, type Result } from '@turboprop/domain';
+import { ACROSS, covers, findAcross, findFilling, missingAxes } from './across.ts';
 import { FIELDS, type FieldName } from './fields.ts';
-import type { Finding } from './grid.ts';
-import { findUnit, readHeading, squash, writeHeading, type Heading } from './headings.ts';
+import { caution, note, type Finding } from './grid.ts';
+import { FIGURE, readColumns, type HeaderColumn } from './header-columns.ts';
+import { startsAsValue } from './header.ts';
+import { squash, writeHeading, type Heading } from './headings.ts';
 import { isIdentityColumn } from './identity.ts';
-import { columnLetter, quote, refuseCell, type Row, type Spreadsheet } from './sheet.ts';
-import { isTemperature, type Shape } from './slots.ts';
+import { NO_HEADER, type Page, type Remark } from './pages.ts';
+import { columnLetter, quote, refuseCell, refuseRow, type Row } from './sheet.ts';
+import { isTemperature, type Shape } from './shapes.ts';
+import type { PageValue } from './titles.ts';
 
-/** Heads the column that says, in a grid of several figures, which one each row holds. */
-export const FIGURE = 'Figure';
-/** The remark that says which figure fills a grid. */
-export const CELLS = 'Cells';
+/** The remark that says what a column holds. */
+export const columnLabel = (index: number): string => `Column ${columnLetter(index)}`;
 
 export interface Column extends Heading {
   index: number;
 }
 
-/** What each column of a sheet holds. */
-export interface Layout {
-  /** The axes that run down the page. */
-  axes: Column[];
-  /** In a grid, the axis whose values head the columns in `indices`. */
-  across?: Heading & { indices: number[] };
-  /** The figures: a column each or, in a grid, named by a column of their own or once for all. */
-  outputs: Column[] | { namedIn: number } | Heading;
-  /** The rows that hold figures. */
-  body: Row[];
-  findings: Finding[];
+export interface FigureColumn {
+  index: number;
+  /** Left out where each row names its figure. */
+  heading?: Heading;
+  /** In a grid, the row that has this column's value of the axis across the top. */
+  valueRow?: Row;
 }
 
-const isAcrossValue = (cell: string) =>
-  /^([-−–+]? ?\d|isa ?[-−–+] ?\d|(s\.?l\.?|sea level)$)/i.test(cell);
+/** What each column of a page holds. */
+export interface Layout {
+  page: Page;
+  /** The axes that run down the page. */
+  axes: Column[];
+  across?: Heading;
+  /** The axes that the page's title gives. */
+  fixed: PageValue[];
+  figures: FigureColumn[];
+  /** The column that names each row's figure. */
+  namedIn?: number;
+  /** Whether each column has a heading, of its own or from the pilot. */
+  headed: boolean[];
+  findings: Finding[];
+}
 
 export const refuseUnit = (row: Row, index: number, { name, unknownUnit }: Heading): Refusal =>
   refuseCell(row, index, `${quote(unknownUnit!)} is not a unit of ${FIELDS[name].label}.`);
 
-/** Many spreadsheets keep the units in a row of their own, under the names. */
-function mergeUnitRow({ header, body }: Spreadsheet, names: readonly FieldName[]) {
-  const [next, ...rest] = body;
-  if (!next || next.cells.some((cell) => /\d/.test(cell))) return { header, body };
-  const cells = header.cells.map((cell, index) => {
-    const unit = squash(next.cells[index] ?? '') && next.cells[index]!;
-    return unit && !readHeading(cell, names)?.unit ? `${cell} (${unit})` : cell;
-  });
-  const isUnitRow = cells.some((cell, index) => {
-    const heading = readHeading(cell, names);
-    return heading?.unit && heading.unit === findUnit(heading.name, next.cells[index] ?? '');
-  });
-  return isUnitRow ? { header: { ...header, cells }, body: rest } : { header, body };
-}
+const stated = (remarks: Remark[], label: string) =>
+  remarks.filter(({ key }) => key === squash(label)).pop()?.value;
 
-/** The across axis is named after a backslash, or in the row above its values. */
-function findAcross({ header, remarks }: Spreadsheet, unused: FieldName[]): Heading | undefined {
-  const above = remarks.find(({ number }) => number === header.number - 1)?.cells ?? [];
-  const texts = [...header.cells.flatMap((cell) => cell.split('\\').slice(1)), ...above];
-  if (header.cells.some((cell) => /^isa ?[-−–+] ?\d/i.test(cell))) texts.push('ISA');
-  return texts.map((text) => readHeading(text, unused)).find(Boolean);
-}
-
-/** The unit of a grid's one figure is stated in a remark, or in a title that names the figure. */
-function findFilling({ remarks }: Spreadsheet, name: FieldName): Result<Heading> {
-  let stated: { heading: Heading; number: number } | undefined;
-  for (const { key, label, value, number } of remarks) {
-    const isCells = key === squash(CELLS);
-    const heading = readHeading(isCells ? value : label, [name]);
-    if (isCells && (!heading || heading.unknownUnit)) {
-      return invalid(
-        `Row ${number}: ${quote(value)} is not a figure of this table, such as "${writeHeading(name)}".`,
-      );
-    }
-    if (!heading?.unit) continue;
-    if (stated && stated.heading.unit !== heading.unit) {
-      return invalid(
-        `Row ${number}: ${FIELDS[name].label} has another unit here than in row ${stated.number}.`,
-      );
-    }
-    stated = { heading, number };
+/** The header's columns, with what lines such as "# Column C: Weight (kg)" say of them. */
+export function columnsOf({ header }: Page, remarks: Remark[], shape: Shape) {
+  const told = new Map<number, string>();
+  for (let index = 0; index < Math.min(header.row.cells.length, 200); index++) {
+    const answer = stated(remarks, columnLabel(index));
+    if (answer) told.set(index, answer);
   }
-  return ok(stated?.heading ?? { name });
+  return readColumns(header, shape, told);
 }
 
-function missingAxes({ requiredAxes, allowedAxes }: Shape, found: FieldName[]): FieldName[] {
-  const has = (name: FieldName) =>
-    found.some((each) => each === name || (isTemperature(name) && isTemperature(each)));
-  // An OAT and an ISA deviation mean the same only at a known altitude.
-  const needsAltitude = found.some(isTemperature) && allowedAxes.includes('pressureAltitudeFt');
-  return [...requiredAxes, ...(needsAltitude ? (['pressureAltitudeFt'] as const) : [])].filter(
-    (name) => !has(name),
+const isFigureColumn = ({ unread = '' }: HeaderColumn) =>
+  squash(unread.split('\\')[0]!) === squash(FIGURE);
+
+const leftOut = ({ index, text }: HeaderColumn) =>
+  `${columnLabel(index)}, ${quote(text)}, is not part of this table and was left out.`;
+
+/** On the page for one ISA deviation, the OAT column only repeats what the title says. */
+function hasOneOatToAnAltitude({ body }: Page, axes: Column[]): boolean {
+  const [altitude, oat] = ['pressureAltitudeFt', 'oatC'].map(
+    (name) => axes.find((axis) => axis.name === name)?.index,
   );
+  if (altitude === undefined || oat === undefined) return false;
+  const oats = new Map(body.map(({ cells }) => [cells[altitude], cells[oat]]));
+  return body.every(({ cells }) => oats.get(cells[altitude]) === cells[oat]);
 }
 
-export function readLayout(sheet: Spreadsheet, shape: Shape): Result<Layout> {
-  const names = [...shape.outputs, ...shape.allowedAxes];
-  const { header, body } = mergeUnitRow(sheet, names);
-  const isGrid = header.cells.some(isAcrossValue);
-  const columns: Column[] = [];
-  const indices: number[] = [];
-  const ignored: number[] = [];
-  let namedIn: number | undefined;
+interface PageContext {
+  remarks: Remark[];
+  /** What this page's title gives, or that of a page above it. */
+  values: PageValue[];
+  /** The axes for which the table's pages give different values. */
+  varying: FieldName[];
+}
 
-  for (const [index, cell] of header.cells.entries()) {
-    const text = cell.split('\\')[0]!;
-    const heading = readHeading(text, names);
-    if (isAcrossValue(cell) || (isGrid && squash(cell) === 'isa')) indices.push(index);
-    else if (squash(text) === squash(FIGURE)) namedIn = index;
-    else if (!heading) ignored.push(index);
-    else if (heading.unknownUnit) return refuseUnit(header, index, heading);
-    else if (columns.some(({ name }) => name === heading.name)) {
-      return refuseCell(
-        header,
-        index,
-        `there is already a column for ${FIELDS[heading.name].label}.`,
-      );
-    } else columns.push({ ...heading, index });
-  }
+export function readLayout(
+  page: Page,
+  shape: Shape,
+  { remarks, values, varying }: PageContext,
+): Result<Layout> {
+  const { header, body } = page;
+  const read = columnsOf(page, remarks, shape);
+  if (!read.success) return read;
+  const columns = read.data;
+  const refuse = (index: number, cause: string) => refuseCell(header.row, index, cause);
+  const isUsed = ({ index }: HeaderColumn) => body.some(({ cells }) => cells[index]);
+  const inGrid = columns.filter(({ value }) => value);
+  if (columns.every(({ heading, value }) => !heading && !value)) return invalid(NO_HEADER);
+  const wrongUnit = columns.find(({ heading }) => heading?.unknownUnit);
+  if (wrongUnit) return refuseUnit(header.row, wrongUnit.index, wrongUnit.heading!);
 
-  let axes = columns.filter(({ name }) => shape.allowedAxes.includes(name));
-  const outputs = columns.filter(({ name }) => shape.outputs.includes(name));
   const findings: Finding[] = [];
-  const refuseMissing = (name: FieldName) => {
-    const unread = ignored
-      .map((index) => header.cells[index]!)
-      .filter(Boolean)
-      .slice(0, 5);
-    const hint = unread.length > 0 ? ` Not understood: ${unread.map(quote).join(', ')}.` : '';
-    return invalid(`Row ${header.number}: there is no column "${writeHeading(name)}".${hint}`);
-  };
+  const plain = columns.flatMap(({ index, heading, value }) =>
+    heading && !value ? [{ ...heading, index }] : [],
+  );
+  // The name of the axis across the top may stand in the corner, over no figures.
+  const corners = plain.filter(({ index }) => inGrid.length > 0 && !isUsed(columns[index]!));
+  const named = plain.filter((column) => !corners.includes(column));
+  const twice = named.find((column, at) =>
+    named
+      .slice(0, at)
+      .some(
+        ({ name, unit }) =>
+          name === column.name && (name !== 'fuelFlowLbPerHr' || unit === column.unit),
+      ),
+  );
+  if (twice)
+    return refuse(twice.index, `there is already a column for ${FIELDS[twice.name].label}.`);
+  let axes = named.filter(({ name }) => shape.allowedAxes.includes(name));
+  const outputs = named.filter(({ name }) => shape.outputs.includes(name));
 
   let across: Heading | undefined;
-  if (isGrid) {
+  if (inGrid.length > 0) {
+    const names = [
+      stated(remarks, ACROSS) ?? '',
+      ...corners.map(({ index }) => columns[index]!.text),
+    ];
+    const above = page.titles.find(({ number }) => number === header.stack[0]!.number - 1);
     const down = axes.map(({ name }) => name);
-    across = findAcross(
-      sheet,
-      shape.allowedAxes.filter((name) => !down.includes(name)),
+    const found = findAcross(
+      columns,
+      [...names, ...(above?.cells.filter(Boolean).length === 1 ? above.cells : [])],
+      { down, titled: values.map(({ name }) => name) },
+      shape,
     );
-    if (across?.unknownUnit) return refuseUnit(header, indices[0]!, across);
-    const [only, ...others] = missingAxes(shape, down);
-    const isNamed = header.cells.some((cell) => cell.includes('\\'));
-    // A row of temperatures over a cruise table could be either kind.
-    if (!across && !isNamed && only && only !== 'isaDevC' && others.length === 0) {
-      across = { name: only };
-      const message = `The values across the top were read as ${FIELDS[only].label}.`;
-      findings.push({ level: 'note', message });
-    }
-    if (!across) {
-      const cause = 'say what the values across the top are, as in "Weight (lb) \\ OAT (C)".';
-      return refuseCell(header, indices[0]!, cause);
-    }
+    const { index } = inGrid[0]!;
+    if (!found)
+      return refuse(
+        index,
+        'say what the values across the top are, as in "Weight (lb) \\ OAT (C)".',
+      );
+    if (found.unknownUnit) return refuseUnit(header.row, index, found);
+    if (found.guessed)
+      findings.push(note(`The values across the top were read as ${FIELDS[found.name].label}.`));
+    across = found;
   }
 
-  // Manuals print both temperatures, of which one is the axis and the other follows from it.
-  const temperatures = [...axes, ...(across ? [across] : [])].filter(({ name }) =>
-    isTemperature(name),
-  );
-  if (temperatures.length > 1) {
-    const kept = temperatures.includes(across!)
-      ? across!.name
-      : shape.allowedAxes.find(isTemperature);
+  // Manuals give both temperatures, of which one is the axis and the other follows from it.
+  const isIsaPage =
+    shape.usualAxes.includes('isaDevC') &&
+    values.some(({ name }) => name === 'isaDevC') &&
+    hasOneOatToAnAltitude(page, axes);
+  const temperatures = [...(across ? [across] : []), ...axes]
+    .map(({ name }) => name)
+    .filter(isTemperature);
+  if (temperatures.length > 1 || isIsaPage) {
+    const kept =
+      across && isTemperature(across.name) ? across.name : shape.allowedAxes.find(isTemperature);
     const dropped = axes.find(({ name }) => isTemperature(name) && name !== kept)!;
-    ignored.push(dropped.index);
+    findings.push(note(leftOut(columns[dropped.index]!)));
     axes = axes.filter((axis) => axis !== dropped);
   }
 
-  const found = [...axes, ...(across ? [across] : [])].map(({ name }) => name);
-  const [missing] = missingAxes(shape, found);
+  const inColumns = [...axes, ...(across ? [across] : [])].map(({ name }) => name);
+  const fixed: PageValue[] = [];
+  for (const value of values) {
+    const { name } = value;
+    const known = [...inColumns, ...fixed.map((each) => each.name)];
+    if (!shape.allowedAxes.includes(name) || covers(known, name)) continue;
+    // A title that says "ISA" may serve for any temperature. One that gives a weight never serves for more.
+    const isWanted =
+      value.stated ||
+      name === 'weightLb' ||
+      varying.includes(name) ||
+      covers(missingAxes(shape, known), name);
+    if (isWanted) fixed.push(value);
+  }
+
+  const unread = columns.filter(
+    (column) => column.unread && !isFigureColumn(column) && !isIdentityColumn(column.text),
+  );
+  const refuseMissing = (name: FieldName) => {
+    const texts = unread.slice(0, 5).map(({ text }) => quote(text));
+    const hint =
+      texts.length > 0
+        ? ` Not understood: ${texts.join(', ')}.`
+        : name === 'weightLb'
+          ? ' If the page is for one weight, say which.'
+          : '';
+    return refuseRow(header.row, `there is no column "${writeHeading(name)}".${hint}`);
+  };
+  const [missing] = missingAxes(shape, [...inColumns, ...fixed.map(({ name }) => name)]);
   if (missing) return refuseMissing(missing);
 
-  for (const index of ignored) {
-    const cell = header.cells[index]!;
-    if (!body.some(({ cells }) => cells[index]) || isIdentityColumn(cell)) continue;
+  const namesFigures = inGrid.some(({ heading }) => heading);
+  for (const column of unread.filter(isUsed)) {
+    const { index, text, value } = column;
     // In a grid, figures under a heading that is not understood are those of a mistyped value.
-    const holdsFigures = body.some(({ cells }) => isAcrossValue(cells[index] ?? ''));
-    if (across && index > 0 && holdsFigures && !readHeading(cell, names)) {
-      return refuseCell(
-        header,
-        index,
-        `${quote(cell)} is not a value of ${FIELDS[across.name].label}.`,
-      );
+    const holdsFigures = body.some(({ cells }) => startsAsValue(cells[index] ?? ''));
+    if (across && index > 0 && holdsFigures && !(value && namesFigures)) {
+      const what =
+        value && shape.outputs.length > 1
+          ? 'names no figure of this table'
+          : `is not a value of ${FIELDS[across.name].label}`;
+      return refuse(index, `${quote(text)} ${what}.`);
     }
-    const message = `Column ${columnLetter(index)}, ${quote(cell)}, is not part of this table and was left out.`;
-    findings.push({ level: 'caution', message });
+    findings.push(caution(leftOut(column)));
   }
 
+  const headed = columns.map(({ text, index }) =>
+    Boolean(text || stated(remarks, columnLabel(index))),
+  );
+  const layout = { page, headed, axes, across, fixed, findings };
   if (!across) {
-    const absent = shape.outputs.find((name) => !outputs.some((output) => output.name === name));
-    return absent ? refuseMissing(absent) : ok({ axes, outputs, body, findings });
-  }
-  const grid = { axes, across: { ...across, indices }, body, findings };
-  if (outputs[0]) {
-    return refuseCell(
-      header,
-      outputs[0].index,
-      'a grid has its figures under the values across the top.',
+    const absent = shape.requiredOutputs.find(
+      (name) => !outputs.some((each) => each.name === name),
     );
+    if (absent) return refuseMissing(absent);
+    return ok({ ...layout, figures: outputs.map(({ index, ...heading }) => ({ index, heading })) });
   }
-  if (namedIn !== undefined) return ok({ ...grid, outputs: { namedIn } });
-  if (shape.outputs.length > 1) {
-    return invalid(
-      `Row ${header.number}: this grid needs a column "${FIGURE}" that names each row's figure: ${shape.outputs.map(writeHeading).join(', ')}.`,
-    );
+  if (outputs[0])
+    return refuse(outputs[0].index, 'a grid has its figures under the values across the top.');
+  const namedIn = columns.find(isFigureColumn)?.index;
+  const filling = findFilling(page, remarks, shape);
+  if (!filling.success) return filling;
+  const common = filling.data;
+  const figures: FigureColumn[] = [];
+  for (const { index, heading, value, unread } of inGrid) {
+    if (unread) continue;
+    const valueRow = { ...value!.row, cells: [...new Array<string>(index).fill(''), value!.text] };
+    const own = heading && (heading.unit || heading.name !== common?.name) ? heading : common;
+    if (namedIn === undefined && !own) {
+      return refuseRow(
+        header.row,
+        `this grid needs a column "${FIGURE}" that names each row's figure: ${shape.outputs.map(writeHeading).join(', ')}.`,
+      );
+    }
+    figures.push({ index, heading: namedIn === undefined ? own : undefined, valueRow });
   }
-  const output = findFilling(sheet, shape.outputs[0]!);
-  return output.success ? ok({ ...grid, outputs: output.data }) : output;
+  return ok({ ...layout, figures, namedIn });
 }

@@ -1,132 +1,35 @@
+import { tasToCas } from '@turboprop/aero';
 import { invalid, ok, STORED_UNITS, type Result } from '@turboprop/domain';
-import { createCellReader, type CellReader } from './cells.ts';
+import { valueOf } from '../conditions.ts';
+import { readEntries, type Entries, type Entry } from './entries.ts';
 import { FIELDS, type FieldName } from './fields.ts';
-import { MAX_CELLS, pointCount, showPoint, type Finding, type Grid } from './grid.ts';
-import { readHeading, writeHeading, type Heading, type UnitContext } from './headings.ts';
-import { readLayout, refuseUnit, type Column, type Layout } from './layout.ts';
 import {
-  columnLetter,
+  caution,
+  MAX_CELLS,
+  note,
+  pointCount,
+  showPoint,
+  type Finding,
+  type Grid,
+} from './grid.ts';
+import type { UnitContext } from './headings.ts';
+import { readLayout, type Layout } from './layout.ts';
+import type { Spreadsheet } from './pages.ts';
+import { alignedByIsa, fillAlongAltitudes } from './ragged.ts';
+import {
+  capitalised,
+  cellName,
   quote,
   refuseCell,
+  rowName,
+  textOf,
   TOO_MANY_CELLS,
-  type Row,
-  type Spreadsheet,
 } from './sheet.ts';
-import type { Shape } from './slots.ts';
+import { OWN_CORRECTIONS, type Shape } from './shapes.ts';
+import { pageValuesOf, type PageValue } from './titles.ts';
 
-/** One figure, or one blank, and where it stood. */
-interface Entry {
-  row: Row;
-  column: number;
-  /** In the order of the layout: the axes down the page, then the one across. */
-  point: number[];
-  output: FieldName;
-  value: number | null;
-}
-
-/** Leaves out the header where a second page repeats it, and lines of prose such as a footnote. */
-function figureRows({ body, findings }: Layout, header: Row): Row[] {
-  const headerText = header.cells.join();
-  const prose: Row[] = [];
-  const rows = body.filter((row) => {
-    if (row.cells[0] === header.cells[0] && row.cells.join() === headerText) return false;
-    const isProse = /^[*(`]|^[a-z]{3}/i.test(row.cells[0]!) && !row.cells.slice(1).some(Boolean);
-    if (isProse) prose.push(row);
-    return !isProse;
-  });
-  for (const { number, cells } of prose.slice(0, 3)) {
-    const message = `Row ${number}, ${quote(cells[0]!)}, holds no figures and was left out.`;
-    findings.push({ level: 'note', message });
-  }
-  return rows;
-}
-
-/** A row of another length has had a cell dropped or split, and what follows it has moved. */
-function checkLength(row: Row, { axes, across }: Layout, header: Row, lastUsed: number) {
-  const { cells } = row;
-  const extra = cells.findIndex(
-    (cell, index) => cell !== '' && !header.cells[index] && index > lastUsed,
-  );
-  if (extra >= 0) {
-    const cause = 'this cell has no heading. Is a comma inside a number splitting it in two?';
-    return refuseCell(row, extra, cause);
-  }
-  const isAxesOnly = !across && cells.length === axes.length;
-  if (cells.length > lastUsed || isAxesOnly) return undefined;
-  return refuseCell(row, cells.length, 'the row ends early. Type a dash for a blank cell.');
-}
-
-const refuseOtherHeader = (row: Row, header: Row) =>
-  invalid(
-    `Row ${row.number}: this header differs from the one in row ${header.number}. Give every page the same columns, with a dash where it has no figure.`,
-  );
-
-function readAxisValue(cells: CellReader, row: Row, axis: Column): Result<number> {
-  const value = cells.read(row, axis.index, axis);
-  if (!value.success) return value;
-  if (value.data !== null) return ok(value.data);
-  return refuseCell(row, axis.index, `${FIELDS[axis.name].label} is empty. Every row needs it.`);
-}
-
-function readFigureName(row: Row, index: number, { outputs }: Shape): Result<Heading> {
-  const text = row.cells[index] ?? '';
-  const heading = readHeading(text, outputs);
-  if (heading) return heading.unknownUnit ? refuseUnit(row, index, heading) : ok(heading);
-  return refuseCell(
-    row,
-    index,
-    `${quote(text)} is not one of ${outputs.map(writeHeading).join(', ')}.`,
-  );
-}
-
-function readEntries(
-  layout: Layout,
-  rows: Row[],
-  header: Row,
-  shape: Shape,
-  context: UnitContext,
-): Result<{ entries: Entry[]; assumed: CellReader['assumed'] }> {
-  const { axes, across, outputs } = layout;
-  const figureColumns = Array.isArray(outputs)
-    ? outputs.map(({ index }) => index)
-    : across!.indices;
-  if (rows.length * figureColumns.length > MAX_CELLS) return invalid(TOO_MANY_CELLS);
-  const numberColumns = [...axes.map(({ index }) => index), ...figureColumns];
-  const lastUsed = numberColumns.reduce((a, b) => Math.max(a, b));
-  const cells = createCellReader([header, ...rows], numberColumns, context);
-
-  const acrossValues: number[] = [];
-  for (const index of across?.indices ?? []) {
-    const value = readAxisValue(cells, header, { ...across!, index });
-    if (!value.success) return value;
-    acrossValues.push(value.data);
-  }
-
-  const entries: Entry[] = [];
-  for (const row of rows) {
-    const uneven = checkLength(row, layout, header, lastUsed);
-    if (uneven) return uneven;
-    const down: number[] = [];
-    for (const axis of axes) {
-      const value = readAxisValue(cells, row, axis);
-      if (!value.success) {
-        const isHeader = row.cells[axis.index] === header.cells[axis.index];
-        return isHeader ? refuseOtherHeader(row, header) : value;
-      }
-      down.push(value.data);
-    }
-    const named = 'namedIn' in outputs ? readFigureName(row, outputs.namedIn, shape) : ok(outputs);
-    if (!named.success) return named;
-    for (const [position, column] of figureColumns.entries()) {
-      const heading = Array.isArray(named.data) ? named.data[position]! : named.data;
-      const value = cells.read(row, column, heading);
-      if (!value.success) return value;
-      const point = across ? [...down, acrossValues[position]!] : down;
-      entries.push({ row, column, point, output: heading.name, value: value.data });
-    }
-  }
-  return ok({ entries, assumed: cells.assumed });
-}
+/** The flow for one engine is rounded before it is doubled. */
+const FLOWS_AGREE = 0.015;
 
 export interface ReadGrid extends Pick<Grid, 'axes' | 'outputs' | 'data'> {
   findings: Finding[];
@@ -136,25 +39,73 @@ export interface ReadGrid extends Pick<Grid, 'axes' | 'outputs' | 'data'> {
   placeOf(index: number): string | undefined;
 }
 
-/** Gathers a sheet's rows, in whatever order they come, into a grid on the pilot's own axes. */
-export function readGrid(sheet: Spreadsheet, shape: Shape, context: UnitContext): Result<ReadGrid> {
-  const layout = readLayout(sheet, shape);
-  if (!layout.success) return layout;
-  const rows = figureRows(layout.data, sheet.header);
-  const read = readEntries(layout.data, rows, sheet.header, shape, context);
-  if (!read.success) return read;
-  const { entries, assumed } = read.data;
-  const { across, findings } = layout.data;
-  const { outputs } = shape;
+/** A title holds for the pages below it, until another gives the same axis. */
+function readLayouts(sheets: Spreadsheet[], shape: Shape): Result<Layout[]> {
+  const pages = sheets.flatMap(({ pages, remarks }) => {
+    let values: PageValue[] = pageValuesOf(remarks.filter(({ number }) => number === 0));
+    return pages.map((page) => {
+      const own = pageValuesOf(page.titles);
+      values = [...own, ...values.filter(({ name }) => !own.some((each) => each.name === name))];
+      return { page, remarks, values };
+    });
+  });
+  const all = pages.flatMap(({ values }) => values);
+  const varying = all
+    .filter(
+      ({ name, row }) => all.find((each) => each.name === name)!.row.cells[0] !== row.cells[0],
+    )
+    .map(({ name }) => name);
+  const layouts: Layout[] = [];
+  for (const { page, ...context } of pages) {
+    const layout = readLayout(page, shape, { ...context, varying });
+    if (!layout.success) return layout;
+    layouts.push(layout.data);
+  }
+  return ok(layouts);
+}
 
-  const inFile = [...layout.data.axes, ...(across ? [across] : [])];
-  const sorted = inFile
-    .map(({ name }, from) => {
-      const values = [...new Set(entries.map(({ point }) => point[from]!))].sort((a, b) => a - b);
-      return { name, values, from, indexOf: new Map(values.map((value, index) => [value, index])) };
-    })
-    .sort((a, b) => shape.allowedAxes.indexOf(a.name) - shape.allowedAxes.indexOf(b.name));
-  const axes = sorted.map(({ name, values }) => ({ name, values }));
+/** A column of calm winds or level runways only says what a table without it means. */
+function withoutIdleAxes(read: Entries, { usualAxes }: Shape): Entries {
+  const isIdle = (name: FieldName, axis: number) =>
+    OWN_CORRECTIONS.includes(name) &&
+    !usualAxes.includes(name) &&
+    read.entries.every(({ point }) => point[axis] === 0);
+  const kept = read.axes.map((name, axis) => !isIdle(name, axis));
+  if (!kept.includes(false)) return read;
+  const keep = (_: unknown, axis: number) => kept[axis];
+  const entries = read.entries.map((entry) => ({ ...entry, point: entry.point.filter(keep) }));
+  return { ...read, axes: read.axes.filter(keep), entries };
+}
+
+/** A page that gives only the true airspeed gives the indicated one too, but for instrument error. */
+function withIndicatedSpeeds(read: Entries): Entries {
+  const speeds = (name: FieldName) =>
+    read.entries.filter(({ output, value }) => output === name && value !== null);
+  if (speeds('iasKt').length > 0 || speeds('tasKt').length === 0) return read;
+  const derived = read.entries.flatMap((entry): Entry[] => {
+    if (entry.output !== 'tasKt') return [];
+    const at = Object.fromEntries(read.axes.map((name, axis) => [name, entry.point[axis]]));
+    const value =
+      entry.value &&
+      Number(tasToCas(entry.value, at.pressureAltitudeFt!, valueOf('oatC', at)!).toFixed(1));
+    return [{ ...entry, output: 'iasKt', value }];
+  });
+  return {
+    ...read,
+    entries: [...read.entries.filter(({ output }) => output !== 'iasKt'), ...derived],
+    findings: [
+      ...read.findings,
+      note('There is no indicated airspeed, so it was worked out from the true one.'),
+    ],
+  };
+}
+
+function place({ axes: names, entries, findings }: Entries, outputs: readonly FieldName[]) {
+  const axes = names.map((name, axis) => {
+    const values = new Set<number>();
+    for (const { point } of entries) values.add(point[axis]!);
+    return { name, values: [...values].sort((a, b) => a - b) };
+  });
   const size = pointCount(axes) * outputs.length;
   if (size > MAX_CELLS) {
     const counts = axes.map(
@@ -162,36 +113,104 @@ export function readGrid(sheet: Spreadsheet, shape: Shape, context: UnitContext)
     );
     return invalid(`${TOO_MANY_CELLS} This one has ${counts.join(' by ')}.`);
   }
+  const steps = axes.map(({ values }) => new Map(values.map((value, step) => [value, step])));
+  const indexOf = ({ point, output }: Entry) => {
+    let index = 0;
+    for (let axis = 0; axis < steps.length; axis++) {
+      index = index * steps[axis]!.size + steps[axis]!.get(point[axis]!)!;
+    }
+    return index * outputs.length + outputs.indexOf(output);
+  };
 
   const placed = new Array<Entry | undefined>(size).fill(undefined);
-  const placeOf = (entry: Entry) => `row ${entry.row.number}, column ${columnLetter(entry.column)}`;
   for (const entry of entries) {
-    const { row, column, point, output, value } = entry;
-    const pointIndex = sorted.reduce(
-      (index, { values, from, indexOf }) => index * values.length + indexOf.get(point[from]!)!,
-      0,
-    );
-    const index = pointIndex * outputs.length + outputs.indexOf(output);
+    const { row, column, point, output, value, isSecond } = entry;
+    if (isSecond || !outputs.includes(output)) continue;
+    const index = indexOf(entry);
     const earlier = placed[index];
     if (earlier && earlier.value !== value) {
-      const at = point.length > 0 ? ` at ${showPoint(inFile, point, STORED_UNITS)}` : '';
-      const cause = `a second value for ${FIELDS[output].label}${at}. The first is in ${placeOf(earlier)}.`;
+      const at = point.length > 0 ? ` at ${showPoint(axes, point, STORED_UNITS)}` : '';
+      const cause = `a second value for ${FIELDS[output].label}${at}. The first is in ${cellName(earlier.row, earlier.column)}.`;
       const leftOut = findings.find(({ level }) => level === 'caution');
       return refuseCell(row, column, leftOut ? `${cause} ${leftOut.message}` : cause);
     }
     placed[index] = entry;
   }
+  const atOdds = entries.filter((entry) => {
+    const total = entry.isSecond ? placed[indexOf(entry)]?.value : undefined;
+    return total && entry.value && Math.abs(entry.value / total - 1) > FLOWS_AGREE;
+  });
+  const cautions = atOdds
+    .slice(0, 3)
+    .map(({ row }) =>
+      caution(`${capitalised(rowName(row))}: the two fuel flows do not agree. The total is used.`),
+    );
+  return ok({ axes, placed, cautions });
+}
 
-  const data = placed.map((entry) => entry?.value ?? null);
-  const empty = outputs.find((name) => !entries.some((e) => e.output === name && e.value !== null));
+/** Gathers the pages' rows, in whatever order they come, into a grid on the pilot's own axes. */
+export function readGrid(
+  sheets: Spreadsheet[],
+  shape: Shape,
+  context: UnitContext,
+): Result<ReadGrid> {
+  const layouts = readLayouts(sheets, shape);
+  if (!layouts.success) return layouts;
+  const typed = readEntries(layouts.data, shape, context);
+  if (!typed.success) return typed;
+  const complete = withIndicatedSpeeds(withoutIdleAxes(typed.data, shape));
+  const aligned = alignedByIsa(complete, shape);
+  const read = aligned ?? complete;
+
+  const outputs = shape.outputs.filter((name) =>
+    read.entries.some(({ output, value }) => output === name && value !== null),
+  );
+  const empty = shape.outputs.find(
+    (name) =>
+      !outputs.includes(name) && (shape.requiredOutputs.includes(name) || outputs.length === 0),
+  );
   if (empty)
     return invalid(`There are no figures for ${FIELDS[empty].label}: every cell is blank.`);
+  const grid = place(read, outputs);
+  if (!grid.success) return grid;
+  const { axes, placed, cautions } = grid.data;
+  const data = placed.map((entry) => entry?.value ?? null);
+  const filled = fillAlongAltitudes(
+    { axes, outputs, data },
+    (index) => placed[index] !== undefined,
+  );
+
+  const findings = [
+    ...read.findings,
+    ...cautions,
+    ...(aligned
+      ? [note('The temperatures follow the ISA lapse rate, so they are read as ISA pages.')]
+      : []),
+    ...(filled > 0
+      ? [
+          note(
+            'Each altitude has temperatures of its own, so the chart is read along each altitude first.',
+          ),
+        ]
+      : []),
+    ...shape.outputs
+      .filter((name) => !outputs.includes(name))
+      .map((name) => note(`There is no ${FIELDS[name].label}, so results will leave it out.`)),
+    ...sheets
+      .flatMap(({ footnotes }) => footnotes)
+      .slice(0, 3)
+      .map((row) =>
+        note(
+          `${capitalised(rowName(row))}, ${quote(textOf(row))}, holds no figures and was left out.`,
+        ),
+      ),
+  ];
   return ok({
     axes,
     outputs,
     data,
-    findings,
-    assumed: [...assumed],
-    placeOf: (index) => placed[index] && placeOf(placed[index]),
+    findings: [...new Map(findings.map((finding) => [finding.message, finding])).values()],
+    assumed: read.assumed,
+    placeOf: (index) => placed[index] && cellName(placed[index].row, placed[index].column),
   });
 }

@@ -1,5 +1,5 @@
 import { parseTypedNumber } from '@turboprop/aero';
-import { invalid, ok, type Result } from '@turboprop/domain';
+import { ok, type Result } from '@turboprop/domain';
 import { FIELDS } from './fields.ts';
 import type { Grid } from './grid.ts';
 import {
@@ -10,13 +10,15 @@ import {
   writeHeading,
   type UnitContext,
 } from './headings.ts';
-import { quote, type Remark } from './sheet.ts';
-import { mayUseFirstBelow, shapeOf, type SlotKind } from './slots.ts';
+import type { Remark } from './pages.ts';
+import { quote, refuseRow } from './sheet.ts';
+import { mayUseFirstBelow, shapeOf } from './shapes.ts';
+import type { SlotKind } from './slots.ts';
 
 /** Exports name the version of this format. A file that names none is read as the first. */
 export const FORMAT = { label: 'CSV format', version: 1 };
 
-const USE_FIRST = 'Below the chart use first';
+export const USE_FIRST = 'Below the chart use first';
 const EDGES = { min: 'Lowest', max: 'Highest' } as const;
 
 /** The remarks that `applyRemarks` reads back. */
@@ -41,10 +43,11 @@ export function applyRemarks(
 ): Result<Grid> {
   const grid: Grid = { axes, outputs, data, bounds: [], conditions: [] };
   const { allowedAxes } = shapeOf(kind);
-  for (const { number: row, label, key, value } of remarks) {
+  for (const row of remarks) {
+    const { label, key, value } = row;
     if (value === '') continue;
-    const refuse = (cause: string) => invalid(`Row ${row}: ${quote(value)} ${cause}.`);
-    if (key === 'condition') grid.conditions.push(value);
+    const refuse = (cause: string) => refuseRow(row, `${quote(value)} ${cause}.`);
+    if (key === 'condition' && !grid.conditions.includes(value)) grid.conditions.push(value);
     if (key === squash(USE_FIRST)) {
       const name = readHeading(value, allowedAxes)?.name;
       const index = axes.findIndex((axis) => axis.name === name && mayUseFirstBelow(kind, name));
@@ -57,7 +60,7 @@ export function applyRemarks(
     if (edge) {
       const heading = readHeading(label.replace(new RegExp(EDGES[edge], 'i'), ''), allowedAxes);
       if (!heading || heading.unknownUnit) {
-        return invalid(`Row ${row}: ${quote(label)} names no condition of this table.`);
+        return refuseRow(row, `${quote(label)} names no condition of this table.`);
       }
       const number = parseTypedNumber(value, isLarge(heading) ? 'large' : 'small');
       if (!number.success) return refuse('is not a number');

@@ -1,22 +1,23 @@
 import { formatNumber } from '@turboprop/aero';
 import {
   STORED_UNITS,
+  type Airframe,
   type PerformanceData,
   type Quantity,
   type UnitPrefs,
 } from '@turboprop/domain';
+import { unlikelyLimits } from '../airframe-checks.ts';
 import { modelledCells } from './comparison.ts';
-import { gridOf } from './contents.ts';
+import { gridOf, withGrid, type Contents } from './contents.ts';
+import { coverageFindings } from './coverage.ts';
 import { FIELDS, type FieldName } from './fields.ts';
-import { pointsOf, showField, showPoint, strideOf, type Finding, type Grid } from './grid.ts';
+import { caution, note, showField, strideOf, type Finding, type Grid } from './grid.ts';
 import type { Imported } from './import-table.ts';
-import { outOfOrder } from './rules.ts';
-import { isPart, isTemperature, shapeOf, type Slot } from './slots.ts';
-import { findTrendBreaks, upperMedian } from './trend.ts';
+import { isTemperature, shapeOf } from './shapes.ts';
+import { isPart, type Slot } from './slots.ts';
+import { upperMedian } from './trend.ts';
+import { airspeedFindings, suspectCells } from './typing-errors.ts';
 
-const MOST_CELLS_NAMED = 10;
-/** A larger table was not typed by hand, and would take a phone many seconds to search. */
-const MOST_CELLS_SEARCHED = 20_000;
 const HOTTEST = { oatC: 65, isaDevC: 50 };
 
 const SHORT_FIELD_PCT = 25;
@@ -48,8 +49,6 @@ export interface Review {
   differences: Difference[];
   findings: Finding[];
 }
-
-const caution = (message: string): Finding => ({ level: 'caution', message });
 
 function differencesOf({ outputs, data }: Grid, modelled: Review['modelled']): Difference[] {
   return outputs.flatMap((name, output) => {
@@ -141,59 +140,11 @@ function reversedAxes({ axes, outputs, data }: Grid, modelled: Review['modelled'
   });
 }
 
-/** A mistyped axis value makes a line of its own, whose blanks shut off the lines on either side. */
-function emptyLines({ axes, outputs, data }: Grid, units: UnitPrefs): Finding[] {
-  return axes.flatMap(({ name, values }, axis) => {
-    const stride = strideOf(axes, axis) * outputs.length;
-    const filled = values.map(() => 0);
-    data.forEach((cell, index) => {
-      if (cell !== null) filled[Math.floor(index / stride) % values.length]!++;
-    });
-    return values
-      .filter((_, at) => filled[at]! * 2 < Math.min(filled[at - 1] ?? 0, filled[at + 1] ?? 0))
-      .slice(0, 3)
-      .map((value) =>
-        caution(
-          `${FIELDS[name].label} ${showField(name, value, units)} is mostly blank, so the chart cannot be read on either side of it. If it is mistyped or not in your manual, correct or delete it.`,
-        ),
-      );
-  });
-}
-
-function suspectCells(
-  { grid, placeOf }: Pick<Imported, 'grid' | 'placeOf'>,
-  units: UnitPrefs,
-): Finding[] {
-  const { axes, outputs, data } = grid;
-  if (data.length > MOST_CELLS_SEARCHED) {
-    return [caution('This table is too large to search for typing errors.')];
-  }
-  const points = pointsOf(axes);
-  const where = (index: number) => {
-    const place = placeOf(index);
-    const point = showPoint(axes, points[Math.floor(index / outputs.length)]!, units);
-    return place ? `${point} (${place})` : point;
-  };
-  const breaks = findTrendBreaks(grid, MOST_CELLS_NAMED).map(({ index, expected }) => {
-    const name = outputs[index % outputs.length]!;
-    const [typed, near] = [data[index]!, expected].map((value) => showField(name, value, units));
-    return caution(
-      `${FIELDS[name].label} ${typed} breaks the trend at ${where(index)}. The cells beside it suggest about ${near}.`,
-    );
-  });
-  const swapped = outOfOrder(grid).slice(0, 3);
-  const partlyBlank = data.findIndex(
-    (cell, index) =>
-      cell === null &&
-      outputs.some((_, other) => data[index - (index % outputs.length) + other] !== null),
-  );
-  return [
-    ...breaks,
-    ...swapped.map(({ index, cause }) => caution(`${cause} at ${where(index)}.`)),
-    ...(partlyBlank < 0
-      ? []
-      : [caution(`One figure is blank at ${where(partlyBlank)}, so none can be read there.`)]),
-  ];
+function unlikelyParts(slot: Slot, grid: Grid, airframe: Airframe, units: UnitPrefs): Finding[] {
+  if (!isPart(slot.kind)) return [];
+  const blank = { name: '', revision: '', variant: airframe.variant, tables: [] };
+  const parts: Contents = withGrid(blank, slot, grid);
+  return unlikelyLimits(parts, airframe, units).map(caution);
 }
 
 /** Manuals give the lowest corner as "11,000 lb or less", and a polygon has no "or less". */
@@ -218,18 +169,21 @@ function axisNotes({ kind }: Slot, { axes }: Grid, units: UnitPrefs): Finding[] 
     })),
     ...axes
       .filter(({ values }) => values.length === 1)
-      .map(({ name, values }) =>
-        caution(
-          `The only ${FIELDS[name].label} is ${showField(name, values[0]!, units)}. Any other is outside charted data.`,
-        ),
-      ),
+      .map(({ name, values, useFirstBelow }) => {
+        const only = `The only ${FIELDS[name].label} is ${showField(name, values[0]!, units)}.`;
+        return useFirstBelow
+          ? note(`${only} It serves for any below it.`)
+          : caution(
+              `${only} Any other is outside charted data, unless the manual has a note for it.`,
+            );
+      }),
   ];
 }
 
 /** Compares a table with the modelled one, and points out likely typing errors. */
 export function reviewTable(
   slot: Slot,
-  { grid, findings = [], placeOf = () => undefined }: Pick<Imported, 'grid'> & Partial<Imported>,
+  { grid, findings = [], placeOf }: Pick<Imported, 'grid'> & Partial<Imported>,
   { airframe, tables }: PerformanceData,
   units: UnitPrefs = STORED_UNITS,
 ): Review {
@@ -251,8 +205,10 @@ export function reviewTable(
     ...differences.flatMap(({ name, typicalPct }) => wrongUnit(name, 1 + typicalPct / 100)),
     ...allEngineDistance(differences),
     ...reversedAxes(grid, modelled),
-    ...emptyLines(grid, units),
-    ...suspectCells({ grid, placeOf }, units),
+    ...airspeedFindings(grid),
+    ...unlikelyParts(slot, grid, airframe, units),
+    ...coverageFindings(grid, modelled, units),
+    ...suspectCells({ grid, placeOf }, modelled, units),
     ...shortEnvelope(slot, grid, units),
     ...axisNotes(slot, grid, units),
     ...findings,

@@ -1,4 +1,5 @@
 import { invalid, type Refusal } from '@turboprop/domain';
+import { ORDERED_LIMITS } from '../airframe-checks.ts';
 import { FIELDS, type FieldName } from './fields.ts';
 import { strideOf } from './grid.ts';
 import type { ReadGrid } from './read-grid.ts';
@@ -10,10 +11,8 @@ const ORDERED_PAIRS: [FieldName, FieldName][] = [
   ['vrKt', 'v2Kt'],
   ['groundRollFt', 'distanceFt'],
   ['forwardIn', 'aftIn'],
-  ['takeoffLb', 'rampLb'],
-  ['landingLb', 'takeoffLb'],
-  ['zeroFuelLb', 'takeoffLb'],
-  ['usableFuelLb', 'zeroFuelLb'],
+  ['groundRollFt', 'allEngineFt'],
+  ...ORDERED_LIMITS,
 ];
 
 /** Each figure that is greater than one that it cannot exceed. */

@@ -1,5 +1,5 @@
 import { defineScreen, type ScreenSpec } from '../../navigation/routes.ts';
-import { ImportScreen } from './import-screen.tsx';
+import { ImportScreen } from './import/import-screen.tsx';
 import { TableScreen } from './table-screen.tsx';
 import { TableSetScreen } from './table-set-screen.tsx';
 import { TableSetsScreen } from './table-sets-screen.tsx';

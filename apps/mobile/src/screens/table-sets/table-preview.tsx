@@ -7,42 +7,54 @@ import {
   type Review,
   type Slot,
 } from '@turboprop/tables/own';
-import { Banner, FlagList } from '../../components/banner.tsx';
+import { Banner } from '../../components/banner.tsx';
 import { Toggle } from '../../components/choice.tsx';
 import { DataTable } from '../../components/data-table.tsx';
 import { Fact } from '../../components/figures.tsx';
-import { Section } from '../../components/layout.tsx';
+import { Section, Stack } from '../../components/layout.tsx';
 import { Words } from '../../components/words.tsx';
 import { useUnits } from '../../hooks/use-settings.ts';
 import { GridSlice } from './grid-slice.tsx';
 
-interface TablePreviewProps {
-  slot: Slot;
-  grid: Grid;
-  review: Review;
-  /** Called when the pilot turns one of the manual's notes on or off. */
-  onChange: (grid: Grid) => void;
-}
-
 const percent = (value: number) => `${formatNumber(value, { digits: 1, signed: true })} %`;
 
-/** A table of the pilot's: what looks wrong, what it covers, and how it stands to the model. */
-export function TablePreview({ slot, grid, review, onChange }: TablePreviewProps) {
-  const units = useUnits();
-  const { axes, outputs, data, bounds, conditions } = grid;
-  const { findings, blanks, differences, modelled } = review;
-  const notable = axes.filter(({ name }) => mayUseFirstBelow(slot.kind, name));
-
+/** What looks wrong in a table of the pilot's. Notes on how it was read share one banner. */
+export function TableFindings({
+  review: { findings },
+  isRefused,
+}: {
+  review: Review;
+  isRefused?: boolean;
+}) {
+  const [notes, cautions] = ['note', 'caution'].map((wanted) =>
+    findings.filter(({ level }) => level === wanted).map(({ message }) => message),
+  ) as [string[], string[]];
   return (
-    <>
-      {findings.every(({ level }) => level === 'note') && (
+    <Stack gap="sm">
+      {cautions.length === 0 && !isRefused && (
         <Banner
           tone="good"
           message="Nothing looks mistyped"
           detail="A small slip can pass unseen: check the figures against the page."
         />
       )}
-      <FlagList flags={findings.map((finding) => ({ ...finding, code: 'import' }))} />
+      {cautions.map((message) => (
+        <Banner key={message} tone="caution" message={message} />
+      ))}
+      {notes.length > 0 && (
+        <Banner tone="note" message="How it was read" detail={notes.join('\n')} />
+      )}
+    </Stack>
+  );
+}
+
+/** What a table covers, and how it stands to the model. */
+export function TableFigures({ grid, review }: { grid: Grid; review: Review }) {
+  const units = useUnits();
+  const { axes, outputs, data, bounds, conditions } = grid;
+  const { blanks, differences, modelled } = review;
+  return (
+    <>
       {axes.length === 0 ? (
         <Section label="Limits">
           <DataTable
@@ -86,7 +98,7 @@ export function TablePreview({ slot, grid, review, onChange }: TablePreviewProps
             {conditions.length > 0 && <Words size="small">{conditions.join('\n')}</Words>}
           </Section>
           <GridSlice
-            key={axes.map(({ name, values }) => name + values.length).join()}
+            key={[...axes.map(({ name, values }) => name + values.length), ...outputs].join()}
             grid={grid}
             modelled={modelled}
           />
@@ -109,30 +121,41 @@ export function TablePreview({ slot, grid, review, onChange }: TablePreviewProps
           </Section>
         </>
       )}
-      {notable.length > 0 && (
-        <Section label="Notes in your manual">
-          <Words size="small">
-            Turn one on only where the manual says so. Otherwise a lower input is outside charted
-            data.
-          </Words>
-          {notable.map((axis) => {
-            const first = showField(axis.name, axis.values[0]!, units);
-            const withNote = (on: boolean) =>
-              axes.map((each) =>
-                each === axis ? { ...each, useFirstBelow: on || undefined } : each,
-              );
-            return (
-              <Toggle
-                key={axis.name}
-                label={`Below ${first}, use ${first}`}
-                detail={FIELDS[axis.name].label}
-                value={Boolean(axis.useFirstBelow)}
-                onChange={(on) => onChange({ ...grid, axes: withNote(on) })}
-              />
-            );
-          })}
-        </Section>
-      )}
     </>
+  );
+}
+
+interface TableNotesProps {
+  slot: Slot;
+  grid: Grid;
+  onChange: (grid: Grid) => void;
+}
+
+/** The manual's own notes, such as "below sea level use sea level", to turn on or off. */
+export function TableNotes({ slot, grid, onChange }: TableNotesProps) {
+  const units = useUnits();
+  const { axes } = grid;
+  const notable = axes.filter(({ name }) => mayUseFirstBelow(slot.kind, name));
+  if (notable.length === 0) return null;
+  return (
+    <Section label="Notes in your manual">
+      <Words size="small">
+        Turn one on only where the manual says so. Otherwise a lower input is outside charted data.
+      </Words>
+      {notable.map((axis) => {
+        const first = showField(axis.name, axis.values[0]!, units);
+        const withNote = (on: boolean) =>
+          axes.map((each) => (each === axis ? { ...each, useFirstBelow: on || undefined } : each));
+        return (
+          <Toggle
+            key={axis.name}
+            label={`Below ${first}, use ${first}`}
+            detail={FIELDS[axis.name].label}
+            value={Boolean(axis.useFirstBelow)}
+            onChange={(on) => onChange({ ...grid, axes: withNote(on) })}
+          />
+        );
+      })}
+    </Section>
   );
 }

@@ -24,9 +24,9 @@ import type { ScreenProps } from '../../navigation/routes.ts';
 import { ExportSection } from './export-section.tsx';
 import { LimitsSheet } from './limits-sheet.tsx';
 import { OpenSet, type OpenedSet } from './open-set.tsx';
-import { SelectorChoices } from './selector-choices.tsx';
+import { SlotSelectors } from './slot-chooser.tsx';
 import { findSlot } from './slots.ts';
-import { TablePreview } from './table-preview.tsx';
+import { TableFigures, TableFindings, TableNotes } from './table-preview.tsx';
 
 type Props = OpenedSet & Pick<ScreenProps<'SetTable'>, 'navigation'> & { slot: Slot };
 
@@ -72,7 +72,7 @@ function TableDetail({ set, modelled, slot, navigation }: Props) {
     >
       <Card>
         <Words size="heading">{kindTitle(slot.kind)}</Words>
-        <SelectorChoices
+        <SlotSelectors
           slot={slot}
           onChange={(next) => navigation.setParams({ slot: slotKey(next) })}
         />
@@ -83,11 +83,12 @@ function TableDetail({ set, modelled, slot, navigation }: Props) {
           />
         </Row>
       </Card>
+      {own && <TableFindings review={own.review} />}
+      {own && <TableFigures key={slotKey(slot)} {...own} />}
       {own && (
-        <TablePreview
-          key={slotKey(slot)}
+        <TableNotes
           slot={slot}
-          {...own}
+          grid={own.grid}
           onChange={(grid) => save(withGrid(set, slot, grid))}
         />
       )}

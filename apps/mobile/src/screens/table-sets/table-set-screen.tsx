@@ -1,9 +1,8 @@
-import { MODELLED_DATA, type AircraftConfig, type TableSet } from '@turboprop/domain';
+import { MODELLED_DATA, type TableSet } from '@turboprop/domain';
 import { gridOf, kindTitle, slotKey, slotsOf, slotTitle } from '@turboprop/tables/own';
 import { useState } from 'react';
 import { Action, IconAction } from '../../components/action.tsx';
 import { FailureBanner } from '../../components/banner.tsx';
-import { Toggle } from '../../components/choice.tsx';
 import { useConfirm } from '../../components/confirm.tsx';
 import { Card, Grow, Row, Section, SectionLabel, Stack } from '../../components/layout.tsx';
 import { Fold, ListRow } from '../../components/list-row.tsx';
@@ -11,63 +10,22 @@ import { Screen } from '../../components/screen.tsx';
 import { Awaiting } from '../../components/states.tsx';
 import { Words } from '../../components/words.tsx';
 import { useAccount } from '../../hooks/use-account.tsx';
-import { useRecords } from '../../hooks/use-records.ts';
+import { useSummaries } from '../../hooks/use-records.ts';
 import { useTask } from '../../hooks/use-task.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
+import { useFleet } from '../aircraft/use-fleet.ts';
 import { OpenSet } from './open-set.tsx';
 import { SetSheet } from './set-sheet.tsx';
 import { describeSet, filledSlots, GROUPS } from './slots.ts';
-
-const MOST_AIRCRAFT_SHOWN = 8;
-
-const withTables = (aircraft: AircraftConfig, tableSetId?: string): AircraftConfig => ({
-  ...aircraft,
-  tableSetId,
-  updatedAt: new Date().toISOString(),
-});
-
-function UsedBy({ set, fleet }: { set: TableSet; fleet: readonly AircraftConfig[] }) {
-  const { records } = useAccount();
-  const { error, run } = useTask();
-  const suitable = fleet
-    .filter(({ variant }) => variant === set.variant)
-    .sort((a, b) => Number(b.favourite) - Number(a.favourite) || a.name.localeCompare(b.name));
-  if (suitable.length === 0) {
-    return <Words tone="note">Add an aircraft of variant {set.variant} to use these tables.</Words>;
-  }
-  return (
-    <>
-      {error && <FailureBanner error={error} />}
-      {suitable.slice(0, MOST_AIRCRAFT_SHOWN).map((aircraft) => (
-        <Toggle
-          key={aircraft.id}
-          label={aircraft.name}
-          detail={
-            aircraft.tableSetId && aircraft.tableSetId !== set.id
-              ? 'Uses another set'
-              : aircraft.registration
-          }
-          value={aircraft.tableSetId === set.id}
-          onChange={(on) =>
-            run(() => records.save('aircraft', withTables(aircraft, on ? set.id : undefined)))
-          }
-        />
-      ))}
-      {suitable.length > MOST_AIRCRAFT_SHOWN && (
-        <Words size="small">
-          For your other aircraft, choose the tables in the aircraft editor.
-        </Words>
-      )}
-    </>
-  );
-}
+import { UsedBy } from './used-by.tsx';
 
 function SetContents({
   set,
   navigation,
 }: { set: TableSet } & Pick<ScreenProps<'TableSet'>, 'navigation'>) {
   const { records } = useAccount();
-  const fleet = useRecords('aircraft');
+  const fleet = useSummaries('aircraft');
+  const { setTables } = useFleet();
   const confirm = useConfirm();
   const { busy, error, run } = useTask();
   const [naming, setNaming] = useState(false);
@@ -75,11 +33,10 @@ function SetContents({
   const filled = filledSlots(set);
 
   async function remove() {
-    const users = () => records.list('aircraft').filter(({ tableSetId }) => tableSetId === id);
+    const isUser = ({ tableSetId }: { tableSetId?: string }) => tableSetId === id;
+    const { length } = records.summaries('aircraft').filter(isUser);
     const fallback =
-      users().length > 0
-        ? `${users().length} of your aircraft will go back to the modelled tables. `
-        : '';
+      length > 0 ? `${length} of your aircraft will go back to the modelled tables. ` : '';
     const confirmed = await confirm({
       title: `Delete ${set.name}?`,
       message: `${fallback}Reports and saved calculations stay as they are.`,
@@ -88,10 +45,7 @@ function SetContents({
     });
     if (!confirmed) return;
     const removed = await run(async () => {
-      const freed = await records.saveMany(
-        'aircraft',
-        users().map((aircraft) => withTables(aircraft)),
-      );
+      const freed = await setTables(isUser, undefined);
       return freed.success ? records.remove('tableSet', id) : freed;
     });
     if (removed.success) navigation.popTo('TableSets');
