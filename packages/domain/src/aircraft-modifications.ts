@@ -1,23 +1,51 @@
 import { z } from 'zod';
-import {
-  compartmentSchema,
-  envelopeSchema,
-  fuelMomentsSchema,
-  weightLimitsSchema,
-} from './airframe.ts';
 
 export const MAX_COMPARTMENTS = 8;
 export const MAX_ENVELOPE_POINTS = 24;
 export const MAX_FUEL_ROWS = 100;
 
+const inRange = (least: number, most: number) =>
+  z.number().min(least, 'This is too small').max(most, 'This is too large');
+
+const weightLb = inRange(100, 30_000);
+const armIn = inRange(1, 1000);
+
 /** How one tail differs from its variant. Whatever is left out is its table set's, or the variant's. */
 export const modificationsSchema = z.object({
-  limits: weightLimitsSchema.partial().optional(),
-  envelope: envelopeSchema.max(MAX_ENVELOPE_POINTS).optional(),
-  fuelMoments: fuelMomentsSchema.max(MAX_FUEL_ROWS).optional(),
+  limits: z
+    .object({
+      rampLb: weightLb,
+      takeoffLb: weightLb,
+      landingLb: weightLb,
+      zeroFuelLb: weightLb,
+      usableFuelLb: weightLb,
+    })
+    .partial()
+    .optional(),
+  /** The corners of the CG polygon, in order. */
+  envelope: z.array(z.object({ weightLb, armIn })).min(3).max(MAX_ENVELOPE_POINTS).optional(),
+  fuelMoments: z
+    .array(z.object({ fuelLb: inRange(0, 30_000), momentLbIn: inRange(0, 30_000_000) }))
+    .min(2)
+    .max(MAX_FUEL_ROWS)
+    .optional(),
   /** All of the aircraft's compartments, in place of the variant's. */
-  compartments: z.array(compartmentSchema).max(MAX_COMPARTMENTS).optional(),
-  demonstratedCrosswindKt: z.number().min(5).max(60).optional(),
+  compartments: z
+    .array(
+      z.object({
+        zone: z.string().min(1).max(40),
+        label: z.string().trim().min(1, 'Enter a name').max(40, 'Use at most 40 characters'),
+        armIn,
+        maxLb: inRange(1, 10_000),
+      }),
+    )
+    .max(MAX_COMPARTMENTS)
+    .refine(
+      (rows) => new Set(rows.map(({ zone }) => zone)).size === rows.length,
+      'Two compartments have the same id',
+    )
+    .optional(),
+  demonstratedCrosswindKt: inRange(5, 60).optional(),
 });
 export type Modifications = z.infer<typeof modificationsSchema>;
 

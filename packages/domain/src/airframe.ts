@@ -22,7 +22,7 @@ export const fuelMomentsSchema = z
   .min(2);
 export type FuelMoments = z.infer<typeof fuelMomentsSchema>;
 
-export const compartmentSchema = z.object({
+const compartmentSchema = z.object({
   zone: z.string(),
   label: z.string(),
   armIn: positive,

@@ -1,4 +1,5 @@
 export * from './aircraft-file.ts';
+export * from './aircraft-import.ts';
 export * from './aircraft-modifications.ts';
 export * from './aircraft-search.ts';
 export * from './aircraft.ts';

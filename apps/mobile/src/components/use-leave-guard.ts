@@ -3,8 +3,14 @@ import { useEffect, useRef } from 'react';
 import { Platform } from 'react-native';
 import { useConfirm } from './confirm.tsx';
 
+const DISCARD = {
+  title: 'Discard your edits?',
+  message: 'They have not been saved.',
+  confirmLabel: 'Discard',
+};
+
 /** Asks before the screen closes on unsaved edits. Call the returned function to let it close after a save. */
-export function useLeaveGuard(unsaved: boolean): () => void {
+export function useLeaveGuard(unsaved: boolean, wording = DISCARD): () => void {
   const navigation = useNavigation();
   const confirm = useConfirm();
   const released = useRef(false);
@@ -13,9 +19,7 @@ export function useLeaveGuard(unsaved: boolean): () => void {
     const leave =
       released.current ||
       (await confirm({
-        title: 'Discard your edits?',
-        message: 'They have not been saved.',
-        confirmLabel: 'Discard',
+        ...wording,
         cancelLabel: 'Keep editing',
         destructive: true,
       }));

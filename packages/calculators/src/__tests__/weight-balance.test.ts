@@ -332,8 +332,8 @@ describe('configurations', () => {
 
   it('questions kilograms typed as pounds, and a slipped point', () => {
     expect(implausibleFigures(aircraftOf('A', 4300, 19.5), STORED_UNITS)).toEqual([
-      'The empty weight is 4,300 lb. On variant A it is usually 8,500 lb to 11,000 lb.',
-      'The empty arm is 19.50 in. On variant A it is usually 188.00 in to 210.00 in.',
+      'The empty weight is 4,300 lb. On this variant it is usually 8,500 lb to 11,000 lb.',
+      'The empty arm is 19.50 in. On this variant it is usually 188.00 in to 210.00 in.',
     ]);
   });
 

@@ -1,6 +1,7 @@
 import { formatNumber, quantityParts, scaleOf } from '@turboprop/aero';
 import type { ReportLoading, UnitPrefs } from '@turboprop/domain';
 import type { LoadingPoint } from './balance.ts';
+import { armDigits } from './flags.ts';
 import { POINT_LABELS } from './limits.ts';
 
 /** A line of the loading table, ready to show. A figure that is not charted reads "—". */
@@ -23,9 +24,14 @@ const UNCHARTED = '—';
 /** The figures of a loading point, in the pilot's units. */
 export function pointFigures(point: LoadingPoint, units: UnitPrefs) {
   const round = point.weightLb > point.maxLb ? 'up' : 'nearest';
+  const arm = scaleOf('arm', units);
   return {
     weight: quantityParts(point.weightLb, 'weight', units, { round }).value,
-    cg: point.cgIn === null ? UNCHARTED : formatNumber(point.cgIn, { digits: point.cgDigits }),
+    cg:
+      point.cgIn === null
+        ? UNCHARTED
+        : formatNumber(arm.show(point.cgIn), { digits: armDigits(point.cgDigits, units) }),
+    cgUnit: arm.unit,
     macPct: point.macPct === null ? UNCHARTED : formatNumber(point.macPct, { digits: 1 }),
   };
 }

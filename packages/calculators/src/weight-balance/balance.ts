@@ -11,7 +11,7 @@ import {
   type UnitPrefs,
 } from '@turboprop/domain';
 import { DUST } from './envelope.ts';
-import { cgDigits, flagsOf } from './flags.ts';
+import { cappedLimitFlags, cgDigits, flagsOf } from './flags.ts';
 import { burnStates, fuelMomentLbIn } from './fuel.ts';
 import { POINT_NAMES, exceedancesOf, fuelAtPoints, maxWeights, type PointName } from './limits.ts';
 import { loadingOf, totalLb, totalMomentLbIn, type LoadItem, type Loading } from './loading.ts';
@@ -38,6 +38,8 @@ export interface Balance {
   /** From the ramp to the landing. */
   burnPath: { weightLb: number; cgIn: number }[];
   flags: Flag[];
+  /** The points whose own CG is beyond a limit. */
+  cgOutAt: PointName[];
   withinLimits: boolean;
 }
 
@@ -89,7 +91,8 @@ export function balanceLoading(
       const weightLb = zeroFuelLb + state.fuelLb;
       return { weightLb, cgIn: (zeroFuelMoment + state.momentLbIn) / weightLb };
     }),
-    flags: flagsOf(exceedances, items, units),
+    flags: [...flagsOf(exceedances, items, units), ...cappedLimitFlags(airframe, units)],
+    cgOutAt: exceedances.flatMap(({ measure, point }) => (measure === 'arm' && point) || []),
     withinLimits: exceedances.length === 0,
   });
 }

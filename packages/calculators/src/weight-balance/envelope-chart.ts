@@ -64,10 +64,17 @@ export function envelopeChart(
   envelope: Envelope,
   { points, burnPath }: Pick<Balance, 'points' | 'burnPath'>,
   units: UnitPrefs,
-  { width, height }: { width: number; height: number },
+  {
+    width,
+    height,
+    bare,
+  }: { width: number; height: number; /** With no room for scales. */ bare?: boolean },
 ): EnvelopeChart {
   const { show, unit } = scaleOf('weight', units);
-  const plot = { left: 48, right: width - 6, top: 22, bottom: height - 38 };
+  const arm = scaleOf('arm', units);
+  const plot = bare
+    ? { left: 0, right: width, top: 0, bottom: height }
+    : { left: 48, right: width - 6, top: 22, bottom: height - 38 };
   const corners = envelope.map(({ weightLb, armIn }) => ({ weightLb, cgIn: armIn }));
   const charted = POINT_NAMES.flatMap((name) => {
     const { cgIn, ...point } = points[name];
@@ -75,7 +82,7 @@ export function envelopeChart(
   });
   const all = [...corners, ...charted, ...burnPath];
   const x = axis(
-    all.map(({ cgIn }) => cgIn),
+    all.map(({ cgIn }) => arm.show(cgIn)),
     plot.left,
     plot.right,
   );
@@ -85,7 +92,9 @@ export function envelopeChart(
     plot.top,
   );
   const line = (list: Balance['burnPath']) =>
-    list.map(({ weightLb, cgIn }) => `${x.place(cgIn)},${y.place(show(weightLb))}`).join(' ');
+    list
+      .map(({ weightLb, cgIn }) => `${x.place(arm.show(cgIn))},${y.place(show(weightLb))}`)
+      .join(' ');
 
   return {
     width,
@@ -93,13 +102,13 @@ export function envelopeChart(
     plot,
     xTicks: x.ticks,
     yTicks: y.ticks,
-    xTitle: 'CG (in aft of datum)',
+    xTitle: `CG (${arm.unit} aft of datum)`,
     yTitle: `Weight (${unit})`,
     polygon: line(corners),
     burnPath: line(burnPath),
     zeroFuelLimit: { y: y.place(show(points.zeroFuel.maxLb)), label: 'Max zero fuel' },
     markers: charted.map(({ name, weightLb, cgIn, withinLimits }) => {
-      const [atX, atY] = [x.place(cgIn), y.place(show(weightLb))];
+      const [atX, atY] = [x.place(arm.show(cgIn)), y.place(show(weightLb))];
       return {
         name,
         label: POINT_LABELS[name],

@@ -1,10 +1,15 @@
-import { clamp, formatQuantity } from '@turboprop/aero';
-import type { Flag, UnitPrefs } from '@turboprop/domain';
+import { clamp, formatQuantity, scaleOf } from '@turboprop/aero';
+import type { Airframe, Flag, UnitPrefs } from '@turboprop/domain';
+import { aboveEnvelope } from '@turboprop/tables';
 import { POINT_LABELS, type Exceedance } from './limits.ts';
 import type { LoadItem } from './loading.ts';
 
 /** Two decimals, or as many as it takes to show a CG that is `byIn` beyond its limit. */
 export const cgDigits = (byIn: number): number => clamp(Math.ceil(-Math.log10(byIn) - 1e-6), 2, 9);
+
+/** A tenth of a millimetre is finer than a hundredth of an inch. */
+export const armDigits = (inchDigits: number, { arm }: UnitPrefs): number =>
+  arm === 'mm' ? inchDigits - 1 : inchDigits;
 
 const pointWords = ({ point }: Exceedance) => (point ? [POINT_LABELS[point].toLowerCase()] : []);
 
@@ -15,8 +20,9 @@ const listWords = (words: string[]) =>
 function describe(group: Exceedance[], units: UnitPrefs): string {
   const worst = group.reduce((a, b) => (b.by > a.by ? b : a));
   const { name, measure, fuelLeftLb } = worst;
-  const digits = measure === 'arm' ? cgDigits(worst.by) : 0;
-  const by = formatQuantity(Math.max(worst.by, 10 ** -digits), measure, units, {
+  const digits = measure === 'arm' ? armDigits(cgDigits(worst.by), units) : 0;
+  const least = measure === 'arm' ? scaleOf('arm', units).store(10 ** -digits) : 1;
+  const by = formatQuantity(Math.max(worst.by, least), measure, units, {
     digits,
     round: 'up',
   });
@@ -55,4 +61,12 @@ export function flagsOf(exceedances: Exceedance[], items: LoadItem[], units: Uni
     });
   }
   return flags;
+}
+
+/** Limits that were stored apart, such as a table set's and a tail's, can come to disagree. */
+export function cappedLimitFlags(airframe: Airframe, units: UnitPrefs): Flag[] {
+  const cause = aboveEnvelope(airframe, units);
+  if (!cause) return [];
+  const message = `${cause} Until then, the top of the envelope is the limit.`;
+  return [{ level: 'caution', code: 'limitsDisagree', message }];
 }

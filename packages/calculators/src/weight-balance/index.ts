@@ -29,6 +29,7 @@ export {
 export * from './request.ts';
 export * from './templates.ts';
 export * from './configuration.ts';
+export * from './differences.ts';
 export * from './fix/fix-load.ts';
 export * from './room.ts';
 export * from '../core/stepwise.ts';

@@ -8,7 +8,7 @@ import {
   type Flag,
   type Result,
 } from '@turboprop/domain';
-import { sourceLabel, type Performance } from '@turboprop/tables';
+import { LIMIT_LABELS, sourceLabel, type Performance } from '@turboprop/tables';
 import { z } from 'zod';
 import { balanceLoading, type Balance } from './balance.ts';
 import { POINT_NAMES } from './limits.ts';
@@ -33,15 +33,30 @@ interface WeightBalanceAnswer {
 }
 
 /** Where the limits, the envelope and the fuel moments come from, in the words shown with them. */
-export function balanceSource({ tableSet }: Performance): string {
-  const own = [
-    tableSet?.limits && 'weight limits',
-    tableSet?.envelope && 'CG envelope',
-    tableSet?.fuelMoments && 'fuel moments',
-  ].filter(Boolean);
-  if (!tableSet || own.length === 0) return MODELLED_DATA;
-  const label = sourceLabel({ kind: 'imported', name: tableSet.name, revision: tableSet.revision });
-  return own.length === 3 ? label : `${label}: ${own.join(' and ')}. The rest: ${MODELLED_DATA}`;
+export function balanceSource({ tableSet, tail: { modifications } }: Performance): string {
+  const parts = { limits: 'weight limits', envelope: 'CG envelope', fuelMoments: 'fuel moments' };
+  const names = Object.keys(parts) as (keyof typeof parts)[];
+  const modified = names.filter((name) => modifications?.[name]);
+  // A tail may change some of the weight limits and keep the rest.
+  const isWhole = (name: keyof typeof parts) =>
+    name !== 'limits' ||
+    Object.keys(modifications!.limits!).length === Object.keys(LIMIT_LABELS).length;
+  const left = names.filter((name) => !modified.includes(name) || !isWhole(name));
+  const own = left.filter((name) => tableSet?.[name]);
+  const typed = [
+    ...modified.map((name) => parts[name]),
+    ...(modifications?.compartments ? ['compartments'] : []),
+  ];
+  if (typed.length === 0 && own.length === 0) return MODELLED_DATA;
+  const label = tableSet && sourceLabel({ kind: 'imported', ...tableSet });
+  if (typed.length === 0 && own.length === names.length) return label!;
+  return [
+    typed.length > 0 && `This aircraft's modifications: ${typed.join(', ')}`,
+    own.length > 0 && `${label}: ${own.map((name) => parts[name]).join(' and ')}`,
+    own.length < left.length && `The rest: ${MODELLED_DATA}`,
+  ]
+    .filter(Boolean)
+    .join('. ');
 }
 
 const letters = (text: string) => text.toLowerCase().replace(/[^a-z]/g, '');
@@ -73,7 +88,7 @@ export function answerWeightBalance(
       unchecked.push({
         level: 'caution',
         code: 'unknownZone',
-        message: `No compartment limit was checked for "${item.zone}": this variant has ${zones}`,
+        message: `No compartment limit was checked for "${item.zone}": this aircraft has ${zones}`,
       });
     }
     const label = item.label ?? `Item ${index + 1}`;
@@ -83,7 +98,7 @@ export function answerWeightBalance(
   const loading = { ...fuel, items: [emptyAircraftItem(emptyWeightLb, emptyArmIn), ...placed] };
   const balance = balanceLoading(airframe, loading);
   if (!balance.success) return balance;
-  const { flags, withinLimits, ...working } = balance.data;
+  const { flags, cgOutAt, withinLimits, ...working } = balance.data;
 
   const outputs: WeightBalanceAnswer['outputs'] = {};
   for (const name of POINT_NAMES) {

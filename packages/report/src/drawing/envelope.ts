@@ -81,7 +81,7 @@ export const envelopeKey = (
 ) =>
   POINT_NAMES.map((name) => {
     const { withinLimits } = points[name];
-    const { weight, cg, macPct } = pointFigures(points[name], units);
+    const { weight, cg, cgUnit, macPct } = pointFigures(points[name], units);
     const marker: Shape = {
       tag: 'path',
       d: markerPath(name, 8, 8),
@@ -89,7 +89,7 @@ export const envelopeKey = (
     };
     return {
       label: POINT_LABELS[name],
-      figures: `${weight} ${units.weight} at ${cg} in`,
+      figures: `${weight} ${units.weight} at ${cg} ${cgUnit}`,
       mac: `${macPct} % MAC`,
       withinLimits,
       marker,

@@ -1,8 +1,10 @@
+import { formatNumber } from '@turboprop/aero';
 import { createAircraftSearch, type AircraftRow, type SummaryOf } from '@turboprop/domain';
 import { useMemo, useState, type ReactNode } from 'react';
 import { FlatList, StyleSheet, View, useWindowDimensions } from 'react-native';
-import { IconAction, Tap } from '../../components/action.tsx';
+import { Action, IconAction, Tap } from '../../components/action.tsx';
 import { Tag } from '../../components/figures.tsx';
+import { Icon } from '../../components/icon.tsx';
 import { Row, SectionLabel, Stack } from '../../components/layout.tsx';
 import { EmptyState } from '../../components/states.tsx';
 import { TextField } from '../../components/text-field.tsx';
@@ -19,14 +21,22 @@ interface AircraftFinderProps {
   onPress: (aircraft: AircraftSummary) => void;
   /** Buttons at the end of each row. */
   actions?: (aircraft: AircraftSummary) => ReactNode;
+  /** While there is one, a tap ticks a row in place of opening it. */
+  selection?: { ids: ReadonlySet<string>; onChange: (ids: ReadonlySet<string>) => void };
 }
 
 /** Rows have known heights, so that the list can jump to any of thousands without drawing the rest. */
 const HEIGHTS = { heading: 38, aircraft: 76 };
 
 /** A search box over the grouped list of configurations. It fills its parent. */
-export function AircraftFinder({ fleet, marked, onPress, actions }: AircraftFinderProps) {
-  const { card, raised } = usePalette();
+export function AircraftFinder({
+  fleet,
+  marked,
+  onPress,
+  actions,
+  selection,
+}: AircraftFinderProps) {
+  const { accent, card, raised } = usePalette();
   const scale = Math.max(1, useWindowDimensions().fontScale);
   const [query, setQuery] = useState('');
   const search = useMemo(() => createAircraftSearch(fleet), [fleet]);
@@ -36,6 +46,16 @@ export function AircraftFinder({ fleet, marked, onPress, actions }: AircraftFind
     rows.forEach(({ kind }, index) => sums.push(sums[index]! + HEIGHTS[kind] * scale));
     return sums;
   }, [rows, scale]);
+
+  function tick(ids: string[], on: boolean) {
+    const next = new Set(selection!.ids);
+    for (const id of ids) next[on ? 'add' : 'delete'](id);
+    selection!.onChange(next);
+  }
+  const shown = selection
+    ? rows.flatMap((row) => (row.kind === 'aircraft' ? row.aircraft.id : []))
+    : [];
+  const hasAll = shown.every((id) => selection!.ids.has(id));
 
   function renderRow({ item, index }: { item: AircraftRow<AircraftSummary>; index: number }) {
     const height = HEIGHTS[item.kind] * scale;
@@ -47,6 +67,7 @@ export function AircraftFinder({ fleet, marked, onPress, actions }: AircraftFind
       );
     }
     const { aircraft } = item;
+    const ticked = selection?.ids.has(aircraft.id);
     const first = rows[index - 1]?.kind === 'heading';
     const last = rows[index + 1]?.kind !== 'aircraft';
     return (
@@ -59,8 +80,15 @@ export function AircraftFinder({ fleet, marked, onPress, actions }: AircraftFind
           { height, backgroundColor: card, borderColor: raised },
         ]}
       >
-        <Tap onPress={() => onPress(aircraft)} style={styles.main}>
+        <Tap
+          {...(selection && { role: 'checkbox', 'aria-checked': ticked })}
+          onPress={() => (selection ? tick([aircraft.id], !ticked) : onPress(aircraft))}
+          style={styles.main}
+        >
           <Row gap="sm">
+            {selection && (
+              <Icon name={ticked ? 'checkbox-marked' : 'checkbox-blank-outline'} color={accent} />
+            )}
             <Words size="strong" numberOfLines={2} style={styles.name}>
               {aircraft.name}
             </Words>
@@ -74,7 +102,7 @@ export function AircraftFinder({ fleet, marked, onPress, actions }: AircraftFind
             {describeAircraft(aircraft)}
           </Words>
         </Tap>
-        {actions?.(aircraft)}
+        {!selection && actions?.(aircraft)}
       </Row>
     );
   }
@@ -94,6 +122,13 @@ export function AircraftFinder({ fleet, marked, onPress, actions }: AircraftFind
           )
         }
       />
+      {shown.length > 0 && (
+        <Action
+          kind="quiet"
+          label={hasAll ? 'Select none of these' : `Select all ${formatNumber(shown.length)}`}
+          onPress={() => tick(shown, !hasAll)}
+        />
+      )}
       {rows.length === 0 ? (
         <EmptyState
           icon="magnify"
@@ -106,6 +141,7 @@ export function AircraftFinder({ fleet, marked, onPress, actions }: AircraftFind
           key={query}
           testID="aircraft-rows"
           data={rows}
+          extraData={selection?.ids}
           renderItem={renderRow}
           getItemLayout={(_, index) => ({
             index,

@@ -10,3 +10,7 @@ export const describeAircraft = ({
   [registration, `Variant ${variant}`, seatTemplateOf(variant, seatTemplate).label]
     .filter(Boolean)
     .join(' · ');
+
+/** "Executive (N350KA)", since many configurations may share a name. */
+export const fullName = ({ name, registration }: Pick<AircraftConfig, 'name' | 'registration'>) =>
+  registration ? `${name} (${registration})` : name;

@@ -1,18 +1,22 @@
+import { formatNumber } from '@turboprop/aero';
 import { duplicateAircraft } from '@turboprop/calculators';
 import {
   SETTINGS_ID,
   fail,
   ok,
-  writeAircraftFile,
   type AircraftConfig,
+  type AircraftFile,
   type Result,
+  type SummaryOf,
 } from '@turboprop/domain';
 import { randomUUID } from 'expo-crypto';
 import { useMemo } from 'react';
 import { useConfirm } from '../../components/confirm.tsx';
 import { useAccount } from '../../hooks/use-account.tsx';
 import { useUpdateSettings } from '../../hooks/use-settings.ts';
-import { saveFile } from '../../services/files.ts';
+import { fullName } from './describe-aircraft.ts';
+
+const MOST_NAMED = 6;
 
 type Named = Pick<AircraftConfig, 'id' | 'name' | 'registration'>;
 
@@ -51,11 +55,6 @@ export function useFleet() {
 
     const duplicate = (aircraft: AircraftConfig) => save(duplicateAircraft(aircraft, randomUUID));
 
-    function exportFile(fleet: readonly AircraftConfig[]) {
-      const name = fleet.length === 1 ? fleet[0]!.name : 'All';
-      return saveFile(`${name} aircraft.json`, writeAircraftFile(fleet), 'application/json');
-    }
-
     return {
       activate,
       open,
@@ -72,34 +71,56 @@ export function useFleet() {
         return read.success ? duplicate(read.data) : read;
       },
 
-      async saveAll(fleet: AircraftConfig[]) {
-        const saved = await records.saveMany('aircraft', fleet);
-        if (saved.success && fleet[0]) await activateFirst(fleet[0]);
-        return saved;
+      async setTables(
+        isChosen: (aircraft: SummaryOf<'aircraft'>) => boolean,
+        tableSetId: string | undefined,
+      ): Promise<Result<unknown>> {
+        const chosen = await records.select('aircraft', isChosen);
+        if (!chosen.success) return chosen;
+        const updatedAt = new Date().toISOString();
+        return records.saveMany(
+          'aircraft',
+          chosen.data.map((each) => ({ ...each, tableSetId, updatedAt })),
+        );
       },
 
-      exportFile,
-      async exportAll() {
-        const all = await records.select('aircraft', () => true);
-        return all.success ? exportFile(all.data) : all;
+      /** Tables go in first, so that no aircraft is ever without its own. */
+      async saveImported({
+        aircraft,
+        loadSheets,
+        tableSets,
+      }: AircraftFile): Promise<Result<unknown>> {
+        const sets = await records.saveMany('tableSet', tableSets);
+        if (!sets.success) return sets;
+        const saved = await records.saveMany('aircraft', aircraft);
+        if (!saved.success) return saved;
+        if (aircraft[0]) await activateFirst(aircraft[0]);
+        return records.saveMany('loadSheet', loadSheets);
       },
 
-      /** Asks first. The answer is whether the aircraft was deleted. */
-      async remove({ id, name }: Named): Promise<Result<boolean>> {
+      /** Asks first. The answer is whether they were deleted. */
+      async remove(chosen: readonly Named[]): Promise<Result<boolean>> {
+        const several = chosen.length > 1;
+        const names = chosen.slice(0, MOST_NAMED).map(fullName);
+        if (chosen.length > MOST_NAMED)
+          names.push(`and ${formatNumber(chosen.length - MOST_NAMED)} more`);
         const agreed = await confirm({
-          title: `Delete ${name}?`,
-          message: 'Its load sheets go with it. Your plans, reports and history stay as they are.',
+          title: `Delete ${several ? `${formatNumber(chosen.length)} aircraft` : names[0]}?`,
+          message: `${several ? `${names.join('\n')}\n\nTheir` : 'Its'} load sheets go too. Your plans, reports and history stay as they are.`,
           confirmLabel: 'Delete',
           destructive: true,
         });
         if (!agreed) return ok(false);
-        const removed = await records.remove('aircraft', id);
+        const ids = new Set(chosen.map(({ id }) => id));
+        const removed = await records.removeMany('aircraft', [...ids]);
         if (!removed.success) return removed;
-        if (activeId() === id) await updateSettings({ activeConfigId: undefined });
+        if (ids.has(activeId() ?? '')) await updateSettings({ activeConfigId: undefined });
         await records.loadSummaries('loadSheet');
-        for (const sheet of records.summaries('loadSheet')) {
-          if (sheet.configId === id) await records.remove('loadSheet', sheet.id);
-        }
+        const sheets = records.summaries('loadSheet').filter(({ configId }) => ids.has(configId));
+        await records.removeMany(
+          'loadSheet',
+          sheets.map(({ id }) => id),
+        );
         return ok(true);
       },
     };

@@ -49,7 +49,7 @@ export function LoadStep({
     if (loaded.success) onEdit(chooseAircraft(chosen, loaded.data));
   }
 
-  return (
+  const header = (
     <>
       <AircraftChooser value={aircraft} onChange={choose} />
       {error && <FailureBanner error={error} />}
@@ -61,10 +61,17 @@ export function LoadStep({
         </Grow>
         <Action label="Sheets" spokenLabel="Load sheets" onPress={() => setSheetsOpen(true)} />
       </Row>
+    </>
+  );
+
+  return (
+    <>
+      {!performance.result?.success && header}
       <Awaiting state={performance}>
         {(tables) => (
           <LoadEditor
             key={aircraft.id}
+            header={header}
             aircraft={aircraft}
             performance={tables}
             load={load}

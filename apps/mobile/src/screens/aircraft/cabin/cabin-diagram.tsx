@@ -1,5 +1,5 @@
-import { formatQuantity, quantityParts } from '@turboprop/aero';
-import { baggageLb, seatLoad, type Compartment } from '@turboprop/calculators';
+import { formatQuantity, quantityParts, scaleOf } from '@turboprop/aero';
+import { baggageLb, holdsBaggage, seatLoad, type Compartment } from '@turboprop/calculators';
 import type { AircraftConfig, Load, Seat } from '@turboprop/domain';
 import { Fragment } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -23,7 +23,7 @@ interface CabinDiagramProps {
 }
 
 const TOP = 10;
-const RULER_IN = [100, 150, 200, 250, 300, 350];
+const RULER = { in: [100, 150, 200, 250, 300, 350], mm: [3000, 4000, 5000, 6000, 7000, 8000] };
 
 /** A place's name, with its weight under it once it is loaded. */
 function Caption({ x, y, name, weight }: { x: number; y: number; name: string; weight?: string }) {
@@ -58,6 +58,7 @@ export function CabinDiagram({
 }: CabinDiagramProps) {
   const units = useUnits();
   const { outline, text, card } = usePalette();
+  const arm = scaleOf('arm', units);
   const seats = aircraft.seats.map((seat) => ({ ...seat, armIn: seatLoad(load, seat).armIn }));
   const plan = planCabin(aircraft.variant, seats, compartments);
   const fitted = ({ seatId }: Seat) => aircraft.seats.find((seat) => seat.seatId === seatId)!;
@@ -89,13 +90,13 @@ export function CabinDiagram({
             <Fuselage plan={plan} />
             <G transform={`translate(${-width / 2} 0)`}>
               <DrawnText x={6} y={14} fontSize={10}>
-                Station (in)
+                {`Station (${arm.unit})`}
               </DrawnText>
-              {RULER_IN.map((armIn) => (
+              {RULER[units.arm ?? 'in'].map(arm.store).map((armIn) => (
                 <Fragment key={armIn}>
                   <Line x1={0} x2={4} y1={stationY(armIn)} y2={stationY(armIn)} stroke={outline} />
                   <DrawnText x={6} y={stationY(armIn) + 3.5} fontSize={10}>
-                    {armIn}
+                    {Math.round(arm.show(armIn))}
                   </DrawnText>
                 </Fragment>
               ))}
@@ -109,7 +110,7 @@ export function CabinDiagram({
                   <Caption
                     x={box.x}
                     y={box.y}
-                    name={box.inWing ? 'Locker' : label}
+                    name={box.inWing ? 'Locker' : label.slice(0, 16)}
                     weight={figure(box.inWing ? lb / 2 : lb)}
                   />
                 </Fragment>
@@ -125,7 +126,7 @@ export function CabinDiagram({
                   <Caption
                     x={box.x}
                     y={box.y + offBackrest}
-                    name={shortName(label, box)}
+                    name={holdsBaggage(load, box.seat) ? 'Bags' : shortName(label, box)}
                     weight={figure(weightLb)}
                   />
                 </Fragment>

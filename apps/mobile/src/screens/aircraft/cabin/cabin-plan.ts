@@ -1,3 +1,4 @@
+import { clamp } from '@turboprop/aero';
 import type { Compartment } from '@turboprop/calculators';
 import type { Seat, Variant } from '@turboprop/domain';
 
@@ -6,8 +7,11 @@ const PX_PER_IN = 1.6;
 /** The nose is drawn short, since nothing is loaded there. */
 const NOSE_IN = 62;
 const AFT_BULKHEAD_IN: Record<Variant, number> = { A: 380, B: 346 };
+const FIRST_HOLD_IN = 95;
 const GAP = 3;
 
+/** The one compartment that is drawn in the wings. */
+export const WING_LOCKERS = 'wingLockers';
 export const HALF_WIDTH = 70;
 export const NACELLE_X = 112;
 
@@ -45,14 +49,16 @@ export function planCabin(
   const lastIn = AFT_BULKHEAD_IN[variant];
   const placed = seats.map((seat) => ({ seat, ...boxOf(seat, lastIn) })).sort((a, b) => a.y - b.y);
   const holds = compartments.flatMap((compartment): CabinPlan['holds'] => {
-    const inWing = compartment.zone === 'wingLockers';
-    const y = stationY(compartment.armIn);
+    const inWing = compartment.zone === WING_LOCKERS;
+    const y = stationY(clamp(compartment.armIn, FIRST_HOLD_IN, lastIn));
     return inWing
       ? [-NACELLE_X, NACELLE_X].map((x) => ({ compartment, inWing, x, y, width: 44, height: 62 }))
       : [{ compartment, inWing, x: 0, y, width: 104, height: 48 }];
   });
 
-  const inside: Box[] = [...placed, ...holds.filter(({ inWing }) => !inWing)];
+  const inside: Box[] = [...placed, ...holds.filter(({ inWing }) => !inWing)].sort(
+    (a, b) => a.y - b.y,
+  );
   inside.forEach((box, index) => {
     for (const ahead of inside.slice(0, index)) {
       if (Math.abs(ahead.x - box.x) >= (ahead.width + box.width) / 2) continue;

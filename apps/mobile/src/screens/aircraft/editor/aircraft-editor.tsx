@@ -1,26 +1,28 @@
 import { useNavigation } from '@react-navigation/native';
 import { createAircraft, implausibleFigures } from '@turboprop/calculators';
 import type { AircraftConfig } from '@turboprop/domain';
+import { unlikelyLimits } from '@turboprop/tables';
 import { randomUUID } from 'expo-crypto';
 import { useFormik } from 'formik';
 import { useState } from 'react';
-import { StyleSheet } from 'react-native';
 import { Action } from '../../../components/action.tsx';
 import { Banner, FailureBanner } from '../../../components/banner.tsx';
 import { Toggle } from '../../../components/choice.tsx';
 import { useConfirm } from '../../../components/confirm.tsx';
-import { Grow, Row, Section } from '../../../components/layout.tsx';
+import { Section, Stack } from '../../../components/layout.tsx';
+import { Panes } from '../../../components/panes.tsx';
 import { Screen } from '../../../components/screen.tsx';
 import { showToast } from '../../../components/toast.tsx';
+import { useLeaveGuard } from '../../../components/use-leave-guard.ts';
 import { VariantChoice } from '../../../components/variant-choice.tsx';
 import { Words } from '../../../components/words.tsx';
-import { useLeaveGuard } from '../../../components/use-leave-guard.ts';
+import { usePerformance } from '../../../hooks/use-performance.ts';
 import { useUnits } from '../../../hooks/use-settings.ts';
 import { useTask } from '../../../hooks/use-task.ts';
 import type { ScreenProps } from '../../../navigation/routes.ts';
+import { useExport } from '../share/use-export.tsx';
 import { useFleet } from '../use-fleet.ts';
 import {
-  BLANK,
   dayOf,
   formOf,
   hasEditedSeats,
@@ -29,38 +31,42 @@ import {
   withVariant,
   type AircraftForm,
 } from './aircraft-form.ts';
+import { CorrectionsFold } from './corrections-fold.tsx';
+import { BLANK } from './figure.ts';
 import { FixedItemsSection } from './fixed-items-section.tsx';
-import { FormFigure, FormText, errorsOf } from './form-fields.tsx';
+import { FormText } from './form-fields.tsx';
+import { ModificationsSection } from './modifications-section.tsx';
 import { SeatsSection } from './seats-section.tsx';
 import { TablesChoice } from './tables-choice.tsx';
-import { WeighingDate } from './weighing-date';
+import { isSet } from './tail-form.ts';
+import { useEditsElsewhere } from './use-edits-elsewhere.ts';
+import { WeighingSection } from './weighing-section.tsx';
 
-/** `stored` is read once: if a sync changes it meanwhile, saving keeps both versions. */
+function blankForm(): AircraftForm {
+  const updatedAt = new Date().toISOString();
+  const basics = { name: '', variant: 'A', emptyWeightLb: 0, emptyArmIn: 0, updatedAt } as const;
+  return { ...formOf(createAircraft(basics, randomUUID)), emptyWeightLb: BLANK, emptyArmIn: BLANK };
+}
+
 export function AircraftEditor({ stored }: { stored: AircraftConfig | undefined }) {
   const navigation = useNavigation<ScreenProps<'AircraftEditor'>['navigation']>();
   const fleet = useFleet();
   const confirm = useConfirm();
   const { busy, error, run } = useTask();
-  const [units] = useState(useUnits());
-  const [opened] = useState(stored);
-  const [initialValues] = useState((): AircraftForm => {
-    if (opened) return formOf(opened, units);
-    const updatedAt = new Date().toISOString();
-    const blank = createAircraft(
-      { name: '', variant: 'A', emptyWeightLb: 0, emptyArmIn: 0, updatedAt },
-      randomUUID,
-    );
-    return { ...formOf(blank, units), emptyWeightLb: BLANK, emptyArmIn: BLANK };
-  });
-  const read = (form: AircraftForm) => readForm(form, units, dayOf(new Date()));
-
+  const { startExport, exportSheet } = useExport();
+  const units = useUnits();
+  const [initialValues] = useState(() => (stored ? formOf(stored) : blankForm()));
   const formik = useFormik({
     initialValues,
-    validate: (form) => read(form).errors,
-    onSubmit: (form) => save(read(form).aircraft!),
+    onSubmit: async (): Promise<void> => aircraft && save(aircraft),
   });
   const { values, dirty, setValues, setFieldValue } = formik;
-  const editing = { formik, units };
+  const basedOn = useEditsElsewhere(stored, formik);
+  const tables = usePerformance({ variant: values.variant, tableSetId: values.tableSetId }).result;
+  const unmodified = tables?.success ? tables.data : undefined;
+  const base = unmodified?.airframe;
+  const { aircraft, errors } = readForm(values, { units, today: dayOf(new Date()), base });
+  const editing = { formik, units, errors: formik.submitCount > 0 ? errors : {} };
   const allowLeaving = useLeaveGuard(dirty);
 
   function leave(message: string) {
@@ -72,9 +78,14 @@ export function AircraftEditor({ stored }: { stored: AircraftConfig | undefined 
     else navigation.goBack();
   }
 
-  async function save(aircraft: AircraftConfig) {
-    const accepted = opened ? implausibleFigures(opened, units) : [];
-    const doubts = implausibleFigures(aircraft, units).filter((doubt) => !accepted.includes(doubt));
+  const doubtsAbout = (config: AircraftConfig) => [
+    ...implausibleFigures(config, units),
+    ...(base && config.modifications ? unlikelyLimits(config.modifications, base, units) : []),
+  ];
+
+  async function save(edited: AircraftConfig) {
+    const accepted = stored ? doubtsAbout(stored) : [];
+    const doubts = doubtsAbout(edited).filter((doubt) => !accepted.includes(doubt));
     const question = {
       title: 'Are these figures right?',
       message: doubts.slice(0, 4).join('\n\n'),
@@ -82,16 +93,16 @@ export function AircraftEditor({ stored }: { stored: AircraftConfig | undefined 
       cancelLabel: 'Keep editing',
     };
     if (doubts.length > 0 && !(await confirm(question))) return;
-    if ((await run(() => fleet.save(aircraft, opened))).success) leave('Aircraft saved');
+    if ((await run(() => fleet.save(edited, basedOn()))).success) leave('Aircraft saved');
   }
 
-  async function remove(aircraft: AircraftConfig) {
-    const removed = await run(() => fleet.remove(aircraft));
+  async function remove(saved: AircraftConfig) {
+    const removed = await run(() => fleet.remove([saved]));
     if (removed.success && removed.data) leave('Aircraft deleted');
   }
 
-  async function duplicate(aircraft: AircraftConfig) {
-    const copy = await run(() => fleet.duplicate(aircraft));
+  async function duplicate(saved: AircraftConfig) {
+    const copy = await run(() => fleet.duplicate(saved));
     if (!copy.success) return;
     showToast('You are now editing the copy');
     navigation.replace('AircraftEditor', { id: copy.data.id });
@@ -100,10 +111,12 @@ export function AircraftEditor({ stored }: { stored: AircraftConfig | undefined 
   /** A new variant or template asks first if it would undo something that the pilot set. */
   async function refit(next: AircraftForm) {
     const losses = [
-      hasEditedSeats(values, units) &&
-        'The seats and arms that you edited give way to the template’s.',
+      hasEditedSeats(values) && 'The seats and arms that you edited give way to the template’s.',
       values.tableSetId !== next.tableSetId &&
         'Your table set is for the other variant, so the modelled tables and limits take its place.',
+      next.variant !== values.variant &&
+        (isSet(values.modifications) || isSet(values.corrections)) &&
+        'Your modifications and corrections are for the other variant, and will be cleared.',
     ].filter(Boolean);
     const question = {
       title: next.variant === values.variant ? 'Replace your seats?' : 'Change the variant?',
@@ -114,95 +127,93 @@ export function AircraftEditor({ stored }: { stored: AircraftConfig | undefined 
     if (losses.length === 0 || (await confirm(question))) await setValues(next);
   }
 
-  const errorCount = Object.keys(errorsOf(editing)).length;
-  return (
-    <Screen
-      footer={
-        <>
-          {error && <FailureBanner error={error} />}
-          {errorCount > 0 && (
-            <Banner
-              tone="danger"
-              message={`Correct the ${errorCount === 1 ? 'field' : `${errorCount} fields`} marked in red`}
-            />
-          )}
-          <Action kind="primary" label="Save" busy={busy} onPress={formik.submitForm} />
-        </>
-      }
-    >
-      <Section label="Aircraft">
-        <FormText editing={editing} path="name" label="Name" placeholder="Executive fit" />
-        <FormText
-          editing={editing}
-          path="registration"
-          label="Registration"
-          placeholder="Optional"
-          autoCapitalize="characters"
-          autoCorrect={false}
-        />
-        <VariantChoice
-          label="Variant"
-          value={values.variant}
-          onChange={(variant) =>
-            variant !== values.variant && refit(withVariant(values, variant, units))
-          }
-        />
-      </Section>
-      <Section label="Weighing report">
-        <Row style={styles.pair}>
-          <Grow>
-            <FormFigure
-              editing={editing}
-              path="emptyWeightLb"
-              quantity="weight"
-              label="Basic empty weight"
-            />
-          </Grow>
-          <Grow>
-            <FormFigure editing={editing} path="emptyArmIn" quantity="arm" label="Empty arm" />
-          </Grow>
-        </Row>
-        <WeighingDate editing={editing} />
-      </Section>
-      <SeatsSection editing={editing} onTemplate={(id) => refit(withTemplate(values, id, units))} />
-      <FixedItemsSection editing={editing} />
-      <Section label="Performance">
-        <Toggle
-          label="RVSM approved"
-          detail="May fly at FL290 and above"
-          value={values.rvsmApproved}
-          onChange={(value) => setFieldValue('rvsmApproved', value)}
-        />
-        <TablesChoice editing={editing} />
-      </Section>
+  const aside = (
+    <>
+      <Stack gap="sm">
+        <Section label="Performance">
+          <Toggle
+            label="RVSM approved"
+            detail="May fly at FL290 and above"
+            value={values.rvsmApproved}
+            onChange={(value) => setFieldValue('rvsmApproved', value)}
+          />
+          <TablesChoice editing={editing} />
+        </Section>
+        <CorrectionsFold key={values.variant} editing={editing} />
+      </Stack>
+      {unmodified && <ModificationsSection editing={editing} unmodified={unmodified} />}
       <Section label="Notes">
         <FormText editing={editing} path="notes" label="Notes for the crew" multiline />
       </Section>
-      {opened && (
+      {stored && (
         <Section label="Manage">
           {dirty && <Words size="small">Save your edits before you duplicate or export.</Words>}
           <Action
             icon="content-copy"
             label="Duplicate"
             disabled={dirty}
-            onPress={() => duplicate(opened)}
+            onPress={() => duplicate(stored)}
           />
           <Action
             icon="export-variant"
             label="Export"
             disabled={dirty}
-            onPress={() => run(() => fleet.exportFile([opened]))}
+            onPress={() => run(() => startExport([stored]))}
           />
           <Action
             kind="danger"
             icon="trash-can-outline"
             label="Delete"
-            onPress={() => remove(opened)}
+            onPress={() => remove(stored)}
           />
         </Section>
       )}
+    </>
+  );
+
+  const [firstError, ...otherErrors] = Object.entries(editing.errors);
+  return (
+    <Screen
+      footer={
+        <>
+          {error && <FailureBanner error={error} />}
+          {firstError && (
+            <Banner
+              tone="danger"
+              message={`Correct the ${otherErrors.length === 0 ? 'field' : `${otherErrors.length + 1} fields`} marked in red`}
+              detail={
+                firstError[0].startsWith('modifications') ? 'Look under Modifications.' : undefined
+              }
+            />
+          )}
+          <Action kind="primary" label="Save" busy={busy} onPress={formik.submitForm} />
+        </>
+      }
+    >
+      <Panes aside={aside}>
+        <Section label="Aircraft">
+          <FormText editing={editing} path="name" label="Name" placeholder="Executive fit" />
+          <FormText
+            editing={editing}
+            path="registration"
+            label="Registration"
+            placeholder="Optional"
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
+          <VariantChoice
+            label="Variant"
+            value={values.variant}
+            onChange={(variant) =>
+              variant !== values.variant && refit(withVariant(values, variant))
+            }
+          />
+        </Section>
+        <WeighingSection editing={editing} />
+        <SeatsSection editing={editing} onTemplate={(id) => refit(withTemplate(values, id))} />
+        <FixedItemsSection editing={editing} />
+      </Panes>
+      {exportSheet}
     </Screen>
   );
 }
-
-const styles = StyleSheet.create({ pair: { alignItems: 'flex-start' } });

@@ -1,10 +1,10 @@
 import { MAX_FIXED_ITEMS } from '@turboprop/domain';
 import { randomUUID } from 'expo-crypto';
-import { StyleSheet } from 'react-native';
 import { Action, IconAction } from '../../../components/action.tsx';
-import { Card, Grow, Row, SectionLabel, Stack } from '../../../components/layout.tsx';
-import { BLANK, type ItemRow } from './aircraft-form.ts';
-import { FormFigure, FormText, type Editing } from './form-fields.tsx';
+import { Card, Grow, SectionLabel, Stack } from '../../../components/layout.tsx';
+import type { ItemRow } from './aircraft-form.ts';
+import { BLANK } from './figure.ts';
+import { FieldRow, FormFigure, FormText, type Editing } from './form-fields.tsx';
 
 export function FixedItemsSection({ editing }: { editing: Editing }) {
   const { values, setFieldValue } = editing.formik;
@@ -32,7 +32,7 @@ export function FixedItemsSection({ editing }: { editing: Editing }) {
                 />
               }
             />
-            <Row style={styles.pair}>
+            <FieldRow>
               <Grow>
                 <FormFigure
                   editing={editing}
@@ -51,7 +51,17 @@ export function FixedItemsSection({ editing }: { editing: Editing }) {
                   aria-label={`${name} arm`}
                 />
               </Grow>
-            </Row>
+              <Grow>
+                <FormFigure
+                  editing={editing}
+                  path={`${path}.maxLb`}
+                  quantity="weight"
+                  label="Limit"
+                  aria-label={`${name} limit`}
+                  placeholder="None"
+                />
+              </Grow>
+            </FieldRow>
           </Card>
         );
       })}
@@ -60,11 +70,12 @@ export function FixedItemsSection({ editing }: { editing: Editing }) {
         label="Add a fixed item"
         disabled={items.length >= MAX_FIXED_ITEMS}
         onPress={() =>
-          setItems([...items, { id: randomUUID(), label: '', weightLb: BLANK, armIn: BLANK }])
+          setItems([
+            ...items,
+            { id: randomUUID(), label: '', weightLb: BLANK, armIn: BLANK, maxLb: BLANK },
+          ])
         }
       />
     </Stack>
   );
 }
-
-const styles = StyleSheet.create({ pair: { alignItems: 'flex-start' } });

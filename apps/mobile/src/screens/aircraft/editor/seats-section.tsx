@@ -9,8 +9,9 @@ import { Grow, Row, Section, Stack } from '../../../components/layout.tsx';
 import { Words } from '../../../components/words.tsx';
 import { SPACE, usePalette } from '../../../theme/theme.ts';
 import { CabinPreview } from '../cabin/cabin-preview.tsx';
-import { BLANK, hasEditedSeats, readableSeats, type SeatRow } from './aircraft-form.ts';
-import { FormFigure, FormText, errorsOf, type Editing } from './form-fields.tsx';
+import { hasEditedSeats, readableSeats, type SeatRow } from './aircraft-form.ts';
+import { BLANK } from './figure.ts';
+import { FormFigure, FormText, type Editing } from './form-fields.tsx';
 
 const SIDES = [
   { value: 'left', label: 'Left' },
@@ -29,8 +30,7 @@ export function SeatsSection({
   const { variant, seatTemplate, seats } = values;
   const { raised } = usePalette();
   const [open, setOpen] = useState(false);
-  if (!open && Object.keys(errorsOf(editing)).some((path) => path.startsWith('seats')))
-    setOpen(true);
+  if (!open && Object.keys(editing.errors).some((path) => path.startsWith('seats'))) setOpen(true);
   const setSeats = (rows: SeatRow[]) => setFieldValue('seats', rows);
   const template = seatTemplateOf(variant, seatTemplate);
   const fromTemplate = ({ seatId }: SeatRow) =>
@@ -44,9 +44,9 @@ export function SeatsSection({
         value={seatTemplate}
         onChange={onTemplate}
       />
-      <CabinPreview variant={variant} seats={readableSeats(values, editing.units)} />
+      <CabinPreview variant={variant} seats={readableSeats(values)} />
       <Words size="small">
-        {`${hasEditedSeats(values, editing.units) ? 'Your own layout' : template.description}. Check the arms against your weighing report.`}
+        {`${hasEditedSeats(values) ? 'Your own layout' : template.description}. Check the arms against your weighing report.`}
       </Words>
       {open &&
         seats.map((seat, index) => {

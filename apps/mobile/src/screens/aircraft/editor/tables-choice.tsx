@@ -43,7 +43,8 @@ export function TablesChoice({ editing }: { editing: Editing }) {
             {!tableSetId && <Words size="small">{`${MODELLED_DATA}.`}</Words>}
             {tableSetId && !sets.some(({ id }) => id === tableSetId) && (
               <Banner
-                tone="caution"
+                tone={editing.errors.tableSetId ? 'danger' : 'caution'}
+                detail={editing.errors.tableSetId}
                 message="This aircraft’s table set is not on this device. Sync, or choose other tables."
               />
             )}

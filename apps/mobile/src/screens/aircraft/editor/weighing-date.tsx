@@ -8,7 +8,7 @@ import { Action, IconAction } from '../../../components/action.tsx';
 import { Grow, Row, Stack } from '../../../components/layout.tsx';
 import { Words } from '../../../components/words.tsx';
 import { dayOf } from './aircraft-form.ts';
-import { errorsOf, type Editing } from './form-fields.tsx';
+import type { Editing } from './form-fields.tsx';
 
 /** iOS opens its picker in place, and Android's is a dialog. */
 export function WeighingDate({ editing }: { editing: Editing }) {
@@ -17,7 +17,7 @@ export function WeighingDate({ editing }: { editing: Editing }) {
   const { dark } = useTheme();
   const [open, setOpen] = useState(false);
   const inPlace = Platform.OS === 'ios';
-  const error = errorsOf(editing).weighedOn;
+  const error = editing.errors.weighedOn;
   const shown = weighedOn ? formatDate(weighedOn) : 'Choose a date';
 
   function choose(date: Date | undefined) {

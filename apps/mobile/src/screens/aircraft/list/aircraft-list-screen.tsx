@@ -1,3 +1,4 @@
+import { formatNumber } from '@turboprop/aero';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Action, IconAction } from '../../../components/action.tsx';
@@ -12,9 +13,12 @@ import { useTask } from '../../../hooks/use-task.ts';
 import type { ScreenProps } from '../../../navigation/routes.ts';
 import { SyncProgressNotice } from '../../sync/sync-progress.tsx';
 import { AircraftFinder, type AircraftSummary } from '../aircraft-finder.tsx';
+import { fullName } from '../describe-aircraft.ts';
+import { ImportDifferences } from '../share/import-differences.tsx';
+import { useExport } from '../share/use-export.tsx';
+import { useImport } from '../share/use-import.ts';
 import { useFleet } from '../use-fleet.ts';
 import { Menu, type MenuProps } from './menu.tsx';
-import { useImport, type ImportOutcome } from './use-import.ts';
 
 export function AircraftListScreen({ navigation: { navigate } }: ScreenProps<'AircraftList'>) {
   const state = useSummaries('aircraft');
@@ -22,14 +26,16 @@ export function AircraftListScreen({ navigation: { navigate } }: ScreenProps<'Ai
   const all = state.result?.success ? state.result.data : [];
   const active = all.find(({ id }) => id === activeConfigId);
   const fleet = useFleet();
-  const importFile = useImport();
+  const importing = useImport();
+  const { startExport, exportSheet } = useExport();
   const { error, busy, run } = useTask();
   const [menu, setMenu] = useState<MenuProps>();
-  const [imported, setImported] = useState<ImportOutcome>();
+  const [selected, setSelected] = useState<ReadonlySet<string>>();
+  const chosen = selected ? all.filter(({ id }) => selected.has(id)) : [];
 
-  async function startImport() {
-    const outcome = await run(importFile);
-    setImported(outcome.success ? outcome.data : undefined);
+  async function removeChosen() {
+    const removed = await run(() => fleet.remove(chosen));
+    if (removed.success && removed.data) setSelected(undefined);
   }
 
   async function duplicate(aircraft: AircraftSummary) {
@@ -39,7 +45,7 @@ export function AircraftListScreen({ navigation: { navigate } }: ScreenProps<'Ai
 
   const openMenu = (aircraft: AircraftSummary) =>
     setMenu({
-      title: aircraft.name,
+      title: fullName(aircraft),
       items: [
         {
           label: 'Weight and balance',
@@ -58,10 +64,15 @@ export function AircraftListScreen({ navigation: { navigate } }: ScreenProps<'Ai
         },
         { label: 'Duplicate', icon: 'content-copy', onPress: () => duplicate(aircraft) },
         {
+          label: 'Select several',
+          icon: 'checkbox-multiple-marked-outline',
+          onPress: () => setSelected(new Set([aircraft.id])),
+        },
+        {
           label: 'Delete',
           icon: 'trash-can-outline',
           kind: 'danger',
-          onPress: () => run(() => fleet.remove(aircraft)),
+          onPress: () => run(() => fleet.remove([aircraft])),
         },
       ],
     });
@@ -81,42 +92,78 @@ export function AircraftListScreen({ navigation: { navigate } }: ScreenProps<'Ai
     </View>
   );
 
+  if (importing.pending) {
+    return (
+      <ImportDifferences
+        plan={importing.pending}
+        onSave={importing.save}
+        onCancel={importing.cancel}
+      />
+    );
+  }
+  const footer = selected ? (
+    <Row gap="xs">
+      <Grow>
+        <Action
+          kind="danger"
+          icon="trash-can-outline"
+          label={`Delete ${formatNumber(chosen.length)}`}
+          busy={busy}
+          disabled={chosen.length === 0}
+          onPress={removeChosen}
+        />
+      </Grow>
+      <Action
+        kind="quiet"
+        label="Export"
+        spokenLabel="Export the selected"
+        disabled={chosen.length === 0}
+        onPress={() => run(() => startExport(chosen))}
+      />
+      <Action kind="quiet" label="Done" onPress={() => setSelected(undefined)} />
+    </Row>
+  ) : (
+    <Row gap="xs">
+      <Grow>
+        <Action
+          kind="primary"
+          icon="plus"
+          label="Add aircraft"
+          onPress={() => navigate('AircraftEditor')}
+        />
+      </Grow>
+      <Action kind="quiet" label="Import" busy={busy} onPress={() => run(importing.start)} />
+      {all.length > 0 && (
+        <Action
+          kind="quiet"
+          label="Export"
+          spokenLabel="Export all"
+          onPress={() => run(() => startExport(all))}
+        />
+      )}
+      {all.length > 1 && (
+        <IconAction
+          label="Select several"
+          icon="checkbox-multiple-marked-outline"
+          onPress={() => setSelected(new Set())}
+        />
+      )}
+    </Row>
+  );
+
   return (
-    <Screen
-      scroll={false}
-      footer={
-        <Row gap="xs">
-          <Grow>
-            <Action
-              kind="primary"
-              icon="plus"
-              label="Add aircraft"
-              onPress={() => navigate('AircraftEditor')}
-            />
-          </Grow>
-          <Action kind="quiet" label="Import" busy={busy} onPress={startImport} />
-          {all.length > 0 && (
-            <Action
-              kind="quiet"
-              label="Export"
-              spokenLabel="Export all"
-              onPress={() => run(fleet.exportAll)}
-            />
-          )}
-        </Row>
-      }
-    >
+    <Screen scroll={false} footer={footer}>
       <View style={[screenContent, styles.content]}>
         <SyncProgressNotice />
         {error && <FailureBanner error={error} />}
-        {imported && (
+        {importing.outcome && (
           <Banner
-            tone={imported.level}
-            {...imported}
-            action={{ label: 'Dismiss', onPress: () => setImported(undefined) }}
+            tone={importing.outcome.level}
+            {...importing.outcome}
+            action={{ label: 'Dismiss', onPress: importing.dismiss }}
           />
         )}
-        {all.length > 0 && (
+        {all.length > 0 && !selected && (
           <Card flush>
             <ListRow
               icon="scale-balance"
@@ -140,11 +187,13 @@ export function AircraftListScreen({ navigation: { navigate } }: ScreenProps<'Ai
                 marked={{ id: activeConfigId, label: 'Active' }}
                 onPress={({ id }) => navigate('AircraftEditor', { id })}
                 actions={rowActions}
+                selection={selected && { ids: selected, onChange: setSelected }}
               />
             )
           }
         </Awaiting>
       </View>
+      {exportSheet}
       {menu && <Menu {...menu} onClose={() => setMenu(undefined)} />}
     </Screen>
   );

@@ -1,5 +1,5 @@
 import { JET_A_LB_PER_US_GAL, formatQuantity } from '@turboprop/aero';
-import { baggageLb, withBaggage, withFuel } from '@turboprop/calculators';
+import { baggageLb, itemWeightDoubt, withBaggage, withFuel } from '@turboprop/calculators';
 import {
   type AircraftConfig,
   type Airframe,
@@ -15,7 +15,7 @@ import { Row, Section } from '../../../components/layout.tsx';
 import { useUnits } from '../../../hooks/use-settings.ts';
 import { WeightField, type Measure, type WeightFieldProps } from './weight-field.tsx';
 
-interface LoadFieldsProps extends Pick<WeightFieldProps, 'onUnreadable'> {
+interface LoadFieldsProps extends Pick<WeightFieldProps, 'onUnsettled'> {
   aircraft: AircraftConfig;
   airframe: Airframe;
   load: Load;
@@ -42,7 +42,7 @@ export function LoadFields({
   failure,
   onChange,
   onFixedItemsChange,
-  onUnreadable,
+  onUnsettled,
 }: LoadFieldsProps) {
   const units = useUnits();
   const [measure, setMeasure] = useState<Measure>('weight');
@@ -51,7 +51,7 @@ export function LoadFields({
   const weight = (lb: number, round?: 'down') => formatQuantity(lb, 'weight', units, { round });
   const errorOf = (name: string) =>
     failure?.kind === 'invalidInput' && failure.field === name ? failure.message : undefined;
-  const field = (name: string) => ({ name, onUnreadable, error: errorOf(name) });
+  const field = (name: string) => ({ name, onUnsettled, error: errorOf(name) });
   const setFuel = (fuelLb: number) => onChange(withFuel(airframe, load, fuelLb));
 
   return (
@@ -64,8 +64,9 @@ export function LoadFields({
                 key={item.id}
                 {...field(item.id)}
                 label={item.label}
-                hint={`At ${formatQuantity(item.armIn, 'arm', units, { digits: 1 })}${item.maxLb ? `, up to ${weight(item.maxLb, 'down')}` : ''}`}
+                hint={`At ${formatQuantity(item.armIn, 'arm', units, { digits: units.arm === 'mm' ? 0 : 1 })}${item.maxLb ? `, up to ${weight(item.maxLb, 'down')}` : ''}`}
                 weightLb={item.weightLb}
+                doubt={(lb) => itemWeightDoubt(item.label, lb, units)}
                 onChange={(weightLb) =>
                   onFixedItemsChange(
                     fixedItems.map((other) => (other === item ? { ...item, weightLb } : other)),

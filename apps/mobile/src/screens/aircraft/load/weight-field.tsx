@@ -1,7 +1,11 @@
-import { JET_A_LB_PER_US_GAL, L_PER_US_GAL } from '@turboprop/aero';
+import { formatQuantity, JET_A_LB_PER_US_GAL, L_PER_US_GAL } from '@turboprop/aero';
 import { MAX_WEIGHT_LB } from '@turboprop/domain';
 import { useEffect, useRef, useState } from 'react';
+import { Action } from '../../../components/action.tsx';
+import { Stack } from '../../../components/layout.tsx';
 import { QuantityField } from '../../../components/quantity-field.tsx';
+import { Words } from '../../../components/words.tsx';
+import { useUnits } from '../../../hooks/use-settings.ts';
 
 const LB_EACH = {
   weight: 1,
@@ -20,8 +24,10 @@ export interface WeightFieldProps {
   fullLb?: number;
   weightLb: number;
   onChange: (weightLb: number) => void;
-  /** Told whenever the field starts or stops holding text that is not a figure. */
-  onUnreadable: (name: string, unreadable: boolean) => void;
+  /** The question to put about an unlikely weight, which then waits for a yes. */
+  doubt?: (weightLb: number) => string | undefined;
+  /** Told what leaving would do, while the field's text is not the weight that is saved. */
+  onUnsettled: (name: string, outcome: string | undefined) => void;
 }
 
 /**
@@ -34,7 +40,8 @@ export function WeightField({
   fullLb,
   weightLb,
   onChange,
-  onUnreadable,
+  doubt,
+  onUnsettled,
   ...field
 }: WeightFieldProps) {
   const lbEach = LB_EACH[measure];
@@ -44,16 +51,23 @@ export function WeightField({
   const typed = last?.weightLb === weightLb ? last : undefined;
   if (last && !typed) setLast(undefined);
 
-  const unreadable = typed !== undefined && typed.figure === undefined;
+  const units = useUnits();
+  const typedLb = typed?.figure === undefined ? undefined : typed.figure * lbEach;
+  const question = typedLb === undefined || typedLb === weightLb ? undefined : doubt?.(typedLb);
+  const isUnsettled = typed !== undefined && (typedLb === undefined || question !== undefined);
+  const outcome = isUnsettled
+    ? `${field.label} will stay at ${formatQuantity(weightLb, 'weight', units)}.`
+    : undefined;
   useEffect(() => {
-    if (!unreadable) return;
-    onUnreadable(name, true);
-    return () => onUnreadable(name, false);
-  }, [name, unreadable, onUnreadable]);
+    if (!outcome) return;
+    onUnsettled(name, outcome);
+    return () => onUnsettled(name, undefined);
+  }, [name, outcome, onUnsettled]);
 
-  function edit(figure: number | undefined) {
+  function edit(figure: number | undefined, isConfirmed = false) {
     if (!typed) beforeLb.current = weightLb;
-    let lb = figure === undefined ? beforeLb.current : figure * lbEach;
+    const isHeld = figure === undefined || (!isConfirmed && doubt?.(figure * lbEach));
+    let lb = isHeld ? beforeLb.current : figure * lbEach;
     // A capacity is published to the pound: 539 US gal, at 3,611.3 lb, fills tanks of 3,611 lb.
     if (measure !== 'weight' && Math.round(lb) === fullLb) lb = fullLb;
     setLast({ figure, weightLb: lb });
@@ -61,14 +75,25 @@ export function WeightField({
   }
 
   return (
-    <QuantityField
-      {...field}
-      quantity={measure}
-      min={0}
-      max={MAX_WEIGHT_LB / lbEach}
-      value={typed ? typed.figure : weightLb / lbEach}
-      onFocus={() => (beforeLb.current = weightLb)}
-      onChange={edit}
-    />
+    <Stack gap="xs">
+      <QuantityField
+        {...field}
+        error={question ?? field.error}
+        quantity={measure}
+        min={0}
+        max={MAX_WEIGHT_LB / lbEach}
+        value={typed ? typed.figure : weightLb / lbEach}
+        onFocus={() => (beforeLb.current = weightLb)}
+        onChange={(figure) => edit(figure)}
+      />
+      {question ? (
+        <Action
+          label={`Yes, ${formatQuantity(typedLb!, 'weight', units)}`}
+          onPress={() => edit(typed!.figure, true)}
+        />
+      ) : (
+        outcome && <Words size="small">{outcome}</Words>
+      )}
+    </Stack>
   );
 }

@@ -1,23 +1,32 @@
-import { formatQuantity, quantityParts, scaleOf } from '@turboprop/aero';
+import { formatQuantity, quantityParts, quantityText, scaleOf } from '@turboprop/aero';
 import { CONFIRM_SEAT_ABOVE_LB } from '@turboprop/calculators';
 import { MAX_ARM_IN, MAX_WEIGHT_LB } from '@turboprop/domain';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { z } from 'zod';
 import { Action } from '../../../components/action.tsx';
 import { Banner } from '../../../components/banner.tsx';
+import { Choice } from '../../../components/choice.tsx';
+import { typedFigure, useForm } from '../../../components/form.ts';
 import { Grow, Row } from '../../../components/layout.tsx';
-import { QuantityField } from '../../../components/quantity-field.tsx';
+import { NumberField } from '../../../components/number-field.tsx';
 import { Sheet } from '../../../components/sheet.tsx';
 import { useUnits } from '../../../hooks/use-settings.ts';
 
+type Holds = 'person' | 'baggage';
+
 export interface WeightSheetProps {
   title: string;
-  holds: 'person' | 'baggage';
+  holds: Holds;
+  /** A passenger's seat can have bags strapped into it. */
+  takesEither?: boolean;
   weightLb: number;
   armIn: number;
   /** A seat's own arm. Without one the arm is fixed. */
   stationIn?: number;
-  onSet: (weightLb: number, armIn: number) => void;
+  /** The question to put about an unlikely arm. */
+  doubtArm?: (armIn: number) => string | undefined;
+  onSet: (weightLb: number, armIn: number, holds: Holds) => void;
 }
 
 const QUICK_PICKS = {
@@ -25,48 +34,81 @@ const QUICK_PICKS = {
   baggage: { lb: [25, 50, 100, 200, 300], kg: [10, 25, 50, 100, 150] },
 };
 
-/** Asks for the weight in one seat or hold. A quick pick answers in a single tap. */
-export function WeightSheet({
-  title,
-  holds,
-  stationIn,
-  onSet,
-  onClose,
-  ...before
-}: WeightSheetProps & { onClose: () => void }) {
-  const units = useUnits();
-  const [weightLb, setWeightLb] = useState(before.weightLb || undefined);
-  const [armIn, setArmIn] = useState<number | undefined>(before.armIn);
-  const [asking, setAsking] = useState<'weight' | 'confirmation'>();
+const HOLDS = [
+  { value: 'person', label: 'A person' },
+  { value: 'baggage', label: 'Bags' },
+] as const;
 
-  function set(lb: number, atIn = armIn) {
-    if (atIn === undefined) return;
-    onSet(lb, atIn);
+/** Asks for the weight in one seat or hold. A quick pick answers in a single tap. */
+export function WeightSheet(props: WeightSheetProps & { onClose: () => void }) {
+  const { title, takesEither, stationIn, doubtArm, onSet, onClose, ...before } = props;
+  const units = useUnits();
+  const [holds, setHolds] = useState(before.holds);
+  const [asking, setAsking] = useState<{
+    weightLb: number;
+    armIn: number;
+    doubts: string[];
+    about: object;
+  }>();
+  const armRule = typedFigure('arm', units, { min: 0, max: MAX_ARM_IN, kept: before.armIn });
+  const form = useForm({
+    initial: {
+      weightLb: quantityText(before.weightLb || undefined, 'weight', units),
+      armIn: quantityText(before.armIn, 'arm', units),
+    },
+    schema: z.object({
+      weightLb: typedFigure('weight', units, {
+        min: 0,
+        max: MAX_WEIGHT_LB,
+        kept: before.weightLb || undefined,
+      }),
+      armIn: armRule,
+    }),
+    onSubmit: ({ weightLb, armIn }): void => check(weightLb, armIn),
+  });
+  const weight = (lb: number, round: 'up' | 'down') =>
+    formatQuantity(lb, 'weight', units, { round });
+
+  function set(weightLb: number, armIn: number) {
+    onSet(weightLb, armIn, holds);
     onClose();
   }
 
-  function submit() {
-    if (weightLb === undefined) return setAsking('weight');
-    const heavy =
-      holds === 'person' && weightLb > CONFIRM_SEAT_ABOVE_LB && weightLb !== before.weightLb;
-    if (heavy) setAsking('confirmation');
-    else set(weightLb);
+  function check(weightLb: number, armIn: number) {
+    const isSeat = holds === 'person' || takesEither;
+    const isHeavy = isSeat && weightLb > CONFIRM_SEAT_ABOVE_LB && weightLb !== before.weightLb;
+    const doubts = [
+      isHeavy
+        ? `${weight(weightLb, 'up')} is more than ${weight(CONFIRM_SEAT_ABOVE_LB, 'down')} in one seat.`
+        : undefined,
+      armIn === before.armIn ? undefined : doubtArm?.(armIn),
+    ].filter((doubt) => doubt !== undefined);
+    if (doubts.length > 0) setAsking({ weightLb, armIn, doubts, about: form.values });
+    else set(weightLb, armIn);
   }
 
-  const confirming = asking === 'confirmation' && weightLb !== undefined;
-  const typed = formatQuantity(weightLb ?? 0, 'weight', units, { round: 'up' });
+  function pick(weightLb: number) {
+    const arm = armRule.safeParse(form.values.armIn);
+    if (arm.success) check(weightLb, arm.data);
+    else void form.submitForm();
+  }
+
+  // Any further typing withdraws the question.
+  const question = asking?.about === form.values ? asking : undefined;
+  const hasMoved = question && question.armIn !== before.armIn;
   return (
     <Sheet
       title={title}
       onClose={onClose}
       footer={
-        confirming ? (
+        question ? (
           <>
-            <Banner
-              tone="caution"
-              message={`${typed} is more than ${formatQuantity(CONFIRM_SEAT_ABOVE_LB, 'weight', units, { round: 'down' })} in one seat. Is that right?`}
+            <Banner tone="caution" message={`${question.doubts.join(' ')} Is that right?`} />
+            <Action
+              kind="primary"
+              label={`Yes, use ${weight(question.weightLb, 'up')}${hasMoved ? ` at ${formatQuantity(question.armIn, 'arm', units)}` : ''}`}
+              onPress={() => set(question.weightLb, question.armIn)}
             />
-            <Action kind="primary" label={`Yes, use ${typed}`} onPress={() => set(weightLb)} />
           </>
         ) : (
           <Row>
@@ -74,12 +116,15 @@ export function WeightSheet({
               <Action label="Empty it" onPress={() => set(0, stationIn ?? before.armIn)} />
             )}
             <Grow>
-              <Action kind="primary" label="Set weight" onPress={submit} />
+              <Action kind="primary" label="Set weight" onPress={form.submitForm} />
             </Grow>
           </Row>
         )
       }
     >
+      {takesEither && (
+        <Choice label="In this seat" options={HOLDS} value={holds} onChange={setHolds} />
+      )}
       <Row gap="xs" wrap role="group" aria-label="Quick picks">
         {QUICK_PICKS[holds][units.weight].map((shown) => {
           const lb = scaleOf('weight', units).store(shown);
@@ -88,7 +133,7 @@ export function WeightSheet({
               <Action
                 label={quantityParts(lb, 'weight', units).value}
                 spokenLabel={formatQuantity(lb, 'weight', units)}
-                onPress={() => set(lb)}
+                onPress={() => pick(lb)}
               />
             </Grow>
           );
@@ -96,32 +141,20 @@ export function WeightSheet({
       </Row>
       <Row style={styles.pair}>
         <Grow>
-          <QuantityField
+          <NumberField
             autoFocus
             label="Weight"
-            quantity="weight"
-            min={0}
-            max={MAX_WEIGHT_LB}
-            value={weightLb}
-            error={asking === 'weight' ? 'Enter a weight' : undefined}
-            onChange={(lb) => {
-              setWeightLb(lb);
-              setAsking(undefined);
-            }}
-            onSubmitEditing={submit}
+            {...form.field('weightLb')}
+            onSubmitEditing={form.submitForm}
           />
         </Grow>
         {stationIn !== undefined && (
           <Grow>
-            <QuantityField
+            <NumberField
               label="Arm"
-              quantity="arm"
-              min={0}
-              max={MAX_ARM_IN}
-              value={armIn}
+              {...form.field('armIn')}
               hint={`Layout: ${formatQuantity(stationIn, 'arm', units)}`}
-              onChange={setArmIn}
-              onSubmitEditing={submit}
+              onSubmitEditing={form.submitForm}
             />
           </Grow>
         )}

@@ -1,18 +1,19 @@
 import { pointFigures, type Balance } from '@turboprop/calculators';
 import { EMPTY_LOAD, type AircraftConfig, type Load } from '@turboprop/domain';
 import type { Performance } from '@turboprop/tables';
-import { useRef, useState, type ReactNode } from 'react';
-import { StyleSheet, type ScrollView } from 'react-native';
+import { useState, type ReactNode } from 'react';
+import { StyleSheet } from 'react-native';
 import { Action, IconAction, Tap } from '../../../components/action.tsx';
 import { FailureBanner } from '../../../components/banner.tsx';
 import { Icon } from '../../../components/icon.tsx';
 import { Grow, Row } from '../../../components/layout.tsx';
 import { Screen } from '../../../components/screen.tsx';
 import { useDraft } from '../../../components/use-draft.ts';
+import { WantedTarget } from '../../../components/scroll-target.tsx';
 import { Words } from '../../../components/words.tsx';
 import { useAccount } from '../../../hooks/use-account.tsx';
 import { useUnits } from '../../../hooks/use-settings.ts';
-import { SPACE, usePalette } from '../../../theme/theme.ts';
+import { usePalette } from '../../../theme/theme.ts';
 import { useFleet } from '../use-fleet.ts';
 import { LoadEditor } from './load-editor.tsx';
 import { LoadSheets } from './load-sheets.tsx';
@@ -34,7 +35,7 @@ function Status({ balance, onPress }: { balance: Balance | undefined; onPress: (
         Check your entries
       </Words>
     );
-  const { weight, cg } = pointFigures(balance.points.takeoff, units);
+  const { weight, cg, cgUnit } = pointFigures(balance.points.takeoff, units);
   const [first] = balance.flags;
   const exceeded = balance.flags.filter(({ level }) => level === 'danger').length;
   const verdict =
@@ -42,7 +43,7 @@ function Status({ balance, onPress }: { balance: Balance | undefined; onPress: (
   return (
     <Tap onPress={onPress} style={styles.status}>
       <Grow>
-        <Words size="strong">{`${weight} ${units.weight} · CG ${cg} in`}</Words>
+        <Words size="strong">{`${weight} ${units.weight} · CG ${cg} ${cgUnit}`}</Words>
         <Words size="small" tone={first?.level ?? 'good'} numberOfLines={2}>
           {verdict}
         </Words>
@@ -70,27 +71,22 @@ export function WorkingLoad({ chooser, stored, performance }: WorkingLoadProps) 
   const { replace, undoBanner } = useUndo(load.value, load.set);
   const [balance, setBalance] = useState<Balance>();
   const [sheetsOpen, setSheetsOpen] = useState(false);
-  const scroll = useRef<ScrollView>(null);
-  const resultsY = useRef(0);
+  const [wanted, setWanted] = useState<{ name: string }>();
   const failed = [load, aircraft].find(({ error }) => error);
 
   function replaceAll(next: Load, message: string) {
     replace(next, message);
-    scroll.current?.scrollTo({ y: 0 });
+    setWanted({ name: 'top' });
   }
 
   return (
     <Screen
-      scrollRef={scroll}
       footer={
         <>
           {failed?.error && <FailureBanner error={failed.error} onRetry={failed.flush} />}
           <Row gap="xs">
             <Grow>
-              <Status
-                balance={balance}
-                onPress={() => scroll.current?.scrollTo({ y: resultsY.current - SPACE.sm })}
-              />
+              <Status balance={balance} onPress={() => setWanted({ name: 'results' })} />
             </Grow>
             <Action label="Sheets" spokenLabel="Load sheets" onPress={() => setSheetsOpen(true)} />
             <IconAction
@@ -102,17 +98,22 @@ export function WorkingLoad({ chooser, stored, performance }: WorkingLoadProps) 
         </>
       }
     >
-      {chooser}
-      {undoBanner}
-      <LoadEditor
-        aircraft={aircraft.value}
-        performance={performance}
-        load={load.value}
-        onChange={load.set}
-        onFixedItemsChange={(fixedItems) => aircraft.set({ ...aircraft.value, fixedItems })}
-        onBalance={setBalance}
-        onResultsAt={(y) => (resultsY.current = y)}
-      />
+      <WantedTarget value={wanted}>
+        <LoadEditor
+          header={
+            <>
+              {chooser}
+              {undoBanner}
+            </>
+          }
+          aircraft={aircraft.value}
+          performance={performance}
+          load={load.value}
+          onChange={load.set}
+          onFixedItemsChange={(fixedItems) => aircraft.set({ ...aircraft.value, fixedItems })}
+          onBalance={setBalance}
+        />
+      </WantedTarget>
       {sheetsOpen && (
         <LoadSheets
           configId={id}
