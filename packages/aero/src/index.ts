@@ -5,6 +5,7 @@ export * from './constants.ts';
 export * from './great-circle.ts';
 export * from './quantity-text.ts';
 export * from './quantity.ts';
+export * from './typed-duration.ts';
 export * from './typed-number.ts';
 export * from './units.ts';
 export * from './wind.ts';

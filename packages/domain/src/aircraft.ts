@@ -74,8 +74,10 @@ export const aircraftConfigSchema = z.object({
   modifications: modificationsSchema.optional(),
   corrections: correctionsSchema.optional(),
   runwayPolicy: runwayPolicySchema.optional(),
-  /** Whether plans apply the speed and flow factors learned from logged flights. */
+  /** Applies learned factors from the first logged flight, and not only from the third. */
   useLearnedFactors: z.boolean(),
+  /** The pilot has switched learned factors off. */
+  learnedFactorsOff: z.boolean().optional(),
   updatedAt: instantSchema,
 });
 export type AircraftConfig = z.infer<typeof aircraftConfigSchema>;

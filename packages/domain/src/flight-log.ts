@@ -10,6 +10,8 @@ export const flightPredictionSchema = z.object({
   /** The tables that made the prediction. */
   variant: variantSchema,
   tableSetId: idSchema.optional(),
+  /** The aircraft's corrections that were in those tables, by `enRouteCorrectionsKey`. */
+  corrections: z.string().max(200).optional(),
   route: z.string().max(80),
   plannedTimeMin: positive,
   plannedFuelLb: positive,

@@ -70,6 +70,8 @@ export const flightPlanSchema = z.object({
   editLeftOut: instantSchema.optional(),
   /** Its fuel is 0 until the pilot has settled it. */
   load: loadSchema,
+  /** A weight typed in Best altitude, in place of the load. The wizard only recalls it. */
+  roughZeroFuelLb: z.number().positive().optional(),
   fuelPolicy: fuelPolicySchema,
   /** The fuel in the tanks before any uplift. */
   inTanksLb: z.number().min(0).optional(),

@@ -29,6 +29,8 @@ const PARTS: Partial<Record<keyof AircraftConfig, string>> = {
   tableSetId: 'tables',
   modifications: 'modifications',
   corrections: 'corrections',
+  useLearnedFactors: 'learned factors',
+  learnedFactorsOff: 'learned factors',
 };
 
 /** How the aircraft as it is now stored differs from a plan's copy, in a pilot's words. */

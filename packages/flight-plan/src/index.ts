@@ -1,5 +1,6 @@
 export { aircraftChanges, awaitsAircraftChoice } from './aircraft-changes.ts';
 export * from './best-runway.ts';
+export * from './best-altitude.ts';
 export { briefingOf, isAwaited, isBriefed } from './briefing.ts';
 export * from './editing.ts';
 export * from './edits/aircraft-edits.ts';
@@ -13,7 +14,9 @@ export * from './ends.ts';
 export * from './fuel/index.ts';
 export type { StepName } from './given/given-value.ts';
 export { unconfirmedValues } from './given/values.ts';
+export * from './in-flight.ts';
 export * from './plan-request.ts';
+export { routeKey } from './given/given-value.ts';
 export * from './plan-review.ts';
 export * from './plan-trip.ts';
 export * from './plan.ts';

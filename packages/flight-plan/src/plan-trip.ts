@@ -1,5 +1,6 @@
 import { loadingOf, totalLb } from '@turboprop/calculators';
 import {
+  enRouteCorrectionsKey,
   invalid,
   ok,
   STORED_UNITS,
@@ -37,7 +38,7 @@ import { fuelledTrip } from './fuel/fuelled-trip.ts';
 export interface PlanContext {
   performance: Performance;
   terrain: Terrain;
-  /** Any aircraft's. They count only if the plan's aircraft has learned factors turned on. */
+  /** Any aircraft's. Only those of the plan's own count. */
   flightLogs: readonly FlightLog[];
   units?: UnitPrefs;
 }
@@ -78,7 +79,7 @@ export function planTrip(
   { performance, flightLogs, units = STORED_UNITS }: Omit<PlanContext, 'terrain'>,
 ): Trip {
   const { items } = loadingOf(performance.airframe, aircraft, load);
-  const learned = aircraft.useLearnedFactors ? learnFactors(aircraft, flightLogs) : undefined;
+  const learned = learnFactors(aircraft, flightLogs);
   return {
     survey,
     air,
@@ -89,7 +90,7 @@ export function planTrip(
     cruise,
     fuelPolicy,
     rvsmApproved: aircraft.rvsmApproved,
-    factors: learned?.used.length ? learned.factors : undefined,
+    factors: learned.applies ? learned.factors : undefined,
     units,
   };
 }
@@ -153,6 +154,7 @@ export function flyPlan(plan: RoutedPlan, context: PlanContext): Result<PlannedF
       configId: aircraft.id,
       variant: aircraft.variant,
       tableSetId: aircraft.tableSetId,
+      corrections: enRouteCorrectionsKey(aircraft.corrections),
       route: `${departure.airport.icao}–${arrival.airport.icao}`,
       plannedTimeMin: profile.data.flight.tableTimeMin,
       plannedFuelLb: profile.data.flight.tableFuelLb,

@@ -39,7 +39,11 @@ export const planTitle = ({ departure, arrival }: FlightPlan): string =>
     : 'No route yet';
 
 /** From departure to destination, once both are chosen. */
-export const routePoints = ({ departure, waypoints, arrival }: FlightPlan): Waypoint[] => [
+export const routePoints = ({
+  departure,
+  waypoints,
+  arrival,
+}: Pick<FlightPlan, 'departure' | 'waypoints' | 'arrival'>): Waypoint[] => [
   { ...departure!.airport, name: departure!.airport.icao },
   ...waypoints,
   { ...arrival!.airport, name: arrival!.airport.icao },

@@ -73,18 +73,20 @@ export function takesOddLevels({ coursesDeg }: Airspace, rule: DirectionRule): b
   return coursesDeg.filter((course) => isOddCourse(course, rule)).length * 2 > coursesDeg.length;
 }
 
-/** "Southbound odd, as in France (second-hand). Course 162° magnetic takes odd levels." */
-export function describeDirection(airspace: Airspace, chosen?: DirectionRule): string {
+/** What a rule means for this route, and whose it is: "Course 162° magnetic: odd levels. Set by you." */
+export function describeCourse(airspace: Airspace, chosen?: DirectionRule): string {
   const rule = chosen ?? airspace.rule;
   const odd = takesOddLevels(airspace, rule);
   const most = airspace.coursesDeg.filter((course) => isOddCourse(course, rule) === odd);
   const mixed = most.length < airspace.coursesDeg.length;
-  const country = airspace.ruleOf ? `, as in ${airspace.ruleOf} (second-hand: check the AIP)` : '';
+  const country = airspace.ruleOf && `The rule of ${airspace.ruleOf}, second-hand: check the AIP.`;
   return [
-    `${DIRECTION_RULES[rule].name}${chosen ? ', set by you' : country}.`,
     `${mixed ? 'Mostly' : 'Course'} ${formatBearing(most[most.length >> 1]!)} magnetic: ${odd ? 'odd' : 'even'} levels.`,
-    ...(mixed ? ['Part of the route runs the other way.'] : []),
-  ].join(' ');
+    mixed && 'Part of the route runs the other way.',
+    chosen ? 'Set by you.' : country,
+  ]
+    .filter(Boolean)
+    .join(' ');
 }
 
 /** "9,000 ft" in the US and Canada, and "FL090" elsewhere. */

@@ -1,5 +1,5 @@
 export { buildAirField, meanWinds, warmestDevC, type AirField, type Winds } from './air-field.ts';
-export { describeDirection, DIRECTION_RULES, levelName, type Airspace } from './airspace.ts';
+export { describeCourse, DIRECTION_RULES, levelName, type Airspace } from './airspace.ts';
 export {
   describeExclusion,
   EXCLUSION_REASONS,
@@ -7,6 +7,8 @@ export {
   type ExcludedLevel,
 } from './exclusion.ts';
 export { assuredByDataFt, canFile, describeFileable, filingRules, isFileable } from './filing.ts';
+export * from './cross-section.ts';
+export * from './typed-winds.ts';
 export { describeChoice, type Flight, type Phase } from './flight.ts';
 export {
   describeAllowance,

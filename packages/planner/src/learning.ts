@@ -1,6 +1,12 @@
 import { median } from './median.ts';
-import { formatNumber } from '@turboprop/aero';
-import type { AircraftConfig, FlightLog } from '@turboprop/domain';
+import { formatDuration, formatNumber, formatQuantity } from '@turboprop/aero';
+import {
+  enRouteCorrectionsKey,
+  type AircraftConfig,
+  type FlightLog,
+  type FlightPrediction,
+  type UnitPrefs,
+} from '@turboprop/domain';
 import type { Factors } from './trip.ts';
 
 /** Beyond a quarter either way it was another flight, or a slip of the finger. */
@@ -13,14 +19,20 @@ const OUTLIER_SPREADS = 3 * 1.4826;
 const FLIGHTS_FOR_OUTLIERS = 3;
 /** The number of flights that earns half the trust. */
 const HALF_TRUST_FLIGHTS = 2;
+/** Factors apply by themselves from this many flights that count. */
+export const FLIGHTS_TO_APPLY = 3;
+/** A figure this far from the plan is more often a slip than a flight. */
+const SURPRISING = 0.15;
 
 export interface Learned {
   factors: Factors;
+  /** Whether plans use them. */
+  applies: boolean;
   /** The share of the flights' mean that the factors take, 0 to 1: a fifth after one flight. */
   trust: number;
   used: FlightLog[];
   outliers: FlightLog[];
-  /** Logged against another variant or table set, so they say nothing about these tables. */
+  /** Logged against another variant, table set or correction, so they say nothing about these tables. */
   otherTables: FlightLog[];
 }
 
@@ -43,12 +55,18 @@ function typical(logs: readonly FlightLog[], factor: keyof Factors): (log: Fligh
 
 /** Fits one aircraft's factors: the mean of its typical flights, drawn toward 1 while they are few. */
 export function learnFactors(
-  aircraft: Pick<AircraftConfig, 'id' | 'variant' | 'tableSetId'>,
+  aircraft: Pick<
+    AircraftConfig,
+    'id' | 'variant' | 'tableSetId' | 'corrections' | 'useLearnedFactors' | 'learnedFactorsOff'
+  >,
   logs: readonly FlightLog[],
 ): Learned {
   const own = logs.filter((log) => log.configId === aircraft.id);
+  const corrections = enRouteCorrectionsKey(aircraft.corrections);
   const sameTables = (log: FlightLog) =>
-    log.variant === aircraft.variant && log.tableSetId === aircraft.tableSetId;
+    log.variant === aircraft.variant &&
+    log.tableSetId === aircraft.tableSetId &&
+    log.corrections === corrections;
   const comparable = own.filter(sameTables);
   const plausible = comparable.filter(
     (log) => Math.max(Math.abs(logOf(log, 'speed')), Math.abs(logOf(log, 'flow'))) <= PLAUSIBLE,
@@ -60,11 +78,39 @@ export function learnFactors(
   const kept = new Set(used);
   return {
     factors: { speed: fit('speed'), flow: fit('flow') },
+    applies:
+      !aircraft.learnedFactorsOff &&
+      used.length >= (aircraft.useLearnedFactors ? 1 : FLIGHTS_TO_APPLY),
     trust,
     used,
     outliers: comparable.filter((log) => !kept.has(log)),
     otherTables: own.filter((log) => !sameTables(log)),
   };
+}
+
+/** The aircraft with its one switch set. An older app, which has another, is switched off too. */
+export const switchLearning = (aircraft: AircraftConfig, on: boolean): AircraftConfig => ({
+  ...aircraft,
+  useLearnedFactors: on && aircraft.useLearnedFactors,
+  learnedFactorsOff: !on || undefined,
+});
+
+/** What to ask about before a flight is logged: each figure that is far from the plan. */
+export function doubtsAbout(
+  flight: FlightPrediction & Pick<FlightLog, 'actualTimeMin' | 'actualFuelLb'>,
+  units: UnitPrefs,
+): string[] {
+  const fuel = (lb: number) => formatQuantity(lb, 'weight', units);
+  const figures = [
+    [flight.actualTimeMin, flight.plannedTimeMin, formatDuration],
+    [flight.actualFuelLb, flight.plannedFuelLb, fuel],
+  ] as const;
+  return figures.flatMap(([actual, planned, show]) => {
+    const off = actual / planned - 1;
+    if (Math.abs(off) <= SURPRISING) return [];
+    const share = `${formatNumber(Math.abs(off) * 100)} % ${off > 0 ? 'more' : 'less'}`;
+    return `${show(actual)} is ${share} than the planned ${show(planned)}.`;
+  });
 }
 
 /** "+3.8" for 1.038. */

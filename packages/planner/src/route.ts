@@ -75,19 +75,3 @@ export function courseAt(route: Route, nm: number): number {
   const along = (extraNm: number) => pointAlong(from, courseDeg, nm - startNm + extraNm);
   return initialCourseDeg(along(0), along(1));
 }
-
-/** The place that is `toGoNm` from the end of a route, and the waypoints still ahead of it. */
-export function routeAhead(
-  route: Route,
-  toGoNm: number,
-): Result<{ place: LatLon; waypoints: Waypoint[] }> {
-  const flownNm = route.distanceNm - toGoNm;
-  if (flownNm < 0) {
-    const whole = formatNumber(route.distanceNm, { round: 'down' });
-    return invalid(`The distance to go is more than the whole route, ${whole} nm.`, 'toGoNm');
-  }
-  return ok({
-    place: positionAt(route, flownNm),
-    waypoints: route.legs.filter((leg) => leg.startNm > flownNm).map((leg) => leg.from),
-  });
-}

@@ -53,7 +53,7 @@ function oneEngineFlags(trip: Trip): Flag[] {
   if (ceilingFt >= groundFt) return [];
   const feet = (ft: number, round: 'up' | 'down') =>
     formatQuantity(ft, 'altitude', units, { round, step: 100 });
-  const message = `The one-engine ceiling at takeoff weight, ${feet(ceilingFt, 'down')}, is below the highest terrain, ${feet(groundFt, 'up')}.`;
+  const message = `The one-engine ceiling at ${trip.survey.aloft ? 'this' : 'takeoff'} weight, ${feet(ceilingFt, 'down')}, is below the highest terrain, ${feet(groundFt, 'up')}.`;
   return [{ level: 'danger', code: 'oneEngineCeiling', message }];
 }
 

@@ -51,11 +51,11 @@ describe('a plan', () => {
     expect(flyIt({ fetched: { winds: { status: 'unavailable' } } }).winds.source).toBe('none');
   });
 
-  it('uses logged flights only once the pilot turns them on, and never in the prediction', () => {
+  it('uses logged flights from the third on, and never in the prediction', () => {
     const { prediction, flight } = flyIt();
     const actual = { actualTimeMin: flight.timeMin, actualFuelLb: flight.fuelLb * 1.1 };
     const logs = [{ ...prediction, ...actual }];
-    const learned = flyIt({ aircraft: { ...plan.aircraft, useLearnedFactors: true } }, logs);
+    const learned = flyIt({}, [...logs, ...logs, ...logs]);
     expect(flyIt({}, logs).flight).toEqual(flight);
     expect(learned.flight.fuelLb).toBeGreaterThan(flight.fuelLb);
     expect(learned.prediction).toEqual(prediction);

@@ -1,6 +1,7 @@
+import { STORED_UNITS } from '@turboprop/domain';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
-import { learnFactors } from '../index.ts';
+import { doubtsAbout, learnFactors, switchLearning } from '../index.ts';
 import { altitudesOf, levelOf, rank, tripOf } from './trips.ts';
 
 const AIRCRAFT = { id: 'one', variant: 'A' };
@@ -27,6 +28,37 @@ describe('learning an aircraft', () => {
     });
     // Ten such flights have a standard error of 0.66 points, so no fit can manage it every time.
     expect(misses.filter((miss) => miss <= 0.015).length).toBeGreaterThanOrEqual(950);
+  });
+
+  it('applies from the third flight, also on an aircraft stored with the old switch off', () => {
+    const applies = (aircraft, count) =>
+      learnFactors(
+        aircraft,
+        times(count, () => flown(1, 1.04)),
+      ).applies;
+    const stored = { ...AIRCRAFT, useLearnedFactors: false };
+    expect([2, 3].map((count) => applies(stored, count))).toEqual([false, true]);
+    const eager = { ...AIRCRAFT, useLearnedFactors: true };
+    expect([0, 1].map((count) => applies(eager, count))).toEqual([false, true]);
+    const off = switchLearning(eager, false);
+    expect(applies(off, 10)).toBe(false);
+    expect(applies(switchLearning(off, true), 3)).toBe(true);
+  });
+
+  it('leaves out flights planned before a correction, so that none counts twice', () => {
+    const corrected = { ...AIRCRAFT, corrections: { fuelFlowPct: { by: 4 } } };
+    const logs = [flown(1, 1.04), flown(1, 1, { corrections: 'fuelFlowPct:4' })];
+    expect(learnFactors(corrected, logs)).toMatchObject({
+      used: [logs[1]],
+      otherTables: [logs[0]],
+    });
+  });
+
+  it('questions a figure far from the plan', () => {
+    expect(doubtsAbout(flown(1.05, 1.1), STORED_UNITS)).toEqual([]);
+    expect(doubtsAbout(flown(1, 1, { actualTimeMin: 245 }), STORED_UNITS)).toEqual([
+      '4 h 05 min is 104 % more than the planned 2 h 00 min.',
+    ]);
   });
 
   it('trusts few flights little', () => {

@@ -47,7 +47,45 @@ describe('a request of turboprop rank', () => {
     expect(answer.flags.map((flag) => flag.code)).toEqual(['tankCapacity', 'zeroWind']);
   });
 
+  it('gives the level to file, by the country’s rule unless the east and west rule is reversed', async () => {
+    const south = { from: 'LFPB', to: 'LFMN', waypoints: [], winds: undefined };
+    const answers = await Promise.all(
+      [{}, { swapDirections: false }, { swapDirections: true }].map((more) =>
+        ask({ ...south, ...more }),
+      ),
+    );
+    expect(answers.map(({ data }) => [data.directionRule, data.fileAltitudeFt])).toEqual([
+      ['southOdd', 27_000],
+      ['southOdd', 27_000],
+      ['westOdd', 28_000],
+    ]);
+  });
+
+  it('gives no level to file without the chart’s minimum, where the terrain data assures none', async () => {
+    const hop = { from: 'TNCM', to: 'TNCE', waypoints: [] };
+    expect(dataOf(await ask(hop))).toMatchObject({ fileAltitudeFt: null, shortfall: null });
+    expect(
+      dataOf(await ask({ ...hop, minimumAltitudeFt: 4000 })).fileAltitudeFt,
+    ).toBeGreaterThanOrEqual(4000);
+  });
+
+  it('ranks in flight with no taxi fuel, and gives the break-even wind of a change', async () => {
+    const request = {
+      from: undefined,
+      waypoints: [],
+      aloft: { lat: 41, lon: -83, altitudeFt: 23_000 },
+    };
+    const answer = dataOf(await ask(request));
+    const stay = answer.options.find(({ altitudeFt }) => altitudeFt === 23_000);
+    expect(stay.landingFuelLb).toBeCloseTo(2500 - stay.fuelLb, 9);
+    expect(answer.breakEven).toMatchObject({ altitudeFt: 27_000, againstFt: 23_000, pays: true });
+    const { breakEven } = dataOf(await ask({ ...request, compareFt: [19_000, 27_000] }));
+    expect(breakEven.message).toMatch(/^FL190 pays only if its tailwind is over \d+ kt/);
+  });
+
   it.each([
+    [{ from: undefined }, /from, or aloft/],
+    [{ aloft: { lat: 41, lon: -73, altitudeFt: 9000 } }, /not both/],
     [{ to: 'ZZZZ' }, /No airport has the code ZZZZ/],
     [{ to: 'KTEB', waypoints: [] }, /needs a waypoint/],
     [{ mode: 'singleEngine' }, /^mode/],

@@ -107,9 +107,10 @@ describe('a report', () => {
       loggedAt: plan.etd,
     };
     const learned = reportOf(
-      { aircraft: { ...plan.aircraft, useLearnedFactors: true } },
+      {},
       { flightLogs: Array.from({ length: 8 }, (_, id) => ({ ...log, id })) },
     );
+    expect(JSON.stringify(learned.summary)).toMatch(/Learned factors.*fuel flow \+9\.\d %/);
     expect(valueOf(learned.summary, 'Trip fuel')).toBeGreaterThan(tripLb);
     for (const title of ['KBOS runway', 'Weight and balance']) {
       expect(JSON.stringify(partOf(learned, title))).toContain('without learned factors');

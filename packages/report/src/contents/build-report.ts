@@ -1,4 +1,3 @@
-import { formatLevel } from '@turboprop/aero';
 import { FIGURE, figure, row } from '@turboprop/calculators';
 import {
   flightReportSchema,
@@ -38,7 +37,7 @@ import {
   windsSection,
 } from './briefing-sections.ts';
 import { climbSection, descentSection } from './climb-descent-sections.ts';
-import { cruiseSection } from './cruise-section.ts';
+import { cruiseSection, levelRow, levelRows } from './cruise-section.ts';
 import { gatherFacts, type FlightFacts } from './flight-facts.ts';
 import { kneeboardOf, spareFuelRow } from './kneeboard.ts';
 import { flagsOf } from './parts.ts';
@@ -96,7 +95,7 @@ function summaryOf(facts: FlightFacts, typed: Row[]): ReportPart {
   return {
     title: 'Summary',
     headline: [
-      row(flight.steps.length > 0 ? 'First level' : 'Level', formatLevel(flight.altitudeFt)),
+      levelRow(facts),
       row('Time en route', FIGURE.time(flight.timeMin)),
       row('Trip fuel', FIGURE.fuelRequired(flight.fuelLb)),
     ],
@@ -115,6 +114,7 @@ function summaryOf(facts: FlightFacts, typed: Row[]): ReportPart {
             : []),
           ...(via.length > 0 ? [row('Via', via.join(', '))] : []),
           ...(flight.steps.length > 0 ? [row('Step climb', describeChoice(flight, flown))] : []),
+          ...levelRows(facts),
           row('Distance', FIGURE.distance(flown.distanceNm)),
           row('Fuel at landing', figure(flight.landingFuelLb, 'weight', { round: 'down' })),
           spareFuelRow(facts),

@@ -13,11 +13,17 @@ import {
   type AlertLevel,
   type ReportPart,
   type ReportSection,
+  type Row,
 } from '@turboprop/domain';
 import {
   describeChoice,
+  describeDifference,
+  describeFactors,
+  rankAltitudes,
   LEVEL_STEP_FT,
   describeTag,
+  describeCourse,
+  DIRECTION_RULES,
   levelName,
   type ProfilePoint,
 } from '@turboprop/planner';
@@ -59,20 +65,47 @@ const unplanned = (part: ReportPart): ReportPart => ({
   flags: part.flags?.map((flag) => ({ ...flag, level: 'note' })),
 });
 
+/** For the summary: the level to file where another is planned, and any learned factors. */
+export function levelRows({ flown }: FlightFacts): Row[] {
+  const { trip, flight } = flown;
+  const ranking = rankAltitudes(trip);
+  const toFile = ranking.success ? ranking.data.toFile : undefined;
+  const rows: Row[] = [];
+  if (toFile?.altitudeFt !== flight.altitudeFt && flight.steps.length === 0) {
+    const note = toFile && `It ${describeDifference(flight, toFile, trip.units)}`;
+    rows.push(
+      row('Level to file', toFile ? levelName(flown, toFile.altitudeFt) : 'None', { note }),
+    );
+  }
+  if (trip.factors) rows.push(row('Learned factors', describeFactors(trip.factors)));
+  return rows;
+}
+
+/** The summary's headline. It is the level to file unless `levelRows` names another. */
+export const levelRow = ({ flown }: FlightFacts): Row =>
+  row(
+    flown.flight.steps.length > 0 ? 'First level' : 'Level',
+    levelName(flown, flown.flight.altitudeFt),
+  );
+
 function plannedPart(facts: FlightFacts): ReportPart {
-  const { flight, flags, highestElevationFt } = facts.flown;
+  const { flight, flags, highestElevationFt, airspace } = facts.flown;
+  const rule = facts.plan.cruise.directionRule;
   const tags = flight.tags
     .filter((tag) => tag !== 'cabin')
     .map((tag) => describeTag(tag, facts.flown.winds));
   const wind = flight.headwindKt < 0 ? 'Mean tailwind' : 'Mean headwind';
   return {
     title: `Cruise at ${describeChoice(flight, facts.flown)}`,
-    flags: [...tags, ...flags.filter(({ code }) => code === 'heldAxis')],
+    flags: [...tags, ...flags.filter(({ code }) => code === 'heldAxis' || code === 'metricLevels')],
     headline: phaseRows(flight.cruise),
     groups: [
       {
         rows: [
           row('Power', MODE_TITLES[facts.plan.cruise.mode]),
+          row('Direction of flight', DIRECTION_RULES[rule ?? airspace.rule].name, {
+            note: describeCourse(airspace, rule),
+          }),
           row('Mean true airspeed', FIGURE.speed(flight.tasKt)),
           row(wind, FIGURE.speed(Math.abs(flight.headwindKt))),
           row(

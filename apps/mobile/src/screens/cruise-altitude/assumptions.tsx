@@ -11,7 +11,7 @@ import {
   describeFactors,
   describeReserve,
   learnFactors,
-  describeDirection,
+  describeCourse,
   type AirField,
   type Ranking,
   type Trip,
@@ -109,7 +109,7 @@ export function Assumptions({
       <Stack gap="sm" style={styles.toggles}>
         <Toggle
           label="Swap odd and even levels"
-          detail={describeDirection(survey.airspace, cruise.directionRule)}
+          detail={describeCourse(survey.airspace, cruise.directionRule)}
           value={cruise.directionRule === 'westOdd'}
           onChange={(swap) => set({ directionRule: swap ? 'westOdd' : undefined })}
         />
