@@ -149,6 +149,7 @@ for (const [[width, height], colorScheme] of VIEWS) {
     await see('plan-weather', ui.button('Refresh'), { top: true });
     await ui.tap('Next');
     await see('cruise-altitude', ui.button(/^Choose /));
+    await ui.tap('Ranked list');
     await page.getByRole('radio', { name: /Recommended/ }).click();
     await see('levels', page.getByRole('radio', { name: /Recommended/, checked: true }));
     await ui.tap('Next');

@@ -19,6 +19,7 @@ const FOLDERS = [
   'screens/weather',
   'screens/fuel',
   'screens/cruise-altitude',
+  'screens/best-altitude',
   'screens/reports',
   'screens/preview',
   'screens/plan',

@@ -1,3 +1,4 @@
+import { MINUTE_MS } from '@turboprop/aero';
 import { hasPilot } from '@turboprop/calculators';
 import {
   EMPTY_LOAD,
@@ -8,6 +9,7 @@ import {
   type LoadSheet,
 } from '@turboprop/domain';
 import type { Flight } from '@turboprop/planner';
+import { briefingOf, isAwaited } from './briefing.ts';
 import { chooseLevel } from './edits/cruise-edits.ts';
 import type { PlanEdit } from './edits/plan-edit.ts';
 import { isFuelBlank } from './fuel/amounts.ts';
@@ -31,6 +33,12 @@ export function lastLoad(
 /** Whether there is a weight to rank with. An empty cabin is none. */
 export const isWeighed = ({ aircraft, load, roughZeroFuelLb }: FlightPlan): boolean =>
   roughZeroFuelLb !== undefined || hasPilot(aircraft, load);
+
+/** Whether the plan has no winds, and the feed has yet to answer. */
+export function awaitsWinds(plan: FlightPlan): boolean {
+  const winds = briefingOf(plan)?.winds;
+  return !plan.cruise.winds && (!winds || isAwaited(winds));
+}
 
 interface Weights {
   /** Undefined goes back to the load. */
@@ -64,11 +72,22 @@ export function planFromBestAltitude(
   now: Date,
 ): FlightPlan {
   const rankedOnLoad = plan.roughZeroFuelLb === undefined && !isFuelBlank(plan.load);
-  return flight && rankedOnLoad
-    ? withEdits(plan, [chooseLevel(flight)], now)
-    : withEdits(
-        plan,
-        [{ changes: 'level', apply: (each) => ({ ...each, choice: undefined }) }],
-        now,
-      );
+  return withEdits(plan, flight && rankedOnLoad ? [chooseLevel(flight)] : [], now);
 }
+
+/** A stored plan with its route and weather, to ask about under a new id. Its level is left behind. */
+export const askAbout = (plan: FlightPlan, id: string): FlightPlan => ({
+  ...plan,
+  id,
+  status: 'draft',
+  copy: undefined,
+  choice: undefined,
+  roughZeroFuelLb: undefined,
+  load: { ...plan.load, tripFuelLb: 0 },
+});
+
+/** Best altitude is for leaving now, so its time moves on once it is this old. */
+const NOW_LASTS_MS = 20 * MINUTE_MS;
+
+export const isLeavingNow = ({ etd }: FlightPlan, now: Date): boolean =>
+  etd !== undefined && Math.abs(now.getTime() - Date.parse(etd)) <= NOW_LASTS_MS;

@@ -1,5 +1,5 @@
 import { median } from './median.ts';
-import { formatDuration, formatNumber, formatQuantity } from '@turboprop/aero';
+import { formatCount, formatDuration, formatNumber, formatQuantity } from '@turboprop/aero';
 import {
   enRouteCorrectionsKey,
   type AircraftConfig,
@@ -20,7 +20,7 @@ const FLIGHTS_FOR_OUTLIERS = 3;
 /** The number of flights that earns half the trust. */
 const HALF_TRUST_FLIGHTS = 2;
 /** Factors apply by themselves from this many flights that count. */
-export const FLIGHTS_TO_APPLY = 3;
+const FLIGHTS_TO_APPLY = 3;
 /** A figure this far from the plan is more often a slip than a flight. */
 const SURPRISING = 0.15;
 
@@ -119,3 +119,14 @@ export const percentOff = (factor: number): string =>
 
 export const describeFactors = ({ speed, flow }: Factors): string =>
   `speed ${percentOff(speed)} %, fuel flow ${percentOff(flow)} %`;
+
+/** Whether the factors apply, and if not, why. */
+export function describeLearning(
+  { learnedFactorsOff }: AircraftConfig,
+  { applies, factors, used }: Learned,
+): string {
+  const flights = formatCount(used.length, 'flight', 'flights');
+  if (applies) return `In use, from ${flights}: ${describeFactors(factors)}`;
+  if (learnedFactorsOff) return 'Switched off for this aircraft';
+  return `They apply after ${formatCount(FLIGHTS_TO_APPLY - used.length, 'more logged flight', 'more logged flights')}`;
+}

@@ -10,10 +10,10 @@ import {
 import { sourceLabel } from '@turboprop/tables';
 import { z } from 'zod';
 import { describeBreakEven, findBreakEven } from './advice/break-even.ts';
-import { stayingFlight } from './advice/in-flight.ts';
+import { bestChange, stayingFlight } from './advice/in-flight.ts';
 import { buildAirField } from './air-field.ts';
 import { EXCLUSION_REASONS, exclusionDetail } from './exclusion.ts';
-import { filingRules, isFileable } from './filing.ts';
+import { filingRules } from './filing.ts';
 import { flightRequestSchema, requestedFlight, type RequestSources } from './flight-request.ts';
 import { describeReserve } from './fuel-budget.ts';
 import { withAlternate } from './fuel/alternate.ts';
@@ -36,10 +36,8 @@ const rankRequestSchema = flightRequestSchema.extend({
 type RankRequest = z.infer<typeof rankRequestSchema>;
 
 /** Of the levels asked for or, in flight, of the best change of level against staying. */
-function breakEvenOf(trip: Trip, ranking: Ranking, { compareFt, aloft }: RankRequest) {
-  const change = ranking.options.find(
-    (each) => isFileable(each) && each.altitudeFt !== aloft?.altitudeFt,
-  );
+function breakEvenOf(trip: Trip, ranking: Ranking, { compareFt }: RankRequest) {
+  const change = bestChange(trip, ranking);
   const stay = stayingFlight(trip, ranking);
   const levels = compareFt ?? (change && stay && ([change.altitudeFt, stay.altitudeFt] as const));
   const found = levels && findBreakEven(trip, ranking, levels[0], levels[1]);

@@ -11,22 +11,26 @@ interface ChoiceProps<T> {
   options: readonly { value: T; label: string }[];
   value: T | undefined;
   onChange: (value: T) => void;
+  /** Where the options explain themselves, the label is only spoken. */
+  bare?: boolean;
 }
 
 /** Four labels with more letters than this do not fit across a phone. */
 const LETTERS_IN_A_ROW = 24;
 
 /** One of a few options, side by side. They wrap when they do not fit. */
-export function Choice<T>({ label, options, value, onChange }: ChoiceProps<T>) {
+export function Choice<T>({ label, options, value, onChange, bare }: ChoiceProps<T>) {
   const { accent, onAccent, ground, outline } = usePalette();
   const letters = options.map((option) => option.label).join('').length;
   const inPairs = options.length === 2 || (options.length === 4 && letters > LETTERS_IN_A_ROW);
   const chosen = options.findIndex((option) => option.value === value);
   return (
     <Stack gap="xs">
-      <Words size="small" aria-hidden>
-        {label}
-      </Words>
+      {!bare && (
+        <Words size="small" aria-hidden>
+          {label}
+        </Words>
+      )}
       <View role="radiogroup" aria-label={label}>
         <SegmentedButtons
           value={String(chosen)}

@@ -4,7 +4,7 @@ import { useCallback, useMemo } from 'react';
 import { useCycle } from './use-cycle.ts';
 import { useAsync, type AsyncState } from './use-async.ts';
 import { usePerformance } from './use-performance.ts';
-import { useRecords } from './use-records.ts';
+import { useAircraftRecords } from './use-records.ts';
 import { useUnits } from './use-settings.ts';
 
 /** What the planner needs beside a plan: the aircraft's tables, the terrain and the flight log. */
@@ -14,7 +14,7 @@ export function usePlanContext(aircraft: AircraftConfig): AsyncState<Required<Pl
   const states = [
     usePerformance(aircraft),
     useAsync(useCallback(() => cycle.terrain().then(ok), [cycle])),
-    useRecords('flightLog'),
+    useAircraftRecords('flightLog', aircraft.id),
   ] as const;
   const [{ result: tables }, { result: terrain }, { result: logs }] = states;
   const result = useMemo((): Result<Required<PlanContext>> | undefined => {

@@ -17,6 +17,8 @@ export interface Routes {
   AircraftEditor: { id?: string } | undefined;
   WeightBalance: { configId?: string } | undefined;
   Calculators: undefined;
+  /** With `planId`, it opens in flight on that plan's route and weather. */
+  BestAltitude: { planId?: string } | undefined;
   Plans: undefined;
   Reports: undefined;
   Report: { id: string };

@@ -1,4 +1,5 @@
 import { aircraftScreens } from '../screens/aircraft/routes.ts';
+import { bestAltitudeScreens } from '../screens/best-altitude/routes.ts';
 import { calculatorsScreens } from '../screens/calculators/routes.ts';
 import { cruiseAltitudeScreens } from '../screens/cruise-altitude/routes.ts';
 import { fuelScreens } from '../screens/fuel/routes.ts';
@@ -40,6 +41,7 @@ export const SCREENS: ScreenSpec[] = [
   ...planScreens,
   ...fuelScreens,
   ...cruiseAltitudeScreens,
+  ...bestAltitudeScreens,
   ...reportsScreens,
   ...previewScreens,
   ...tableSetsScreens,

@@ -16,6 +16,8 @@ export const DARK = {
   good: '#6bd6a0',
   goodSoft: '#17392f',
   terrain: '#5d6250',
+  headwind: '#e2683c',
+  tailwind: '#1fa9b8',
   scrim: 'rgba(4, 6, 16, 0.7)',
 };
 
@@ -38,5 +40,7 @@ export const LIGHT: Palette = {
   good: '#14683f',
   goodSoft: '#d9f2e4',
   terrain: '#b3b79c',
+  headwind: '#f0804f',
+  tailwind: '#33b5c4',
   scrim: 'rgba(20, 23, 43, 0.5)',
 };

@@ -10,6 +10,8 @@ import { NavdataSearch } from './navdata-search.tsx';
 interface WaypointSheetProps {
   /** The point before it on the route. */
   near: LatLon;
+  nearName?: string;
+  title?: string;
   onPick: (waypoint: Waypoint) => void;
   onClose: () => void;
 }
@@ -17,7 +19,8 @@ interface WaypointSheetProps {
 const FORMS = 'N41 30 W72 54, 4130N07254W or 41.5, -72.9';
 
 /** Finds a navaid or an airport, or reads a typed position. It closes on a pick. */
-export function WaypointSheet({ near, onPick, onClose }: WaypointSheetProps) {
+export function WaypointSheet(props: WaypointSheetProps) {
+  const { near, nearName = 'the last point', onPick, onClose } = props;
   const { units, fixes } = useSettings();
   const find = useCallback(
     (navdata: Navdata, text: string) => findWaypoints(text, near, navdata, fixes),
@@ -27,12 +30,12 @@ export function WaypointSheet({ near, onPick, onClose }: WaypointSheetProps) {
   function describe(waypoint: Waypoint) {
     const position = formatCoordinates(waypoint);
     const title = waypoint.name ?? position;
-    const away = `${formatQuantity(distanceNm(near, waypoint), 'distance', units)} from the last point`;
+    const away = `${formatQuantity(distanceNm(near, waypoint), 'distance', units)} from ${nearName}`;
     return { title, detail: title === position ? away : `${position} · ${away}` };
   }
 
   return (
-    <Sheet tall title="Add a waypoint" onClose={onClose}>
+    <Sheet tall title={props.title ?? 'Add a waypoint'} onClose={onClose}>
       <NavdataSearch
         label="Navaid, airport or coordinates"
         help={`Type a navaid such as HFD, an airport, or coordinates such as ${FORMS}.`}

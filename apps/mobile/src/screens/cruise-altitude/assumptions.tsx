@@ -1,169 +1,167 @@
-import { formatNumber, formatQuantity } from '@turboprop/aero';
+import { useNavigation } from '@react-navigation/native';
+import { formatQuantity } from '@turboprop/aero';
 import {
-  MAX_TERRAIN_FT,
-  ZERO_WIND,
-  type CruiseOptions,
+  directionRuleSchema,
+  type DirectionRule,
   type FlightLog,
-  type RoutedPlan,
+  type FlightPlan,
 } from '@turboprop/domain';
-import { setCruise, updateAircraft, type PlanEdit } from '@turboprop/flight-plan';
 import {
-  describeFactors,
-  describeReserve,
-  learnFactors,
+  assuredByDataFt,
   describeCourse,
-  type AirField,
-  type Ranking,
-  type Trip,
+  describeLearning,
+  describeReserve,
+  DIRECTION_RULES,
+  learnFactors,
+  levelName,
 } from '@turboprop/planner';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
-import { Toggle } from '../../components/choice.tsx';
+import { Choice } from '../../components/choice.tsx';
 import { Fact } from '../../components/figures.tsx';
 import { Section, Stack } from '../../components/layout.tsx';
 import { ListRow } from '../../components/list-row.tsx';
 import { Words } from '../../components/words.tsx';
 import { SPACE } from '../../theme/theme.ts';
-import { fuelLeft, fuelUsed } from './figures.ts';
-import { FigureSheet } from './figure-sheet.tsx';
-import { WindsSheet } from './winds-sheet.tsx';
+import { ExtraFuelSheet, HighestElevationSheet, MinimumAltitudeSheet } from './figure-sheets.tsx';
+import { fuelUsed } from './figures.ts';
+import type { SetCruise } from './tool-props.ts';
+import type { Ranked } from './use-ranked.ts';
+import { describeWinds, WindsForm } from './winds-form.tsx';
+
+const HALVES: Record<DirectionRule, string> = {
+  eastOdd: 'East',
+  westOdd: 'West',
+  southOdd: 'South',
+  northOdd: 'North',
+};
+const RULES = directionRuleSchema.options.map((value) => ({ value, label: HALVES[value] }));
 
 interface AssumptionsProps {
-  plan: RoutedPlan;
-  onEdit: (edit: PlanEdit) => void;
-  trip: Trip;
-  ranking: Ranking | undefined;
-  /** The briefing's winds, even while typed ones replace them. */
-  forecast: AirField;
+  plan: FlightPlan;
+  ranked: Ranked;
   flightLogs: readonly FlightLog[];
-}
-
-function describeWinds({ source, coverage }: AirField): string {
-  if (source === 'none') return ZERO_WIND;
-  if (source === 'typed') return 'Typed by you';
-  const share = formatNumber(coverage * 100, { round: 'down' });
-  return `${source === 'sample' ? 'Sample winds' : 'Forecast'} for ${share} % of the route`;
+  onCruise: SetCruise;
+  /** Best altitude has the winds at its top. */
+  withoutWinds?: boolean;
 }
 
 /** What the ranking rests on, and the ways to change it. */
 export function Assumptions({
   plan,
-  trip,
-  ranking,
-  forecast,
+  ranked,
   flightLogs,
-  onEdit,
+  onCruise,
+  withoutWinds,
 }: AssumptionsProps) {
-  const { aircraft, cruise } = plan;
+  const { navigate } = useNavigation();
+  const { trip, ranking, forecast } = ranked;
   const { units, survey } = trip;
-  const [sheet, setSheet] = useState<'winds' | 'terrain' | 'extra'>();
-  const close = () => setSheet(undefined);
-  const set = (patch: Partial<CruiseOptions>) => onEdit(setCruise(patch));
-  const feet = (ft: number, round: 'up' | 'down') =>
-    formatQuantity(ft, 'altitude', units, { round });
-  const estimate = feet(survey.highestFt, 'up');
-  const learned = learnFactors(aircraft, flightLogs);
+  const { aircraft, cruise } = plan;
+  const [open, setOpen] = useState<'winds' | 'direction' | 'minimum' | 'terrain' | 'extra'>();
+  const close = () => setOpen(undefined);
+  const toggle = (part: typeof open) => ({
+    expanded: open === part,
+    onPress: () => setOpen(open === part ? undefined : part),
+  });
+  const sheet = { trip, onCruise, onClose: close };
+  const feet = (ft: number) => formatQuantity(ft, 'altitude', units, { round: 'up' });
+  const rule = cruise.directionRule ?? survey.airspace.rule;
 
   return (
     <Section flush label="What this assumes">
-      {ranking && (
-        <Stack gap="sm" style={styles.facts}>
-          <Fact label="Reserve" {...fuelUsed(ranking.reserve.fuelLb, units)} />
-          <Words size="small">{describeReserve(ranking.reserve, units)}</Words>
-          <Fact
-            label="Fuel available for the trip"
-            {...fuelLeft(Math.max(0, ranking.maxTripFuelLb), units)}
+      {!withoutWinds && (
+        <ListRow
+          icon="weather-windy"
+          title="Winds aloft"
+          detail={describeWinds(trip.air)}
+          {...toggle('winds')}
+        />
+      )}
+      {open === 'winds' && (
+        <Stack style={styles.opened}>
+          <WindsForm
+            winds={cruise.winds}
+            forecast={forecast}
+            onSave={(winds) => {
+              onCruise({ winds });
+              close();
+            }}
           />
-          <Fact
-            label="Ceiling at takeoff weight"
-            value={
-              ranking.ceilingFt === undefined
-                ? 'Not charted'
-                : formatQuantity(ranking.ceilingFt, 'altitude', units, { round: 'down', step: 100 })
+        </Stack>
+      )}
+      <ListRow
+        icon="compass-outline"
+        title={DIRECTION_RULES[rule].name}
+        detail={describeCourse(survey.airspace, cruise.directionRule)}
+        {...toggle('direction')}
+      />
+      {open === 'direction' && (
+        <Stack style={styles.opened}>
+          <Choice
+            label="Odd levels are flown toward the"
+            options={RULES}
+            value={rule}
+            onChange={(chosen) =>
+              onCruise({ directionRule: chosen === survey.airspace.rule ? undefined : chosen })
             }
           />
         </Stack>
       )}
       <ListRow
-        icon="gas-station-outline"
-        title="Alternate and extra fuel"
-        detail={cruise.extraFuelLb ? formatQuantity(cruise.extraFuelLb, 'weight', units) : 'None'}
-        onPress={() => setSheet('extra')}
+        icon="arrow-collapse-down"
+        title="Minimum altitude"
+        detail={
+          cruise.minimumAltitudeFt === undefined
+            ? `${levelName(survey, assuredByDataFt(trip))} by the terrain data. A chart may allow lower.`
+            : `${feet(cruise.minimumAltitudeFt)}, from your chart`
+        }
+        onPress={() => setOpen('minimum')}
       />
       <ListRow
         icon="image-filter-hdr"
         title="Highest elevation"
         detail={
           cruise.terrainFt !== undefined && cruise.terrainFt > survey.highestFt
-            ? `${feet(cruise.terrainFt, 'up')}, raised by you from ${estimate}`
-            : `${estimate} within 4 nm: an estimate, without obstacles`
+            ? `${feet(cruise.terrainFt)}, raised by you from ${feet(survey.highestFt)}`
+            : `${feet(survey.highestFt)} within 4 nm: an estimate, without obstacles`
         }
-        onPress={() => setSheet('terrain')}
+        onPress={() => setOpen('terrain')}
       />
       <ListRow
-        icon="weather-windy"
-        title="Winds aloft"
-        detail={describeWinds(trip.air)}
-        onPress={() => setSheet('winds')}
+        icon="gas-station-outline"
+        title="Extra fuel"
+        detail={cruise.extraFuelLb ? formatQuantity(cruise.extraFuelLb, 'weight', units) : 'None'}
+        onPress={() => setOpen('extra')}
       />
-      <Stack gap="sm" style={styles.toggles}>
-        <Toggle
-          label="Swap odd and even levels"
-          detail={describeCourse(survey.airspace, cruise.directionRule)}
-          value={cruise.directionRule === 'westOdd'}
-          onChange={(swap) => set({ directionRule: swap ? 'westOdd' : undefined })}
-        />
-        {learned.used.length > 0 && (
-          <Toggle
-            label="Use learned factors"
-            detail={`From the flight log: ${describeFactors(learned.factors)}`}
-            value={aircraft.useLearnedFactors}
-            onChange={(useLearnedFactors) =>
-              onEdit(updateAircraft({ ...aircraft, useLearnedFactors }))
+      <ListRow
+        icon="notebook-outline"
+        title="Learned factors"
+        detail={describeLearning(aircraft, learnFactors(aircraft, flightLogs))}
+        onPress={() => navigate('FlightLog', { configId: aircraft.id })}
+      />
+      {ranking.success && (
+        <Stack gap="xs" style={styles.opened}>
+          <Fact
+            label="Service ceiling"
+            value={
+              ranking.data.ceilingFt === undefined
+                ? 'Not charted'
+                : formatQuantity(ranking.data.ceilingFt, 'altitude', units, {
+                    round: 'down',
+                    step: 100,
+                  })
             }
           />
-        )}
-      </Stack>
-
-      {sheet === 'extra' && (
-        <FigureSheet
-          title="Alternate and extra fuel"
-          label="Fuel to keep beyond the reserve"
-          hint="It is part of the fuel on board. A level that would burn into it is excluded."
-          quantity="weight"
-          min={0}
-          max={plan.load.fuelLb}
-          value={cruise.extraFuelLb || undefined}
-          onSave={(extraFuelLb = 0) => set({ extraFuelLb })}
-          onClose={close}
-        />
+          <Fact label="Reserve" {...fuelUsed(ranking.data.reserve.fuelLb, units)} />
+          <Words size="small">{describeReserve(ranking.data.reserve, units)}</Words>
+        </Stack>
       )}
-      {sheet === 'terrain' && (
-        <FigureSheet
-          title="Highest elevation"
-          label="Highest terrain or obstacle"
-          hint={`Raise it from your chart, or leave it blank for the estimate of ${estimate}.`}
-          quantity="altitude"
-          min={survey.highestFt}
-          max={MAX_TERRAIN_FT}
-          value={cruise.terrainFt}
-          onSave={(terrainFt) => set({ terrainFt })}
-          onClose={close}
-        />
-      )}
-      <WindsSheet
-        key={JSON.stringify(cruise.winds)}
-        open={sheet === 'winds'}
-        winds={cruise.winds}
-        forecast={forecast}
-        onSave={(winds) => set({ winds })}
-        onClose={close}
-      />
+      {open === 'minimum' && <MinimumAltitudeSheet {...sheet} />}
+      {open === 'terrain' && <HighestElevationSheet {...sheet} />}
+      {open === 'extra' && <ExtraFuelSheet {...sheet} />}
     </Section>
   );
 }
 
-const styles = StyleSheet.create({
-  facts: { padding: SPACE.lg, paddingBottom: SPACE.sm },
-  toggles: { padding: SPACE.lg, paddingTop: SPACE.sm },
-});
+const styles = StyleSheet.create({ opened: { padding: SPACE.lg, paddingTop: SPACE.xs } });

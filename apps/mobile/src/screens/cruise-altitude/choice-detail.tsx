@@ -1,5 +1,5 @@
 import { formatNumber } from '@turboprop/aero';
-import type { CruiseChoice, UnitPrefs } from '@turboprop/domain';
+import type { CruiseChoice } from '@turboprop/domain';
 import {
   checkChoice,
   describeChoice,
@@ -12,25 +12,22 @@ import {
   type Flight,
   type ForecastOutcome,
   type Ranking,
-  type TerrainPoint,
   type Trip,
 } from '@turboprop/planner';
 import { useMemo } from 'react';
-import { FailureBanner, FlagList } from '../../components/banner.tsx';
 import { DataTable } from '../../components/data-table.tsx';
-import { Section, Stack } from '../../components/layout.tsx';
+import { Stack } from '../../components/layout.tsx';
 import { Fold } from '../../components/list-row.tsx';
-import { SideProfile } from '../../components/side-profile.tsx';
 import { Words } from '../../components/words.tsx';
 import { fuelUsed, hoursAndMinutes } from './figures.ts';
 
 const VERDICT_TONES = { holds: 'note', beaten: 'caution', fails: 'danger' } as const;
 
-function PhaseTable({ flight, units }: { flight: Flight; units: UnitPrefs }) {
+function PhaseTable({ flight, trip: { survey, units } }: { flight: Flight; trip: Trip }) {
   const { climb, cruise, descent } = flight;
   const distanceNm = climb.distanceNm + cruise.distanceNm + descent.distanceNm;
   const phases = {
-    Climb: climb,
+    [survey.aloft ? 'Level change' : 'Climb']: climb,
     Cruise: cruise,
     Descent: descent,
     Trip: { ...flight, distanceNm },
@@ -70,15 +67,12 @@ function ForecastCheck({ outcomes, trip }: { outcomes?: ForecastOutcome[]; trip:
 interface ChoiceDetailProps {
   trip: Trip;
   ranking: Ranking;
-  ground: TerrainPoint[];
-  /** The best level stands in until the pilot chooses. */
   choice: CruiseChoice;
-  chosen: boolean;
   advice: Advice | undefined;
 }
 
 /** One level or step climb as it is flown, and how much room for error it leaves. */
-export function ChoiceDetail({ trip, ranking, ground, choice, chosen, advice }: ChoiceDetailProps) {
+export function ChoiceDetail({ trip, ranking, choice, advice }: ChoiceDetailProps) {
   const { units } = trip;
   const profile = useMemo(() => flyProfile(trip, choice), [trip, choice]);
   const spareKt = useMemo(() => spareHeadwindKt(trip, ranking, choice), [trip, ranking, choice]);
@@ -86,25 +80,19 @@ export function ChoiceDetail({ trip, ranking, ground, choice, chosen, advice }: 
     () => advice && checkChoice(advice.wrongForecasts, choice),
     [advice, choice],
   );
-  if (!profile.success) return <FailureBanner error={profile.error} />;
-  const { flight, flags } = profile.data;
+  if (!profile.success) return null;
+  const { flight } = profile.data;
 
   return (
     <>
-      <Section label={chosen ? 'Your profile' : 'Profile at the best level'}>
-        <Words size="heading">{describeChoice(choice, trip.survey)}</Words>
-        <SideProfile profile={{ ...profile.data, terrain: ground }} />
+      <Fold title="Climb, cruise and descent" detail={describeChoice(choice, trip.survey)}>
+        <PhaseTable flight={flight} trip={trip} />
+        {flight.marginLb >= 0 && <Words>It has {describeMargin(flight, spareKt, units)}.</Words>}
         <Words size="small">
-          The ground is drawn at its mean and its estimated highest. The climb and descent are not
-          checked against it.
+          The picture draws the ground at its mean and its estimated highest. The climb and descent
+          are not checked against it.
         </Words>
-        <PhaseTable flight={flight} units={units} />
-        {flight.marginLb >= 0 ? (
-          <Words>It has {describeMargin(flight, spareKt, units)}.</Words>
-        ) : (
-          <FlagList flags={flags.filter((flag) => flag.code === 'reserve')} />
-        )}
-      </Section>
+      </Fold>
       <ForecastCheck outcomes={outcomes} trip={trip} />
     </>
   );

@@ -5,7 +5,7 @@ import {
   type FlightLog,
   type FlightPrediction,
 } from '@turboprop/domain';
-import { learnFactors, percentOff } from '@turboprop/planner';
+import { describeLearning, learnFactors, percentOff, switchLearning } from '@turboprop/planner';
 import { Banner, FailureBanner } from '../../components/banner.tsx';
 import { Toggle } from '../../components/choice.tsx';
 import { Stat } from '../../components/figures.tsx';
@@ -14,7 +14,7 @@ import { Screen } from '../../components/screen.tsx';
 import { Awaiting, EmptyState } from '../../components/states.tsx';
 import { Words } from '../../components/words.tsx';
 import { useAccount } from '../../hooks/use-account.tsx';
-import { useRecord, useRecords } from '../../hooks/use-records.ts';
+import { useAircraftRecords, useRecord } from '../../hooks/use-records.ts';
 import { useTask } from '../../hooks/use-task.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { LogFlightForm } from './log-flight-form.tsx';
@@ -39,11 +39,10 @@ function LearnedFactors({
   const { error, run } = useTask();
   const learned = learnFactors(aircraft, logs);
   const { factors, used, trust } = learned;
-  const turn = (useLearnedFactors: boolean) =>
+  const turn = (on: boolean) =>
     run(() =>
       records.save('aircraft', {
-        ...aircraft,
-        useLearnedFactors,
+        ...switchLearning(aircraft, on),
         updatedAt: new Date().toISOString(),
       }),
     );
@@ -74,10 +73,14 @@ function LearnedFactors({
         )}
         <Toggle
           label="Use learned factors"
-          detail="In new plans. They can raise the reserve but never lower it, and runway figures always come from the tables."
-          value={aircraft.useLearnedFactors}
+          detail={describeLearning(aircraft, learned)}
+          value={!aircraft.learnedFactorsOff}
           onChange={turn}
         />
+        <Words size="small">
+          They can raise the reserve but never lower it, and runway figures always come from the
+          tables.
+        </Words>
         {error && <FailureBanner error={error} />}
       </Section>
       <LoggedFlights learned={learned} />
@@ -89,7 +92,7 @@ function LearnedFactors({
 export function FlightLogScreen({ route, navigation }: ScreenProps<'FlightLog'>) {
   const { configId, flight } = route.params;
   const aircraftState = useRecord('aircraft', configId);
-  const logsState = useRecords('flightLog');
+  const logsState = useAircraftRecords('flightLog', configId);
   const prediction = flight === undefined ? undefined : readPrediction(flight);
 
   const content = (aircraft: AircraftConfig, logs: readonly FlightLog[]) => (

@@ -1,12 +1,10 @@
 import { formatDuration, formatNumber } from '@turboprop/aero';
-import type { CruiseChoice } from '@turboprop/domain';
 import {
-  describeFileable,
   describeTag,
   isFileable,
+  leadingFlight,
   levelName,
   type Flight,
-  type Ranking,
   type Trip,
 } from '@turboprop/planner';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
@@ -15,7 +13,7 @@ import { FailureBanner } from '../../components/banner.tsx';
 import { Toggle } from '../../components/choice.tsx';
 import { Tag } from '../../components/figures.tsx';
 import { Icon } from '../../components/icon.tsx';
-import { Row, Section, Stack } from '../../components/layout.tsx';
+import { Row, Stack } from '../../components/layout.tsx';
 import { Words } from '../../components/words.tsx';
 import { useSettings, useUpdateSettings } from '../../hooks/use-settings.ts';
 import { useTask } from '../../hooks/use-task.ts';
@@ -29,6 +27,7 @@ import {
   windWords,
 } from './figures.ts';
 import { LevelTags } from './level-tags.tsx';
+import type { LevelProps } from './tool-props.ts';
 
 /** Text scaled beyond this no longer fits six columns, so each level becomes a sentence. */
 const LARGEST_COLUMN_TEXT = 1.15;
@@ -116,15 +115,8 @@ function LevelRow({ flight, best, marks, trip, chosen, inColumns, onChoose }: Le
   );
 }
 
-interface LevelListProps {
-  trip: Trip;
-  ranking: Ranking;
-  choice: CruiseChoice | undefined;
-  onChoose: (flight: Flight) => void;
-}
-
 /** Every level that keeps the reserve, best first. The lowest score shown has the only badge. */
-export function LevelList({ trip, ranking, choice, onChoose }: LevelListProps) {
+export function LevelList({ trip, ranking, choice, onChoose }: LevelProps) {
   const { units } = trip;
   const update = useUpdateSettings();
   const { error, run } = useTask();
@@ -149,11 +141,10 @@ export function LevelList({ trip, ranking, choice, onChoose }: LevelListProps) {
   ];
 
   return (
-    <Section flush label="Levels, best first">
+    <>
       <Stack gap="xs" style={styles.filter}>
         <Toggle
           label="Only levels I can file"
-          detail={`Shows the ${describeFileable(trip)}`}
           value={filtered}
           onChange={(onlyFileableLevels) => run(() => update({ onlyFileableLevels }))}
         />
@@ -176,7 +167,7 @@ export function LevelList({ trip, ranking, choice, onChoose }: LevelListProps) {
             best={listed[0]!}
             marks={marksOf(flight)}
             trip={trip}
-            chosen={isSameChoice(flight, choice)}
+            chosen={isSameChoice(flight, choice ?? leadingFlight(trip, ranking))}
             inColumns={inColumns}
             onChoose={onChoose}
           />
@@ -191,7 +182,7 @@ export function LevelList({ trip, ranking, choice, onChoose }: LevelListProps) {
           far behind they are. Wind is the cruise’s mean head (H) or tail (T) component.
         </Words>
       </Stack>
-    </Section>
+    </>
   );
 }
 
@@ -206,6 +197,6 @@ const styles = StyleSheet.create({
     paddingLeft: SPACE.md + 20 + SPACE.sm,
   },
   row: { flexDirection: 'row', gap: SPACE.sm, padding: SPACE.md, borderTopWidth: 1 },
-  filter: { padding: SPACE.lg, paddingBottom: 0 },
+  filter: { paddingHorizontal: SPACE.lg },
   footer: { padding: SPACE.lg, paddingTop: SPACE.xs },
 });

@@ -24,7 +24,10 @@ export function LoggedFlights({ learned }: { learned: Learned }) {
   const entries = [
     ...learned.used.map((log) => ({ log, leftOut: undefined })),
     ...learned.outliers.map((log) => ({ log, leftOut: 'Left out as an outlier' })),
-    ...learned.otherTables.map((log) => ({ log, leftOut: 'Left out: planned on other tables' })),
+    ...learned.otherTables.map((log) => ({
+      log,
+      leftOut: 'Left out: other tables or corrections',
+    })),
   ].sort((a, b) => b.log.loggedAt.localeCompare(a.log.loggedAt));
   if (entries.length === 0) return null;
 

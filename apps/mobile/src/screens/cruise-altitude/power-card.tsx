@@ -21,7 +21,7 @@ export function PowerCard({ cruise, onChange }: PowerCardProps) {
       />
       <Toggle
         label="Engine anti-ice"
-        detail="From takeoff to landing"
+        detail="All the way to landing"
         value={cruise.antiIce}
         onChange={(antiIce) => onChange({ antiIce })}
       />

@@ -1,27 +1,20 @@
-import type { CruiseChoice } from '@turboprop/domain';
 import {
   compareLevels,
   describeComparison,
+  describeLead,
   levelName,
   neighboursOf,
   SCORE_PARTS,
-  type Ranking,
   type ScorePart,
-  type Trip,
 } from '@turboprop/planner';
 import { DataTable } from '../../components/data-table.tsx';
-import { Section } from '../../components/layout.tsx';
+import { Fold } from '../../components/list-row.tsx';
 import { Words } from '../../components/words.tsx';
 import { isSameChoice, scoreChange } from './figures.ts';
-
-interface WhyBestProps {
-  ranking: Ranking;
-  choice: CruiseChoice | undefined;
-  trip: Trip;
-}
+import type { LevelProps } from './tool-props.ts';
 
 /** The level to file against its neighbours, and against the pilot's choice. */
-export function WhyBest({ ranking, choice, trip }: WhyBestProps) {
+export function WhyBest({ ranking, choice, trip }: LevelProps) {
   const best = ranking.toFile!;
   const neighbours = neighboursOf(ranking);
   const rivals = ranking.options
@@ -32,7 +25,10 @@ export function WhyBest({ ranking, choice, trip }: WhyBestProps) {
   const comparisons = rivals.map((flight) => compareLevels(best, flight));
 
   return (
-    <Section label={`Why ${levelName(trip.survey, best.altitudeFt)} wins`}>
+    <Fold
+      detail={describeLead(ranking, trip)}
+      title={`Why ${levelName(trip.survey, best.altitudeFt)} wins`}
+    >
       <DataTable
         columns={[
           { title: 'Score added by', flex: 1.8 },
@@ -51,6 +47,6 @@ export function WhyBest({ ranking, choice, trip }: WhyBestProps) {
       {rivals.map((flight) => (
         <Words key={flight.altitudeFt}>{describeComparison(best, flight, trip)}</Words>
       ))}
-    </Section>
+    </Fold>
   );
 }

@@ -76,9 +76,9 @@ export function HomeScreen({ navigation: { navigate } }: ScreenProps<'Home'>) {
             <Tile
               lead
               title="Best altitude"
-              detail="Every level, ranked"
+              detail="The level to file"
               icon="chart-timeline-variant"
-              onPress={() => navigate('Plans')}
+              onPress={() => navigate('BestAltitude')}
             />
           </Row>
           <Row gap="sm">

@@ -1,8 +1,10 @@
+import { formatQuantity } from '@turboprop/aero';
 import type { AircraftConfig } from '@turboprop/domain';
 import {
   aircraftChanges,
   awaitsAircraftChoice,
   confirmValue,
+  forgetRoughWeight,
   leaveOutAircraftEdit,
   removeValue,
   unconfirmedValues,
@@ -56,6 +58,13 @@ export function PlanQuestions({ plan, onEdit, step, saved }: PlanQuestionsProps)
       message: 'This aircraft has been edited since the plan copied it',
       detail: `Changed: ${changes.join('; ')}. What you typed in this plan stays.`,
       answers: [...leaveOut, ['Use the edited aircraft', updateAircraft(saved)]],
+    });
+  }
+  if (step === 'load' && plan.roughZeroFuelLb !== undefined) {
+    questions.push({
+      message: `Best altitude used a zero-fuel weight of ${formatQuantity(plan.roughZeroFuelLb, 'weight', units)}`,
+      detail: 'A plan needs to know where the weight is, so it uses the load below.',
+      answers: [['The load is entered', forgetRoughWeight()]],
     });
   }
   if (questions.length === 0) return null;

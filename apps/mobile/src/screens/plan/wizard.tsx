@@ -1,5 +1,6 @@
 import { isRouted, type FlightPlan } from '@turboprop/domain';
 import {
+  chooseLevel,
   furthestStep,
   markReported,
   missingAt,
@@ -7,6 +8,7 @@ import {
   STEPS,
   type Missing,
 } from '@turboprop/flight-plan';
+import type { Flight } from '@turboprop/planner';
 import { useEffect, useState, useSyncExternalStore } from 'react';
 import { StyleSheet } from 'react-native';
 import { Action } from '../../components/action.tsx';
@@ -54,6 +56,7 @@ export function Wizard({
   const generating = useTask();
   const fetching = useBriefing({ plan, onEdit }, step >= stepIndex('weather'));
   const [balance, setBalance] = useState<unknown>();
+  const [offered, setOffered] = useState<Flight>();
   const [refused, setRefused] = useState<{ step: number; name: string }>();
   const missing =
     missingAt(plan, step, saved) ?? (name === 'load' && !balance ? UNREADABLE : undefined);
@@ -66,7 +69,10 @@ export function Wizard({
   }, [navigation, asked, step, title]);
 
   function goTo(target: number) {
-    if (target > step && missing) return setRefused({ step, name: missing.at });
+    if (target > step && missing) {
+      if (missing.at !== 'level' || !offered) return setRefused({ step, name: missing.at });
+      onEdit(chooseLevel(offered));
+    }
     setRefused(undefined);
     open.dismiss();
     navigation.setParams({ step: String(target + 1) });
@@ -93,7 +99,7 @@ export function Wizard({
     waypoints: <WaypointsStep {...props} />,
     time: <TimeStep {...props} />,
     weather: routed && <WeatherStep {...routed} fetching={fetching} />,
-    cruise: routed && <CruiseAltitudeStep {...routed} />,
+    cruise: routed && <CruiseAltitudeStep {...routed} onOffer={setOffered} />,
     summary: routed && <SummaryStep {...routed} saved={saved} />,
   }[name];
 

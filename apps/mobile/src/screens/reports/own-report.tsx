@@ -76,6 +76,11 @@ export function OwnReport({ report, column, onDeleted }: OwnReportProps) {
     <ReportView report={report} column={column}>
       <FollowOnActions report={report} />
       <Action
+        icon="chart-timeline-variant"
+        label="Best altitude in flight"
+        onPress={() => navigate('BestAltitude', { planId: report.planId })}
+      />
+      <Action
         icon="notebook-edit-outline"
         label="Log this flight"
         onPress={() => navigate('FlightLog', flightLogParams(report.prediction))}
