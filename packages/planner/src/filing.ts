@@ -1,5 +1,5 @@
 import { levelName, takesOddLevels } from './airspace.ts';
-import { highestElevationFt, levelAbove, type Trip } from './trip.ts';
+import { highestElevationFt, levelAbove, lowestLevelFt, type Trip } from './trip.ts';
 import { LEVEL_STEP_FT } from './wind-column.ts';
 
 const RVSM_FROM_FT = 29_000;
@@ -67,7 +67,11 @@ export const isFileable = (level: Tagged): boolean =>
 /** "even levels from 6,000 ft, below FL290". */
 export function describeFileable(trip: Trip): string {
   const { odd, assuredFt, belowFt } = filingRules(trip);
-  const from = levelName(trip.survey, Math.ceil(assuredFt / LEVEL_STEP_FT) * LEVEL_STEP_FT);
+  const level = Math.ceil(Math.max(assuredFt, lowestLevelFt(trip)) / LEVEL_STEP_FT);
+  const from = levelName(
+    trip.survey,
+    (level + ((level % 2 === 1) === odd ? 0 : 1)) * LEVEL_STEP_FT,
+  );
   const below = trip.rvsmApproved ? '' : `, below ${levelName(trip.survey, belowFt)}`;
   return `${odd ? 'odd' : 'even'} levels from ${from}${below}`;
 }

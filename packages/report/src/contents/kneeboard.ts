@@ -7,7 +7,7 @@ import { flightSources } from './climb-descent-sections.ts';
 import { isAboutAir, type FlightFacts } from './flight-facts.ts';
 import { navLogPart } from './nav-log.ts';
 
-const SHOWN_ELSEWHERE = ['heldAxis', 'learned', 'oneEngineCeiling'];
+const SHOWN_ELSEWHERE = ['heldAxis', 'learned', 'metricLevels', 'oneEngineCeiling'];
 
 export const spareFuelRow = ({ flown: { flight } }: FlightFacts): Row =>
   row('Fuel to spare', figure(flight.marginLb, 'weight', { round: 'down' }), {

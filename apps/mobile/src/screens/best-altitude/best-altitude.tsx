@@ -1,6 +1,13 @@
 import { StackActions, useNavigation } from '@react-navigation/native';
+import { formatQuantity } from '@turboprop/aero';
 import { isRouted, type FlightPlan } from '@turboprop/domain';
-import { awaitsWinds, isWeighed, planFromBestAltitude, setCruise } from '@turboprop/flight-plan';
+import {
+  awaitsWinds,
+  isFuelBlank,
+  isWeighed,
+  planFromBestAltitude,
+  setCruise,
+} from '@turboprop/flight-plan';
 import type { Flight, Trip } from '@turboprop/planner';
 import { useState } from 'react';
 import { Action } from '../../components/action.tsx';
@@ -10,6 +17,7 @@ import { DropBanner } from '../../components/drop-banner.tsx';
 import { Panes } from '../../components/panes.tsx';
 import { Screen } from '../../components/screen.tsx';
 import { EmptyState, Loading } from '../../components/states.tsx';
+import { Words } from '../../components/words.tsx';
 import { useAccount, useOnline } from '../../hooks/use-account.tsx';
 import { usePlanContext } from '../../hooks/use-plan-context.ts';
 import { usePlanEditing } from '../../hooks/use-plan-editing.ts';
@@ -100,7 +108,7 @@ export function BestAltitude({ opened, startAloft }: { opened: FlightPlan; start
     >
       <Panes
         aside={
-          tool && (
+          tool ? (
             <LevelDetails {...tool}>
               <EnterRoute plan={plan} onEdit={onEdit} />
               <Assumptions
@@ -111,6 +119,25 @@ export function BestAltitude({ opened, startAloft }: { opened: FlightPlan; start
                 withoutWinds
               />
             </LevelDetails>
+          ) : (
+            <>
+              {routed && ready && !result && loading.result?.success !== false && (
+                <Loading label={waiting ? 'Fetching winds aloft' : 'Ranking levels'} />
+              )}
+              {!routed && (
+                <EmptyState
+                  icon="chart-timeline-variant"
+                  title="Choose two airports"
+                  message={
+                    aloft
+                      ? 'Then give your level, fuel and position. It works offline.'
+                      : 'Every level is flown in the winds of the day, and you get the best one that you can file.'
+                  }
+                >
+                  <EnterRoute plan={plan} onEdit={onEdit} />
+                </EmptyState>
+              )}
+            </>
           )
         }
       >
@@ -141,21 +168,8 @@ export function BestAltitude({ opened, startAloft }: { opened: FlightPlan; start
         {result?.success === false && <FailureBanner error={result.error} />}
         <SkippedWords plan={plan} onEdit={onEdit} />
         {tool && <LevelAnswer {...tool} />}
-        {routed && ready && !result && loading.result?.success !== false && (
-          <Loading label={waiting ? 'Fetching winds aloft' : 'Ranking levels'} />
-        )}
-        {!routed && (
-          <EmptyState
-            icon="chart-timeline-variant"
-            title="Choose two airports"
-            message={
-              aloft
-                ? 'Then give your level, fuel and position. It works offline.'
-                : 'Every level is flown in the winds of the day, and you get the best one that you can file.'
-            }
-          >
-            <EnterRoute plan={plan} onEdit={onEdit} />
-          </EmptyState>
+        {ranked && !aloft && isFuelBlank(plan.load) && (
+          <Words size="small">{`No fuel was given, so this is with ${formatQuantity(ranked.trip.fuelLb, 'weight', ranked.trip.units)}: what the flight needs, as far as that fits.`}</Words>
         )}
       </Panes>
     </Screen>

@@ -60,7 +60,13 @@ export function TripInputs({ plan, onEdit, performance, ranked, aloft }: TripInp
           },
           {
             label: 'Winds',
-            value: source ? SOURCES[source] : winds?.status === 'fetched' ? SOURCES.forecast : '…',
+            value: source
+              ? SOURCES[source]
+              : winds?.status === 'fetched'
+                ? SOURCES.forecast
+                : isRouted(plan)
+                  ? '…'
+                  : SOURCES.none,
             spokenLabel: 'Winds aloft',
             caution: source === 'none',
             ...panel('winds'),

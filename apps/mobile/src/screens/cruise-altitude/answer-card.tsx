@@ -64,6 +64,7 @@ export function AnswerCard({ trip, ranking, choice, lead, action }: AnswerCardPr
           <Stack style={styles.figures}>
             <Words size="heading">{`${formatDuration(lead.timeMin)} · ${fuel(lead.fuelLb, 'up')}`}</Words>
             <Words size="small">{`Lands with ${fuel(lead.landingFuelLb, 'down')}`}</Words>
+            <Words size="small">{`${fuel(lead.marginLb, 'down')} to spare`}</Words>
           </Stack>
         </Row>
         {lead.tags.length > 0 && (

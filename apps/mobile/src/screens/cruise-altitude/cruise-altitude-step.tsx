@@ -7,6 +7,7 @@ import { Panes } from '../../components/panes.tsx';
 import { Awaiting } from '../../components/states.tsx';
 import { usePlanContext } from '../../hooks/use-plan-context.ts';
 import type { PlanProps } from '../../hooks/use-plan-editing.ts';
+import { FuelCard } from '../fuel/fuel-card.tsx';
 import { Assumptions } from './assumptions.tsx';
 import { ChooseAction } from './choose-action.tsx';
 import { isSameChoice } from './figures.ts';
@@ -50,6 +51,15 @@ function Tool({ plan, onEdit, onOffer, context }: StepProps & { context: Require
     >
       <LevelAnswer
         {...props}
+        fuel={
+          <FuelCard
+            plan={plan}
+            onEdit={onEdit}
+            trip={ranked.trip}
+            choice={choice ?? toFile}
+            around={ranked.around}
+          />
+        }
         action={(lead) => (
           <ChooseAction
             name={levelName(ranked.trip.survey, lead.altitudeFt)}

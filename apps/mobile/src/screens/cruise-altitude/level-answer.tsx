@@ -51,7 +51,13 @@ export function LevelAnswer({ ranked, onCruise, action, fuel, ...choosing }: Lev
   const lead = result.success ? leadingFlight(trip, result.data) : undefined;
   const shown = choosing.choice ?? lead;
   const profile = useMemo(() => shown && flyProfile(trip, shown), [trip, shown]);
-  if (!result.success) return <FailureBanner error={result.error} />;
+  if (!result.success)
+    return (
+      <>
+        <FailureBanner error={result.error} />
+        {fuel}
+      </>
+    );
 
   const props = { trip, ranking: result.data, ...choosing };
   const flown = profile?.success ? profile.data : undefined;

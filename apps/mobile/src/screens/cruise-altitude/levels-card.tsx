@@ -14,7 +14,7 @@ import type { LevelProps } from './tool-props.ts';
 export function LevelsCard(props: LevelProps) {
   const { trip, ranking } = props;
   const [listed, setListed] = useState(false);
-  const rule = DIRECTION_RULES[trip.cruise.directionRule ?? trip.survey.airspace.rule];
+  const rule = trip.cruise.directionRule ?? trip.survey.airspace.rule;
   return (
     <>
       <Card flush>
@@ -23,7 +23,7 @@ export function LevelsCard(props: LevelProps) {
             <Words size="strong" role="heading" aria-level={2}>
               {listed ? 'Levels, best first' : 'Levels you can file'}
             </Words>
-            <Words size="small">{`${rule.name}: ${describeFileable(trip)}`}</Words>
+            <Words size="small">{`${rule === 'eastOdd' ? 'The' : `${DIRECTION_RULES[rule].name}:`} ${describeFileable(trip)}`}</Words>
           </Grow>
           <Action
             kind="quiet"

@@ -10,6 +10,8 @@ export interface RouteView {
   path: readonly Place[];
   /** Written over the cruise. */
   label?: Place & { text: string };
+  /** Drawn when the path is under it, or there is none: the ground shown may miss a peak this high. */
+  unassuredFt?: number;
   from: string;
   to: string;
 }
@@ -20,16 +22,17 @@ const TOP_FT = 35_000;
 /** The colour deepens with each of these, up to the last shade. */
 const SHADE_KT = 10;
 const SHADES = 10;
-const DEEPEST = 0.7;
+const DEEPEST = 0.6;
 const HATCH_GAP = 7;
 
 const tenth = (value: number) => Math.round(value * 10) / 10;
 
 /** A route from the side: wind as colour, the icing band hatched, the one-engine ceiling dashed. */
 export function drawRouteView(view: RouteView, { width, height, palette }: Canvas): Shape[] {
-  const { slices, ground, path, label } = view;
+  const { slices, ground, path, label, unassuredFt } = view;
   const routeNm = slices[slices.length - 1]!.toNm;
   const highestFt = Math.max(
+    unassuredFt ?? 0,
     ...path.map((place) => place.altitudeFt),
     ...ground.map((point) => point.highestFt),
   );
@@ -102,12 +105,27 @@ export function drawRouteView(view: RouteView, { width, height, palette }: Canva
     textAnchor,
   });
   const line = points(path.map(({ nm, altitudeFt }) => [nm, altitudeFt]));
+  const whole = { ...slices[0]!, toNm: routeNm };
   const stroke = { fill: 'none', strokeLinejoin: 'round', strokeLinecap: 'round' };
 
   return [
-    { tag: 'path', d: box({ ...slices[0]!, toNm: routeNm }, 0, topFt), fill: palette.ground },
+    { tag: 'path', d: box(whole, 0, topFt), fill: palette.ground },
     ...wind,
     { tag: 'path', d: hatch, stroke: palette.text, strokeOpacity: 0.4, strokeDasharray: '1.5 4' },
+    ...(unassuredFt === undefined
+      ? []
+      : [
+          {
+            tag: 'path' as const,
+            d: box(whole, 0, unassuredFt),
+            fill: palette.terrain,
+            fillOpacity: 0.3,
+          },
+          {
+            ...text('Terrain not assured', left + 6, y(unassuredFt) + 14, 'start'),
+            fill: palette.text,
+          },
+        ]),
     { tag: 'polygon', points: terrain('highestFt'), fill: palette.terrain, fillOpacity: 0.6 },
     { tag: 'polygon', points: terrain('groundFt'), fill: palette.terrain },
     {

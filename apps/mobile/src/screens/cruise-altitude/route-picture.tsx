@@ -1,6 +1,7 @@
 import { formatNumber } from '@turboprop/aero';
 import {
   crossSection,
+  filingRules,
   describeChoice,
   levelName,
   type FlightProfile,
@@ -57,7 +58,7 @@ function Key({ label, children }: { label: string; children: ReactNode }) {
 export function RoutePicture(props: RoutePictureProps) {
   const { trip, ground, profile } = props;
   const palette = usePalette();
-  const height = useWide() ? 300 : 176;
+  const height = useWide() ? 300 : 196;
   const view = useMemo((): RouteView => {
     const { legs } = trip.survey.route;
     const top = profile?.topOfDescent;
@@ -71,6 +72,10 @@ export function RoutePicture(props: RoutePictureProps) {
         altitudeFt: top.altitudeFt,
         text: levelName(trip.survey, top.altitudeFt),
       },
+      unassuredFt:
+        profile && !profile.flight.tags.includes('terrain')
+          ? undefined
+          : filingRules(trip).assuredFt,
       from: trip.survey.aloft ? 'Now' : (legs[0]!.from.name ?? ''),
       to: legs[legs.length - 1]!.to.name ?? '',
     };
