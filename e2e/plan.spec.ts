@@ -15,6 +15,7 @@ test('acceptance 7: with weather fetched, exactly one ranked level is recommende
   await ui.tap('Use sample weather');
   await expect(ui.button('Use real weather')).toBeVisible();
   await ui.tap('Next');
+  await ui.tap('Ranked list');
   await expect(page.getByRole('radio', { name: /Recommended/ })).toHaveCount(1);
   expect(await page.getByRole('radio', { name: /^(FL\d+|[\d,]+ ft),/ }).count()).toBeGreaterThan(3);
 });

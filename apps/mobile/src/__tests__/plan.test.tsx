@@ -100,6 +100,7 @@ test('acceptance 7: with weather fetched, exactly one ranked level is recommende
   await screen.findByRole('button', { name: 'Refresh', disabled: false });
   await tap('Next');
 
+  await tap('Ranked list');
   expect(await screen.findAllByRole('radio', { name: /Recommended/ })).toHaveLength(1);
   expect(screen.getAllByRole('radio', { name: /^(FL\d+|[\d,]+ ft),/ }).length).toBeGreaterThan(3);
   expect(screen.queryByText(/Zero wind/)).toBeNull();
@@ -107,6 +108,7 @@ test('acceptance 7: with weather fetched, exactly one ranked level is recommende
   screen.unmount();
   await launch('plans');
   await tap(/Next: Cruise altitude/);
+  await tap('Ranked list');
   expect(await screen.findAllByRole('radio', { name: /Recommended/ })).toHaveLength(1);
 });
 
