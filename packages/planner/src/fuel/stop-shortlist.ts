@@ -16,7 +16,7 @@ export interface Candidate {
 /** A leg may have better winds than the whole trip, and so reach this much further. */
 const REACH = 1.25;
 /** The estimate chooses among this many airports in range: those with the least detour. */
-const SHORTLIST = 60;
+const SHORTLIST = 40;
 const READS_PER_STEP = 40;
 /** A leg that burns less than this share of its fuel says little about the limit of range. */
 const TELLING_SHARE = 0.7;

@@ -27,7 +27,7 @@ export const STOPS_OFFERED = 3;
 const SCORE_DOUBT = 0.03;
 const BURN_DOUBT = 0.005;
 /** Airports that are flown in full before the search settles for the stops that it has. */
-const EFFORT = 6;
+const EFFORT = 5;
 const MOST_EFFORT = 30;
 /** Airports that are tried although the estimate puts them out of range. */
 const LONG_SHOTS = 3;

@@ -1,8 +1,9 @@
-import { MINUTE_MS } from '@turboprop/aero';
+import { HOUR_MS, MINUTE_MS } from '@turboprop/aero';
 import { FIGURE, row } from '@turboprop/calculators';
-import type { Flag, ReportPart, ReportSection } from '@turboprop/domain';
-import { runwayToday, runwayWeather, type RunwayToday } from '@turboprop/flight-plan';
+import type { Flag, ReportPart, ReportSection, RoutedPlan } from '@turboprop/domain';
+import { reportsAt, runwayToday, runwayWeather, type RunwayToday } from '@turboprop/flight-plan';
 import { levelName } from '@turboprop/planner';
+import { tafSkyAt, type Sky } from '@turboprop/weather';
 import { flightSources } from './climb-descent-sections.ts';
 import type { FlightFacts } from './flight-facts.ts';
 import { section, UNAVAILABLE } from './parts.ts';
@@ -14,12 +15,17 @@ const MINIMA = { ceilingFt: 800, visibilityM: 3200 };
 export const divertsAt = ({ arrivesAt, flown }: FlightFacts): Date =>
   new Date(arrivesAt.getTime() + Math.round(flown.trip.alternate?.timeMin ?? 0) * MINUTE_MS);
 
-function minimaFlags(icao: string, { sky }: RunwayToday): Flag[] {
-  const low =
-    (typeof sky?.ceilingFt === 'number' && sky.ceilingFt < MINIMA.ceilingFt) ||
-    (sky?.visibilityM ?? Infinity) < MINIMA.visibilityM;
-  const message = `The alternate, ${icao}, is under 800 ft or 2 sm (${sky?.source}). Check its alternate minima.`;
-  return low ? [{ level: 'caution', code: 'alternateMinima', message }] : [];
+const isLow = ({ ceilingFt, visibilityM }: Sky): boolean =>
+  (typeof ceilingFt === 'number' && ceilingFt < MINIMA.ceilingFt) ||
+  (visibilityM !== null && visibilityM < MINIMA.visibilityM);
+
+/** By the sky that the runway is planned with, and by the TAF an hour to each side. */
+function minimaFlags(plan: RoutedPlan, icao: string, at: Date, { sky }: RunwayToday): Flag[] {
+  const { taf } = reportsAt(plan, icao, at);
+  const forecast = taf && tafSkyAt(taf, new Date(+at - HOUR_MS), new Date(+at + HOUR_MS));
+  if (![sky, forecast].some((each) => each && isLow(each))) return [];
+  const message = `The alternate, ${icao}, is reported or forecast under 800 ft or 2 sm. Check its alternate minima.`;
+  return [{ level: 'caution', code: 'alternateMinima', message }];
 }
 
 /** The diversion, and the landing at its end, which is checked just as the destination's is. */
@@ -75,7 +81,7 @@ export function alternateSection(facts: FlightFacts): ReportSection | undefined 
         ...main!,
         ...(lacking && lackOfConditions(title, 'alternate', weather)),
         title,
-        flags: [...(main!.flags ?? []), ...minimaFlags(icao, runway)],
+        flags: [...(main!.flags ?? []), ...minimaFlags(plan, icao, at, runway)],
       },
       leg,
       ...rest.map((part) =>

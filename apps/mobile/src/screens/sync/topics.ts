@@ -133,6 +133,7 @@ const planTopics = (plan: FlightPlan): Topics => ({
   alternate: endTopic('Alternate', plan.alternate),
   cruise: text('Cruise options', POWER[plan.cruise.mode]),
   fuelPolicy: text('Fuel policy', `${plan.fuelPolicy.reserveMin} min reserve`),
+  inTanksLb: figure('In the tanks', plan.inTanksLb, 'weight'),
   fetched: text('Weather', plan.fetched && 'Fetched'),
   pasted: text('Pasted briefings', String(plan.pasted.length)),
   status: null,
