@@ -10,6 +10,8 @@ type Tables = Pick<PlanContext, 'performance' | 'units'>;
 
 /** A wind changes by this much from one report to the next, so less is no reason to move. */
 const WORTHWHILE_KT = 3;
+/** Ends whose headwinds are this close are told apart by their notices and lengths. */
+const PARALLEL_KT = 1;
 
 /** Best first. */
 const STANDINGS = ['fits', 'tight', 'noFigure', 'short', 'closed'] as const;
@@ -23,11 +25,14 @@ const FAULTS: Record<Standing, string> = {
   closed: 'is closed',
 };
 
-/** Before a level is chosen the trip fuel is unknown, so a landing is judged at its heaviest. */
+/** Fuel that is not settled yet is taken at its heaviest: full tanks, and none burnt. */
 function weightLb({ aircraft, load }: RoutedPlan, side: PlanSide, { performance }: Tables): number {
   const { airframe } = performance;
+  const zeroFuelLb = totalLb(loadingOf(airframe, aircraft, load).items);
   const takeoffLb =
-    totalLb(loadingOf(airframe, aircraft, load).items) + load.fuelLb - load.taxiFuelLb;
+    load.fuelLb > 0
+      ? zeroFuelLb + load.fuelLb - load.taxiFuelLb
+      : Math.min(zeroFuelLb + airframe.limits.usableFuelLb, airframe.limits.takeoffLb);
   return side === 'departure'
     ? takeoffLb
     : Math.min(takeoffLb - load.tripFuelLb, airframe.limits.landingLb);
@@ -93,7 +98,7 @@ export function betterRunway(
   const usable = others.filter(({ rank }) => rank === bestRank);
   const mostKt = Math.max(...usable.map(({ headwindKt }) => headwindKt));
   const [best] = usable
-    .filter(({ headwindKt }) => headwindKt > mostKt - WORTHWHILE_KT)
+    .filter(({ headwindKt }) => headwindKt > mostKt - PARALLEL_KT)
     .sort(
       (a, b) =>
         a.today.noticeFlags.length - b.today.noticeFlags.length ||
@@ -118,6 +123,6 @@ export function betterRunway(
   const fault = chosen.rank === bestRank ? `has ${wind(chosen)}` : FAULTS[chosen.standing];
   return {
     runway: best.runway,
-    reason: `It has ${has.join(', ')}. Runway ${end.runway.ident} ${fault}.`,
+    reason: `It has ${has.join(' and ')}. Runway ${end.runway.ident} ${fault}.`,
   };
 }

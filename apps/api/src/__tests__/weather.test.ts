@@ -247,6 +247,23 @@ describe('feeds', () => {
     expect(winds.note).toBe('Some forecasts are missing. The feed’s file is missing.');
   });
 
+  it('lists airspace notices: all that are served for the airports, or those near the route', async () => {
+    const restriction = (number, place, where) =>
+      notam(number, place, `AIRSPACE TEMPORARY FLIGHT RESTRICTIONS WI 3NM RADIUS OF ${where}`);
+    const notices = [
+      restriction(1, 'ZNY', '405100N0740400W'),
+      restriction(2, 'ZLA', '340000N1182400W'),
+      restriction(3, 'ZBW', 'THE STADIUM'),
+      restriction(4, 'EGTT', 'THE STADIUM'),
+      notam(5, 'LAX', 'AD AP CLSD'),
+    ].join('\n');
+    const listed = async () => (await brief()).notams.items.map(({ location }) => location);
+    feed.set('notam', (_url, res) => res.end(notices));
+    expect(await listed()).toEqual(['ZNY', 'ZLA', 'ZBW', 'EGTT']);
+    configure({ ...feed.env, NOTAM_FEED: `${feed.url}/notam` });
+    expect(await listed()).toEqual(['ZNY', 'ZBW']);
+  });
+
   it('never takes last month’s reports and forecasts for this month’s', async () => {
     const copy = async (name, query = '') =>
       writeFeed(

@@ -2,10 +2,11 @@ import { HOUR_MS } from '@turboprop/aero';
 import { ok, pathOf, type WeatherItem } from '@turboprop/domain';
 import { fbLocator, namesAirport } from '@turboprop/weather';
 import {
-  closuresIn,
+  airspaceNotams,
   hasExpired,
   indexReportFeed,
   isGrib,
+  mattersEnRoute,
   notamsOf,
   readFbBulletins,
   readGrib2,
@@ -95,20 +96,25 @@ export function createFeedWeather(services: FeedServices): WeatherSource {
     },
 
     async notams(flight) {
-      const { items, fetchedAt, failure } = await notamFeed(wantedBy(flight));
+      const { items, fetchedAt, failure, byStation } = await notamFeed(wantedBy(flight));
       // A part of the NOTAMs would read as all of them.
       if (failure || !fetchedAt) return unavailable(failure);
       const { route, navdata } = flight;
       const locations = [...new Set(items.map(({ location }) => location))];
       const sinceMs = Math.min(now().getTime(), Date.parse(route.etd));
-      const notams = codesOf(flight).flatMap((icao) => {
+      const airports = codesOf(flight).map((icao): [string, ...string[]] => [
+        icao,
+        ...locations.filter((code) => namesAirport(code, icao, navdata)),
+      ]);
+      const local = airports.flatMap((codes) => {
+        const [icao] = codes;
         const isEnd = icao === route.departure.airport.icao || icao === route.arrival.airport.icao;
-        const aliases = locations.filter((code) => namesAirport(code, icao, navdata));
-        return notamsOf(items, [icao, ...aliases]).filter(
-          (notam) => !hasExpired(notam, sinceMs) && (isEnd || closuresIn(notam).length > 0),
-        );
+        return notamsOf(items, codes).filter((notam) => isEnd || mattersEnRoute(notam));
       });
-      return fetched(notams, fetchedAt);
+      const places = windPoints(pathOf(route), route.etd).points;
+      const airspace = airspaceNotams(items, { codes: airports.flat(), places, byStation });
+      const current = [...local, ...airspace].filter((notam) => !hasExpired(notam, sinceMs));
+      return fetched(current, fetchedAt);
     },
 
     async winds(flight) {

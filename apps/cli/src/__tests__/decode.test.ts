@@ -43,6 +43,17 @@ it('decodes the validity of a TAF and of a NOTAM', async () => {
   });
 });
 
+it('says what a NOTAM does to each runway end', async () => {
+  const text = 'RWY 04R CLSD TO LDG. RWY 22L TORA 3000FT LDA 2400FT. RWY 27 PAPI U/S. RWY 09 XYZ';
+  const { data } = await decode('notam', `A) KBOS B) 2403010000 C) PERM E) ${text}`);
+  expect(data.runways).toMatchObject([
+    { ident: '04R', effect: 'closed', takeoff: 'harmless', takeoffFt: null, landingFt: null },
+    { ident: '22L', effect: 'limited', takeoffFt: 3000, landingFt: 2400 },
+    { ident: '27', effect: 'harmless' },
+    { ident: '09', effect: 'unread' },
+  ]);
+});
+
 it.each([
   ['hello', '2025-10-31T12:00:00Z', 'not a METAR'],
   ['KTEB 311151Z 27010KT', '10/11/2025', '--now'],

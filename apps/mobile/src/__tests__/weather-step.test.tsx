@@ -2,6 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { HOUR_MS } from '@turboprop/aero';
 import { EMPTY_LOAD, NO_FEED } from '@turboprop/domain';
 import { newPlan } from '@turboprop/flight-plan';
+import { readNotam } from '@turboprop/weather';
 import { aircraftRecord } from './support/aircraft.ts';
 import { changeDevice, renderApp, tap, type } from './support/render-app.tsx';
 import { standInApi } from './support/stand-in-api.ts';
@@ -24,7 +25,7 @@ jest.mock('../components/toast.tsx', () => ({ showToast: jest.fn(), ToastHost: (
 
 const end = (icao, lat, lon, ident, headingDeg) => ({
   airport: { icao, lat, lon, elevFt: 10, runways: [], frequencies: [] },
-  runway: { ident, headingDeg },
+  runway: { ident, headingDeg, lengthFt: 6000, landingFt: 6000, slopePct: 0, surface: 'paved' },
 });
 const dayTime = () => new Date().toISOString().slice(8, 16).replace(/\D/g, '');
 const fetched = (items) => ({ status: 'fetched', fetchedAt: new Date().toISOString(), items });
@@ -152,4 +153,27 @@ it('takes a typed wind as magnetic and a pasted one as true', async () => {
     windKt: expect.closeTo(11.663, 3),
     sectorDeg: [240, 300],
   });
+});
+
+it('asks what the surface is in snow, and shows a notice’s distance and the notices', async () => {
+  const snow = () => {
+    const reports = metars();
+    reports.items[0].raw = `KTEB ${dayTime()}Z 23012KT 1SM SN OVC008 M02/M03 A3001`;
+    return reports;
+  };
+  const raw = '!BOS 01/001 BOS RWY 27 DECLARED DIST: LDA 2400FT 2001010000-PERM';
+  const notams = () => fetched([{ ...readNotam(raw).data, location: 'KBOS' }]);
+  await open({ reports: snow, notams });
+  await screen.findByLabelText('Distance available: 2,400 ft');
+  screen.getByText('Declared by NOTAM 01/001');
+  screen.getByText('Red flags below for the departure');
+  screen.getByLabelText('Flight category: IFR');
+
+  await tap('Say what the surface is');
+  await tap(/Code 3/);
+  await screen.findByLabelText('Surface: Contaminated, code 3');
+  await tap('Turn anti-ice on');
+  expect(mockPlan.cruise.antiIce).toBe(true);
+  await tap(/Read 1 notice/);
+  screen.getByText(raw);
 });

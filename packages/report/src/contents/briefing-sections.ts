@@ -114,7 +114,7 @@ export function notamSection(facts: FlightFacts): ReportSection {
   const scope = {
     title: 'Along the route',
     sources: [
-      'Only closures are listed for airports other than the two ends.',
+      'Only closures and airspace notices are listed for airports other than the two ends.',
       'Airspace notices are listed, but not checked against the route.',
     ],
   };

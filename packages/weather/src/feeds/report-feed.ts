@@ -115,7 +115,8 @@ function itemOf(kind: Kind, { raw, time = '' }: Entry, asOf: Date): WeatherItem[
 }
 
 /** A report's station stands before its first time. */
-const STATION = /\b([A-Z][A-Z\d]{2,3})\s+(?:(?:COR|AMD|RTD|AUTO)\s+)*\d{4}(?:\d\d|\/\d{4})/i;
+const STATION =
+  /\b([A-Z][A-Z\d]{2,3})\s+(?:(?:COR|AMD|RTD|AUTO)\s+)*(?:\d{4}(?:\d\d|Z|\/\d{4})|\d\w{5}Z)/i;
 
 /**
  * Reads METARs or TAFs from plain text, from NOAA's bulk CSV or XML, or from JSON with `rawOb` or

@@ -15,6 +15,7 @@ type Unit = 'm' | 'ft';
 interface Figure {
   ends: string[];
   name: Name;
+  /** NaN stands for a row that could not be read. */
   value: number;
   unit: Unit | undefined;
   fromIntersection: boolean;
@@ -29,6 +30,8 @@ const SHORTEST_FT = 300;
 const USES_FEET = /^(?:[KCP]...|T[IJ]..|NSTU|\w{3})$/;
 
 const UNIT = String.raw`(?:M|MTRS?|MTS|METERS|METRES|FT|FEET)\b`;
+/** "1 500 M" or "LDA 12 000FT". In a table, "12 900M" is a runway and its distance. */
+const SPACED = String.raw`(?:[1-9]|(?<=(?:TORA|TODA|ASDA|LDA) )1\d(?= \d{3} ?F)) \d{3}(?= ?${UNIT})`;
 const TOKEN = new RegExp(
   [
     String.raw`(?<thr>\bD?THR (?!${MENTION}:? (?:TORA|LDA|\d{3})))?(?<mention>${MENTION})`,
@@ -36,10 +39,10 @@ const TOKEN = new RegExp(
     String.raw`\b(?<name>TORA|TODA|ASDA|LDA)\b`,
     // After a distance may come a gradient or the same in another unit, and then hours.
     String.raw`(?<=\d ?[A-Z]* ?|\))\(\d+(?:\.\d+)? ?(?:%|${UNIT})?\)|\b\d{4}-\d{4}\b(?! ?${UNIT})`,
-    String.raw`\b(?<number>\d{1,2}[, ]\d{3}(?= ?${UNIT})(?<!\b0\d \d{3})|\d{1,2},\d{3}\b|\d{3,5}(?:\.\d+)?|0(?![\d.]))(?: ?\(?(?<unit>${UNIT})\)?|\b)`,
+    String.raw`\b(?<number>${SPACED}|\d{1,2},\d{3}(?!\d)|\d{3,5}(?:\.\d+)?|0(?![\d.]))(?: ?\(?(?<unit>${UNIT})\)?|\b)`,
     String.raw`\b(?<end>${END}(?:/${END})?)`,
     String.raw`\b(?<none>NU|NOTAVBL|CLSD)\b`,
-    String.raw`(?<blank>\b(?:NIL|N/A|NA)\b|(?<= )-+(?= |$))`,
+    String.raw`(?<blank>\b(?:NIL|N/A|NA)\b|(?<= )-+(?= [\d-]|$))`,
     String.raw`(?<word>[A-Z][A-Z\d]*|\d+[A-Z]*)`,
   ].join('|'),
   'g',
@@ -48,7 +51,6 @@ const TOKEN = new RegExp(
 const LINK =
   /^(?:AND|IS|ARE|NOW|TO|OF|FOR|AT|IN|READ|AS|FLW|WILL|BE|AVBL|NEW|CHG|CHANGED?|AMENDED|REDUCED|DECREASED|INCREASED|LTD|SHORTENED|TEMPO|TEMPORAR(?:IL)?Y|DIST|RMK|REMARKS?|DESIGNATOR|M|FT|METERS|METRES|FEET)$/;
 const REWORDED: [RegExp, string][] = [
-  [/\b(?:START|END) OF (?:TORA|TODA|LDA)\b/g, 'PLACE'],
   [new RegExp(String.raw`\b(?:FM|BY) \d+ ?(?:${UNIT})? TO(?= \d)`, 'g'), 'TO'],
   [/\bTKOF RUN AVBL\b(?: \(TORA\))?/g, 'TORA'],
   [/\bTKOF DIST AVBL\b(?: \(TODA\))?/g, 'TODA'],
@@ -85,8 +87,10 @@ function figuresIn(plain: string): Figure[] {
       // One figure after several names, as in "TORA/ASDA/LDA 900M", is that of each.
       for (const name of columns) add(row[0], name, ends);
     } else if (row.length === columns.length) {
-      // With a cell missing or one too many, no column is certain.
       columns.forEach((name, at) => add(row[at], name, ends));
+    } else if (row.length > 1) {
+      // With a cell missing or one too many, no column is certain.
+      add({ value: NaN, unit: undefined }, 'LDA', ends);
     }
     filled ||= row.length > 0;
     row = [];
@@ -102,7 +106,8 @@ function figuresIn(plain: string): Figure[] {
     previous = groups;
     if (name) {
       endRow();
-      columns = filled || !expecting ? [name as Name] : [...columns, name as Name];
+      const afresh = filled || !expecting || columns.includes(name as Name);
+      columns = afresh ? [name as Name] : [...columns, name as Name];
       [filled, expecting] = [false, true];
     } else if (mention || (end && (filled || expecting || row.length > 0))) {
       const named = mention ? endsIn(mention) : end!.split('/').map(endName);
@@ -128,7 +133,8 @@ function figuresIn(plain: string): Figure[] {
     }
   }
   endRow();
-  return figures;
+  // LDA is also the name of an approach aid, which can be out of service.
+  return figures.some(({ value, unit }) => value !== 0 || unit) ? figures : [];
 }
 
 /** The declared distances that a notice, in plain wording, gives for each runway end. */
@@ -141,21 +147,20 @@ export function declaredDistancesIn(
   const heading = new RegExp(String.raw`(?:\(|\bIN |(?:TORA|LDA) )(${UNIT})`).exec(text)?.[1];
   const stated = unitOf(heading) ?? figures.find(({ unit }) => unit)?.unit;
   const inFeet = USES_FEET.test(location) || figures.some(({ value }) => value > LONGEST_M);
-  const lengths = figures
-    .map((figure) => ({
-      ...figure,
-      ends: figure.ends.length > 0 ? figure.ends : [ALL_RUNWAYS],
-      ft: convert('length', figure.value, figure.unit ?? stated ?? (inFeet ? 'ft' : 'm'), 'ft'),
-    }))
-    .filter(
-      ({ ft }) => ft === 0 || (ft >= SHORTEST_FT && ft <= convert('length', LONGEST_M, 'm', 'ft')),
-    );
+  const all = figures.map((figure) => ({
+    ...figure,
+    ends: figure.ends.length > 0 ? figure.ends : [ALL_RUNWAYS],
+    ft: convert('length', figure.value, figure.unit ?? stated ?? (inFeet ? 'ft' : 'm'), 'ft'),
+  }));
+  const lengths = all.filter(
+    ({ ft }) => ft === 0 || (ft >= SHORTEST_FT && ft <= convert('length', LONGEST_M, 'm', 'ft')),
+  );
 
   // Where an end has several figures, the least is never too long.
   const least = (some: typeof lengths) =>
     some.length > 0 ? Math.min(...some.map(({ ft }) => ft)) : null;
   return new Map(
-    [...new Set(lengths.flatMap(({ ends }) => ends))].map((end) => {
+    [...new Set(all.flatMap(({ ends }) => ends))].map((end) => {
       const here = lengths.filter(({ ends }) => ends.includes(end));
       const runs = here.filter(({ name }) => name !== 'LDA');
       const whole = runs.filter(({ fromIntersection }) => !fromIntersection);

@@ -104,7 +104,10 @@ export function restrictionsIn(plain: string): Restriction[] {
     }
   }
   // After "RWY 06 LTD TO B748:", whatever is forbidden is so to those aircraft alone.
-  const forSome = SOME.test(/\bLTD (?:TO|FOR)\b[^.:]*:/.exec(plain)?.[0] ?? '');
+  // What a US procedure's notice forbids, it forbids by that procedure.
+  const forSome =
+    /^(?:IAP|SID|STAR|ODP|VFP)\b/.test(plain) ||
+    SOME.test(/\bLTD (?:TO|FOR)\b[^.:]*:/.exec(plain)?.[0] ?? '');
   const eased = (effect: Effect) => (forSome && effect === 'closed' ? 'limited' : effect);
   return restrictions
     .filter(({ ends }) => ends.length > 0)

@@ -44,7 +44,10 @@ function readEffects(notam: Worded): RunwayEffect[] {
   const distances = declaredDistancesIn(rest, location);
   const restrictions = restrictionsIn(rest).filter(
     // The remarks of a surface report name its runways again, to tell of sand or snowbanks.
-    ({ takeoff, landing }) => reports.length === 0 || gravest([takeoff, landing]) !== 'unread',
+    ({ ends, takeoff, landing }) =>
+      reports.length === 0 ||
+      (ends.includes(ALL_RUNWAYS) && rest.includes('CLSD')) ||
+      gravest([takeoff, landing]) !== 'unread',
   );
   for (const { ends, condition, patchy } of reports) {
     const effect = !condition ? 'unread' : patchy ? 'limited' : 'harmless';
@@ -55,6 +58,10 @@ function readEffects(notam: Worded): RunwayEffect[] {
     const vague =
       each.ends.includes(ALL_RUNWAYS) && gravest([each.takeoff, each.landing]) !== 'closed';
     if (vague) each.ends = [...distances.keys()];
+  }
+  for (const [ident, { takeoffFt, landingFt }] of distances) {
+    if ((takeoffFt ?? landingFt) === null)
+      restrictions.push({ ends: [ident], ...onBoth('limited') });
   }
   const silent = restrictions.length === 0 && distances.size === 0;
   if (silent && (GRAVE_CODE.test(notam.raw) || /\bSNOWTAM\b/.test(notam.raw))) {

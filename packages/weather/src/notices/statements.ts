@@ -37,10 +37,17 @@ export function divide(words: string): [tail: string, head: string] {
   return [words.slice(0, at), words.slice(at)];
 }
 
+/** In "RWY 09 LTD DUE PAPI U/S", it is not the runway that is out of service. */
+const withoutCauseVerbs = (sentence: string): string =>
+  sentence.replace(/(?<=\S )DUE ([^,]{1,80}?) (NOTAVBL|CLSD)\b/g, (all, cause: string, verb) => {
+    const aside = [EQUIPMENT, PROCEDURES, SERVICES, OTHER_GROUND].some((kind) => kind.test(cause));
+    return aside && !(verb === 'CLSD' && /(?:>|\bAD)$/.test(cause)) ? `DUE ${cause}` : all;
+  });
+
 /** Cuts plain wording into statements, each with at most one verb. */
 export function statementsOf(plain: string): Statement[] {
   return plain.split(SENTENCE_END).flatMap((sentence) => {
-    const parts = sentence.split(VERB);
+    const parts = withoutCauseVerbs(sentence).split(VERB);
     let head = parts[0]!;
     if (parts.length === 1) {
       return head.trim()

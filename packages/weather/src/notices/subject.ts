@@ -20,7 +20,7 @@ export const NO_SUBJECT: Subject = { kind: 'none', words: '' };
 
 /** From here on, the words after a verb give a cause or an exception, and no longer its scope. */
 export const AFTERTHOUGHT =
-  /\b(?:DUE|EXC|REF|SEE|CTC|CONTACT|BUT)\b|(?<!FOR |TO )\b(?:TAX|XNG) RWY<|\((?!\d|[A-Z]+ \d)|,(?! ?(?:TKOF|LDG|TAX)\b)/;
+  /\b(?:DUE|EXC|REF|SEE|CTC|CONTACT|BUT)\b|\bFOR (?:\w+ )?(?:MAINT|WORK|WIP|REPAIR|CONST|INSP)|(?<!FOR |TO )\b(?:TAX|XNG) RWY<|\((?!\d|[A-Z]+ \d)|,(?! ?(?:TKOF|LDG|TAX)\b)/;
 
 const MENTIONS = new RegExp(MENTION, 'g');
 const ENDS_IN_EQUIPMENT = new RegExp(`${EQUIPMENT.source}$`);
@@ -41,10 +41,19 @@ const isAid = (words: string) => EQUIPMENT.test(words) || PROCEDURES.test(words)
 /** Lights and procedures fail, but they are not closed. */
 const mayBeRunway = (words: string, verb: Statement['verb']) => verb === 'CLSD' || !isAid(words);
 
+/** The subject of "DUE ILS WORKS RWY 09" is the runway, and that of "DUE WIP ILS RWY 09" the aid. */
+function afterCause(words: string): string {
+  const [, head] = divide(`DUE${words}`);
+  const [, word = '', runway] = /(\w+) (RWY<[^>]*>) *$/.exec(head) ?? [];
+  const owned =
+    isAid(word) || [OTHER_GROUND, PLACE].some((kind) => kind.test(head)) || !residue(word);
+  return runway && !owned ? runway : head;
+}
+
 function withoutAsides(head: string): string {
   const [before = '', cause] = head.split(/\bDUE\b(.*)/);
   const opens = cause !== undefined && !residue(before) && !RUNWAY.test(before);
-  const words = opens ? divide(`DUE${cause}`)[1] : before + (cause?.match(/,.*/)?.[0] ?? '');
+  const words = opens ? afterCause(cause) : before + (cause?.match(/,.*/)?.[0] ?? '');
   return words.replace(/\([^)]*\)/g, (aside) =>
     PART.test(aside) ? ' PART ' : EQUIPMENT.test(aside) || /RWY<\d/.test(aside) ? aside : ' ',
   );

@@ -72,8 +72,11 @@ export function verdictOn(statement: Statement, subject: Subject): Effects {
   const sole = soleUse(said);
   if (sole) return sole;
   if (subject.kind === 'airport') {
-    return onBoth(/\b(?:AD (?:USE |IS |OPS )?LTD|PPR|ONLY)\b/.test(said) ? 'limited' : 'harmless');
+    return onBoth(
+      /\b(?:AD (?:USE |IS |OPS )?LTD|PPR|ONLY|ALL SFC WIP)\b/.test(said) ? 'limited' : 'harmless',
+    );
   }
+  if (/\bWIP (?:MOWING|GRASS CUTTING) ADJ/.test(said)) return onBoth('harmless');
   if (LIMITS.test(said)) return onBoth('limited');
   if (!verb) return onBoth('unread');
   const whole =

@@ -58,12 +58,14 @@ const SYNONYMS = Object.entries({
 
 /** What says nothing of a runway, and holds words or numbers that could be taken for one. */
 const REFERENCES =
-  /\bAD[ -]?[1-3](?:[.-]\d+)*\b|\b[A-Z]\d{4}\/\d\d\b|\bNNNN\b|\bWITHOUT EXCEPTIONS?\b/g;
+  /\bAD[ -]?[1-3](?:[.-]\d+)*\b|\b[A-Z]\d{4}\/\d\d\b|\bNNNN\b|\bMEASURED FRICTION\b|\bWITHOUT EXCEPTIONS?\b/g;
 const BULLET = /\n ?(?:[-*] ?|\d{1,2}[.)] ?(?=[A-Z])|[A-H]\. )|\bRMKS?\b[ :/]*/g;
 const REORDERED: [RegExp, string][] = [
   [new RegExp(`\\bCLSD OF (?:THE )?(${MENTION}|AD\\b)`, 'g'), '$1 CLSD'],
   [/\bNO ((?:TKOF|LDG)(?:(?: AND | OR | NOR |\/)(?:TKOF|LDG))?)\b/g, '$1 NOTAVBL'],
   [/^(?:NORTH|SOUTH|EAST|WEST)(?:ERN)? (RWY<\d)/, '$1'],
+  [/\b(?:BEYOND|(?:FM )?(?:START|BEGINNING|END) OF) (?:TORA|TODA|LDA)\b/g, 'BEYOND'],
+  [new RegExp(`^REF AIP\\b(?:(?!RWY<)(?:[^.]|\\.\\w))*${MENTION}\\.(?= \\w)`), ''],
   // A closure that is suspended or withdrawn.
   [new RegExp(`\\bCLSD((?: ${MENTION})?(?: IS)?) NOTAVBL\\b`, 'g'), 'CLSD$1 CNL'],
 ];

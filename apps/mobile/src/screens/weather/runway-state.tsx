@@ -25,6 +25,12 @@ interface EndProps extends PlanProps<RoutedPlan> {
   at: Date;
 }
 
+/** A flag's first sentence is its headline. */
+function inTwo(text: string) {
+  const [message = text, detail] = text.split(/(?<=\.) (.*)/);
+  return { message, detail };
+}
+
 /** Offers the best runway end, where it is not the chosen one. */
 export function RunwayOffer({ plan, side, at, onEdit }: EndProps) {
   const units = useUnits();
@@ -72,7 +78,7 @@ export function RunwayState({
           <Banner
             key={message}
             tone={level}
-            message={message}
+            {...inTwo(message)}
             action={code === 'surfaceNeeded' || code === 'antiIce' ? actions[code] : undefined}
           />
         ),

@@ -1,5 +1,5 @@
 import { BRIEFING_ITEMS, formatInstant, SAMPLE_WEATHER, type RoutedPlan } from '@turboprop/domain';
-import { briefingOf, isAwaited, sidesOf, unreadFlags } from '@turboprop/flight-plan';
+import { briefingOf, isAwaited, runwayToday, sidesOf, unreadFlags } from '@turboprop/flight-plan';
 import { briefingTime } from '@turboprop/weather';
 import { Action } from '../../components/action.tsx';
 import { Banner, FailureBanner, FlagList } from '../../components/banner.tsx';
@@ -10,6 +10,7 @@ import { Words } from '../../components/words.tsx';
 import { useOnline } from '../../hooks/use-account.tsx';
 import type { PlanProps } from '../../hooks/use-plan-editing.ts';
 import { CONNECTION_NEEDED } from '../../services/api-client.ts';
+import { useWide } from '../../theme/theme.ts';
 import { ItemStatus } from './item-status.tsx';
 import { NotamList } from './notam-list.tsx';
 import { PastedPages } from './pasted-pages.tsx';
@@ -30,6 +31,14 @@ export function WeatherStep({ plan, onEdit, fetching }: WeatherStepProps) {
   const listed = BRIEFING_ITEMS.filter(
     (item) => pending.includes(item) || (briefing && !isAwaited(briefing[item])),
   );
+  // On a phone the runways are out of sight, under the briefing.
+  const wide = useWide();
+  const red = sidesOf(plan)
+    .filter((side) => {
+      const { closed, weatherFlags } = runwayToday(plan, side);
+      return closed || weatherFlags.some(({ level }) => level === 'danger');
+    })
+    .map((side) => `the ${side}`);
 
   return (
     <Panes
@@ -58,6 +67,9 @@ export function WeatherStep({ plan, onEdit, fetching }: WeatherStepProps) {
           message={SAMPLE_WEATHER}
           detail="Invented for a practice flight. It is not the real weather."
         />
+      )}
+      {!wide && red.length > 0 && (
+        <Banner tone="danger" message={`Red flags below for ${red.join(' and ')}`} />
       )}
       <FlagList flags={unreadFlags(plan)} />
 
