@@ -1,8 +1,5 @@
 import { z } from 'zod';
 
-export * from './dates.ts';
-export * from './flag.ts';
-
 export const idSchema = z.uuid();
 export const instantSchema = z.iso.datetime();
 
