@@ -31,8 +31,9 @@ function readSpare(text: string | null) {
   }
 }
 
-async function sparesOf({ storage, keys }: Ledger, kind: RecordKind) {
-  const ids = keys.idsIn(await storage.keys(), kind, 'spare');
+async function sparesOf(ledger: Ledger, kind: RecordKind) {
+  const { storage, keys } = ledger;
+  const ids = [...ledger.view(kind).spares];
   const texts = await storage.getMany(ids.map((id) => keys.of(kind, 'spare', id)));
   return new Map(ids.map((id, index) => [id, readSpare(texts[index]!)]));
 }
@@ -63,6 +64,7 @@ export async function dropOldSpares(ledger: Ledger): Promise<void> {
     const old = [...(await sparesOf(ledger, kind))].filter(
       ([, spare]) => ledger.now() - (spare?.at ?? 0) > SPARE_MS,
     );
+    if (old.length === 0) continue;
     await ledger.storage.removeMany(old.map(([id]) => ledger.keys.of(kind, 'spare', id)));
   }
 }

@@ -30,6 +30,10 @@ export function keysOf(userId: string) {
     /** The newest revision that the device holds. */
     seen: `${prefix}seen`,
     index: (kind: RecordKind, version = SUMMARY_VERSION) => of(kind, 'index', `v${version}`),
+    ofKind(all: readonly string[], kind: RecordKind): string[] {
+      const start = `${prefix}${kind}/`;
+      return all.filter((key) => key.startsWith(start));
+    },
     idsIn(all: Iterable<string>, kind: RecordKind, area: Area): string[] {
       const start = of(kind, area);
       return [...all].filter((key) => key.startsWith(start)).map((key) => key.slice(start.length));

@@ -67,11 +67,13 @@ export class Ledger {
     let keys: readonly string[] | undefined;
     for (const [index, view] of this.views.entries()) {
       if (view.stamp === stamps[index]) continue;
-      const all = (keys ??= await this.storage.keys());
-      const idsIn = (area: Area) => this.keys.idsIn(all, view.kind, area);
+      keys ??= await this.storage.keys();
+      const own = this.keys.ofKind(keys, view.kind);
+      const idsIn = (area: Area) => this.keys.idsIn(own, view.kind, area);
       view.ids = new Set(idsIn('record'));
       view.changed = new Set(idsIn('changed'));
-      view.indexed = all.includes(this.keys.index(view.kind));
+      view.spares = new Set(idsIn('spare'));
+      view.indexed = own.includes(this.keys.index(view.kind));
       const unsummarised = view.summaries ? (await this.openIndex(view.kind)).unread : [];
       const known = [...view.records.keys(), ...view.outbox, ...(view.loaded ? view.ids : [])];
       await this.absorb(
@@ -178,6 +180,7 @@ export class Ledger {
       if (before?.data && !after?.data && isSpared(this, kind, before.data)) {
         const spare = { at: this.now(), data: before.data };
         marks.push([this.keys.of(kind, 'spare', id), JSON.stringify(spare)]);
+        this.view(kind).spares.add(id);
       }
       const live = after && !isGone(after);
       if (after) writes.push([live ? key : goneKey, JSON.stringify(after)]);

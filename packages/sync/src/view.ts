@@ -63,6 +63,8 @@ export class KindView {
   readonly unreadable = new Map<string, UnreadableRecord>();
   /** Ids that the stored index of summaries does not speak for. */
   changed = new Set<string>();
+  /** Ids of the deleted records whose content is still kept. */
+  spares = new Set<string>();
   /** Whether storage holds such an index. */
   indexed = false;
   /** Undefined until a list has asked for them. */

@@ -2,6 +2,7 @@ import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { describe, expect, it, vi } from 'vitest';
 import { DEFAULT_SETTINGS, MAX_RECORD_CHARS, SETTINGS_ID, fail, ok } from '@turboprop/domain';
+import sample from '../../../../test-data/device-v1.json';
 import { createMemoryStorage, createTransport, openRecordStore } from '../index.ts';
 
 const KIND = 'flightLog';
@@ -251,6 +252,30 @@ describe('sync', () => {
     expect(result.error.kind).toBe('server');
     expect(store.status()).toMatchObject({ unsynced: 1, refused: [] });
   });
+});
+
+it('forgets a deleted aircraft’s content after 30 days, once its deletion is synced', async () => {
+  const [key, text] = Object.entries(sample.records).find(([name]) => /aircraft.record/.test(name));
+  const { data } = JSON.parse(text);
+  const { values, storage } = device(
+    new Map([[key, JSON.stringify({ version: 1, revision: 1, data })]]),
+  );
+  const onDay = (day) =>
+    openRecordStore({
+      storage,
+      userId: key.split('/')[1],
+      newId: randomUUID,
+      now: () => day * 864e5,
+    });
+  async function heldOn(day) {
+    await onDay(day).tidy();
+    return [...values.values()].join().includes(data.name);
+  }
+  await onDay(0).remove('aircraft', data.id);
+  expect(await heldOn(31)).toBe(true);
+  const outcomes = [{ status: 'saved', id: data.id, revision: 2 }];
+  await onDay(0).sync(createTransport(async () => ok({ outcomes, revisions: {} })));
+  expect([await heldOn(29), await heldOn(31)]).toEqual([true, false]);
 });
 
 describe('summaries', () => {
