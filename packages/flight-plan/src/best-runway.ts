@@ -1,6 +1,7 @@
 import { formatQuantity, planningWind } from '@turboprop/aero';
 import { calculate, CALCULATORS, loadingOf, totalLb } from '@turboprop/calculators';
 import { STORED_UNITS, type PlanSide, type RoutedPlan, type Runway } from '@turboprop/domain';
+import { briefingOf } from './briefing.ts';
 import { endTime, runwayUseOf } from './ends.ts';
 import type { PlanContext } from './plan-trip.ts';
 import { runwayInputs, runwayToday } from './runway-today.ts';
@@ -83,6 +84,8 @@ export function betterRunway(
   const end = plan[side]!;
   const chosen = judge(plan, side, at, tables);
   if (!chosen) return undefined;
+  // Each end is judged in a copy of the plan, which need not read the pasted pages again.
+  const briefed = { ...plan, fetched: briefingOf(plan), pasted: [] };
   const others = end.airport.runways
     .filter(({ ident }) => ident !== end.runway.ident)
     // What the pilot said of the surface holds for another runway of the same kind.
@@ -92,7 +95,7 @@ export function betterRunway(
       climb: undefined,
       condition: runway.surface === end.runway.surface ? end.condition : undefined,
     }))
-    .flatMap((other) => judge({ ...plan, [side]: other }, side, at, tables) ?? [])
+    .flatMap((other) => judge({ ...briefed, [side]: other }, side, at, tables) ?? [])
     .filter(({ standing }) => standing === 'fits' || standing === 'tight');
   const bestRank = Math.min(chosen.rank, ...others.map(({ rank }) => rank));
   const usable = others.filter(({ rank }) => rank === bestRank);

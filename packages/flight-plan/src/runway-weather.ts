@@ -22,6 +22,7 @@ import {
   metarConditions,
   readMetar,
   readTaf,
+  remembered,
   tafWindsAt,
   type Metar,
   type Taf,
@@ -45,6 +46,10 @@ export type RunwayWeather =
   /** The reports give every figure, but not for this time. */
   | { status: 'confirm'; reason: string; prefill: FieldConditions }
   | { status: 'unavailable'; reason: string; prefill: Partial<FieldConditions> };
+
+const reportKey = (raw: string, now: Date) => `${now.getTime()} ${raw}`;
+const metarOf = remembered(readMetar, reportKey);
+const tafOf = remembered(readTaf, reportKey);
 
 /** An airport's newest report of one kind, as read, and when it arrived. */
 function latest<T>(
@@ -71,8 +76,8 @@ const nameOf = (metar: Metar): string => `METAR of ${clockZ(metar.observedAt!)}`
 /** An airport's latest reports, and every wind that they give for a time. */
 export function reportsAt(plan: RoutedPlan, icao: string, at: Date) {
   const reports = briefingOf(plan)?.reports;
-  const { report: metar, fetchedMs } = latest(reports, icao, 'METAR', readMetar);
-  const { report: taf } = latest(reports, icao, 'TAF', readTaf);
+  const { report: metar, fetchedMs } = latest(reports, icao, 'METAR', metarOf);
+  const { report: taf } = latest(reports, icao, 'TAF', tafOf);
   const metarServes =
     gapMs(metar, fetchedMs) <= METAR_WIND_MAX_AGE_MS &&
     Math.abs(at.getTime() - fetchedMs) <= METAR_WIND_AHEAD_MS;

@@ -15,6 +15,7 @@ export {
 } from './notices/runway-status.ts';
 export { describePage, pastedItems } from './pasted/for-route.ts';
 export { pageOf, pasteBriefing } from './pasted/paste.ts';
+export { remembered } from './remembered.ts';
 export type { RunwayState } from './runway-state.ts';
 export { flightCategory, type FlightCategory, type Sky, type WeatherGroup } from './sky.ts';
 export * from './staleness.ts';

@@ -1,5 +1,6 @@
 import { convert } from '@turboprop/aero';
-import { parseMetar, type IMetar } from 'metar-taf-parser';
+import { parseMetar } from 'metar-taf-parser';
+import { remembered } from './remembered.ts';
 
 /** One group of present weather, such as "-FZRA". */
 export interface WeatherGroup {
@@ -22,25 +23,19 @@ export interface Sky {
 
 export type FlightCategory = 'VFR' | 'MVFR' | 'IFR' | 'LIFR';
 
-/** The same few hundred groups make up all of the world's reports. */
-const parsed = new Map<string, IMetar>();
-const MOST_REMEMBERED = 5000;
-
 /**
  * The parser is given one group at a time. It throws on some garbled groups and misreads winds,
  * temperatures and a height of 000, so only weather and cloud are taken from it.
  */
-function parseGroup(group: string) {
-  if (parsed.size > MOST_REMEMBERED) parsed.clear();
+const parseGroup = remembered((group: string) => {
   try {
-    if (!parsed.has(group)) parsed.set(group, parseMetar(`ZZZZ 010000Z ${group}`));
-    return parsed.get(group);
+    return parseMetar(`ZZZZ 010000Z ${group}`);
   } catch {
     return undefined;
   }
-}
+}, String);
 
-export function readWeatherGroup(text: string): WeatherGroup | undefined {
+function readWeatherGroup(text: string): WeatherGroup | undefined {
   if (!/^[+-]?(?:[A-Z]{2}\/*)+$/.test(text)) return undefined;
   // "RE" is weather of the last hour, which still lies on the runway.
   const [group] = parseGroup(text.replace(/^RE|^[+-](?=VC)/, ''))?.weatherConditions ?? [];

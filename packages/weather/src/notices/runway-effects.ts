@@ -1,4 +1,5 @@
 import type { Notam, RunwayCondition } from '@turboprop/domain';
+import { remembered } from '../remembered.ts';
 import { declaredDistancesIn, type DeclaredDistances } from './declared-distances.ts';
 import { gravest, onBoth, type Effect } from './effect.ts';
 import { restrictionsIn } from './restrictions.ts';
@@ -90,14 +91,10 @@ function readEffects(notam: Worded): RunwayEffect[] {
   });
 }
 
-const known = new WeakMap<Worded, RunwayEffect[]>();
-
 /** What a notice does to each runway end that it names. One that touches no runway gives none. */
-export function runwayEffects(notam: Worded): RunwayEffect[] {
-  // A plan asks again at each edit, for each runway end.
-  if (!known.has(notam)) known.set(notam, readEffects(notam));
-  return known.get(notam)!;
-}
+export const runwayEffects = remembered(readEffects, ({ location, raw, text, schedule }) =>
+  [location, raw, text, schedule].join('\n'),
+);
 
 /** Contamination without a code could be anything, so only code 0 is worse. */
 const grip = ({ surface, conditionCode }: RunwayCondition): number =>
