@@ -1,5 +1,5 @@
 import { HOUR_MS } from '@turboprop/aero';
-import { ok, pathOf, type WeatherItem } from '@turboprop/domain';
+import { airportsOf, ok, wholePathOf, type WeatherItem } from '@turboprop/domain';
 import { fbLocator, namesAirport } from '@turboprop/weather';
 import {
   airspaceNotams,
@@ -27,7 +27,7 @@ const codesOf = ({ stations }: Flight) => stations.map(({ icao }) => icao);
 
 const wantedBy = (flight: Flight) => ({
   stations: codesOf(flight),
-  timesMs: windPoints(pathOf(flight.route), flight.route.etd).points.map(({ atMs }) => atMs),
+  timesMs: windPoints(wholePathOf(flight.route), flight.route.etd).points.map(({ atMs }) => atMs),
 });
 
 /** Each station's newest report. A feed that has only old ones has stopped. */
@@ -108,10 +108,10 @@ export function createFeedWeather(services: FeedServices): WeatherSource {
       ]);
       const local = airports.flatMap((codes) => {
         const [icao] = codes;
-        const isEnd = icao === route.departure.airport.icao || icao === route.arrival.airport.icao;
+        const isEnd = airportsOf(route).some((end) => end.icao === icao);
         return notamsOf(items, codes).filter((notam) => isEnd || mattersEnRoute(notam));
       });
-      const places = windPoints(pathOf(route), route.etd).points;
+      const places = windPoints(wholePathOf(route), route.etd).points;
       const airspace = airspaceNotams(items, { codes: airports.flat(), places, byStation });
       const current = [...local, ...airspace].filter((notam) => !hasExpired(notam, sinceMs));
       return fetched(current, fetchedAt);
@@ -126,7 +126,7 @@ export function createFeedWeather(services: FeedServices): WeatherSource {
         bulletins: items.filter((item) => 'stations' in item),
         locate: fbLocator(navdata),
       };
-      const columns = windColumns(forecasts, pathOf(route), route.etd);
+      const columns = windColumns(forecasts, wholePathOf(route), route.etd);
       if (columns.length === 0)
         return unavailable(failure ?? 'No forecast covers this route at this time');
       return fetched(columns, fetchedAt, failure && `Some forecasts are missing. ${failure}.`);

@@ -1,6 +1,7 @@
 import { formatCount, formatLevel } from '@turboprop/aero';
-import { FIGURE, figure, row } from '@turboprop/calculators';
+import { FIGURE, row } from '@turboprop/calculators';
 import {
+  airportsOf,
   formatInstant,
   ZERO_WIND,
   type Briefing,
@@ -30,10 +31,9 @@ function itemOf<K extends BriefingItem>({ briefing }: FlightFacts, item: K): Bri
   return briefing?.[item] ?? { status: 'unavailable', reason: 'It was not fetched.' };
 }
 
-const endsOf = ({ plan: { departure, arrival } }: FlightFacts) =>
-  departure.airport.icao === arrival.airport.icao
-    ? [departure.airport]
-    : [departure.airport, arrival.airport];
+const endsOf = ({ plan }: FlightFacts) => [
+  ...new Map(airportsOf(plan).map((airport) => [airport.icao, airport])).values(),
+];
 
 const countOf = (count: number, one: string, many: string) =>
   count === 0 ? NONE_FOUND : formatCount(count, one, many);
@@ -114,7 +114,7 @@ export function notamSection(facts: FlightFacts): ReportSection {
   const scope = {
     title: 'Along the route',
     sources: [
-      'Only closures and airspace notices are listed for airports other than the two ends.',
+      'Only closures and airspace notices are listed for airports other than the two ends and the alternate.',
       'Airspace notices are listed, but not checked against the route.',
     ],
   };
@@ -154,30 +154,13 @@ function legParts(facts: FlightFacts): ReportPart[] {
         ['partialWinds', 'isaAssumed', 'windHeld'].includes(code),
       ),
       table: {
-        columns: ['Leg to', 'Wind, true', 'OAT', 'ISA dev.', 'Fuel left'],
+        columns: ['Leg to', 'Wind, true', 'OAT', 'ISA dev.'],
         rows: legs.map((leg, index) => ({
           cells: [
             `${leg.to}\n${heightOf(leg)}`,
             windCell(leg, legs[index - 1]?.altitudeFt ?? 0, winds.windsTopFt),
             FIGURE.temperature(leg.oatC),
             FIGURE.isaDeviation(leg.isaDevC),
-            figure(leg.fuelRemainingLb, 'weight', { round: 'down' }),
-          ],
-        })),
-      },
-      sources,
-    },
-    {
-      title: 'Navigation log',
-      table: {
-        columns: ['Leg to', 'Course, true', 'Distance', 'Ground speed', 'Time'],
-        rows: legs.map((leg) => ({
-          cells: [
-            leg.to,
-            FIGURE.bearing(leg.courseDeg),
-            FIGURE.distance(leg.distanceNm),
-            FIGURE.speed(leg.groundSpeedKt),
-            FIGURE.time(leg.timeMin),
           ],
         })),
       },

@@ -21,6 +21,7 @@ import { useTask } from '../../hooks/use-task.ts';
 import { AircraftChooser } from '../aircraft/aircraft-chooser.tsx';
 import { LoadEditor } from '../aircraft/load/load-editor.tsx';
 import { LoadSheets } from '../aircraft/load/load-sheets.tsx';
+import { WithRequiredFuel } from '../fuel/with-required-fuel.tsx';
 
 /** A copy of what the weight and balance screen last held for an aircraft. */
 export async function currentLoad(
@@ -56,7 +57,8 @@ export function LoadStep({
       <Row>
         <Grow>
           <Words size="small">
-            This load is the plan’s own copy. The level that you choose sets its trip fuel.
+            This load is the plan’s own copy. Leave the fuel blank, and step 6 says how much to
+            load.
           </Words>
         </Grow>
         <Action label="Sheets" spokenLabel="Load sheets" onPress={() => setSheetsOpen(true)} />
@@ -69,17 +71,22 @@ export function LoadStep({
       {!performance.result?.success && header}
       <Awaiting state={performance}>
         {(tables) => (
-          <LoadEditor
-            key={aircraft.id}
-            header={header}
-            aircraft={aircraft}
-            performance={tables}
-            load={load}
-            plannedTrip
-            onChange={(changed) => onEdit(setLoad(changed))}
-            onFixedItemsChange={(fixedItems) => onEdit(setFixedItems(fixedItems))}
-            onBalance={onReadable}
-          />
+          <WithRequiredFuel plan={plan}>
+            {(requiredFuelLb) => (
+              <LoadEditor
+                key={aircraft.id}
+                header={header}
+                aircraft={aircraft}
+                performance={tables}
+                load={load}
+                plannedTrip
+                requiredFuelLb={requiredFuelLb}
+                onChange={(changed) => onEdit(setLoad(changed))}
+                onFixedItemsChange={(fixedItems) => onEdit(setFixedItems(fixedItems))}
+                onBalance={onReadable}
+              />
+            )}
+          </WithRequiredFuel>
         )}
       </Awaiting>
       {sheetsOpen && (
