@@ -40,8 +40,8 @@ function factsOf(aircraft: AircraftConfig, units: UnitPrefs, setName: (id: strin
     const lb = modifications.limits?.[name as keyof typeof LIMIT_LABELS];
     add(label, lb === undefined ? undefined : weight(lb));
   }
-  for (const corner of modifications.envelope ?? [])
-    add('CG envelope', `${weight(corner.weightLb)} at ${arm(corner.armIn)}`);
+  for (const [index, corner] of (modifications.envelope ?? []).entries())
+    add(`Envelope point ${index + 1}`, `${weight(corner.weightLb)} at ${arm(corner.armIn)}`);
   for (const row of modifications.fuelMoments ?? [])
     add(`Moment of ${weight(row.fuelLb)} of fuel`, formatQuantity(row.momentLbIn, 'moment', units));
   for (const hold of modifications.compartments ?? [])

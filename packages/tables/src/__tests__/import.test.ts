@@ -46,6 +46,7 @@ describe('a table as people save it', () => {
       'a code fence around it': `\`\`\`csv\n${csv()}\n\`\`\``,
       'a row commented out': `${csv()}\n#0,30,12500,3500`,
       'units after "in"': csv().replace('(°C)', 'in °C').replace('(lb)', 'in pounds'),
+      'dashes under the header': csv([['-', '-', '-', '-'], ...ROWS]),
       'a footnote': `${csv()}\n* Add 10 % on grass`,
       'a header repeated for a second page': `${csv(ROWS.slice(0, 2))}\n${csv(ROWS.slice(2))}`,
       'headers in capitals': csv(
@@ -184,6 +185,8 @@ describe('what is wrong or ambiguous', () => {
     [withRow('0,30,12500,=1+1'), /^Row 6, column D: .* is not a number/],
     [withRow('0,30,12500,1000 m'), /^Row 6, column D: .* not in the unit of its heading/],
     [withRow('#REF!,30,12500,3500'), /^Row 6, column A: .* is not a number/],
+    [withRow('#DIV/0!,x,12500,3500'), /^Row 6, column A: .* is not a number/],
+    ['Altitude,Weight \\ OAT,,10,20\n0,12500,2900,3000,3100', /^Row 1, column C: .* no heading/],
     [withRow('0,,12500,3500'), /^Row 6, column B: OAT is empty/],
     [withRow('0,30,12500,-3500'), /^Row 6, column D: .* cannot be right/],
     [withRow('0,30,12.500,3500'), /^Row 6, column C: .* or a decimal like "-5.5" in row 2/],

@@ -122,7 +122,7 @@ function settle(
   trait: Trait,
   options: readonly Value[],
   { chosen, usual = {}, sheet }: Evidence,
-  findings: Finding[],
+  fromTitle: string[],
 ): Result<Value> {
   const label = LABELS[trait];
   const listed = options.map((each) => nameOf(trait, each)).join(trait === 'kind' ? '; ' : ', ');
@@ -151,7 +151,7 @@ function settle(
     settled = stated;
   }
   if (settled === undefined && titled !== undefined) {
-    findings.push(note(`The title was read as "${label}: ${nameOf(trait, titled)}".`));
+    fromTitle.push(`${trait === 'kind' ? '' : `${label.toLowerCase()} `}${nameOf(trait, titled)}`);
   }
   settled ??= titled ?? find(given);
   if (settled !== undefined) return ok(settled);
@@ -165,20 +165,22 @@ function settle(
 /** Settles the table from the pilot's choice and the sheet's own words. */
 export function identifySheet(evidence: Evidence): Result<Identity & { findings: Finding[] }> {
   const findings: Finding[] = [];
-  const kind = settle('kind', SLOT_KINDS, evidence, findings);
+  const fromTitle: string[] = [];
+  const kind = settle('kind', SLOT_KINDS, evidence, fromTitle);
   if (!kind.success) return kind;
-  const variant = settle('variant', VARIANTS, evidence, findings);
+  const variant = settle('variant', VARIANTS, evidence, fromTitle);
   if (!variant.success) return variant;
   const selectors: Record<string, Value> = {};
   for (const [name, options] of Object.entries(selectorsOf(kind.data as SlotKind))) {
     const trait = name as keyof Selectors;
-    const value = settle(trait, options, evidence, findings);
+    const value = settle(trait, options, evidence, fromTitle);
     if (!value.success) return value;
     const titles = evidence.sheet ? checkTitles(evidence.sheet, trait, value.data) : ok([]);
     if (!titles.success) return titles;
     findings.push(...titles.data);
     selectors[trait] = value.data;
   }
+  if (fromTitle.length > 0) findings.push(note(`Taken from the title: ${fromTitle.join(', ')}.`));
   return ok({
     kind: kind.data as SlotKind,
     variant: variant.data as Variant,

@@ -60,7 +60,8 @@ export function importTable(
   if (!grid.success) return grid;
 
   const { placeOf } = read.data;
-  const findings = [...file.findings, ...read.data.findings];
+  const all = [...file.findings, ...read.data.findings];
+  const findings = [...new Map(all.map((finding) => [finding.message, finding])).values()];
   const unitless = read.data.assumed.filter((name) => choicesFor(name).length > 0);
   if (unitless.length > 0) {
     const readings = unitless.map((name) => `${FIELDS[name].label} in ${unitOf(name, assumed)}`);

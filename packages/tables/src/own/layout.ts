@@ -88,6 +88,7 @@ export function readLayout(
   { remarks, values, varying }: PageContext,
 ): Result<Layout> {
   const { header, body } = page;
+  if (body.length === 0) return invalid('There are no figures under the header.');
   const read = columnsOf(page, remarks, shape);
   if (!read.success) return read;
   const columns = read.data;
@@ -192,6 +193,15 @@ export function readLayout(
   if (missing) return refuseMissing(missing);
 
   const namesFigures = inGrid.some(({ heading }) => heading);
+  const headed = columns.map(({ text, index }) =>
+    Boolean(text || stated(remarks, columnLabel(index))),
+  );
+  const lastInGrid = inGrid[inGrid.length - 1]?.index ?? 0;
+  const gap = columns.find(
+    (column) =>
+      !headed[column.index] && isUsed(column) && column.index > 0 && column.index < lastInGrid,
+  );
+  if (gap) return refuse(gap.index, 'the figures in this column have no heading.');
   for (const column of unread.filter(isUsed)) {
     const { index, text, value } = column;
     // In a grid, figures under a heading that is not understood are those of a mistyped value.
@@ -206,9 +216,9 @@ export function readLayout(
     findings.push(caution(leftOut(column)));
   }
 
-  const headed = columns.map(({ text, index }) =>
-    Boolean(text || stated(remarks, columnLabel(index))),
-  );
+  for (const { index } of columns.filter((column) => !headed[column.index] && isUsed(column))) {
+    findings.push(caution(`${columnLabel(index)} has no heading and was left out.`));
+  }
   const layout = { page, headed, axes, across, fixed, findings };
   if (!across) {
     const absent = shape.requiredOutputs.find(

@@ -50,6 +50,9 @@ export function toRemark(row: Row): Remark {
   return { ...row, label, key: squash(label), value };
 }
 
+/** A row of dashes, as under a header. */
+const isRule = ({ cells }: Row) => cells.every((cell) => /^[-–—:=]*$/.test(cell));
+
 const isFootnote = (row: Row) => /^([*(`†]|notes?\b)/i.test(filledCells(row)[0]!);
 
 /** A title or a footnote, as against a row of figures that may have a slip in it. */
@@ -88,6 +91,7 @@ export function readPages({ name, rows }: Sheet): Result<Spreadsheet> {
     titles.push(...captionsOf(header));
     let page: Page | undefined;
     for (const row of rows.slice(header.end, headers[index + 1]?.start)) {
+      if (isRule(row)) continue;
       if (isComment(row.cells)) {
         remarks.push(toRemark(row));
         titles.push(row);

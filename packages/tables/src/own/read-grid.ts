@@ -209,7 +209,7 @@ export function readGrid(
     axes,
     outputs,
     data,
-    findings: [...new Map(findings.map((finding) => [finding.message, finding])).values()],
+    findings,
     assumed: read.assumed,
     placeOf: (index) => placed[index] && cellName(placed[index].row, placed[index].column),
   });

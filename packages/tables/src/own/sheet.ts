@@ -60,6 +60,6 @@ const ERROR_CELL = /^#[^\s\d:a-z-][^\s:a-z]+$/;
 /** An error stands where a figure should be, so a row that starts with one is no comment. */
 export function isComment(cells: string[]): boolean {
   if (!cells.find(Boolean)?.startsWith('#')) return false;
-  const [first, second] = cells.filter(Boolean);
-  return !(ERROR_CELL.test(first!) && /\d/.test(second ?? ''));
+  const [first, ...others] = cells.filter(Boolean);
+  return !(ERROR_CELL.test(first!) && others.some((cell) => /\d/.test(cell)));
 }

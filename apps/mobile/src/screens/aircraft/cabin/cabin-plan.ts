@@ -8,6 +8,7 @@ const PX_PER_IN = 1.6;
 const NOSE_IN = 62;
 const AFT_BULKHEAD_IN: Record<Variant, number> = { A: 380, B: 346 };
 const FIRST_HOLD_IN = 95;
+const FLIGHT_DECK_IN = 110;
 const GAP = 3;
 
 /** The one compartment that is drawn in the wings. */
@@ -53,7 +54,16 @@ export function planCabin(
     const y = stationY(clamp(compartment.armIn, FIRST_HOLD_IN, lastIn));
     return inWing
       ? [-NACELLE_X, NACELLE_X].map((x) => ({ compartment, inWing, x, y, width: 44, height: 62 }))
-      : [{ compartment, inWing, x: 0, y, width: 104, height: 48 }];
+      : [
+          {
+            compartment,
+            inWing,
+            x: 0,
+            y,
+            width: compartment.armIn < FLIGHT_DECK_IN ? 78 : 104,
+            height: 48,
+          },
+        ];
   });
 
   const inside: Box[] = [...placed, ...holds.filter(({ inWing }) => !inWing)].sort(

@@ -1,12 +1,12 @@
 import { formatQuantity } from '@turboprop/aero';
 import { MAX_COMPARTMENTS } from '@turboprop/domain';
 import { randomUUID } from 'expo-crypto';
-import { Action, IconAction } from '../../../components/action.tsx';
+import { Action } from '../../../components/action.tsx';
 import { Fact } from '../../../components/figures.tsx';
 import { Grow, Stack } from '../../../components/layout.tsx';
 import { WING_LOCKERS } from '../cabin/cabin-plan.ts';
 import { BLANK } from './figure.ts';
-import { FieldRow, FormFigure, FormFold, FormText, type Modifying } from './form-fields.tsx';
+import { FieldRow, FormFigure, FormFold, RowName, type Modifying } from './form-fields.tsx';
 import { compartmentRows, type CompartmentRow } from './tail-form.ts';
 
 const PATH = 'modifications.compartments';
@@ -37,19 +37,14 @@ export function CompartmentsFold({ editing, base }: Modifying) {
         const name = row.label.trim() || `Compartment ${index + 1}`;
         return (
           <Stack key={row.zone} gap="sm">
-            <FormText
+            <RowName
               editing={editing}
               path={`${PATH}.${index}.label`}
               label="Compartment"
-              aria-label={`Compartment ${index + 1} name`}
+              number={index + 1}
+              name={name}
               placeholder="Nose baggage"
-              trailing={
-                <IconAction
-                  label={`Remove ${name}`}
-                  icon="trash-can-outline"
-                  onPress={() => setRows(own.filter((other) => other !== row))}
-                />
-              }
+              onRemove={() => setRows(own.filter((other) => other !== row))}
             />
             <FieldRow>
               <Grow>

@@ -128,6 +128,7 @@ export function EnvelopeFold({ editing, base }: Modifying) {
         <FieldRow key={index}>
           <Grow>
             <FormFigure
+              narrow
               editing={editing}
               path={`${PATH}.${index}.weightLb`}
               quantity="weight"
@@ -137,6 +138,7 @@ export function EnvelopeFold({ editing, base }: Modifying) {
           </Grow>
           <Grow>
             <FormFigure
+              narrow
               editing={editing}
               path={`${PATH}.${index}.armIn`}
               quantity="arm"

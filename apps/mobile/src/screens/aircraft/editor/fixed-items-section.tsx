@@ -1,10 +1,10 @@
 import { MAX_FIXED_ITEMS } from '@turboprop/domain';
 import { randomUUID } from 'expo-crypto';
-import { Action, IconAction } from '../../../components/action.tsx';
+import { Action } from '../../../components/action.tsx';
 import { Card, Grow, SectionLabel, Stack } from '../../../components/layout.tsx';
 import type { ItemRow } from './aircraft-form.ts';
 import { BLANK } from './figure.ts';
-import { FieldRow, FormFigure, FormText, type Editing } from './form-fields.tsx';
+import { FieldRow, FormFigure, RowName, type Editing } from './form-fields.tsx';
 
 export function FixedItemsSection({ editing }: { editing: Editing }) {
   const { values, setFieldValue } = editing.formik;
@@ -18,23 +18,19 @@ export function FixedItemsSection({ editing }: { editing: Editing }) {
         const name = item.label.trim() || `Item ${index + 1}`;
         return (
           <Card key={item.id}>
-            <FormText
+            <RowName
               editing={editing}
               path={`${path}.label`}
               label="Item"
-              aria-label={`Item ${index + 1} name`}
+              number={index + 1}
+              name={name}
               placeholder="Life raft"
-              trailing={
-                <IconAction
-                  label={`Remove ${name}`}
-                  icon="trash-can-outline"
-                  onPress={() => setItems(items.filter((other) => other !== item))}
-                />
-              }
+              onRemove={() => setItems(items.filter((other) => other !== item))}
             />
             <FieldRow>
               <Grow>
                 <FormFigure
+                  narrow
                   editing={editing}
                   path={`${path}.weightLb`}
                   quantity="weight"
@@ -44,6 +40,7 @@ export function FixedItemsSection({ editing }: { editing: Editing }) {
               </Grow>
               <Grow>
                 <FormFigure
+                  narrow
                   editing={editing}
                   path={`${path}.armIn`}
                   quantity="arm"
@@ -53,6 +50,7 @@ export function FixedItemsSection({ editing }: { editing: Editing }) {
               </Grow>
               <Grow>
                 <FormFigure
+                  narrow
                   editing={editing}
                   path={`${path}.maxLb`}
                   quantity="weight"

@@ -3,6 +3,7 @@ import type { Airframe, Quantity, UnitPrefs } from '@turboprop/domain';
 import { getIn, type FormikProps } from 'formik';
 import { useState, type ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
+import { IconAction } from '../../../components/action.tsx';
 import { Banner } from '../../../components/banner.tsx';
 import { Card, Row, Stack } from '../../../components/layout.tsx';
 import { ListRow } from '../../../components/list-row.tsx';
@@ -44,9 +45,26 @@ export function FormText({ editing, path, ...field }: FieldProps & TextFieldProp
   );
 }
 
+interface RowNameProps extends FieldProps {
+  number: number;
+  name: string;
+  onRemove: () => void;
+}
+
+/** The name of one of a list's rows, with the button that removes the row. */
+export const RowName = ({ number, name, onRemove, ...field }: RowNameProps) => (
+  <FormText
+    {...field}
+    aria-label={`${field.label} ${number} name`}
+    trailing={<IconAction label={`Remove ${name}`} icon="trash-can-outline" onPress={onRemove} />}
+  />
+);
+
 interface FormFigureProps extends FieldProps {
   quantity: Quantity;
   signed?: boolean;
+  /** For a narrow box: the unit goes in the label, and leaves the figure its room. */
+  narrow?: boolean;
   /** Where its error is, if not at its own path. */
   errorPath?: string;
   onEdit?: () => void;
@@ -57,14 +75,16 @@ export function FormFigure({
   path,
   errorPath = path,
   quantity,
+  narrow,
   onEdit,
   ...field
 }: FormFigureProps) {
   const { formik, units, errors } = editing;
+  const { unit } = scaleOf(quantity, units);
   return (
     <NumberField
       {...field}
-      unit={scaleOf(quantity, units).unit}
+      {...(narrow ? { label: `${field.label} (${unit})`, accessibilityHint: unit } : { unit })}
       value={figureText(getIn(formik.values, path) as Figure, quantity, units)}
       error={errors[errorPath]}
       onChangeText={(text) => {

@@ -66,6 +66,7 @@ export function FuelFold({ editing, base }: Modifying) {
                 <FieldRow key={index}>
                   <Grow>
                     <FormFigure
+                      narrow
                       editing={editing}
                       path={`${PATH}.${index}.fuelLb`}
                       quantity="weight"
@@ -73,8 +74,9 @@ export function FuelFold({ editing, base }: Modifying) {
                       aria-label={`Fuel of row ${index + 1}`}
                     />
                   </Grow>
-                  <Grow style={{ flex: 1.4 }}>
+                  <Grow>
                     <FormFigure
+                      narrow
                       editing={editing}
                       path={`${PATH}.${index}.momentLbIn`}
                       quantity="moment"

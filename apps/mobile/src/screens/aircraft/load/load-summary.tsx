@@ -1,13 +1,13 @@
 import { scaleOf } from '@turboprop/aero';
 import { envelopeChart, pointFigures, type Balance } from '@turboprop/calculators';
 import type { Envelope } from '@turboprop/domain';
-import { useEffect, useState } from 'react';
-import { Keyboard, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { G, Path, Polygon, Polyline } from 'react-native-svg';
 import { Stat, Tag } from '../../../components/figures.tsx';
 import { Card, Grow, Row, Stack } from '../../../components/layout.tsx';
 import { Drawing } from '../../../components/plot.tsx';
 import { Words } from '../../../components/words.tsx';
+import { useKeyboardShown } from '../../../hooks/use-keyboard-shown.ts';
 import { useUnits } from '../../../hooks/use-settings.ts';
 import { usePalette } from '../../../theme/theme.ts';
 
@@ -100,18 +100,6 @@ function EnvelopeSketch({ balance, envelope }: { balance: Balance; envelope: Env
       }}
     </Drawing>
   );
-}
-
-function useKeyboardShown(): boolean {
-  const [shown, setShown] = useState(false);
-  useEffect(() => {
-    const listeners = [
-      Keyboard.addListener('keyboardDidShow', () => setShown(true)),
-      Keyboard.addListener('keyboardDidHide', () => setShown(false)),
-    ];
-    return () => listeners.forEach((listener) => listener.remove());
-  }, []);
-  return shown;
 }
 
 /** The answer beside the live envelope, which stays above a phone's cabin. It gives way to the keyboard. */

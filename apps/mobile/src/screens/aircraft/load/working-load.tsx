@@ -12,6 +12,7 @@ import { useDraft } from '../../../components/use-draft.ts';
 import { WantedTarget } from '../../../components/scroll-target.tsx';
 import { Words } from '../../../components/words.tsx';
 import { useAccount } from '../../../hooks/use-account.tsx';
+import { useKeyboardShown } from '../../../hooks/use-keyboard-shown.ts';
 import { useUnits } from '../../../hooks/use-settings.ts';
 import { usePalette } from '../../../theme/theme.ts';
 import { useFleet } from '../use-fleet.ts';
@@ -25,10 +26,12 @@ interface WorkingLoadProps {
   performance: Performance;
 }
 
-/** Keeps the answer in view while the pilot is in the cabin or the fields, and leads to the rest of it. */
+/** Keeps the verdict in view while the pilot is in the cabin or the fields, and leads to the rest of it. */
 function Status({ balance, onPress }: { balance: Balance | undefined; onPress: () => void }) {
   const units = useUnits();
   const { muted } = usePalette();
+  // The figures stand above the cabin, until the keyboard takes their place.
+  const withFigures = useKeyboardShown();
   if (!balance)
     return (
       <Words size="strong" tone="caution">
@@ -43,8 +46,14 @@ function Status({ balance, onPress }: { balance: Balance | undefined; onPress: (
   return (
     <Tap onPress={onPress} style={styles.status}>
       <Grow>
-        <Words size="strong">{`${weight} ${units.weight} · CG ${cg} ${cgUnit}`}</Words>
-        <Words size="small" tone={first?.level ?? 'good'} numberOfLines={2}>
+        {withFigures && (
+          <Words size="strong">{`${weight} ${units.weight} · CG ${cg} ${cgUnit}`}</Words>
+        )}
+        <Words
+          size={withFigures || exceeded === 1 ? 'small' : 'strong'}
+          tone={first?.level ?? 'good'}
+          numberOfLines={2}
+        >
           {verdict}
         </Words>
       </Grow>
