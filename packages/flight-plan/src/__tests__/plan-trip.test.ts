@@ -34,7 +34,8 @@ describe('a plan', () => {
     dataOf(flyPlan({ ...plan, ...changes }, { performance: AIRCRAFT.A, terrain, flightLogs }));
 
   it('is flown in its forecast over its terrain, as plain data', () => {
-    const flown = flyIt();
+    // The trip is what it was flown from, and holds the tables with their blank cells.
+    const { trip, ...flown } = flyIt();
     expect(flown.points[0].weightLb).toBe(11_900);
     expect(flown.winds).toEqual({ source: 'sample', coverage: 1, windsTopFt: 9000 });
     expect(flown.flags.map((flag) => flag.message)).toEqual(['Sample weather']);
