@@ -1,5 +1,4 @@
 import { useNavigation } from '@react-navigation/native';
-import { formatCell } from '@turboprop/calculators';
 import { formatInstant, type FlightReport } from '@turboprop/domain';
 import { isReportStale, LEVEL_WORDS } from '@turboprop/report';
 import { StyleSheet } from 'react-native';
@@ -7,42 +6,28 @@ import { Tap } from '../../components/action.tsx';
 import { SourceTag } from '../../components/disclaimer.tsx';
 import { Tag } from '../../components/figures.tsx';
 import { Icon } from '../../components/icon.tsx';
-import { Grow, Row, Section } from '../../components/layout.tsx';
+import { Card, Grow, Row } from '../../components/layout.tsx';
 import { SideProfile } from '../../components/side-profile.tsx';
 import { Words } from '../../components/words.tsx';
 import { useNow } from '../../hooks/use-now.ts';
-import { useUnits } from '../../hooks/use-settings.ts';
 import { SPACE, usePalette, useWide } from '../../theme/theme.ts';
 import { Figure } from '../calculators/answer/answer-view.tsx';
 
 /** A report's key figures, with whatever qualifies them. It opens the report. */
 export function FlightCard({ next, report }: { next: boolean; report: FlightReport }) {
-  const label = next ? 'Next flight' : 'Last flight';
   const { navigate } = useNavigation();
   const { muted } = usePalette();
-  const units = useUnits();
   const wide = useWide();
   const { id, title, etd, flags, labels, summary, profile } = report;
   const figures = summary.headline?.slice(0, 3) ?? [];
   const red = flags.some(({ level }) => level === 'danger');
   const stale = isReportStale(report, useNow()) && next;
-  const spoken = [
-    `${label}: ${title}`,
-    formatInstant(etd),
-    ...figures.map((row) => `${row.label} ${formatCell(row.cell, units)}`),
-    red && LEVEL_WORDS.danger,
-    stale && 'Stale',
-    ...labels,
-  ];
   return (
-    <Section flush label={label}>
-      <Tap
-        aria-label={spoken.filter(Boolean).join(', ')}
-        onPress={() => navigate('Report', { id })}
-        style={styles.card}
-      >
+    <Card flush>
+      <Tap onPress={() => navigate('Report', { id })} style={styles.card}>
         <Row>
           <Grow>
+            <Words size="label">{next ? 'Next flight' : 'Last flight'}</Words>
             <Words size="heading">{title}</Words>
             <Words size="small">{formatInstant(etd)}</Words>
           </Grow>
@@ -62,7 +47,7 @@ export function FlightCard({ next, report }: { next: boolean; report: FlightRepo
           ))}
         </Row>
       </Tap>
-    </Section>
+    </Card>
   );
 }
 
