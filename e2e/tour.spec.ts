@@ -171,7 +171,7 @@ for (const [[width, height], colorScheme] of VIEWS) {
     await see('reports', ui.button(/^KSNA to KLAS/));
 
     await page.goto('/app');
-    await see('home-flown', ui.button(/^Next flight: KSNA to KLAS/));
+    await see('home-flown', ui.button(/^Next flight KSNA to KLAS/));
 
     await page.goto('/app/settings');
     await see('settings', ui.button('Sign out'));

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { SegmentedButtons, Switch } from 'react-native-paper';
-import { FIELD_RADIUS, SPACE, usePalette } from '../theme/theme.ts';
+import { FIELD_RADIUS, SPACE, TOUCH_TARGET, usePalette } from '../theme/theme.ts';
 import { Tap } from './action.tsx';
 import { Grow, Stack } from './layout.tsx';
 import { pressOnce } from './press-once.ts';
@@ -15,7 +15,7 @@ interface ChoiceProps<T> {
   bare?: boolean;
 }
 
-/** Four labels with more letters than this do not fit across a phone. */
+/** Labels with more letters than this do not fit across a phone. */
 const LETTERS_IN_A_ROW = 24;
 
 /** One of a few options, side by side. They wrap when they do not fit. */
@@ -23,6 +23,7 @@ export function Choice<T>({ label, options, value, onChange, bare }: ChoiceProps
   const { accent, onAccent, ground, outline } = usePalette();
   const letters = options.map((option) => option.label).join('').length;
   const inPairs = options.length === 2 || (options.length === 4 && letters > LETTERS_IN_A_ROW);
+  const inThrees = options.length > 4 && letters > LETTERS_IN_A_ROW;
   const chosen = options.findIndex((option) => option.value === value);
   return (
     <Stack gap="xs">
@@ -47,6 +48,7 @@ export function Choice<T>({ label, options, value, onChange, bare }: ChoiceProps
             style: [
               styles.segment,
               inPairs && styles.half,
+              inThrees && styles.third,
               { backgroundColor: index === chosen ? accent : ground },
             ],
           }))}
@@ -101,14 +103,15 @@ const styles = StyleSheet.create({
     flex: undefined,
     flexGrow: 1,
     flexBasis: 'auto',
-    minWidth: 44,
+    minWidth: TOUCH_TARGET,
     maxWidth: '100%',
     justifyContent: 'center',
     borderWidth: 0,
     borderRadius: 0,
   },
+  third: { flexBasis: '30%' },
   half: { flexBasis: '40%' },
-  label: { flexShrink: 1, marginVertical: SPACE.xs, marginHorizontal: -SPACE.sm },
+  label: { flexShrink: 1, marginVertical: SPACE.xs, marginHorizontal: -SPACE.md },
   toggle: { flexDirection: 'row', alignItems: 'center', gap: SPACE.md },
   switch: { pointerEvents: 'none', paddingRight: SPACE.xs },
 });

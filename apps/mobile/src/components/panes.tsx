@@ -14,6 +14,8 @@ interface PanesProps {
   asideFooter?: ReactNode;
   /** On a phone only: stays in sight above the rest, which scrolls. */
   pinned?: ReactNode;
+  /** One column on a tablet too, where there is too little to fill two. */
+  stacked?: boolean;
   /** The first pane's part of the width, from 0 to 1. */
   share?: number;
   /** Turn off when the children are a `FlatList`. */
@@ -45,7 +47,7 @@ export function Panes(props: PanesProps) {
     scroll = true,
     scrollRef,
   } = props;
-  const wide = useWide();
+  const wide = useWide() && !props.stacked;
   const fills = wide || Boolean(pinned);
   const setFilled = useContext(ScreenFilled);
   useLayoutEffect(() => {

@@ -49,7 +49,7 @@ export function Screen({ children, footer, scroll = true, scrollRef }: ScreenPro
         )}
         {footer && (
           <View style={[styles.footer, { borderTopColor: raised }]}>
-            <View style={styles.footerContent}>{footer}</View>
+            <View style={[styles.footerContent, filled && styles.underPanes]}>{footer}</View>
           </View>
         )}
       </KeyboardAvoidingView>
@@ -70,6 +70,8 @@ const styles = StyleSheet.create({
     paddingBottom: 0,
     gap: SPACE.lg,
   },
+  // As wide as the panes of an upright tablet, so that their edges line up.
+  underPanes: { maxWidth: 840 },
   footer: { borderTopWidth: 1 },
   footerContent: {
     ...column,

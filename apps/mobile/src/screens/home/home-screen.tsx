@@ -1,5 +1,6 @@
 import { formatNumber } from '@turboprop/aero';
 import { formatDate } from '@turboprop/domain';
+import { useWindowDimensions } from 'react-native';
 import { Action, Tap } from '../../components/action.tsx';
 import { Tag } from '../../components/figures.tsx';
 import { Row, Stack } from '../../components/layout.tsx';
@@ -30,6 +31,7 @@ export function HomeScreen({ navigation: { navigate } }: ScreenProps<'Home'>) {
   const unfetched = useFirstSyncFailed();
   const entitlement = useEntitlement();
   const status = entitlement && describeEntitlement(entitlement);
+  const { width, height } = useWindowDimensions();
   const recent = useRecentCalculators();
 
   // In the footer, so that it moves no tile when the count arrives.
@@ -55,6 +57,7 @@ export function HomeScreen({ navigation: { navigate } }: ScreenProps<'Home'>) {
         <Words size="small">{`Database ${formatDate(effectiveDate)}`}</Words>
       </Row>
       <Panes
+        stacked={height > width}
         aside={
           <>
             <HomeFlights />

@@ -58,6 +58,6 @@ const styles = StyleSheet.create({
     paddingVertical: SPACE.md,
     gap: SPACE.xs,
   },
-  tall: { minHeight: 150, paddingVertical: SPACE.lg },
+  tall: { minHeight: 140, paddingVertical: SPACE.lg },
   top: { minHeight: 30 },
 });

@@ -33,7 +33,7 @@ export function TimeStep({ plan: { etd }, onEdit }: PlanProps) {
         <Stat hero label="Departure" value={etd?.slice(11, 16) ?? '––:––'} unit="UTC" />
         <Words tone="note">
           {etd
-            ? `${formatDate(etd)}. In this device’s time zone: ${dayjs(etd).format('ddd D MMM, HH:mm')}.`
+            ? `${formatDate(etd)} · Device time ${dayjs(etd).format('ddd HH:mm')}`
             : 'Enter a date and a time.'}
         </Words>
       </Card>

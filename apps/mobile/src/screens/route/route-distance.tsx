@@ -13,7 +13,7 @@ export function RouteDistance({ points }: { points: readonly Waypoint[] }) {
       <Stat hero label="Route distance" {...quantityParts(totalNm, 'distance', units)} />
       <Words tone="note">
         {points.length === 2
-          ? 'Direct, on the great circle. Waypoints are optional.'
+          ? 'Direct. Waypoints are optional.'
           : `${formatQuantity(detourNm, 'distance', units)} more than direct.`}
       </Words>
     </>

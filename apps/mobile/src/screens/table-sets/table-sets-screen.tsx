@@ -26,7 +26,7 @@ export function TableSetsScreen({ navigation }: ScreenProps<'TableSets'>) {
             <EmptyState
               icon="book-open-variant"
               title="Calculate from your own manual"
-              message="The tables in this app are modelled. Make a set for your flight manual, then add its tables one at a time from a spreadsheet. Only your account can see them."
+              message="Replace the modelled tables with your manual’s, from a spreadsheet. Only your account sees them."
             />
           ) : (
             <Card flush>
