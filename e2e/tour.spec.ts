@@ -13,10 +13,10 @@ const SIZES = [
   [1180, 820],
 ];
 const VIEWS = folder
-  ? SIZES.flatMap((size) => ['light', 'dark'].map((theme) => [size, theme]))
+  ? SIZES.map((size) => [size, ['light', 'dark']])
   : [
-      [SIZES[0], 'light'],
-      [SIZES[2], 'dark'],
+      [SIZES[0], ['light']],
+      [SIZES[2], ['dark']],
     ];
 const TABLE = fileURLToPath(
   new URL('../packages/tables/src/__tests__/fixtures/takeoff-grid.csv', import.meta.url),
@@ -41,32 +41,37 @@ async function faultsOn(page) {
   });
 }
 
-for (const [[width, height], colorScheme] of VIEWS) {
-  test(`every screen is accessible and fits ${width} pt, ${colorScheme}`, async ({
+for (const [[width, height], themes] of VIEWS) {
+  test(`every screen is accessible and fits ${width} pt, ${themes.join(' and ')}`, async ({
     page,
     pilot,
     ui,
   }) => {
     test.slow();
     await page.setViewportSize({ width, height });
-    await page.emulateMedia({ colorScheme });
 
     async function see(name, sign, { top = false } = {}) {
       await expect(sign.first()).toBeVisible();
       await page.evaluate(() => document.fonts.ready);
-      expect.soft(await faultsOn(page), name).toEqual([]);
-      if (!folder) return;
+      for (const colorScheme of themes) {
+        await page.emulateMedia({ colorScheme });
+        if (folder) await capture(`${folder}/${width}-${colorScheme}/${name}.png`, top);
+        expect.soft(await faultsOn(page), `${name}, ${colorScheme}`).toEqual([]);
+      }
+    }
+    async function capture(path, top) {
       if (top)
         await page
           .locator('[tabindex="0"]')
           .evaluateAll((all) => all.forEach((box) => (box.scrollTop = 0)));
       await expect(page.getByRole('status')).toBeHidden();
-      // Scrolling to a result is animated.
+      // Scrolling to a result, and a control's change of colour, are animated.
       await page.waitForTimeout(400);
-      await page.screenshot({ path: `${folder}/${width}-${colorScheme}/${name}.png` });
+      await page.screenshot({ path });
     }
     const open = (title) => ui.tap(new RegExp(`^${title} [A-Z]`));
 
+    await page.emulateMedia({ colorScheme: themes[0] });
     await page.goto('/');
     await see('notice', ui.button('I understand'));
     await ui.tap('I understand');
@@ -172,7 +177,14 @@ for (const [[width, height], colorScheme] of VIEWS) {
 
     await page.goto('/app');
     await see('home-flown', ui.button(/^Next flight KSNA to KLAS/));
+    await ui.tap(/^Best altitude/);
+    await see('best-altitude-empty', ui.button(/^Departure airport/));
+    await pickAirport(ui, 'Departure', 'KTEB');
+    await pickAirport(ui, 'Destination', 'KORD');
+    await see('best-altitude', ui.figure('Level to file'), { top: true });
 
+    await page.goto('/app/settings/fuel-policy');
+    await see('fuel-policy', page.getByRole('radio'));
     await page.goto('/app/settings');
     await see('settings', ui.button('Sign out'));
     await ui.tap('Delete account');
