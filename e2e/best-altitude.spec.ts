@@ -37,7 +37,7 @@ test('the level to file takes five taps from Home, and fits the first screen wit
   const taps = await signIn(page, pilot, { loaded: true });
   await askFromHome(ui);
   await expect(ui.figure('Level to file')).toBeInViewport({ ratio: 1 });
-  await expect(ui.button('Winds aloft: Forecast')).toBeVisible();
+  await expect(ui.button('Winds: Forecast')).toBeVisible();
   await expect(page.getByRole('img', { name: /^The route from the side/ })).toBeInViewport({
     ratio: 1,
   });

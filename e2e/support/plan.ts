@@ -8,7 +8,7 @@ export async function pickAirport(ui, end, code, runway = undefined) {
     .button(new RegExp(`^\\W*${code}\\b`))
     .first()
     .click();
-  await expect(ui.button(new RegExp(`^${end} airport: ${code}`))).toBeVisible();
+  await expect(ui.button(new RegExp(`^${end} airport(, \\w+)?: ${code}`))).toBeVisible();
   if (runway)
     await ui
       .within(`${end} runway`)

@@ -54,7 +54,7 @@ async function route(from, to) {
   await pick('Destination', to);
 }
 async function typeWinds(line) {
-  await tap(/^Winds aloft/);
+  await tap(/^Winds: /);
   await type('Winds on one line', line);
   await tap('Use these winds');
 }
@@ -75,7 +75,7 @@ it('answers from the last load, saves nothing unasked, and carries everything in
   await open();
   await route('KTEB', 'KORD');
   expect(await answer()).toBe('FL280');
-  screen.getByRole('button', { name: /^Aircraft and weight: 13,400/ });
+  screen.getByRole('button', { name: /^Aircraft and weight, .*: 13,400/ });
   await typeWinds('FL240 280/30');
   await tap('Maximum', 'radio');
   await tap(/^FL260/, 'radio');
@@ -132,10 +132,10 @@ it('drops typed winds with a notice for another route, and for another hour', as
   expect(await answer()).toBe('FL280');
 
   await typeWinds(JET);
-  screen.getByRole('button', { name: 'Winds aloft: Typed' });
+  screen.getByRole('button', { name: 'Winds: Typed' });
   jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 3 * 3_600_000);
   await tap('Maximum', 'radio');
-  await screen.findByRole('button', { name: 'Winds aloft: None' });
+  await screen.findByRole('button', { name: 'Winds: None' });
   screen.getByText(/^Cleared for the new .*the typed winds aloft/);
 });
 
@@ -185,7 +185,7 @@ it('in flight and offline, ranks staying against a change from a plan’s route 
   expect(await answer('Climb to')).toMatch(/^(FL\d[13579]0|1[3579],000.ft)$/);
   screen.getByText(/^Against 15,000.ft it .* pays unless its /);
   screen.getByRole('radio', { name: /^15,000.ft, Now/ });
-  screen.getByRole('button', { name: /^Winds aloft: Forecast/ });
+  screen.getByRole('button', { name: /^Winds: Forecast/ });
   expect(await storedPlans()).toEqual([plan]);
 
   await pick('Destination', 'KBDL');

@@ -1,4 +1,4 @@
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { SegmentedButtons, Switch } from 'react-native-paper';
 import { FIELD_RADIUS, SPACE, TOUCH_TARGET, usePalette } from '../theme/theme.ts';
 import { Tap } from './action.tsx';
@@ -23,7 +23,9 @@ export function Choice<T>({ label, options, value, onChange, bare }: ChoiceProps
   const { accent, onAccent, ground, outline } = usePalette();
   const letters = options.map((option) => option.label).join('').length;
   const inPairs = options.length === 2 || (options.length === 4 && letters > LETTERS_IN_A_ROW);
-  const inThrees = options.length > 4 && letters > LETTERS_IN_A_ROW;
+  const { fontScale } = useWindowDimensions();
+  // Larger text would break a word in a third of a phone.
+  const inThrees = options.length > 4 && fontScale <= 1 && letters > LETTERS_IN_A_ROW;
   const chosen = options.findIndex((option) => option.value === value);
   return (
     <Stack gap="xs">

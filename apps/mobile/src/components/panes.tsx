@@ -1,4 +1,4 @@
-import { useContext, useLayoutEffect, type ReactNode, type Ref } from 'react';
+import { useContext, useLayoutEffect, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import { SPACE, useWide } from '../theme/theme.ts';
 import { ScreenFilled } from './screen.tsx';
@@ -23,6 +23,9 @@ interface PanesProps {
   /** Of the children's pane, whenever they do not scroll with the screen. */
   scrollRef?: Ref<ScrollView>;
 }
+
+/** With less, as above a keyboard or on a phone on its side, the pinned part would leave no room. */
+const ROOM_TO_PIN = 280;
 
 function Pane({ children, ref }: { children: ReactNode; ref?: Ref<ScrollView> }) {
   return (
@@ -49,6 +52,7 @@ export function Panes(props: PanesProps) {
   } = props;
   const wide = useWide() && !props.stacked;
   const fills = wide || Boolean(pinned);
+  const [height, setHeight] = useState(Infinity);
   const setFilled = useContext(ScreenFilled);
   useLayoutEffect(() => {
     setFilled(fills);
@@ -76,8 +80,11 @@ export function Panes(props: PanesProps) {
   );
   if (!pinned) return column;
   return (
-    <View style={[styles.fill, styles.stack]}>
-      {pinned}
+    <View
+      style={[styles.fill, styles.stack]}
+      onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height || height)}
+    >
+      {height >= ROOM_TO_PIN && pinned}
       <Pane ref={scrollRef}>{column}</Pane>
     </View>
   );

@@ -67,7 +67,6 @@ export function TripInputs({ plan, onEdit, performance, ranked, aloft }: TripInp
                 : isRouted(plan)
                   ? '…'
                   : SOURCES.none,
-            spokenLabel: 'Winds aloft',
             caution: source === 'none',
             ...panel('winds'),
           },

@@ -8,7 +8,8 @@ export interface TripTile {
   label: string;
   /** Undefined while the pilot has still to give it. */
   value: string | undefined;
-  spokenLabel: string;
+  /** Said before the words that show, which voice control needs to find in the name. */
+  spokenLabel?: string;
   caution?: boolean;
   /** Of a tile whose form opens under the row. */
   expanded?: boolean;
@@ -22,8 +23,8 @@ export function TripTiles({ tiles }: { tiles: readonly TripTile[] }) {
     <Row wrap gap="xs" style={styles.row}>
       {tiles.map(({ label, value, spokenLabel, caution, expanded, onPress }) => (
         <Tap
-          key={spokenLabel}
-          aria-label={`${spokenLabel}: ${value ?? 'not given'}`}
+          key={spokenLabel ?? label}
+          aria-label={[spokenLabel, `${label}: ${value ?? 'Choose'}`].filter(Boolean).join(', ')}
           aria-expanded={expanded}
           onPress={onPress}
           style={[
