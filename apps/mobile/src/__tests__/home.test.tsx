@@ -27,7 +27,10 @@ test('the flight in view is the next to leave, else the last, by each plan’s n
 test('Home gives the next flight’s figures with their label, and opens its report', async () => {
   const report = [flight('KTEB to KBOS', -5), flight('KBOS to KACK', 2)];
   await renderApp({ records: { report } });
-  await tap(/^Next flight ?KBOS to KACK.*FL210.*Trip fuel:? ?434\slb.*Modelled data/);
+  expect(await screen.findByRole('button', { name: 'Next flight' })).toHaveTextContent(
+    /KBOS to KACK.*FL210.*Trip fuel434 lb.*Modelled data/,
+  );
+  await tap('Next flight');
   expect(await screen.findByRole('heading', { name: 'KBOS to KACK' })).toBeOnTheScreen();
 });
 
