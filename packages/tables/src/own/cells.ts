@@ -8,6 +8,8 @@ import { quote, refuseCell, rowName, type Row } from './sheet.ts';
 const BLANK = /^([-−–—‑]*|n\/?a)$/i;
 /** Nearly every cell is this, and needs no more thought. */
 const WHOLE = /^-?\d{1,9}$/;
+/** So is this, which cannot be thousands. */
+const DECIMAL = /^-?\d{1,9}\.(\d{1,2}|\d{4,20})$/;
 const SCIENTIFIC = /^-?\d+([.,]\d+)?e[-+]?\d{1,2}$/i;
 const WITH_UNIT = /^([-−–+]?[\d\s.,'’]*\d)\s*([^\d\s.,].*)?$/;
 /** "12,500" or "12.500": thousands in one country, a decimal in another. */
@@ -31,7 +33,7 @@ function findDecimalMarks(rows: readonly Row[], columns: readonly number[]) {
   for (const row of rows) {
     for (const column of columns) {
       const text = row.cells[column] ?? '';
-      if (WHOLE.test(text)) continue;
+      if (!text.includes(',') && (marks.has('.') || !text.includes('.'))) continue;
       const mark = text.length <= LONGEST_NUMBER && DECIMAL_MARK.exec(text)?.[1];
       if (!mark || marks.has(mark) || EITHER_WAY.test(text) || GROUPS_ONLY.test(text)) continue;
       marks.set(mark, `${quote(text)} in ${rowName(row)}`);
@@ -86,12 +88,11 @@ export function createCellReader(
   function read(row: Row, column: number, heading: Heading): Result<number | null> {
     const text = row.cells[column] ?? '';
     const { name } = heading;
-    const { label } = FIELDS[name];
-    const refuse = (cause: string) => refuseCell(row, column, `${label} ${quote(text)} ${cause}.`);
+    const refuse = (cause: string) => refuseCell(row, column, `${FIELDS[name].label} ${quote(text)} ${cause}.`);
     let value: number;
     let { unit } = heading;
 
-    if (WHOLE.test(text)) value = Number(text) + 0;
+    if (WHOLE.test(text) || DECIMAL.test(text)) value = Number(text) + 0;
     else if (isBlank(text)) return ok(null);
     else if (SCIENTIFIC.test(text)) value = Number(text.replace(',', '.'));
     else {

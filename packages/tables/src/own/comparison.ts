@@ -1,6 +1,6 @@
 import { valueOf, type Conditions } from '../conditions.ts';
 import { createInterpolator } from '../interpolator.ts';
-import { pointsOf, type Grid } from './grid.ts';
+import { pointCount, strideOf, type Grid } from './grid.ts';
 import { OWN_CORRECTIONS } from './shapes.ts';
 
 /**
@@ -28,11 +28,22 @@ export function modelledCells(own: Grid, modelled: Grid): (number | null)[] {
       OWN_CORRECTIONS.includes(name) && !modelled.axes.some((axis) => axis.name === name),
   );
   const out: number[] = [];
-  return pointsOf(own.axes).flatMap((point) => {
-    const conditions: Record<string, number | undefined> = { ...usual };
-    own.axes.forEach(({ name }, axis) => (conditions[name] = point[axis]));
-    const at = modelled.axes.map(({ name }) => valueOf(name, conditions) ?? NaN);
-    const isLike = point.every((value, axis) => value === 0 || !corrects[axis]) && read(at, out);
-    return places.map((place) => (isLike ? (out[place] ?? null) : null));
-  });
+  const at: number[] = [];
+  const conditions: Record<string, number | undefined> = usual;
+  const strides = own.axes.map((_, axis) => strideOf(own.axes, axis));
+  const cells: (number | null)[] = [];
+  for (let point = 0, count = pointCount(own.axes); point < count; point++) {
+    let isLike = true;
+    for (let axis = 0; axis < own.axes.length; axis++) {
+      const { name, values } = own.axes[axis]!;
+      const value = (conditions[name] = values[Math.floor(point / strides[axis]!) % values.length]);
+      if (corrects[axis] && value !== 0) isLike = false;
+    }
+    for (let axis = 0; axis < modelled.axes.length; axis++) {
+      at[axis] = valueOf(modelled.axes[axis]!.name, conditions) ?? NaN;
+    }
+    isLike &&= read(at, out);
+    for (const place of places) cells.push(isLike ? (out[place] ?? null) : null);
+  }
+  return cells;
 }

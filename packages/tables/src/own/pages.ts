@@ -57,7 +57,7 @@ const isFootnote = (row: Row) => /^([*(`†]|notes?\b)/i.test(filledCells(row)[0
 
 /** A title or a footnote, as against a row of figures that may have a slip in it. */
 function isProse(row: Row, header: Header): boolean {
-  if (!row.cells.some((cell) => /[a-z`]/i.test(cell))) return false;
+  if (!/[a-z`]/i.test(row.cells.join())) return false;
   const filled = filledCells(row);
   const width = filledCells(header.row).length;
   if (/^\d[\d\s.,]*(lbs?|kg|pounds|ft)$/i.test(textOf(row))) return filled.length < width;
