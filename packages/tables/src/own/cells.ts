@@ -88,7 +88,8 @@ export function createCellReader(
   function read(row: Row, column: number, heading: Heading): Result<number | null> {
     const text = row.cells[column] ?? '';
     const { name } = heading;
-    const refuse = (cause: string) => refuseCell(row, column, `${FIELDS[name].label} ${quote(text)} ${cause}.`);
+    const refuse = (cause: string) =>
+      refuseCell(row, column, `${FIELDS[name].label} ${quote(text)} ${cause}.`);
     let value: number;
     let { unit } = heading;
 
