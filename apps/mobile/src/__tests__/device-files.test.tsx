@@ -51,7 +51,7 @@ test('an export reaches the share sheet as a file that imports again, also the s
   await tap('Export all');
   expect(shareAsync).toHaveBeenCalledTimes(2);
   expect(shareAsync.mock.lastCall[1].mimeType).toBe('application/json');
-  expect(readAircraftFile(await shared().bytes(), new Date()).data).toEqual([
+  expect(readAircraftFile(await shared().bytes(), new Date()).data.aircraft).toEqual([
     { ...aircraft, updatedAt: expect.any(String) },
   ]);
 });
