@@ -25,14 +25,14 @@ export async function resumeSession(
   token: string,
 ): Promise<ResumedSession> {
   const tokenHash = tokenDigest(config, token);
-  const found = await db.sessions.find(tokenHash, now());
-  if (!found) {
+  const found = await db.sessions.find(tokenHash);
+  if (!found || found.expiresAt <= now()) {
     if (!(await db.sessions.isOrphaned(tokenHash))) throw signInNeeded();
     throw new HttpError(401, 'This account has been deleted.', { code: 'accountDeleted' });
   }
-  const { expiresAt, revision, ...user } = found;
+  const { expiresAt, revision, id, email } = found;
   const renewed = now().getTime() + SESSION_MS;
   if (renewed - expiresAt.getTime() > DAY_MS)
     await db.sessions.extend(tokenHash, new Date(renewed));
-  return { token, user, revision: Number(revision) };
+  return { token, user: { id, email }, revision: Number(revision) };
 }

@@ -100,7 +100,7 @@ export function createRecordsRouter(services: Services): Router {
 
   const router = Router()
     .get('/revisions', inStep, async (_req, res) => {
-      const revisions = await db.records.revisions(sessionOf(res).user.id);
+      const { revisions } = (await db.records.revisions(sessionOf(res).user.id))!;
       res.json({ revisions } satisfies Revisions);
     })
     .post('/revisions/unknown', async (req, res) => {

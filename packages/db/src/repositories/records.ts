@@ -6,6 +6,7 @@ import {
   type RecordKind,
   type RemoteRecord,
 } from '@turboprop/domain';
+import { batched } from '../batched.ts';
 import type { Connection, Int8, Queryable } from '../connection.ts';
 import { OWNED, select } from './record-rows.ts';
 import { lockAccount, tryWrite, type Batch, type Write, type Written } from './record-writes.ts';
@@ -32,12 +33,12 @@ async function withConflicts(db: Queryable, batch: Batch, written: Written): Pro
   return { outcomes: [...outcomes, ...conflicts], moved };
 }
 
-const NEWEST_OF_EACH_KIND = `SELECT ${recordKinds
+const NEWEST_OF_EACH_KIND = `SELECT account AS key, ${recordKinds
   .map(
     (kind) =>
-      `(SELECT max(revision) FROM records WHERE user_id = $1 AND kind = '${kind}') AS "${kind}"`,
+      `(SELECT max(revision) FROM records WHERE user_id = account AND kind = '${kind}') AS "${kind}"`,
   )
-  .join(', ')}`;
+  .join(', ')} FROM unnest($1::uuid[]) AS account`;
 
 export const createRecordRepository = (db: Connection) => ({
   /**
@@ -68,8 +69,13 @@ export const createRecordRepository = (db: Connection) => ({
     return { records, remaining: Number(rest!.count) };
   },
 
-  async revisions(userId: string): Promise<Record<string, number>> {
-    const [newest] = await db.query<Record<string, Int8 | null>>(NEWEST_OF_EACH_KIND, [userId]);
-    return Object.fromEntries(recordKinds.map((kind) => [kind, Number(newest![kind])]));
-  },
+  /** The newest revision of each kind, for an account's id. */
+  revisions: batched(async (userIds) => {
+    type Newest = { key: string } & Record<RecordKind, Int8 | null>;
+    const rows = await db.query<Newest>(NEWEST_OF_EACH_KIND, [userIds]);
+    return rows.map((row) => ({
+      key: row.key,
+      revisions: Object.fromEntries(recordKinds.map((kind) => [kind, Number(row[kind])])),
+    }));
+  }),
 });

@@ -1,7 +1,9 @@
 import type { User } from '@turboprop/domain';
+import { batched } from '../batched.ts';
 import type { Int8, Queryable } from '../connection.ts';
 
-interface LiveSession extends User {
+interface StoredSession extends User {
+  key: string;
   expiresAt: Date;
   /** The last revision given to the account. */
   revision: Int8;
@@ -13,15 +15,14 @@ export const createSessionRepository = (db: Queryable) => ({
     await db.query(sql, [tokenHash, userId, expiresAt]);
   },
 
-  async find(tokenHash: string, now: Date): Promise<LiveSession | undefined> {
-    const [session] = await db.query<LiveSession>(
-      `SELECT users.id, users.email, users.revision, expires_at AS "expiresAt"
-       FROM sessions JOIN users ON users.id = user_id
-       WHERE token_hash = $1 AND expires_at > $2`,
-      [tokenHash, now],
-    );
-    return session;
-  },
+  /** An expired one is found too, until it is swept away. */
+  find: batched((tokenHashes) =>
+    db.query<StoredSession>(
+      `SELECT token_hash AS key, users.id, users.email, users.revision, expires_at AS "expiresAt"
+       FROM sessions JOIN users ON users.id = user_id WHERE token_hash = ANY($1::text[])`,
+      [tokenHashes],
+    ),
+  ),
 
   /** Whether the session ended because its account was deleted. */
   async isOrphaned(tokenHash: string): Promise<boolean> {
