@@ -36,15 +36,18 @@ export function createApp(services: Services): Express {
     next();
   });
 
+  // No large body is read without a session.
+  const signedIn = [requireSession(services), express.json({ limit: BODY_LIMIT })];
+  // Syncs come first, since each router that a request passes costs it a turn of the event loop.
+  app.use(createRecordsRouter(services, signedIn));
   app.use(createAppLinksRouter(services));
   app.use(createAuthRouter(services));
   app.use(createSharedReportRouter(services));
 
-  // Everything from here on needs a session, and no large body is read without one.
-  app.use(requireSession(services), express.json({ limit: BODY_LIMIT }));
+  // Everything from here on needs a session.
+  app.use(signedIn);
   app.use(createAccountRouter(services));
   app.use(createCycleRouter(services));
-  app.use(createRecordsRouter(services));
   app.use(createShareRouter(services));
   app.use(createWeatherRouter(services));
 

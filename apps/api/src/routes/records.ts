@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { Router, type Response } from 'express';
+import { Router, type RequestHandler, type Response } from 'express';
 import { z } from 'zod';
 import type { Write } from '@turboprop/db';
 import {
@@ -52,7 +52,8 @@ function toWrite(kind: RecordKind, change: Change): Result<Write> {
   }
 }
 
-export function createRecordsRouter(services: Services): Router {
+/** `signedIn` stands before each route. */
+export function createRecordsRouter(services: Services, signedIn: RequestHandler[]): Router {
   const { config, db, log, now } = services;
   const inStep = requireHistory(services);
   const accountLimit = {
@@ -99,11 +100,11 @@ export function createRecordsRouter(services: Services): Router {
   }
 
   const router = Router()
-    .get('/revisions', inStep, async (_req, res) => {
+    .get('/revisions', ...signedIn, inStep, async (_req, res) => {
       const { revisions } = (await db.records.revisions(sessionOf(res).user.id))!;
       res.json({ revisions } satisfies Revisions);
     })
-    .post('/revisions/unknown', async (req, res) => {
+    .post('/revisions/unknown', ...signedIn, async (req, res) => {
       const { revisions } = checked(revisionListSchema, req.body);
       const unknown = await db.history.unknown(sessionOf(res).user.id, revisions);
       res.json({ revisions: unknown } satisfies RevisionList);
@@ -112,19 +113,19 @@ export function createRecordsRouter(services: Services): Router {
   for (const kind of recordKinds) {
     const { path } = RECORD_KINDS[kind];
     router
-      .get(path, inStep, async (req, res) => {
+      .get(path, ...signedIn, inStep, async (req, res) => {
         const { after, limit } = checked(pageQuerySchema, req.query);
         res.json(await db.records.page(sessionOf(res).user.id, kind, after, limit));
       })
-      .put(path, inStep, async (req, res) => {
+      .put(path, ...signedIn, inStep, async (req, res) => {
         const { changes } = checked(pushRequestSchema, req.body);
         res.json(await apply(res, kind, changes));
       })
-      .post(path, async (req, res) => {
+      .post(path, ...signedIn, async (req, res) => {
         const { id } = checked(identifiedSchema, req.body);
         res.status(201).json(await applyOne(res, kind, id, 0, req.body));
       })
-      .delete(`${path}/:id`, async (req, res) => {
+      .delete(`${path}/:id`, ...signedIn, async (req, res) => {
         const { id } = checked(identifiedSchema, req.params);
         const record = await db.records.find(sessionOf(res).user.id, kind, id);
         if (!record) throw notFound();
