@@ -20,6 +20,7 @@ test('a new pilot goes from the printed link to a saved report for KTEB to KBOS'
 
   await planToWeather(ui);
   await ui.tap('Next');
+  await ui.tap('Ranked list');
   await expect(page.getByRole('radio', { name: /Recommended/ })).toHaveCount(1);
   await ui.tap(/^Choose FL/);
   await ui.tap('Next');

@@ -61,6 +61,9 @@ export interface AirField {
 const CELLS_PER_ROUTE = 20;
 const SHORTEST_CELL_NM = 10;
 const LONGEST_CELL_NM = 75;
+/** The wind can turn sharply where one forecast's reach gives way to another's. */
+const CELLS_PER_REACH = 4;
+const FINE_ENOUGH_NM = 25;
 
 /** The widest period of use of a forecast is 6 h each way; an hour more allows for the estimate. */
 const FORECAST_LIFE_MS = 7 * 3_600_000;
@@ -150,6 +153,14 @@ function blend(sources: readonly Source[], nm: number, calm: AirColumn): Soundin
   return { column, hasTemperatures: temperatureWeight > 0, topFt };
 }
 
+function cellLengthNm(route: Route, sources: readonly Source[]): number {
+  let nm = clamp(route.distanceNm / CELLS_PER_ROUTE, SHORTEST_CELL_NM, LONGEST_CELL_NM);
+  if (sources.length < 2) return nm;
+  for (const { reachNm } of sources)
+    nm = Math.min(nm, Math.max(FINE_ENOUGH_NM, reachNm / CELLS_PER_REACH));
+  return nm;
+}
+
 function warmestOf(cells: readonly AirCell[]): AirColumn {
   const warmest = cells[0]!.column.slice();
   for (const { column } of cells) {
@@ -162,10 +173,6 @@ function warmestOf(cells: readonly AirCell[]): AirColumn {
 
 /** Samples the winds along a route once, for every level and every later ranking to share. */
 export function buildAirField(route: Route, winds: Winds): AirField {
-  const cellNm = Math.min(
-    LONGEST_CELL_NM,
-    Math.max(SHORTEST_CELL_NM, route.distanceNm / CELLS_PER_ROUTE),
-  );
   const stations = 'columns' in winds ? toStations(winds.columns, winds.departsAt) : [];
   const levels = winds.kind === 'typed' ? winds.levels : [];
   const rungsFt = rungsOf([levels, ...stations.map((station) => station.levels)]);
@@ -179,6 +186,7 @@ export function buildAirField(route: Route, winds: Winds): AirField {
   for (const leg of route.legs) {
     const circle = toCircle(leg);
     const sources = sourcesOf(leg, circle, stations, rungsFt);
+    const cellNm = cellLengthNm(route, sources);
     const edges = coverageEdges(sources, leg.distanceNm);
     for (let edge = 1; edge < edges.length; edge++) {
       const from = edges[edge - 1]!;

@@ -6,7 +6,7 @@ import { patchesOf, valueOn, type Patch } from './chart-sheet.ts';
 import type { Exclusion } from './exclusion.ts';
 import { flowAtLimit, SPEED_LIMIT_BELOW_FT, speedLimitAt } from './speed-limit.ts';
 import { ARRIVAL_FUEL_LB, takeoffWeightLb, type Trip } from './trip.ts';
-import { DEVIATION, EAST, LEVEL_STEP_FT, NORTH, partAt, rungAt } from './wind-column.ts';
+import { DEVIATION, EAST, LEVEL_STEP_FT, NORTH, partAt, PARTS, rungAt } from './wind-column.ts';
 
 /** The temperatures at which cloud can ice an airframe. */
 export const ICING_WARMEST_C = 5;
@@ -192,7 +192,12 @@ export function createFlyer(trip: Trip, trace?: Trace): Flyer {
 
   function cruise(at: Progress, toNm: number): Exclusion | undefined {
     const { altitudeFt } = at;
+    // This loop is the largest part of a ranking's time, so it reads each column and patch in place.
     const rung = rungAt(rungsFt, altitudeFt);
+    const low = (rung | 0) * PARTS;
+    const high = low + PARTS;
+    const upper = rung % 1;
+    const lower = 1 - upper;
     const standardC = isaTempC(altitudeFt);
     let { nm, cell: index, timeMin, fuelLb, airNm, slowed, icy } = at;
     const extraHeadKt = extraHeadAt ? extraHeadAt(altitudeFt) : 0;
@@ -203,9 +208,10 @@ export function createFlyer(trip: Trip, trace?: Trace): Flyer {
     while (nm < toNm) {
       while (index < lastCell && cells[index]!.toNm <= nm) index++;
       const cell = cells[index]!;
+      const { column, trackEast, trackNorth } = cell;
       const endNm = cell.toNm < toNm && index < lastCell ? cell.toNm : toNm;
       const stepNm = endNm - nm;
-      const dev = partAt(cell.column, DEVIATION, rung) + extraDevC;
+      const dev = column[low + DEVIATION]! * lower + column[high + DEVIATION]! * upper + extraDevC;
       icy ||= standardC + dev <= ICING_WARMEST_C && standardC + dev >= ICING_COLDEST_C;
       // The weight halfway through the step. With the tanks dry it falls no further, so that a
       // trip that is short of fuel can still say by how much.
@@ -223,8 +229,9 @@ export function createFlyer(trip: Trip, trace?: Trace): Flyer {
         patch = cruiseChart.patchAt(altitudeFt, dev, weight);
         if (!patch) return cruiseChart.refusal(altitudeFt, dev, weight);
       }
-      let tasKt = valueOn(patch, SPEED, dev, weight);
-      let flow = valueOn(patch, FLOW, dev, weight);
+      const { terms } = patch;
+      let tasKt = terms[0]! + terms[1]! * dev + (terms[2]! + terms[3]! * dev) * weight;
+      let flow = terms[4]! + terms[5]! * dev + (terms[6]! + terms[7]! * dev) * weight;
       // The limit is on the speed flown, which is the table's times any learned factor.
       const limitKt = limitAt ? limitAt(dev) / speedFactor : tasKt;
       if (tasKt > limitKt) {
@@ -237,14 +244,15 @@ export function createFlyer(trip: Trip, trace?: Trace): Flyer {
         tasKt = limitKt;
         slowed = true;
       }
-      const east = partAt(cell.column, EAST, rung);
-      const north = partAt(cell.column, NORTH, rung);
-      const crossKt = east * cell.trackNorth - north * cell.trackEast;
-      const tailKt = east * cell.trackEast + north * cell.trackNorth - extraHeadKt;
+      const east = column[low + EAST]! * lower + column[high + EAST]! * upper;
+      const north = column[low + NORTH]! * lower + column[high + NORTH]! * upper;
+      const crossKt = east * trackNorth - north * trackEast;
+      const tailKt = east * trackEast + north * trackNorth - extraHeadKt;
       const groundKt = Math.sqrt(tasKt * tasKt - crossKt * crossKt) + tailKt;
       if (!(groundKt > 0)) return { kind: 'wind', nearFt: altitudeFt };
-      const hours = stepNm / groundKt;
-      lbPerNm = flow / groundKt;
+      const hoursPerNm = 1 / groundKt;
+      const hours = stepNm * hoursPerNm;
+      lbPerNm = flow * hoursPerNm;
       nm = endNm;
       timeMin += hours * 60;
       fuelLb += lbPerNm * stepNm;

@@ -110,6 +110,28 @@ it('shows no level until the winds have arrived', async () => {
   expect(await answer()).toMatch(/^1\d,000.ft$/);
 });
 
+it('takes its winds from a pasted FB bulletin', async () => {
+  const hourAt = (hours) =>
+    new Date(Date.now() + hours * 3_600_000).toISOString().slice(8, 13).replace('T', '');
+  await open();
+  await route('KTEB', 'KBOS');
+  await tap('Winds aloft: None');
+  await tap('Paste a briefing');
+  await type(
+    'Briefing text',
+    [
+      'FD1US1',
+      `DATA BASED ON ${hourAt(-5)}00Z`,
+      `VALID ${hourAt(1)}00Z   FOR USE ${hourAt(-3).slice(2)}00-${hourAt(4).slice(2)}00Z. TEMPS NEG ABV 24000`,
+      'FT  3000    6000    9000   12000   18000   24000  30000  34000  39000',
+      'BDL 2520 2630+01 2740-04 2750-09 2765-21 2780-33 279548 770255 279058',
+    ].join('\n'),
+  );
+  await tap('Use this briefing');
+  await screen.findByRole('button', { name: 'Winds aloft: Forecast' });
+  screen.getByRole('radio', { name: /To file, .* tailwind$/ });
+});
+
 it('takes just a weight, which the wizard recalls but does not plan on', async () => {
   await open({ records: { loadSheet: [] } });
   await route('KTEB', 'KORD');

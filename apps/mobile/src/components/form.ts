@@ -1,5 +1,5 @@
 import { formatQuantity, quantityText, readQuantity, scaleOf } from '@turboprop/aero';
-import type { Quantity, UnitPrefs } from '@turboprop/domain';
+import { ok, type Quantity, type Result, type UnitPrefs } from '@turboprop/domain';
 import { getIn, useFormik, type FormikValues } from 'formik';
 import { z } from 'zod';
 
@@ -11,20 +11,25 @@ export interface FigureRule {
   kept?: number;
 }
 
+/** Text as one of the app's readers takes it. A refusal becomes the field's error. */
+export const readText = <T>(read: (text: string) => Result<T>) =>
+  z.string().transform((text, context) => {
+    const result = read(text);
+    if (result.success) return result.data;
+    context.addIssue(result.error.message);
+    return z.NEVER;
+  });
+
 /** Text in the pilot's units, read as a figure in stored units. */
 export function typedFigure(quantity: Quantity, units: UnitPrefs, rule: FigureRule = {}) {
   const { min = -Infinity, max = Infinity, kept } = rule;
   const limit = (edge: number, round: 'up' | 'down') =>
     formatQuantity(edge, quantity, units, { round });
-  return z
-    .string()
-    .transform((text, context) => {
-      if (kept !== undefined && text === quantityText(kept, quantity, units)) return kept;
-      const read = readQuantity(text, quantity, units);
-      if (read.success) return read.data;
-      context.addIssue(read.error.message);
-      return z.NEVER;
-    })
+  return readText((text) =>
+    kept !== undefined && text === quantityText(kept, quantity, units)
+      ? ok(kept)
+      : readQuantity(text, quantity, units),
+  )
     .refine((figure) => figure >= min, { error: () => `Must be at least ${limit(min, 'up')}` })
     .refine((figure) => figure <= max, { error: () => `Must be at most ${limit(max, 'down')}` })
     .meta({ unit: scaleOf(quantity, units).unit, signed: Number.isFinite(min) && min < 0 });

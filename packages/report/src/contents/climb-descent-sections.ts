@@ -30,7 +30,7 @@ function phasePart(facts: FlightFacts, kind: 'climb' | 'descent'): ReportPart {
   const { plan, flown, tables } = facts;
   const climbing = kind === 'climb';
   const top = climbing ? flown.topOfClimb : flown.topOfDescent;
-  const level = formatLevel(top.altitudeFt);
+  const level = formatLevel(top.altitudeFt, flown.airspace.flightLevels);
   const checked = calculatorPart(
     climbing ? `Climb to ${level}` : `Descent from ${level}`,
     kind,

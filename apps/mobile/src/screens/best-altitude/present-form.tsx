@@ -6,7 +6,7 @@ import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { z } from 'zod';
 import { Action } from '../../components/action.tsx';
-import { optionalFigure, typedFigure, useForm } from '../../components/form.ts';
+import { optionalFigure, readText, typedFigure, useForm } from '../../components/form.ts';
 import { Card, Grow, Row } from '../../components/layout.tsx';
 import { NumberField } from '../../components/number-field.tsx';
 import { useUnits } from '../../hooks/use-settings.ts';
@@ -14,13 +14,6 @@ import { trueNow } from '../../services/clock.ts';
 import { WaypointSheet } from '../airports/waypoint-sheet.tsx';
 
 const MOST_FUEL_LB = 8000;
-
-const typedLevel = z.string().transform((text, context) => {
-  const read = readPresentLevel(text);
-  if (read.success) return read.data;
-  context.addIssue(read.error.message);
-  return z.NEVER;
-});
 
 interface PresentFormProps {
   plan: RoutedPlan;
@@ -42,7 +35,7 @@ export function PresentForm({ plan, earlier, onGive }: PresentFormProps) {
     },
     schema: z
       .object({
-        altitudeFt: typedLevel,
+        altitudeFt: readText(readPresentLevel),
         fuelLb: typedFigure('weight', units, { min: 1, max: MOST_FUEL_LB }),
         toGoNm: optionalFigure('distance', units, { min: 1 }),
       })

@@ -1,5 +1,6 @@
 import { formatDuration } from '@turboprop/aero';
 import {
+  highestLevelFt,
   isFileable,
   leadingFlight,
   levelName,
@@ -35,12 +36,13 @@ export function LevelLadder({ trip, ranking, choice, onChoose }: LevelProps) {
   const lead = leadingFlight(trip, ranking);
   const stay = stayingFlight(trip, ranking);
   const shown = choice ?? lead;
-  const flown = [...ranking.options, ...ranking.short];
+  const flown =
+    ranking.noLevel?.code === 'tankCapacity' ? [] : [...ranking.options, ...ranking.short];
   const pinned = flown.filter(
     (flight) => flight === lead || flight === stay || isSameChoice(flight, choice),
   );
-  const centreFt = (lead ?? stay)?.altitudeFt ?? Infinity;
-  const gap = ({ altitudeFt }: Flight) => Math.abs(altitudeFt - Math.min(centreFt, 1e6));
+  const centreFt = (lead ?? stay)?.altitudeFt ?? highestLevelFt(trip);
+  const gap = ({ altitudeFt }: Flight) => Math.abs(altitudeFt - centreFt);
   const rungs = [
     ...new Set([...pinned, ...flown.filter(isFileable).sort((a, b) => gap(a) - gap(b))]),
   ]

@@ -6,7 +6,7 @@ import { z } from 'zod';
 import { Action } from '../../components/action.tsx';
 import { FailureBanner } from '../../components/banner.tsx';
 import { useConfirm } from '../../components/confirm.tsx';
-import { typedFigure, useForm } from '../../components/form.ts';
+import { readText, typedFigure, useForm } from '../../components/form.ts';
 import { Section } from '../../components/layout.tsx';
 import { NumberField } from '../../components/number-field.tsx';
 import { TextField } from '../../components/text-field.tsx';
@@ -22,17 +22,12 @@ import { hoursAndMinutes } from './figures.ts';
 const LONGEST_FLIGHT_MIN = 900;
 const MOST_FUEL_LB = 8000;
 
-const typedMinutes = z
-  .string()
-  .transform((text, context) => {
-    const read = parseTypedDuration(text);
-    if (read.success) return read.data;
-    context.addIssue(read.error.message);
-    return z.NEVER;
-  })
-  .refine((minutes) => minutes >= 1 && minutes <= LONGEST_FLIGHT_MIN, {
+const typedMinutes = readText(parseTypedDuration).refine(
+  (minutes) => minutes >= 1 && minutes <= LONGEST_FLIGHT_MIN,
+  {
     error: `Must be from 1 min to ${formatDuration(LONGEST_FLIGHT_MIN)}`,
-  });
+  },
+);
 
 interface LogFlightFormProps {
   prediction: FlightPrediction;

@@ -11,7 +11,7 @@ import { useState } from 'react';
 import { z } from 'zod';
 import { Action } from '../../components/action.tsx';
 import { Banner } from '../../components/banner.tsx';
-import { useForm } from '../../components/form.ts';
+import { readText, useForm } from '../../components/form.ts';
 import { Grow, Row, Stack } from '../../components/layout.tsx';
 import { TextField } from '../../components/text-field.tsx';
 
@@ -25,12 +25,7 @@ export function describeWinds({ source, coverage }: AirField): string {
 }
 
 const schema = z.object({
-  line: z.string().transform((line, context) => {
-    const read = readTypedWinds(line);
-    if (read.success) return read.data;
-    context.addIssue(read.error.message);
-    return z.NEVER;
-  }),
+  line: readText(readTypedWinds),
 });
 
 interface WindsFormProps {

@@ -88,7 +88,7 @@ const aircraftTopics = (aircraft: AircraftConfig): Topics => ({
   tableSetId: text('Tables', aircraft.tableSetId ? 'Your manual’s' : 'Modelled'),
   weighedOn: text('Weighed', aircraft.weighedOn && formatDate(aircraft.weighedOn)),
   rvsmApproved: yesNo('RVSM approved', aircraft.rvsmApproved),
-  useLearnedFactors: yesNo('Learned factors', aircraft.useLearnedFactors),
+  learnedFactorsOff: yesNo('Learned factors', !aircraft.learnedFactorsOff),
   notes: text('Notes', aircraft.notes),
   favourite: yesNo('Favourite', aircraft.favourite),
 });

@@ -5,7 +5,12 @@ import { useRecords } from '../../../hooks/use-records.ts';
 import type { AircraftForm } from './aircraft-form.ts';
 
 /** What other screens set on an aircraft while its editor is open beneath them. */
-const SET_ELSEWHERE = ['tableSetId', 'favourite', 'useLearnedFactors'] as const;
+const SET_ELSEWHERE = [
+  'tableSetId',
+  'favourite',
+  'useLearnedFactors',
+  'learnedFactorsOff',
+] as const;
 
 const withoutThose = (aircraft: AircraftConfig) =>
   JSON.stringify(aircraft, (key, value) =>
