@@ -34,7 +34,7 @@ export {
   type TerrainPoint,
 } from './survey.ts';
 export { tripSources } from './trip-flags.ts';
-export type { Diversion, Trip, Wording } from './trip.ts';
+export { highestLevelFt, type Diversion, type Trip, type Wording } from './trip.ts';
 export { LEVEL_STEP_FT } from './wind-column.ts';
 export * from './flight-request.ts';
 export * from './rank-request.ts';

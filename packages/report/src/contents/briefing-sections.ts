@@ -141,8 +141,12 @@ function windCell(leg: NavLogLeg, startFt: number, topFt: number | null): string
 }
 
 /** The means of a climb or a descent are not those of the altitude where it ends. */
-const heightOf = ({ phase, altitudeFt }: NavLogLeg): string =>
-  ({ climb: 'climbing', cruise: `at ${formatLevel(altitudeFt)}`, descent: 'descending' })[phase];
+const heightOf = ({ phase, altitudeFt }: NavLogLeg, flightLevels: boolean): string =>
+  ({
+    climb: 'climbing',
+    cruise: `at ${formatLevel(altitudeFt, flightLevels)}`,
+    descent: 'descending',
+  })[phase];
 
 function legParts(facts: FlightFacts): ReportPart[] {
   const { legs, winds } = facts.flown;
@@ -157,7 +161,7 @@ function legParts(facts: FlightFacts): ReportPart[] {
         columns: ['Leg to', 'Wind, true', 'OAT', 'ISA dev.'],
         rows: legs.map((leg, index) => ({
           cells: [
-            `${leg.to}\n${heightOf(leg)}`,
+            `${leg.to}\n${heightOf(leg, facts.flown.airspace.flightLevels)}`,
             windCell(leg, legs[index - 1]?.altitudeFt ?? 0, winds.windsTopFt),
             FIGURE.temperature(leg.oatC),
             FIGURE.isaDeviation(leg.isaDevC),
