@@ -1,4 +1,5 @@
 import { convert } from '@turboprop/aero';
+import { distanceWording, UNIT } from './distance-wording.ts';
 import { ALL_RUNWAYS, END, endName, endsIn, MENTION } from './runway-ends.ts';
 
 export interface DeclaredDistances {
@@ -29,7 +30,6 @@ const SHORTEST_FT = 300;
 /** Canada, and the United States with its territories. A code of three signs is a US one. */
 const USES_FEET = /^(?:[KCP]...|T[IJ]..|NSTU|\w{3})$/;
 
-const UNIT = String.raw`(?:M|MTRS?|MTS|METERS|METRES|FT|FEET)\b`;
 /** "1 500 M" or "LDA 12 000FT". In a table, "12 900M" is a runway and its distance. */
 const SPACED = String.raw`(?:[1-9]|(?<=(?:TORA|TODA|ASDA|LDA) )1\d(?= \d{3} ?F)) \d{3}(?= ?${UNIT})`;
 const TOKEN = new RegExp(
@@ -50,13 +50,6 @@ const TOKEN = new RegExp(
 /** Words that may stand between a distance's name and its figure. */
 const LINK =
   /^(?:AND|IS|ARE|NOW|TO|OF|FOR|AT|IN|READ|AS|FLW|WILL|BE|AVBL|NEW|CHG|CHANGED?|AMENDED|REDUCED|DECREASED|INCREASED|LTD|SHORTENED|TEMPO|TEMPORAR(?:IL)?Y|DIST|RMK|REMARKS?|DESIGNATOR|M|FT|METERS|METRES|FEET)$/;
-const REWORDED: [RegExp, string][] = [
-  [new RegExp(String.raw`\b(?:FM|BY) \d+ ?(?:${UNIT})? TO(?= \d)`, 'g'), 'TO'],
-  [/\bTKOF RUN AVBL\b(?: \(TORA\))?/g, 'TORA'],
-  [/\bTKOF DIST AVBL\b(?: \(TODA\))?/g, 'TODA'],
-  [/\bACCELERATE[ -]STOP DIST AVBL\b(?: \(ASDA\))?/g, 'ASDA'],
-  [/\bLDG DIST(?: AVBL)?\b(?: \(LDA\))?/g, 'LDA'],
-];
 
 const unitOf = (word: string | undefined): Unit | undefined =>
   word ? (word.startsWith('F') ? 'ft' : 'm') : undefined;
@@ -85,7 +78,9 @@ function figuresIn(plain: string): Figure[] {
       ends.forEach((end, at) => add(row[at], columns[0]!, [end]));
     } else if (columns.length === 1 || (row.length === 1 && !filled)) {
       // One figure after several names, as in "TORA/ASDA/LDA 900M", is that of each.
-      for (const name of columns) add(row[0], name, ends);
+      // Further lengths after one name are for other conditions, and the least will be taken.
+      const cells = row.filter((cell, at) => at === 0 || cell?.unit);
+      for (const name of columns) for (const cell of cells) add(cell, name, ends);
     } else if (row.length === columns.length) {
       columns.forEach((name, at) => add(row[at], name, ends));
     } else if (row.length > 1) {
@@ -96,7 +91,7 @@ function figuresIn(plain: string): Figure[] {
     row = [];
   };
 
-  for (const { groups } of plain.matchAll(TOKEN)) {
+  for (const { groups, index } of plain.matchAll(TOKEN)) {
     const { thr, mention, name, number, unit, end, none, blank, word } = groups ?? {};
     const open = expecting && row.length < columns.length;
     const afterEnd =
@@ -113,7 +108,9 @@ function figuresIn(plain: string): Figure[] {
       const named = mention ? endsIn(mention) : end!.split('/').map(endName);
       if (named.length === 0 || (thr && ends.length > 0)) continue;
       endRow();
-      [ends, fromIntersection] = [afterEnd && !expecting ? [...ends, ...named] : named, false];
+      // Single ends side by side head the columns of a table.
+      const beside = afterEnd && !expecting && named.length === 1 && plain[index - 2] !== '.';
+      [ends, fromIntersection] = [beside ? [...ends, ...named] : named, false];
       expecting ||= filled && columns.length > 1;
     } else if (end) {
       ends = [...(afterEnd ? ends : []), ...end.split('/').map(endName)];
@@ -142,11 +139,15 @@ export function declaredDistancesIn(
   plain: string,
   location: string,
 ): Map<string, DeclaredDistances> {
-  const text = REWORDED.reduce((all, [words, name]) => all.replace(words, name), plain);
+  if (!/\b(?:TORA|TODA|ASDA|LDA|DIST|RUN)\b/.test(plain)) return new Map();
+  const text = distanceWording(plain);
   const figures = figuresIn(text);
-  const heading = new RegExp(String.raw`(?:\(|\bIN |(?:TORA|LDA) )(${UNIT})`).exec(text)?.[1];
+  const heading = new RegExp(String.raw`(?:\(|\bIN |(?:TORA|LDA|DIST) )(${UNIT})`).exec(text)?.[1];
   const stated = unitOf(heading) ?? figures.find(({ unit }) => unit)?.unit;
-  const inFeet = USES_FEET.test(location) || figures.some(({ value }) => value > LONGEST_M);
+  const inFeet =
+    USES_FEET.test(location) ||
+    /\bDISPLACED (?:BY )?\d+ ?FT/.test(text) ||
+    figures.some(({ value }) => value > LONGEST_M);
   const all = figures.map((figure) => ({
     ...figure,
     ends: figure.ends.length > 0 ? figure.ends : [ALL_RUNWAYS],

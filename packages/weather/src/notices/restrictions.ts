@@ -1,9 +1,9 @@
 import { gravest, onBoth, type Effect, type Effects } from './effect.ts';
-import { ALL_RUNWAYS, endsIn } from './runway-ends.ts';
+import { ALL_RUNWAYS, endsIn, possibleEndsIn } from './runway-ends.ts';
 import { statementsOf, type Statement } from './statements.ts';
-import { AFTERTHOUGHT, NO_SUBJECT, subjectOf, type Subject } from './subject.ts';
+import { AFTERTHOUGHT, NO_SUBJECT, residue, subjectOf, type Subject } from './subject.ts';
 import { soleUse, verdictOn } from './verdict.ts';
-import { EQUIPMENT, SHORTENS, SOME } from './vocabulary.ts';
+import { ALL_FLYING, EQUIPMENT, OBSTRUCTS, SHORTENS, SOME } from './vocabulary.ts';
 
 /** What one statement does to some runway ends. */
 export interface Restriction extends Effects {
@@ -16,9 +16,11 @@ export interface Restriction extends Effects {
 interface Context {
   topic: Subject;
   ends: string[];
+  /** A US procedure's notice, which says all that it says of that procedure. */
+  ofProcedure: boolean;
 }
 
-const GRASS = /\b(?:GRASS|TURF) RWY|> \(?(?:GRASS|TURF)\b/;
+const GRASS = /\b(?:GRASS|TURF|UNPAVED) RWY|> \(?(?:GRASS|TURF)\b/;
 const AIRPORT_HOURS =
   /\bAD (?:[A-Z]+ ){0,2}(?<!ATS |ATC |TWR |AFIS |FUEL |HANDLING )(?:HRS?|HOURS)\b|\b(?:HRS?|HOURS) (?:OF \w+ )?OF AD\b/;
 const MORE_HOURS = /\b(?:EXTE?N?DE?D|EXTED|EXTENSION|ADDN|ADDITIONAL|H24)\b/;
@@ -37,9 +39,13 @@ function resolveSubject({ head, verb, tail, opensSentence }: Statement, topic: S
 }
 
 /** Whether words about a runway or a movement only continue what was said of something else. */
-function isInPassing({ verb, head }: Statement, { kind, words }: Subject, context: Context) {
+function isInPassing(statement: Statement, { kind, words }: Subject, context: Context) {
+  const { verb, head, opensSentence } = statement;
   if (verb === 'CLSD' || verb === 'NOTAVBL') return false;
-  if (context.topic.kind === 'procedure') return true;
+  if (context.topic.kind === 'procedure') {
+    const startsAfresh = opensSentence && /^RWY<\d[^>]*>(?: [A-Z]|$)/.test(head);
+    return context.ofProcedure || !startsAfresh || (!verb && !residue(head));
+  }
   if (verb) return false;
   if (context.topic.kind === 'other' && !words.startsWith('RWY<')) return true;
   if (endsIn(words).length > 0 || soleUse(head)) return false;
@@ -82,13 +88,25 @@ function restrictionsOf(statement: Statement, subject: Subject, context: Context
 export function restrictionsIn(plain: string): Restriction[] {
   const named = endsIn(plain);
   const restrictions: Restriction[] = [{ ends: named, ...onBoth('harmless') }];
-  const context: Context = { topic: NO_SUBJECT, ends: [] };
-  for (const statement of statementsOf(plain)) {
+  const context: Context = {
+    topic: NO_SUBJECT,
+    ends: [],
+    ofProcedure: /^(?:IAP|SID|STAR|ODP|VFP)\b/.test(plain),
+  };
+  const statements = statementsOf(plain);
+  const opening = statements[0]?.head ?? '';
+  if (named.length === 0 && subjectOf(opening, undefined).kind === 'unknown') {
+    restrictions.push({ ends: possibleEndsIn(opening), ...onBoth('unread') });
+  }
+  for (const statement of statements) {
     const said = `${statement.head} ${statement.tail}`;
     const subject = resolveSubject(statement, context.topic);
     const mentioned = endsIn(said);
-    if (SHORTENS.test(said)) {
+    if (SHORTENS.test(said) || OBSTRUCTS.test(said)) {
       restrictions.push({ ends: firstOf(mentioned, context.ends, named), ...onBoth('limited') });
+    }
+    if (statement.verb === 'NOTAVBL' && ALL_FLYING.test(statement.head) && !context.ofProcedure) {
+      restrictions.push({ ends: firstOf(mentioned, context.ends), ...onBoth('limited') });
     }
     if (AIRPORT_HOURS.test(said) && !/^AD(?: AD)?$/.test(subject.words)) {
       // Opening hours are not read, and the days that they call closed are not every day.
@@ -104,10 +122,8 @@ export function restrictionsIn(plain: string): Restriction[] {
     }
   }
   // After "RWY 06 LTD TO B748:", whatever is forbidden is so to those aircraft alone.
-  // What a US procedure's notice forbids, it forbids by that procedure.
   const forSome =
-    /^(?:IAP|SID|STAR|ODP|VFP)\b/.test(plain) ||
-    SOME.test(/\bLTD (?:TO|FOR)\b[^.:]*:/.exec(plain)?.[0] ?? '');
+    context.ofProcedure || SOME.test(/\bLTD (?:TO|FOR)\b[^.:]*:/.exec(plain)?.[0] ?? '');
   const eased = (effect: Effect) => (forSome && effect === 'closed' ? 'limited' : effect);
   return restrictions
     .filter(({ ends }) => ends.length > 0)

@@ -2,7 +2,7 @@ import type { Notam, RunwayCondition } from '@turboprop/domain';
 import { remembered } from '../remembered.ts';
 import { declaredDistancesIn, type DeclaredDistances } from './declared-distances.ts';
 import { gravest, onBoth, type Effect } from './effect.ts';
-import { restrictionsIn } from './restrictions.ts';
+import { restrictionsIn, type Restriction } from './restrictions.ts';
 import { ALL_RUNWAYS } from './runway-ends.ts';
 import { surfaceReportsIn } from './surface-report.ts';
 import { plainWording } from './wording.ts';
@@ -22,12 +22,19 @@ export interface RunwayEffect extends DeclaredDistances {
 type Worded = Pick<Notam, 'text' | 'location' | 'raw' | 'schedule'>;
 
 const NO_DISTANCES: DeclaredDistances = { takeoffFt: null, landingFt: null, unitAssumed: false };
-/** Item Q) codes for a closed airport or runway, a moved threshold, and declared distances. */
-const GRAVE_CODE = /\/ ?Q(?:FALC|MRL[CT]|MTCM|MD\w\w) ?\//;
+/** Item Q) codes for a closed airport, a closed or limited runway, a moved threshold, and declared distances. */
+const GRAVE_CODE = /\/ ?Q(?:FALC|MR(?:L\w|AU)|MTCM|MD\w\w) ?\//;
+/** Item Q) codes for lights, landing aids, navigation aids and procedures. */
+const AID_CODE = /\/ ?Q[ILNP]\w{3} ?\//;
 
-/** A distance of nothing closes the runway, and any other shows that a closure is of a part. */
-const withDistance = (effect: Effect, ft: number | null): Effect =>
-  ft === null ? effect : ft === 0 ? 'closed' : 'limited';
+/**
+ * A distance of nothing closes the runway. Any other shows that a closure is of a part, unless the
+ * closure is to this movement alone.
+ */
+function withDistance(effect: Effect, other: Effect, ft: number | null): Effect {
+  if (ft === null) return effect;
+  return ft === 0 || (effect === 'closed' && other !== 'closed') ? 'closed' : 'limited';
+}
 
 function readEffects(notam: Worded): RunwayEffect[] {
   const { text, location, schedule } = notam;
@@ -43,12 +50,15 @@ function readEffects(notam: Worded): RunwayEffect[] {
 
   const { reports, rest } = surfaceReportsIn(plain);
   const distances = declaredDistancesIn(rest, location);
+  const closes = rest.includes('CLSD');
+  // Words that are not understood are excused where the issuer files them under an aid, and in the
+  // remarks of a surface report, which name its runways again to tell of sand or snowbanks.
+  const excused = ({ ends }: Restriction) =>
+    reports.length > 0
+      ? !(closes && ends.includes(ALL_RUNWAYS))
+      : !closes && AID_CODE.test(notam.raw);
   const restrictions = restrictionsIn(rest).filter(
-    // The remarks of a surface report name its runways again, to tell of sand or snowbanks.
-    ({ ends, takeoff, landing }) =>
-      reports.length === 0 ||
-      (ends.includes(ALL_RUNWAYS) && rest.includes('CLSD')) ||
-      gravest([takeoff, landing]) !== 'unread',
+    (each) => gravest([each.takeoff, each.landing]) !== 'unread' || !excused(each),
   );
   for (const { ends, condition, patchy } of reports) {
     const effect = !condition ? 'unread' : patchy ? 'limited' : 'harmless';
@@ -64,17 +74,23 @@ function readEffects(notam: Worded): RunwayEffect[] {
     if ((takeoffFt ?? landingFt) === null)
       restrictions.push({ ends: [ident], ...onBoth('limited') });
   }
-  const silent = restrictions.length === 0 && distances.size === 0;
-  if (silent && (GRAVE_CODE.test(notam.raw) || /\bSNOWTAM\b/.test(notam.raw))) {
-    restrictions.push({ ends: [ALL_RUNWAYS], ...onBoth('unread') });
+  // Where the issuer's code says that something is wrong, wording that seems harmless was misread.
+  const quiet =
+    distances.size + reports.length === 0 &&
+    restrictions.every((each) => gravest([each.takeoff, each.landing]) === 'harmless');
+  if (quiet && (GRAVE_CODE.test(notam.raw) || /\bSNOWTAM\b/.test(notam.raw))) {
+    const named = restrictions.flatMap(({ ends }) => ends);
+    restrictions.push({ ends: named.length > 0 ? named : [ALL_RUNWAYS], ...onBoth('unread') });
   }
 
   const idents = new Set([...restrictions.flatMap(({ ends }) => ends), ...distances.keys()]);
   return [...idents].map((ident) => {
     const here = restrictions.filter(({ ends }) => ends.includes(ident));
     const declared = distances.get(ident) ?? NO_DISTANCES;
-    const takeoff = withDistance(gravest(here.map((each) => each.takeoff)), declared.takeoffFt);
-    const landing = withDistance(gravest(here.map((each) => each.landing)), declared.landingFt);
+    const toTakeoff = gravest(here.map((each) => each.takeoff));
+    const toLanding = gravest(here.map((each) => each.landing));
+    const takeoff = withDistance(toTakeoff, toLanding, declared.takeoffFt);
+    const landing = withDistance(toLanding, toTakeoff, declared.landingFt);
     const condition = worstCondition(
       reports.flatMap((each) => (each.ends.includes(ident) && each.condition) || []),
     );

@@ -1,3 +1,5 @@
+import { MONTHS } from '../notam-schedule.ts';
+
 /** Stands for every runway of an airport. */
 export const ALL_RUNWAYS = 'ALL';
 
@@ -19,9 +21,32 @@ const LIST = new RegExp(
   'g',
 );
 const PAIR = new RegExp(
-  String.raw`(?<![A-Z\d/.-]|(?:SUP|AIC|AMDT|NR|TWY|STANDS?|FM|TILL?|UNTIL|ON|WEF) )(\d\d[LRC]?)[/-](${END})(?![/-]\d)`,
+  String.raw`(?<![A-Z\d/.-]|(?:SUP|AIC|AMDT|NR|TWY|STANDS?|FM|TILL?|UNTIL|ON|WEF|MON|TUE|WED|THU|FRI|SAT|SUN|/\d\d,) )(\d\d[LRC]?)[/-](${END})(?![/-]\d)`,
   'g',
 );
+
+/** The word RWY is said once in "RWY 06 OPN, 24 CLSD" and in "RWY 13/31 06/24 CLSD". */
+const BEFORE_VERB = String.raw`(?=${END}(?:[ /]${END})* (?:CLSD|NOTAVBL)\b)`;
+const UNNAMED = new RegExp(
+  String.raw`(RWY [\dLRC/]+ (?:CLSD|NOTAVBL|OPN|AVBL)[.,]?(?: AND| BUT)? )${BEFORE_VERB}`,
+  'g',
+);
+const SPACED = new RegExp(
+  String.raw`(?<=RWY [\dLRC/ ]{0,30}[\dLRC]) (?:AS WELL AS )?${BEFORE_VERB}`,
+  'g',
+);
+/** Two figures that stand alone, and are not the day of a date. */
+const LONE_NUMBER = new RegExp(
+  String.raw`(?<=^|[^\d\s,:-] )(?<!(?:${MONTHS.join('|')}) )(?=\d\d)${END}(?= [^\d ]|$)(?! (?:${MONTHS.join('|')}))`,
+  'g',
+);
+/** English would have said RWY, and a position belongs to an area or an obstacle. */
+const OF_SOMETHING_ELSE =
+  /\b(?:THE|OF|TO|AND|AT|WITH|REF|ITEM|AIP|SUP|AIC|ACT|ACTIVATED|AREAS?|TEL|\d{6}(?:\.\d+)?[NS])\b/;
+
+/** What could be runway ends, in a language whose word for a runway is not known. */
+export const possibleEndsIn = (words: string): string[] =>
+  OF_SOMETHING_ELSE.test(words) ? [] : (words.match(LONE_NUMBER) ?? []);
 
 /** A mention of runways, as `markRunways` writes it. `RWY<>` names none. */
 export const MENTION = String.raw`RWY<[^>]*>`;
@@ -30,7 +55,7 @@ export const MENTION = String.raw`RWY<[^>]*>`;
 export function markRunways(text: string): string {
   // In a language that is not known, two opposite numbers still name a runway.
   const named = /\b(?:RWY|D?THR) \d/.test(text)
-    ? text
+    ? text.replace(SPACED, '/').replace(UNNAMED, '$1RWY ')
     : text.replace(PAIR, (pair, one: string, other: string) =>
         reciprocal(one) === other ? `RWY ${pair}` : pair,
       );

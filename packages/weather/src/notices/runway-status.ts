@@ -105,11 +105,15 @@ function flagFor(
   };
 }
 
-/** A figure whose unit was a guess may shorten a runway, but not lengthen it. */
-function declaredFt(each: RunwayEffect, { runway, movement }: RunwayMovement): number[] {
+/** A figure whose unit, runway or hours are a guess may shorten a runway, but not lengthen it. */
+function declaredFt(
+  each: RunwayEffect,
+  { runway, movement }: RunwayMovement,
+  timing: Timing,
+): number[] {
   const [ft, databaseFt] =
     movement === 'takeoff' ? [each.takeoffFt, runway.lengthFt] : [each.landingFt, runway.landingFt];
-  const uncertain = each.unitAssumed || each.ident === ALL_RUNWAYS;
+  const uncertain = each.unitAssumed || each.ident === ALL_RUNWAYS || timing !== 'then';
   return ft === null || (uncertain && ft > databaseFt) ? [] : [ft];
 }
 
@@ -135,7 +139,7 @@ export function runwayStatus(notams: readonly Notam[], use: RunwayMovement): Run
         lapsed = notam;
       continue;
     }
-    for (const ft of own.flatMap((each) => declaredFt(each, use))) {
+    for (const ft of own.flatMap((each) => declaredFt(each, use, timing))) {
       if (ft > 0 && ft < (status.declared?.ft ?? Infinity)) status.declared = { ft, notam };
     }
     if (condition && !(status.surface && isWorse(status.surface.condition, condition))) {

@@ -37,6 +37,15 @@ export function divide(words: string): [tail: string, head: string] {
   return [words.slice(0, at), words.slice(at)];
 }
 
+/** "TWY A CLSD, RWY 09 FLOODED" goes on to say something of a runway, in words that are not known. */
+const LAST_CLAUSE =
+  /(?:^|,|(?<!BTN [^,]*) AND) (RWY<\d[^>]*> (?!(?:DUE|EXC|FOR|AND|TO|FM|BTN|AT|ON|IN|ONLY|LEFT|RIGHT|DLY|REF)\b)[A-Z]{2}.*)/;
+
+function divideLast(words: string): [tail: string, head: string] {
+  const clause = LAST_CLAUSE.exec(words);
+  return clause ? [words.slice(0, clause.index), clause[1]!] : [words, ''];
+}
+
 /** In "RWY 09 LTD DUE PAPI U/S", it is not the runway that is out of service. */
 const withoutCauseVerbs = (sentence: string): string =>
   sentence.replace(/(?<=\S )DUE ([^,]{1,80}?) (NOTAVBL|CLSD)\b/g, (all, cause: string, verb) => {
@@ -57,11 +66,12 @@ export function statementsOf(plain: string): Statement[] {
     const statements: Statement[] = [];
     for (let at = 1; at < parts.length; at += 2) {
       const words = parts[at + 1]!;
-      const [tail, next] = at + 2 < parts.length ? divide(words) : [words, ''];
+      const [tail, next] = at + 2 < parts.length ? divide(words) : divideLast(words);
       const verb = parts[at] as Statement['verb'];
       statements.push({ head: head.trim(), verb, tail: tail.trim(), opensSentence: at === 1 });
       head = next;
     }
+    if (head) statements.push({ head, verb: undefined, tail: '', opensSentence: true });
     return statements;
   });
 }

@@ -24,6 +24,9 @@ export const AFTERTHOUGHT =
 
 const MENTIONS = new RegExp(MENTION, 'g');
 const ENDS_IN_EQUIPMENT = new RegExp(`${EQUIPMENT.source}$`);
+/** "RWY 09 AND ILS", but not "RWY 09 AND APCH LGT", which are two kinds of light. */
+const WITH_ITS_AIDS = new RegExp(`^${MENTION} AND (?:ALL|ITS|ASSOCIATED|RELATED|ILS)\\b`);
+const ON_RUNWAY = new RegExp(String.raw`\b(?:ON|ALONG) (?:\w+ OF )?${MENTION}(?=,| AND\b)`);
 const RUNWAY = new RegExp(String.raw`${MENTION}|\bD?THR\b`);
 
 /** What is left of some words without their runways, punctuation and filler. */
@@ -60,13 +63,15 @@ function withoutAsides(head: string): string {
 }
 
 /** The words before any that say where: "TWY A" of "TWY A BTN RWY<09> AND TWY B". */
-function nounOf(phrase: string): string {
+function nounOf(phrase: string, verb: Statement['verb']): string {
   const place = phrase.search(PLACE);
   const noun = place <= 0 ? phrase : phrase.slice(0, place);
   // "RWY 09 USED AS TWY" and "TKOF WITH RVR BLW 550M" are about their first words.
-  return /^(?:RWY<|TKOF\b|LDG\b)/.test(noun)
-    ? noun.split(/ (?:LTD|WIP|ONLY|AS|TO|WITH)\b/)[0]!
-    : noun;
+  if (!/^(?:RWY<|TKOF\b|LDG\b)/.test(noun)) return noun;
+  const first = noun.split(/ (?:LTD|WIP|ONLY|AS|TO|WITH)\b/)[0]!;
+  // So is "RWY 09 SHUT FOR LGT WORKS", where something is said before the reason.
+  const said = first.split(/ (?:FOR|POR|POUR|PER|WEGEN)\b|,(?= [A-Z]+ [A-Z]+)/)[0]!;
+  return residue(said) && !verb ? said : first;
 }
 
 function kindOf(noun: string, verb: Statement['verb']): Subject['kind'] | undefined {
@@ -81,6 +86,7 @@ function kindOf(noun: string, verb: Statement['verb']): Subject['kind'] | undefi
 export function subjectOf(head: string, verb: Statement['verb']): Subject {
   // In "RWY 16 LTD, NOT AVBL FOR TKOF", the verb says what the limit is.
   const whole = withoutAsides(verb ? head.replace(/\bLTD[ ,:-]*$/, '') : head).trim();
+  if (verb === 'NOTAVBL' && WITH_ITS_AIDS.test(whole)) return { kind: 'runway', words: whole };
   if (verb === 'NOTAVBL' && ENDS_IN_EQUIPMENT.test(whole)) return { kind: 'other', words: whole };
   // In "CRANE ERECTED AT THR, RWY 09 CLSD", the verb belongs to the last phrase alone.
   const last = whole
@@ -90,16 +96,18 @@ export function subjectOf(head: string, verb: Statement['verb']): Subject {
   const standsAlone = verb && (isBareRunway(last) || /\b(?:^|AND )AD(?: AD)?$/.test(last));
   const words = standsAlone && mayBeRunway(whole, verb) ? last : whole;
   // "RWY 09 AND TWY A CLSD" closes both.
-  const phrases = nounOf(words).split(/\bAND\b|[,&]/);
+  const phrases = nounOf(words, verb).split(/\bAND\b|[,&]/);
   const listed = phrases.filter(isBareRunway).join(' ').trim();
   if (listed && mayBeRunway(words, verb) && phrases.some((each) => OTHER_GROUND.test(each))) {
     return { kind: 'runway', words: listed };
   }
   // "APCH AND LDG RWY 09 PROHIBITED" is about more than a procedure.
   const moves = phrases.some((each) => /\b(?:TKOF|LDG)\b/.test(each) && !residue(each));
-  if (verb === 'NOTAVBL' && moves && !EQUIPMENT.test(nounOf(words))) {
+  if (verb === 'NOTAVBL' && moves && !EQUIPMENT.test(nounOf(words, verb))) {
     return { kind: RUNWAY.test(words) ? 'runway' : 'movement', words };
   }
-  const kind = kindOf(nounOf(words), verb) ?? kindOf(words, verb);
+  // A thing that is not known, on the runway, is not excused by the sign that it lies near.
+  const place = verb ? words : (ON_RUNWAY.exec(words)?.[0] ?? words);
+  const kind = kindOf(nounOf(words, verb), verb) ?? kindOf(place, verb);
   return { kind: kind ?? (residue(words) ? 'unknown' : 'none'), words };
 }

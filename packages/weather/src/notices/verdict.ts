@@ -9,9 +9,13 @@ const LDG = /\bLDG\b/;
 const EXCEPTED = /\bEXC((?:[ ,/]+(?:FOR|AND|TAX|XNG|TKOF|LDG)\b)+)(?=$| ?[,)]| DLY| DUE)/;
 const EVERYONE = /\b(?:IFR|VFR)(?: AND |\/)(?:IFR|VFR)\b|\b(?:ALL|ANY) TYPES?\b/g;
 const SUPPOSED = new RegExp(
-  String.raw`\b(?:WHEN\w*|WHILE|IF|CASE OF|EVENT OF|DURING|DRG) (?:THE )?(?:${MENTION}|AD)(?: IS)?$`,
+  String.raw`\b(?:WHEN\w*|WHILE|IF|CASE OF|EVENT OF|DURING|DRG|BEFORE|BFR) (?:THE )?(?:${MENTION}|AD)(?: IS)?$`,
 );
+/** In "CLSD UNTIL CNL" or "CLSD, ALL FLT CNL", it is not the closure that is cancelled. */
+const STILL_STANDS = /,|\b(?:DUE|NOT|UNTIL|TILL?|UNLESS|IF|MAY|CAN|FLT|OPS|TFC|TKOF|LDG|PROC)\b/;
 const FROM_SUBJECT = new RegExp(String.raw`(?:${MENTION}|\bAD\b).*`);
+
+const NOT_YET = /\b(?:EXC|NOT|WILL|EXP|EXPECTED|UNTIL|TILL?|AFTER|AFT)\b/;
 
 /** The effect falls on the one movement that the words name, or else on both. */
 const onMovementsIn = (words: string, effect: Effect): Effects => ({
@@ -64,7 +68,8 @@ export function verdictOn(statement: Statement, subject: Subject): Effects {
   const said = `${subject.words} ${tail}`;
   if (verb === 'CLSD' || verb === 'NOTAVBL') {
     // A closure that is called off for some hours still holds for the others.
-    if (/\bCNL\b/.test(said.split(/\bDUE\b/)[0]!)) {
+    const [before = '', ...after] = tail.split(/\bCNL\b/);
+    if (/^CNL\b/.test(subject.words) || (after.length > 0 && !STILL_STANDS.test(before))) {
       return onBoth(/\d{4} ?- ?\d{4}/.test(said) ? 'limited' : 'harmless');
     }
     return SUPPOSED.test(subject.words) ? onBoth('harmless') : closure(statement, subject);
@@ -81,7 +86,7 @@ export function verdictOn(statement: Statement, subject: Subject): Effects {
   if (!verb) return onBoth('unread');
   const whole =
     verb === 'OPN'
-      ? !PART.test(said) && !/\bEXC\b/.test(tail)
+      ? ![PART, SOME, NOT_YET].some((words) => words.test(said))
       : !residue(said) && TKOF.test(said) === LDG.test(said) && !/\bTAX\b/.test(said);
   return onBoth(whole ? 'harmless' : 'limited');
 }

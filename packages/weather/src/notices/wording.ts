@@ -23,9 +23,9 @@ const OTHER_SCRIPTS: [RegExp, string][] = [
 
 /** Each meaning gets one word, mostly its ICAO abbreviation. Order matters. */
 const SYNONYMS = Object.entries({
-  RWY: 'RUNWAYS?, RWYS, RNWY, RW(?= \\d), QFU, PISTAS?, PISTES?, (?:LANDE|START)?BAHN, BAAN',
+  RWY: 'RUNWAYS?, RWYS, RNWY, RW(?= \\d), QFU, PISTAS?, PISTES?, (?:LANDE|START)?BAHN, BAAN, R/W, RY(?= \\d)',
   THR: 'THRESHOLDS?, THLD, THRS, SEUIL, UMBRAL',
-  TWY: 'TAXI ?WAYS?, TWYS, TAXI ?LANES?, TXL, CALLE DE RODAJE',
+  TWY: 'TAXI ?WAYS?, TWYS, TAXI ?LANES?, TXL, TXY, CALLE DE RODAJE',
   AD: 'AERODROMES?, AIRPORTS?, AIRFIELD, ARPT, AFLD, AP, A/D, AEROPORTO?, AEROPUERTO, AERODROMO, FLUGPLATZ, FLUGHAFEN',
   CLSD: 'CLOSED?, CLOSURE?S?, CLOSING, CLD, CLSED, CSLD, CERRAD[AO]S?, FERMEE?S?, CHIUS[AOE], FECHAD[AO]S?, GESCHLOSSEN, GESPERRT, GESLOTEN',
   AVBL: 'AVAILABLE, AVAIL, AVLB, AVBLE, USE?ABLE, SERVICEABLE, OPERATIONAL(?! [A-Z])',
@@ -63,6 +63,7 @@ const BULLET = /\n ?(?:[-*] ?|\d{1,2}[.)] ?(?=[A-Z])|[A-H]\. )|\bRMKS?\b[ :/]*/g
 const REORDERED: [RegExp, string][] = [
   [new RegExp(`\\bCLSD OF (?:THE )?(${MENTION}|AD\\b)`, 'g'), '$1 CLSD'],
   [/\bNO ((?:TKOF|LDG)(?:(?: AND | OR | NOR |\/)(?:TKOF|LDG))?)\b/g, '$1 NOTAVBL'],
+  [/\bNO ((?:FIXED[ -]WING )?FLYING)\b/g, '$1 NOTAVBL'],
   [/^(?:NORTH|SOUTH|EAST|WEST)(?:ERN)? (RWY<\d)/, '$1'],
   [/\b(?:BEYOND|(?:FM )?(?:START|BEGINNING|END) OF) (?:TORA|TODA|LDA)\b/g, 'BEYOND'],
   [new RegExp(`^REF AIP\\b(?:(?!RWY<)(?:[^.]|\\.\\w))*${MENTION}\\.(?= \\w)`), ''],
@@ -87,6 +88,8 @@ export function plainWording(text: string): string {
     .replace(/\s+/g, ' ')
     .replace(/(RWYS?|RUNWAY|\bRW|THR|TORA|TODA|ASDA|LDA)(?=\d)/g, '$1 ')
     .replace(/\b[A-Z](?=RWY \d)/g, '')
+    .replace(/\bRWY O(?=\d\b)/g, 'RWY 0')
+    .replace(/\b(\d\d)GLD\b/g, '$1G')
     .replace(/(\d[LRC]?)(?=CLSD|CLOSED)/g, '$1 ')
     .replace(/\b(\d\d?) ?(?:(L)EFT|(R)IGHT|(C)ENT(?:ER|RE)(?! ?LINE))\b/g, '$1$2$3$4')
     .replace(/\b(RWY \d\d) ([LRC])\b(?: ?\/ ?(\d\d) ?([LRC])\b)?/g, (_, a, b, c, d) =>
