@@ -1,6 +1,10 @@
-export * from './carry.ts';
 export * from './catalogue.ts';
-export { climbInputs } from './conditions/climb-requirement.ts';
+export {
+  CLIMB_GROUPS,
+  climbInputs,
+  climbRequirementOf,
+  describeClimb,
+} from './conditions/climb-requirement.ts';
 export { trueWindInputs } from './conditions/surface-wind.ts';
 export * from './core/answer.ts';
 export { calculate, compareRunwayEnds, type CalculateOptions } from './core/calculate.ts';
@@ -9,6 +13,9 @@ export { chartedRange, describeRange } from './core/charted-range.ts';
 export { FIGURE } from './core/figures.ts';
 export * from './core/form.ts';
 export type { Either, Input, InputGroup, InputValues, NumberInput } from './core/input.ts';
+export { carryFrom, carryInto, fillSources, NO_WEIGHT, type Carried } from './fill/carry.ts';
+export { reportFlags, usesReport, type FieldReport } from './fill/field-report.ts';
+export * from './fill/situation.ts';
 export * from './history.ts';
 export * from './request.ts';
 export { isStrongHeadwind } from './runway/distance.ts';

@@ -80,3 +80,9 @@ export const climbRequirementSchema = z.object({
   obstacles: z.array(obstacleSchema).max(MAX_OBSTACLES),
 });
 export type ClimbRequirement = z.infer<typeof climbRequirementSchema>;
+
+/** The climb that the pilot last gave for each runway end, by `runwayEndKey`. */
+export const rememberedClimbsSchema = z.record(z.string(), climbRequirementSchema.optional());
+export type RememberedClimbs = z.infer<typeof rememberedClimbsSchema>;
+
+export const runwayEndKey = (icao: string, ident: string): string => `${icao}/${ident}`;

@@ -2,6 +2,7 @@ import { z } from 'zod';
 import { fixSchema } from './airport.ts';
 import { idSchema, instantSchema } from './common.ts';
 import { fuelPolicySchema } from './fuel-policy.ts';
+import { rememberedClimbsSchema } from './runway-condition.ts';
 
 /** How figures are shown and typed. They are always stored in lb, °C, inHg and ft. */
 export const unitPrefsSchema = z.object({
@@ -34,6 +35,7 @@ export const settingsSchema = z.object({
   fuelPolicy: fuelPolicySchema.optional(),
   /** Remembered from route files, for later route strings. Newest first. */
   fixes: z.array(fixSchema).optional(),
+  climbs: rememberedClimbsSchema.optional(),
 });
 export type Settings = z.infer<typeof settingsSchema>;
 

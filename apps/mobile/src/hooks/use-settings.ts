@@ -5,7 +5,7 @@ import {
   type Settings,
   type UnitPrefs,
 } from '@turboprop/domain';
-import { useCallback, useSyncExternalStore } from 'react';
+import { createContext, useCallback, useContext, useSyncExternalStore } from 'react';
 import { useAccount, useOptionalAccount } from './use-account.tsx';
 
 const noChanges = () => () => {};
@@ -19,7 +19,13 @@ export function useSettings(): Settings {
   );
 }
 
-export const useUnits = (): UnitPrefs => useSettings().units;
+/** A frozen result is shown in the units of its own sentences, so that one screen never mixes two. */
+export const FrozenUnits = createContext<UnitPrefs | undefined>(undefined);
+
+export function useUnits(): UnitPrefs {
+  const { units } = useSettings();
+  return useContext(FrozenUnits) ?? units;
+}
 
 export function useUpdateSettings(): (patch: Partial<Settings>) => Promise<Result<Settings>> {
   const { records } = useAccount();

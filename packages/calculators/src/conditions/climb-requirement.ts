@@ -1,3 +1,4 @@
+import { formatCount, formatQuantity } from '@turboprop/aero';
 import {
   CLIMB_BOUNDS,
   invalid,
@@ -6,6 +7,7 @@ import {
   type ClimbRequirement,
   type Obstacle,
   type Result,
+  type UnitPrefs,
 } from '@turboprop/domain';
 import { choice, group, isGiven, number, type Input, type InputValues } from '../core/input.ts';
 
@@ -88,11 +90,12 @@ export const climbInputs = (climb: ClimbRequirement | undefined): InputValues =>
   ),
 });
 
-/** The requirement that the inputs give, if any. `fieldFt` is the airfield's elevation. */
+/** The requirement that checked inputs give, if any. `fieldFt` is the airfield's elevation. */
 export function climbRequirementOf(
-  inputs: ClimbInputs,
+  given: ClimbInputs | InputValues,
   fieldFt = -Infinity,
 ): Result<ClimbRequirement | undefined> {
+  const inputs = given as ClimbInputs;
   const { requiredFtPerNm: ftPerNm, requiredToFt: toAltitudeFt, requiredEngines = 'one' } = inputs;
   if (toAltitudeFt !== undefined && ftPerNm === undefined) {
     return invalid('Enter the gradient that is required up to this altitude', 'requiredFtPerNm');
@@ -112,4 +115,19 @@ export function climbRequirementOf(
   }
   if (ftPerNm === undefined) return ok(obstacles.length > 0 ? { obstacles } : undefined);
   return ok({ gradient: { ftPerNm, toAltitudeFt, engines: requiredEngines }, obstacles });
+}
+
+/** "465 ft/nm to 10,000 ft on one engine; 2 obstacles". */
+export function describeClimb({ gradient, obstacles }: ClimbRequirement, units: UnitPrefs): string {
+  const required = gradient && [
+    formatQuantity(gradient.ftPerNm, 'climbGradient', units),
+    gradient.toAltitudeFt && `to ${formatQuantity(gradient.toAltitudeFt, 'altitude', units)}`,
+    gradient.engines === 'one' ? 'on one engine' : 'on both engines',
+  ];
+  return [
+    required?.filter(Boolean).join(' '),
+    obstacles.length > 0 && formatCount(obstacles.length, 'obstacle', 'obstacles'),
+  ]
+    .filter(Boolean)
+    .join('; ');
 }

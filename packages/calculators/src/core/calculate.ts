@@ -2,10 +2,12 @@ import { scaleOf } from '@turboprop/aero';
 import {
   gravestFirst,
   invalid,
+  isPaved,
   ok,
   STORED_UNITS,
   type Flag,
   type Result,
+  type Surface,
   type TableKind,
   type UnitPrefs,
 } from '@turboprop/domain';
@@ -45,7 +47,7 @@ function echo(input: Input, value: InputValue, units: UnitPrefs): Row[] {
 }
 
 /** No altimeter setting in ordinary weather moves the pressure altitude further from the field. */
-const SAME_FIELD_FT = 1500;
+export const SAME_FIELD_FT = 1500;
 
 /** An airport's runways say nothing once the pilot has typed the altitude of some other place. */
 function isAt({ elevationFt, pressureAltitudeFt }: InputValues, airfield?: Airfield): boolean {
@@ -60,18 +62,21 @@ function noteOtherPlace({ airport }: Airfield, notes: Notes): void {
   notes.flag('caution', 'otherPlace', message);
 }
 
+/** The label of the airport among an answer's inputs. Saved results are read by it. */
+export const FILLED_FROM = 'Filled from';
+
 /** Names the airport, and labels what its data only estimates for as long as that is in use. */
 function noteAirfield({ airport, runway }: Airfield, values: InputValues, notes: Notes): Row {
   if (!runway || !('runwayNorth' in values || 'surface' in values)) {
-    return row('Filled from', airport.icao);
+    return row(FILLED_FROM, airport.icao);
   }
   if (runway.headingEstimated && values.runwayHeadingDeg === runway.headingDeg) {
     notes.flag('caution', 'headingEstimated', 'The runway heading is estimated from its number.');
   }
-  if (runway.surface === 'unknown' && 'surface' in values) {
+  if (runway.surface === 'unknown' && 'surface' in values && isPaved(values.surface as Surface)) {
     notes.flag('caution', 'surfaceUnknown', 'The surface is unknown, and is taken as paved.');
   }
-  return row('Filled from', `${airport.icao} runway ${runway.ident}`);
+  return row(FILLED_FROM, `${airport.icao} runway ${runway.ident}`);
 }
 
 /** Whether an aircraft with tables of its own still got this kind of table from the model. */

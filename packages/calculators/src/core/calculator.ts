@@ -1,6 +1,6 @@
 import type {
   Airport,
-  ClimbRequirement,
+  RememberedClimbs,
   Result,
   Runway,
   Selectors,
@@ -24,8 +24,7 @@ export interface Airfield {
   airport: Airport;
   runway?: Runway;
   variationDeg: number;
-  /** What the pilot has given for the climb from each runway end, by its number. */
-  climbs?: Record<string, ClimbRequirement | undefined>;
+  climbs?: RememberedClimbs;
 }
 
 interface Description {

@@ -17,10 +17,13 @@ import { checkInput, wayTaken } from './read-inputs.ts';
 /** What is on the screen: typed text in the pilot's units, choices and switches, by input name. */
 export type FormValues = Record<string, string | boolean>;
 
-const itemsOf = (calculator: Calculator) => calculator.form.flatMap((part) => part.items);
+/** A calculator, or any other set of inputs that is typed the same way. */
+export type HasForm = Pick<Calculator, 'form'>;
+
+const itemsOf = (calculator: HasForm) => calculator.form.flatMap((part) => part.items);
 
 /** Every input, and every choice between ways, whether or not it is showing. */
-export const everyField = (calculator: Calculator): (Input | Either)[] =>
+export const everyField = (calculator: HasForm): (Input | Either)[] =>
   itemsOf(calculator).flatMap((item) =>
     item.type === 'either' ? [item, ...inputsOf(item)] : item,
   );
@@ -45,11 +48,11 @@ export function fieldsOf(item: Input | Either, values: FormValues): (Input | Eit
   return [item, ...way.inputs.filter((input) => applies(input, values))];
 }
 
-export const showingFields = (calculator: Calculator, values: FormValues) =>
+export const showingFields = (calculator: HasForm, values: FormValues) =>
   itemsOf(calculator).flatMap((item) => fieldsOf(item, values));
 
 /** Puts stored values on a form. A name that is present but undefined clears its field. */
-export function toForm(calculator: Calculator, stored: InputValues, units: UnitPrefs): FormValues {
+export function toForm(calculator: HasForm, stored: InputValues, units: UnitPrefs): FormValues {
   const values: FormValues = {};
   for (const field of everyField(calculator)) {
     const value = stored[field.name];
@@ -62,14 +65,14 @@ export function toForm(calculator: Calculator, stored: InputValues, units: UnitP
 }
 
 /** A request's inputs with the way that each was given, which is what a form needs to show them. */
-export function withWays(calculator: Calculator, inputs: InputValues): InputValues {
+export function withWays(calculator: HasForm, inputs: InputValues): InputValues {
   const ways = itemsOf(calculator)
     .filter((item) => item.type === 'either')
     .map((item) => [item.name, wayTaken(item, inputs)?.value]);
   return { ...Object.fromEntries(ways), ...inputs };
 }
 
-export function blankForm(calculator: Calculator, units: UnitPrefs): FormValues {
+export function blankForm(calculator: HasForm, units: UnitPrefs): FormValues {
   const start = (field: Input | Either) => {
     if (field.type === 'switch') return false;
     if (field.type === 'either') return field.ways[0]!.value;
@@ -106,7 +109,7 @@ interface ReadForm {
 
 /** Reads the fields that are showing. `filled` holds the stored values that were put on the form. */
 export function readForm(
-  calculator: Calculator,
+  calculator: HasForm,
   values: FormValues,
   units: UnitPrefs,
   filled: InputValues = {},

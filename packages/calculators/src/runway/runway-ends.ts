@@ -1,6 +1,7 @@
 import {
   isGrass,
   OUTSIDE_CHARTED_DATA,
+  runwayEndKey,
   type Runway,
   type RunwayUse,
   type Surface,
@@ -36,13 +37,13 @@ function inputsFor(
   use: RunwayUse,
   inputs: RunwayCaseInputs,
   end: Runway,
-  { runway: chosen, variationDeg, climbs }: Airfield,
+  { airport, runway: chosen, variationDeg, climbs }: Airfield,
 ): RunwayCaseInputs {
   const lengthFt = use === 'takeoff' ? end.lengthFt : end.landingFt;
   if (end.ident === chosen?.ident) {
     return { ...inputs, runwayLengthFt: inputs.runwayLengthFt ?? lengthFt, capHeadwind: true };
   }
-  const climb = climbs?.[end.ident];
+  const climb = climbs?.[runwayEndKey(airport.icao, end.ident)];
   return {
     ...inputs,
     ...((climb || inputs.requiredEngines) && climbInputs(climb)),

@@ -77,7 +77,9 @@ const WIND = [
 
 const TO_THE_SCREEN = 'Uphill counts up to the screen height, downhill on the ground run alone';
 
-type Takeoff = { flaps: TakeoffFlaps };
+interface Takeoff {
+  flaps: TakeoffFlaps;
+}
 
 const slopeOn =
   (output: TakeoffDistance) =>

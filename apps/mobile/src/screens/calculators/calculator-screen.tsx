@@ -8,16 +8,27 @@ import { usePerformance } from '../../hooks/use-performance.ts';
 import { useRecord, useSummaries } from '../../hooks/use-records.ts';
 import { useSettings, useUnits } from '../../hooks/use-settings.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
-import { useAppSelector } from '../../store/store.ts';
+import { variantChosen } from '../../store/conditions-slice.ts';
+import { useAppDispatch, useAppSelector } from '../../store/store.ts';
+import { useFleet } from '../aircraft/use-fleet.ts';
 import { CalculatorForm, type CalculatorFormProps } from './form/calculator-form.tsx';
+import { ReopenedForm } from './reopened-form.tsx';
 
 function FormFor({ config, ...form }: CalculatorFormProps & { config?: AircraftConfig }) {
   const variant = useAppSelector((state) => state.conditions.variant);
+  const dispatch = useAppDispatch();
+  const { activate } = useFleet();
   const performance = usePerformance(config ?? { variant });
   return (
     <CalculatorForm
       {...form}
-      aircraft={{ config, variant: config?.variant ?? variant, performance }}
+      aircraft={{
+        config,
+        variant: config?.variant ?? variant,
+        performance,
+        chooseConfig: activate,
+        chooseVariant: (chosen) => dispatch(variantChosen(chosen)),
+      }}
     />
   );
 }
@@ -54,16 +65,12 @@ function OpenCalculator(props: { calculator: Calculator; mode?: string; savedId?
   const saved = useRecord('calculation', savedId);
   if (savedId && !saved.result?.success) return <Pending state={saved} />;
   const record = saved.result?.success ? saved.result.data : undefined;
+  // Text typed in one set of units must never be read in another.
+  const key = [calculator.kind, mode, savedId, ...Object.values(units)].join();
+  if (record?.kind === calculator.kind)
+    return <ReopenedForm key={key} calculator={calculator} record={record} />;
   const Form = usesAircraft(calculator) ? AircraftForm : CalculatorForm;
-  return (
-    <Form
-      // Text typed in one set of units must never be read in another.
-      key={[calculator.kind, mode, savedId, ...Object.values(units)].join()}
-      calculator={calculator}
-      mode={mode}
-      reopened={record?.kind === calculator.kind ? record : undefined}
-    />
-  );
+  return <Form key={key} calculator={calculator} mode={mode} />;
 }
 
 export function CalculatorScreen({ navigation, route }: ScreenProps<'Calculator'>) {

@@ -1,4 +1,4 @@
-import { findCalculator, formatCell, savedAnswer } from '@turboprop/calculators';
+import { findCalculator, formatCell, savedAnswer, savedSubject } from '@turboprop/calculators';
 import { formatInstant, type Calculation } from '@turboprop/domain';
 import { useMemo } from 'react';
 import { FlatList, View } from 'react-native';
@@ -18,8 +18,10 @@ const ROW_HEIGHT = 96;
 
 export const titleOf = ({ kind }: Calculation): string => findCalculator(kind)?.title ?? kind;
 
-export const describeSaved = ({ aircraft, createdAt }: Calculation): string =>
-  [aircraft?.name, formatInstant(createdAt)].filter(Boolean).join(' · ');
+export const describeSaved = (calculation: Calculation): string =>
+  [savedSubject(calculation), calculation.aircraft?.name, formatInstant(calculation.createdAt)]
+    .filter(Boolean)
+    .join(' · ');
 
 function SavedRow({ calculation, onPress }: { calculation: Calculation; onPress: () => void }) {
   const units = useUnits();

@@ -1,4 +1,4 @@
-import { findCalculator, savedAnswer } from '@turboprop/calculators';
+import { findCalculator, savedAnswer, savedUnits } from '@turboprop/calculators';
 import type { Calculation } from '@turboprop/domain';
 import { useLayoutEffect, useMemo } from 'react';
 import { Action } from '../../components/action.tsx';
@@ -9,16 +9,22 @@ import { Screen } from '../../components/screen.tsx';
 import { Awaiting, EmptyState } from '../../components/states.tsx';
 import { useAccount } from '../../hooks/use-account.tsx';
 import { useRecord } from '../../hooks/use-records.ts';
+import { FrozenUnits, useUnits } from '../../hooks/use-settings.ts';
 import { useTask } from '../../hooks/use-task.ts';
 import type { ScreenProps } from '../../navigation/routes.ts';
 import { AnswerView } from './answer/answer-view.tsx';
 import { describeSaved, titleOf } from './history-screen.tsx';
 
 function Frozen({ calculation }: { calculation: Calculation }) {
+  const units = useUnits();
   const answer = useMemo(() => savedAnswer(calculation), [calculation]);
   if (!answer.success) return <FailureBanner error={answer.error} />;
   const caption = describeSaved(calculation);
-  return <AnswerView answer={answer.data} caption={caption} explain={() => answer} showInputs />;
+  return (
+    <FrozenUnits value={savedUnits(calculation, answer.data, units)}>
+      <AnswerView answer={answer.data} caption={caption} explain={() => answer} showInputs />
+    </FrozenUnits>
+  );
 }
 
 export function SavedCalculationScreen({ navigation, route }: ScreenProps<'SavedCalculation'>) {

@@ -6,6 +6,7 @@ import {
   type Row as AnswerRow,
 } from '@turboprop/calculators';
 import { MODELLED_DATA, type Result } from '@turboprop/domain';
+import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { FlagList } from '../../../components/banner.tsx';
 import { DataTable } from '../../../components/data-table.tsx';
@@ -56,7 +57,7 @@ function Headline({ answer, caption }: Pick<AnswerViewProps, 'answer' | 'caption
           <Grow>
             <Words size="strong">{caption}</Words>
           </Grow>
-          {modelled && <Tag label={source} tone="caution" />}
+          {modelled && <Tag label={source} tone={besideManual || mixed ? 'caution' : 'note'} />}
         </Row>
       )}
       {main && <Figure hero row={main} tone={red ? 'danger' : undefined} />}
@@ -108,15 +109,18 @@ interface AnswerViewProps {
   explain: () => Result<Answer>;
   /** For when no form stands above the answer. */
   showInputs?: boolean;
+  /** Stands under the flags: what the pilot can do about them. */
+  children?: ReactNode;
 }
 
 /** Any calculator's answer, in the pilot's units. */
-export function AnswerView({ answer, caption, explain, showInputs }: AnswerViewProps) {
+export function AnswerView({ answer, caption, explain, showInputs, children }: AnswerViewProps) {
   const { flags, sections, comparison, runwayEnds, given, sources } = answer;
   return (
     <Stack gap="lg">
       <Headline answer={answer} caption={caption} />
       <FlagList flags={flags} />
+      {children}
       {showInputs && (
         <Section label="Inputs">
           <Facts rows={given} />

@@ -1,51 +1,87 @@
-import { type AircraftConfig, type Variant } from '@turboprop/domain';
+import { VARIANTS, type AircraftConfig, type Result, type Variant } from '@turboprop/domain';
 import type { Performance } from '@turboprop/tables';
+import { useState } from 'react';
 import { Banner, FailureBanner } from '../../../components/banner.tsx';
-import { VariantChoice } from '../../../components/variant-choice.tsx';
+import { Choice } from '../../../components/choice.tsx';
 import { Card } from '../../../components/layout.tsx';
+import { ListRow } from '../../../components/list-row.tsx';
 import type { AsyncState } from '../../../hooks/use-async.ts';
 import { useTask } from '../../../hooks/use-task.ts';
-import { variantChosen } from '../../../store/conditions-slice.ts';
-import { useAppDispatch } from '../../../store/store.ts';
 import { AircraftChooser } from '../../aircraft/aircraft-chooser.tsx';
+import { describeRunwayPolicy, RunwayPolicySheet } from '../../aircraft/runway-policy-sheet.tsx';
 import { useFleet } from '../../aircraft/use-fleet.ts';
 
-/** What a calculator works for: one of the pilot's aircraft or, with none set up, a bare variant. */
+/** What a calculator works for: one of the pilot's aircraft or, with none, a bare variant. */
 export interface AircraftState {
   config?: AircraftConfig;
   variant: Variant;
   performance: AsyncState<Performance>;
+  /** The aircraft of a reopened calculation, where it is not this one. */
+  savedFor?: string;
+  chooseConfig(config: AircraftConfig): Promise<Result<unknown>>;
+  chooseVariant(variant: Variant): void;
 }
 
-const variantName = (variant: Variant) => `Variant ${variant}`;
+export const variantName = (variant: Variant) => `Variant ${variant}`;
 
-export const nameOf = ({ config, variant }: AircraftState): string =>
+export const nameOf = ({ config, variant }: Pick<AircraftState, 'config' | 'variant'>): string =>
   config?.name ?? variantName(variant);
 
-/** `savedFor` names the aircraft of a calculation that has been reopened. */
-export function AircraftInView({ savedFor, ...aircraft }: AircraftState & { savedFor?: string }) {
-  const { config, variant, performance } = aircraft;
-  const dispatch = useAppDispatch();
-  const { activate } = useFleet();
-  const switching = useTask();
+export function performanceOf(aircraft: AircraftState | undefined): Performance | undefined {
+  const loaded = aircraft?.performance.result;
+  return loaded?.success ? loaded.data : undefined;
+}
+
+/** `onRunway` offers the aircraft's runway rules too. */
+export function AircraftInView({
+  aircraft,
+  onRunway,
+}: {
+  aircraft: AircraftState;
+  onRunway: boolean;
+}) {
+  const { config, variant, performance, savedFor } = aircraft;
+  const { save } = useFleet();
+  const task = useTask();
+  const [ruling, setRuling] = useState(false);
   const { result, retry } = performance;
   return (
     <>
       {config ? (
-        <AircraftChooser value={config} onChange={(next) => switching.run(() => activate(next))} />
+        <AircraftChooser
+          value={config}
+          onChange={(next) => task.run(() => aircraft.chooseConfig(next))}
+        />
       ) : (
         <Card>
-          <VariantChoice
+          <Choice
             label="Aircraft"
+            options={VARIANTS.map((value) => ({ value, label: variantName(value) }))}
             value={variant}
-            onChange={(chosen) => dispatch(variantChosen(chosen))}
+            onChange={aircraft.chooseVariant}
           />
         </Card>
       )}
-      {savedFor && savedFor !== nameOf(aircraft) && (
-        <Banner tone="caution" message={`These inputs were saved for ${savedFor}.`} />
+      {config && onRunway && (
+        <Card flush>
+          <ListRow
+            icon="road-variant"
+            title="Runway rules"
+            detail={describeRunwayPolicy(variant, config.runwayPolicy)}
+            onPress={() => setRuling(true)}
+          />
+        </Card>
       )}
-      {switching.error && <FailureBanner error={switching.error} />}
+      {config && ruling && (
+        <RunwayPolicySheet
+          variant={variant}
+          value={config.runwayPolicy}
+          onSave={(runwayPolicy) => void task.run(() => save({ ...config, runwayPolicy }))}
+          onClose={() => setRuling(false)}
+        />
+      )}
+      {savedFor && <Banner tone="caution" message={`These inputs were saved for ${savedFor}.`} />}
+      {task.error && <FailureBanner error={task.error} />}
       {result && !result.success && <FailureBanner error={result.error} onRetry={retry} />}
     </>
   );

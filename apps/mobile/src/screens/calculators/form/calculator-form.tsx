@@ -1,96 +1,76 @@
 import {
-  calculate,
+  chartedRange,
+  climbInputs,
+  climbRequirementOf,
   fieldsOf,
   fillSources,
-  freezeCalculation,
   usesAircraft,
-  withWays,
-  type Answer,
   type Calculator,
-  type FormValues,
   type InputValues,
 } from '@turboprop/calculators';
-import { ok, type Calculation, type Result } from '@turboprop/domain';
-import { randomUUID } from 'expo-crypto';
-import { useEffect, useMemo, useRef, useState } from 'react';
-import { Keyboard, View, type ScrollView } from 'react-native';
+import { useEffect, useState } from 'react';
+import { Keyboard } from 'react-native';
 import { Action } from '../../../components/action.tsx';
 import { FailureBanner } from '../../../components/banner.tsx';
-import { Grow, Row } from '../../../components/layout.tsx';
+import { Panes } from '../../../components/panes.tsx';
 import { Screen } from '../../../components/screen.tsx';
-import { showToast } from '../../../components/toast.tsx';
-import { useAccount } from '../../../hooks/use-account.tsx';
-import { useUnits } from '../../../hooks/use-settings.ts';
+import { ScrollTarget, WantedTarget } from '../../../components/scroll-target.tsx';
+import { EmptyState } from '../../../components/states.tsx';
+import { useClimbs } from '../../../hooks/use-climbs.ts';
 import { useTask } from '../../../hooks/use-task.ts';
-import { airfieldForgotten } from '../../../store/conditions-slice.ts';
-import { useAppDispatch, useAppSelector } from '../../../store/store.ts';
-import { SPACE } from '../../../theme/theme.ts';
-import { AnswerView } from '../answer/answer-view.tsx';
-import { AircraftInView, nameOf, type AircraftState } from './aircraft-in-view.tsx';
+import { useWide } from '../../../theme/theme.ts';
+import { AircraftInView, performanceOf, type AircraftState } from './aircraft-in-view.tsx';
 import { FillBar } from './fill-bar.tsx';
 import { InputFields } from './input-fields.tsx';
-import { inputAtFault, RefusalBanner } from './refusal-banner.tsx';
-import { useCalculatorForm } from './use-calculator-form.ts';
+import { Outcome } from './outcome.tsx';
+import { SaveAction } from './save-action.tsx';
+import { subjectOf, useCalculation, type Request } from './use-calculation.ts';
+import { useCalculatorForm, type Reopened } from './use-calculator-form.ts';
 
 export interface CalculatorFormProps {
   calculator: Calculator;
   mode?: string;
-  /** A saved calculation, whose inputs the form starts with. */
-  reopened?: Calculation;
+  reopened?: Reopened;
   aircraft?: AircraftState;
 }
 
-/** A press of Calculate. It lapses as soon as the form, the aircraft or the airport changes. */
-interface Request {
-  values: FormValues;
-  context: object;
-  capHeadwind?: true;
-}
+const OUTCOME = 'outcome';
+const CLIMB_FIELDS = Object.keys(climbInputs(undefined));
 
 export function CalculatorForm({ calculator, mode, reopened, aircraft }: CalculatorFormProps) {
-  const { records } = useAccount();
-  const dispatch = useAppDispatch();
-  const units = useUnits();
-  const loaded = aircraft?.performance.result;
-  const performance = loaded?.success ? loaded.data : undefined;
-  const chosenField = useAppSelector((state) => state.conditions.airfield);
-  const airfield = fillSources(calculator).airport ? chosenField : undefined;
-  const configId = aircraft?.config?.id;
-  const context = useMemo(
-    () => ({ performance, units, airfield, configId }),
-    [performance, units, airfield, configId],
-  );
-
+  const wide = useWide();
+  const performance = performanceOf(aircraft);
   const [request, setRequest] = useState<Request>();
+  const [wanted, setWanted] = useState<{ name: string }>();
   const form = useCalculatorForm({
     calculator,
-    preset: reopened ? withWays(calculator, reopened.inputs as InputValues) : mode ? { mode } : {},
-    isolated: Boolean(reopened),
-    configId,
-    onSubmit: () => setRequest({ values, context }),
+    preset: mode ? { mode } : {},
+    reopened,
+    configId: aircraft?.config?.id,
+    onSubmit() {
+      ask();
+      rememberClimb();
+    },
   });
-  const values: FormValues = form.formik.values;
-  const sound = Object.keys(form.errors).length === 0;
-  const stands = sound && request?.values === values && request.context === context;
-  const current = stands ? request : undefined;
-  const inputs = useMemo(
-    () => (current?.capHeadwind ? { ...form.inputs, capHeadwind: true } : form.inputs),
-    [current, form.inputs],
-  );
-  const result = useMemo(
-    () => current && calculate(calculator, inputs, context),
-    [current, calculator, inputs, context],
-  );
-  const explained = (): Result<Answer> =>
-    calculate(calculator, inputs, { ...context, explain: true });
+  const calculation = useCalculation(calculator, form, aircraft, request);
+  const { result } = calculation;
 
-  const isReopened = Boolean(reopened);
-  useEffect(() => {
-    // A saved calculation has nothing to do with the airport that was last chosen.
-    if (isReopened) dispatch(airfieldForgotten());
-  }, [dispatch, isReopened]);
+  function ask(extra?: InputValues) {
+    setRequest({ values: form.formik.values, subject: subjectOf(form, aircraft), extra });
+    setWanted({ name: OUTCOME });
+  }
 
-  const [suggested, setSuggested] = useState(isReopened);
+  const { remember } = useClimbs();
+  const remembering = useTask();
+  function rememberClimb() {
+    const { airport, runway } = form.airfield ?? {};
+    const climb = climbRequirementOf(form.inputs, airport?.elevFt ?? undefined);
+    const typed = form.edited.some((name) => CLIMB_FIELDS.includes(name));
+    if (!airport || !runway || !typed || !climb.success || !fillSources(calculator).climb) return;
+    void remembering.run(() => remember(airport.icao, runway.ident, climb.data));
+  }
+
+  const [suggested, setSuggested] = useState(Boolean(reopened));
   const suggest = usesAircraft(calculator) ? calculator.suggest : undefined;
   useEffect(() => {
     if (suggested || !suggest || !performance) return;
@@ -98,113 +78,75 @@ export function CalculatorForm({ calculator, mode, reopened, aircraft }: Calcula
     form.put(suggest(performance.airframe));
   }, [suggested, suggest, performance, form]);
 
-  const scroll = useRef<ScrollView>(null);
-  const content = useRef<View>(null);
-  const outcome = useRef<View>(null);
-  const groups = useRef<(View | null)[]>([]);
-  function reveal(view: View | null | undefined) {
-    if (!content.current) return;
-    view?.measureLayout(content.current, (_x, y) => scroll.current?.scrollTo({ y }));
-  }
   function revealField(isWanted: (name: string) => boolean) {
-    const index = calculator.form.findIndex(({ items }) =>
-      items.some((item) => fieldsOf(item, values).some(({ name }) => isWanted(name))),
+    const group = calculator.form.find(({ items }) =>
+      items.some((item) => fieldsOf(item, form.formik.values).some(({ name }) => isWanted(name))),
     );
-    reveal(groups.current[Math.max(0, index)]);
+    setWanted({ name: (group ?? calculator.form[0]!).title });
   }
   function submit() {
     Keyboard.dismiss();
-    if (sound) reveal(outcome.current);
-    else revealField((name) => name in form.errors);
+    if (Object.keys(form.errors).length > 0) revealField((name) => name in form.errors);
     void form.formik.submitForm();
   }
 
-  const saving = useTask();
-  const [savedRequest, setSavedRequest] = useState<Request>();
-  async function save() {
-    const stored = await saving.run(async () => {
-      const answer = explained();
-      if (!answer.success) return answer;
-      const record = {
-        id: randomUUID(),
-        kind: calculator.kind,
-        aircraft: aircraft && { name: nameOf(aircraft), variant: aircraft.variant },
-        createdAt: new Date().toISOString(),
-      };
-      const saved = await records.save(
-        'calculation',
-        freezeCalculation(record, inputs, answer.data),
-      );
-      return saved.success ? ok(null) : saved;
-    });
-    if (!stored.success) return;
-    setSavedRequest(current);
-    showToast('Saved to history');
-  }
-
   const footer = result?.success ? (
-    <>
-      {saving.error && <FailureBanner error={saving.error} onRetry={save} />}
-      <Row gap="sm">
-        <Grow>
-          <Action label="Edit inputs" onPress={() => revealField(() => true)} />
-        </Grow>
-        <Grow>
-          <Action
-            kind="primary"
-            label={savedRequest === current ? 'Saved' : 'Save to history'}
-            disabled={savedRequest === current}
-            busy={saving.busy}
-            onPress={save}
-          />
-        </Grow>
-      </Row>
-    </>
+    <SaveAction
+      kind={calculator.kind}
+      calculation={calculation}
+      aircraft={aircraft}
+      report={form.report}
+    >
+      {!wide && <Action label="Edit inputs" onPress={() => revealField(() => true)} />}
+    </SaveAction>
   ) : (
     <Action kind="primary" label="Calculate" disabled={aircraft && !performance} onPress={submit} />
   );
+  const outcome = result ? (
+    <ScrollTarget name={OUTCOME}>
+      <Outcome
+        calculation={calculation}
+        aircraft={aircraft}
+        onAskWith={(extra) => ask({ ...request?.extra, ...extra })}
+        onEdit={(input) => revealField((name) => name === input)}
+      />
+      {remembering.error && <FailureBanner error={remembering.error} onRetry={rememberClimb} />}
+    </ScrollTarget>
+  ) : (
+    wide && (
+      <EmptyState
+        icon="calculator-variant-outline"
+        title={calculator.title}
+        message={`${calculator.summary}.`}
+      />
+    )
+  );
 
   return (
-    <Screen scrollRef={scroll} footer={footer}>
-      <View ref={content} collapsable={false} style={{ gap: SPACE.lg }}>
-        {aircraft && <AircraftInView {...aircraft} savedFor={reopened?.aircraft?.name} />}
-        <FillBar calculator={calculator} form={form} airfield={airfield} aircraft={aircraft} />
-        {calculator.form.map((group, index) => (
-          <InputFields
-            key={group.title}
-            ref={(view) => void (groups.current[index] = view)}
+    <Screen footer={footer}>
+      <WantedTarget value={wanted}>
+        <Panes aside={outcome}>
+          {aircraft && (
+            <AircraftInView aircraft={aircraft} onRunway={fillSources(calculator).surface} />
+          )}
+          <FillBar
             calculator={calculator}
-            group={group}
             form={form}
-            performance={performance}
-            refusal={result?.success ? undefined : result?.error}
-            onSubmit={submit}
+            aircraft={aircraft}
+            flags={result ? [] : calculation.reportFlags}
           />
-        ))}
-        {result && (
-          <View key={String(result.success)} ref={outcome} collapsable={false}>
-            <OnFirstLayout run={() => reveal(outcome.current)} />
-            {result.success ? (
-              <AnswerView
-                answer={result.data}
-                caption={aircraft && nameOf(aircraft)}
-                explain={explained}
-              />
-            ) : (
-              <RefusalBanner
-                error={result.error}
-                onEdit={() => revealField((name) => name === inputAtFault(result.error))}
-                onCapHeadwind={() => setRequest({ values, context, capHeadwind: true })}
-              />
-            )}
-          </View>
-        )}
-      </View>
+          {calculator.form.map((group) => (
+            <InputFields
+              key={group.title}
+              group={group}
+              form={form}
+              rangeOf={(input) => chartedRange(calculator, input, form.inputs, performance)}
+              refusal={result?.success ? undefined : result?.error}
+              onSubmit={submit}
+            />
+          ))}
+        </Panes>
+      </WantedTarget>
     </Screen>
   );
-}
-
-/** A view that never changes size is laid out once, by which time its neighbours have theirs. */
-function OnFirstLayout({ run }: { run: () => void }) {
-  return <View collapsable={false} style={{ height: 1 }} onLayout={run} />;
 }

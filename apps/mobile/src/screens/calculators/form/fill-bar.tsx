@@ -1,27 +1,26 @@
 import {
-  carryAirport,
-  carryNoWeather,
-  carryRunway,
-  carryWeather,
+  fillAirport,
+  fillReport,
+  fillRunway,
   fillSources,
+  forgetAirport,
   type Airfield,
   type Calculator,
+  type FieldReport,
 } from '@turboprop/calculators';
 import type { Airport, Flag, Runway } from '@turboprop/domain';
 import { magneticVariationDeg } from '@turboprop/navdata';
-import { metarConditions, type Metar } from '@turboprop/weather';
+import { metarConditions, metarRunway, type Metar } from '@turboprop/weather';
 import { useState } from 'react';
 import { Action, IconAction } from '../../../components/action.tsx';
 import { FlagList } from '../../../components/banner.tsx';
 import { Choice } from '../../../components/choice.tsx';
 import { Card, Grow, Row, SectionLabel, Stack } from '../../../components/layout.tsx';
 import { Words } from '../../../components/words.tsx';
-import { airfieldChosen, airfieldForgotten } from '../../../store/conditions-slice.ts';
-import { useAppDispatch, useAppStore } from '../../../store/store.ts';
+import { useClimbs } from '../../../hooks/use-climbs.ts';
 import { AirportSheet } from '../../airports/airport-sheet.tsx';
 import type { AircraftState } from './aircraft-in-view.tsx';
 import { LoadSheetPicker } from './load-sheet-picker.tsx';
-import { describeMetar, servesAirport } from './metar-notes.ts';
 import { MetarSheet } from './metar-sheet.tsx';
 import { PlaceFill } from './place-fill.tsx';
 import type { CalculatorFormState } from './use-calculator-form.ts';
@@ -29,16 +28,32 @@ import type { CalculatorFormState } from './use-calculator-form.ts';
 interface FillBarProps {
   calculator: Calculator;
   form: CalculatorFormState;
-  airfield?: Airfield;
   aircraft?: AircraftState;
+  /** What must be said of the report that filled the form. */
+  flags: Flag[];
+}
+
+export const airfieldOf = (airport: Airport): Airfield => ({
+  airport,
+  variationDeg: magneticVariationDeg(airport, new Date()),
+});
+
+function reportOf(metar: Metar): FieldReport {
+  const { condition, ...runway } = metarRunway(metar);
+  const { station, observedAt } = metar;
+  return {
+    station,
+    observedAt,
+    weather: metarConditions(metar),
+    surface: condition.surface,
+    ...runway,
+  };
 }
 
 /** Fills the form from an airport and runway, a pasted METAR or a load sheet. */
-export function FillBar({ calculator, form, airfield, aircraft }: FillBarProps) {
-  const store = useAppStore();
-  const dispatch = useAppDispatch();
+export function FillBar({ calculator, form, aircraft, flags }: FillBarProps) {
+  const { recall } = useClimbs();
   const [open, setOpen] = useState<'airport' | 'metar' | 'load'>();
-  const [metarNotes, setMetarNotes] = useState<Flag[]>([]);
   const close = () => setOpen(undefined);
   const sources = fillSources(calculator);
   const loaded = aircraft?.performance.result;
@@ -51,43 +66,14 @@ export function FillBar({ calculator, form, airfield, aircraft }: FillBarProps) 
   if (sources.places) return <PlaceFill form={form} />;
   if (!sources.airport && !loadOf) return null;
 
-  const runwayFields = (runway?: Runway) =>
-    carryRunway(runway, store.getState().conditions.carried['field.surface']);
+  const airfield = sources.airport ? form.airfield : undefined;
 
-  function chooseAirport(airport: Airport, keepRunway = false) {
-    if (airport.icao === airfield?.airport.icao) {
-      return form.fill(carryAirport(airport, airfield.variationDeg));
-    }
-    const variationDeg = magneticVariationDeg(airport, new Date());
-    dispatch(airfieldChosen({ airport, variationDeg }));
-    setMetarNotes([]);
-    const earlierFt = store.getState().conditions.carried['field.elevation'];
-    const moved = airfield || (earlierFt !== undefined && earlierFt !== airport.elevFt);
-    form.fill({
-      ...(moved && carryNoWeather()),
-      ...(keepRunway ? {} : runwayFields()),
-      ...carryAirport(airport, variationDeg),
-    });
-  }
-
-  function forgetAirport() {
-    dispatch(airfieldForgotten());
-    setMetarNotes([]);
-    form.fill(runwayFields());
-  }
-
-  function chooseRunway(runway: Runway) {
-    dispatch(airfieldChosen({ ...airfield!, runway }));
-    form.fill(runwayFields(runway));
-  }
-
-  function takeMetar(metar: Metar, station: Airport | undefined) {
-    const stays = !station || (airfield && servesAirport(station, airfield.airport));
-    // A runway that the pilot typed is theirs, but one filled in for another airport is not.
-    if (!stays) chooseAirport(station, !airfield);
-    form.fill(carryWeather(metarConditions(metar)));
-    setMetarNotes(describeMetar(metar, stays ? airfield?.airport : station, new Date()));
-  }
+  const chooseAirport = (airport: Airport) =>
+    form.fill((now) => fillAirport(now, airfieldOf(airport)));
+  const chooseRunway = (runway: Runway) =>
+    form.fill((now) => fillRunway(now, runway, recall(airfield!.airport.icao, runway.ident)));
+  const takeMetar = (metar: Metar, station: Airport | undefined) =>
+    form.fill((now) => fillReport(now, reportOf(metar), station && airfieldOf(station)));
 
   const source = (name: typeof open, label: string, spokenLabel: string) => (
     <Grow>
@@ -109,7 +95,11 @@ export function FillBar({ calculator, form, airfield, aircraft }: FillBarProps) 
             <Grow>
               <Words size="strong">{`${airfield.airport.icao} ${airfield.airport.name}`}</Words>
             </Grow>
-            <IconAction label="Forget this airport" icon="close" onPress={forgetAirport} />
+            <IconAction
+              label="Forget this airport"
+              icon="close"
+              onPress={() => form.fill(forgetAirport)}
+            />
           </Row>
           {sources.runway && (
             <Choice
@@ -121,7 +111,7 @@ export function FillBar({ calculator, form, airfield, aircraft }: FillBarProps) 
           )}
         </Card>
       )}
-      <FlagList flags={metarNotes} />
+      <FlagList flags={flags} />
       {open === 'airport' && (
         <AirportSheet title="Airport" onPick={chooseAirport} onClose={close} />
       )}
@@ -129,7 +119,7 @@ export function FillBar({ calculator, form, airfield, aircraft }: FillBarProps) 
       {open === 'load' && loadOf && (
         <LoadSheetPicker
           {...loadOf}
-          onPick={(weightLb) => form.put({ weightLb })}
+          onPick={(weightLb) => form.pick({ weightLb })}
           onClose={close}
         />
       )}

@@ -1,36 +1,33 @@
 import { scaleOf } from '@turboprop/aero';
 import {
-  chartedRange,
   chosenOf,
   describeRange,
   fieldsOf,
   optionsOf,
-  type Calculator,
   type Either,
   type Input,
   type InputGroup,
   type NumberInput,
 } from '@turboprop/calculators';
 import type { Failure } from '@turboprop/domain';
-import type { Performance } from '@turboprop/tables';
-import { useState, type ReactNode, type Ref } from 'react';
+import { useState, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Choice, Toggle } from '../../../components/choice.tsx';
 import { Row, Section } from '../../../components/layout.tsx';
 import { NumberField } from '../../../components/number-field.tsx';
+import { ScrollTarget } from '../../../components/scroll-target.tsx';
 import { useUnits } from '../../../hooks/use-settings.ts';
 import { inputAtFault } from './refusal-banner.tsx';
-import type { CalculatorFormState } from './use-calculator-form.ts';
+import type { InputForm } from './use-input-form.ts';
 
 interface InputFieldsProps {
-  calculator: Calculator;
   group: InputGroup;
-  form: CalculatorFormState;
-  performance?: Performance;
+  form: InputForm;
+  /** What the charts cover of an input. */
+  rangeOf?: (input: NumberInput) => { min: number; max: number } | undefined;
   /** Why the calculator refused these inputs, which may name one of them. */
   refusal?: Failure;
   onSubmit: () => void;
-  ref: Ref<View>;
 }
 
 const canBeNegative = ({ positive, min = -1 }: NumberInput) => !positive && min < 0;
@@ -39,16 +36,16 @@ const describeFault = (charted?: string) => ['Out of range', charted].filter(Boo
 
 /** One group of a calculator's inputs, two to a line where they fit. */
 export function InputFields(props: InputFieldsProps) {
-  const { calculator, group, form, performance, refusal, onSubmit, ref } = props;
+  const { group, form, rangeOf, refusal, onSubmit } = props;
   const units = useUnits();
-  const { values, touched, submitCount, setFieldValue, setFieldTouched } = form.formik;
+  const { values, touched, submitCount, setFieldTouched } = form.formik;
   // A rare field must not vanish under the pilot who is clearing it.
   const [editedRare, setEditedRare] = useState(false);
 
   function numberField(input: NumberInput): ReactNode {
     const { name, label } = input;
     const text = String(values[name] ?? '');
-    const range = chartedRange(calculator, input, form.inputs, performance);
+    const range = rangeOf?.(input);
     const refused = inputAtFault(refusal) === name ? refusal : undefined;
     if (input.rare && text === '' && !editedRare && !refused) return null;
     if (input.ifCharted && !range && !form.errors[name]) return null;
@@ -67,7 +64,7 @@ export function InputFields(props: InputFieldsProps) {
           (refused?.kind === 'outsideChart' ? describeFault(charted) : refused?.message)
         }
         value={text}
-        onChangeText={(typed) => void setFieldValue(name, typed)}
+        onChangeText={(typed) => form.edit(name, typed)}
         onFocus={() => input.rare && setEditedRare(true)}
         onBlur={() => void setFieldTouched(name)}
         onSubmitEditing={onSubmit}
@@ -77,7 +74,7 @@ export function InputFields(props: InputFieldsProps) {
 
   function control(field: Input | Either): ReactNode {
     const { name, label } = field;
-    const onChange = (value: string | boolean) => void setFieldValue(name, value);
+    const onChange = (value: string | boolean) => form.edit(name, value);
     if (field.type === 'number') {
       if (!field.among) return numberField(field);
       const figures = field.among.map(String).map((value) => ({ value, label: value }));
@@ -113,7 +110,7 @@ export function InputFields(props: InputFieldsProps) {
     .filter(({ node }) => node);
   if (cells.length === 0) return null;
   return (
-    <View ref={ref} collapsable={false}>
+    <ScrollTarget name={group.title}>
       <Section label={group.title}>
         <Row wrap style={styles.grid}>
           {cells.map(({ field, node }) => (
@@ -123,7 +120,7 @@ export function InputFields(props: InputFieldsProps) {
           ))}
         </Row>
       </Section>
-    </View>
+    </ScrollTarget>
   );
 }
 

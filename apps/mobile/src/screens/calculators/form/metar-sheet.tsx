@@ -5,6 +5,7 @@ import { Action } from '../../../components/action.tsx';
 import { Sheet } from '../../../components/sheet.tsx';
 import { TextField } from '../../../components/text-field.tsx';
 import { useNavdata } from '../../../hooks/use-navdata.ts';
+import { trueNow } from '../../../services/clock.ts';
 
 interface MetarSheetProps {
   /** `station` is the reporting airport, where the database has it. */
@@ -18,7 +19,7 @@ export function MetarSheet({ onRead, onClose }: MetarSheetProps) {
   const [error, setError] = useState<string>();
 
   function read() {
-    const metar = readMetar(text, new Date());
+    const metar = readMetar(text, trueNow());
     if (!metar.success) return setError(metar.error.message);
     onRead(metar.data, navdata?.success ? navdata.data.airport(metar.data.station) : undefined);
     onClose();
@@ -32,7 +33,7 @@ export function MetarSheet({ onRead, onClose }: MetarSheetProps) {
     >
       <TextField
         label="METAR"
-        hint="It gives the wind, the temperature, the altimeter setting and the airport."
+        hint="It gives the wind, the temperature, the altimeter setting, the surface and the airport."
         error={error}
         value={text}
         onChangeText={(typed) => {

@@ -15,7 +15,7 @@ export function PlaceFill({ form }: { form: CalculatorFormState }) {
 
   function pick(end: End, airport: Airport) {
     setPicked({ ...picked, [end]: airport });
-    form.put({ [`${end}Lat`]: airport.lat, [`${end}Lon`]: airport.lon });
+    form.pick({ [`${end}Lat`]: airport.lat, [`${end}Lon`]: airport.lon });
   }
 
   function labelOf(end: End) {

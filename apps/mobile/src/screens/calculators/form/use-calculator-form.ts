@@ -1,94 +1,98 @@
 import {
-  blankForm,
+  afterFill,
   carryFrom,
   carryInto,
   NO_WEIGHT,
-  readForm,
-  toForm,
+  withWays,
   type Calculator,
   type Carried,
-  type FormValues,
+  type Fill,
   type InputValues,
+  type Situation,
 } from '@turboprop/calculators';
-import { useFormik } from 'formik';
-import { useEffect, useMemo, useState } from 'react';
-import { useUnits } from '../../../hooks/use-settings.ts';
-import { aircraftSeen, conditionsCarried } from '../../../store/conditions-slice.ts';
-import { useAppStore } from '../../../store/store.ts';
+import { useEffect, useState } from 'react';
+import { showToast } from '../../../components/toast.tsx';
+import { aircraftSeen, todayChanged } from '../../../store/conditions-slice.ts';
+import { useAppSelector, useAppStore } from '../../../store/store.ts';
+import { useInputForm } from './use-input-form.ts';
+
+/** A saved calculation's inputs, and what they were given for. */
+export interface Reopened extends Omit<Situation, 'carried'> {
+  inputs: InputValues;
+}
 
 interface Options {
   calculator: Calculator;
   /** Wins over what is carried over. */
   preset: InputValues;
-  /** Starts from the preset alone. */
-  isolated: boolean;
+  /** The form starts from this alone, and never touches today's conditions. */
+  reopened?: Reopened;
   /** The pilot's aircraft that is in view. */
   configId?: string;
   onSubmit: () => void;
 }
 
 /** The form of any calculator. It starts from the conditions carried over, and passes its own on. */
-export function useCalculatorForm({ calculator, preset, isolated, configId, onSubmit }: Options) {
+export function useCalculatorForm({ calculator, preset, reopened, configId, onSubmit }: Options) {
   const store = useAppStore();
-  const units = useUnits();
-  const [filled, setFilled] = useState<InputValues>(() => ({
-    ...(isolated ? {} : carryInto(calculator, store.getState().conditions.carried)),
-    ...preset,
-  }));
-  const [initialValues] = useState(() => ({
-    ...blankForm(calculator, units),
-    ...toForm(calculator, filled, units),
-  }));
-  const formik = useFormik<FormValues>({
-    initialValues,
-    validate: (values) => readForm(calculator, values, units, filled).errors,
-    validateOnChange: false,
-    validateOnBlur: false,
-    onSubmit: async () => onSubmit(),
-  });
-  const { values, setFieldValue } = formik;
-  // Read on every render, so that a field's message follows what is typed without a delay.
-  const { inputs, errors } = useMemo(
-    () => readForm(calculator, values, units, filled),
-    [calculator, values, units, filled],
+  const today = useAppSelector((state) => state.conditions.today);
+  const [own, setOwn] = useState<Situation | undefined>(reopened && { ...reopened, carried: {} });
+  const form = useInputForm(
+    calculator,
+    () =>
+      reopened
+        ? withWays(calculator, reopened.inputs)
+        : { ...carryInto(calculator, today.carried), ...preset },
+    onSubmit,
   );
+  const { inputs, filled, edited, put } = form;
+  const { values, submitCount } = form.formik;
+  const [picked, setPicked] = useState(false);
 
   useEffect(() => {
     const before = store.getState().conditions.configId;
-    if (configId === undefined || configId === before) return;
+    if (reopened || configId === undefined || configId === before) return;
     store.dispatch(aircraftSeen(configId));
     if (before === undefined) return;
     // A weight that was carried over or taken from a load is the other aircraft's. One typed here stays.
-    store.dispatch(conditionsCarried(NO_WEIGHT));
-    if (!isolated && inputs.weightLb && inputs.weightLb === filled.weightLb) {
-      put({ weightLb: undefined });
-    }
+    carry(store, NO_WEIGHT);
+    if (inputs.weightLb && inputs.weightLb === filled.weightLb) put({ weightLb: undefined });
   });
 
-  const used = values !== initialValues || formik.submitCount > 0;
+  // A form that has only been opened passes on nothing, least of all its defaults.
+  const passesOn = !reopened && (picked || edited.length > 0 || submitCount > 0);
   useEffect(() => {
-    if (used) store.dispatch(conditionsCarried(carryFrom(calculator, values, inputs)));
-  }, [used, store, calculator, values, inputs, configId]);
+    if (passesOn) carry(store, carryFrom(calculator, values, inputs));
+  }, [passesOn, store, calculator, values, inputs, configId]);
 
-  function put(stored: InputValues) {
-    setFilled((before) => ({ ...before, ...stored }));
-    // Field by field: Formik's setValues would undo an earlier call made in the same event.
-    for (const [name, value] of Object.entries(toForm(calculator, stored, units))) {
-      void setFieldValue(name, value);
-    }
-  }
-
+  const { airfield, report } = own ?? today;
   return {
-    formik,
-    inputs,
-    errors,
-    put,
+    ...form,
+    airfield,
+    report,
+    /** Fills this form with what the pilot has picked. */
+    pick(stored: InputValues) {
+      setPicked(true);
+      put(stored);
+    },
     /** Fills this form, and the fields that only other calculators have. */
-    fill(carried: Carried) {
-      store.dispatch(conditionsCarried(carried));
-      put(carryInto(calculator, carried));
+    fill(fillOf: (situation: Situation) => Fill) {
+      const before = own
+        ? { ...own, carried: { ...own.carried, ...carryFrom(calculator, values, inputs) } }
+        : store.getState().conditions.today;
+      const fill = fillOf(before);
+      if (own) setOwn(afterFill(before, fill));
+      else store.dispatch(todayChanged(afterFill(before, fill)));
+      setPicked(true);
+      put(carryInto(calculator, fill.changes));
+      if (fill.notice) showToast(fill.notice);
     },
   };
+}
+
+function carry(store: ReturnType<typeof useAppStore>, changes: Carried): void {
+  const { today } = store.getState().conditions;
+  store.dispatch(todayChanged({ ...today, carried: { ...today.carried, ...changes } }));
 }
 
 export type CalculatorFormState = ReturnType<typeof useCalculatorForm>;

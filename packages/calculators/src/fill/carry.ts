@@ -1,9 +1,9 @@
 import { fieldPressureAltitudeFt, isaDeviationC } from '@turboprop/aero';
 import type { Airport, FieldConditions, Runway } from '@turboprop/domain';
-import { trueWindInputs } from './conditions/surface-wind.ts';
-import type { Calculator } from './core/calculator.ts';
-import { everyField, showingFields, type FormValues } from './core/form.ts';
-import type { InputValues } from './core/input.ts';
+import { trueWindInputs } from '../conditions/surface-wind.ts';
+import type { Calculator } from '../core/calculator.ts';
+import { everyField, showingFields, type FormValues } from '../core/form.ts';
+import type { InputValues } from '../core/input.ts';
 
 /**
  * Conditions that pass from one calculator to the next, in stored units, by each input's `carry`
@@ -62,6 +62,8 @@ export function fillSources(calculator: Calculator) {
   return {
     airport: runway || names.includes('elevationFt'),
     runway,
+    climb: names.includes('requiredToFt'),
+    surface: names.includes('surface'),
     load: names.includes('weightLb'),
     places: names.includes('fromLat'),
   };
@@ -98,18 +100,13 @@ export const carryAirport = (airport: Airport, variationDeg: number): Carried =>
     variationDeg,
   });
 
-/**
- * With no runway, its fields are blanked. The runway decides whether the surface is paved, and the
- * pilot whether it is wet, so `surface` is the one that the form has now.
- */
-export const carryRunway = (runway: Runway | undefined, surface: InputValues[string]): Carried => ({
+/** With no runway, its fields are blanked. */
+export const carryRunway = (runway: Runway | undefined): Carried => ({
   ...atField({
     windWay: 'direction',
     runwayHeadingDeg: runway?.headingDeg,
     runwayNorth: runway ? 'true' : 'magnetic',
     slope: runway?.slopePct ?? null,
-    ...(surface === 'unpaved' && { surface: 'dry' }),
-    ...(runway?.surface === 'unpaved' && { surface: 'unpaved' }),
   }),
   'takeoff.length': runway?.lengthFt,
   'landing.length': runway?.landingFt,
