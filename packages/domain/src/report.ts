@@ -3,6 +3,7 @@ import { z } from 'zod';
 import { envelopeSchema } from './airframe.ts';
 import { idSchema, instantSchema, latLonSchema } from './common.ts';
 import { cellSchema, alertLevelSchema, rowSchema } from './figure.ts';
+import { diagramSchema } from './diagram.ts';
 import { flightPredictionSchema } from './flight-log.ts';
 import { unitPrefsSchema } from './settings.ts';
 
@@ -82,7 +83,15 @@ const partSchema = z.object({
   headline: z.array(rowSchema).optional(),
   /** A METAR, TAF or NOTAM, exactly as it was issued. */
   raw: z.string().optional(),
-  groups: z.array(z.object({ title: z.string().optional(), rows: z.array(rowSchema) })).optional(),
+  groups: z
+    .array(
+      z.object({
+        title: z.string().optional(),
+        diagram: diagramSchema.optional(),
+        rows: z.array(rowSchema),
+      }),
+    )
+    .optional(),
   table: tableSchema.optional(),
   loading: loadingSchema.optional(),
   /** The inputs, and each step from them to the figures. */

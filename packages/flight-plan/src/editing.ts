@@ -1,5 +1,6 @@
-import type { FlightPlan } from '@turboprop/domain';
+import { runwayEndKey, type FlightPlan, type RememberedClimbs } from '@turboprop/domain';
 import type { PlanEdit } from './edits/plan-edit.ts';
+import { setClimb } from './edits/route-edits.ts';
 import { applyEdit } from './settle.ts';
 
 /** Tells the pilot what the latest edits took out of the plan. */
@@ -46,6 +47,21 @@ export function editPlan(editing: PlanEditing, edit: PlanEdit, now: Date): PlanE
   if (!edit.typedIn) return edited(current, edit, now);
   const from = typing?.field === edit.typedIn ? typing.from : current;
   return { ...edited(from, edit, now), typing: { field: edit.typedIn, from } };
+}
+
+const departureKey = (plan?: FlightPlan) =>
+  plan?.departure && runwayEndKey(plan.departure.airport.icao, plan.departure.runway.ident);
+
+/** A departure runway end that is new since `before` takes the climb that was last given for it. */
+export function recallClimb(
+  editing: PlanEditing,
+  before: FlightPlan | undefined,
+  climbs: RememberedClimbs | undefined,
+  now: Date,
+): PlanEditing {
+  const key = departureKey(editing.plan);
+  const climb = key && key !== departureKey(before) && climbs?.[key];
+  return climb && !editing.plan.departure!.climb ? edited(editing, setClimb(climb), now) : editing;
 }
 
 export const undoDrop = ({ plan, notice }: PlanEditing, now: Date): PlanEditing => ({

@@ -25,8 +25,8 @@ function mergeFields(base: Fields, mine: Fields, theirs: Fields): Fields {
   const merged: Fields = {};
   for (const name of Object.keys({ ...theirs, ...mine })) {
     const [was, own, other] = [base[name], mine[name], theirs[name]];
-    if (isFields(was) && isFields(own) && isFields(other) && !Array.isArray(other)) {
-      merged[name] = mergeFields(was, own, other);
+    if (isFields(was ?? {}) && isFields(own) && isFields(other) && !Array.isArray(other)) {
+      merged[name] = mergeFields((was ?? {}) as Fields, own, other);
     } else {
       merged[name] = sameContent(own, was) ? other : own;
     }

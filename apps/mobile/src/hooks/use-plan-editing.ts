@@ -1,7 +1,14 @@
 import type { FlightPlan } from '@turboprop/domain';
-import { editPlan, undoDrop, type PlanEdit, type PlanEditing } from '@turboprop/flight-plan';
+import {
+  editPlan,
+  recallClimb,
+  undoDrop,
+  type PlanEdit,
+  type PlanEditing,
+} from '@turboprop/flight-plan';
 import { useEffect, useState } from 'react';
 import { trueNow } from '../services/clock.ts';
+import { useSettings } from './use-settings.ts';
 
 /** What any part of a screen gets to show and change a plan. */
 export interface PlanProps<Plan = FlightPlan> {
@@ -13,10 +20,13 @@ export type OpenPlan = ReturnType<typeof usePlanEditing>;
 
 /** A plan that is open on a screen, with the notice of what its edits cleared. It stores nothing. */
 export function usePlanEditing(opened: FlightPlan, onChanged?: (plan: FlightPlan) => void) {
-  const [editing, setEditing] = useState<PlanEditing>({ plan: opened });
+  const { climbs } = useSettings();
+  const [editing, setEditing] = useState(() =>
+    recallClimb({ plan: opened }, undefined, climbs, trueNow()),
+  );
   const [{ latest, ...actions }] = useState(() => {
     // Several edits can come in one turn, and each must build on the last.
-    const latest = { editing, onChanged };
+    const latest = { editing, onChanged, climbs };
     function change(next: (current: PlanEditing, now: Date) => PlanEditing) {
       const before = latest.editing.plan;
       latest.editing = next(latest.editing, trueNow());
@@ -25,11 +35,14 @@ export function usePlanEditing(opened: FlightPlan, onChanged?: (plan: FlightPlan
     }
     return {
       latest,
-      onEdit: (edit: PlanEdit) => change((current, now) => editPlan(current, edit, now)),
+      onEdit: (edit: PlanEdit) =>
+        change((current, now) =>
+          recallClimb(editPlan(current, edit, now), current.plan, latest.climbs, now),
+        ),
       undo: () => change(undoDrop),
       dismiss: () => change(({ plan }) => ({ plan })),
     };
   });
-  useEffect(() => void (latest.onChanged = onChanged));
+  useEffect(() => void Object.assign(latest, { onChanged, climbs }));
   return { plan: editing.plan, notice: editing.notice, ...actions };
 }

@@ -1,13 +1,11 @@
 import { calculationSchema, STORED_UNITS } from '@turboprop/domain';
+import { carryAirport, carryRunway, carryWeather } from '../fill/carry.ts';
 import { describe, expect, it } from 'vitest';
 import {
   blankForm,
   CALCULATORS,
-  carryAirport,
   carryFrom,
   carryInto,
-  carryRunway,
-  carryWeather,
   chartedRange,
   describeRange,
   everyField,
@@ -158,7 +156,7 @@ describe('carrying over', () => {
     const filled = carryInto(landing, {
       'field.oat': 35,
       ...carryAirport({ elevFt: 9 }, -14),
-      ...carryRunway(runway, 'wet'),
+      ...carryRunway(runway),
       ...carryWeather({ windDirDeg: 140, windKt: 10, altimeterInHg: 30.42 }),
       weight: 11_000,
     });
@@ -178,7 +176,7 @@ describe('carrying over', () => {
 describe('a saved calculation', () => {
   it('comes back just as it was', () => {
     const result = answer('takeoff', ORDINARY.takeoff, BUNDLED.B, { explain: true });
-    const record = freezeCalculation(saved, ORDINARY.takeoff, result);
+    const record = freezeCalculation(saved, ORDINARY.takeoff, result, { units: STORED_UNITS });
     expect(savedAnswer(calculationSchema.parse(JSON.parse(JSON.stringify(record)))).data).toEqual(
       result,
     );
@@ -198,7 +196,7 @@ describe('a saved calculation', () => {
       modelled: true,
     });
     expect(shown(savedAnswer(record).data)['Load factor']).toBe('1.15 g');
-    const later = { ...record, shown: { ...record.shown, version: 2 } };
+    const later = { ...record, shown: { ...record.shown, version: 3 } };
     expect(savedAnswer(later).error.message).toMatch(/another version/);
   });
 });

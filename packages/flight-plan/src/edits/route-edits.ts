@@ -1,4 +1,5 @@
 import type {
+  ClimbRequirement,
   Flaps,
   FlightPlan,
   PlanEnd,
@@ -42,6 +43,12 @@ export const setRunway = (side: PlanSide, runway: Runway): PlanEdit => ({
 export const setFlaps = (side: PlanSide, flaps: Flaps): PlanEdit => ({
   changes: 'flap setting',
   apply: (plan) => withEnd(plan, side, { flaps }),
+});
+
+/** The gradient and obstacles of the departure runway end. */
+export const setClimb = (climb: ClimbRequirement | undefined): PlanEdit => ({
+  changes: 'figures',
+  apply: (plan) => withEnd(plan, 'departure', { climb }),
 });
 
 interface NewRoute {

@@ -1,4 +1,5 @@
 import { formatBearing, formatNumber, formatQuantity } from '@turboprop/aero';
+import { describeClimb } from '@turboprop/calculators';
 import {
   describeCondition,
   isRouted,
@@ -97,6 +98,7 @@ function valuesOf(side: PlanSide): GivenValue[] {
       step: 'airports',
       label: (plan) => `the climb required from ${runway(plan)}`,
       subject: (plan) => ({ place: runway(plan) }),
+      describe: (climb, _, units) => ({ text: describeClimb(climb, units) }),
     }),
     givenValue({
       ...part('conditions'),

@@ -57,7 +57,7 @@ function describeStep(step: Step, units: UnitPrefs) {
   return { title, text: lines.join('\n') };
 }
 
-/** In a report, red is kept for the flight as planned. The rows below an answer are what-ifs. */
+/** In a report, red is kept for the flight as planned. Rows that are not drawn are what-ifs. */
 const atMostAmber = (row: Row): Row => (row.level ? { ...row, level: 'caution' } : row);
 
 const WHOLE: Quantity[] = ['weight', 'altitude', 'runwayLength', 'angle'];
@@ -73,7 +73,9 @@ function partOf(answer: Answer, units: UnitPrefs): Omit<ReportPart, 'title'> {
   const { headline, sections, comparison, given, working, sources } = answer;
   return {
     headline,
-    groups: sections.map(({ title, rows }) => ({ title, rows: rows.map(atMostAmber) })),
+    groups: sections.map(({ title, diagram, rows }) =>
+      diagram ? { title, diagram, rows } : { title, rows: rows.map(atMostAmber) },
+    ),
     table: comparison && {
       columns: ['', ...comparison.columns],
       rows: comparison.rows.map(({ label, cells, chosen }) => ({

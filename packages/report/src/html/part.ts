@@ -1,5 +1,6 @@
 import { cellParts, formatCell } from '@turboprop/calculators';
-import type { Flag, ReportLoading, ReportPart, Row, UnitPrefs } from '@turboprop/domain';
+import type { Diagram, Flag, ReportLoading, ReportPart, Row, UnitPrefs } from '@turboprop/domain';
+import { describeDiagram, diagramHeight, drawDiagram } from '../drawing/diagram.ts';
 import { drawEnvelope, ENVELOPE_LABEL, envelopeKey } from '../drawing/envelope.ts';
 import { isWarning, LEVEL_WORDS, showLoading, showTable, type ShownTable } from '../wording.ts';
 import { markup, PAGE_PALETTE, svg } from './markup.ts';
@@ -33,6 +34,11 @@ function loadingChart(loading: ReportLoading, units: UnitPrefs) {
   return markup`<figure>${svg(drawEnvelope(loading.envelope, loading, units, canvas), canvas, ENVELOPE_LABEL)}<dl class="facts">${key}</dl></figure>`;
 }
 
+function diagramChart(diagram: Diagram) {
+  const canvas = { width: CHART_WIDTH, height: diagramHeight(diagram), palette: PAGE_PALETTE };
+  return markup`<figure>${svg(drawDiagram(diagram, canvas), canvas, describeDiagram(diagram))}</figure>`;
+}
+
 export function renderPart(part: ReportPart, units: UnitPrefs) {
   const { title, missing, flags, headline, raw, groups, loading, given, working, sources } = part;
   const inputs = given?.map(({ label, cell }) => `${label} ${formatCell(cell, units)}`).join(' · ');
@@ -45,7 +51,7 @@ export function renderPart(part: ReportPart, units: UnitPrefs) {
     raw && markup`<pre>${raw}</pre>`,
     groups?.map(
       (group) =>
-        markup`${group.title && markup`<h4>${group.title}</h4>`}<dl class="facts">${group.rows.map((row) => fact(row, units))}</dl>`,
+        markup`${group.title && markup`<h4>${group.title}</h4>`}${group.diagram && diagramChart(group.diagram)}<dl class="facts">${group.rows.map((row) => fact(row, units))}</dl>`,
     ),
     part.table && table(showTable(part.table, units)),
     loading && [loadingChart(loading, units), table(showLoading(loading, units))],

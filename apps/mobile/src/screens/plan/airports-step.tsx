@@ -18,6 +18,7 @@ import { AirportPicker } from '../airports/airport-picker.tsx';
 import { RunwayChooser } from '../airports/runway-chooser.tsx';
 import { AlternateChoices } from '../fuel/alternate-choices.tsx';
 import { EnterRoute } from '../route/enter-route.tsx';
+import { DepartureClimb } from './departure-climb.tsx';
 
 const FLAP_NAMES = { up: 'Up', approach: 'Approach', down: 'Down' };
 
@@ -47,6 +48,7 @@ function End({ label, side, plan, onEdit }: PlanProps & { label: string; side: P
               value={end.flaps}
               onChange={(flaps) => onEdit(setFlaps(side, flaps))}
             />
+            {side === 'departure' && <DepartureClimb end={end} onEdit={onEdit} />}
           </>
         )}
         {side === 'alternate' && (

@@ -5,6 +5,7 @@ import { Platform, StyleSheet, View } from 'react-native';
 import { Action } from '../../components/action.tsx';
 import { Banner, FlagList } from '../../components/banner.tsx';
 import { DataTable } from '../../components/data-table.tsx';
+import { DiagramView } from '../../components/diagram-view.tsx';
 import { Row, Stack } from '../../components/layout.tsx';
 import { Words } from '../../components/words.tsx';
 import { useUnits } from '../../hooks/use-settings.ts';
@@ -87,6 +88,7 @@ export function PartView({ part }: { part: ReportPart }) {
       {groups?.map((group, index) => (
         <Stack key={index} gap="sm">
           {group.title ? <Words size="label">{group.title}</Words> : null}
+          {group.diagram && <DiagramView diagram={group.diagram} />}
           <Facts rows={group.rows} />
         </Stack>
       ))}

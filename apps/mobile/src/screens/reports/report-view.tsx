@@ -8,7 +8,7 @@ import { Stack } from '../../components/layout.tsx';
 import { Fold } from '../../components/list-row.tsx';
 import { Panes } from '../../components/panes.tsx';
 import { Words } from '../../components/words.tsx';
-import { useUnits } from '../../hooks/use-settings.ts';
+import { FrozenUnits } from '../../hooks/use-settings.ts';
 import { SPACE, usePalette } from '../../theme/theme.ts';
 import { KneeboardView } from './kneeboard-view.tsx';
 import { PartView } from './part-view.tsx';
@@ -23,7 +23,7 @@ interface ReportViewProps {
 
 /** A whole report, for its owner and for whoever has its link. The children stand above the disclaimer. */
 export function ReportView({ report, column, children }: ReportViewProps) {
-  const units = useUnits();
+  const { units } = report;
   const { raised } = usePalette();
   const overview = (
     <>
@@ -58,13 +58,17 @@ export function ReportView({ report, column, children }: ReportViewProps) {
       </Stack>
     </>
   );
-  return column ? (
-    <>
-      {overview}
-      {sections}
-    </>
-  ) : (
-    <Panes aside={sections}>{overview}</Panes>
+  return (
+    <FrozenUnits value={units}>
+      {column ? (
+        <>
+          {overview}
+          {sections}
+        </>
+      ) : (
+        <Panes aside={sections}>{overview}</Panes>
+      )}
+    </FrozenUnits>
   );
 }
 

@@ -8,7 +8,6 @@ import { Grow, Row } from '../../components/layout.tsx';
 import { Sheet } from '../../components/sheet.tsx';
 import { Words } from '../../components/words.tsx';
 import { useAccount } from '../../hooks/use-account.tsx';
-import { useUnits } from '../../hooks/use-settings.ts';
 import { useTask } from '../../hooks/use-task.ts';
 import { savePdf } from '../../services/files.ts';
 import { endLink, LINK_STAYS_LIVE, shareReport } from './report-actions.ts';
@@ -20,7 +19,6 @@ const copy = async (url: string) => ({ url, copied: await setStringAsync(url).ca
 
 export function ShareSheet({ report, onClose }: { report: FlightReport; onClose: () => void }) {
   const account = useAccount();
-  const units = useUnits();
   const printing = useTask();
   const linking = useTask();
   const [outcome, setOutcome] = useState<Outcome>();
@@ -29,7 +27,7 @@ export function ShareSheet({ report, onClose }: { report: FlightReport; onClose:
     printing.run(() =>
       savePdf(
         `${report.title} ${report.etd.slice(0, 10)}.pdf`,
-        renderReport(report, { now: new Date(), units }),
+        renderReport(report, { now: new Date() }),
       ),
     );
 
