@@ -87,7 +87,7 @@ test('an airport and a METAR fill a takeoff, and carry over to the landing', asy
   await ui.tap('Use this METAR');
   await ui.type('Weight', '14000');
   await ui.tap('Calculate');
-  await expect(ui.text('Outside charted data')).toBeVisible();
+  await expect(ui.text('Outside charted data').first()).toBeVisible();
   await ui.tap('Use the charted maximum');
   await expect(ui.figure('Field length')).toBeInViewport();
   await expect(ui.figure('Pressure altitude')).toContainText(/−4[45]\d\sft/);
@@ -146,6 +146,7 @@ const TOUR = [
   ['Holding', { 'Time in the hold': '30' }, 'Fuel required', /\d lb/],
   ['Cabin Altitude', { 'Pressure altitude': '25000' }, 'Cabin altitude', '5,610 ft'],
   ['Single-Engine Ceiling', {}, 'Ceiling', /00 ft/],
+  ['Drift-Down', { 'Terrain height': '9000' }, 'Drift-down speed', '125 kt'],
   ['Stall Speed', { Bank: '60' }, 'Load factor', '2.00 g'],
   ['Descent', {}, 'Time', '15 min'],
   ['Landing Distance', {}, 'Distance from 50 ft', /0 ft/],

@@ -190,7 +190,7 @@ describe('the climb after takeoff', () => {
     const gradient = { requiredFtPerNm: ftPerNm(5), requiredToFt: 3000 };
     expect(mostLb(gradient)).toMatchObject({ maxWeightLb: 11_000, limitedBy: 'gradient' });
     expect(takeoff(gradient).flags[0].message).toBe(
-      'Weight is 1,000 lb above the limit for the required gradient of 11,000 lb.',
+      'Weight is 1,000 lb above the gradient-limited weight of 11,000 lb.',
     );
     expect(answer('card', { ...HEAVY, ...gradient }, manual).outputs.maxWeightLb).toBe(11_000);
     const both = takeoff({ ...gradient, requiredEngines: 'all' });

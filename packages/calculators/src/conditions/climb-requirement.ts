@@ -11,28 +11,31 @@ import {
 } from '@turboprop/domain';
 import { choice, group, isGiven, number, type Input, type InputValues } from '../core/input.ts';
 
-const NUMBERS = Array.from({ length: MAX_OBSTACLES }, (_, index) => index + 1);
-const heightName = (n: number) => `obstacle${n}HeightFt` as const;
-const distanceName = (n: number) => `obstacle${n}DistanceFt` as const;
+const OBSTACLES = Array.from({ length: MAX_OBSTACLES }, (_, index) => ({
+  height: `obstacle${index + 1}HeightFt` as const,
+  distance: `obstacle${index + 1}DistanceFt` as const,
+}));
+type ObstacleNames = (typeof OBSTACLES)[number];
 
 const hasGradient = (values: InputValues) => isGiven(values.requiredFtPerNm);
-const hasObstacle = (values: InputValues, n: number) =>
-  isGiven(values[heightName(n)]) || isGiven(values[distanceName(n)]);
+const hasObstacle = (values: InputValues, { height, distance }: ObstacleNames) =>
+  isGiven(values[height]) || isGiven(values[distance]);
 
-function obstacleInputs(n: number): Input[] {
+function obstacleInputs(names: ObstacleNames, index: number): Input[] {
+  const before = OBSTACLES[index - 1];
   // A form always offers one pair of fields more than is filled.
   const when = (values: InputValues) =>
-    n === 1 || hasObstacle(values, n - 1) || hasObstacle(values, n);
-  const hint = (text: string) => (n === 1 ? text : undefined);
+    !before || hasObstacle(values, before) || hasObstacle(values, names);
+  const hint = (text: string) => (before ? undefined : text);
   return [
-    number(heightName(n), `Obstacle ${n} height`, 'altitude', {
+    number(names.height, `Obstacle ${index + 1} height`, 'altitude', {
       positive: true,
       max: CLIMB_BOUNDS.heightFt,
       optional: true,
       hint: hint('Above the departure end'),
       when,
     }),
-    number(distanceName(n), `Obstacle ${n} distance`, 'runwayLength', {
+    number(names.distance, `Obstacle ${index + 1} distance`, 'runwayLength', {
       min: 0,
       max: CLIMB_BOUNDS.distanceFt,
       optional: true,
@@ -68,27 +71,28 @@ const carried = (input: Input): Input => ({ ...input, carry: `climb.${input.name
 
 export const CLIMB_GROUPS = [
   group('Departure gradient', ...GRADIENT.map(carried)),
-  group('Obstacles', ...NUMBERS.flatMap(obstacleInputs).map(carried)),
+  group('Obstacles', ...OBSTACLES.flatMap(obstacleInputs).map(carried)),
 ];
 
 export type ClimbInputs = {
   requiredFtPerNm?: number;
   requiredToFt?: number;
   requiredEngines?: 'one' | 'all';
-} & Partial<Record<ReturnType<typeof heightName | typeof distanceName>, number>>;
+} & Partial<Record<ObstacleNames[keyof ObstacleNames], number>>;
 
 /** A requirement as a calculator's inputs. Every name is present, so that it also clears a form. */
-export const climbInputs = (climb: ClimbRequirement | undefined): InputValues => ({
-  requiredFtPerNm: climb?.gradient?.ftPerNm,
-  requiredToFt: climb?.gradient?.toAltitudeFt,
-  requiredEngines: climb?.gradient?.engines ?? 'one',
-  ...Object.fromEntries(
-    NUMBERS.flatMap((n) => [
-      [heightName(n), climb?.obstacles[n - 1]?.heightFt],
-      [distanceName(n), climb?.obstacles[n - 1]?.distanceFt],
-    ]),
-  ),
-});
+export function climbInputs(climb: ClimbRequirement | undefined): InputValues {
+  const inputs: InputValues = {
+    requiredFtPerNm: climb?.gradient?.ftPerNm,
+    requiredToFt: climb?.gradient?.toAltitudeFt,
+    requiredEngines: climb?.gradient?.engines ?? 'one',
+  };
+  OBSTACLES.forEach(({ height, distance }, index) => {
+    inputs[height] = climb?.obstacles[index]?.heightFt;
+    inputs[distance] = climb?.obstacles[index]?.distanceFt;
+  });
+  return inputs;
+}
 
 /** The requirement that checked inputs give, if any. `fieldFt` is the airfield's elevation. */
 export function climbRequirementOf(
@@ -104,12 +108,12 @@ export function climbRequirementOf(
     return invalid('This altitude must be above the airfield', 'requiredToFt');
   }
   const obstacles: Obstacle[] = [];
-  for (const n of NUMBERS) {
-    const [heightFt, distanceFt] = [inputs[heightName(n)], inputs[distanceName(n)]];
+  for (const { height, distance } of OBSTACLES) {
+    const [heightFt, distanceFt] = [inputs[height], inputs[distance]];
     if (heightFt !== undefined && distanceFt !== undefined)
       obstacles.push({ heightFt, distanceFt });
     else if (heightFt !== distanceFt) {
-      const missing = heightFt === undefined ? heightName(n) : distanceName(n);
+      const missing = heightFt === undefined ? height : distance;
       return invalid('An obstacle needs both its height and its distance', missing);
     }
   }

@@ -69,14 +69,24 @@ export interface ReadInputs {
   used: Input[];
 }
 
+const contents = new WeakMap<Calculator, { items: (Input | Either)[]; names: Set<string> }>();
+
+function contentsOf(calculator: Calculator) {
+  if (!contents.has(calculator)) {
+    const items = calculator.form.flatMap((part) => part.items);
+    const names = new Set(items.flatMap(inputsOf).map((input) => input.name));
+    contents.set(calculator, { items, names });
+  }
+  return contents.get(calculator)!;
+}
+
 /** Checks a request's inputs. A name that the calculator does not have is refused. */
 export function readInputs(
   calculator: Calculator,
   given: InputValues,
   units: UnitPrefs,
 ): Result<ReadInputs> {
-  const items = calculator.form.flatMap((part) => part.items);
-  const names = new Set(items.flatMap(inputsOf).map((input) => input.name));
+  const { items, names } = contentsOf(calculator);
   const stray = Object.keys(given).find((name) => !names.has(name) && given[name] !== undefined);
   if (stray !== undefined) {
     const known = [...names].join(', ');
@@ -85,6 +95,7 @@ export function readInputs(
 
   const values: InputValues = {};
   const used: Input[] = [];
+  const known = { ...given };
   for (const item of items) {
     const inputs = item.type === 'either' ? wayTaken(item, given)?.inputs : [item];
     if (!inputs) {
@@ -95,7 +106,6 @@ export function readInputs(
     }
     for (const input of inputs) {
       const { name } = input;
-      const known = { ...given, ...values };
       const matters = applies(item, known) && applies(input, known);
       const fallback = input.type === 'switch' ? false : input.default;
       const value = given[name] === undefined ? fallback : given[name];
@@ -105,7 +115,7 @@ export function readInputs(
       }
       const checked = checkInput(input, value, units);
       if (!checked.success) return invalid(`${name}: ${checked.error.message}`, name);
-      values[name] = checked.data;
+      known[name] = values[name] = checked.data;
       if (matters) used.push(input);
     }
   }

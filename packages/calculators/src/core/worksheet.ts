@@ -1,5 +1,6 @@
 import {
   ok,
+  selectorsSchema,
   type Airframe,
   type Flag,
   type FlagCode,
@@ -75,14 +76,16 @@ export const newTrail = (explain = false): Trail => ({
   working: explain ? [] : undefined,
 });
 
+const SELECTOR_NAMES = selectorsSchema.keyof().options;
+
 /** A search reads the same few charts under the same selectors hundreds of times. */
 function chartFinder(performance: Performance): Worksheet['chart'] {
-  let latest: Selectors | undefined;
+  let latest: Selectors = {};
   let found = new Map<TableKind, Chart>();
-  return (kind, selectors) => {
+  return (kind, selectors = {}) => {
     if (selectors !== latest) {
+      if (SELECTOR_NAMES.some((name) => selectors[name] !== latest[name])) found = new Map();
       latest = selectors;
-      found = new Map();
     }
     let chart = found.get(kind);
     if (!chart) found.set(kind, (chart = performance.chart(kind, selectors)));

@@ -18,8 +18,8 @@ import { limitRow } from './what-can-i-take.ts';
 
 const CLIMB_LIMITS = {
   climb: { code: 'aboveClimbLimit', name: 'climb-limited takeoff weight' },
-  gradient: { code: 'gradientNotMet', name: 'limit for the required gradient' },
-  obstacle: { code: 'obstacleNotCleared', name: 'limit for obstacle clearance' },
+  gradient: { code: 'gradientNotMet', name: 'gradient-limited weight' },
+  obstacle: { code: 'obstacleNotCleared', name: 'obstacle-limited weight' },
   approachClimb: { code: 'aboveApproachClimbLimit', name: 'approach-climb limit' },
   balkedLanding: { code: 'aboveBalkedLandingLimit', name: 'balked-landing limit' },
 } as const;

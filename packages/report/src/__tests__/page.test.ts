@@ -22,7 +22,7 @@ it('opens a stored report of version 1 whole, and ends it with the disclaimer', 
   expect(text.endsWith(DISCLAIMER)).toBe(true);
 });
 
-it('shows the same figures in other units', () => {
+it('shows its figures in the units that it was made in', () => {
   const units = { weight: 'kg', temperature: 'F', pressure: 'hPa', length: 'm' };
   expect(textOf({ units })).toMatch(/Weight 5,833 kg .* Temperature 46 °F Altimeter 1,020 hPa/);
 });

@@ -88,6 +88,25 @@ export const levelRow = ({ flown }: FlightFacts): Row =>
     levelName(flown, flown.flight.altitudeFt),
   );
 
+/** At the ceiling's weight and temperature, whose part raises the flags about the terrain. */
+function driftDownPart(facts: FlightFacts): ReportPart {
+  const { flown, takeoffLb } = facts;
+  const pressureAltitudeFt = flown.topOfClimb.altitudeFt;
+  const part = aloftPart(
+    facts,
+    `Drift-down from ${levelName(flown, pressureAltitudeFt)}`,
+    'driftDown',
+    {
+      pressureAltitudeFt,
+      isaDevC: flown.terrainIsaDevC,
+      weightLb: takeoffLb,
+      terrainFt: flown.highestElevationFt,
+    },
+  );
+  const flags = part.flags?.filter(({ code }) => code !== 'belowTerrain' && code !== 'nearTerrain');
+  return unplanned({ ...part, flags });
+}
+
 function plannedPart(facts: FlightFacts): ReportPart {
   const { flight, flags, highestElevationFt, airspace } = facts.flown;
   const rule = facts.plan.cruise.directionRule;
@@ -211,6 +230,7 @@ export function cruiseSection(facts: FlightFacts): ReportSection {
         { weightLb: takeoffLb, isaDevC: flown.terrainIsaDevC, terrainFt: flown.highestElevationFt },
         'caution',
       ),
+      driftDownPart(facts),
       holdingPart(facts),
       calculatorPart(
         `Cabin at ${levelName(facts.flown, topOfDescent.altitudeFt)}`,

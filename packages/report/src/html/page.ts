@@ -36,16 +36,14 @@ function renderSection(section: ReportSection, index: number, units: UnitPrefs) 
 interface PageOptions {
   /** Decides the stale tag. */
   now: Date;
-  /** By default, those that the report was made in. */
-  units?: UnitPrefs;
   /** A link's token, for a button that opens the same report in the app. */
   shareToken?: string;
 }
 
 /** The report as the link shows it and as the PDF prints it. */
 export function renderReport(report: FlightReport, options: PageOptions): string {
-  const { now, units = report.units, shareToken } = options;
-  const { title, aircraft, labels, flags, summary, profile, sections } = report;
+  const { now, shareToken } = options;
+  const { units, title, aircraft, labels, flags, summary, profile, sections } = report;
   const stale = isReportStale(report, now);
   const canvas = { width: CHART_WIDTH, height: 200, palette: PAGE_PALETTE };
   const tags = [...(stale ? ['Stale'] : []), ...labels];

@@ -21,6 +21,7 @@ import { useUnits } from '../../../hooks/use-settings.ts';
 import { useTask } from '../../../hooks/use-task.ts';
 import type { ScreenProps } from '../../../navigation/routes.ts';
 import { useExport } from '../share/use-export.tsx';
+import { RunwayPolicyRow } from '../runway-policy-row.tsx';
 import { useFleet } from '../use-fleet.ts';
 import {
   dayOf,
@@ -139,6 +140,11 @@ export function AircraftEditor({ stored }: { stored: AircraftConfig | undefined 
           />
           <TablesChoice editing={editing} />
         </Section>
+        <RunwayPolicyRow
+          variant={values.variant}
+          value={values.runwayPolicy}
+          onSave={(policy) => setFieldValue('runwayPolicy', policy)}
+        />
         <CorrectionsFold key={values.variant} editing={editing} />
       </Stack>
       {unmodified && <ModificationsSection editing={editing} unmodified={unmodified} />}

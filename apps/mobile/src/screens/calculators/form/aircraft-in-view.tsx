@@ -1,14 +1,12 @@
 import { VARIANTS, type AircraftConfig, type Result, type Variant } from '@turboprop/domain';
 import type { Performance } from '@turboprop/tables';
-import { useState } from 'react';
 import { Banner, FailureBanner } from '../../../components/banner.tsx';
 import { Choice } from '../../../components/choice.tsx';
 import { Card } from '../../../components/layout.tsx';
-import { ListRow } from '../../../components/list-row.tsx';
 import type { AsyncState } from '../../../hooks/use-async.ts';
 import { useTask } from '../../../hooks/use-task.ts';
 import { AircraftChooser } from '../../aircraft/aircraft-chooser.tsx';
-import { describeRunwayPolicy, RunwayPolicySheet } from '../../aircraft/runway-policy-sheet.tsx';
+import { RunwayPolicyRow } from '../../aircraft/runway-policy-row.tsx';
 import { useFleet } from '../../aircraft/use-fleet.ts';
 
 /** What a calculator works for: one of the pilot's aircraft or, with none, a bare variant. */
@@ -22,7 +20,7 @@ export interface AircraftState {
   chooseVariant(variant: Variant): void;
 }
 
-export const variantName = (variant: Variant) => `Variant ${variant}`;
+const variantName = (variant: Variant) => `Variant ${variant}`;
 
 export const nameOf = ({ config, variant }: Pick<AircraftState, 'config' | 'variant'>): string =>
   config?.name ?? variantName(variant);
@@ -43,7 +41,6 @@ export function AircraftInView({
   const { config, variant, performance, savedFor } = aircraft;
   const { save } = useFleet();
   const task = useTask();
-  const [ruling, setRuling] = useState(false);
   const { result, retry } = performance;
   return (
     <>
@@ -63,21 +60,10 @@ export function AircraftInView({
         </Card>
       )}
       {config && onRunway && (
-        <Card flush>
-          <ListRow
-            icon="road-variant"
-            title="Runway rules"
-            detail={describeRunwayPolicy(variant, config.runwayPolicy)}
-            onPress={() => setRuling(true)}
-          />
-        </Card>
-      )}
-      {config && ruling && (
-        <RunwayPolicySheet
+        <RunwayPolicyRow
           variant={variant}
           value={config.runwayPolicy}
           onSave={(runwayPolicy) => void task.run(() => save({ ...config, runwayPolicy }))}
-          onClose={() => setRuling(false)}
         />
       )}
       {savedFor && <Banner tone="caution" message={`These inputs were saved for ${savedFor}.`} />}

@@ -8,12 +8,14 @@ import {
   type SurfaceFactorName,
   type Variant,
 } from '@turboprop/domain';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { z } from 'zod';
 import { Action } from '../../components/action.tsx';
 import { Choice } from '../../components/choice.tsx';
 import { optionalFigure, useForm } from '../../components/form.ts';
-import { Row, SectionLabel } from '../../components/layout.tsx';
+import { Card, Row, SectionLabel } from '../../components/layout.tsx';
+import { ListRow } from '../../components/list-row.tsx';
 import { NumberField } from '../../components/number-field.tsx';
 import { Sheet } from '../../components/sheet.tsx';
 import { Words } from '../../components/words.tsx';
@@ -38,8 +40,7 @@ const FACTORS = Object.keys(FACTOR_LABELS) as SurfaceFactorName[];
 const byFactor = <T,>(of: (name: SurfaceFactorName) => T) =>
   Object.fromEntries(FACTORS.map((name) => [name, of(name)])) as Record<SurfaceFactorName, T>;
 
-/** One line for the row that opens the sheet. */
-export function describeRunwayPolicy(variant: Variant, policy: RunwayPolicy = {}): string {
+function describeRunwayPolicy(variant: Variant, policy: RunwayPolicy = {}): string {
   const { takeoffRule = 'fieldLength', landingFactor, surfaceFactors = {} } = policy;
   return [
     TAKEOFF_RULE_NAMES[variant === 'B' ? takeoffRule : 'fieldLength'],
@@ -50,21 +51,19 @@ export function describeRunwayPolicy(variant: Variant, policy: RunwayPolicy = {}
     .join(' · ');
 }
 
-interface RunwayPolicySheetProps {
+interface RunwayPolicyProps {
   variant: Variant;
   value: RunwayPolicy | undefined;
   /** With nothing, every default holds. */
   onSave: (policy: RunwayPolicy | undefined) => void;
-  onClose: () => void;
 }
 
-/** How an aircraft is limited on the runway: its takeoff rule, landing factor and surface factors. */
-export function RunwayPolicySheet({
+function RunwayPolicySheet({
   variant,
   value = {},
   onSave,
   onClose,
-}: RunwayPolicySheetProps) {
+}: RunwayPolicyProps & { onClose: () => void }) {
   const units = useUnits();
   const text = (factor?: number) => (factor ? quantityText(factor, 'number', units, 2) : '');
   const factor = (min: number) =>
@@ -140,6 +139,22 @@ export function RunwayPolicySheet({
         ))}
       </Row>
     </Sheet>
+  );
+}
+
+/** How an aircraft is limited on the runway: its takeoff rule, landing factor and surface factors. */
+export function RunwayPolicyRow(props: RunwayPolicyProps) {
+  const [open, setOpen] = useState(false);
+  return (
+    <Card flush>
+      <ListRow
+        icon="road-variant"
+        title="Runway rules"
+        detail={describeRunwayPolicy(props.variant, props.value)}
+        onPress={() => setOpen(true)}
+      />
+      {open && <RunwayPolicySheet {...props} onClose={() => setOpen(false)} />}
+    </Card>
   );
 }
 
