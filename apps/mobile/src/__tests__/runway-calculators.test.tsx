@@ -129,7 +129,7 @@ test('an old METAR’s flag is saved with the result, and its snow leaves no dis
   expect(await screen.findByText('Outside charted data')).toBeOnTheScreen();
   expect(screen.getByText(/contaminated \(\+SN\)/)).toBeOnTheScreen();
 
-  await tap('4', 'radio');
+  await tap('Code 4', 'radio');
   await tap('Calculate');
   await tap('Save to history');
   await screen.findByRole('button', { name: 'Saved' });

@@ -51,7 +51,7 @@ export const runwayGroups = (
     }),
     choice('surface', 'Surface', SURFACE_NAMES, { default: 'dry', carry: 'field.surface', when }),
     number('conditionCode', 'Runway condition code', 'number', {
-      among: [6, 5, 4, 3, 2, 1, 0],
+      among: { values: [6, 5, 4, 3, 2, 1, 0], word: 'Code' },
       optional: true,
       carry: 'field.conditionCode',
       when,

@@ -33,8 +33,8 @@ export interface NumberInput extends BaseInput {
   min?: number;
   max?: number;
   positive?: boolean;
-  /** The only values that it takes, which a form offers as choices. */
-  among?: number[];
+  /** The only values that it takes, which a form offers as choices: "Code 6", "Code 5". */
+  among?: { values: number[]; word: string };
   /** Stands in when a request leaves the input out. A form shows it, and a blank is still refused. */
   default?: number;
   optional?: boolean;

@@ -18,7 +18,7 @@ function buildSchema(input: Input): z.ZodType<InputValue> {
     const values = input.options.map((option) => option.value);
     return z.enum(values, `Must be one of: ${values.join(', ')}`);
   }
-  if (input.among) return z.literal(input.among);
+  if (input.among) return z.literal(input.among.values);
   const { min = -LARGEST, max = LARGEST, positive, unknowable } = input;
   const base = positive ? z.number().positive() : z.number().min(min);
   return unknowable ? base.max(max).nullable() : base.max(max);
@@ -32,7 +32,7 @@ function numberMessage(input: NumberInput, code: string, units: UnitPrefs): stri
   const { quantity, unit, min, max, positive } = input;
   const show = (limit: number, round: 'up' | 'down') =>
     formatCell(figure(limit, quantity, { round, unit }), units);
-  if (input.among) return `Must be one of: ${input.among.join(', ')}`;
+  if (input.among) return `Must be one of: ${input.among.values.join(', ')}`;
   if (code === 'invalid_type') return 'Must be a number';
   if (min !== undefined && max !== undefined) {
     return `Must be from ${show(min, 'up')} to ${show(max, 'down')}`;

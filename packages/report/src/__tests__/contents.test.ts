@@ -53,6 +53,7 @@ describe('a report', () => {
       'Maximum range',
       'Single-engine cruise',
       'Single-engine ceiling at takeoff weight',
+      'Drift-down from FL210',
       'Holding, 30 min',
       'Cabin',
       'Stall speeds at takeoff weight',

@@ -77,7 +77,8 @@ export function InputFields(props: InputFieldsProps) {
     const onChange = (value: string | boolean) => form.edit(name, value);
     if (field.type === 'number') {
       if (!field.among) return numberField(field);
-      const figures = field.among.map(String).map((value) => ({ value, label: value }));
+      const { values: allowed, word } = field.among;
+      const figures = allowed.map((value) => ({ value: String(value), label: `${word} ${value}` }));
       const options = [{ value: '', label: 'None' }, ...figures];
       return (
         <Choice
