@@ -3,7 +3,13 @@ import { join } from 'node:path';
 import { gunzipSync } from 'node:zlib';
 import { bundledParts } from '@turboprop/bundled-data';
 import { assembleCycleFile, cycleInfoFor, cycleInfoSchema, parseCycleFile } from '@turboprop/cycle';
-import { dataOf, parse, performanceDataSchema } from '@turboprop/domain';
+import {
+  dataOf,
+  parse,
+  performanceDataSchema,
+  type PerformanceData,
+  type PerfTable,
+} from '@turboprop/domain';
 import type { TerrainFile } from '@turboprop/navdata';
 import {
   buildNavdata,
@@ -13,8 +19,9 @@ import {
   tileHeightsSchema,
   type OurAirportsFiles,
 } from '@turboprop/navdata/build';
+import { tableKey } from '@turboprop/tables';
 import { File as Hdf5File } from 'jsfive';
-import type { z } from 'zod';
+import { z } from 'zod';
 
 export interface CycleBuildOptions {
   ourairports: string;
@@ -26,6 +33,26 @@ export interface CycleBuildOptions {
   performance?: string[];
   out: string;
   bundle?: string;
+}
+
+/** A table's cells are an array, or the JSON text of one as in the bundled files. */
+const cellsSchema = z
+  .unknown()
+  .transform((cells) => (typeof cells === 'string' ? JSON.parse(cells) : cells));
+const performanceFileSchema = z
+  .looseObject({ tables: z.array(z.looseObject({ data: cellsSchema })) })
+  .transform((file): unknown => file)
+  .pipe(performanceDataSchema);
+
+/** The calculators need every table, so those that a file leaves out are the bundled ones. */
+function overlay(bundled: PerformanceData, own: PerformanceData | undefined): PerformanceData {
+  if (!own) return bundled;
+  const keyOf = ({ kind, selectors }: PerfTable) => tableKey(kind, selectors);
+  const given = new Set(own.tables.map(keyOf));
+  return {
+    ...own,
+    tables: [...own.tables, ...bundled.tables.filter((table) => !given.has(keyOf(table)))],
+  };
 }
 
 /** Any failure names the file. */
@@ -78,7 +105,7 @@ export async function buildCycle(options: CycleBuildOptions) {
   }
 
   const ownTables = await Promise.all(
-    (options.performance ?? []).map((path) => readJson(path, performanceDataSchema)),
+    (options.performance ?? []).map((path) => readJson(path, performanceFileSchema)),
   );
   const ourAirports = await readOurAirports(options.ourairports);
   const navdata = dataOf(buildNavdata({ ourAirports, nasr, date: new Date(date) }));
@@ -93,8 +120,10 @@ export async function buildCycle(options: CycleBuildOptions) {
       navdata: async () => navdata,
       terrain: async () => terrain,
       performance: async (variant) =>
-        ownTables.find(({ airframe }) => airframe.variant === variant) ??
-        bundledParts.performance(variant),
+        overlay(
+          await bundledParts.performance(variant),
+          ownTables.find(({ airframe }) => airframe.variant === variant),
+        ),
     });
     const text = JSON.stringify(file);
     dataOf(parseCycleFile(text));

@@ -3,6 +3,7 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { bundledParts } from '@turboprop/bundled-data';
 import { parseCycleFile } from '@turboprop/cycle';
+import { packPerformance } from '@turboprop/domain';
 import { openNavdata } from '@turboprop/navdata';
 import { afterAll, expect, it } from 'vitest';
 import { buildCycle } from '../cycle-build.ts';
@@ -19,20 +20,28 @@ const SOURCES = {
   'airport-frequencies.csv': 'airport_ident,type,frequency_mhz\n',
   'navaids.csv': 'ident,name,type,latitude_deg,longitude_deg\n',
   'countries.csv': 'code,name\n',
-  'b.json': JSON.stringify({ ...own, tables: own.tables.slice(0, 1) }),
+  'b.json': JSON.stringify({ ...own, tables: [{ ...own.tables[0], id: 'own' }] }),
+  'a.json': JSON.stringify(packPerformance(await bundledParts.performance('A'))),
 };
 for (const [name, text] of Object.entries(SOURCES)) await writeFile(join(folder, name), text);
 const options = { ourairports: folder, date: '2027-02-04', revision: 2 };
 
 it("builds a cycle with the operator's tables, and the bundled terrain", async () => {
   const out = join(folder, 'cycle.json');
-  const summary = await buildCycle({ ...options, out, performance: [join(folder, 'b.json')] });
+  const summary = await buildCycle({
+    ...options,
+    out,
+    performance: ['a.json', 'b.json'].map((name) => join(folder, name)),
+  });
   expect(summary).toMatchObject({ version: '20270204.2', airports: 1 });
 
   const { navdata, terrain, performance } = parseCycleFile(await readFile(out, 'utf8')).data;
   expect(openNavdata(navdata).search('zur')).toMatchObject([{ icao: 'LSZH', elevFt: 1417 }]);
   expect(terrain.tiles).toEqual((await bundledParts.terrain()).tiles);
-  expect(performance.B.tables).toHaveLength(1);
+  expect(performance.B.tables.map(({ id }) => id)).toEqual([
+    'own',
+    ...own.tables.slice(1).map(({ id }) => id),
+  ]);
   expect(performance.A.tables.length).toBeGreaterThan(1);
 });
 

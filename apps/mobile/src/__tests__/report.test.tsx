@@ -111,14 +111,14 @@ it('opens, prints and deletes offline, and keeps a plan that another report uses
     fetchedAt: '2020-01-01T00:00:00Z',
     shared: true,
     shareToken: LINK.token,
+    units: { ...sample.units, weight: 'kg' },
   };
   const other = { ...sample, id: randomUUID(), title: 'Another' };
   const records = {
     report: [old, other],
     plan: [{ ...plan, id: sample.planId, status: 'reported' }],
   };
-  const units = { ...sample.units, weight: 'kg' };
-  await renderApp({ online: false, records, settings: { units }, path: 'reports' });
+  await renderApp({ online: false, records, path: 'reports' });
   await tap(/^KTEB to KBOS/);
   expect(await screen.findByText('Stale')).toBeOnTheScreen();
   expect(screen.getByRole('button', { name: /^W&B/ })).toHaveTextContent(/5,833 kg/);

@@ -10,7 +10,14 @@ import {
   type CycleInfo,
   type CycleParts,
 } from '@turboprop/cycle';
-import { fail, ok, VARIANTS, type Result } from '@turboprop/domain';
+import {
+  fail,
+  ok,
+  packPerformance,
+  unpackPerformance,
+  VARIANTS,
+  type Result,
+} from '@turboprop/domain';
 import { z } from 'zod';
 import { trueNow } from './clock.ts';
 import { cycleFiles } from './cycle-files';
@@ -77,7 +84,9 @@ export function downloadedParts(
   return {
     navdata: () => read('navdata'),
     terrain: () => read('terrain'),
-    performance: hasCurrentTables(format) ? read : bundledParts.performance,
+    performance: hasCurrentTables(format)
+      ? (variant) => read(variant).then(unpackPerformance)
+      : bundledParts.performance,
   };
 }
 
@@ -97,7 +106,8 @@ export async function storeCycle(file: CycleFile): Promise<Result<void>> {
   const { format, info, navdata, terrain, performance } = file;
   const { downloaded, held } = await recallCycles();
   try {
-    for (const [part, content] of Object.entries({ navdata, terrain, ...performance })) {
+    const [A, B] = [performance.A, performance.B].map(packPerformance);
+    for (const [part, content] of Object.entries({ navdata, terrain, A, B })) {
       await cycleFiles.write(fileName(info, part), JSON.stringify(content));
     }
     await keepCycles([isInForce(info, trueNow()) ? null : downloaded, { format, info }]);

@@ -1,4 +1,4 @@
-import { TARGETS, type Figure } from '../evidence/figure.ts';
+import { TARGETS } from '../evidence/figure.ts';
 import type { Comparison } from './compare.ts';
 
 const WIDTH = 820;
@@ -8,13 +8,12 @@ const ZERO_X = 545;
 /** Pixels from no error to a target's wider edge. */
 const REACH = 190;
 
-const MARKS: Record<Figure['use'], { offset: number; style: string }> = {
+const MARKS = {
   fitted: { offset: -5, style: 'fill="none" stroke="#5b6b7f"' },
   'held out': { offset: 5, style: 'fill="#1665d8" fill-opacity="0.75"' },
-  unverified: { offset: 0, style: 'fill="none" stroke="#b45f06" stroke-width="1.5"' },
 };
 
-const dot = (x: number, y: number, use: Figure['use']) =>
+const dot = (x: number, y: number, use: keyof typeof MARKS) =>
   `<circle cx="${x.toFixed(1)}" cy="${y}" r="3.5" ${MARKS[use].style}/>`;
 
 const text = (x: number, y: number, words: string, anchor = 'start') =>
@@ -30,14 +29,16 @@ function strip(comparisons: Comparison[], y: number): string[] {
     `<rect x="${x(-below).toFixed(1)}" y="${y - 11}" width="${(x(above) - x(-below)).toFixed(1)}" height="22" fill="#e4efe4"/>`,
     text(ZERO_X - REACH - 48, y, `−${below}`, 'end'),
     text(ZERO_X + REACH + 10, y, `+${above} ${suffix}`),
-    ...comparisons.map(({ error, use }) => dot(x(error), y + MARKS[use].offset, use)),
+    ...comparisons.flatMap(({ error, use }) =>
+      use === 'unverified' ? [] : dot(x(error), y + MARKS[use].offset, use),
+    ),
   ];
 }
 
 /** One strip for each target: every figure's error against the band that the target allows. */
 export function errorPlot(groups: Comparison[][]): string {
   const height = TOP + groups.length * ROW;
-  const legend = (Object.keys(MARKS) as Figure['use'][]).flatMap((use, index) => [
+  const legend = (['fitted', 'held out'] as const).flatMap((use, index) => [
     dot(420 + 100 * index, 20, use),
     text(430 + 100 * index, 20, use),
   ]);

@@ -3,7 +3,7 @@ import { loadBundledPerformance } from '@turboprop/bundled-data';
 import { tableKindSchema, VARIANTS, type Variant } from '@turboprop/domain';
 import { createPerformance, describeKind, isCorrection } from '@turboprop/tables';
 import { AIRCRAFT } from '../aircraft/aircraft.ts';
-import { rms, TARGETS } from '../evidence/figure.ts';
+import { DEPENDENCE, rms, TARGETS } from '../evidence/figure.ts';
 import { chainErrors, CHAINS, type Chain } from './chain.ts';
 import type { Comparison } from './compare.ts';
 import { INTERPOLATION_LIMIT_PCT, interpolationErrors, percentile } from './interpolation.ts';
@@ -45,15 +45,29 @@ export const summaryTable = (groups: Comparison[][]): string =>
     }),
   );
 
+export const dependentTable = (comparisons: Comparison[]): string =>
+  table(
+    ['Why it is not counted', 'Figures', 'Within target'],
+    Object.entries(DEPENDENCE).map(([name, why]) => {
+      const group = comparisons.filter(({ dependent }) => dependent === name);
+      return [why, group.length, group.filter(({ met }) => met).length];
+    }),
+  );
+
+function publishedText({ published, publishedHigh, unit }: Comparison): string {
+  if (publishedHigh !== undefined) return `${published.toFixed(3)} to ${publishedHigh.toFixed(3)}`;
+  return `${formatNumber(published, { digits: unit === '%' ? 1 : 0 })} ${unit}`;
+}
+
 export const figureTable = (comparisons: Comparison[]): string =>
   table(
     ['Figure', 'Published', 'Here', 'Error', 'Use', 'Read from'],
     comparisons.map((row) => [
       row.label.replace(/\d{4,}/g, (digits) => formatNumber(Number(digits))),
-      `${formatNumber(row.published, { digits: row.unit === '%' ? 1 : 0 })} ${row.unit}`,
-      formatNumber(row.value, { digits: row.published < 200 ? 1 : 0 }),
+      publishedText(row),
+      formatNumber(row.value, { digits: row.publishedHigh ? 3 : row.published < 200 ? 1 : 0 }),
       `${signed(row.error)} ${errorUnit(row)}${row.met ? '' : ' **outside target**'}`,
-      row.use,
+      row.dependent ? 'not counted' : row.use,
       row.tables ? 'tables' : 'model',
     ]),
   );
