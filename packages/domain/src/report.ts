@@ -99,6 +99,10 @@ const partSchema = z.object({
   working: z.array(z.object({ title: z.string(), text: z.string() })).optional(),
   /** What the figures rest on: tables, sample weather or zero wind. */
   sources: z.array(z.string()).optional(),
+  /** Those of `sources` that need a look. */
+  warnings: z.array(z.string()).optional(),
+  /** A bundled table or limit was read for it. */
+  modelled: z.boolean().optional(),
 });
 export type ReportPart = z.infer<typeof partSchema>;
 

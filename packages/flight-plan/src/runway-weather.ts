@@ -40,6 +40,8 @@ export type RunwayWeather =
       conditions: FieldConditions;
       /** Where each figure came from, in words. */
       source: string;
+      /** The source is sample weather, and says so. */
+      sample?: boolean;
       /** The strongest crosswind forecast, which may come with another wind than `conditions`. */
       crosswindKt: number;
     }
@@ -128,8 +130,10 @@ function reportedWind(plan: RoutedPlan, side: PlanSide, at: Date) {
   const { airport, runway } = plan[side]!;
   const reports = reportsAt(plan, airport.icao, at);
   const readyWith = (conditions: FieldConditions, source: string) => {
-    const label = plan.fetched?.sample ? `${SAMPLE_WEATHER}: ${source}` : source;
-    return ready(conditions, label, reports.winds, runway.headingDeg);
+    const weather = ready(conditions, source, reports.winds, runway.headingDeg);
+    return plan.fetched?.sample
+      ? { ...weather, source: `${SAMPLE_WEATHER}: ${source}`, sample: true }
+      : weather;
   };
   return { ...reports, wind: worstWind(reports.winds, runway.headingDeg), readyWith };
 }

@@ -51,9 +51,9 @@ export const describeGist = ({ gist }: ReportSection, units: UnitPrefs): string 
 
 export const LEVEL_WORDS = { danger: 'Red flag', caution: 'Caution' };
 
-/** Whether a source needs a look. Modelled data is always labelled, but amber on every figure would hide the rest. */
-export const isWarning = (source: string): boolean =>
-  [SAMPLE_WEATHER, ZERO_WIND].some((label) => source.includes(label));
+/** Whether one of a report's labels needs a look. Amber on modelled data, which is everywhere, would hide these. */
+export const isWarning = (label: string): boolean =>
+  label === SAMPLE_WEATHER || label === ZERO_WIND;
 
 export interface ShownTable {
   columns: string[];

@@ -32,28 +32,42 @@ interface WeightBalanceAnswer {
   flags: Flag[];
 }
 
-/** Where the limits, the envelope and the fuel moments come from, in the words shown with them. */
-export function balanceSource({ tableSet, tail: { modifications } }: Performance): string {
-  const parts = { limits: 'weight limits', envelope: 'CG envelope', fuelMoments: 'fuel moments' };
-  const names = Object.keys(parts) as (keyof typeof parts)[];
-  const modified = names.filter((name) => modifications?.[name]);
+const PARTS = { limits: 'weight limits', envelope: 'CG envelope', fuelMoments: 'fuel moments' };
+const PART_NAMES = Object.keys(PARTS) as (keyof typeof PARTS)[];
+
+/** The parts that the tail has `modified`, those `left` to the tables, and the pilot's `own` among those. */
+function originsOf({ tableSet, tail: { modifications } }: Performance) {
+  const modified = PART_NAMES.filter((name) => modifications?.[name]);
   // A tail may change some of the weight limits and keep the rest.
-  const isWhole = (name: keyof typeof parts) =>
+  const isWhole = (name: keyof typeof PARTS) =>
     name !== 'limits' ||
     Object.keys(modifications!.limits!).length === Object.keys(LIMIT_LABELS).length;
-  const left = names.filter((name) => !modified.includes(name) || !isWhole(name));
+  const left = PART_NAMES.filter((name) => !modified.includes(name) || !isWhole(name));
   const own = left.filter((name) => tableSet?.[name]);
+  return { modified, left, own };
+}
+
+export function isBalanceModelled(performance: Performance): boolean {
+  const { left, own } = originsOf(performance);
+  return own.length < left.length;
+}
+
+/** Where the limits, the envelope and the fuel moments come from, in the words shown with them. */
+export function balanceSource(performance: Performance): string {
+  const { tableSet, tail } = performance;
+  const { modifications } = tail;
+  const { modified, own } = originsOf(performance);
   const typed = [
-    ...modified.map((name) => parts[name]),
+    ...modified.map((name) => PARTS[name]),
     ...(modifications?.compartments ? ['compartments'] : []),
   ];
   if (typed.length === 0 && own.length === 0) return MODELLED_DATA;
   const label = tableSet && sourceLabel({ kind: 'imported', ...tableSet });
-  if (typed.length === 0 && own.length === names.length) return label!;
+  if (typed.length === 0 && own.length === PART_NAMES.length) return label!;
   return [
     typed.length > 0 && `This aircraft's modifications: ${typed.join(', ')}`,
-    own.length > 0 && `${label}: ${own.map((name) => parts[name]).join(' and ')}`,
-    own.length < left.length && `The rest: ${MODELLED_DATA}`,
+    own.length > 0 && `${label}: ${own.map((name) => PARTS[name]).join(' and ')}`,
+    isBalanceModelled(performance) && `The rest: ${MODELLED_DATA}`,
   ]
     .filter(Boolean)
     .join('. ');

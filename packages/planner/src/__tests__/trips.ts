@@ -52,9 +52,13 @@ export const levelOf = (ranking, ft) => ranking.options.find((each) => each.alti
 export const altitudesOf = (levels) => levels.map((level) => level.altitudeFt);
 
 /** Variant A with one of its tables changed, as an import would. */
-export function withTable(kind, selectors, change) {
+export function withTable(
+  kind,
+  selectors,
+  change,
+  source = { kind: 'imported', name: 'My manual', revision: '4' },
+) {
   const table = change(AIRCRAFT.A.chart(kind, selectors).table);
-  const source = { kind: 'imported', name: 'My manual', revision: '4' };
   return createPerformance(DATA.A, { tables: [{ ...table, source }] } as never);
 }
 

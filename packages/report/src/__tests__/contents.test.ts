@@ -38,6 +38,20 @@ const redOf = (report) =>
 const report = reportOf();
 
 describe('a report', () => {
+  it('takes its labels from what was read, and not from the words of a source', () => {
+    const named = { kind: 'imported', name: `${SAMPLE_WEATHER} ${ZERO_WIND}`, revision: '1' };
+    const performance = withTable('stall', { flaps: 'down' }, (table) => table, named);
+    const own = reportOf({}, { performance });
+    expect(partOf(own, 'Stall speeds at landing').sources.join()).toContain(SAMPLE_WEATHER);
+    expect([own.labels, partsOf(own).flatMap(({ warnings = [] }) => warnings)]).toEqual([
+      [MODELLED_DATA],
+      [],
+    ]);
+    expect(partOf(reportOf(briefed({ sample: true })), 'Takeoff').warnings).toEqual([
+      SAMPLE_WEATHER,
+    ]);
+  });
+
   it('has the ten sections, with a result, its working and its source from every calculator', () => {
     expect(report.sections.map(({ title }) => title).join(' ')).toBe(
       'Takeoff Climb Cruise Descent Landing W&B METAR/TAF NOTAM Winds/Temps Frequencies',

@@ -1,4 +1,4 @@
-import { balanceSource, FIGURE, weightAndBalance } from '@turboprop/calculators';
+import { balanceSource, FIGURE, isBalanceModelled, weightAndBalance } from '@turboprop/calculators';
 import type { ReportSection } from '@turboprop/domain';
 import { tableBurnNote, type FlightFacts } from './flight-facts.ts';
 import { refusalOf, section, UNAVAILABLE, unavailablePart } from './parts.ts';
@@ -37,6 +37,7 @@ export function balanceSection(facts: FlightFacts): ReportSection {
         title,
         flags,
         loading: { envelope: airframe.envelope, items, points, burnPath },
+        modelled: isBalanceModelled(tables.performance),
         sources: [
           balanceSource(tables.performance),
           ...airLabels,

@@ -38,7 +38,7 @@ import {
 } from './briefing-sections.ts';
 import { climbSection, descentSection } from './climb-descent-sections.ts';
 import { cruiseSection, levelRow, levelRows } from './cruise-section.ts';
-import { gatherFacts, type FlightFacts } from './flight-facts.ts';
+import { gatherFacts, warningLines, type FlightFacts } from './flight-facts.ts';
 import { kneeboardOf, spareFuelRow } from './kneeboard.ts';
 import { flagsOf } from './parts.ts';
 import { landingSection, takeoffSection } from './runway-sections.ts';
@@ -75,13 +75,26 @@ function leadingFlags(parts: ReportPart[]): Flag[] {
 }
 
 function labelsOf({ briefing, flown }: FlightFacts, sections: ReportSection[]): string[] {
-  const sources = sections.flatMap(({ parts }) => parts.flatMap((part) => part.sources ?? []));
-  const modelled = sources.some((source) => source.includes(MODELLED_DATA));
+  const modelled =
+    flown.sources.some(({ kind }) => kind === 'modelled') ||
+    sections.some(({ parts }) => parts.some((part) => part.modelled));
   return [
     ...(briefing?.sample ? [SAMPLE_WEATHER] : []),
     ...(flown.winds.source === 'none' ? [ZERO_WIND] : []),
     ...(modelled ? [MODELLED_DATA] : []),
   ];
+}
+
+/** Marks the sources of each part that come from an amber flag of the air, or from sample weather. */
+function withWarnings(section: ReportSection, facts: FlightFacts): ReportSection {
+  const lines = warningLines(facts);
+  const parts = section.parts.map((part) => {
+    const own = part.sources?.filter(
+      (line) => lines.includes(line) || part.warnings?.includes(line),
+    );
+    return own?.length ? { ...part, warnings: own } : part;
+  });
+  return { ...section, parts };
 }
 
 function summaryOf(facts: FlightFacts, typed: Row[]): ReportPart {
@@ -144,7 +157,9 @@ export function workReport(
     ...gatherFacts(plan, flown.data, { performance, units }),
     withoutCg: context.withoutCg,
   };
-  const sections = SECTIONS.flatMap((build) => build(facts) ?? []);
+  const sections = SECTIONS.flatMap((build) => build(facts) ?? []).map((each) =>
+    withWarnings(each, facts),
+  );
   const kneeboard = kneeboardOf(facts, sections);
   const parts = [kneeboard.fuel, ...sections.flatMap((section) => section.parts)];
   const { name, registration, variant } = plan.aircraft;

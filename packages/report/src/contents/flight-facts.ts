@@ -91,3 +91,10 @@ export const tableBurnNote = ({ flown }: FlightFacts): string | undefined =>
 /** Conditions that the pilot confirms in a practice flight were offered by the sample too. */
 export const briefingLabels = ({ briefing }: FlightFacts): string[] =>
   briefing?.sample ? [SAMPLE_WEATHER] : [];
+
+/** The labels above that are warnings, and not merely say where a figure came from. */
+export const warningLines = (facts: FlightFacts): string[] => [
+  ...facts.airFlags.filter(({ level }) => level !== 'note').map(({ message }) => message),
+  ...landingWeightLabels(facts),
+  ...briefingLabels(facts),
+];

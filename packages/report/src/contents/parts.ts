@@ -70,7 +70,7 @@ function withoutFractions({ cell, ...row }: Row): Row {
 }
 
 function partOf(answer: Answer, units: UnitPrefs): Omit<ReportPart, 'title'> {
-  const { headline, sections, comparison, given, working, sources } = answer;
+  const { headline, sections, comparison, given, working, sources, modelled } = answer;
   return {
     headline,
     groups: sections.map(({ title, diagram, rows }) =>
@@ -86,6 +86,7 @@ function partOf(answer: Answer, units: UnitPrefs): Omit<ReportPart, 'title'> {
     given: given.map(withoutFractions),
     working: working?.map((step) => describeStep(step, units)),
     sources,
+    modelled,
   };
 }
 

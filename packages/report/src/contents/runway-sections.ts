@@ -71,8 +71,9 @@ function runwayPart(facts: FlightFacts, side: TripSide): ReportPart {
     row('Temperature', FIGURE.temperature(conditions.oatC)),
     row('Altimeter', figure(conditions.altimeterInHg, 'altimeter')),
   );
-  const labels = briefingLabels(facts).filter((label) => !source.includes(label));
-  return { title, groups: [{ rows }], sources: [source, ...labels] };
+  return weather.sample
+    ? { title, groups: [{ rows }], sources: [source], warnings: [source] }
+    : { title, groups: [{ rows }], sources: [source, ...briefingLabels(facts)] };
 }
 
 /** The part that stands in for figures which need one end's conditions. Nothing is assumed. */

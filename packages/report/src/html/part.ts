@@ -2,7 +2,7 @@ import { cellParts, formatCell } from '@turboprop/calculators';
 import type { Diagram, Flag, ReportLoading, ReportPart, Row, UnitPrefs } from '@turboprop/domain';
 import { describeDiagram, diagramHeight, drawDiagram } from '../drawing/diagram.ts';
 import { drawEnvelope, ENVELOPE_LABEL, envelopeKey } from '../drawing/envelope.ts';
-import { isWarning, LEVEL_WORDS, showLoading, showTable, type ShownTable } from '../wording.ts';
+import { LEVEL_WORDS, showLoading, showTable, type ShownTable } from '../wording.ts';
 import { markup, PAGE_PALETTE, svg } from './markup.ts';
 
 export const CHART_WIDTH = 340;
@@ -57,7 +57,8 @@ export function renderPart(part: ReportPart, units: UnitPrefs) {
     loading && [loadingChart(loading, units), table(showLoading(loading, units))],
     inputs && markup`<p class="aside">${inputs}</p>`,
     sources?.map(
-      (source) => markup`<p class="aside ${isWarning(source) && 'caution'}">${source}</p>`,
+      (source) =>
+        markup`<p class="aside ${part.warnings?.includes(source) && 'caution'}">${source}</p>`,
     ),
     working &&
       markup`<details class="working"><summary>Show the working</summary>${working.map((step) => markup`<h4>${step.title}</h4><p>${step.text}</p>`)}</details>`,

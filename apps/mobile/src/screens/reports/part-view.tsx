@@ -1,5 +1,5 @@
 import type { ReportPart, Row as FigureRow } from '@turboprop/domain';
-import { isWarning, showTable } from '@turboprop/report';
+import { showTable } from '@turboprop/report';
 import { useState } from 'react';
 import { Platform, StyleSheet, View } from 'react-native';
 import { Action } from '../../components/action.tsx';
@@ -110,7 +110,11 @@ export function PartView({ part }: { part: ReportPart }) {
       {sources?.length ? (
         <View>
           {sources.map((source) => (
-            <Words key={source} size="small" tone={isWarning(source) ? 'caution' : undefined}>
+            <Words
+              key={source}
+              size="small"
+              tone={part.warnings?.includes(source) ? 'caution' : undefined}
+            >
               {source}
             </Words>
           ))}
