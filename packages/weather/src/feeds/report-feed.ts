@@ -26,6 +26,8 @@ type XmlRow = Partial<Record<'raw_text' | 'observation_time' | 'issue_time', str
 const xml = new XMLParser({
   parseTagValue: false,
   processEntities: false,
+  ignoreAttributes: (name, path) => name !== 'status' || path !== 'response',
+  attributeNamePrefix: '',
   stopNodes: ['*.forecast'],
   isArray: (name) => name === 'METAR' || name === 'TAF',
 });
