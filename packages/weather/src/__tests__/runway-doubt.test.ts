@@ -72,6 +72,7 @@ describe('what does not touch the runway stays quiet', () => {
   it.each([
     'APPROACH LIGHTING SYSTEM RWY 24 SHORTENED TO 720M',
     'LOCALISER RWY 24 U/S',
+    'DME24 LDG RWY24 U/S. DO NOT USE',
     'RWY 24 AND APCH LGT U/S',
     'PAPI U/S RWY 24 LEFT SIDE',
     'CRANE ON RWY 24 EXTD CL',
@@ -110,6 +111,11 @@ describe('no landing distance is read too long', () => {
       1200,
     ],
   ])('%s', (text, metres) => expect(landingM(text)).toBe(metres));
+
+  it('a place along the runway is no distance', () => {
+    const text = 'RWY 24 TORA 3000FT. THE END OF THE RUN (TORA) IS 500FT BEFORE THE END';
+    expect(entry(text).takeoffFt).toBe(3000);
+  });
 
   it('a notice whose hours cannot be read may shorten a runway, but not lengthen it', () => {
     const declared = (landingFt) =>

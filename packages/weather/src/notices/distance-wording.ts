@@ -13,6 +13,8 @@ const REWORDED: [RegExp, string][] = [
   // Neither a runway's dimensions nor the same length in the other unit is a cell of a table.
   [new RegExp(String.raw`\b${LENGTH} ?X ?\d{2,3}\b ?(?:${UNIT})?`, 'g'), ''],
   [/(\dM) ?\/ ?\d+ ?FT\b|(\dFT) ?\/ ?\d+ ?M\b/g, '$1$2'],
+  // "END OF TORA IS 145M BEFORE THE THR" gives a place.
+  [new RegExp(String.raw`\b(?:IS|AT) ${LENGTH} (?:BEFORE|BFR|AFTER|AFT|BEYOND)\b`, 'g'), 'BEYOND'],
   // Of an old figure and a new one, the new one counts. A bare change is not a figure.
   [new RegExp(String.raw`\b(?:FM|BY) \d+ ?(?:${UNIT})? TO(?= \d)`, 'g'), 'TO'],
   [new RegExp(String.raw`\b${LENGTH},? (?:IS )?(?:NOW|(?:CHG|[A-Z]+ED) TO)(?= \d{3})`, 'g'), 'TO'],

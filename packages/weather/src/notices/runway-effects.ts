@@ -107,10 +107,17 @@ function readEffects(notam: Worded): RunwayEffect[] {
   });
 }
 
-/** What a notice does to each runway end that it names. One that touches no runway gives none. */
-export const runwayEffects = remembered(readEffects, ({ location, raw, text, schedule }) =>
+const effectsOfWords = remembered(readEffects, ({ location, raw, text, schedule }) =>
   [location, raw, text, schedule].join('\n'),
 );
+/** Spares joining and hashing a notice's words for each runway end that is tried. */
+const effectsOfNotice = new WeakMap<Worded, RunwayEffect[]>();
+
+/** What a notice does to each runway end that it names. One that touches no runway gives none. */
+export function runwayEffects(notam: Worded): RunwayEffect[] {
+  if (!effectsOfNotice.has(notam)) effectsOfNotice.set(notam, effectsOfWords(notam));
+  return effectsOfNotice.get(notam)!;
+}
 
 /** Contamination without a code could be anything, so only code 0 is worse. */
 const grip = ({ surface, conditionCode }: RunwayCondition): number =>

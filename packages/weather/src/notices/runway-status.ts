@@ -117,11 +117,15 @@ function declaredFt(
   return ft === null || (uncertain && ft > databaseFt) ? [] : [ft];
 }
 
+const isQuiet = ({ effect, condition }: RunwayEffect) => effect === 'harmless' && !condition;
+
 /** Judges a takeoff or landing at any airport and time by a briefing's NOTAMs. */
 export function runwayStatus(notams: readonly Notam[], use: RunwayMovement): RunwayStatus {
   const status: RunwayStatus = { flags: [], closed: false };
   let lapsed: Notam | undefined;
   for (const notam of notams) {
+    // Most of a large airport's notices are harmless to every runway.
+    if (notam.location !== use.icao || runwayEffects(notam).every(isQuiet)) continue;
     const { own, effect, everyRunway } = effectOn(notam, use);
     const condition = worstCondition(own.flatMap((each) => each.condition ?? []));
     if (effect === 'harmless' && !condition) continue;

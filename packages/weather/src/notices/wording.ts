@@ -86,7 +86,7 @@ export function plainWording(text: string): string {
     .replace(/[^\S\n]+/g, ' ')
     .replace(BULLET, '. ')
     .replace(/\s+/g, ' ')
-    .replace(/(RWYS?|RUNWAY|\bRW|THR|TORA|TODA|ASDA|LDA)(?=\d)/g, '$1 ')
+    .replace(/(RWYS?|RUNWAY|\bRW|THR|TORA|TODA|ASDA|LDA|\b(?:ILS|DME|LOC|GP|PAPI))(?=\d)/g, '$1 ')
     .replace(/\b[A-Z](?=RWY \d)/g, '')
     .replace(/\bRWY O(?=\d\b)/g, 'RWY 0')
     .replace(/\b(\d\d)GLD\b/g, '$1G')
