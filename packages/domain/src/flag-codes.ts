@@ -18,6 +18,7 @@ export const FLAG_CODES = [
   'aboveMostFuel',
   'alternateMinima',
   'enoughFuel',
+  'moreInTanks',
   'reserve',
   'runwayUnchecked',
   'tankCapacity',

@@ -3,10 +3,10 @@ import type { PlanSide, RoutedPlan } from '@turboprop/domain';
 import type { FlightLimits, WeightLimit } from '@turboprop/planner';
 import type { Performance } from '@turboprop/tables';
 import { runwayUseOf, sidesOf } from '../ends.ts';
-import { runwayInputs } from '../runway-today.ts';
+import { runwayInputs, runwayToday } from '../runway-today.ts';
 
 export interface PlanLimits extends FlightLimits {
-  /** The airports whose runway has no figure, for want of conditions or of a chart. */
+  /** The airports whose runway has no figure: it is closed, off the chart or without conditions. */
   unchecked: string[];
 }
 
@@ -18,7 +18,7 @@ function runwayLimit(
   performance: Performance,
   at: Date | undefined,
 ): WeightLimit | undefined {
-  const inputs = runwayInputs(plan, side, at);
+  const inputs = runwayToday(plan, side, at).closed ? undefined : runwayInputs(plan, side, at);
   const found = inputs && heaviestWeight(performance, runwayUseOf(side), inputs);
   if (!found?.success) return undefined;
   const { weightLb, limitedBy, limitName } = found.data;

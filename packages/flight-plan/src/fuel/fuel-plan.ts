@@ -1,4 +1,4 @@
-import { formatQuantity, JET_A_LB_PER_US_GAL } from '@turboprop/aero';
+import { JET_A_LB_PER_US_GAL } from '@turboprop/aero';
 import { loadingOf, totalLb } from '@turboprop/calculators';
 import type { CruiseChoice, Flag, FlightPlan, RoutedPlan } from '@turboprop/domain';
 import type { Navdata } from '@turboprop/navdata';
@@ -21,6 +21,7 @@ import type { Performance } from '@turboprop/tables';
 import type { Fuelling } from '../edits/fuel-edits.ts';
 import { fuelStepLb, isFuelBlank, roundFuelUp } from './amounts.ts';
 import type { PlanLimits } from './flight-limits.ts';
+import { checkFuel, tanksFlags } from './fuel-check.ts';
 
 /** How much a plan should load, for one level. */
 export interface FuelPlan extends RequiredFuel {
@@ -35,22 +36,6 @@ export interface FuelPlan extends RequiredFuel {
 }
 
 type FuelInputs = Pick<RoutedPlan, 'load' | 'inTanksLb' | 'departure' | 'arrival'>;
-
-function checkFuel(trip: Trip, fuelLb: number, most: FuelLimit, { unchecked }: PlanLimits): Flag[] {
-  const flags: Flag[] = [];
-  if (fuelLb > most.fuelLb + 1e-6) {
-    const over = formatQuantity(fuelLb - most.fuelLb, 'weight', trip.units, { round: 'up' });
-    const message = most.fuelLb
-      ? `${most.limit}: ${over} too much fuel.`
-      : `${most.limit}: exceeded with any fuel.`;
-    flags.push({ level: 'danger', code: 'aboveMostFuel', message });
-  }
-  if (unchecked.length > 0) {
-    const message = `The runway at ${unchecked.join(' and ')} is not checked against this fuel.`;
-    flags.push({ level: 'caution', code: 'runwayUnchecked', message });
-  }
-  return flags;
-}
 
 /** `trip` is the plan's fuelled trip. With no choice, the fuel is for the level that it would file. */
 export function planFuel(
@@ -78,7 +63,10 @@ export function planFuel(
             arrival: there / JET_A_LB_PER_US_GAL,
           })
         : undefined,
-    check: checkFuel(trip, isFuelBlank(load) ? toLoadLb : load.fuelLb, most, limits),
+    check: [
+      ...checkFuel(trip, isFuelBlank(load) ? toLoadLb : load.fuelLb, most, limits),
+      ...tanksFlags({ load, inTanksLb }, trip.units),
+    ],
     needsStop: requiredLb > runwayLb && runwayLb > trip.taxiFuelLb + need.budget.keptLb,
   };
 }

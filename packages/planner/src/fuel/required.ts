@@ -169,9 +169,11 @@ export function flightWith(trip: Trip, need: RequiredFuel, fuelLb: number): Flig
   return isExclusion(flight) ? undefined : flight;
 }
 
-/** "Out of range by 410 lb. Tank capacity allows 3,611 lb." */
-export function describeOutOfRange({ capacity, shortLb }: OutOfRange, units: UnitPrefs): string {
+export function describeOutOfRange({ capacity, shortLb }: OutOfRange, units: UnitPrefs) {
   const short = formatQuantity(shortLb, 'weight', units, { round: 'up' });
   const most = formatQuantity(Math.max(0, capacity.fuelLb), 'weight', units, { round: 'down' });
-  return `Out of range by ${short} of fuel. ${capacity.limit} allows ${most}.`;
+  return {
+    message: `Out of range by ${short} of fuel`,
+    detail: `${capacity.limit} allows ${most}.`,
+  };
 }

@@ -115,6 +115,14 @@ describe('loading a plan', () => {
     expect(fuelOf(pilot).check[0].message).toMatch(/^The runway at KBOS is not checked/);
   });
 
+  it('does not pass an overloaded hold, or more in the tanks than the plan weighs', () => {
+    const baggage = [{ ...context.performance.airframe.compartments[0], weightLb: 560 }];
+    const pilot = pilotWith('KTEB', 'KBOS').edit(setLoad({ ...LOAD, baggage }));
+    const { check } = fuelOf(pilot.fetch().edit(setFuelInTanks(3400)));
+    expect(check[0].message).toMatch(/^Aft baggage limit/);
+    expect(check.at(-1).code).toBe('moreInTanks');
+  });
+
   it('drops a price and the fuel in the tanks with their airport', () => {
     const pilot = pilotWith('KTEB', 'KBOS');
     pilot.edit(setFuelPrices({ departure: 5, arrival: 8 }), setFuelInTanks(900));

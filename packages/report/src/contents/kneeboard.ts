@@ -1,6 +1,12 @@
 import { FIGURE, figure, row } from '@turboprop/calculators';
 import type { Kneeboard, ReportPart, ReportSection, Row } from '@turboprop/domain';
-import { fuelPartRows, mostFuelRow, planLimits, upliftRow } from '@turboprop/flight-plan';
+import {
+  fuelPartRows,
+  mostFuelRow,
+  planLimits,
+  tanksFlags,
+  upliftRow,
+} from '@turboprop/flight-plan';
 import { describeChoice, fuelAsFlown, mostFuel, type RequiredFuel } from '@turboprop/planner';
 import { divertsAt } from './alternate-section.ts';
 import { flightSources } from './climb-descent-sections.ts';
@@ -29,7 +35,10 @@ function fuelPart(facts: FlightFacts, fuel: RequiredFuel): ReportPart {
   });
   return {
     title: 'Fuel plan',
-    flags: flown.flags.filter((flag) => !isAboutAir(flag) && !SHOWN_ELSEWHERE.includes(flag.code)),
+    flags: [
+      ...flown.flags.filter((flag) => !isAboutAir(flag) && !SHOWN_ELSEWHERE.includes(flag.code)),
+      ...tanksFlags(plan, tables.units),
+    ],
     groups: [
       {
         rows: [
@@ -85,7 +94,7 @@ export function kneeboardOf(facts: FlightFacts, sections: readonly ReportSection
   const fuel = fuelAsFlown(flown.trip, flown.flight);
   return {
     fuel: fuelPart(facts, fuel),
-    log: navLogPart(facts),
+    log: navLogPart(facts, fuel.parts.approachLb),
     figures: [
       runway('Takeoff', plan.departure),
       runway('Landing'),

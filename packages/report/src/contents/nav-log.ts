@@ -29,7 +29,7 @@ function windOf({ coverage, windDirDeg, windKt }: NavLogLeg): string {
   return windKt < 0.5 ? 'Calm' : `${degrees(windDirDeg)}/${formatNumber(windKt)}`;
 }
 
-export function navLogPart(facts: FlightFacts): Kneeboard['log'] {
+export function navLogPart(facts: FlightFacts, approachLb: number): Kneeboard['log'] {
   const { plan, flown } = facts;
   const { legs, flight, trip } = flown;
   const etd = new Date(plan.etd);
@@ -77,7 +77,7 @@ export function navLogPart(facts: FlightFacts): Kneeboard['log'] {
         formatNumber((60 * flownNm) / timeMin),
         formatNumber(timeMin),
         clock(divertsAt(facts)),
-        fuelLeft(flight.landingFuelLb - fuelLb),
+        fuelLeft(flight.landingFuelLb - approachLb - fuelLb),
       ],
     });
   }
@@ -89,7 +89,13 @@ export function navLogPart(facts: FlightFacts): Kneeboard['log'] {
     title: 'Navigation log',
     table: { columns: COLUMNS, rows },
     sources: [
-      `Courses are those at the start of each line. Fuel is what is left.${trip.alternate ? ' The last line is to the alternate.' : ''}`,
+      [
+        'Courses are those at the start of each line. Fuel is what is left.',
+        approachLb > 0 && 'At the destination that is before the approach.',
+        trip.alternate && 'The last line is to the alternate.',
+      ]
+        .filter(Boolean)
+        .join(' '),
       ...(unnamed.length > 0 ? [unnamed.join(' · ')] : []),
       ...facts.airLabels,
     ],

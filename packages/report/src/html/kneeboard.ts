@@ -13,6 +13,9 @@ import { banner, renderPart } from './part.ts';
 /** Left empty on paper, for the pilot's pencil. */
 const ACTUALS = ['ATA', 'Actual fuel'];
 
+/** More lines than this are printed closer, to stay on the page. */
+const ROOMY_LINES = 14;
+
 function logTable({ log }: Kneeboard, units: UnitPrefs) {
   const { columns, rows } = showLog(log.table, units);
   const head = markup`<tr>${columns.map((title) => markup`<th>${title}</th>`)}${ACTUALS.map((title) => markup`<th class="paper">${title}</th>`)}</tr>`;
@@ -20,7 +23,7 @@ function logTable({ log }: Kneeboard, units: UnitPrefs) {
     ({ cells, strong }) =>
       markup`<tr class="${strong && 'strong'}">${cells.map((cell) => markup`<td>${cell}</td>`)}${ACTUALS.map(() => markup`<td class="paper"></td>`)}</tr>`,
   );
-  return markup`<table class="log"><thead>${head}</thead><tbody>${lines}</tbody></table>`;
+  return markup`<table class="log ${rows.length > ROOMY_LINES && 'close'}"><thead>${head}</thead><tbody>${lines}</tbody></table>`;
 }
 
 /** In print it is a page of its own, so it repeats what it must not be read without. */
@@ -53,7 +56,8 @@ export const KNEEBOARD_STYLE = `
   .kneeboard > .part { break-inside: auto; }
   .paper { display: revert; }
   .log { font-size: 10.5pt; }
-  .log th { font-size: 8.5pt; }
+  .log th, .log.close { font-size: 8.5pt; }
+  .log.close td { padding-block: .05em; }
   .log td { white-space: nowrap; }
   .log td.paper { width: 12%; border-left: 1px solid var(--raised); }
   .log th + .paper, .log td:nth-last-child(3) { padding-right: .4em; }
@@ -61,6 +65,7 @@ export const KNEEBOARD_STYLE = `
   .figures { columns: 3; column-gap: 1.6em; }
   .figures > .part { margin: 0; padding: 0 0 .8em; border: 0; }
   .figures .facts dd { display: block; }
+  .figures .facts b { white-space: nowrap; }
   .figures .part > .aside { display: none; }
 }
 `;

@@ -28,7 +28,7 @@ export function FuelBar({ fuel, onBoardLb }: { fuel: FuelPlan; onBoardLb: number
           <View style={[styles.mark, { left: share(onBoardLb), backgroundColor: text }]} />
         )}
       </View>
-      <Row wrap style={styles.key}>
+      <Row wrap gap="xs" style={styles.key}>
         {parts.map(({ label, colour }) => (
           <Row key={label} gap="xs">
             <View style={[styles.swatch, { backgroundColor: colour }]} />
@@ -49,7 +49,7 @@ export function FuelBar({ fuel, onBoardLb }: { fuel: FuelPlan; onBoardLb: number
 const styles = StyleSheet.create({
   bar: { flexDirection: 'row', height: 16, borderRadius: 4, overflow: 'hidden' },
   mark: { position: 'absolute', top: -4, bottom: -4, width: 3, marginLeft: -1.5, borderRadius: 2 },
-  key: { rowGap: 0 },
+  key: { rowGap: 0, columnGap: 12 },
   swatch: { width: 10, height: 10, borderRadius: 2 },
   thin: { width: 3, height: 12 },
 });

@@ -23,7 +23,8 @@ import { SPACE } from '../../theme/theme.ts';
 import { FuelDetails } from './fuel-details.tsx';
 import type { FuelProps } from './fuel-props.ts';
 import { FuelStops } from './fuel-stops.tsx';
-import { OutOfRangeCard } from './out-of-range-card.tsx';
+import { OutOfRangeBanner } from './out-of-range-banner.tsx';
+import { PolicyRow } from './policy-row.tsx';
 
 function OnBoard({ plan: { load }, trip, fuel }: FuelProps & { fuel: FuelPlan }) {
   if (isFuelBlank(load)) return <Words size="small">Not loaded yet</Words>;
@@ -34,7 +35,7 @@ function OnBoard({ plan: { load }, trip, fuel }: FuelProps & { fuel: FuelPlan })
   const checked = fuel.check.length === 0;
   return (
     <Words size="small" tone={checked ? 'good' : undefined} aria-live="polite">
-      {checked ? `${onBoard}. Weight, balance and runways are within limits.` : onBoard}
+      {checked ? `${onBoard}. Weight, balance and runway lengths are within limits.` : onBoard}
     </Words>
   );
 }
@@ -99,10 +100,15 @@ export function FuelCard({ choice, around, ...props }: FuelCardProps) {
       {fuel.status === 'solved' ? (
         <Required {...props} fuel={fuel} />
       ) : (
-        <OutOfRangeCard {...props} need={fuel} />
+        <OutOfRangeBanner {...props} need={fuel} />
       )}
       {(fuel.status === 'outOfRange' || fuel.needsStop) && (
         <FuelStops {...props} around={around} limits={limits} />
+      )}
+      {fuel.status === 'outOfRange' && (
+        <Card flush>
+          <PolicyRow plan={plan} onEdit={props.onEdit} />
+        </Card>
       )}
     </ScrollTarget>
   );

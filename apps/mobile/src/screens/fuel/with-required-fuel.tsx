@@ -14,6 +14,7 @@ function Solved({ plan, children }: Props<RoutedPlan>) {
   const requiredLb = useMemo(() => {
     const trip = result?.success ? tripOfPlan(plan, result.data) : undefined;
     const need = trip?.success ? requiredFuel(trip.data, plan.choice) : undefined;
+    if (need?.status === 'outOfRange') return need.capacity.fuelLb + need.shortLb;
     return need?.status === 'solved' ? need.parts.requiredLb : undefined;
   }, [plan, result]);
   return children(requiredLb);

@@ -2,11 +2,9 @@ import { setCruise } from '@turboprop/flight-plan';
 import { describeOutOfRange, requiredFuel, type OutOfRange } from '@turboprop/planner';
 import { useMemo } from 'react';
 import { Banner } from '../../components/banner.tsx';
-import { Card } from '../../components/layout.tsx';
 import type { FuelProps } from './fuel-props.ts';
-import { PolicyRow } from './policy-row.tsx';
 
-export function OutOfRangeCard({ plan, onEdit, trip, need }: FuelProps & { need: OutOfRange }) {
+export function OutOfRangeBanner({ plan, onEdit, trip, need }: FuelProps & { need: OutOfRange }) {
   const reachesSlowly = useMemo(
     () => requiredFuel({ ...trip, cruise: { ...trip.cruise, mode: 'range' } }).status === 'solved',
     [trip],
@@ -16,16 +14,10 @@ export function OutOfRangeCard({ plan, onEdit, trip, need }: FuelProps & { need:
     onPress: () => onEdit(setCruise({ mode: 'range' })),
   };
   return (
-    <>
-      <Banner
-        tone="danger"
-        message="This trip is out of range"
-        detail={describeOutOfRange(need, trip.units)}
-        action={reachesSlowly && plan.cruise.mode !== 'range' ? slowDown : undefined}
-      />
-      <Card flush>
-        <PolicyRow plan={plan} onEdit={onEdit} />
-      </Card>
-    </>
+    <Banner
+      tone="danger"
+      {...describeOutOfRange(need, trip.units)}
+      action={reachesSlowly && plan.cruise.mode !== 'range' ? slowDown : undefined}
+    />
   );
 }
