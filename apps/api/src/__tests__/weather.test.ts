@@ -90,12 +90,12 @@ describe('POST /plans/:id/weather', () => {
   });
 
   it.each([false, true])('briefs the alternate as it does an end (sample: %s)', async (sample) => {
-    const alternate = routeOf('KTEB', 'KBTV').arrival;
+    const alternate = routeOf('KTEB', 'KPIT').arrival;
     const briefing = await brief({ route: { ...routeOf('KTEB', 'KBOS'), alternate }, sample });
-    expect(briefing.reports.items.map(({ station }) => station)).toContain('KBTV');
-    expect(briefing.notams.items.map(({ location }) => location)).toContain('KBTV');
-    expect(briefing.frequencies.items.map(({ airportIcao }) => airportIcao)).toContain('KBTV');
-    expect(Math.max(...briefing.winds.items.map(({ lat }) => lat))).toBeGreaterThan(44);
+    expect(briefing.reports.items.map(({ station }) => station)).toContain('KPIT');
+    expect(briefing.notams.items.map(({ location }) => location)).toContain('KPIT');
+    expect(briefing.frequencies.items.map(({ airportIcao }) => airportIcao)).toContain('KPIT');
+    expect(Math.min(...briefing.winds.items.map(({ lon }) => lon))).toBeLessThan(-79);
   });
 
   it('gives only the items asked for', async () => {
