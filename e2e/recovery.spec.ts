@@ -11,6 +11,11 @@ async function secondDevice(browser, pilot) {
   return { page, ui };
 }
 
+test.beforeEach(async ({ pilot }) => {
+  await pilot.seed('aircraft', [aircraftRecord({ name: 'Shuttle' })]);
+  await pilot.signIn({ trial: false });
+});
+
 async function sync(page) {
   await page.goto('/app/sync');
   await expect(controls(page).text('Last synced')).toBeVisible();
@@ -22,8 +27,6 @@ test('a deleted account’s other device says so, and can bring its copy into a 
   pilot,
   ui,
 }) => {
-  await pilot.seed('aircraft', [aircraftRecord({ name: 'Shuttle' })]);
-  await pilot.signIn({ trial: false });
   const other = await secondDevice(browser, pilot);
   await other.ui.tap('Settings');
   await other.ui.tap('Delete account');
@@ -59,8 +62,6 @@ test('two weighings of one aircraft are compared, and both kept', async ({
   pilot,
   ui,
 }) => {
-  await pilot.seed('aircraft', [aircraftRecord({ name: 'Shuttle' })]);
-  await pilot.signIn({ trial: false });
   const other = await secondDevice(browser, pilot);
   await page.route(/\/aircraft\?seen/, (route) => route.fulfill({ status: 503 }));
   for (const [device, weight] of [
@@ -94,8 +95,6 @@ test('a double tap buys one year, which the account’s other device has too', a
   pilot,
   ui,
 }) => {
-  await pilot.seed('aircraft', [aircraftRecord()]);
-  await pilot.signIn({ trial: false });
   await ui.tap(/^Subscription/);
   await ui.button(/^Yearly/).dblclick();
   const sent = page.waitForResponse(/\/receipts\?seen/);

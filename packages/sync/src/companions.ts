@@ -13,14 +13,18 @@ const SPARE_MS = 30 * 86_400_000;
 
 const spareSchema = z.object({ at: z.number(), data: remoteRecordSchema.shape.data.unwrap() });
 
+/** Whether the aircraft is here, and in no doubt. */
+function hasAircraft(ledger: Ledger, id: string): boolean {
+  const { ids, deleted, conflicts } = ledger.view('aircraft');
+  return ids.has(id) && !deleted.has(id) && !conflicts.has(id);
+}
+
 /** Whether to keep the content of a record that is being deleted. */
 export function isSpared(ledger: Ledger, kind: RecordKind, data: Fields): boolean {
   if (kind === 'plan') return data.status === 'reported';
   if (kind !== 'loadSheet') return kind === 'aircraft';
   // A sheet whose aircraft stays was deleted for its own sake.
-  const { ids, deleted, conflicts } = ledger.view('aircraft');
-  const configId = String(data.configId);
-  return !ids.has(configId) || deleted.has(configId) || conflicts.has(configId);
+  return !hasAircraft(ledger, String(data.configId));
 }
 
 function readSpare(text: string | null) {
@@ -31,37 +35,51 @@ function readSpare(text: string | null) {
   }
 }
 
-async function sparesOf(ledger: Ledger, kind: RecordKind) {
-  const { storage, keys } = ledger;
-  const ids = [...ledger.view(kind).spares];
+async function sparesOf({ storage, keys }: Ledger, kind: RecordKind, ids: string[]) {
   const texts = await storage.getMany(ids.map((id) => keys.of(kind, 'spare', id)));
   return new Map(ids.map((id, index) => [id, readSpare(texts[index]!)]));
 }
 
-async function revive(ledger: Ledger, kind: RecordKind, belongs: (data: Fields) => boolean) {
-  const spares = await sparesOf(ledger, kind);
-  const ids = [...spares].flatMap(([id, spare]) => (spare && belongs(spare.data) ? id : []));
-  await ledger.update(kind, ids, 'pilot', (entry, id) =>
-    entry?.data || entry?.pending?.rivals.length
-      ? entry
-      : edited(entry, spares.get(id)!.data, [], ledger.newId),
-  );
+/**
+ * Saves the records again, from their spares if they are deleted. One that is still here is saved
+ * too, so that a deletion on its way from the server meets an edit, and is asked about.
+ */
+async function revive(ledger: Ledger, kind: RecordKind, ids: string[]): Promise<void> {
+  const spares = await sparesOf(ledger, kind, ids);
+  await ledger.update(kind, ids, 'pilot', (entry, id) => {
+    const data = entry?.data ?? spares.get(id)?.data;
+    const waits = entry?.pending && (entry.data || entry.pending.rivals.length > 0);
+    return !data || waits ? entry : edited(entry, data, [], ledger.newId);
+  });
+}
+
+async function sheetIdsOf(ledger: Ledger, configId: string): Promise<string[]> {
+  const { ids, spares } = ledger.view('loadSheet');
+  const live = await ledger.entries('loadSheet', [...ids]);
+  const spared = await sparesOf(ledger, 'loadSheet', [...spares]);
+  const sheets = [...live.map(({ entry }) => entry), ...spared.values()].map((held) => held?.data);
+  return [
+    ...new Set(sheets.flatMap((sheet) => (sheet?.configId === configId ? String(sheet.id) : []))),
+  ];
 }
 
 /** Brings back what was deleted along with a record that the pilot keeps. */
 export async function reviveCompanions(ledger: Ledger, kind: RecordKind, kept: Fields) {
-  if (kind === 'report') return revive(ledger, 'plan', ({ id }) => id === kept.planId);
+  if (kind === 'report') return revive(ledger, 'plan', [String(kept.planId)]);
   if (kind !== 'aircraft' && kind !== 'loadSheet') return;
-  const owner = kind === 'aircraft' ? kept.id : kept.configId;
-  if (kind === 'loadSheet') await revive(ledger, 'aircraft', ({ id }) => id === owner);
-  await revive(ledger, 'loadSheet', ({ configId }) => configId === owner);
+  const configId = String(kind === 'aircraft' ? kept.id : kept.configId);
+  if (kind === 'loadSheet') {
+    if (hasAircraft(ledger, configId)) return;
+    await revive(ledger, 'aircraft', [configId]);
+  }
+  await revive(ledger, 'loadSheet', await sheetIdsOf(ledger, configId));
 }
 
 export async function dropOldSpares(ledger: Ledger): Promise<void> {
   await ledger.refresh();
   if (ledger.views.some(({ outbox }) => outbox.size > 0)) return;
   for (const kind of SPARED_KINDS) {
-    const old = [...(await sparesOf(ledger, kind))].filter(
+    const old = [...(await sparesOf(ledger, kind, [...ledger.view(kind).spares]))].filter(
       ([, spare]) => ledger.now() - (spare?.at ?? 0) > SPARE_MS,
     );
     if (old.length === 0) continue;

@@ -65,7 +65,8 @@ it('keeps on the device what a full account cannot take, until there is room', a
     { id: second.id, message: expect.stringMatching(/at most 1 MB/) },
   ]);
   await phone.remove('report', first.id);
-  for (const _ of [1, 2]) await phone.sync(pilot.transport);
+  await phone.sync(pilot.transport);
+  await phone.sync(pilot.transport);
   expect(phone.status()).toMatchObject({ unsynced: 0, refused: [] });
 });
 

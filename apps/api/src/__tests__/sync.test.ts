@@ -176,6 +176,19 @@ describe('a record kept against its deletion', () => {
     }
   });
 
+  it('loses no load sheet when it is kept before their deletion has arrived', async () => {
+    const { pilot, phone, tablet, tail, sync } = await twoDevices();
+    const { data: sheet } = await phone.save('loadSheet', loadSheet(tail, 'Ferry'));
+    await sync(phone, tablet);
+    await deleteWith(phone, ['aircraft', tail], ['loadSheet', sheet]);
+    await sync(phone);
+    await tablet.save('aircraft', { ...tail, name: 'Reweighed' });
+    await tablet.sync({ ...pilot.transport, revisions: async () => OFFLINE });
+    await tablet.resolve(tablet.status().conflicts[0], 'mine');
+    await sync(tablet);
+    expect(tablet.status().conflicts).toMatchObject([{ mine: sheet, theirs: null }]);
+  });
+
   it('has its aircraft, when it is a load sheet', async () => {
     const { phone, tablet, tail, sync } = await twoDevices();
     const sheet = loadSheet(tail, 'Ferry');

@@ -77,7 +77,7 @@ function createWorld() {
       /** A pilot who throws nothing away. */
       async decide() {
         for (const conflict of device.store.status().conflicts) {
-          const { kind, mine, theirs } = conflict;
+          const { kind, mine } = conflict;
           const choice = kind === 'aircraft' ? 'both' : mine ? 'mine' : 'theirs';
           if ((await device.store.resolve(conflict, choice)).success) world.count('conflicts');
         }
