@@ -58,6 +58,11 @@ test('an imported takeoff table changes the result and its source, also after a 
     await expect(ui.text('Partly modelled')).toBeVisible();
   }
 
+  await ui.choose('Approach');
+  await ui.tap('Calculate');
+  await expect(ui.text('Modelled, not your manual')).toBeVisible();
+
+  await ui.choose('Up');
   await ui.type('Pressure altitude', '7000');
   await ui.tap('Calculate');
   await expect(ui.text('Outside charted data')).toBeVisible();

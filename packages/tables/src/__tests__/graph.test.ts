@@ -85,6 +85,12 @@ describe('a graph', () => {
   });
 
   it.each([
+    [
+      PANELS.with(1, PANELS[1].replace('12500', '#REF!')),
+      /^Panel 2: Row 1, column A: .* not a number/,
+    ],
+    [PANELS.with(1, PANELS[1].replace('12500', '')), /^Panel 2: Row 1, column A: /],
+    [PANELS.with(3, PANELS[3].replace('0,50', 'O,50')), /^Panel 4: Row 1: every value/],
     [PANELS.toReversed(), /first panel must be/],
     [[PANELS[0], PANELS[3], PANELS[1]], /^Panel 2: the obstacle panel comes last/],
     [[PANELS[0], PANELS[1], PANELS[1]], /^Panel 3: an earlier panel is for the same thing/],

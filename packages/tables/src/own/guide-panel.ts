@@ -9,6 +9,7 @@ import type { UnitContext } from './headings.ts';
 import {
   filledCells,
   isComment,
+  isPlainNumber,
   refuseCell,
   refuseRow,
   rowName,
@@ -42,6 +43,7 @@ export interface Panel {
 export type PanelChoice = Partial<Pick<Panel, 'role' | 'reference'>>;
 
 const MOST_COLUMNS = 200;
+const MOST_LINES = 100;
 
 const isLine = (row: Row) =>
   !isComment(row.cells) &&
@@ -109,25 +111,37 @@ export function readPanel(
         !isComment(row.cells) &&
         (filledCells(row).length > 1 || startsAsValue(filledCells(row)[0]!)),
     );
+  if (rows.length > MOST_LINES)
+    return invalid(`a panel may have at most ${MOST_LINES} guide lines.`);
   if (start < 0 || !top || rows.length < 2) {
     return invalid(
       'give the values across the top, and then a row for each of at least two guide lines.',
     );
   }
-  const first = top.cells.findIndex(startsAsValue);
-  const columns = top.cells.flatMap((cell, index) => (index >= first && cell ? [index] : []));
+  const stray = sheet.rows
+    .slice(0, start)
+    .find(
+      (row) =>
+        !isComment(row.cells) &&
+        filledCells(row).length === filledCells(top).length &&
+        row.cells.some(isPlainNumber),
+    );
+  if (stray) return refuseRow(stray, 'every value across the top must be a number.');
+  // Any column that holds a figure needs its value, or the reference line could be lost with it.
+  const width = Math.max(top.cells.length, ...rows.map(({ cells }) => cells.length));
+  const columns = Array.from({ length: width }, (_, index) => index).filter((index) =>
+    [top, ...rows].some(({ cells }) => startsAsValue(cells[index] ?? '')),
+  );
   if (columns.length > MOST_COLUMNS)
     return invalid(`a panel may have at most ${MOST_COLUMNS} columns.`);
   const cells = createCellReader([top], rows, columns, context);
   function readRow(row: Row, name: FieldName): Result<number[]> {
-    const extra = row.cells.findIndex((cell, index) => cell && index > first && !top!.cells[index]);
-    if (extra >= 0) return refuseCell(row, extra, 'this cell has no value above it.');
     const figures: number[] = [];
     for (const column of columns) {
       const cell = cells.read(row, column, { name });
       if (!cell.success) return cell;
       if (cell.data === null)
-        return refuseCell(row, column, 'a guide line needs a figure in every column.');
+        return refuseCell(row, column, 'the panel needs a figure in every column.');
       figures.push(cell.data);
     }
     return ok(figures);

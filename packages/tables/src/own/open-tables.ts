@@ -5,7 +5,7 @@ import { squash } from './headings.ts';
 import { identifySheet, type Chosen, type Identity } from './identity.ts';
 import { NO_HEADER, readPages, type Spreadsheet } from './pages.ts';
 import { FORMAT } from './remarks.ts';
-import { isComment, type Sheet } from './sheet.ts';
+import type { Sheet } from './sheet.ts';
 import { slotKey } from './slots.ts';
 
 /** Pages that are cut into cells, and known to be of one table of one variant. */
@@ -20,8 +20,7 @@ export interface TableFile extends Identity {
 function openSheet(sheet: Sheet, chosen: Chosen, usual?: Chosen): Result<TableFile> {
   const read = readPages(sheet);
   if (!read.success) return read;
-  const stated = (wanted: string) =>
-    read.data.remarks.find(({ key, cells }) => key === wanted && isComment(cells))?.value;
+  const stated = (wanted: string) => read.data.remarks.find(({ key }) => key === wanted)?.value;
   if (Number(stated(squash(FORMAT.label))) > FORMAT.version) {
     return invalid('This file is from a newer version of the app. Update the app to read it.');
   }
