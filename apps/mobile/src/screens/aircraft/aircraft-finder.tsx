@@ -148,7 +148,7 @@ export function AircraftFinder({
             offset: tops[index]!,
             length: tops[index + 1]! - tops[index]!,
           })}
-          initialNumToRender={14}
+          initialNumToRender={10}
           windowSize={5}
           keyboardShouldPersistTaps="handled"
           keyboardDismissMode="on-drag"
