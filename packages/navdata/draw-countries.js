@@ -1,6 +1,5 @@
-// Writes src/countries.json, which countries.ts reads. Run with `node draw-countries.js`.
+// Prints what countries.ts reads: `node draw-countries.js > src/countries.json`.
 // The library takes 80 ms to load and 700 kB to ship, so the app carries only this picture of it.
-import { writeFileSync } from 'node:fs';
 import { iso1A2Code } from '@rapideditor/country-coder';
 
 const CELLS_PER_DEG = 5;
@@ -14,4 +13,4 @@ const rows = Array.from({ length: 180 * CELLS_PER_DEG }, (_, row) => {
   }
   return runs.map(({ code, column }) => `${code}${column}`).join(' ');
 });
-writeFileSync(new URL('src/countries.json', import.meta.url), JSON.stringify(rows));
+console.log(JSON.stringify(rows));

@@ -115,7 +115,7 @@ it('takes its winds from a pasted FB bulletin', async () => {
     new Date(Date.now() + hours * 3_600_000).toISOString().slice(8, 13).replace('T', '');
   await open();
   await route('KTEB', 'KBOS');
-  await tap('Winds aloft: None');
+  await tap('Winds: None');
   await tap('Paste a briefing');
   await type(
     'Briefing text',
@@ -128,7 +128,7 @@ it('takes its winds from a pasted FB bulletin', async () => {
     ].join('\n'),
   );
   await tap('Use this briefing');
-  await screen.findByRole('button', { name: 'Winds aloft: Forecast' });
+  await screen.findByRole('button', { name: 'Winds: Forecast' });
   screen.getByRole('radio', { name: /To file, .* tailwind$/ });
 });
 
