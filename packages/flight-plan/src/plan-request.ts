@@ -1,5 +1,6 @@
 import { createAircraft } from '@turboprop/calculators';
 import {
+  climbRequirementSchema,
   EMPTY_LOAD,
   fieldConditionsSchema,
   flapsSchema,
@@ -20,7 +21,7 @@ import { pasteBriefing } from '@turboprop/weather';
 import { z } from 'zod';
 import { setCruise } from './edits/cruise-edits.ts';
 import type { PlanEdit } from './edits/plan-edit.ts';
-import { chooseAirport, setFlaps, setRoute, setRunway, setTime } from './edits/route-edits.ts';
+import { chooseAirport, setClimb, setFlaps, setRoute, setRunway, setTime } from './edits/route-edits.ts';
 import { addPasted, setConditions, setSurface } from './edits/weather-edits.ts';
 import { FLAP_CHOICES, runwayUseOf } from './ends.ts';
 import { newPlan } from './plan.ts';
@@ -49,6 +50,7 @@ export const planRequestSchema = flightRequestSchema.extend({
   toConditions: fieldConditionsSchema.omit({ windFromReports: true }).strict().optional(),
   fromSurface: runwayConditionSchema.strict().optional(),
   toSurface: runwayConditionSchema.strict().optional(),
+  fromClimb: climbRequirementSchema.strict().optional(),
 });
 export type PlanRequest = z.infer<typeof planRequestSchema>;
 
@@ -76,6 +78,7 @@ function endEdits(
     setFlaps(side, request[`${prefix}Flaps`] ?? FLAP_CHOICES[runwayUseOf(side)][0]!),
     setConditions(side, request[`${prefix}Conditions`]),
     setSurface(side, request[`${prefix}Surface`]),
+    ...(side === 'departure' ? [setClimb(request.fromClimb)] : []),
   ]);
 }
 

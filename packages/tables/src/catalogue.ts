@@ -49,7 +49,8 @@ export const CATALOGUE = {
   accelerateStopWind: correction('Accelerate-stop wind correction', takeoffFlaps, BY_WIND),
   accelerateGo: takeoffTable('Accelerate-go distance', ['accelerateGoFt']),
   accelerateGoSlope: correction('Accelerate-go slope correction', takeoffFlaps, BY_SLOPE),
-  accelerateGoWind: correction('Accelerate-go wind correction', takeoffFlaps, BY_WIND),
+  // Uphill, more of the distance is flown, and a headwind shortens that part the most.
+  accelerateGoWind: correction('Accelerate-go wind correction', takeoffFlaps, [...BY_WIND, 'slopePct']),
   netGradient: takeoffTable('Net one-engine takeoff gradient', ['gradientPct']),
   allEngineGradient: takeoffTable('All-engine climb gradient', ['gradientPct']),
   takeoffClimbWeight: {

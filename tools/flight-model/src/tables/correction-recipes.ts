@@ -116,7 +116,10 @@ export const CORRECTION_RECIPES = {
   accelerateStopSlope: slopeOn('accelerateStopFt'),
   accelerateStopWind: windOn('accelerateStopFt'),
   accelerateGoSlope: slopeOn('accelerateGoFt'),
-  accelerateGoWind: windOn('accelerateGoFt'),
+  accelerateGoWind: (aircraft, selectors) => ({
+    ...windOn('accelerateGoFt')(aircraft, selectors),
+    grid: { ...GRIDS.correction(aircraft), headwindKt: [-10, 0, 30], slopePct: [-2, 0, 2] },
+  }),
   landingSlope: (aircraft, { flaps }) => ({
     grid: { ...GRIDS.landingCorrection(aircraft), slopePct: [-2, -1, 0, 1, 2] },
     at: corrected(landingWith(aircraft, flaps), 'slopePct'),
