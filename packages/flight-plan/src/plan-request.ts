@@ -21,7 +21,14 @@ import { pasteBriefing } from '@turboprop/weather';
 import { z } from 'zod';
 import { setCruise } from './edits/cruise-edits.ts';
 import type { PlanEdit } from './edits/plan-edit.ts';
-import { chooseAirport, setClimb, setFlaps, setRoute, setRunway, setTime } from './edits/route-edits.ts';
+import {
+  chooseAirport,
+  setClimb,
+  setFlaps,
+  setRoute,
+  setRunway,
+  setTime,
+} from './edits/route-edits.ts';
 import { addPasted, setConditions, setSurface } from './edits/weather-edits.ts';
 import { FLAP_CHOICES, runwayUseOf } from './ends.ts';
 import { newPlan } from './plan.ts';

@@ -50,7 +50,10 @@ export const CATALOGUE = {
   accelerateGo: takeoffTable('Accelerate-go distance', ['accelerateGoFt']),
   accelerateGoSlope: correction('Accelerate-go slope correction', takeoffFlaps, BY_SLOPE),
   // Uphill, more of the distance is flown, and a headwind shortens that part the most.
-  accelerateGoWind: correction('Accelerate-go wind correction', takeoffFlaps, [...BY_WIND, 'slopePct']),
+  accelerateGoWind: correction('Accelerate-go wind correction', takeoffFlaps, [
+    ...BY_WIND,
+    'slopePct',
+  ]),
   netGradient: takeoffTable('Net one-engine takeoff gradient', ['gradientPct']),
   allEngineGradient: takeoffTable('All-engine climb gradient', ['gradientPct']),
   takeoffClimbWeight: {

@@ -78,6 +78,12 @@ it('takes typed conditions over the report, and names them', async () => {
   });
 });
 
+it('limits the takeoff weight by the climb that it is given', async () => {
+  const gradient = { ftPerNm: 400, toAltitudeFt: 3000, engines: 'one' };
+  const plan = await planned({ fromClimb: { gradient, obstacles: [] } });
+  expect(plan.takeoff.outputs.limitedBy).toBe('gradient');
+});
+
 it('is red, with no level, for more fuel than the tanks hold', async () => {
   const plan = await planned({ fuelLb: 4000 });
   expect([plan.altitudeFt, plan.report]).toEqual([null, null]);
