@@ -91,10 +91,7 @@ export function LogFlightForm({ prediction, logged, onSaved }: LogFlightFormProp
         hint={`Without taxi fuel. The tables gave ${formatQuantity(prediction.plannedFuelLb, 'weight', units, { round: 'up' })}.`}
         {...form.field('actualFuelLb')}
       />
-      <Words size="small">
-        Log only a flight that was flown as planned, in about the winds that the plan used. Any
-        other difference would be put down to the aircraft.
-      </Words>
+      <Words size="small">Log only flights flown as planned, in about the planned winds.</Words>
       {error && <FailureBanner error={error} />}
       <Action
         kind="primary"

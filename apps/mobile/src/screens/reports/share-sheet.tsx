@@ -49,9 +49,8 @@ export function ShareSheet({ report, onClose }: { report: FlightReport; onClose:
   return (
     <Sheet title="Share the report" onClose={onClose}>
       <Words>
-        Anyone with the PDF or the link can read the whole report, including the registration and
-        each seat’s weight. A link needs no account, and works until you revoke it or delete the
-        report.
+        Anyone with the PDF or the link sees it all, registration and seat weights included. A link
+        works until you revoke it.
       </Words>
       {error && <FailureBanner error={error} />}
       {outcome && 'revoked' in outcome && (
