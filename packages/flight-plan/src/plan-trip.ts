@@ -108,7 +108,12 @@ export function tripOfPlan(plan: RoutedPlan, context: PlanContext): Result<Trip>
   if (!survey.success) return survey;
   const around = planSurroundings(plan, context.terrain);
   const air = buildAirField(survey.data.route, around.winds);
-  return fuelledTrip(planTrip(plan, survey.data, air, context), plan.alternate?.airport, around);
+  return fuelledTrip(
+    planTrip(plan, survey.data, air, context),
+    plan.alternate?.airport,
+    around,
+    plan.choice,
+  );
 }
 
 export interface PlannedFlight extends FlightProfile {

@@ -33,6 +33,8 @@ export interface Trip {
   /** On board at the ramp, or now when in flight. */
   fuelLb: number;
   taxiFuelLb: number;
+  /** Set while the fuel is still to be loaded, and `fuelLb` is only what one level needs. */
+  loadableLb?: number;
   cruise: Omit<CruiseOptions, 'winds'>;
   /** Absent, it is the default. */
   fuelPolicy?: FuelPolicy;

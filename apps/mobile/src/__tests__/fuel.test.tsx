@@ -30,6 +30,15 @@ test('a plan that is short of fuel is put right in one tap, in kilograms too', a
   expect(screen.getByLabelText(/^Uplift: \d+ kg · \d+ L$/)).toBeOnTheScreen();
 });
 
+test('while the fuel is blank, a lower level can be chosen and the fuel follows it', async () => {
+  await open(6, ({ load }) => ({ load: { ...load, fuelLb: 0, taxiFuelLb: 0 } }));
+  await tap(/^FL190, \d+ min/, 'radio');
+  expect(await screen.findByLabelText(/^Required fuel at FL190/)).toBeOnTheScreen();
+  await tap('Load this');
+  await tap('Next');
+  expect(await screen.findByLabelText('Level: FL190')).toBeOnTheScreen();
+});
+
 test.each([
   ['cuts down to the required fuel at most', {}, /^Take \d+.lb less fuel/],
   [

@@ -74,7 +74,7 @@ export function LevelLadder({ trip, ranking, choice, onChoose }: LevelProps) {
       <View role="radiogroup" aria-label="Levels, highest first">
         {rungs.map((flight) => {
           const level = levelName(survey, flight.altitudeFt);
-          const short = flight.marginLb < 0;
+          const short = trip.fuelLb - flight.marginLb > (trip.loadableLb ?? trip.fuelLb);
           const inView = isSameChoice(flight, shown);
           const burn = fuelUsed(flight.fuelLb, units);
           const wind = windWords(flight.headwindKt);

@@ -2,6 +2,7 @@ import { ok, type Result, type RoutedPlan } from '@turboprop/domain';
 import {
   briefingOf,
   fuelledTrip,
+  isFuelBlank,
   planTrip,
   planWinds,
   surveyAhead,
@@ -75,6 +76,7 @@ export function useRanked(
       cruise: plan.cruise,
       fuelPolicy: plan.fuelPolicy,
       alternate: plan.alternate?.airport,
+      loadFor: isFuelBlank(plan.load) ? plan.choice : undefined,
       // The trip fuel is a result of the ranking, so choosing a level must not rank again.
       load: {
         ...plan.load,
@@ -113,7 +115,7 @@ export function useRanked(
     const { survey, air, ...shown } = aired;
     const loaded = planTrip(inputs, survey, air, context);
     const direct = { ...loaded, zeroFuelWeightLb: zeroFuelLb ?? loaded.zeroFuelWeightLb };
-    const trip = fuelledTrip(direct, inputs.alternate, shown.around);
+    const trip = fuelledTrip(direct, inputs.alternate, shown.around, inputs.loadFor);
     return ok(
       trip.success
         ? { ...shown, trip: trip.data, ranking: rankAltitudes(trip.data) }
