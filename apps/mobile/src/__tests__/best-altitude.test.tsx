@@ -139,6 +139,9 @@ it('takes just a weight, which the wizard recalls but does not plan on', async (
   await type('Zero-fuel weight', '11,500');
   await tap('Use this weight');
   expect(await answer()).toBe('FL280');
+  await tap(/^FL220/, 'radio');
+  screen.getByText('You chose FL220.');
+  expect(screen.queryByText(/^Not enough fuel to keep the reserve\./)).toBeNull();
   await tap('Make this a plan');
   await screen.findByText(/^Best altitude used a zero-fuel weight of 11,500/);
   expect((await storedPlans())[0].choice).toBeUndefined();

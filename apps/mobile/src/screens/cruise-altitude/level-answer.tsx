@@ -61,9 +61,12 @@ export function LevelAnswer({ ranked, onCruise, action, fuel, ...choosing }: Lev
 
   const props = { trip, ranking: result.data, ...choosing };
   const flown = profile?.success ? profile.data : undefined;
+  // While the fuel is still to be loaded, a level that needs more than the lead's is not short.
+  const short =
+    lead && flown && trip.fuelLb - flown.flight.marginLb > (trip.loadableLb ?? trip.fuelLb);
   const red = [
     ...result.data.flags,
-    ...(lead && flown ? flown.flags.filter(({ code }) => code === 'reserve') : []),
+    ...(short ? flown.flags.filter(({ code }) => code === 'reserve') : []),
   ];
   const fuelFirst = !lead && result.data.noLevel?.code !== 'terrain';
   return (
