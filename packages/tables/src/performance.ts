@@ -104,14 +104,25 @@ function mixedSourceFlags(charts: readonly Chart[]): Flag[] {
 
 function correctionFlags(charts: readonly Chart[]): Flag[] {
   const all = charts.flatMap((chart) => chart.corrections);
-  const note = (applied: boolean, code: FlagCode, lead: string): Flag[] => {
-    const words = new Set(all.filter((each) => each.applied === applied).map(({ words }) => words));
-    if (words.size === 0) return [];
-    return [{ level: 'note', code, message: `${lead}: ${[...words].join('; ')}.` }];
-  };
+  const wordsOf = (applied: boolean) => [
+    ...new Set(all.filter((each) => each.applied === applied).map(({ words }) => words)),
+  ];
+  const [applied, leftOut] = [wordsOf(true), wordsOf(false)];
+  const note = (code: Flag['code'], lead: string, words: string[]): Flag[] =>
+    words.length > 0 ? [{ level: 'note', code, message: `${lead}: ${words.join('; ')}.` }] : [];
   return [
-    ...note(true, 'corrected', 'Corrected for this aircraft'),
-    ...note(false, 'correctionLeftOut', "Not applied to your manual's own tables"),
+    ...note(
+      'corrected',
+      'Corrected for this aircraft',
+      applied.map((words) =>
+        leftOut.includes(words) ? `${words}, on the modelled tables only` : words,
+      ),
+    ),
+    ...note(
+      'correctionLeftOut',
+      "Not applied to your manual's own tables",
+      leftOut.filter((words) => !applied.includes(words)),
+    ),
   ];
 }
 

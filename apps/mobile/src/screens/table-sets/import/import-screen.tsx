@@ -1,4 +1,4 @@
-import { invalid, ok, type Result } from '@turboprop/domain';
+import { fail, invalid, ok, type Result } from '@turboprop/domain';
 import {
   GRAPH_KINDS,
   isWorkbookName,
@@ -7,7 +7,6 @@ import {
   type Sheet,
   type Slot,
 } from '@turboprop/tables/own';
-import { readWorkbook } from '@turboprop/tables/workbook';
 import { useState } from 'react';
 import { Platform, StyleSheet } from 'react-native';
 import { Action, IconAction } from '../../../components/action.tsx';
@@ -37,6 +36,17 @@ function sheetOf(text: string): Result<Sheet[]> {
   const sheet = readCsv(text);
   return sheet.success ? ok([sheet.data]) : sheet;
 }
+
+/** The library is large, and most starts of the app never need it. */
+const readWorkbook = (bytes: Uint8Array): Promise<Result<Sheet[]>> =>
+  import('@turboprop/tables/workbook').then(
+    (reader) => reader.readWorkbook(bytes),
+    () =>
+      fail({
+        kind: 'offline',
+        message: 'The workbook reader could not be loaded. Connect, and try again.',
+      }),
+  );
 
 /** No sheets when the pilot backs out. */
 async function pickSheets(): Promise<Result<{ name: string; sheets: Sheet[] } | null>> {
