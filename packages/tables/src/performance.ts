@@ -108,7 +108,7 @@ function correctionFlags(charts: readonly Chart[]): Flag[] {
     ...new Set(all.filter((each) => each.applied === applied).map(({ words }) => words)),
   ];
   const [applied, leftOut] = [wordsOf(true), wordsOf(false)];
-  const note = (code: Flag['code'], lead: string, words: string[]): Flag[] =>
+  const note = (code: FlagCode, lead: string, words: string[]): Flag[] =>
     words.length > 0 ? [{ level: 'note', code, message: `${lead}: ${words.join('; ')}.` }] : [];
   return [
     ...note(
