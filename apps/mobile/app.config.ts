@@ -44,7 +44,7 @@ const config: ExpoConfig = {
   name: 'Turboprop Planner',
   slug: 'turboprop-planner',
   description: 'Performance and flight planning for a twin turboprop. For education only.',
-  version: '1.0.0',
+  version: '2.0.0',
   scheme: 'turboprop',
   icon: './assets/icon.png',
   userInterfaceStyle: 'automatic',
