@@ -21,6 +21,8 @@ const WIND = String.raw`(?:(\d{1,3})°? ?[/@] ?(\d{1,3})|(\d{3})(\d{2,3}))(?: ?K
 /** Without a sign it must end its wind, or it could be the next altitude. */
 const TEMPERATURE = String.raw`(?:[ /]?([-+MP]) ?(\d{1,2})|[ /](\d{1,2})(?= ?(?:[,;°C]|FL|$)))(?: ?°?C)?`;
 const ONE_WIND = new RegExp(String.raw`^${ALTITUDE}[ :=]+${WIND}(?:${TEMPERATURE})?(?:[ ,;]+|$)`);
+/** 278044 is 278° at 44 kt as a METAR has it, and 270° at 80 kt and −44 °C in an FB bulletin. */
+const SIX_FIGURES = /\b\d{6}\b(?! ?KT)/;
 
 export interface TypedWinds {
   /** Lowest first. */
@@ -41,6 +43,12 @@ export function readTypedWinds(
     .replace(/\s*\n\s*/g, ';')
     .replace(/\s+/g, ' ')
     .replace(/^[ ;]+| $/g, '');
+  const coded = SIX_FIGURES.exec(rest);
+  if (coded) {
+    return invalid(
+      `“${coded[0]}” can be read in two ways. Write it out, such as FL300 270/80 -44, or paste the whole FB bulletin.`,
+    );
+  }
   const levels: WindLevel[] = [];
   const doubtful: number[] = [];
   while (rest) {

@@ -22,6 +22,10 @@ it('does not take the next altitude for a temperature', () => {
   expect(levels).toEqual([wind(9000, 250, 30), wind(24_000, 270, 60)]);
 });
 
+it('reads six figures as a direction and a speed only before KT', () => {
+  expect(dataOf(readTypedWinds('FL300 270105KT')).levels).toEqual([wind(30_000, 270, 105)]);
+});
+
 it('questions an altitude of 100 or 300, unless it is said to be feet', () => {
   const text = '100 250/30, 300 270/60';
   const altitudes = (as) => dataOf(readTypedWinds(text, as)).levels.map((each) => each.altitudeFt);
@@ -34,6 +38,7 @@ it('questions an altitude of 100 or 300, unless it is said to be feet', () => {
 it.each([
   ['270/60', /“270\/60” is not an altitude and a wind/],
   ['FL240 270/60 gusty', /“GUSTY”/],
+  ['FL300 278044', /“278044” can be read in two ways/],
   ['FL240 370/60', /360°/],
   ['FL300 270/60 45', /45 °C at FL300 is ISA\+89/],
   ['FL240 270/60, 24000 280/70', /same altitude/],
