@@ -1,4 +1,5 @@
 import {
+  DEFAULT_FUEL_POLICY,
   DEFAULT_SETTINGS,
   FROM_NEWER_APP,
   isNewerRecord,
@@ -20,13 +21,20 @@ const hasUnknownFields = (stored: unknown, read: unknown): boolean =>
   isFields(read) &&
   Object.keys(stored).some((name) => !(name in read) || hasUnknownFields(stored[name], read[name]));
 
-/** Takes each field that `mine` changed since `base`, and the rest from `theirs`. */
-function mergeFields(base: Fields, mine: Fields, theirs: Fields): Fields {
+/** What a setting stands for until it is first set. */
+const UNSET: Fields = { fuelPolicy: DEFAULT_FUEL_POLICY, climbs: {} };
+
+/**
+ * Takes each field that `mine` changed since `base`, and the rest from `theirs`. Any other object
+ * that both have added is taken whole, since a mix of two would be one that nobody gave.
+ */
+function mergeFields(base: Fields, mine: Fields, theirs: Fields, unset: Fields = {}): Fields {
   const merged: Fields = {};
   for (const name of Object.keys({ ...theirs, ...mine })) {
     const [was, own, other] = [base[name], mine[name], theirs[name]];
-    if (isFields(was ?? {}) && isFields(own) && isFields(other) && !Array.isArray(other)) {
-      merged[name] = mergeFields((was ?? {}) as Fields, own, other);
+    const start = was ?? unset[name];
+    if (isFields(start) && isFields(own) && isFields(other) && !Array.isArray(other)) {
+      merged[name] = mergeFields(start, own, other);
     } else {
       merged[name] = sameContent(own, was) ? other : own;
     }
@@ -39,7 +47,8 @@ const mergeSettings = (
   base: RecordContent | undefined,
   mine: RecordContent,
   theirs: RecordContent,
-) => (mine && theirs ? mergeFields(base ?? DEFAULT_SETTINGS, mine, theirs) : (mine ?? theirs));
+) =>
+  mine && theirs ? mergeFields(base ?? DEFAULT_SETTINGS, mine, theirs, UNSET) : (mine ?? theirs);
 
 /** Where an entry stands once it has moved on to `revision`. */
 function movedTo(entry: Entry | undefined, revision: number): Pick<Entry, 'revision' | 'past'> {

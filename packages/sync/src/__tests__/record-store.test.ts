@@ -1,7 +1,14 @@
 import { randomUUID } from 'node:crypto';
 import fc from 'fast-check';
 import { describe, expect, it, vi } from 'vitest';
-import { DEFAULT_SETTINGS, MAX_RECORD_CHARS, SETTINGS_ID, fail, ok } from '@turboprop/domain';
+import {
+  DEFAULT_FUEL_POLICY,
+  DEFAULT_SETTINGS,
+  MAX_RECORD_CHARS,
+  SETTINGS_ID,
+  fail,
+  ok,
+} from '@turboprop/domain';
 import sample from '../../../../test-data/device-v1.json';
 import { createMemoryStorage, createTransport, openRecordStore } from '../index.ts';
 
@@ -222,6 +229,46 @@ describe('two tabs', () => {
     await right.save('settings', { ...DEFAULT_SETTINGS, units });
     expect(right.get('settings', SETTINGS_ID)).toMatchObject({ theme: 'dark', units });
     expect(right.status().conflicts).toEqual([]);
+  });
+
+  const mast = { obstacles: [{ heightFt: 150, distanceFt: 4000 }] };
+  const climb = (ftPerNm, more = {}) => ({
+    gradient: { ftPerNm, engines: 'one', ...more },
+    obstacles: [],
+  });
+  const policy = (changes) => ({ fuelPolicy: { ...DEFAULT_FUEL_POLICY, ...changes } });
+
+  it.each([
+    [
+      'the first climbs of two runway ends',
+      { climbs: { 'KASE/33': mast } },
+      { climbs: { 'KTEB/24': climb(300) } },
+      { climbs: { 'KASE/33': mast, 'KTEB/24': climb(300) } },
+    ],
+    [
+      'two climbs for one end, of which the later is kept whole',
+      { climbs: { 'KASE/33': climb(200, { toAltitudeFt: 9000 }) } },
+      { climbs: { 'KASE/33': climb(460) } },
+      { climbs: { 'KASE/33': climb(460) } },
+    ],
+    [
+      'the first changes to the fuel policy',
+      policy({ reserveMin: 60 }),
+      policy({ contingencyPct: 5 }),
+      policy({ reserveMin: 60, contingencyPct: 5 }),
+    ],
+    [
+      'a first fuel policy with a theme',
+      policy({ reserveMin: 60 }),
+      { theme: 'dark' },
+      { ...policy({ reserveMin: 60 }), theme: 'dark' },
+    ],
+  ])('merge %s', async (_, first, second, merged) => {
+    const { left, right } = await tabs();
+    await Promise.all([left, right].map((tab) => tab.fetchOne('settings', SETTINGS_ID)));
+    await left.save('settings', { ...DEFAULT_SETTINGS, ...first });
+    await right.save('settings', { ...DEFAULT_SETTINGS, ...second });
+    expect(right.get('settings', SETTINGS_ID)).toEqual({ ...DEFAULT_SETTINGS, ...merged });
   });
 });
 
