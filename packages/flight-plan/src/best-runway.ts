@@ -1,6 +1,13 @@
 import { formatQuantity, planningWind } from '@turboprop/aero';
 import { calculate, CALCULATORS, loadingOf, totalLb } from '@turboprop/calculators';
-import { STORED_UNITS, type PlanSide, type RoutedPlan, type Runway } from '@turboprop/domain';
+import {
+  runwayEndKey,
+  STORED_UNITS,
+  type PlanSide,
+  type RememberedClimbs,
+  type RoutedPlan,
+  type Runway,
+} from '@turboprop/domain';
 import { briefingOf } from './briefing.ts';
 import { endTime, runwayUseOf } from './ends.ts';
 import type { PlanContext } from './plan-trip.ts';
@@ -15,12 +22,13 @@ const WORTHWHILE_KT = 3;
 const PARALLEL_KT = 1;
 
 /** Best first. */
-const STANDINGS = ['fits', 'tight', 'noFigure', 'short', 'closed'] as const;
+const STANDINGS = ['fits', 'tight', 'obstructed', 'noFigure', 'short', 'closed'] as const;
 type Standing = (typeof STANDINGS)[number];
 
 const FAULTS: Record<Standing, string> = {
   fits: 'has less headwind',
   tight: 'leaves little to spare',
+  obstructed: 'needs a steeper climb than this weight allows',
   noFigure: 'has no figures',
   short: 'is too short',
   closed: 'is closed',
@@ -43,7 +51,7 @@ function judge(plan: RoutedPlan, side: PlanSide, at: Date, tables: Tables) {
   const weather = runwayWeather(plan, side, at);
   const inputs = runwayInputs(plan, side, at);
   if (weather.status !== 'ready' || !inputs) return undefined;
-  const { runway } = plan[side]!;
+  const { runway, climb } = plan[side]!;
   const today = runwayToday(plan, side, at);
   const calculator = CALCULATORS[runwayUseOf(side)];
   const answer = calculate(
@@ -57,12 +65,14 @@ function judge(plan: RoutedPlan, side: PlanSide, at: Date, tables: Tables) {
     closed: today.closed,
     short: raises('runwayExceeded'),
     noFigure: !answer.success,
+    obstructed: raises('gradientNotMet') || raises('obstacleNotCleared'),
     tight: raises('thinMargin'),
     fits: true,
   };
   const standing = STANDINGS.findLast((each) => found[each])!;
   return {
     runway,
+    climb,
     today,
     standing,
     rank: STANDINGS.indexOf(standing),
@@ -72,13 +82,14 @@ function judge(plan: RoutedPlan, side: PlanSide, at: Date, tables: Tables) {
 }
 
 /**
- * A better runway end than the chosen one, once the weather is known: one that is open and long
- * enough, and then the one most into the wind. A variable wind favours none.
+ * A better runway end than the chosen one, once the weather is known: one that is open, long
+ * enough and within its remembered climb, and then the one most into the wind. A variable wind
+ * favours none.
  */
 export function betterRunway(
   plan: RoutedPlan,
   side: PlanSide,
-  tables: Tables,
+  { climbs, ...tables }: Tables & { climbs?: RememberedClimbs },
   at: Date = endTime(plan, side),
 ): { runway: Runway; reason: string } | undefined {
   const end = plan[side]!;
@@ -86,17 +97,22 @@ export function betterRunway(
   if (!chosen) return undefined;
   // Each end is judged in a copy of the plan, which need not read the pasted pages again.
   const briefed = { ...plan, fetched: briefingOf(plan), pasted: [] };
+  const isWindier = ({ headwindKt }: typeof chosen) =>
+    headwindKt >= chosen.headwindKt + WORTHWHILE_KT;
   const others = end.airport.runways
     .filter(({ ident }) => ident !== end.runway.ident)
     // What the pilot said of the surface holds for another runway of the same kind.
     .map((runway) => ({
       ...end,
       runway,
-      climb: undefined,
+      climb:
+        side === 'departure' ? climbs?.[runwayEndKey(end.airport.icao, runway.ident)] : undefined,
       condition: runway.surface === end.runway.surface ? end.condition : undefined,
     }))
     .flatMap((other) => judge({ ...briefed, [side]: other }, side, at, tables) ?? [])
-    .filter(({ standing }) => standing === 'fits' || standing === 'tight');
+    .filter(({ standing }) => standing === 'fits' || standing === 'tight')
+    // That nobody has entered an end's obstacles is no reason to prefer it.
+    .filter((other) => chosen.standing !== 'obstructed' || other.climb || isWindier(other));
   const bestRank = Math.min(chosen.rank, ...others.map(({ rank }) => rank));
   const usable = others.filter(({ rank }) => rank === bestRank);
   const mostKt = Math.max(...usable.map(({ headwindKt }) => headwindKt));
@@ -109,8 +125,7 @@ export function betterRunway(
         b.headwindKt - a.headwindKt,
     );
   if (!best) return undefined;
-  if (chosen.rank === bestRank && best.headwindKt < chosen.headwindKt + WORTHWHILE_KT)
-    return undefined;
+  if (chosen.rank === bestRank && !isWindier(best)) return undefined;
 
   const { units = STORED_UNITS } = tables;
   const knots = (kt: number, round: 'up' | 'down') => formatQuantity(kt, 'speed', units, { round });
@@ -124,8 +139,9 @@ export function betterRunway(
     best.today.noticeFlags.length > 0 && 'a notice to read',
   ].filter(Boolean);
   const fault = chosen.rank === bestRank ? `has ${wind(chosen)}` : FAULTS[chosen.standing];
+  const unassessed = chosen.climb && !best.climb ? ' Its obstacle clearance is not assessed.' : '';
   return {
     runway: best.runway,
-    reason: `It has ${has.join(' and ')}. Runway ${end.runway.ident} ${fault}.`,
+    reason: `It has ${has.join(' and ')}.${unassessed} Runway ${end.runway.ident} ${fault}.`,
   };
 }

@@ -6,6 +6,7 @@ import { describe, expect, it } from 'vitest';
 import {
   betterRunway,
   runwayToday,
+  setClimb,
   setConditions,
   setCruise,
   setRunway,
@@ -170,6 +171,36 @@ describe('the best runway end', () => {
     ['the airport is closed', { notices: ['AD AP CLSD'] }, undefined],
     ['the weather is not known', { wind: '05008KT', hours: 6 }, undefined],
   ])('where %s', (_, briefing, ident) => expect(offer(briefing)?.runway.ident).toBe(ident));
+
+  describe('with climbs that are remembered', () => {
+    const MAST = { obstacles: [{ heightFt: 2000, distanceFt: 1000 }] };
+    const STEEP = {
+      gradient: { ftPerNm: 1500, toAltitudeFt: 3000, engines: 'one' },
+      obstacles: [],
+    };
+    const FENCE = { obstacles: [{ heightFt: 10, distanceFt: 1000 }] };
+    const offered = (wind, climbs, own = undefined) =>
+      betterRunway(leaving({ wind }).edit(setClimb(own)).plan, 'departure', {
+        performance,
+        climbs,
+      });
+
+    it.each([MAST, STEEP])('passes over an end whose climb cannot be flown', (climb) => {
+      expect(offered('05008KT', { 'KTEB/06': FENCE }).runway.ident).toBe('06');
+      expect(offered('05008KT', { 'KTEB/06': climb }).runway.ident).toBe('01');
+    });
+
+    it('leaves an obstructed end for one that is known to be clear', () => {
+      const { runway: best, reason } = offered('00000KT', { 'KTEB/06': FENCE }, MAST);
+      expect(best.ident).toBe('06');
+      expect(reason).toMatch(/Runway 24 needs a steeper climb/);
+    });
+
+    it('leaves it for an end that is not assessed only for the wind, and says so', () => {
+      expect(offered('00000KT', {}, MAST)).toBeUndefined();
+      expect(offered('05008KT', {}, MAST).reason).toMatch(/obstacle clearance is not assessed/);
+    });
+  });
 
   it('says why, and offers no other once it is taken', () => {
     const pilot = leaving({ wind: '05008KT' });

@@ -17,7 +17,7 @@ import { Stack } from '../../components/layout.tsx';
 import { Words } from '../../components/words.tsx';
 import { usePerformance } from '../../hooks/use-performance.ts';
 import type { PlanProps } from '../../hooks/use-plan-editing.ts';
-import { useUnits } from '../../hooks/use-settings.ts';
+import { useSettings, useUnits } from '../../hooks/use-settings.ts';
 import { SurfaceSheet } from './surface-sheet.tsx';
 
 interface EndProps extends PlanProps<RoutedPlan> {
@@ -34,13 +34,14 @@ function inTwo(text: string) {
 /** Offers the best runway end, where it is not the chosen one. */
 export function RunwayOffer({ plan, side, at, onEdit }: EndProps) {
   const units = useUnits();
+  const { climbs } = useSettings();
   const { result } = usePerformance(plan.aircraft);
   const atMs = at.getTime();
   const offer = useMemo(
     () =>
       result?.success &&
-      betterRunway(plan, side, { performance: result.data, units }, new Date(atMs)),
-    [plan, side, atMs, result, units],
+      betterRunway(plan, side, { performance: result.data, units, climbs }, new Date(atMs)),
+    [plan, side, atMs, result, units, climbs],
   );
   if (!offer) return null;
   const { runway, reason } = offer;
