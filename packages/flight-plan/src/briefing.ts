@@ -8,7 +8,7 @@ import {
   type RoutedPlan,
   type WeatherItem,
 } from '@turboprop/domain';
-import { pastedItems } from '@turboprop/weather';
+import { notamKey, pastedItems } from '@turboprop/weather';
 import { sidesOf } from './ends.ts';
 
 type Item<K extends BriefingItem = BriefingItem> = Briefing[K];
@@ -98,10 +98,7 @@ function join(plan: RoutedPlan, fetched: Briefing): Briefing {
     notams: item('notams', (sources) => {
       const notices = new Map(
         sources.flatMap(({ items, fetchedAt }) =>
-          items.map((notam) => [
-            `${notam.location} ${notam.id || notam.raw}`,
-            { notam, fetchedAt },
-          ]),
+          items.map((notam) => [`${notam.location} ${notamKey(notam)}`, { notam, fetchedAt }]),
         ),
       );
       const items = [...notices.values()].map(({ notam }) => notam);

@@ -4,7 +4,7 @@ export { roughDurationMs, roughTimeAt, routeLengthNm } from './flight-time.ts';
 export { knownWind, PLAUSIBLE } from './groups.ts';
 export * from './metar.ts';
 export { notamTitle, reviewNotams } from './notam-review.ts';
-export { readNotam } from './notam.ts';
+export { notamKey, readNotam } from './notam.ts';
 export { isAirspace } from './notices/airspace.ts';
 export { isWorse, runwayEffects, worstCondition } from './notices/runway-effects.ts';
 export {

@@ -21,6 +21,10 @@ const DOMESTIC_TIMES = /\b(\d{10}) ?[-–]\s?(\d{10}\s?(?:EST)?|PERM)(?!\d)/g;
 
 export const oneLine = (text: string): string => text.replace(/\s+/g, ' ').trim();
 
+/** Tells the notices of one place apart. A long one comes in parts, all with its number. */
+export const notamKey = ({ id, validFrom, raw }: Notam): string =>
+  id ? `${id} ${validFrom} ${/\bPART (\d+) OF \d/.exec(raw)?.[1] ?? ''}` : raw;
+
 const CLOCK = String.raw`[ T,]+(?<hour>\d\d?):?(?<minute>\d\d)(?::\d\d(?:\.\d+)?)?(?!\d)`;
 /** As web pages show a time. Where day and month are both in figures, the year must come first. */
 const WRITTEN_TIMES = [
@@ -88,7 +92,7 @@ function readIcao(raw: string): Notice | undefined {
   if (!location || !(start || type === 'C')) return undefined;
   const text = raw
     .slice(start ? start.index + start[0].length : raw.length)
-    .replace(/\sF\) ?(?:SFC|GND|FL ?\d+|\d+ ?(?:FT|M)\b)[^)]{0,20}\sG\)[\s\S]*$/, '')
+    .replace(/\sF\)\s?(?:SFC|GND|FL\s?\d+|\d+\s?(?:FT|M)\b)[^)]{0,20}\sG\)[\s\S]*$/, '')
     .trim();
   return {
     id,
@@ -112,7 +116,8 @@ export function readNotam(text: string, now?: Date): Result<Notice> {
     .trim()
     .replace(/^["“]([\s\S]*)["”]$/, '$1');
   // An item E) of a SNOWTAM is not its text, but one inside a NOTAM takes that NOTAM's times.
-  const snowtam = /\sE\)[\s\S]*SNOWTAM/.test(raw) ? undefined : readSnowtam(raw, now);
+  const itemE = raw.search(/\sE\)/);
+  const snowtam = itemE >= 0 && raw.includes('SNOWTAM', itemE) ? undefined : readSnowtam(raw, now);
   const notice =
     readDomestic(raw) ??
     (snowtam ? { ...snowtam, supersedes: null, cancellation: false } : readIcao(raw));

@@ -100,7 +100,12 @@ describe('a pasted page', () => {
 
   it('reads the same in any order, with or without headings and blank lines', () => {
     const parts = [...METARS, TAF, ...NOTAMS, WINDS];
-    const between = fc.constantFrom('\n', '\n\n', '\n\nMore weather\n', '\n\nNEXT SECTION\n\n');
+    const between = fc.constantFrom(
+      '\n',
+      '\n\n',
+      '\n\nMore weather\n',
+      '\n\nDESTINATION NOTAMS\n\n',
+    );
     const shuffled = fc.shuffledSubarray(parts, { minLength: parts.length });
     fc.assert(
       fc.property(shuffled, between, (order, gap) => {

@@ -1,7 +1,7 @@
 import { invalid, ok, type Notam, type Result } from '@turboprop/domain';
 import { z } from 'zod';
 import { trailingSchedule } from '../notam-schedule.ts';
-import { ICAO_HEADER, NUMBER, oneLine, readNotam, type Notice } from '../notam.ts';
+import { ICAO_HEADER, notamKey, NUMBER, oneLine, readNotam, type Notice } from '../notam.ts';
 import { toIso } from '../time.ts';
 import { REPORTED_FAILURE, reportsFailure } from './reported-failure.ts';
 
@@ -167,7 +167,7 @@ export function notamsOf(notices: Notice[], codes: [string, ...string[]]): Notam
   // One notice can arrive in both the ICAO and the US domestic form.
   const standing = new Map<string, Notam>();
   for (const { supersedes, cancellation, ...notam } of here) {
-    const key = notam.id ? `${notam.id} ${notam.validFrom}` : notam.raw;
+    const key = notamKey(notam);
     if (cancellation || withdrawn.has(notam.id) || standing.has(key)) continue;
     standing.set(key, { ...notam, location: codes[0] });
   }

@@ -1,102 +1,69 @@
+import { NUMBER } from '../notam.ts';
+import { LENGTH_OF } from './passage-length.ts';
+
 /** One report, notice or bulletin as it stood in the text, or what lay between them. */
 export interface Passage {
-  kind: 'report' | 'notam' | 'winds' | 'other';
+  kind: keyof typeof LENGTH_OF | 'other';
   text: string;
 }
 
-const NUMBER = String.raw`[A-Z]?\d{1,4}/\d{2,4}`;
-const STATION = String.raw`(?!TAF|AMD|COR|RMK|RWY|FROM|VALID)[A-Z][A-Z\d]{2,3}`;
-const REPORT = String.raw`(?:(?:METAR|SPECI|TAF)\s+)?(?:(?:AMD|COR)\s+)?${STATION} +(?:(?:AMD|COR) +)?(?:\d{6}Z|\d{4}/\d{4} +(?:\d{5}|VRB))`;
-const DOMESTIC = String.raw`!\w+ +${NUMBER} `;
-const ICAO = String.raw`\(?${NUMBER} +NOTAM[NRC]`;
-const SNOWTAM = String.raw`(?:SW[A-Z]{2}\d{4} [A-Z]{4} \d{8}(?: \w{3})?\s+)?\(?(?<!E\)[^)]{0,40})SNOWTAM +\d{1,4}\s`;
-const WINDS = String.raw`FD\d[A-Z]{2}\d\s+DATA BASED ON|DATA BASED ON`;
-const START = new RegExp(
-  String.raw`(?<![\w/])(?:(${WINDS})|(${DOMESTIC}|${SNOWTAM}|${ICAO}(?:[^\n]*\s+Q\))?|Q\) ?[A-Z]{4}/)|${REPORT})`,
-  'g',
-);
+const STATION = String.raw`(?!TAF|AMD|COR|RMK|RWY|FROM|TIL|VALID)[A-Z][A-Z\d]{2,3}`;
+/** A time inside a notice or a remark can look like the start of a report, but no weather follows it. */
+const WEATHER = String.raw`(?=(?:\s+\S{1,16}){0,3}?\s+(?:AUTO|NIL|\S{0,12}(?:KTS?|MPS|KMH|\dSM)|\d{4}/\d{4}|[AQ]\d{4}|M?\d\d/M?\d\d)\b)`;
+const ISSUED = String.raw`(?:\d{6}Z${WEATHER}|\d{6} +\d{4}/\d{4}|\d{4}/\d{4} +(?:\d{5}|VRB))`;
+const REPORT = String.raw`(?:(?:METAR|SPECI|TAF)\s+)?(?:(?:AMD|COR)\s+)?${STATION} +(?:(?:AMD|COR) +)?${ISSUED}`;
+const SNOWTAM = String.raw`(?:SW[A-Z]{2}\d{4} [A-Z]{4} \d{8}(?: \w{3})?\s+)?\(?SNOWTAM(?<!E\)[^)]{0,47}) +\d{1,4}\s`;
+const NOTICE = String.raw`!\w{1,8} +${NUMBER} |${SNOWTAM}|\(?${NUMBER} +NOTAM[NRC]`;
+/** Some pages leave out a notice's first line, or its first two. */
+const ITEM = String.raw`Q\)\s*[A-Z]{3,4} ?/|A\) ?[A-Z]{4}\s+B\) ?\d{10}`;
+const WINDS = String.raw`(?:FD\d[A-Z]{2}\d\s+)?DATA BASED ON`;
+const START = new RegExp(`(?<![\\w/])(?:(${WINDS})|(${NOTICE})|(${ITEM})|${REPORT})`, 'g');
 
-const BLANK_LINE = /\n[ \t]*\n/;
-const CHANGE_GROUP = /^\s*(?:FM ?\d|BECMG|TEMPO|PROB\d|INTER |RMK )/;
-const CODED_LINE = /^\s*(?:[A-Z+/-]*\d|(?:CAVOK|NOSIG|NSC|NCD|SKC|CLR|NSW|AUTO|WS)\b|\$\s*$)/;
-const WEATHER_FIRST =
-  /^\s*[+-]?(?:VC|MI|BC|DR|BL|SH|TS|FZ|DZ|RA|SN|SG|PL|GR|GS|UP|BR|FG|FU|HZ|DU|SA|SQ)+(?:\s|$)/;
-const DOMESTIC_END =
-  /\d{10} ?[-–]\s?(?:\d{10}(?:\s?EST)?|PERM)(?![\s\S]*\d{10} ?[-–]\s?(?:\d{10}|PERM))/;
-const FB_LINE = /^\s*(?:$|FD\d|DATA BASED|VALID |FT\s|[A-Z\d]{3}\s+\d{4})/;
+/** No heading of a notice is longer. */
+const HEAD_CHARS = 300;
 
-/** The length of the first line, and of each after it that `continues`. */
-function linesWhile(text: string, continues: (line: string, afterBlank: boolean) => boolean) {
-  const [first = '', ...rest] = text.split('\n');
-  let length = first.length;
-  let offset = length;
-  for (const line of rest) {
-    const afterBlank = offset > length;
-    offset += line.length + 1;
-    if (line.trim() === '') continue;
-    if (!continues(line, afterBlank)) break;
-    length = offset;
+function startsOf(text: string) {
+  const starts: { index: number; kind: keyof typeof LENGTH_OF }[] = [];
+  for (const { index, 1: winds, 2: notice, 3: item } of text.matchAll(START)) {
+    const last = starts.at(-1);
+    const head = item && last?.kind === 'notam' && text.slice(last.index, index);
+    if (head && head.length < HEAD_CHARS && !/^!|(?:^|\s)[AE]\)|SNOWTAM/.test(head)) continue;
+    starts.push({ index, kind: winds ? 'winds' : notice || item ? 'notam' : 'report' });
   }
-  return length;
+  return starts;
 }
 
-const isCoded = (line: string) =>
-  !/[a-z]/.test(line) && (CODED_LINE.test(line) || WEATHER_FIRST.test(line));
-
-function reportLength(text: string): number {
-  // The word TAF can stand on a line of its own.
-  const lead = /^(?:METAR|SPECI|TAF)\s+/.exec(text)?.[0].length ?? 0;
-  const length = linesWhile(
-    text.slice(lead),
-    (line, afterBlank) => CHANGE_GROUP.test(line) || (!afterBlank && isCoded(line)),
-  );
-  return Math.min(lead + length, text.indexOf('=') + 1 || Infinity);
-}
-
-/** A notice may hold blank lines, so it runs on until what follows one looks like a heading. */
-function notamLength(text: string): number {
-  const times = text.startsWith('!') && DOMESTIC_END.exec(text);
-  if (times) return times.index + times[0].length;
-  const itemE = Math.max(0, text.search(/\sE\)/));
-  const belongs = (line: string) => !/[a-z]/.test(line) && /\d|CLSD|CLOSED|[.,]|.{40}/.test(line);
-  return itemE + linesWhile(text.slice(itemE), (line, afterBlank) => !afterBlank || belongs(line));
-}
-
-const LENGTH_OF = {
-  report: reportLength,
-  notam: notamLength,
-  winds: (text: string) => linesWhile(text, (line) => FB_LINE.test(line)),
-};
+/** Without page numbers, or more blank space than a bulletin's columns need. */
+const tidyPage = (page: string): string =>
+  (/[A-Z]/.test(page) ? page : page.toUpperCase())
+    .replace(/[\u200b\ufeff]/g, '')
+    .split(/\r\n|[\n\r\f\u2028\u2029]/)
+    .map((line) =>
+      line
+        .trimEnd()
+        .replace(/[^\S\t]/g, ' ')
+        .replace(/\s{60,}/g, ' '),
+    )
+    .filter((line) => !/^\W{0,60}page \d+(?: of \d+)?\W{0,9}$/i.test(line))
+    .join('\n')
+    .replace(/\n{3,}/g, '\n\n');
 
 const others = (text: string): Passage[] =>
   text
-    .split(BLANK_LINE)
+    .split('\n\n')
     .filter((each) => each.trim())
     .map((each) => ({ kind: 'other', text: each.trim() }));
 
-/** Cuts a briefing page into its passages. None of its text is left out. */
+/** Cuts a briefing page into its passages. None of its words is left out, but for page numbers. */
 export function passagesOf(page: string): Passage[] {
-  const text = (/[A-Z]/.test(page) ? page : page.toUpperCase())
-    .replace(/\r\n?/g, '\n')
-    .replace(/[\u00a0\u202f]/g, ' ')
-    .replace(/[\u200b\ufeff]/g, '');
-  const starts = [...text.matchAll(START)].map(({ index, 1: winds, 2: notam }) => ({
-    index,
-    kind: winds ? ('winds' as const) : notam ? ('notam' as const) : ('report' as const),
-  }));
-  // A time inside a notice or a bulletin can look like the start of a report.
-  const real = starts.filter(
-    ({ index, kind }) =>
-      kind !== 'report' ||
-      /^[^\n]*(?:\s+\S+){0,3}?\s+\S*(?:KT|MPS|KMH|NIL|\d{4}\/\d{4}|[AQ]\d{4})\b/.test(
-        text.slice(index, index + 200),
-      ),
-  );
+  const text = tidyPage(page);
+  const starts = startsOf(text);
   return [
-    ...others(text.slice(0, real[0]?.index)),
-    ...real.flatMap(({ index, kind }, place) => {
-      const stretch = text.slice(index, real[place + 1]?.index);
-      const length = LENGTH_OF[kind](stretch);
+    ...others(text.slice(0, starts[0]?.index)),
+    ...starts.flatMap(({ index, kind }, place) => {
+      const end = starts[place + 1]?.index ?? text.length;
+      const stretch = text.slice(index, end);
+      const length = LENGTH_OF[kind](stretch, text.slice(end, end + HEAD_CHARS));
       return [{ kind, text: stretch.slice(0, length).trim() }, ...others(stretch.slice(length))];
     }),
   ];

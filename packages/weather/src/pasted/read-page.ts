@@ -3,6 +3,8 @@ import { readFbBulletins, type FbBulletin } from '../feeds/fb.ts';
 import { readMetar } from '../metar.ts';
 import { oneLine, readNotam, type Notice } from '../notam.ts';
 import { readTaf } from '../taf.ts';
+import { isTitle } from './headings.ts';
+import { WEATHER_GROUP } from './passage-length.ts';
 import { passagesOf } from './passages.ts';
 
 /** What a briefing page holds. */
@@ -14,8 +16,13 @@ export interface BriefingPage {
   unread: string[];
 }
 
-const SAYS_SOMETHING =
-  /\b(?:RWY|CLSD|CLOSED?|U\/S|FICON|SNOWTAM|SIGMET|AIRMET|UUA|RUNWAY \d)|\d\d(?:KT|MPS)\b|\d{10}|\d{4}[+-]\d\d|\b[A-E]\) /i;
+const TELLING =
+  /\b(?:RWY|CLSD|CLOSED?|U\/S|FICON|SNOWTAM|SIGMET|AIRMET|TFR|UUA|UA ?\/OV|RUNWAY \d|NOTAM[NRC]|\w{4} \d{6}Z|[A-E]\) )|\d\d(?:KT|MPS)\b|\d{10}|\b\d{4}[+-]\d\d(?![\d-])|\d\/\d{2,4} +(?:VALID|- )/i;
+
+const saysSomething = (passage: string) =>
+  passage
+    .split('\n')
+    .some((line) => !isTitle(line) && (TELLING.test(line) || WEATHER_GROUP.test(line)));
 
 function reportOf(text: string, now: Date): WeatherItem | undefined {
   const metar = readMetar(text, now);
@@ -52,6 +59,17 @@ function inColumns(bulletin: string): string {
     .join('\n');
 }
 
+/** The rows of a bulletin that were not read whole. */
+const unreadRows = (text: string, bulletins: FbBulletin[]): string[] =>
+  text
+    .split('\n')
+    .map(oneLine)
+    .filter((row) => {
+      const [name = '', ...groups] = row.split(' ');
+      const whole = ({ stations }: FbBulletin) => stations.get(name)?.length === groups.length;
+      return name.length === 3 && !bulletins.some(whole);
+    });
+
 /** Reads METARs, TAFs, NOTAMs and FB winds in any order, among headings. `now` supplies the month. */
 export function readBriefingPage(text: string, now: Date): BriefingPage {
   const page: BriefingPage = { reports: [], notices: [], bulletins: [], unread: [] };
@@ -61,8 +79,11 @@ export function readBriefingPage(text: string, now: Date): BriefingPage {
     const winds = kind === 'winds' && readFbBulletins(inColumns(passage), now);
     if (report) page.reports.push(report);
     else if (notice && notice.success) page.notices.push(notice.data);
-    else if (winds && winds.success) page.bulletins.push(...winds.data);
-    else if (kind !== 'other' || SAYS_SOMETHING.test(passage)) page.unread.push(oneLine(passage));
+    else if (winds && winds.success) {
+      page.bulletins.push(...winds.data);
+      const rows = unreadRows(passage, winds.data);
+      if (rows.length > 0) page.unread.push(rows.join('; '));
+    } else if (kind !== 'other' || saysSomething(passage)) page.unread.push(oneLine(passage));
   }
   return page;
 }
