@@ -71,6 +71,24 @@ test('a refused Next goes to what is missing, and a retyped time loses nothing',
   await expect(ui.text(/temperature and altimeter from the pilot/)).toBeVisible();
 });
 
+test('on a small phone, a refused Next shows the field in red, and the fuel may be blank again', async ({
+  page,
+  ui,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
+  await ui.tap('Plan Flight');
+  await ui.tap('New flight');
+  await enterLoad(ui, { fields: { 'Fuel on board': '12x' } });
+  await ui.button('Load sheets').scrollIntoViewIfNeeded();
+  await expect(ui.field('Fuel on board')).not.toBeInViewport();
+  await ui.tap('Next');
+  await expect(ui.field('Fuel on board')).toBeInViewport({ ratio: 1 });
+  await ui.type('Fuel on board', '2000');
+  await ui.type('Fuel on board', '');
+  await ui.tap('Next');
+  await expect(ui.button(/^Departure airport/)).toBeVisible();
+});
+
 test.describe(() => {
   test.use({ serviceWorkers: 'allow' });
 

@@ -27,7 +27,7 @@ function subjectAfter(
 ): Subject | undefined {
   const was = { ...value.subject(before), ...before.givenFor[value.name] };
   const is = value.subject(plan);
-  if (isElsewhere(was, is)) return undefined;
+  if (isElsewhere(was, is, value.holdsMs)) return undefined;
   // What was not known when the value was given is taken when it first is.
   const kept = { ...was, at: was.at ?? is.at, report: was.report ?? is.report };
   if (is.report === undefined || is.report === kept.report) return kept;

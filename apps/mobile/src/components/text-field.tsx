@@ -2,7 +2,8 @@ import { useId, type ReactNode } from 'react';
 import { StyleSheet, TextInput, type TextInputProps } from 'react-native';
 import { TextInput as PaperInput } from 'react-native-paper';
 import { CONTROL_HEIGHT, FIELD_RADIUS, SPACE, usePalette } from '../theme/theme.ts';
-import { Row, Stack } from './layout.tsx';
+import { Row } from './layout.tsx';
+import { MISTAKE, ScrollTarget } from './scroll-target.tsx';
 import { Words } from './words.tsx';
 
 export interface TextFieldProps extends Omit<TextInputProps, 'selectionColor' | 'cursorColor'> {
@@ -23,7 +24,7 @@ export function TextField(props: TextFieldProps) {
   const described = { 'aria-describedby': note ? noteId : undefined, 'aria-invalid': !!error };
   const spokenHint = [input.accessibilityHint, note].filter(Boolean).join('. ');
   return (
-    <Stack gap="xs">
+    <ScrollTarget name={error ? MISTAKE : undefined} gap="xs">
       <Words size="small" aria-hidden>
         {label}
       </Words>
@@ -55,7 +56,7 @@ export function TextField(props: TextFieldProps) {
           {hint}
         </Words>
       ) : null}
-    </Stack>
+    </ScrollTarget>
   );
 }
 

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@turboprop/aero';
 import { withEnd } from './end-values.ts';
 import { givenValue, type GivenValue } from './given-value.ts';
 
@@ -20,6 +21,11 @@ export const FUEL_VALUES: GivenValue[] = [
     label: () => 'the fuel in the tanks',
     read: ({ inTanksLb }) => inTanksLb,
     write: (plan, inTanksLb) => ({ ...plan, inTanksLb }),
-    subject: ({ aircraft, departure }) => ({ place: `${aircraft.id} ${departure?.airport.icao}` }),
+    subject: ({ aircraft, departure, etd }) => ({
+      place: `${aircraft.id} ${departure?.airport.icao}`,
+      at: etd,
+    }),
+    // It outlasts a night stop. After longer, the aircraft may have flown.
+    holdsMs: DAY_MS,
   }),
 ];

@@ -21,6 +21,8 @@ export interface GivenValue<T = unknown> {
    * has it confirmed again, unless `isSuperseded`. A report that is not known yet is left out.
    */
   subject(plan: FlightPlan): Subject;
+  /** How far the time may move from the one that it was given for. An hour, unless this says. */
+  holdsMs?: number;
   /** Whether the reports can now take its place. */
   isSuperseded?(plan: FlightPlan, givenFor: Subject): boolean;
   /** How the summary and the report name it, with what it stands in for. */
@@ -30,11 +32,10 @@ export interface GivenValue<T = unknown> {
 /** Hides a value's own type, so that all can stand in one list. */
 export const givenValue = <T>(value: GivenValue<T>): GivenValue => value as GivenValue;
 
-/** A time stays that of a value while it is within an hour of the one that it was given for. */
-export const isElsewhere = (was: Subject, is: Subject): boolean =>
+export const isElsewhere = (was: Subject, is: Subject, holdsMs = HOUR_MS): boolean =>
   was.place !== is.place ||
   (was.at !== undefined &&
-    (is.at === undefined || Math.abs(Date.parse(is.at) - Date.parse(was.at)) > HOUR_MS));
+    (is.at === undefined || Math.abs(Date.parse(is.at) - Date.parse(was.at)) > holdsMs));
 
 export const endsKey = ({ departure, arrival }: FlightPlan): string =>
   `${departure?.airport.icao} ${arrival?.airport.icao}`;

@@ -218,6 +218,11 @@ describe('the alternate', () => {
     expect(alternate.fuelLb).toBeGreaterThan(40);
   });
 
+  it('is not refused in a wind that makes its climb only just fit', () => {
+    const levels = [{ altitudeFt: 20_000, windDirDeg: 180, windKt: 60 }];
+    expect(divert(tripOf('KCLE', 'KSAN'), 'KSNA', levels).success).toBe(true);
+  });
+
   it('is refused when it is the destination, or out of range', () => {
     expect(divert(trip, 'KBOS').error.message).toMatch(/another airport/);
     expect(divert(trip, 'KLAX').error.message).toMatch(/^KLAX cannot be the alternate/);

@@ -36,9 +36,13 @@ function stretched(leg: Trip, winds: Winds): Trip | undefined {
     altitudeFt += LEVEL_STEP_FT;
   const budget = budgetFuel(leg);
   const flight = budget.success && fly(leg, budget.data, { altitudeFt, steps: [] });
-  if (!flight || !isExclusion(flight) || flight.kind !== 'tooHigh') return undefined;
+  if (!flight) return undefined;
+  // A climb that just fits may not fit once the leg's own fuel is on board.
+  const justFitsNm = !isExclusion(flight) && leg.survey.route.distanceNm;
+  const neededNm = isExclusion(flight) && flight.kind === 'tooHigh' ? flight.neededNm : justFitsNm;
+  if (!neededNm) return undefined;
   const { from, courseDeg } = leg.survey.route.legs[0]!;
-  const route = dataOf(buildRoute([from, pointAlong(from, courseDeg, flight.neededNm * STRETCH)]));
+  const route = dataOf(buildRoute([from, pointAlong(from, courseDeg, neededNm * STRETCH)]));
   return { ...leg, survey: { ...leg.survey, route }, air: buildAirField(route, winds) };
 }
 

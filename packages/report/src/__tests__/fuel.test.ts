@@ -34,6 +34,7 @@ import {
   pilotWith,
   START,
   taf,
+  time,
 } from '../../../flight-plan/src/__tests__/pilot.ts';
 import { plannedTrip } from '../../../flight-plan/src/__tests__/plans.ts';
 import { buildReport, renderReport, showLog } from '../index.ts';
@@ -121,6 +122,20 @@ describe('loading a plan', () => {
     const { check } = fuelOf(pilot.fetch().edit(setFuelInTanks(3400)));
     expect(check[0].message).toMatch(/^Aft baggage limit/);
     expect(check.at(-1).code).toBe('moreInTanks');
+  });
+
+  it('makes no report on less fuel than is in the tanks', () => {
+    const pilot = pilotWith('KTEB', 'KBOS').fetch().edit(setFuelInTanks(3400));
+    expect(missingAt(pilot.plan, stepIndex('cruise')).message).toMatch(
+      /^More fuel is in the tanks/,
+    );
+    expect(missingAt(loadThis(pilot).plan, stepIndex('cruise'))).toBeUndefined();
+  });
+
+  it('keeps the fuel in the tanks overnight, and no longer', () => {
+    const pilot = pilotWith('KTEB', 'KBOS').edit(setFuelInTanks(900));
+    expect(pilot.edit(time(hoursOn(20))).plan.inTanksLb).toBe(900);
+    expect(pilot.moveOn().edit(time(hoursOn(30))).cleared).toEqual(['the fuel in the tanks']);
   });
 
   it('drops a price and the fuel in the tanks with their airport', () => {

@@ -20,12 +20,14 @@ import { buildReport, isReportStale } from '../index.ts';
 
 const context = { performance: TABLES.A, terrain, flightLogs: [] };
 const SIDES = ['departure', 'arrival'];
+const CONDITIONS = { altimeterInHg: 29.9, windDirDeg: 20, windKt: 5 };
+const ALTERNATES = ['KBDL', 'KMHT'];
 const CODES = { departure: ['KTEB', 'KALB', 'KPHL'], arrival: ['KBOS', 'KBTV', 'KPWM'] };
 
 /** The weather is a function of place and hour, so a value from another shows in the figures. */
 function weatherOf({ plan, now }) {
   const hour = now.getUTCHours();
-  const ends = SIDES.map((side) => plan[side].airport);
+  const ends = plans.sidesOf(plan).map((side) => plan[side].airport);
   const tempOf = (icao) => String((hour * 3 + icao.charCodeAt(2)) % 30).padStart(2, '0');
   const validAt = `${plan.etd.slice(0, 13)}:00:00.000Z`;
   const levels = [{ altitudeFt: 24_000, windDirDeg: (hour * 70) % 360, windKt: 50, tempC: -33 }];
@@ -45,19 +47,63 @@ const metarAt = (plan, side) =>
     ({ station, kind }) => station === plan[side].airport.icao && kind === 'METAR',
   )?.raw;
 
-/** What the pilot can type, and what each is for, stated here apart from the package's own rules. */
+/**
+ * What the pilot can type, and what each is for, stated here apart from the package's own rules.
+ * `own` marks what takes the place of no report or database, and so is not listed as entered.
+ */
 const TYPED = {
   waypoints: {
     give: (n) => plans.setRoute({ waypoints: [{ lat: 42 + n / 10, lon: -72.5 }] }),
     held: ({ waypoints }) => waypoints[0],
     place: ends,
+    own: true,
+  },
+  skipped: {
+    give: (n, { waypoints }) =>
+      plans.setRoute({ waypoints, skipped: [{ word: `V${n}`, reason: 'airway' }] }),
+    held: ({ skipped }) => skipped,
+    place: ends,
+    own: true,
+  },
+  alternate: {
+    give: (n) => airport('alternate', ALTERNATES[n % 2]),
+    held: ({ alternate }) => alternate,
+    place: ({ arrival }) => arrival.airport.icao,
+    own: true,
+  },
+  'alternate.conditions': {
+    needs: 'alternate',
+    give: (n) => plans.setConditions('alternate', { ...CONDITIONS, oatC: n }),
+    held: ({ alternate }) => alternate?.conditions,
+    place: ({ alternate }) => alternate.airport.icao,
+    timed: 1,
+    at: (plan) => plans.endTime(plan, 'alternate'),
+    report: (plan) => metarAt(plan, 'alternate'),
+  },
+  extraFuel: {
+    give: (n) => plans.setCruise({ extraFuelLb: n * 20 }),
+    held: ({ cruise }) => cruise.extraFuelLb,
+    place: ends,
+    own: true,
+  },
+  inTanks: {
+    give: (n) => plans.setFuelInTanks(n * 300),
+    held: ({ inTanksLb }) => inTanksLb,
+    place: ({ aircraft, departure }) => aircraft.id + departure.airport.icao,
+    timed: 24,
+    own: true,
+  },
+  minimumAltitude: {
+    give: (n) => plans.setCruise({ minimumAltitudeFt: 8000 + n * 500 }),
+    held: ({ cruise }) => cruise.minimumAltitudeFt,
+    place: route,
   },
   typedWinds: {
     give: (n) =>
       plans.setCruise({ winds: [{ altitudeFt: 20_000, windDirDeg: 90, windKt: n * 9 }] }),
     held: ({ cruise }) => cruise.winds,
     place: route,
-    timed: true,
+    timed: 1,
   },
   terrain: {
     give: (n) => plans.setCruise({ terrainFt: 6000 + n * 100 }),
@@ -73,11 +119,10 @@ const TYPED = {
     SIDES.flatMap((side) => {
       const code = (plan) => plan[side].airport.icao;
       const at = (plan) => plans.endTime(plan, side);
-      const weather = { place: code, timed: true, at, report: (plan) => metarAt(plan, side) };
-      const conditions = { altimeterInHg: 29.9, windDirDeg: 20, windKt: 5 };
+      const weather = { place: code, timed: 1, at, report: (plan) => metarAt(plan, side) };
       return Object.entries({
         conditions: {
-          give: (n) => plans.setConditions(side, { ...conditions, oatC: n - 10 }),
+          give: (n) => plans.setConditions(side, { ...CONDITIONS, oatC: n - 10 }),
           held: (plan) => plan[side].conditions,
           ...weather,
         },
@@ -85,6 +130,17 @@ const TYPED = {
           give: () => plans.setSurface(side, { surface: 'wet' }),
           held: (plan) => plan[side].condition,
           ...weather,
+        },
+        fuelPrice: {
+          give: (n, { departure, arrival }) =>
+            plans.setFuelPrices({
+              departure: departure.fuelPricePerGal,
+              arrival: arrival.fuelPricePerGal,
+              [side]: 4 + n,
+            }),
+          held: (plan) => plan[side].fuelPricePerGal,
+          place: code,
+          own: true,
         },
         runway: {
           give: (n, plan) =>
@@ -119,11 +175,12 @@ function startDay() {
       const { place, at, report } = ledger.get(name);
       return (
         place === TYPED[name].place(pilot.plan) &&
-        (!TYPED[name].timed || Math.abs(at - timeOf(name)) <= HOUR_MS) &&
+        (!TYPED[name].timed || Math.abs(at - timeOf(name)) <= TYPED[name].timed * HOUR_MS) &&
         (!report || report === (TYPED[name].report(pilot.plan) ?? report))
       );
     },
     type(name, n) {
+      if (TYPED[name].needs && !pilot.plan[TYPED[name].needs]) return;
       pilot.edit(TYPED[name].give(n, pilot.plan));
       enter(name, n);
     },
@@ -142,7 +199,7 @@ const act = (name, args, run) => fc.tuple(...args).map((values) => ({ name, valu
 
 const ACTS = fc.oneof(
   {
-    weight: 5,
+    weight: 7,
     arbitrary: act('type', [fc.constantFrom(...Object.keys(TYPED)), small], (day, name, n) =>
       day.type(name, n),
     ),
@@ -152,7 +209,7 @@ const ACTS = fc.oneof(
     const runway = pilot.plan[end].airport.runways[n];
     if (runway.ident !== pilot.plan[end].runway.ident) pilot.edit(plans.setRunway(end, runway));
   }),
-  act('time', [fc.constantFrom(0, 0.5, 0.75, 1, 1.5, 3, 6)], ({ pilot }, hours) =>
+  act('time', [fc.constantFrom(0, 0.5, 0.75, 1, 1.5, 3, 6, 30)], ({ pilot }, hours) =>
     pilot.edit(time(hoursOn(hours, pilot.now))),
   ),
   act('fuel', [small], ({ pilot }, n) =>
@@ -218,6 +275,7 @@ function freshDay(day) {
     ...SIDES.map((end) => airport(end, plan[end].airport.icao)),
     ...SIDES.map((end) => plans.setRunway(end, plans.listedRunway(plan[end]))),
     plans.setRoute({ waypoints: plan.waypoints }),
+    ...(plan.alternate ? [airport('alternate', plan.alternate.airport.icao)] : []),
     time(new Date(plan.etd)),
   );
   fresh.fetch();
@@ -249,9 +307,7 @@ it('never lets a value from another route, hour, report or aircraft into a repor
       const report = reportOf(day);
       expect(day.held().filter((name) => !day.isForNow(name))).toEqual([]);
       const named = report.summary.groups.find(({ title }) => title === 'Entered by the pilot');
-      expect(named?.rows ?? []).toHaveLength(
-        day.held().filter((name) => name !== 'waypoints').length,
-      );
+      expect(named?.rows ?? []).toHaveLength(day.held().filter((name) => !TYPED[name].own).length);
 
       const flagged =
         report.flags.some(

@@ -5,6 +5,7 @@ import { useEffect, useRef } from 'react';
 import { Action } from '../../components/action.tsx';
 import { Stat } from '../../components/figures.tsx';
 import { Card, Grow, Row, Section } from '../../components/layout.tsx';
+import { ScrollTarget } from '../../components/scroll-target.tsx';
 import { Words } from '../../components/words.tsx';
 import type { PlanProps } from '../../hooks/use-plan-editing.ts';
 import { trueNow } from '../../services/clock.ts';
@@ -45,7 +46,9 @@ export function TimeStep({ plan: { etd }, onEdit }: PlanProps) {
             </Grow>
           ))}
         </Row>
-        <UtcPicker value={etd} onChange={(instant) => onEdit(setTime(instant))} />
+        <ScrollTarget name="time">
+          <UtcPicker value={etd} onChange={(instant) => onEdit(setTime(instant))} />
+        </ScrollTarget>
       </Section>
     </>
   );

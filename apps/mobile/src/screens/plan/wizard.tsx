@@ -6,7 +6,6 @@ import {
   missingAt,
   stepIndex,
   STEPS,
-  type Missing,
 } from '@turboprop/flight-plan';
 import type { Flight } from '@turboprop/planner';
 import { useEffect, useState, useSyncExternalStore } from 'react';
@@ -16,7 +15,7 @@ import { Banner, FailureBanner } from '../../components/banner.tsx';
 import { DropBanner } from '../../components/drop-banner.tsx';
 import { Grow, Row } from '../../components/layout.tsx';
 import { Screen } from '../../components/screen.tsx';
-import { WantedTarget } from '../../components/scroll-target.tsx';
+import { MISTAKE, WantedTarget } from '../../components/scroll-target.tsx';
 import { useAccount } from '../../hooks/use-account.tsx';
 import { useHardwareBack } from '../../hooks/use-hardware-back.ts';
 import { useTask } from '../../hooks/use-task.ts';
@@ -36,7 +35,7 @@ import { usePlanDraft } from './use-plan-draft.ts';
 import { WaypointsStep } from './waypoints-step.tsx';
 
 const TITLES = STEPS.map(({ title }) => title);
-const UNREADABLE: Missing = { at: 'fuel', message: 'Correct the field marked in red.' };
+const UNREADABLE = { at: MISTAKE, message: 'Correct the field marked in red.' };
 
 export function Wizard({
   opened,

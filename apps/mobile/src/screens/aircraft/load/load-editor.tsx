@@ -177,17 +177,15 @@ export function LoadEditor({
             />
           </Section>
         </ScrollTarget>
-        <ScrollTarget name="fuel">
-          <LoadFields
-            key={units.weight}
-            {...shared}
-            failure={result.success ? undefined : result.error}
-            onChange={onChange}
-            onFixedItemsChange={onFixedItemsChange}
-            onUnsettled={onUnsettled}
-            plannedTrip={plannedTrip}
-          />
-        </ScrollTarget>
+        <LoadFields
+          key={units.weight}
+          {...shared}
+          failure={result.success ? undefined : result.error}
+          onChange={onChange}
+          onFixedItemsChange={onFixedItemsChange}
+          onUnsettled={onUnsettled}
+          plannedTrip={plannedTrip}
+        />
       </Panes>
       {sheet && <WeightSheet {...sheet} onClose={() => setSheet(undefined)} />}
     </>

@@ -12,6 +12,7 @@ import { StyleSheet, View } from 'react-native';
 import { Action } from '../../../components/action.tsx';
 import { Choice } from '../../../components/choice.tsx';
 import { Row, Section } from '../../../components/layout.tsx';
+import { ScrollTarget } from '../../../components/scroll-target.tsx';
 import { useUnits } from '../../../hooks/use-settings.ts';
 import { WeightField, type Measure, type WeightFieldProps } from './weight-field.tsx';
 
@@ -88,43 +89,47 @@ export function LoadFields({
           value={measure}
           onChange={setMeasure}
         />
-        <Grid>
-          <WeightField
-            key={measure}
-            {...field('fuelLb')}
-            label="Fuel on board"
-            hint={
-              measure === 'weight'
-                ? `Tanks hold ${weight(usableFuelLb, 'down')}`
-                : `${weight(load.fuelLb)} at ${JET_A_LB_PER_US_GAL} lb/gal`
-            }
-            measure={measure}
-            fullLb={usableFuelLb}
-            weightLb={load.fuelLb}
-            onChange={setFuel}
-          />
-          <View style={styles.besideField}>
-            <Action
-              icon="gas-station-outline"
-              label="Full tanks"
-              onPress={() => setFuel(usableFuelLb)}
-            />
-          </View>
-          <WeightField
-            {...field('taxiFuelLb')}
-            label="Taxi fuel"
-            weightLb={load.taxiFuelLb}
-            onChange={(taxiFuelLb) => onChange({ ...load, taxiFuelLb })}
-          />
-          {!plannedTrip && (
+        <ScrollTarget name="fuel">
+          {' '}
+          <Grid>
             <WeightField
-              {...field('tripFuelLb')}
-              label="Trip fuel"
-              weightLb={load.tripFuelLb}
-              onChange={(tripFuelLb) => onChange({ ...load, tripFuelLb })}
+              key={measure}
+              {...field('fuelLb')}
+              label="Fuel on board"
+              hint={
+                measure === 'weight'
+                  ? `Tanks hold ${weight(usableFuelLb, 'down')}`
+                  : `${weight(load.fuelLb)} at ${JET_A_LB_PER_US_GAL} lb/gal`
+              }
+              measure={measure}
+              optional={plannedTrip}
+              fullLb={usableFuelLb}
+              weightLb={load.fuelLb}
+              onChange={setFuel}
             />
-          )}
-        </Grid>
+            <View style={styles.besideField}>
+              <Action
+                icon="gas-station-outline"
+                label="Full tanks"
+                onPress={() => setFuel(usableFuelLb)}
+              />
+            </View>
+            <WeightField
+              {...field('taxiFuelLb')}
+              label="Taxi fuel"
+              weightLb={load.taxiFuelLb}
+              onChange={(taxiFuelLb) => onChange({ ...load, taxiFuelLb })}
+            />
+            {!plannedTrip && (
+              <WeightField
+                {...field('tripFuelLb')}
+                label="Trip fuel"
+                weightLb={load.tripFuelLb}
+                onChange={(tripFuelLb) => onChange({ ...load, tripFuelLb })}
+              />
+            )}
+          </Grid>
+        </ScrollTarget>
       </Section>
       <Section label="Baggage">
         <Grid>

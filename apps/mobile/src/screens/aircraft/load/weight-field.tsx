@@ -20,6 +20,8 @@ export interface WeightFieldProps {
   hint?: string;
   error?: string;
   measure?: Measure;
+  /** Whether it may be left blank, which is stored as 0. */
+  optional?: boolean;
   /** The tanks' capacity, when fuel is typed by volume. */
   fullLb?: number;
   weightLb: number;
@@ -74,6 +76,7 @@ export function WeightField({
     if (lb !== weightLb) onChange(lb);
   }
 
+  const shown = typed ? typed.figure : weightLb / lbEach;
   return (
     <Stack gap="xs">
       <QuantityField
@@ -82,9 +85,9 @@ export function WeightField({
         quantity={measure}
         min={0}
         max={MAX_WEIGHT_LB / lbEach}
-        value={typed ? typed.figure : weightLb / lbEach}
+        value={field.optional && shown === 0 ? undefined : shown}
         onFocus={() => (beforeLb.current = weightLb)}
-        onChange={(figure) => edit(figure)}
+        onChange={(figure, valid) => edit(valid ? (figure ?? 0) : undefined)}
       />
       {question ? (
         <Action
