@@ -131,6 +131,9 @@ export function readRouteText(text: string, sources: RouteTextSources): Result<R
   if (words.length > MAX_ROUTE_WORDS) {
     return invalid(`A route can have at most ${MAX_WAYPOINTS} waypoints.`);
   }
+  if (words.some((word) => /^(ALTN|ALTERNATE)$/.test(word.text))) {
+    return invalid('Leave the alternate out of the route, or it would become the destination.');
+  }
   const [first, end] = words.length > 0 ? namedEnds(words, sources) : [];
   const last = first && words.length === 1 ? undefined : end;
   const departure = first ?? sources.departure;
