@@ -51,14 +51,18 @@ test('a draft survives a restart, on the step where it was left', async ({ page,
   await expect(ui.figure('Departure')).toContainText('09:05');
 });
 
-test('a refused Next goes to what is missing, and a retyped time loses nothing', async ({ ui }) => {
+test('a refused Next goes to what is missing, and a retyped time loses nothing', async ({
+  page,
+  ui,
+}) => {
+  await page.setViewportSize({ width: 360, height: 640 });
   await planToWeather(ui, { to: ['KORD'] });
   await ui.tap('Use sample weather');
   await expect(ui.button('Use real weather')).toBeVisible();
   const confirm = ui.button('Confirm arrival conditions');
   await expect(confirm).not.toBeInViewport();
   await ui.tap('Next');
-  await expect(confirm).toBeInViewport();
+  await expect(confirm).toBeInViewport({ ratio: 1 });
   await confirm.click();
 
   await ui.tap('Previous');

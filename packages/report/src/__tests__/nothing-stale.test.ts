@@ -80,6 +80,12 @@ const TYPED = {
     at: (plan) => plans.endTime(plan, 'alternate'),
     report: (plan) => metarAt(plan, 'alternate'),
   },
+  'departure.climb': {
+    give: (n) =>
+      plans.setClimb({ gradient: { ftPerNm: 200 + n * 40, engines: 'one' }, obstacles: [] }),
+    held: ({ departure }) => departure.climb,
+    place: ({ departure }) => departure.airport.icao + departure.runway.ident,
+  },
   extraFuel: {
     give: (n) => plans.setCruise({ extraFuelLb: n * 20 }),
     held: ({ cruise }) => cruise.extraFuelLb,

@@ -144,6 +144,11 @@ describe('a route string', () => {
   });
 });
 
+it('never takes the alternate for the destination', () => {
+  const { error } = readRouteText('KLAX SLI OCN KSAN ALTN KCRQ', { navdata, now });
+  expect(error.message).toMatch(/^Leave the alternate out/);
+});
+
 describe('remembered fixes', () => {
   const merit = { name: 'MERIT', lat: 41.382, lon: -73.137 };
 

@@ -13,6 +13,7 @@ import { Action } from '../../components/action.tsx';
 import { Banner } from '../../components/banner.tsx';
 import { useForm } from '../../components/form.ts';
 import { Section } from '../../components/layout.tsx';
+import { ScrollTarget } from '../../components/scroll-target.tsx';
 import { Words } from '../../components/words.tsx';
 import type { PlanProps } from '../../hooks/use-plan-editing.ts';
 import { useUnits } from '../../hooks/use-settings.ts';
@@ -89,29 +90,35 @@ export function RunwayConditions({
       {!waiting && (
         <RunwayState plan={plan} side={side} today={runwayToday(plan, side, at)} onEdit={onEdit} />
       )}
-      {weather.status === 'confirm' && (
-        <Banner tone="caution" message="Confirm the conditions" detail={weather.reason} />
-      )}
-      {weather.status === 'unavailable' &&
-        (waiting ? (
-          <Words tone="note">Waiting for the reports…</Words>
-        ) : (
-          <Banner
-            tone="caution"
-            message="No conditions yet"
-            detail={`${weather.reason} ${PHASES[side]} figures are unavailable until you type or paste conditions.`}
+      <ScrollTarget name={side} gap="md">
+        {weather.status === 'confirm' && (
+          <Banner tone="caution" message="Confirm the conditions" detail={weather.reason} />
+        )}
+        {weather.status === 'unavailable' &&
+          (waiting ? (
+            <Words tone="note">Waiting for the reports…</Words>
+          ) : (
+            <Banner
+              tone="caution"
+              message="No conditions yet"
+              detail={`${weather.reason} ${PHASES[side]} figures are unavailable until you type or paste conditions.`}
+            />
+          ))}
+        {complete && (
+          <ConditionsFacts
+            conditions={complete}
+            headingDeg={runway.headingDeg}
+            crosswindKt={weather.status === 'ready' ? weather.crosswindKt : undefined}
           />
-        ))}
-      {complete && (
-        <ConditionsFacts
-          conditions={complete}
-          headingDeg={runway.headingDeg}
-          crosswindKt={weather.status === 'ready' ? weather.crosswindKt : undefined}
-        />
-      )}
-      {weather.status === 'confirm' && complete && (
-        <Action icon="check" label={`Confirm ${side} conditions`} onPress={() => save(complete)} />
-      )}
+        )}
+        {weather.status === 'confirm' && complete && (
+          <Action
+            icon="check"
+            label={`Confirm ${side} conditions`}
+            onPress={() => save(complete)}
+          />
+        )}
+      </ScrollTarget>
       {weather.status === 'ready' && <Words size="small">{weather.source}</Words>}
       {reports
         .filter(({ station }) => station === airport.icao)

@@ -43,14 +43,13 @@ export function WeatherStep({ plan, onEdit, fetching }: WeatherStepProps) {
   return (
     <Panes
       aside={sidesOf(plan).map((side) => (
-        <ScrollTarget key={side} name={side}>
-          <RunwayConditions
-            plan={plan}
-            side={side}
-            waiting={pending.includes('reports')}
-            onEdit={onEdit}
-          />
-        </ScrollTarget>
+        <RunwayConditions
+          key={side}
+          plan={plan}
+          side={side}
+          waiting={pending.includes('reports')}
+          onEdit={onEdit}
+        />
       ))}
     >
       {!online && (
