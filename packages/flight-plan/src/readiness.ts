@@ -87,15 +87,10 @@ export const STEPS: readonly Step[] = [
   {
     name: 'cruise',
     title: 'Cruise altitude',
-    lacks({ choice, load, inTanksLb = 0 }) {
-      if (isFuelBlank(load)) return { at: 'fuel', message: 'Load the fuel for this flight.' };
-      if (inTanksLb > load.fuelLb) {
-        const message =
-          'More fuel is in the tanks than the plan carries. Load it, or correct it in the fuel plan.';
-        return { at: 'fuel', message };
-      }
-      return !choice && { at: 'level', message: 'Choose a cruise level.' };
-    },
+    lacks: ({ choice, load }) =>
+      isFuelBlank(load)
+        ? { at: 'fuel', message: 'Load the fuel for this flight.' }
+        : !choice && { at: 'level', message: 'Choose a cruise level.' },
   },
   { name: 'summary', title: 'Summary', lacks: () => undefined },
 ];
