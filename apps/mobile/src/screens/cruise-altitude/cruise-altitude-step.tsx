@@ -51,6 +51,7 @@ function Tool({ plan, onEdit, onOffer, context }: StepProps & { context: Require
     >
       <LevelAnswer
         {...props}
+        unfuelled={plan.load.fuelLb === plan.inTanksLb}
         fuel={
           <FuelCard
             plan={plan}

@@ -18,6 +18,8 @@ interface LevelAnswerProps extends Pick<LevelProps, 'choice' | 'onChoose'> {
   action?: (lead: Flight) => ReactNode;
   /** It follows the picture, or comes first when fuel is what is wrong. */
   fuel?: ReactNode;
+  /** The tanks are as the last leg left them. That they are short is no news, and `fuel` says so. */
+  unfuelled?: boolean;
 }
 
 function NoLevel({ trip, ranking, onCruise }: LevelProps & { onCruise: SetCruise }) {
@@ -46,7 +48,14 @@ function NoLevel({ trip, ranking, onCruise }: LevelProps & { onCruise: SetCruise
 }
 
 /** The first screen: red flags, the answer, and the picture of the level in view. */
-export function LevelAnswer({ ranked, onCruise, action, fuel, ...choosing }: LevelAnswerProps) {
+export function LevelAnswer({
+  ranked,
+  onCruise,
+  action,
+  fuel,
+  unfuelled,
+  ...choosing
+}: LevelAnswerProps) {
   const { trip, ranking: result, ground } = ranked;
   const lead = result.success ? leadingFlight(trip, result.data) : undefined;
   const shown = choosing.choice ?? lead;
@@ -69,9 +78,19 @@ export function LevelAnswer({ ranked, onCruise, action, fuel, ...choosing }: Lev
     ...(short ? flown.flags.filter(({ code }) => code === 'reserve') : []),
   ];
   const fuelFirst = !lead && result.data.noLevel?.code !== 'terrain';
+  const dangers = <FlagList flags={red.filter(({ level }) => level === 'danger')} />;
+  if (unfuelled && !lead && result.data.noLevel?.code === 'reserve') {
+    return (
+      <>
+        {dangers}
+        <ScrollTarget name="level">{fuel}</ScrollTarget>
+        <RoutePicture trip={trip} ground={ground} profile={flown} />
+      </>
+    );
+  }
   return (
     <>
-      <FlagList flags={red.filter(({ level }) => level === 'danger')} />
+      {dangers}
       <ScrollTarget name="level">
         {lead ? (
           <AnswerCard {...props} lead={lead} action={action?.(lead)} />

@@ -30,7 +30,7 @@ function Bar({ share, color, text }: { share: number; color: string; text: strin
 
 /** The levels that can be filed, highest first, with bars from zero for time and fuel. */
 export function LevelLadder({ trip, ranking, choice, onChoose }: LevelProps) {
-  const { accent, accentSoft, danger, outline, raised } = usePalette();
+  const { accent, accentSoft, outline, raised } = usePalette();
   const { survey, units } = trip;
   const wide = useWide();
   const lead = leadingFlight(trip, ranking);
@@ -87,7 +87,7 @@ export function LevelLadder({ trip, ranking, choice, onChoose }: LevelProps) {
                   ? 'Best'
                   : 'To file'
                 : undefined;
-          const color = short ? danger : inView ? accent : outline;
+          const color = inView && !short ? accent : outline;
           return (
             <Tap
               key={flight.altitudeFt}

@@ -114,4 +114,4 @@ export function FuelCard({ choice, around, ...props }: FuelCardProps) {
   );
 }
 
-const styles = StyleSheet.create({ head: { padding: SPACE.lg, paddingBottom: 0 } });
+const styles = StyleSheet.create({ head: { padding: SPACE.lg, paddingBottom: SPACE.sm } });
