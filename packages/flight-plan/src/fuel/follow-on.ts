@@ -1,6 +1,7 @@
 import { MINUTE_MS } from '@turboprop/aero';
 import {
   DEFAULT_CRUISE_OPTIONS,
+  type FlightLog,
   type FlightPlan,
   type FlightReport,
   type PlanEnd,
@@ -85,17 +86,27 @@ function flyAgain(last: RoutedPlan, start: Start): FlightPlan {
 export const isPlanOf = (plan: FlightPlan, { title, etd }: FlightReport): boolean =>
   planTitle(plan) === title && plan.etd === etd;
 
-/** `report` is that of `last`, and says when it lands and with what. */
+type Flown = Pick<FlightReport, 'eta' | 'profile' | 'kneeboard'>;
+type Logged = Pick<FlightLog, 'actualFuelLb'>;
+
+/** A logged burn is from takeoff to landing, so it has the approach in it. */
+function fuelLeftLb({ profile: { points }, kneeboard }: Flown, logged?: Logged): number {
+  const leftLb = logged
+    ? points[0]!.fuelRemainingLb - logged.actualFuelLb
+    : points.at(-1)!.fuelRemainingLb - (kneeboard?.approachLb ?? 0);
+  return Math.max(0, leftLb);
+}
+
+/** `report` is that of `last`, and says when it lands and, until it is logged, with what. */
 export function followOn(
   kind: FollowOn,
   last: RoutedPlan,
-  report: Pick<FlightReport, 'eta' | 'profile' | 'kneeboard'>,
+  report: Flown,
   start: Start,
+  logged?: Logged,
 ): FlightPlan {
   if (kind === 'again') return flyAgain(last, start);
-  const landsLb = report.profile.points.at(-1)!.fuelRemainingLb;
-  const leftLb = Math.max(0, landsLb - (report.kneeboard?.approachLb ?? 0));
-  const inTanksLb = roundFuel(leftLb, 'down', start.units);
+  const inTanksLb = roundFuel(fuelLeftLb(report, logged), 'down', start.units);
   const [ready, soon] = [
     minutesOn(Date.parse(report.eta), TURNAROUND_MIN),
     minutesOn(start.now.getTime(), SOON_MIN),

@@ -47,8 +47,12 @@ export function FollowOnActions({ report, plan }: FollowOnProps) {
     const saved = await run(async () => {
       const last = await lastPlan();
       if (!last.success) return last;
-      const next = followOn(kind, last.data, report, { id: randomUUID(), now: trueNow(), units });
-      return records.save('plan', next);
+      const { id, aircraft } = last.data;
+      const logs = await records.select('flightLog', ({ configId }) => configId === aircraft.id);
+      if (!logs.success) return logs;
+      const logged = logs.data.find(({ planId }) => planId === id);
+      const fresh = { id: randomUUID(), now: trueNow(), units };
+      return records.save('plan', followOn(kind, last.data, report, fresh, logged));
     });
     const step = String(stepIndex(FOLLOW_ONS[kind].opensAt) + 1);
     if (saved.success) navigation.push('Plan', { id: saved.data.id, step });
