@@ -20,6 +20,8 @@ export function useUndo(
   };
   return {
     replace(after, message, detail) {
+      // Replaced twice by the same, the load would be gone beyond Undo.
+      if (sameLoad(after, load)) return;
       setLast({ before: load, after, message, detail });
       onChange(after);
     },
