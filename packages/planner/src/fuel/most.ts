@@ -1,4 +1,5 @@
 import { exceedancesOf, maxWeights, weightLimitName, type LoadItem } from '@turboprop/calculators';
+import { levelName } from '../airspace.ts';
 import { EXCLUSION_REASONS, isExclusion } from '../exclusion.ts';
 import type { Flight } from '../flight.ts';
 import type { Trip } from '../trip.ts';
@@ -49,9 +50,10 @@ export function limitBroken(
 export function mostFuel(trip: Trip, required: RequiredFuel, limits: FlightLimits = {}): FuelLimit {
   const obstacleAt = (fuelLb: number) => {
     const flight = flyWith(trip, required.budget, required.flight, fuelLb);
-    return isExclusion(flight)
-      ? EXCLUSION_REASONS[flight.kind]
-      : limitBroken(trip, flight, fuelLb, limits);
+    if (!isExclusion(flight)) return limitBroken(trip, flight, fuelLb, limits);
+    return flight.kind === 'tooHigh'
+      ? `Reaching ${levelName(trip.survey, required.flight.altitudeFt)} in this distance`
+      : EXCLUSION_REASONS[flight.kind];
   };
   const capacity = capacityOf(trip, limits.takeoff);
   if (capacity.fuelLb <= trip.taxiFuelLb) return { ...capacity, fuelLb: 0 };

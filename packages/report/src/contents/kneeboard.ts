@@ -79,7 +79,8 @@ function cruiseFigures({ flown }: FlightFacts, { parts }: ReportSection): Report
   const steps =
     flown.flight.steps.length > 0 ? [row('Levels', describeChoice(flown.flight, flown))] : [];
   return {
-    title,
+    // The report's cruise figures are means over the flight, which gets lighter.
+    title: `${title}, top of climb`,
     missing,
     groups: [{ rows: [...steps, ...headline].map(({ note: _, ...bare }) => bare) }],
   };

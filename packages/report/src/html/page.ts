@@ -12,6 +12,7 @@ import {
   describeGeneration,
   describeGist,
   isReportStale,
+  isWarning,
   LEVEL_WORDS,
   NO_RED_FLAGS,
   NOT_FOUND,
@@ -33,6 +34,8 @@ function renderSection(section: ReportSection, index: number, units: UnitPrefs) 
   return markup`<details class="card" id="section-${index + 1}" open><summary><h2>${title}</h2>${level && markup`<span class="tag ${level}">${LEVEL_WORDS[level]}</span>`}<small>${describeGist(section, units)}</small></summary><div class="parts">${parts.map((part) => renderPart(part, units))}</div></details>`;
 }
 
+const toneOf = (label: string) => (isWarning(label) ? 'caution' : 'note');
+
 interface PageOptions {
   /** Decides the stale tag. */
   now: Date;
@@ -46,12 +49,11 @@ export function renderReport(report: FlightReport, options: PageOptions): string
   const { units, title, aircraft, labels, flags, summary, profile, sections } = report;
   const stale = isReportStale(report, now);
   const canvas = { width: CHART_WIDTH, height: 200, palette: PAGE_PALETTE };
-  const tags = [...(stale ? ['Stale'] : []), ...labels];
   return page(
     `${title}: flight report`,
     markup`${[
       markup`<header><h4>Turboprop Planner · Flight report</h4><h1>${title}</h1><p>${aircraft}</p><p class="aside">${describeFetch(report)}</p>`,
-      markup`<p class="tags">${tags.map((label) => markup`<span class="tag caution">${label}</span> `)}</p>`,
+      markup`<p class="tags">${stale && markup`<span class="tag caution">Stale</span> `}${labels.map((label) => markup`<span class="tag ${toneOf(label)}">${label}</span> `)}</p>`,
       ageNotes(report, now).map((note) => markup`<p class="aside caution">${note}</p>`),
       markup`</header><section aria-label="Flags">`,
       !flags.some(({ level }) => level === 'danger') && banner('note', NO_RED_FLAGS),
@@ -60,7 +62,7 @@ export function renderReport(report: FlightReport, options: PageOptions): string
       renderKneeboard(report, units),
       markup`<nav>${sections.map((section, index) => markup`<a href="#section-${index + 1}">${section.title}</a>`)}${shareToken && markup`<a class="open" href="${APP_SCHEME}://app/${SHARED_REPORT_PATH}/${shareToken}">Open in the app</a>`}</nav>`,
       sections.map((section, index) => renderSection(section, index, units)),
-      markup`<footer><p class="aside">${describeGeneration(report)}</p>${labels.map((label) => markup`<p class="aside caution">${label}</p>`)}<p>${DISCLAIMER}</p></footer>`,
+      markup`<footer><p class="aside">${describeGeneration(report)}</p>${labels.map((label) => markup`<p class="aside ${toneOf(label)}">${label}</p>`)}<p>${DISCLAIMER}</p></footer>`,
     ]}`,
   );
 }

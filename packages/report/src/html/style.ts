@@ -21,6 +21,7 @@ small, .aside, th { color: var(--muted); font-size: .87em; font-weight: 400; }
 small { display: block; }
 .danger { --tone: var(--danger); --soft: var(--dangerSoft); }
 .caution { --tone: var(--caution); --soft: var(--cautionSoft); }
+.tag.note { --tone: var(--muted); --soft: var(--raised); }
 .danger b, .caution b, .danger small, .aside.caution, tr.danger { color: var(--tone); }
 .tags { display: flex; flex-wrap: wrap; gap: .4em; margin: .5em 0 .3em; }
 .tag { padding: .15em .6em; border-radius: 6px; background: var(--soft); color: var(--tone);
