@@ -1,4 +1,11 @@
-import { useContext, useLayoutEffect, useState, type ReactNode, type Ref } from 'react';
+import {
+  createContext,
+  useContext,
+  useLayoutEffect,
+  useState,
+  type ReactNode,
+  type Ref,
+} from 'react';
 import { StyleSheet, View, type ScrollView } from 'react-native';
 import { SPACE, useWide } from '../theme/theme.ts';
 import { ScreenFilled } from './screen.tsx';
@@ -26,6 +33,21 @@ interface PanesProps {
 
 /** With less, as above a keyboard or on a phone on its side, the pinned part would leave no room. */
 const ROOM_TO_PIN = 280;
+
+const Notices = createContext<{ notices: ReactNode; take: (taken: boolean) => void } | undefined>(
+  undefined,
+);
+
+/** Puts notices above its children or, when those are `Panes` that fill the screen, inside the first, so that they scroll away. */
+export function WithNotices({ notices, children }: { notices: ReactNode; children: ReactNode }) {
+  const [taken, take] = useState(false);
+  return (
+    <Notices value={{ notices, take }}>
+      {!taken && notices}
+      {children}
+    </Notices>
+  );
+}
 
 function Pane({ children, ref }: { children: ReactNode; ref?: Ref<ScrollView> }) {
   return (
@@ -58,12 +80,24 @@ export function Panes(props: PanesProps) {
     setFilled(fills);
     return () => setFilled(false);
   }, [fills, setFilled]);
+  const { notices, take } = useContext(Notices) ?? {};
+  useLayoutEffect(() => {
+    take?.(fills && scroll);
+    return () => take?.(false);
+  }, [fills, scroll, take]);
 
   if (wide) {
     return (
       <View style={[styles.fill, styles.row]}>
         <View style={[styles.pane, { flex: share }]}>
-          {scroll ? <Pane ref={scrollRef}>{children}</Pane> : children}
+          {scroll ? (
+            <Pane ref={scrollRef}>
+              {notices}
+              {children}
+            </Pane>
+          ) : (
+            children
+          )}
         </View>
         <View key={asideKey} testID="aside" style={[styles.pane, { flex: 1 - share }]}>
           <Pane>{aside}</Pane>
@@ -85,7 +119,10 @@ export function Panes(props: PanesProps) {
       onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height || height)}
     >
       {height >= ROOM_TO_PIN && pinned}
-      <Pane ref={scrollRef}>{column}</Pane>
+      <Pane ref={scrollRef}>
+        {notices}
+        {column}
+      </Pane>
     </View>
   );
 }

@@ -36,7 +36,7 @@ export function FlightCard({ next, report }: { next: boolean; report: FlightRepo
         </Row>
         <Row wrap style={styles.figures}>
           {figures.map((row) => (
-            <Figure key={row.label} row={row} />
+            <Figure key={row.label} inLine row={row} />
           ))}
         </Row>
         {wide && <SideProfile profile={profile} height={170} />}

@@ -7,6 +7,7 @@ import { Action } from '../../components/action.tsx';
 import { FailureBanner } from '../../components/banner.tsx';
 import { Disclaimer } from '../../components/disclaimer.tsx';
 import { Section } from '../../components/layout.tsx';
+import { Panes } from '../../components/panes.tsx';
 import { Awaiting } from '../../components/states.tsx';
 import { useAccount } from '../../hooks/use-account.tsx';
 import { useNow } from '../../hooks/use-now.ts';
@@ -14,8 +15,9 @@ import { usePlanContext } from '../../hooks/use-plan-context.ts';
 import type { PlanProps } from '../../hooks/use-plan-editing.ts';
 import type { useTask } from '../../hooks/use-task.ts';
 import { trueNow } from '../../services/clock.ts';
+import { useWide } from '../../theme/theme.ts';
 import { FollowOnActions } from '../fuel/follow-on-actions.tsx';
-import { ReportOverview } from '../reports/report-overview.tsx';
+import { ReportHead, ReportSummary } from '../reports/report-overview.tsx';
 import { RunwayConditions } from '../weather/runway-conditions.tsx';
 
 interface SummaryProps extends PlanProps<RoutedPlan> {
@@ -31,6 +33,7 @@ const newReport = (
 
 function Summary({ plan, onEdit, saved, context }: SummaryProps & { context: PlanContext }) {
   const now = useNow();
+  const wide = useWide();
   const report = useMemo(
     () => newReport({ plan, saved }, context, now),
     [plan, saved, context, now],
@@ -38,17 +41,29 @@ function Summary({ plan, onEdit, saved, context }: SummaryProps & { context: Pla
   if (!report.success) return <FailureBanner error={report.error} />;
   // The weather step had only an estimate of this, and a headwind can outlast its reports.
   const arrivesAt = new Date(report.data.eta);
-  return (
+  const rest = (
     <>
-      {runwayWeather(plan, 'arrival', arrivesAt).status === 'confirm' && (
-        <RunwayConditions plan={plan} side="arrival" at={arrivesAt} onEdit={onEdit} />
-      )}
-      <ReportOverview report={report.data} />
       <Section label="After this flight">
         <FollowOnActions report={report.data} plan={plan} />
       </Section>
       <Disclaimer sources={report.data.labels} />
     </>
+  );
+  return (
+    <Panes
+      aside={
+        <>
+          <ReportSummary report={report.data} />
+          {!wide && rest}
+        </>
+      }
+    >
+      {runwayWeather(plan, 'arrival', arrivesAt).status === 'confirm' && (
+        <RunwayConditions plan={plan} side="arrival" at={arrivesAt} onEdit={onEdit} />
+      )}
+      <ReportHead report={report.data} />
+      {wide && rest}
+    </Panes>
   );
 }
 

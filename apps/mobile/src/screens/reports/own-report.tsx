@@ -4,7 +4,7 @@ import { useState } from 'react';
 import { Action } from '../../components/action.tsx';
 import { FailureBanner } from '../../components/banner.tsx';
 import { useConfirm } from '../../components/confirm.tsx';
-import { Grow, Row } from '../../components/layout.tsx';
+import { Grow, Row, Stack } from '../../components/layout.tsx';
 import { showToast } from '../../components/toast.tsx';
 import { useAccount, useOnline } from '../../hooks/use-account.tsx';
 import { useTask } from '../../hooks/use-task.ts';
@@ -72,19 +72,31 @@ export function OwnReport({ report, column, onDeleted }: OwnReportProps) {
     showToast(live ? `Report deleted. ${LINK_STAYS_LIVE}` : 'Report deleted');
   }
 
-  return (
-    <ReportView report={report} column={column}>
+  const onward = (
+    <Stack gap="sm">
+      <Row gap="sm">
+        <Grow>
+          <Action
+            icon="chart-timeline-variant"
+            label="In flight"
+            spokenLabel="Best altitude in flight"
+            onPress={() => navigate('BestAltitude', { planId: report.planId })}
+          />
+        </Grow>
+        <Grow>
+          <Action
+            icon="notebook-edit-outline"
+            label="Log this flight"
+            onPress={() => navigate('FlightLog', flightLogParams(report.prediction))}
+          />
+        </Grow>
+      </Row>
       <FollowOnActions report={report} />
-      <Action
-        icon="chart-timeline-variant"
-        label="Best altitude in flight"
-        onPress={() => navigate('BestAltitude', { planId: report.planId })}
-      />
-      <Action
-        icon="notebook-edit-outline"
-        label="Log this flight"
-        onPress={() => navigate('FlightLog', flightLogParams(report.prediction))}
-      />
+    </Stack>
+  );
+
+  return (
+    <ReportView report={report} column={column} onward={onward}>
       {error && <FailureBanner error={error} />}
       <Action
         kind="danger"

@@ -41,7 +41,7 @@ const FIGURES_IN_LINE = 3;
 /** What does not fit on one line goes above it, so that V1, VR and V2 stay together. */
 function Headline({ rows, red }: { rows: FigureRow[]; red: boolean }) {
   const figures = rows.map((row, index) => (
-    <Figure key={index} row={row} tone={index === 0 && red ? 'danger' : undefined} />
+    <Figure key={index} inLine row={row} tone={index === 0 && red ? 'danger' : undefined} />
   ));
   return (
     <>

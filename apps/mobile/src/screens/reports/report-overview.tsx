@@ -9,9 +9,9 @@ import { Words } from '../../components/words.tsx';
 import { useNow } from '../../hooks/use-now.ts';
 import { PartView } from './part-view.tsx';
 
-/** What stands above the sections: the labels, every flag, and the flight in brief. */
-export function ReportOverview({ report }: { report: FlightReport }) {
-  const { title, aircraft, labels, flags, summary, profile } = report;
+/** What a report is of, its labels, and every flag. */
+export function ReportHead({ report }: { report: FlightReport }) {
+  const { title, aircraft, labels, flags } = report;
   const now = useNow();
   const stale = isReportStale(report, now);
   return (
@@ -40,10 +40,16 @@ export function ReportOverview({ report }: { report: FlightReport }) {
         )}
         <FlagList flags={flags} />
       </Stack>
-      <Card>
-        <PartView part={summary} />
-        <SideProfile profile={profile} />
-      </Card>
     </>
+  );
+}
+
+/** The flight in brief. */
+export function ReportSummary({ report: { summary, profile } }: { report: FlightReport }) {
+  return (
+    <Card>
+      <PartView part={summary} />
+      <SideProfile profile={profile} />
+    </Card>
   );
 }

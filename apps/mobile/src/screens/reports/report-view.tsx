@@ -9,30 +9,36 @@ import { Fold } from '../../components/list-row.tsx';
 import { Panes } from '../../components/panes.tsx';
 import { Words } from '../../components/words.tsx';
 import { FrozenUnits } from '../../hooks/use-settings.ts';
-import { SPACE, usePalette } from '../../theme/theme.ts';
+import { SPACE, usePalette, useWide } from '../../theme/theme.ts';
 import { KneeboardView } from './kneeboard-view.tsx';
 import { PartView } from './part-view.tsx';
-import { ReportOverview } from './report-overview.tsx';
+import { ReportHead, ReportSummary } from './report-overview.tsx';
 
 interface ReportViewProps {
   report: FlightReport;
   /** For a report that is itself a pane. */
   column?: boolean;
+  /** What follows from the flight. It stands after the summary, or beside it. */
+  onward?: ReactNode;
   children?: ReactNode;
 }
 
 /** A whole report, for its owner and for whoever has its link. The children stand above the disclaimer. */
-export function ReportView({ report, column, children }: ReportViewProps) {
+export function ReportView({ report, column, onward, children }: ReportViewProps) {
   const { units } = report;
   const { raised } = usePalette();
+  const beside = useWide() && !column;
   const overview = (
     <>
-      <ReportOverview report={report} />
+      <ReportHead report={report} />
+      <ReportSummary report={report} />
+      {!beside && onward}
       {report.kneeboard && <KneeboardView kneeboard={report.kneeboard} />}
     </>
   );
   const sections = (
     <>
+      {beside && onward}
       <Stack gap="sm">
         {report.sections.map((section) => (
           <Fold

@@ -85,6 +85,8 @@ export function RunwayState({
         ),
       )}
       <Stack gap="sm">
+        {sky && <Fact label="Flight category" value={describeCategory(sky)} />}
+        {sky && <Fact label="Ceiling" value={describeCeiling(sky)} />}
         <Fact
           label="Distance available"
           tone={lengthSource ? 'caution' : undefined}
@@ -103,8 +105,6 @@ export function RunwayState({
           }
         />
         <Words size="small">{conditionSource}</Words>
-        {sky && <Fact label="Flight category" value={describeCategory(sky)} />}
-        {sky && <Fact label="Ceiling" value={describeCeiling(sky)} />}
       </Stack>
       <Action
         kind="quiet"

@@ -29,10 +29,18 @@ function Note({ note, level }: AnswerRow) {
   ) : null;
 }
 
-export function Figure({ row, hero, tone }: { row: AnswerRow; hero?: boolean; tone?: Tone }) {
+interface FigureProps {
+  row: AnswerRow;
+  hero?: boolean;
+  /** One of a single line of figures, which share its width by their lengths and not in columns. */
+  inLine?: boolean;
+  tone?: Tone;
+}
+
+export function Figure({ row, hero, inLine, tone }: FigureProps) {
   const parts = cellParts(row.cell, useUnits());
   return (
-    <View style={!hero && styles.figure}>
+    <View style={!hero && (inLine ? styles.inLine : styles.figure)}>
       <Stat hero={hero} label={row.label} tone={tone ?? row.level} {...parts} />
       <Note {...row} />
     </View>
@@ -156,6 +164,7 @@ export function AnswerView({ answer, caption, explain, showInputs, children }: A
 
 const styles = StyleSheet.create({
   top: { alignItems: 'flex-start' },
+  inLine: { flexGrow: 1, maxWidth: '100%' },
   figure: { minWidth: '30%', maxWidth: '100%' },
   note: { alignItems: 'flex-end' },
 });
