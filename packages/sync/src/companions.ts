@@ -1,9 +1,14 @@
 // Some records are deleted together: an aircraft with its load sheets, and a report with its plan.
 // When a conflict over one of them ends in keeping it, the others come back too.
 import { z } from 'zod';
-import { remoteRecordSchema, type RecordContent, type RecordKind } from '@turboprop/domain';
+import {
+  readRecord,
+  remoteRecordSchema,
+  type RecordContent,
+  type RecordKind,
+} from '@turboprop/domain';
 import type { Ledger } from './ledger.ts';
-import { edited } from './reconcile.ts';
+import { applyChoice, edited } from './reconcile.ts';
 
 type Fields = NonNullable<RecordContent>;
 
@@ -13,10 +18,10 @@ const SPARE_MS = 30 * 86_400_000;
 
 const spareSchema = z.object({ at: z.number(), data: remoteRecordSchema.shape.data.unwrap() });
 
-/** Whether the aircraft is here, and in no doubt. */
+/** Whether the aircraft is here, and no device is known to have deleted it. */
 function hasAircraft(ledger: Ledger, id: string): boolean {
   const { ids, deleted, conflicts } = ledger.view('aircraft');
-  return ids.has(id) && !deleted.has(id) && !conflicts.has(id);
+  return ids.has(id) && !deleted.has(id) && conflicts.get(id)?.theirs !== null;
 }
 
 /** Whether to keep the content of a record that is being deleted. */
@@ -40,16 +45,26 @@ async function sparesOf({ storage, keys }: Ledger, kind: RecordKind, ids: string
   return new Map(ids.map((id, index) => [id, readSpare(texts[index]!)]));
 }
 
+/** The server takes content that it already has as no edit. Every device makes the same change. */
+const renewed = (sheet: Fields): Fields => ({
+  ...sheet,
+  updatedAt: new Date(Date.parse(String(sheet.updatedAt)) + 1).toISOString(),
+});
+
 /**
  * Saves the records again, from their spares if they are deleted. One that is still here is saved
- * too, so that a deletion on its way from the server meets an edit, and is asked about.
+ * too, so that a deletion which is still on its way, from any device, meets an edit.
  */
 async function revive(ledger: Ledger, kind: RecordKind, ids: string[]): Promise<void> {
   const spares = await sparesOf(ledger, kind, ids);
   await ledger.update(kind, ids, 'pilot', (entry, id) => {
+    const rival = entry?.pending?.rivals[0];
+    if (entry?.pending && entry.data) return entry;
+    if (rival) return rival.data ? applyChoice(entry, rival.data, ledger.newId) : entry;
     const data = entry?.data ?? spares.get(id)?.data;
-    const waits = entry?.pending && (entry.data || entry.pending.rivals.length > 0);
-    return !data || waits ? entry : edited(entry, data, [], ledger.newId);
+    if (!data) return entry;
+    const renews = kind === 'loadSheet' && readRecord(kind, data).success;
+    return edited(entry, renews ? renewed(data) : data, [], ledger.newId);
   });
 }
 
@@ -73,6 +88,20 @@ export async function reviveCompanions(ledger: Ledger, kind: RecordKind, kept: F
     await revive(ledger, 'aircraft', [configId]);
   }
   await revive(ledger, 'loadSheet', await sheetIdsOf(ledger, configId));
+}
+
+/** The load sheets that were deleted here with their aircraft, and still wait for the server. */
+export function leavingSheets(ledger: Ledger): string[] {
+  const { deleted, spares } = ledger.view('loadSheet');
+  return [...deleted].filter((id) => spares.has(id));
+}
+
+/** Takes back the deletion of those of the sheets whose aircraft another device has kept. */
+export async function recallSheets(ledger: Ledger, ids: string[]): Promise<void> {
+  const kept = [...(await sparesOf(ledger, 'loadSheet', ids))].flatMap(([id, spare]) =>
+    spare && hasAircraft(ledger, String(spare.data.configId)) ? id : [],
+  );
+  await revive(ledger, 'loadSheet', kept);
 }
 
 export async function dropOldSpares(ledger: Ledger): Promise<void> {

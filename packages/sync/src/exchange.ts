@@ -10,6 +10,7 @@ import {
   type RecordKind,
   type Result,
 } from '@turboprop/domain';
+import { leavingSheets, recallSheets } from './companions.ts';
 import type { Entry } from './entry.ts';
 import type { Ledger } from './ledger.ts';
 import { applyRemote } from './reconcile.ts';
@@ -32,7 +33,7 @@ interface Exchange {
 
 /** A sync goes round again after healing the server, or merging with what it fetched. */
 const MOST_ROUNDS = 4;
-const MERGED_KINDS = ['settings', 'report'] as const;
+const MERGED_KINDS = ['settings', 'loadSheet', 'report'] as const;
 
 /** Makes a call with the newest revision that the device holds. */
 async function withSeen<T>(ledger: Ledger, call: (seen: number) => Promise<Result<T>>) {
@@ -176,17 +177,20 @@ async function pull(exchange: Exchange, kind: RecordKind, newest: number): Promi
 }
 
 async function round(exchange: Exchange): Promise<Result<void>> {
+  const { ledger, transport } = exchange;
+  const leaving = leavingSheets(ledger);
   for (const kind of recordKinds) {
     const pushed = await push(exchange, kind);
     if (!pushed.success) return pushed;
   }
-  const latest = await withSeen(exchange.ledger, exchange.transport.revisions);
+  const latest = await withSeen(ledger, transport.revisions);
   if (!latest.success) return latest;
   for (const kind of recordKinds) {
     const pulled = await pull(exchange, kind, latest.data.revisions[kind] ?? 0);
     if (!pulled.success) return pulled;
   }
-  return ok(undefined);
+  if (leaving.length === 0) return ok(undefined);
+  return ledger.turn('save', () => recallSheets(ledger, leaving));
 }
 
 export interface SyncOutcome {

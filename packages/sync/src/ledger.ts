@@ -182,6 +182,10 @@ export class Ledger {
         marks.push([this.keys.of(kind, 'spare', id), JSON.stringify(spare)]);
         this.view(kind).spares.add(id);
       }
+      if (before?.data === null && after?.data) {
+        removals.push(this.keys.of(kind, 'spare', id));
+        this.view(kind).spares.delete(id);
+      }
       const live = after && !isGone(after);
       if (after) writes.push([live ? key : goneKey, JSON.stringify(after)]);
       if (!live) removals.push(key);

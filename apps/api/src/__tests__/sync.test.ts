@@ -186,7 +186,46 @@ describe('a record kept against its deletion', () => {
     await tablet.sync({ ...pilot.transport, revisions: async () => OFFLINE });
     await tablet.resolve(tablet.status().conflicts[0], 'mine');
     await sync(tablet);
-    expect(tablet.status().conflicts).toMatchObject([{ mine: sheet, theirs: null }]);
+    expect(tablet.status().conflicts).toMatchObject([{ mine: { name: 'Ferry' }, theirs: null }]);
+  });
+
+  /** The phone's deletion of the aircraft arrives, the tablet keeps it, and the sheets' are to come. */
+  async function keptBetweenUploads() {
+    const devices = await twoDevices();
+    const { pilot, phone, tablet, tail, sync } = devices;
+    const sheets = ['Ferry', 'Unsent'].map((name) => loadSheet(tail, name));
+    await phone.save('loadSheet', sheets[0]);
+    await sync(phone, tablet);
+    await phone.save('loadSheet', sheets[1]);
+    await deleteWith(phone, ['aircraft', tail], ...sheets.map((sheet) => ['loadSheet', sheet]));
+    const { push } = pilot.transport;
+    await phone.sync({
+      ...pilot.transport,
+      push: async (kind, ...rest) => (kind === 'aircraft' ? push(kind, ...rest) : OFFLINE),
+    });
+    await tablet.save('aircraft', { ...tail, name: 'Reweighed' });
+    await sync(tablet);
+    await tablet.resolve(tablet.status().conflicts[0], 'mine');
+    await sync(tablet);
+    return { ...devices, sheets };
+  }
+
+  it('has its load sheets when it is kept between the two uploads of its deletion', async () => {
+    const { phone, tablet, sheets, sync } = await keptBetweenUploads();
+    await sync(phone, tablet);
+    for (const store of [phone, tablet]) {
+      expect([await sheetNames(store), store.status().unsynced]).toEqual([['Ferry', 'Unsent'], 0]);
+    }
+    await phone.remove('loadSheet', sheets[0].id);
+    await sync(phone, tablet);
+    expect(await sheetNames(tablet)).toEqual(['Unsent']);
+  });
+
+  it('has them too when the deleting device is gone for good after its second upload', async () => {
+    const { pilot, phone, tablet, sync } = await keptBetweenUploads();
+    await phone.sync({ ...pilot.transport, revisions: async () => OFFLINE });
+    await sync(tablet);
+    expect(await sheetNames(tablet)).toEqual(['Ferry']);
   });
 
   it('has its aircraft, when it is a load sheet', async () => {
