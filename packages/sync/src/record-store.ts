@@ -14,11 +14,12 @@ import { choose, type Choice } from './choices.ts';
 import { dropOldSpares } from './companions.ts';
 import { sameContent } from './entry.ts';
 import { runExchange, type SyncOutcome, type SyncProgress } from './exchange.ts';
+import { exportAll } from './export.ts';
 import { Ledger } from './ledger.ts';
 import { applyEdit } from './reconcile.ts';
 import { adopt } from './recovery.ts';
 import { createQueue, type KeyValueStorage } from './storage.ts';
-import { loadSummaries, tidySummaries } from './summaries.ts';
+import { loadSummaries, tidySummaries, type ReadProgress } from './summaries.ts';
 import type { Transport } from './transport.ts';
 import { statusOf, type Conflict, type SyncStatus, type UnreadableRecord } from './view.ts';
 
@@ -42,7 +43,10 @@ export interface RecordStore {
   /** Empty until `load`. The same array until a record of the kind changes. */
   list<K extends RecordKind>(kind: K): readonly RecordOf<K>[];
   /** Reads a kind's summaries, once, without reading its records. */
-  loadSummaries(kind: RecordKind): Promise<Result<void>>;
+  loadSummaries(
+    kind: RecordKind,
+    onProgress?: (progress: ReadProgress) => void,
+  ): Promise<Result<void>>;
   /** In list order. Whole after `loadSummaries`, and the same array until one of them changes. */
   summaries<K extends RecordKind>(kind: K): readonly SummaryOf<K>[];
   /** Reads the records whose summary passes, in list order. */
@@ -85,6 +89,8 @@ export interface RecordStore {
   ): Promise<Result<SyncOutcome>>;
   resolve(conflict: Conflict, choice: Choice): Promise<Result<void>>;
   discard(record: UnreadableRecord): Promise<Result<void>>;
+  /** Gives `write` one JSON text of every record, a part at a time. It rejects if `write` throws. */
+  exportAll(write: (part: string) => void): Promise<Result<void>>;
   /** Moves in the records that another account has on this device, to be synced as this one's. */
   adopt(userId: string): Promise<Result<void>>;
   /** Removes the account's records from this device. The store is of no more use. */
@@ -209,7 +215,8 @@ export function openRecordStore(options: RecordStoreOptions): RecordStore {
     resolve,
     summaries,
     select,
-    loadSummaries: (kind) => announced(loadSummaries(ledger, kind)),
+    loadSummaries: (kind, onProgress) => announced(loadSummaries(ledger, kind, onProgress)),
+    exportAll: (write) => exportAll(ledger, write),
     tidy: () => announced(tidy()),
     status: () => status,
     isLoaded: (kind) => ledger.view(kind).loaded,

@@ -9,13 +9,10 @@ import {
 import type { Entry } from './entry.ts';
 import type { Ledger } from './ledger.ts';
 import { applyAdoption, applyLoss } from './reconcile.ts';
+import { inParts } from './storage.ts';
 import type { Transport } from './transport.ts';
 
 const BATCH = 100;
-
-function* inParts<T>(items: T[], size: number): Generator<T[]> {
-  for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);
-}
 
 /** Goes through every readable entry, deletions included, a few at a time. */
 async function eachBatch(

@@ -9,6 +9,10 @@ export interface KeyValueStorage {
   exclusive?<T>(task: () => Promise<T>): Promise<T>;
 }
 
+export function* inParts<T>(items: T[], size: number): Generator<T[]> {
+  for (let start = 0; start < items.length; start += size) yield items.slice(start, start + size);
+}
+
 /** Runs tasks one after another, whether or not the earlier ones fail. */
 export function createQueue(): <T>(task: () => Promise<T>) => Promise<T> {
   let last: Promise<unknown> = Promise.resolve();

@@ -6,18 +6,33 @@ const MOST_CHANGED = 8;
 /** Records read in one turn, so that a save never waits long behind a new index. */
 const TURN_RECORDS = 100;
 
-/** Makes a kind's summaries whole: from the stored index, and the records changed since. */
-export async function loadSummaries(ledger: Ledger, kind: RecordKind): Promise<Result<void>> {
+export interface ReadProgress {
+  done: number;
+  total: number;
+}
+
+/**
+ * Makes a kind's summaries whole: from the stored index, and the records changed since.
+ * `onProgress` is called only when those are many, as at the first start after an upgrade.
+ */
+export async function loadSummaries(
+  ledger: Ledger,
+  kind: RecordKind,
+  onProgress?: (progress: ReadProgress) => void,
+): Promise<Result<void>> {
   for (;;) {
-    const whole = await ledger.turn('read', async () => {
+    const left = await ledger.turn('read', async () => {
       await ledger.refresh();
       const view = ledger.view(kind);
       const { unread } = view.summaries ?? (await ledger.openIndex(kind));
       await ledger.absorb(kind, [...unread].slice(0, TURN_RECORDS), false);
-      return unread.size === 0;
+      return unread.size;
     });
-    if (!whole.success) return whole;
-    if (whole.data) return ok(undefined);
+    if (!left.success) return left;
+    if (left.data === 0) return ok(undefined);
+    // The marks of deleted records count among the unread.
+    const total = Math.max(ledger.view(kind).ids.size, left.data);
+    onProgress?.({ done: total - left.data, total });
   }
 }
 

@@ -4,7 +4,7 @@ import { screen, waitFor } from '@testing-library/react-native';
 import { DISCLAIMER, SETTINGS_ID } from '@turboprop/domain';
 import { AxiosError } from 'axios';
 import sampleReport from '../../../../test-data/report-v1.json';
-import * as files from '../services/files.ts';
+import * as fileAccess from '../services/file-access.ts';
 import { aircraftRecord } from './support/aircraft.ts';
 import { changeDevice, launch, renderApp, tap } from './support/render-app.tsx';
 import { PILOT, SESSION, standInApi } from './support/stand-in-api.ts';
@@ -51,7 +51,8 @@ describe('Home', () => {
 
 describe('a deleted account', () => {
   it('is named on its other device, also after a restart, with its copy to export or remove', async () => {
-    const saveFile = jest.spyOn(files, 'saveFile').mockResolvedValue({ success: true });
+    const file = { write: jest.fn(), offer: jest.fn() };
+    jest.spyOn(fileAccess, 'startFile').mockReturnValue(file);
     const api = standInApi();
     api.on('GET /revisions', DELETED);
     await renderApp({ api, subscribed: false, records: { aircraft: [tail] } });
@@ -60,7 +61,8 @@ describe('a deleted account', () => {
     await launch();
     await screen.findByText('1 aircraft');
     await tap('Export everything');
-    expect(JSON.parse(saveFile.mock.lastCall[1]).records.aircraft).toEqual([tail]);
+    await waitFor(() => expect(file.offer).toHaveBeenCalled());
+    expect(JSON.parse(file.write.mock.calls.join('')).records.aircraft).toEqual([tail]);
     await tap('Remove from this device');
     await tap('Remove everything');
     await screen.findByLabelText('E-mail address');

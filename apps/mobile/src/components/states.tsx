@@ -1,3 +1,4 @@
+import { formatNumber } from '@turboprop/aero';
 import type { Result } from '@turboprop/domain';
 import type { ReactNode } from 'react';
 import { ActivityIndicator, StyleSheet } from 'react-native';
@@ -43,14 +44,22 @@ export function EmptyState({ icon, title, message, children }: EmptyStateProps) 
 
 interface AwaitedProps<T> {
   /** From `useAsync` or a hook built on it. */
-  state: { result: Result<T> | undefined; retry: () => void };
+  state: {
+    result: Result<T> | undefined;
+    retry: () => void;
+    progress?: { done: number; total: number };
+  };
   label?: string;
   children: (data: T) => ReactNode;
 }
 
 /** Shows the loading and error states of something awaited, then its content. */
-export function Awaiting<T>({ state: { result, retry }, label, children }: AwaitedProps<T>) {
-  if (!result) return <Loading label={label} />;
+export function Awaiting<T>({ state, label = 'Loading', children }: AwaitedProps<T>) {
+  const { result, retry, progress } = state;
+  const count = progress
+    ? `: ${formatNumber(progress.done)} of ${formatNumber(progress.total)}`
+    : '';
+  if (!result) return <Loading label={label + count} />;
   return result.success ? (
     children(result.data)
   ) : (

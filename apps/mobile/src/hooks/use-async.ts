@@ -5,6 +5,8 @@ export interface AsyncState<T> {
   /** Undefined while loading. */
   result: Result<T> | undefined;
   retry: () => void;
+  /** How far a long load has got. */
+  progress?: { done: number; total: number };
 }
 
 const unexpected = (error: unknown) =>

@@ -1,9 +1,11 @@
 import { ok, type RecordKind, type RecordOf, type SummaryOf } from '@turboprop/domain';
-import type { SyncStatus } from '@turboprop/sync';
+import type { ReadProgress, SyncStatus } from '@turboprop/sync';
 import { useCallback, useEffect, useMemo, useRef, useState, useSyncExternalStore } from 'react';
 import { shallowEqual } from 'react-redux';
 import { useAccount } from './use-account.tsx';
 import { useAsync, type AsyncState } from './use-async.ts';
+
+const NONE: never[] = [];
 
 /** Swaps what was loaded for its live value. */
 function useLive<T>({ result, retry }: AsyncState<unknown>, value: T): AsyncState<T> {
@@ -13,11 +15,14 @@ function useLive<T>({ result, retry }: AsyncState<unknown>, value: T): AsyncStat
 /** What a list needs of every record of a kind, in list order, kept current through saves and syncs. */
 export function useSummaries<K extends RecordKind>(kind: K): AsyncState<readonly SummaryOf<K>[]> {
   const { records } = useAccount();
-  const loading = useAsync(useCallback(() => records.loadSummaries(kind), [records, kind]));
-  return useLive(
-    loading,
-    useSyncExternalStore(records.subscribe, () => records.summaries(kind)),
+  const [progress, setProgress] = useState<ReadProgress>();
+  const loading = useAsync(
+    useCallback(() => records.loadSummaries(kind, setProgress), [records, kind]),
   );
+  const summaries = useSyncExternalStore(records.subscribe, () =>
+    loading.result ? records.summaries(kind) : NONE,
+  );
+  return { ...useLive(loading, summaries), progress };
 }
 
 /** One aircraft's load sheets or logged flights, without reading the others'. */

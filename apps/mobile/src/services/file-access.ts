@@ -5,9 +5,12 @@ import { shareAsync } from 'expo-sharing';
 export const readPickedFile = (asset: DocumentPickerAsset): Promise<Uint8Array> =>
   new File(asset.uri).bytes();
 
-export async function offerFile(name: string, text: string, mimeType: string): Promise<void> {
+/** A new file, which is written in parts and then offered to the pilot. */
+export function startFile(name: string, mimeType: string) {
   const file = new File(Paths.cache, name);
   file.create({ overwrite: true });
-  await file.write(text);
-  await shareAsync(file.uri, { mimeType, dialogTitle: name });
+  return {
+    write: (text: string): void => file.write(text, { append: true }),
+    offer: (): Promise<void> => shareAsync(file.uri, { mimeType, dialogTitle: name }),
+  };
 }

@@ -1,6 +1,6 @@
 import { fail, invalid, ok, type Result } from '@turboprop/domain';
 import { getDocumentAsync } from 'expo-document-picker';
-import { offerFile, readPickedFile } from './file-access';
+import { readPickedFile, startFile } from './file-access';
 import { offerPdf } from './pdf';
 
 interface PickedFile {
@@ -22,18 +22,33 @@ export async function pickFile(maxMegabytes: number): Promise<Result<PickedFile 
   }
 }
 
-async function offer(name: string, as: (safeName: string) => Promise<void>): Promise<Result<null>> {
+async function offer(
+  name: string,
+  as: (safeName: string) => Promise<Result<unknown> | void>,
+): Promise<Result<null>> {
   try {
-    await as(name.replace(/[\\/:*?"<>|#%\s]+/g, '-'));
-    return ok(null);
+    const offered = await as(name.replace(/[\\/:*?"<>|#%\s]+/g, '-'));
+    return offered && !offered.success ? offered : ok(null);
   } catch {
     return fail({ kind: 'storage', message: 'The file could not be saved.' });
   }
 }
 
+/** Saves a text that may be too long for one string. Nothing is offered if `fill` fails. */
+export const saveFileInParts = (
+  name: string,
+  fill: (write: (part: string) => void) => Promise<Result<unknown>>,
+  mimeType: string,
+) =>
+  offer(name, async (safeName) => {
+    const file = startFile(safeName, mimeType);
+    const filled = await fill(file.write);
+    return filled.success ? file.offer() : filled;
+  });
+
 /** Opens the share sheet on a phone, and downloads in a browser. */
 export const saveFile = (name: string, text: string, mimeType: string) =>
-  offer(name, (safeName) => offerFile(safeName, text, mimeType));
+  saveFileInParts(name, async (write) => ok(write(text)), mimeType);
 
 /** Opens the share sheet on a phone, and the print dialog in a browser. */
 export const savePdf = (name: string, html: string) =>

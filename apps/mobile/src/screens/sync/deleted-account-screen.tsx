@@ -1,4 +1,4 @@
-import { recordKinds, writeAircraftFile, type Result } from '@turboprop/domain';
+import { writeAircraftFile, type Result } from '@turboprop/domain';
 import type { RecordStore } from '@turboprop/sync';
 import { useCallback } from 'react';
 import { Action } from '../../components/action.tsx';
@@ -12,23 +12,13 @@ import { useAccount } from '../../hooks/use-account.tsx';
 import { useAsync } from '../../hooks/use-async.ts';
 import { useTask } from '../../hooks/use-task.ts';
 import { countRecords } from '../../services/earlier-accounts.ts';
-import { saveFile } from '../../services/files.ts';
+import { saveFile, saveFileInParts } from '../../services/files.ts';
 import { changeSession } from '../../store/session-actions.ts';
 import { useAppDispatch } from '../../store/store.ts';
 import { describeCounts } from './record-names.ts';
 
-/** Every record by its kind, with both versions of a conflict and the text of any unreadable one. */
-async function exportEverything(records: RecordStore): Promise<Result<unknown>> {
-  const all: Record<string, unknown> = {};
-  for (const kind of recordKinds) {
-    const loaded = await records.load(kind);
-    if (!loaded.success) return loaded;
-    all[kind] = records.list(kind);
-  }
-  const { conflicts, unreadable } = records.status();
-  const file = { format: 'turboprop-records', version: 1, records: all, conflicts, unreadable };
-  return saveFile('All records.json', JSON.stringify(file), 'application/json');
-}
+const exportEverything = (records: RecordStore) =>
+  saveFileInParts('All records.json', records.exportAll, 'application/json');
 
 async function exportAircraft(records: RecordStore): Promise<Result<unknown>> {
   const fleet = await records.select('aircraft', () => true);
