@@ -1,16 +1,10 @@
 // Some records are deleted together: an aircraft with its load sheets, and a report with its plan.
 // When a conflict over one of them ends in keeping it, the others come back too.
 import { z } from 'zod';
-import {
-  readRecord,
-  remoteRecordSchema,
-  type RecordContent,
-  type RecordKind,
-} from '@turboprop/domain';
+import { readRecord, remoteRecordSchema, type RecordKind } from '@turboprop/domain';
+import type { Fields } from './entry.ts';
 import type { Ledger } from './ledger.ts';
 import { applyChoice, edited } from './reconcile.ts';
-
-type Fields = NonNullable<RecordContent>;
 
 const SPARED_KINDS = ['aircraft', 'loadSheet', 'plan'] as const;
 /** A conflict that is still open keeps spares for longer. */

@@ -21,6 +21,8 @@ const entrySchema = z.object({
   revision,
   /** The last few before it, oldest first. They settle which of two lost versions is the later. */
   past: z.array(revision).optional(),
+  /** Of the settings: the revision at which each was last seen to change, by its path as JSON. */
+  changedAt: z.record(z.string(), revision).optional(),
   data,
   /** Present until the server has `data`. */
   pending: z
@@ -53,3 +55,7 @@ export function readEntry(text: string): Result<Entry> {
 /** Records pass through their schema before they are stored, so equal ones have equal text. */
 export const sameContent = (a: unknown, b: unknown): boolean =>
   JSON.stringify(a) === JSON.stringify(b);
+
+export type Fields = Record<string, unknown>;
+export const isFields = (value: unknown): value is Fields =>
+  typeof value === 'object' && value !== null;

@@ -1,6 +1,4 @@
 import {
-  DEFAULT_FUEL_POLICY,
-  DEFAULT_SETTINGS,
   FROM_NEWER_APP,
   isNewerRecord,
   MAX_PAST_REVISIONS,
@@ -10,45 +8,14 @@ import {
   type RecordKind,
   type RemoteRecord,
 } from '@turboprop/domain';
-import { sameContent, type Entry, type Rival } from './entry.ts';
-
-type Fields = Record<string, unknown>;
-const isFields = (value: unknown): value is Fields => typeof value === 'object' && value !== null;
+import { isFields, sameContent, type Entry, type Rival } from './entry.ts';
+import { baseAfterLoss, mergeSettings, noteChanges } from './settings-merge.ts';
 
 /** Whether `stored` has a field, at any depth, that its schema left out of `read`. */
 const hasUnknownFields = (stored: unknown, read: unknown): boolean =>
   isFields(stored) &&
   isFields(read) &&
   Object.keys(stored).some((name) => !(name in read) || hasUnknownFields(stored[name], read[name]));
-
-/** What a setting stands for until it is first set. */
-const UNSET: Fields = { fuelPolicy: DEFAULT_FUEL_POLICY, climbs: {} };
-
-/**
- * Takes each field that `mine` changed since `base`, and the rest from `theirs`. Any other object
- * that both have added is taken whole, since a mix of two would be one that nobody gave.
- */
-function mergeFields(base: Fields, mine: Fields, theirs: Fields, unset: Fields = {}): Fields {
-  const merged: Fields = {};
-  for (const name of Object.keys({ ...theirs, ...mine })) {
-    const [was, own, other] = [base[name], mine[name], theirs[name]];
-    const start = was ?? unset[name];
-    if (isFields(start) && isFields(own) && isFields(other) && !Array.isArray(other)) {
-      merged[name] = mergeFields(start, own, other);
-    } else {
-      merged[name] = sameContent(own, was) ? other : own;
-    }
-  }
-  return merged;
-}
-
-/** Every device has its own idea of the one settings record, so it is merged and never conflicts. */
-const mergeSettings = (
-  base: RecordContent | undefined,
-  mine: RecordContent,
-  theirs: RecordContent,
-) =>
-  mine && theirs ? mergeFields(base ?? DEFAULT_SETTINGS, mine, theirs, UNSET) : (mine ?? theirs);
 
 /** Where an entry stands once it has moved on to `revision`. */
 function movedTo(entry: Entry | undefined, revision: number): Pick<Entry, 'revision' | 'past'> {
@@ -85,6 +52,7 @@ export function edited(
     version: 1,
     revision: entry?.revision ?? 0,
     past: entry?.past,
+    changedAt: entry?.changedAt,
     data,
     pending: {
       edit: { id, count: count + 1 },
@@ -137,6 +105,15 @@ export function applyEdit(
 export function applyRemote(
   kind: RecordKind,
   entry: Entry | undefined,
+  remote: RemoteRecord,
+): Entry {
+  const next = withRemote(kind, entry, remote);
+  return kind === 'settings' ? { ...next, changedAt: noteChanges(entry, remote) } : next;
+}
+
+function withRemote(
+  kind: RecordKind,
+  entry: Entry | undefined,
   { revision, edit, data, replaces }: RemoteRecord,
 ): Entry {
   if (!entry?.pending) return settled(entry, revision, data);
@@ -177,7 +154,10 @@ export function applyLoss(entry: Entry, after: number, newId: () => string): Ent
     after: Math.min(after, pending.lost?.after ?? after),
     unedited: pending.lost?.unedited ?? !entry.pending,
   };
-  return { ...entry, pending: { ...pending, rivals, lost } };
+  return {
+    ...entry,
+    pending: { ...pending, base: baseAfterLoss(entry, lost.after), rivals, lost },
+  };
 }
 
 /** Takes in an entry from an earlier account of the same pilot, beside this account's `own`. */

@@ -1,8 +1,9 @@
 import { afterAll, describe, expect, it, vi } from 'vitest';
+import { DEFAULT_SETTINGS, SETTINGS_ID } from '@turboprop/domain';
 import { createMemoryStorage } from '@turboprop/sync';
 import { startTestApi } from '../testing.ts';
 import { backUp, reset } from './backups.ts';
-import { aircraft, openDevice, report, share } from './records.ts';
+import { aircraft, change, openDevice, report, reportedPlan, share } from './records.ts';
 
 const api = await startTestApi({ LOG_LEVEL: 'silent' });
 afterAll(() => api.close());
@@ -110,6 +111,54 @@ describe('after a restore', () => {
     expect(phone.get('report', reshared).shared).toBe(false);
     expect(weights(await newDevice())).toEqual([]);
   });
+
+  it('lost settings come back, and overwrite no climb that was given since', async () => {
+    const { phone, sync, newDevice } = await account();
+    const climb = (ftPerNm) => ({ gradient: { ftPerNm, engines: 'one' }, obstacles: [] });
+    async function set(store, fields) {
+      await store.save('settings', {
+        ...DEFAULT_SETTINGS,
+        ...store.list('settings')[0],
+        ...fields,
+      });
+      await sync(store);
+    }
+    const dropped = { 'KTEB/24': climb(250) };
+    await set(phone, { theme: 'dark', climbs: { 'KASE/33': climb(400), ...dropped } });
+    const restore = await backUp(api);
+    await set(phone, { theme: 'system', climbs: { 'KASE/33': climb(400), 'KEGE/25': climb(580) } });
+    await restore();
+    const early = await newDevice();
+    await set(early, { climbs: { 'KASE/33': climb(465), ...dropped } });
+    await sync(phone, early);
+    const climbs = { 'KASE/33': climb(465), 'KEGE/25': climb(580) };
+    for (const store of [phone, early]) {
+      expect(store.get('settings', SETTINGS_ID)).toEqual({ ...DEFAULT_SETTINGS, climbs });
+    }
+  });
+
+  it.each(['first', 'last'])(
+    'a receipt and a plan edited from version 1 come back, when the device with the edit is %s',
+    async (order) => {
+      const { pilot, phone, tablet, sync, newDevice } = await account();
+      const restore = await backUp(api);
+      const old = reportedPlan();
+      await pilot.transport.push('plan', [change(old)]);
+      await sync(phone, tablet);
+      const { data: read } = await phone.fetchOne('plan', old.id);
+      const { data: plan } = await phone.save('plan', { ...read, status: 'draft' });
+      const receipt = { id: old.id, productId: 'yearly', expiresAt: '2028-01-05T18:00:00Z' };
+      await phone.save('receipt', receipt);
+      await sync(phone);
+      await restore();
+      await sync(...(order === 'first' ? [phone, tablet] : [tablet, phone, tablet]));
+      for (const store of [phone, tablet, await newDevice()]) {
+        expect((await store.fetchOne('plan', old.id)).data).toEqual({ ...plan, version: 2 });
+        expect((await store.fetchOne('receipt', old.id)).data).toEqual(receipt);
+        expect(store.status().unsynced).toBe(0);
+      }
+    },
+  );
 
   it('a second, newer backup brings back what the first lacked', async () => {
     const { phone, tablet, weigh, sync } = await account();
