@@ -146,6 +146,36 @@ describe('two devices', () => {
   });
 });
 
+it('gives each of the writes that arrive together its own outcome, in its own account', async () => {
+  const { db, now } = api.services;
+  const [first, second] = [await api.signIn(), await api.signIn()];
+  const tail = aircraft();
+  function write(userId, name, kind = 'aircraft') {
+    const data = { ...tail, name };
+    const writes = [{ ...change(data), text: JSON.stringify(data) }];
+    return db.records.write({ userId, kind, now: now() }, writes);
+  }
+  const replies = await Promise.all([
+    write(first.user.id, 'Rival'),
+    write(tail.id, 'Of no account'),
+    write(second.user.id, 'Sheet', 'loadSheet'),
+    write(first.user.id, 'First'),
+    write(second.user.id, 'Second'),
+  ]);
+  const statuses = replies.map((reply) => reply?.outcomes[0].status);
+  expect(statuses).toEqual(['conflict', undefined, 'saved', 'saved', 'saved']);
+  const stored = async ({ user }, kind) =>
+    (await db.records.find(user.id, kind, tail.id))?.data.name;
+  expect([await stored(first, 'aircraft'), await stored(first, 'loadSheet')]).toEqual([
+    'First',
+    undefined,
+  ]);
+  expect([await stored(second, 'aircraft'), await stored(second, 'loadSheet')]).toEqual([
+    'Second',
+    'Sheet',
+  ]);
+});
+
 describe('a record kept against its deletion', () => {
   const deleteWith = async (store, ...records) => {
     for (const [kind, { id }] of records) await store.remove(kind, id);

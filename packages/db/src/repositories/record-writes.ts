@@ -7,7 +7,7 @@ import {
   type RecordKind,
 } from '@turboprop/domain';
 import type { Int8, Queryable } from '../connection.ts';
-import { HEAD, OWNED, type Head } from './record-rows.ts';
+import { HEAD, type Head } from './record-rows.ts';
 
 /** A checked change, with its content as JSON. */
 export type Write = Change & { text: string | null };
@@ -50,26 +50,47 @@ function replacedBy({ lost }: Write, head: Head | undefined): string | null {
   return JSON.stringify([...all].sort((a, b) => a - b).slice(-2 * MAX_PAST_REVISIONS));
 }
 
-const READ = `SELECT users.revision AS "lastRevision", users.chars AS "accountChars",
-    (SELECT max(revision) ${OWNED}) AS newest, heads.*
-  FROM users LEFT JOIN (SELECT ${HEAD} ${OWNED} AND id = ANY($3::uuid[])) AS heads ON true
-  WHERE users.id = $1`;
+/** One request's changes. */
+export type Job = Batch & { writes: Write[] };
 
-// One statement, which does nothing if the account has moved on since it was read. Its row lock
-// makes an account's writes commit in the order of their revisions, so a reader never skips one.
+/** An account as it was read, with one of the records that its job names, if any exists. */
+type Found = Head & Record<'lastRevision' | 'accountChars' | 'newest', Int8> & { userId: string };
+
+// A job's ids are one text, since an array cannot hold arrays of different lengths. OFFSET makes
+// each job a look-up by key, however small the tables were when the statement was planned.
+const READ = `SELECT job.user_id AS "userId", found.*
+  FROM unnest($1::uuid[], $2::text[], $3::text[]) AS job (user_id, kind, ids), LATERAL (
+    SELECT users.revision AS "lastRevision", users.chars AS "accountChars", heads.*,
+      (SELECT max(revision) FROM records WHERE user_id = job.user_id AND kind = job.kind) AS newest
+    FROM users LEFT JOIN (
+      SELECT ${HEAD} FROM records WHERE user_id = job.user_id AND kind = job.kind
+        AND id = ANY(string_to_array(job.ids, ',')::uuid[])
+    ) AS heads ON true
+    WHERE users.id = job.user_id OFFSET 0
+  ) AS found`;
+
+// One statement, which passes over an account that has moved on since it was read, or is locked.
+// Its row lock makes an account's writes commit in the order of their revisions, so a reader never
+// skips one.
 const STORE = `WITH account AS (
-    UPDATE users SET revision = $5, chars = $6 WHERE id = $1 AND revision = $3 RETURNING id
+    UPDATE users SET revision = job.last_revision, chars = job.chars
+    FROM unnest($1::uuid[], $2::text[], $3::int8[], $4::int8[], $5::int8[], $6::int8[])
+      AS job (id, kind, read_revision, first_revision, last_revision, chars)
+    WHERE users.id = job.id AND users.revision = job.read_revision AND users.id = ANY(ARRAY(
+      SELECT id FROM users WHERE id = ANY($1::uuid[]) FOR NO KEY UPDATE SKIP LOCKED))
+    RETURNING job.id, job.kind, job.first_revision, job.last_revision
   ), noted AS (
     INSERT INTO history (user_id, first_revision, last_revision)
-    SELECT id, $4::int8, $5::int8 FROM account RETURNING user_id
+    SELECT id, first_revision, last_revision FROM account RETURNING user_id
   ), stored AS (
     INSERT INTO records (user_id, kind, id, revision, first_edit_id, edit_id, edit_count,
       data, chars, digest, replaces, copy_of)
-    SELECT account.id, $2::text, r.id, r.revision, r.edit_id, r.edit_id, r.edit_count,
+    SELECT account.id, account.kind, r.id, r.revision, r.edit_id, r.edit_id, r.edit_count,
       r.data, r.chars, r.digest, r.replaces, r.copy_of
-    FROM account, unnest($7::uuid[], $8::int8[], $9::uuid[], $10::int4[], $11::text[], $12::int4[],
-      $13::text[], $14::text[], $15::int8[])
-      AS r (id, revision, edit_id, edit_count, data, chars, digest, replaces, copy_of)
+    FROM account JOIN unnest($7::uuid[], $8::uuid[], $9::int8[], $10::uuid[], $11::int4[],
+      $12::text[], $13::int4[], $14::text[], $15::text[], $16::int8[])
+      AS r (user_id, id, revision, edit_id, edit_count, data, chars, digest, replaces, copy_of)
+      ON r.user_id = account.id
     ON CONFLICT (user_id, kind, id) DO UPDATE SET
       revision = excluded.revision, edit_id = excluded.edit_id, edit_count = excluded.edit_count,
       data = excluded.data, chars = excluded.chars, digest = excluded.digest,
@@ -77,18 +98,12 @@ const STORE = `WITH account AS (
     RETURNING id
   ) SELECT id FROM account`;
 
-/** Undefined, with nothing written, if the account is gone or another write got in between. */
-export async function tryWrite(
-  db: Queryable,
-  { userId, kind, now, limit }: Batch,
-  writes: Write[],
-): Promise<Written | undefined> {
-  const found = await db.query<Head & Record<'lastRevision' | 'accountChars' | 'newest', Int8>>(
-    READ,
-    [userId, kind, writes.map(({ id }) => id)],
-  );
-  const [account] = found;
-  if (!account) return undefined;
+const columnsOf = (rows: unknown[][]) =>
+  rows[0]!.map((_, column) => rows.map((row) => row[column]));
+
+/** What comes of a job, with the rows that `STORE` needs for it: the account's and the records'. */
+function decide({ userId, kind, now, limit, writes }: Job, found: Found[]) {
+  const account = found[0]!;
   const headOf = new Map(found.map((head) => [head.id, head]));
   const first = Math.max(Number(account.lastRevision), now.getTime() * REVISIONS_PER_MS) + 1;
   let chars = Number(account.accountChars);
@@ -113,18 +128,47 @@ export async function tryWrite(
     } else {
       const revision = first + rows.length;
       const lineage = [replacedBy(change, head), lost?.unedited ? baseRevision : null];
-      rows.push([id, revision, edit.id, edit.count, text, size, digest, ...lineage]);
+      rows.push([userId, id, revision, edit.id, edit.count, text, size, digest, ...lineage]);
       outcomes.push({ status: 'saved', id, revision });
       chars += growth;
     }
   }
-  if (!rows[0]) return { outcomes, conflicting };
-
   const last = first + rows.length - 1;
-  const columns = rows[0].map((_, column) => rows.map((row) => row[column]));
-  const params = [userId, kind, account.lastRevision, first, last, chars, ...columns];
-  if ((await db.query(STORE, params)).length === 0) return undefined;
-  return { outcomes, conflicting, moved: { from: Number(account.newest), to: last } };
+  const moved = rows[0] && { from: Number(account.newest), to: last };
+  const written: Written = { outcomes, conflicting, moved };
+  return { written, rows, account: [userId, kind, account.lastRevision, first, last, chars] };
+}
+
+/**
+ * Does the jobs, each of a different account, in two statements and one commit. A job's answer is
+ * undefined, with nothing written, if its account is gone or another write got in between.
+ */
+export async function tryWrites(
+  db: Queryable,
+  jobs: readonly Job[],
+): Promise<(Written | undefined)[]> {
+  const asked = jobs.map(({ userId, kind, writes }) => [
+    userId,
+    kind,
+    writes.map(({ id }) => id).join(),
+  ]);
+  const found = new Map(jobs.map(({ userId }): [string, Found[]] => [userId, []]));
+  for (const row of await db.query<Found>(READ, columnsOf(asked))) found.get(row.userId)!.push(row);
+  const decided = jobs.map((job) => {
+    const own = found.get(job.userId)!;
+    return own[0] && decide(job, own);
+  });
+
+  const storing = decided.flatMap((each) => (each?.rows[0] ? each : []));
+  const stored = new Set<string>();
+  if (storing.length > 0) {
+    const params = [storing.map(({ account }) => account), storing.flatMap(({ rows }) => rows)];
+    for (const { id } of await db.query<{ id: string }>(STORE, params.flatMap(columnsOf)))
+      stored.add(id);
+  }
+  return decided.map((each, index) =>
+    each?.rows[0] && !stored.has(jobs[index]!.userId) ? undefined : each?.written,
+  );
 }
 
 /** Keeps other writes to the account out until the transaction ends. False if it is gone. */

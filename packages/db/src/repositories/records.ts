@@ -6,16 +6,26 @@ import {
   type RecordKind,
   type RemoteRecord,
 } from '@turboprop/domain';
-import { batched } from '../batched.ts';
+import { batched, together } from '../batched.ts';
 import type { Connection, Int8, Queryable } from '../connection.ts';
 import { OWNED, select } from './record-rows.ts';
-import { lockAccount, tryWrite, type Batch, type Write, type Written } from './record-writes.ts';
+import {
+  lockAccount,
+  tryWrites,
+  type Batch,
+  type Job,
+  type Write,
+  type Written,
+} from './record-writes.ts';
 import { settleLinks } from './report-links.ts';
+
+/** A larger write would hold up the others of its group. */
+const MOST_GROUPED_CHARS = 50_000;
 
 async function writeLocked(tx: Queryable, batch: Batch, writes: Write[]) {
   const { userId, kind, now } = batch;
   if (!(await lockAccount(tx, userId))) return undefined;
-  const written = await tryWrite(tx, batch, writes);
+  const [written] = await tryWrites(tx, [{ ...batch, writes }]);
   if (kind === 'report') await settleLinks(tx, { userId, now }, writes);
   return written;
 }
@@ -40,7 +50,20 @@ const NEWEST_OF_EACH_KIND = `SELECT account AS key, ${recordKinds
   )
   .join(', ')} FROM unnest($1::uuid[]) AS account`;
 
-export const createRecordRepository = (db: Connection) => ({
+/** Small writes of different accounts that arrive together share their statements and their commit. */
+function groupWrites(db: Connection): (job: Job) => Promise<Written | undefined> {
+  const grouped = together(async (jobs: readonly Job[]) => {
+    const lastOfEach = [...new Map(jobs.map((job) => [job.userId, job])).values()];
+    const written = await tryWrites(db, lastOfEach);
+    return jobs.map((job) => written[lastOfEach.indexOf(job)]);
+  });
+  return async (job) => {
+    const chars = job.writes.reduce((sum, { text }) => sum + (text?.length ?? 0), 0);
+    return chars <= MOST_GROUPED_CHARS ? grouped(job) : (await tryWrites(db, [job]))[0];
+  };
+}
+
+export const createRecordRepository = (db: Connection, tryWrite = groupWrites(db)) => ({
   /**
    * Saves each change that builds on the server's version. Conflicts that would not fit in one
    * reply have no outcome. Undefined if the account has been deleted.
@@ -48,7 +71,7 @@ export const createRecordRepository = (db: Connection) => ({
   async write(batch: Batch, writes: Write[]): Promise<PushReply | undefined> {
     // Most writes meet no other and need no transaction. A report changes together with its link.
     const written =
-      (batch.kind !== 'report' && (await tryWrite(db, batch, writes))) ||
+      (batch.kind !== 'report' && (await tryWrite({ ...batch, writes }))) ||
       (await db.transaction((tx) => writeLocked(tx, batch, writes)));
     return written && withConflicts(db, batch, written);
   },

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import type { Queryable } from '../connection.ts';
 import { select } from './record-rows.ts';
-import { tryWrite, type Batch, type Write } from './record-writes.ts';
+import { tryWrites, type Batch, type Write } from './record-writes.ts';
 
 type Owner = Pick<Batch, 'userId' | 'now'>;
 
@@ -20,7 +20,7 @@ async function tellTruth(tx: Queryable, owner: Owner, id: string, live: string |
   const data = { ...report.data, ...(live ? { shareToken: live } : { shared: false }) };
   const edit = { id: randomUUID(), count: 1 };
   const write = { id, baseRevision: report.revision, edit, data, text: JSON.stringify(data) };
-  await tryWrite(tx, { ...owner, kind: 'report' }, [write]);
+  await tryWrites(tx, [{ ...owner, kind: 'report', writes: [write] }]);
 }
 
 /** Ends whatever links the reports have. The account must be locked. */
