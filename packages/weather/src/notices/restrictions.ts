@@ -1,5 +1,5 @@
 import { gravest, onBoth, type Effect, type Effects } from './effect.ts';
-import { ALL_RUNWAYS, endsIn, possibleEndsIn } from './runway-ends.ts';
+import { ALL_RUNWAYS, endsIn } from './runway-ends.ts';
 import { statementsOf, type Statement } from './statements.ts';
 import { AFTERTHOUGHT, NO_SUBJECT, residue, subjectOf, type Subject } from './subject.ts';
 import { soleUse, verdictOn } from './verdict.ts';
@@ -23,6 +23,8 @@ interface Context {
 const GRASS = /\b(?:GRASS|TURF|UNPAVED) RWY|> \(?(?:GRASS|TURF)\b/;
 const AIRPORT_HOURS =
   /\bAD (?:[A-Z]+ ){0,2}(?<!ATS |ATC |TWR |AFIS |FUEL |HANDLING )(?:HRS?|HOURS)\b|\b(?:HRS?|HOURS) (?:OF \w+ )?OF AD\b/;
+const HEADS_LIMITS = /^(?:(?:UN)?PAVED |GRASS )?RWY<[^>]*> (?:USE )?LTD\b/;
+const FLYING = /\b(?:FLT|OPS|TFC|ACFT)$/;
 const MORE_HOURS = /\b(?:EXTE?N?DE?D|EXTED|EXTENSION|ADDN|ADDITIONAL|H24)\b/;
 
 const firstOf = (...choices: string[][]): string[] =>
@@ -74,6 +76,8 @@ function restrictionsOf(statement: Statement, subject: Subject, context: Context
     case 'unknown':
     case 'none':
       if (context.topic.kind === 'procedure' || EQUIPMENT.test(tail)) return [];
+      // Some kind of flying is forbidden on a runway.
+      if (verb === 'NOTAVBL' && FLYING.test(head)) return [{ ...unread, ...onBoth('limited') }];
       // Something is closed, and it may be the airport under its name.
       if (verb === 'CLSD' && context.topic.kind === 'none') {
         return [{ ...unread, ends: firstOf(mentioned) }];
@@ -93,17 +97,15 @@ export function restrictionsIn(plain: string): Restriction[] {
     ends: [],
     ofProcedure: /^(?:IAP|SID|STAR|ODP|VFP)\b/.test(plain),
   };
-  const statements = statementsOf(plain);
-  const opening = statements[0]?.head ?? '';
-  if (named.length === 0 && subjectOf(opening, undefined).kind === 'unknown') {
-    restrictions.push({ ends: possibleEndsIn(opening), ...onBoth('unread') });
-  }
-  for (const statement of statements) {
+  for (const statement of statementsOf(plain)) {
     const said = `${statement.head} ${statement.tail}`;
     const subject = resolveSubject(statement, context.topic);
     const mentioned = endsIn(said);
     if (SHORTENS.test(said) || OBSTRUCTS.test(said)) {
       restrictions.push({ ends: firstOf(mentioned, context.ends, named), ...onBoth('limited') });
+    }
+    if (HEADS_LIMITS.test(statement.head) && !statement.verb && !context.ofProcedure) {
+      restrictions.push({ ends: firstOf(mentioned, named), ...onBoth('limited') });
     }
     if (statement.verb === 'NOTAVBL' && ALL_FLYING.test(statement.head) && !context.ofProcedure) {
       restrictions.push({ ends: firstOf(mentioned, context.ends), ...onBoth('limited') });

@@ -2,6 +2,7 @@ import type { Notam, RunwayCondition } from '@turboprop/domain';
 import { remembered } from '../remembered.ts';
 import { declaredDistancesIn, type DeclaredDistances } from './declared-distances.ts';
 import { gravest, onBoth, type Effect } from './effect.ts';
+import { hasUnreadLanguage } from './language.ts';
 import { restrictionsIn, type Restriction } from './restrictions.ts';
 import { ALL_RUNWAYS } from './runway-ends.ts';
 import { surfaceReportsIn } from './surface-report.ts';
@@ -26,6 +27,8 @@ const NO_DISTANCES: DeclaredDistances = { takeoffFt: null, landingFt: null, unit
 const GRAVE_CODE = /\/ ?Q(?:FALC|MR(?:L\w|AU)|MTCM|MD\w\w) ?\//;
 /** Item Q) codes for lights, landing aids, navigation aids and procedures. */
 const AID_CODE = /\/ ?Q[ILNP]\w{3} ?\//;
+/** Item Q) codes for anything but the airport, its movement area or a runway. XX says nothing. */
+const LESSER_CODE = /\/ ?Q(?!FA|M[ADRTW]|XX)\w{4} ?\//;
 
 /**
  * A distance of nothing closes the runway. Any other shows that a closure is of a part, unless the
@@ -73,6 +76,9 @@ function readEffects(notam: Worded): RunwayEffect[] {
   for (const [ident, { takeoffFt, landingFt }] of distances) {
     if ((takeoffFt ?? landingFt) === null)
       restrictions.push({ ends: [ident], ...onBoth('limited') });
+  }
+  if (reports.length === 0 && !LESSER_CODE.test(notam.raw) && hasUnreadLanguage(text, rest)) {
+    restrictions.push({ ends: [ALL_RUNWAYS], ...onBoth('unread') });
   }
   // Where the issuer's code says that something is wrong, wording that seems harmless was misread.
   const quiet =

@@ -1,5 +1,3 @@
-import { MONTHS } from '../notam-schedule.ts';
-
 /** Stands for every runway of an airport. */
 export const ALL_RUNWAYS = 'ALL';
 
@@ -35,18 +33,6 @@ const SPACED = new RegExp(
   String.raw`(?<=RWY [\dLRC/ ]{0,30}[\dLRC]) (?:AS WELL AS )?${BEFORE_VERB}`,
   'g',
 );
-/** Two figures that stand alone, and are not the day of a date. */
-const LONE_NUMBER = new RegExp(
-  String.raw`(?<=^|[^\d\s,:-] )(?<!(?:${MONTHS.join('|')}) )(?=\d\d)${END}(?= [^\d ]|$)(?! (?:${MONTHS.join('|')}))`,
-  'g',
-);
-/** English would have said RWY, and a position belongs to an area or an obstacle. */
-const OF_SOMETHING_ELSE =
-  /\b(?:THE|OF|TO|AND|AT|WITH|REF|ITEM|AIP|SUP|AIC|ACT|ACTIVATED|AREAS?|TEL|\d{6}(?:\.\d+)?[NS])\b/;
-
-/** What could be runway ends, in a language whose word for a runway is not known. */
-export const possibleEndsIn = (words: string): string[] =>
-  OF_SOMETHING_ELSE.test(words) ? [] : (words.match(LONE_NUMBER) ?? []);
 
 /** A mention of runways, as `markRunways` writes it. `RWY<>` names none. */
 export const MENTION = String.raw`RWY<[^>]*>`;

@@ -37,6 +37,13 @@ export function divide(words: string): [tail: string, head: string] {
   return [words.slice(0, at), words.slice(at)];
 }
 
+/** In "CLSD TO B747, CIRCUITS NOT AVBL", the second verb is of the circuits, and not of the runway. */
+function divideInner(words: string): [tail: string, head: string] {
+  const [tail, head] = divide(words);
+  const clause = head ? null : /,([^,]*\b(?:TAX|XNG|CIRCUITS?|TOUCH|BACKTRACK)\b[^,]*)$/.exec(tail);
+  return clause ? [tail.slice(0, clause.index), clause[1]!] : [tail, head];
+}
+
 /** "TWY A CLSD, RWY 09 FLOODED" goes on to say something of a runway, in words that are not known. */
 const LAST_CLAUSE =
   /(?:^|,|(?<!BTN [^,]*) AND) (RWY<\d[^>]*> (?!(?:DUE|EXC|FOR|AND|TO|FM|BTN|AT|ON|IN|ONLY|LEFT|RIGHT|DLY|REF)\b)[A-Z]{2}.*)/;
@@ -66,7 +73,7 @@ export function statementsOf(plain: string): Statement[] {
     const statements: Statement[] = [];
     for (let at = 1; at < parts.length; at += 2) {
       const words = parts[at + 1]!;
-      const [tail, next] = at + 2 < parts.length ? divide(words) : divideLast(words);
+      const [tail, next] = at + 2 < parts.length ? divideInner(words) : divideLast(words);
       const verb = parts[at] as Statement['verb'];
       statements.push({ head: head.trim(), verb, tail: tail.trim(), opensSentence: at === 1 });
       head = next;

@@ -20,7 +20,7 @@ export const NO_SUBJECT: Subject = { kind: 'none', words: '' };
 
 /** From here on, the words after a verb give a cause or an exception, and no longer its scope. */
 export const AFTERTHOUGHT =
-  /\b(?:DUE|EXC|REF|SEE|CTC|CONTACT|BUT)\b|\bFOR (?:\w+ )?(?:MAINT|WORK|WIP|REPAIR|CONST|INSP)|(?<!FOR |TO )\b(?:TAX|XNG) RWY<|\((?!\d|[A-Z]+ \d)|,(?! ?(?:TKOF|LDG|TAX)\b)/;
+  /\b(?:DUE|EXC|REF|SEE|CTC|CONTACT|BUT)\b|\bFOR (?:\w+ )?(?:MAINT|WORK|WIP|REPAIR|CONST|INSP|EVENT|FESTIVAL|DISPLAY|COMPETITION)|(?<!FOR |TO )\b(?:TAX|XNG) RWY<|\((?!\d|[A-Z]+ \d)|,(?! ?(?:TKOF|LDG|TAX)\b)/;
 
 const MENTIONS = new RegExp(MENTION, 'g');
 const ENDS_IN_EQUIPMENT = new RegExp(`${EQUIPMENT.source}$`);

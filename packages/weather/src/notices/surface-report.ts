@@ -14,7 +14,7 @@ export interface SurfaceReport {
 const THIRDS = String.raw`(?:[0-6]|NR) ?/ ?(?:[0-6]|NR) ?/ ?(?:[0-6]|NR)(?![\d/])`;
 const START = new RegExp(
   [
-    String.raw`(?<!(?:BTN|AND|FM|TO|OF) )${MENTION}(?: (?:FICON|RSC|SFC COND\w*|RWYCC|RCC)\b|:? (?=${THIRDS}|(?:IS |\d+ ?(?:PCT|%) )?(?:COVERED|CONTAMINATED)))`,
+    String.raw`(?<!(?:BTN|AND|FM|TO|OF) )${MENTION}(?: (?:FICON|RSC|SFC COND\w*|RWYCC|RCC)\b|:? (?=${THIRDS}|(?:IS |\d+ ?(?:PCT|%) )?(?:COVERED|CONTAMINATED)|IS WET\b))`,
     String.raw`\bRSC (?:${END}(?:/${END})?|${MENTION})`,
     String.raw`\b\d{8} (?:C\) ?)?(?:${END}|${MENTION})(?= (?:[D-G]\) ?)?(?:\w+ ?/|NIL))`,
   ].join('|'),
@@ -24,11 +24,14 @@ const CONTAMINANT = anyOf(
   'SN, SNOW, ICE, ICY, SLUSH, FROST, RIME, WATER, MUD, ASH, FLOODED, SLIPPERY, WINTER, CONTAMINATED',
 );
 /** What lies beside the runway, or was put on it to help. */
-const ASIDE = /\b(?:SN|SNOW) ?(?:BANKS?|REMOVAL)|\bREMAINDER\b.*|\bDE-?ICED?\b/g;
+const ASIDE =
+  /\b(?:SN|SNOW) ?(?:BANKS?|REMOVAL)|\bNO STANDING WATER\b|\bREMAINDER\b.*|\bDE-?ICED?\b/g;
 /** Up to this share of a runway may be covered while it still counts as dry. */
 const PATCHY_PCT = 25;
 const BRAKING_CODES = { NIL: 0, POOR: 1, 'MEDIUM TO POOR': 2, MEDIUM: 3, 'GOOD TO MEDIUM': 4 };
 
+/** "RWY 09 COVERED WITH ICE AND CLSD" says more than its surface. */
+const CLOSURE = /(?<=,| AND )(?:(?! AND )[^,]){0,40}\bCLSD\b.*|\b(?:AD )?CLSD$/;
 const REDUCED = /(RWY<[^>]+>) (?:LDA )?REDUCED TO/g;
 
 /** A report is given for one direction, but the surface is that of both. */
@@ -65,7 +68,7 @@ export function surfaceReportsIn(plain: string): { reports: SurfaceReport[]; res
   const reports = starts.map(({ 0: start, index }, at) => {
     const body = plain.slice(index + start.length, starts[at + 1]?.index);
     const stop = body.search(/\.(?!\d)| RWY</);
-    if (stop >= 0) rest += `. ${body.slice(stop)}`;
+    const report = stop < 0 ? body : body.slice(0, stop);
     const named = start.includes('RWY<')
       ? endsIn(start)
       : start
@@ -73,7 +76,10 @@ export function surfaceReportsIn(plain: string): { reports: SurfaceReport[]; res
           .match(/\d+[LRCGTW]?/g)!
           .map(endName);
     const ends = named.length > 0 ? bothEnds(named) : [ALL_RUNWAYS];
-    return { ends, ...readCondition(stop < 0 ? body : body.slice(0, stop)) };
+    const closure = CLOSURE.exec(report)?.[0].trim();
+    if (closure) rest += `. ${closure.replace(/^(?=(?:IS )?CLSD)/, `RWY<${named.join('/')}> `)}`;
+    if (stop >= 0) rest += `. ${body.slice(stop)}`;
+    return { ends, ...readCondition(report) };
   });
   // A SNOWTAM's "RWY 09 REDUCED TO 1450" is the length that has been cleared.
   const declared = (_: string, mention: string) =>

@@ -15,6 +15,15 @@ const SUPPOSED = new RegExp(
 const STILL_STANDS = /,|\b(?:DUE|NOT|UNTIL|TILL?|UNLESS|IF|MAY|CAN|FLT|OPS|TFC|TKOF|LDG|PROC)\b/;
 const FROM_SUBJECT = new RegExp(String.raw`(?:${MENTION}|\bAD\b).*`);
 
+/** "NOT AVBL FOR PARKING" forbids one use, where "CLSD FOR AIRSHOW" gives a cause. */
+const USE = /^WITH\b|^FOR\b.*\b(?:PARKING|PRKG|STOPS?|STAYS?|REFUEL\w*|TKOF|LDG)$/;
+/** Those whom a closure is for may open its sentence, or follow it as an aside. */
+const USERS_FIRST =
+  /^(?:FOR [^,:<]*\b(?:ACFT|FLT|TFC)\b[^,:<]*|(?:CODE|CAT) \w+ ACFT)(?=[ ,:]+(?:RWY<|AD\b))/;
+const USERS_ASIDE = /^[(,] ?(?:FOR |TO )?(?:JET|HEAVY|CODE \w|CAT \w) ACFT ONLY\b/;
+
+const IN_USE = /^(?:ALL )?(?:ACFT|FLT|TFC) (?:TO|SHALL|WILL) USE RWY<[^>]+>$/;
+const STRETCH = /\b(?:FIRST|LAST) \d+ ?(?:M|FT) (?:OF )?RWY<[^>]*>$/;
 const NOT_YET = /\b(?:EXC|NOT|WILL|EXP|EXPECTED|UNTIL|TILL?|AFTER|AFT)\b/;
 
 /** The effect falls on the one movement that the words name, or else on both. */
@@ -24,17 +33,23 @@ const onMovementsIn = (words: string, effect: Effect): Effects => ({
 });
 
 /** Whether the words after a closure keep it to some users. "FOR" may give a purpose instead. */
-const isForSome = (scope: string): boolean =>
-  SOME.test(scope) || (residue(scope) !== '' && /^TO\b|^FOR\b.*\b(?:ACFT|FLT|TFC)\b/.test(scope));
+function isForSome(scope: string, verb: Statement['verb']): boolean {
+  if (SOME.test(scope)) return true;
+  if (!residue(scope)) return false;
+  const narrows = /^TO\b|^FOR\b.*\b(?:ACFT|FLT|TFC)\b|^(?:ACFT|FLT|TFC) WITH\b/.test(scope);
+  return narrows || (verb === 'NOTAVBL' && USE.test(scope));
+}
 
-function closure({ verb, tail }: Statement, { kind, words }: Subject): Effects {
+function closure({ head, verb, tail }: Statement, { kind, words }: Subject): Effects {
   const scope = tail.split(AFTERTHOUGHT)[0]!.replace(EVERYONE, '').trim();
   const said = `${words} ${scope}`;
   // Before the subject of CLSD stands a heading or a cause, which says nothing of what is closed.
   const subject = (verb === 'CLSD' && FROM_SUBJECT.exec(words)?.[0]) || words;
   const onlyTaxiing = /\b(?:TAX|XNG)\b/.test(said) && !TKOF.test(said) && !LDG.test(said);
   const sometimes = /\b(?:WHEN|IF|UNLESS)\b/.test(`${words} ${tail.split(/\bEXC\b|,/)[0]}`);
-  if (PART.test(said) || SOME.test(subject) || isForSome(scope) || onlyTaxiing || sometimes) {
+  const users = `${subject} ${USERS_FIRST.exec(head)?.[0] ?? ''} ${USERS_ASIDE.exec(tail)?.[0] ?? ''}`;
+  const part = PART.test(said) || STRETCH.test(head);
+  if (part || SOME.test(users) || isForSome(scope, verb) || onlyTaxiing || sometimes) {
     return onMovementsIn(said, 'limited');
   }
   if (residue(subject)) {
@@ -83,7 +98,7 @@ export function verdictOn(statement: Statement, subject: Subject): Effects {
   }
   if (/\bWIP (?:MOWING|GRASS CUTTING) ADJ/.test(said)) return onBoth('harmless');
   if (LIMITS.test(said)) return onBoth('limited');
-  if (!verb) return onBoth('unread');
+  if (!verb) return onBoth(IN_USE.test(said.trim()) ? 'harmless' : 'unread');
   const whole =
     verb === 'OPN'
       ? ![PART, SOME, NOT_YET].some((words) => words.test(said))

@@ -9,16 +9,17 @@ const OTHER_SCRIPTS: [RegExp, string][] = [
   [/跑道(?:中线|边|入口|末端)?灯|[进近滑行道中线]*灯光?|ОГН[А-Я]+|ССО/g, 'LGT'],
   [/程序|[进离]场图|进近图/g, 'PROC'],
   [/跑道|滑走路|활주로|И?ВПП/g, 'RWY'],
-  [/滑行道|(?<![А-Я])М?РД(?![А-Я])/g, 'TWY'],
+  [/滑行[道线]|(?<![А-Я])М?РД(?![А-Я])/g, 'TWY'],
   [/[停机]+位|停?机坪|ПЕРРОН[А-Я]*/g, 'APRON'],
   [/仪表着陆系统|下滑[台道信标]*|航向[台道信标]+/g, 'ILS'],
   [/机场|本场|空港|공항|АЭРО(?:ДРОМ|ПОРТ)[А-Я]*/g, 'AD'],
   [/关闭|關閉|閉鎖|폐쇄|ЗАКРЫТ[АОЫ]?(?![А-Я])/g, 'CLSD'],
-  [/不[能可得]用于|不提供使用|不可用|禁止/g, 'NOTAVBL'],
+  [/不[能可得]用于|不提供(?:使用|服务)|不可使?用|禁止/g, 'NOTAVBL'],
   [/起降/g, 'TKOF LDG'],
   [/起飞|ВЗЛЕТ[А-Я]*/g, 'TKOF'],
   [/降落|着陆|落地|ПОСАДК[А-Я]*/g, 'LDG'],
   [/因/g, 'DUE'],
+  [/下列|以下(?= [A-Z])/g, ''],
 ];
 
 /** Each meaning gets one word, mostly its ICAO abbreviation. Order matters. */
@@ -26,13 +27,14 @@ const SYNONYMS = Object.entries({
   RWY: 'RUNWAYS?, RWYS, RNWY, RW(?= \\d), QFU, PISTAS?, PISTES?, (?:LANDE|START)?BAHN, BAAN, R/W, RY(?= \\d)',
   THR: 'THRESHOLDS?, THLD, THRS, SEUIL, UMBRAL',
   TWY: 'TAXI ?WAYS?, TWYS, TAXI ?LANES?, TXL, TXY, CALLE DE RODAJE',
-  AD: 'AERODROMES?, AIRPORTS?, AIRFIELD, ARPT, AFLD, AP, A/D, AEROPORTO?, AEROPUERTO, AERODROMO, FLUGPLATZ, FLUGHAFEN',
+  AD: 'AERODROMES?, AIRPORTS?, AIRFIELD, ARPT, AFLD, AP, A/D, AEROPORTO?, AEROPUERTO, AERODROMO?, FLUGPLATZ, FLUGHAFEN, SAN BAY',
   CLSD: 'CLOSED?, CLOSURE?S?, CLOSING, CLD, CLSED, CSLD, CERRAD[AO]S?, FERMEE?S?, CHIUS[AOE], FECHAD[AO]S?, GESCHLOSSEN, GESPERRT, GESLOTEN',
   AVBL: 'AVAILABLE, AVAIL, AVLB, AVBLE, USE?ABLE, SERVICEABLE, OPERATIONAL(?! [A-Z])',
   OPN: '(?:RE-?)?OPEN(?:ED|S)?, OPND, RE-?OPN, NO(?:T| LONGER)(?: BE)? CLSD, RESUMED, BACK IN (?:SERVICE|OPERATION|USE)',
   NOTAVBL: `NO[TN]?(?: LONGER)?(?: TO)?(?: BE)?[ -](?:AVBL|OPN|USED|IN USE|FOR USE|AUTH(?:ORI[SZ]ED)?|ALLOWED|PERMITTED|APPROVED|POSSIBLE|OPR|OPERATIONAL),
     CANNOT BE USED, DO NOT USE, UNAVAILABLE, UNAVBL, UNUSE?ABLE, UNUSBL, U/S, UNSERVICE?ABLE, OUT OF (?:SERVICE|SER|USE|ORDER|OPERATION), OTS, INOP(?:ERATIVE)?,
-    PROHIBITED, FORBIDDEN, SUSPENDED, WITHDRAWN, DECOMMISSIONED, BLOCKED, INTERDITE?S?, PROHIBID[AO]S?`,
+    PROHIBITED, FORBIDDEN, SUSPENDED, WITHDRAWN, DECOMMISSIONED, BLOCKED, INTERDITE?S?, PROHIBID[AO]S?,
+    HORS SERVICE, INDISPONIBLES?, NE PAS UTILISER, FUERA DE SERVICIO`,
   CNL: 'CANCELL?ED, CANCELL?ATION, CANCEL, CNLD, LIFTED, REVOKED',
   TKOF: 'TAKE[ -]?OFFS?, TAKING[ -]OFF, TKOFS, TKOFF, T/O, DEPARTURES?, DEPARTING, DEPS?',
   LDG: 'LANDINGS?, LNDG, LDGS, ARRIVALS?, ARRIVING, ARRS?',
@@ -51,7 +53,8 @@ const SYNONYMS = Object.entries({
   OBST: 'OBSTACLES?, OBSTRUCTIONS?, OBSTS',
   DIST: 'DISTANCES?',
   LEN: 'LENGTHS?',
-  LTD: 'LIMITED, LIMITATIONS?, RESTRICTED, RESTRICTIONS?, RESERVED',
+  LTD: 'LIMITED, LIMITATIONS?, RESTRICTED, RESTRICTIONS?, RESERVED, RESERVEE?S?',
+  COVERED: 'COVE?R?D?(?= (?:WITH|BY))',
   WIP: 'WORKS? IN PROGRESS',
   INT: 'INTERSECTIONS?, INTXN, JUNCTION, JCT',
 }).map(([word, list]) => [anyOf(list, 'g'), word] as const);
@@ -61,6 +64,22 @@ const REFERENCES =
   /\bAD[ -]?[1-3](?:[.-]\d+)*\b|\b[A-Z]\d{4}\/\d\d\b|\bNNNN\b|\bMEASURED FRICTION\b|\bWITHOUT EXCEPTIONS?\b/g;
 const BULLET = /\n ?(?:[-*] ?|\d{1,2}[.)] ?(?=[A-Z])|[A-H]\. )|\bRMKS?\b[ :/]*/g;
 const REORDERED: [RegExp, string][] = [
+  // "MARKED WITH CLSD RWY MARKINGS" and "15 MIN BEFORE AD CLOSURE" close nothing.
+  [
+    /\b(WITH|FOR|DURING|DRG|OUTSIDE) CLSD (?=(?:RWY<> )?(?:MARK|DATE|DAY|TIME|PERIOD|HOUR|HR))/g,
+    '$1 ',
+  ],
+  [/\b(MIN|HRS?|HOURS?) (BEFORE|BFR|AFTER|AFT|PRIOR TO) AD CLSD\b/g, '$1 $2 DAY END'],
+  // The last of a list of bans says whom they are all for.
+  [/\bNO (?:TKOF|LDG)(?=(?:,| AND) NO [^.]{1,80}?( FOR (?!WIP|MAINT)[^.,]{1,40}))/g, '$&$1'],
+  [/\b(?:(?:APCH|APPROACH|START[ -]?UP)(?:,| AND) )+(?=(?:TKOF|LDG)(?: AND LDG)? NOTAVBL)/g, ''],
+  [
+    new RegExp(
+      `\\b((?:TKOF|LDG) (?:ON |FM )?${MENTION}) AND ((?:TKOF|LDG) (?:ON |FM )?${MENTION}) (NOTAVBL[^.]*)`,
+      'g',
+    ),
+    '$1 $3. $2 $3',
+  ],
   [new RegExp(`\\bCLSD OF (?:THE )?(${MENTION}|AD\\b)`, 'g'), '$1 CLSD'],
   [/\bNO ((?:TKOF|LDG)(?:(?: AND | OR | NOR |\/)(?:TKOF|LDG))?)\b/g, '$1 NOTAVBL'],
   [/\bNO ((?:FIXED[ -]WING )?FLYING)\b/g, '$1 NOTAVBL'],
