@@ -41,6 +41,7 @@ describe('a notice that names the runway is never silent', () => {
     'MEN AND EQPT WORKING ON RWY 06/24',
     'HOLE ON RWY 24, NEAR THE DISTANCE MARKER',
     'RWY 24 EDGE LGT U/S. NIGHT OPS PROHIBITED',
+    'LDG AND TKOF FORBIDEN',
     'ALL FLIGHT OPERATIONS SUSPENDED DUE TO EXERCISE',
   ])('beside words for lights, taxiways or obstacles: %s', (text) => {
     expect(effect(text)).not.toBe('harmless');
@@ -105,6 +106,9 @@ describe('no landing distance is read too long', () => {
     ['RWY 24 TORA 4000 LDA 3937 ALL DISTANCES FEET', 1200],
     ['RWY 24 THR DISPLACED 1000FT. TORA 4000 LDA 3937', 1200],
     ['RWY 24 TORA/TODA/ASDA/LDA 1200M/3937FT', 1200],
+    ['RWY TORA(FT) TORA(M) LDA(FT) LDA(M) 06 3937 1200 4921 1500 24 4921 1500 3937 1200', 1200],
+    ['RWY TORA M TORA FT LDA M LDA FT 24 1500 4921 1200 3937', 1200],
+    ['RWY 24 TORA (M) 1500 LDA (FT) 3937', 1200],
     [
       'RWY DIMENSIONS TODA ASDA LDA 06 1500 X 30 M 1500 1500 1400 24 1500 X 30 M 1500 1500 1200',
       1200,

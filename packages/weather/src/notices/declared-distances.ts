@@ -23,6 +23,7 @@ interface Figure {
 }
 
 type Cell = Pick<Figure, 'value' | 'unit'> | null;
+type Column = Pick<Figure, 'name' | 'unit'>;
 
 /** No runway is longer, so a greater figure without a unit is in feet. */
 const LONGEST_M = 5500;
@@ -36,7 +37,7 @@ const TOKEN = new RegExp(
   [
     String.raw`(?<thr>\bD?THR (?!${MENTION}:? (?:TORA|LDA|\d{3})))?(?<mention>${MENTION})`,
     String.raw`\bD?THR\b`,
-    String.raw`\b(?<name>TORA|TODA|ASDA|LDA)\b`,
+    String.raw`\b(?<name>TORA|TODA|ASDA|LDA)\b(?: ?\(?(?<heading>${UNIT}))?`,
     // After a distance may come a gradient or the same in another unit, and then hours.
     String.raw`(?<=\d ?[A-Z]* ?|\))\(\d+(?:\.\d+)? ?(?:%|${UNIT})?\)|\b\d{4}-\d{4}\b(?! ?${UNIT})`,
     String.raw`\b(?<number>${SPACED}|\d{1,2},\d{3}(?!\d)|\d{3,5}(?:\.\d+)?|0(?![\d.]))(?: ?\(?(?<unit>${UNIT})\)?|\b)`,
@@ -61,7 +62,7 @@ const unitOf = (word: string | undefined): Unit | undefined =>
 function figuresIn(plain: string): Figure[] {
   const figures: Figure[] = [];
   let ends: string[] = [];
-  let columns: Name[] = [];
+  let columns: Column[] = [];
   let row: Cell[] = [];
   let previous: Record<string, string> | undefined;
   let filled = false;
@@ -70,9 +71,15 @@ function figuresIn(plain: string): Figure[] {
 
   const endRow = () => {
     const shared = row.findLast((cell) => cell?.unit)?.unit;
-    const add = (cell: Cell | undefined, name: Name, to: string[]) =>
+    const add = (cell: Cell | undefined, { name, unit }: Column, to: string[]) =>
       cell &&
-      figures.push({ ...cell, unit: cell.unit ?? shared, ends: to, name, fromIntersection });
+      figures.push({
+        ...cell,
+        unit: cell.unit ?? unit ?? shared,
+        ends: to,
+        name,
+        fromIntersection,
+      });
     if (columns.length === 1 && ends.length > 1 && row.length === ends.length) {
       // The table is on its side, with a column for each runway end.
       ends.forEach((end, at) => add(row[at], columns[0]!, [end]));
@@ -80,19 +87,19 @@ function figuresIn(plain: string): Figure[] {
       // One figure after several names, as in "TORA/ASDA/LDA 900M", is that of each.
       // Further lengths after one name are for other conditions, and the least will be taken.
       const cells = row.filter((cell, at) => at === 0 || cell?.unit);
-      for (const name of columns) for (const cell of cells) add(cell, name, ends);
+      for (const column of columns) for (const cell of cells) add(cell, column, ends);
     } else if (row.length === columns.length) {
-      columns.forEach((name, at) => add(row[at], name, ends));
+      columns.forEach((column, at) => add(row[at], column, ends));
     } else if (row.length > 1) {
       // With a cell missing or one too many, no column is certain.
-      add({ value: NaN, unit: undefined }, 'LDA', ends);
+      add({ value: NaN, unit: undefined }, { name: 'LDA', unit: undefined }, ends);
     }
     filled ||= row.length > 0;
     row = [];
   };
 
   for (const { groups, index } of plain.matchAll(TOKEN)) {
-    const { thr, mention, name, number, unit, end, none, blank, word } = groups ?? {};
+    const { thr, mention, name, heading, number, unit, end, none, blank, word } = groups ?? {};
     const open = expecting && row.length < columns.length;
     const afterEnd =
       Boolean(previous?.mention ?? previous?.end) &&
@@ -101,8 +108,10 @@ function figuresIn(plain: string): Figure[] {
     previous = groups;
     if (name) {
       endRow();
-      const afresh = filled || !expecting || columns.includes(name as Name);
-      columns = afresh ? [name as Name] : [...columns, name as Name];
+      // A table may give each distance twice, in feet and in metres.
+      const column = { name: name as Name, unit: unitOf(heading) };
+      const repeated = columns.some((each) => each.name === name && each.unit === column.unit);
+      columns = filled || !expecting || repeated ? [column] : [...columns, column];
       [filled, expecting] = [false, true];
     } else if (mention || (end && (filled || expecting || row.length > 0))) {
       const named = mention ? endsIn(mention) : end!.split('/').map(endName);

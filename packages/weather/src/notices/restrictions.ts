@@ -24,6 +24,7 @@ const GRASS = /\b(?:GRASS|TURF|UNPAVED) RWY|> \(?(?:GRASS|TURF)\b/;
 const AIRPORT_HOURS =
   /\bAD (?:[A-Z]+ ){0,2}(?<!ATS |ATC |TWR |AFIS |FUEL |HANDLING )(?:HRS?|HOURS)\b|\b(?:HRS?|HOURS) (?:OF \w+ )?OF AD\b/;
 const HEADS_LIMITS = /^(?:(?:UN)?PAVED |GRASS )?RWY<[^>]*> (?:USE )?LTD\b/;
+const BOTH_MOVEMENTS = /^(?:ALL )?(?:TKOF|LDG)(?: AND | OR |\/)(?:TKOF|LDG)\b/;
 const FLYING = /\b(?:FLT|OPS|TFC|ACFT)$/;
 const MORE_HOURS = /\b(?:EXTE?N?DE?D|EXTED|EXTENSION|ADDN|ADDITIONAL|H24)\b/;
 
@@ -51,6 +52,7 @@ function isInPassing(statement: Statement, { kind, words }: Subject, context: Co
   if (verb) return false;
   if (context.topic.kind === 'other' && !words.startsWith('RWY<')) return true;
   if (endsIn(words).length > 0 || soleUse(head)) return false;
+  if (context.topic.kind === 'none' && BOTH_MOVEMENTS.test(head)) return false;
   return kind === 'movement' ? !/\bLTD\b/.test(words) : context.ends.length > 0;
 }
 
