@@ -217,6 +217,14 @@ describe.each(BUNDLED)('variant $variant', ({ variant, tables, performance, airf
     );
   });
 
+  test.each(
+    ofKind('landing', 'landingReverse').filter(({ selectors }) => selectors.flaps === 'up'),
+  )('$id is longer than with flaps down', (table) => {
+    everywhere(table, ({ point, here }) =>
+      moves(RISES, values(table.kind, { flaps: 'down' }, point) ?? here, here),
+    );
+  });
+
   test.each(ofKind('netGradient'))('$id is below the all-engine gradient', (table) => {
     everywhere(table, ({ point, here }) =>
       moves(RISES, here, values('allEngineGradient', table.selectors, point)),

@@ -56,5 +56,6 @@ export const A = {
   airborneGearShare: fitted(0.1458, [0, 0.6]),
   abortDelayS: assumed(1),
   abortFriction: assumed(0.4),
+  airUpShare: assumed(0.65), // as with flaps down; B's share goes with its much higher flaps-up VREF
   landingFriction: fitted(0.3525, [0.2, 0.5]),
 } satisfies Partial<typeof B>;

@@ -60,7 +60,7 @@ export const B = {
   v2ApproachKt: published(106),
   vrefUpKt: published(132),
   vrefDownKt: published(103),
-  leastVrefKt: assumed(0), // a floor, beside that of the minimum control speed
+  leastVrefKt: assumed(0), // a floor with flaps down, beside that of the minimum control speed
   rotationExponent: published(0), // V1 and VR
   v2UpExponent: fitted(0.3564, [0.1, 0.5]),
   v2ApproachExponent: fitted(0.2065, [0.1, 0.5]),

@@ -36,6 +36,9 @@ export function takeoffSpeeds(aircraft: Aircraft, flaps: TakeoffFlaps, weightLb:
 export function vrefKt(aircraft: Aircraft, flaps: LandingFlaps, weightLb: number): number {
   const name = flaps === 'up' ? 'Up' : 'Down';
   const speed = scheduled(aircraft, weightLb);
-  const scheduledKt = speed(aircraft[`vref${name}Kt`], aircraft[`vref${name}Exponent`], 1.05);
-  return Math.max(scheduledKt, aircraft.leastVrefKt);
+  // What the floor adds with flaps down is added with flaps up too, which so keeps its margin.
+  const downKt = speed(aircraft.vrefDownKt, aircraft.vrefDownExponent, 0);
+  const addedKt = Math.max(0, aircraft.leastVrefKt - downKt);
+  const scheduledKt = speed(aircraft[`vref${name}Kt`], aircraft[`vref${name}Exponent`], 0);
+  return Math.max(scheduledKt + addedKt, 1.05 * aircraft.airframe.speeds.vmcaKt);
 }
