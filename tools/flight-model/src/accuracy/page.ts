@@ -98,6 +98,8 @@ shows the rate at climb power on the speed schedule, which is lower near sea lev
   approach flap, and every speed's change with weight. Its VREF of 109 kt and never under 100, its
   flaps-up V2 of 117 kt and field of 4,000 ft, and its crosswind of 20 kt are recalled without a
   source, and are used because they are on the safe side.
+- **A's light landings:** under about 11,500 lb its VREF stays at the floor of 100 kt, so the distance
+  hardly shortens any further, unlike that on B's charts. Flaps up keeps its margin over that speed.
 - **The drift-down** rests on one rate and one ceiling for B, and one ceiling for A.
 - **Surface factors** are advisory and second-hand, and no part of the model.
 - **Anti-ice** applies the increments of B's manual. A is assumed to lose the same.
@@ -123,8 +125,9 @@ values and refits ${fittedCount(PARAMETER_SETS.A)}. There are no corrections to 
 
 The fit never sees B's cruise rows at ISA+20, at 10,000 lb, or at 4,000 and 28,000 ft, nor the figures
 marked "held out" below. The model's form was chosen with all of the figures in view, so the held-out
-errors test its values more strictly than its form. Figures marked "unverified" have no firm source:
-they count less in the fit, and not at all in the totals above.
+errors test its values more strictly than its form. The formula of the range speed was chosen by its
+errors on every maximum-range row, so all of those rows count as fitted. Figures marked "unverified"
+have no firm source: they count less in the fit, and not at all in the totals above.
 
 | Command | Does |
 | --- | --- |

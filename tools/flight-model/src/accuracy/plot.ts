@@ -29,9 +29,10 @@ function strip(comparisons: Comparison[], y: number): string[] {
     `<rect x="${x(-below).toFixed(1)}" y="${y - 11}" width="${(x(above) - x(-below)).toFixed(1)}" height="22" fill="#e4efe4"/>`,
     text(ZERO_X - REACH - 48, y, `−${below}`, 'end'),
     text(ZERO_X + REACH + 10, y, `+${above} ${suffix}`),
-    ...comparisons.flatMap(({ error, use }) =>
-      use === 'unverified' ? [] : dot(x(error), y + MARKS[use].offset, use),
-    ),
+    ...comparisons.map(({ error, use }) => {
+      const mark = use === 'held out' ? use : 'fitted';
+      return dot(x(error), y + MARKS[mark].offset, mark);
+    }),
   ];
 }
 

@@ -40,7 +40,7 @@ export const summaryTable = (groups: Comparison[][]): string =>
         title,
         `${band} ${errorUnit(group[0]!)}${rmsLimit ? `, ${rmsLimit} rms` : ''}`,
         spread(group.filter(({ use }) => use === 'held out')),
-        spread(group.filter(({ use }) => use === 'fitted')),
+        spread(group.filter(({ use }) => use !== 'held out')),
       ];
     }),
   );

@@ -26,8 +26,12 @@ export const readCruiseRows = (referenceDir: string): CruiseRow[] =>
   );
 
 /** The fit sees nothing of one temperature, one weight and two altitudes. */
-const isHeldOut = (row: CruiseRow): boolean =>
+const isKeptFromFit = (row: CruiseRow): boolean =>
   row.isa_dev_c === 20 || row.weight_lb === 10_000 || [4000, 28_000].includes(row.pressure_alt_ft);
+
+/** The formula of the range speed was chosen by its errors on every row. */
+const useOf = (row: CruiseRow): Figure['use'] =>
+  !isKeptFromFit(row) ? 'fitted' : row.mode === 'range' ? 'consulted' : 'held out';
 
 export function cruiseFigures(row: CruiseRow): Figure[] {
   const { mode, pressure_alt_ft: altitudeFt, isa_dev_c: isaDevC, weight_lb: weightLb } = row;
@@ -44,7 +48,7 @@ export function cruiseFigures(row: CruiseRow): Figure[] {
       ? []
       : figure(
           target,
-          isHeldOut(row) ? 'held out' : 'fitted',
+          useOf(row),
           `${mode}, ${altitudeFt} ft, ISA ${isaDevC}, ${weightLb} lb`,
           value * scale,
           { ...cruiseCase(output, mode, altitudeFt, isaDevC, weightLb), dependent: why(output) },

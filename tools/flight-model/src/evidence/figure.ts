@@ -58,8 +58,11 @@ export interface Figure {
   /** Where two sources differ, the higher. Anything between the two has no error. */
   publishedHigh?: number;
   unit: string;
-  /** An unverified figure nudges the fit, but is no evidence of accuracy. */
-  use: 'fitted' | 'held out' | 'unverified';
+  /**
+   * An unverified figure nudges the fit, but is no evidence of accuracy. A consulted one is kept from
+   * the fit, but helped to choose a formula, so it counts with the fitted ones.
+   */
+  use: 'fitted' | 'consulted' | 'held out' | 'unverified';
   dependent?: keyof typeof DEPENDENCE;
   /** The chart's reading step: an error no larger than this meets any target. */
   step?: number;

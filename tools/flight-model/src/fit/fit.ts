@@ -22,8 +22,8 @@ function miss(figure: Figure, aircraft: Aircraft): number {
 }
 
 /**
- * Least squares over every figure that is not held out. It starts from the middle of each plausible
- * range, never from the last fit, so the same figures always give the same values.
+ * Least squares over every figure that is fitted or unverified. It starts from the middle of each
+ * plausible range, never from the last fit, so the same figures always give the same values.
  */
 export function fit(
   base: Aircraft,
@@ -39,7 +39,7 @@ export function fit(
         }
       : [],
   );
-  const used = figures.filter(({ use }) => use !== 'held out');
+  const used = figures.filter(({ use }) => use === 'fitted' || use === 'unverified');
   // The search runs over offsets: any offset gives a value inside the plausible range.
   const valuesAt = (offsets: number[]) =>
     free.map(
