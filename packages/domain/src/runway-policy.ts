@@ -8,7 +8,7 @@ export const takeoffRuleSchema = z.enum(['fieldLength', 'accelerateStop']);
 export type TakeoffRule = z.infer<typeof takeoffRuleSchema>;
 
 export const TAKEOFF_RULE_NAMES: Record<TakeoffRule, string> = {
-  fieldLength: 'Field length, with accelerate-go',
+  fieldLength: 'Engine-out field length',
   accelerateStop: 'Accelerate-stop and all engines',
 };
 

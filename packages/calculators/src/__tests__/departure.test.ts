@@ -53,7 +53,7 @@ describe('the four takeoff distances', () => {
     expect(result.outputs.allEngineFt / 2579).toBeCloseTo(1.03, 1);
     expect(result.outputs.fieldLengthFt).toBe(result.outputs.accelerateGoFt);
     expect(result.headline[0].note).toMatch(/Set by accelerate-go, with an engine failure at V1$/);
-    expect(shown(result)['Runway rule']).toBe('Field length, with accelerate-go');
+    expect(shown(result)['Runway rule']).toBe('Engine-out field length');
     const { availableFt, bars } = diagramOf(result, 'runway');
     expect([availableFt, ...bars.map(({ governs }) => governs)]).toEqual([
       7000,

@@ -9,7 +9,7 @@ import { hasOwnFieldLength, requiredLength, ruleOf, termsOf } from './required-l
 import type { RunwayCase } from './runway-case.ts';
 
 export const RULE_OFFER =
-  'Only accelerate-go stands in the way. Variant B is not certified to it, and can be limited by accelerate-stop and the all-engine distance instead.';
+  'Only accelerate-go is too long. Variant B is not certified to it, and can be limited by accelerate-stop and the all-engine distance instead.';
 
 /** Whether a refusal is one that the accelerate-stop rule gets past. */
 export const offersRule = (error: Failure): boolean =>
