@@ -78,7 +78,7 @@ describe('a cycle file', () => {
 
   it.each([
     ['cut off', sample.slice(0, -100), /not complete/],
-    ['of a later format', sample.replace('"format":1', '"format":2'), /newer format/],
+    ['of a later format', sample.replace('"format":1', '"format":999'), /newer format/],
     ['with shifted columns', sample.replace('39.2219|', ''), /Airport \d+ cannot be read/],
     ['with mixed variants', sample.replace('"variant":"A"', '"variant":"B"'), /variant A/],
   ])('is refused when %s', (_name, text, message) => {
