@@ -157,8 +157,10 @@ test('a link into a plan meets the paywall, and a purchase leads on to the tool'
   await tap(/Simulated store/);
   await tap('Decline purchases', 'switch');
   await tap(/Yearly/);
+  await tap('Subscribe');
   expect(await screen.findByText(/was declined/)).toBeOnTheScreen();
   await tap('Decline purchases', 'switch');
   await tap(/Yearly/);
+  await tap('Subscribe');
   expect(await screen.findByRole('button', { name: 'New flight' })).toBeOnTheScreen();
 });
