@@ -13,6 +13,85 @@ const messages = (...args) =>
     .data.findings.map(({ message }) => message)
     .join('\n');
 
+describe("a page's title", () => {
+  const valuesOf = (name, ...args) => gridFrom(...args).axes.find((axis) => axis.name === name);
+  const cruise = (title) => `${title}\nAltitude,Fuel flow,TAS\n20000,640,269\n22000,592,268`;
+  const runway = 'Altitude \\ OAT,0,20\n0,3110,3470\n2000,3500,3900';
+  const higher = '4000,3300,3700\n6000,3600,4100';
+
+  it.each([
+    ['ISA plus 20', 20],
+    ['ISA minus 10', -10],
+    ['Normal cruise ISA (+20 C)', 20],
+    ['Cruise at ISA—10', -10],
+    ['Cruise at ISA +7.5', 7.5],
+    ['ISA_M10', -10],
+    ['Normal cruise - ISA - 12000 lb', 0],
+    ['Normal cruise - ISA - 1700 RPM', 0],
+  ])('%s is for an ISA deviation of %d', (title, deviation) => {
+    expect(valuesOf('isaDevC', cruise(title), CRUISE).values).toEqual([deviation]);
+  });
+
+  it('gives no deviation where its sign is lost', () => {
+    expect(refusal(cruise('ISA 20'), CRUISE)).toContain('no column "ISA deviation');
+  });
+
+  it('keeps the sign of an altitude, and reads one of a few hundred feet', () => {
+    const text =
+      'Pressure altitude -1000 ft\nWeight \\ OAT,0,20\n12500,3000,3300\nAltitude 500 ft\n12500,3100,3400\nTakeoff - 4000 ft\n12500,3900,4500';
+    expect(valuesOf('pressureAltitudeFt', text, TAKEOFF).values).toEqual([-1000, 500, 4000]);
+  });
+
+  it('never lends its weight to a page that speaks of another', () => {
+    const twoPages = (title) => `Weight 12500 lb\n${runway}\n${title}\n${higher}`;
+    expect(refusal(twoPages('Weight 11000'), TAKEOFF)).toContain('no column "Weight');
+    expect(valuesOf('weightLb', twoPages('Weight 11000 lb (4990 kg)'), TAKEOFF).values).toEqual([
+      11_000, 12_500,
+    ]);
+  });
+
+  it('serves lighter weights only where it says so', () => {
+    const weightOf = (title) => valuesOf('weightLb', `${title}\n${runway}`, TAKEOFF);
+    expect(weightOf('# Valid up to 12,500 lb').useFirstBelow).toBe(true);
+    expect(weightOf('Weight 12500 lb or less').useFirstBelow).toBe(true);
+    expect(weightOf('Weight 12500 lb').useFirstBelow).toBeUndefined();
+  });
+
+  it.each(['Accelerate-stop distance', 'Flaps 14°', 'With takeoff flaps'])(
+    '"%s" on a second page is refused',
+    (title) => {
+      const text = `Field length at 12500 lb\n${runway}\n${title}\n${higher}`;
+      expect(refusal(text, TAKEOFF)).toMatch(/^Row 5 says .* different files or sheets/);
+    },
+  );
+
+  it('tells a landing with reverse from one without', () => {
+    const page = (words) =>
+      `Landing distance ${words} propeller reversing\nAltitude,OAT,Landing distance\n0,0,1900\n0,20,2000`;
+    const kindOf = (text) => openTableFile(text, { variant: 'B', flaps: 'down' }).data.kind;
+    expect([kindOf(page('with')), kindOf(page('without'))]).toEqual(['landingReverse', 'landing']);
+    expect(messages(page('with'), LANDING)).toContain('this import is for "Landing distance"');
+    expect(messages(page('without'), LANDING)).not.toContain('this import is for');
+  });
+});
+
+it('reads a cruise page with speeds for each weight, and one torque and fuel flow for all', () => {
+  const grid = gridFrom(
+    `ISA +10
+Altitude,OAT,Torque (%),Fuel flow per engine (lb/h),Total fuel flow (lb/h),IAS @ 12000 lb,TAS @ 12000 lb,IAS @ 11000 lb,TAS @ 11000 lb
+20000,-15,80,332,664,196,273,198,276
+22000,-19,76,311,622,188,271,190,274`,
+    CRUISE,
+  );
+  const at = { pressureAltitudeFt: 21_000, isaDevC: 10, weightLb: 11_500 };
+  expect(chartFrom(CRUISE, grid).lookUp(at).data.values).toEqual({
+    tasKt: 273.5,
+    iasKt: 193,
+    torquePct: 78,
+    fuelFlowLbPerHr: 643,
+  });
+});
+
 describe('several figures under each temperature', () => {
   const body =
     '12500,SL,1600,2700,1700,2900\n12500,4000,1900,3100,2000,3300\n11000,SL,1500,2500,1600,2700\n11000,4000,1800,2900,1900,3100';

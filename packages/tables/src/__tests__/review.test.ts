@@ -1,4 +1,6 @@
+import { STORED_UNITS } from '@turboprop/domain';
 import { describe, expect, it } from 'vitest';
+import { coverageFindings } from '../own/coverage.ts';
 import { pointsOf } from '../own/grid.ts';
 import { openTableFile, reviewTable, withGrid } from '../own/index.ts';
 import { findTrendBreaks } from '../own/trend.ts';
@@ -43,6 +45,13 @@ describe('the review of an import', () => {
     expect(missed.length / filled.length).toBeLessThan(0.05);
   });
 
+  it('measures what a table can answer by its range, so rounded OATs raise no alarm', () => {
+    const page =
+      'Altitude,OAT,Fuel flow,TAS\n20000,-25,704,277\n22000,-29,658,275\n20000,-15,664,273\n22000,-19,622,271';
+    const grid = gridFrom(page, { kind: 'cruise', variant: 'B', mode: 'normal', antiIce: false });
+    expect(coverageFindings(grid, [], STORED_UNITS)).toEqual([]);
+  });
+
   it('blames 31000 for 3100 on that cell alone, wherever it stands in a small page', () => {
     const page =
       'Altitude,Weight \\ OAT,0,20,40\n0,11500,2790,3100,3560\n0,12500,3110,3470,4020\n4000,11500,3500,3960,4770\n4000,12500,3950,4510,-';
@@ -52,7 +61,7 @@ describe('the review of an import', () => {
         ...slot.selectors,
       }).data;
       const blamed = reviewOf(imported).findings.filter(({ message }) =>
-        /breaks the trend/.test(message),
+        /breaks the trend|opposite way/.test(message),
       );
       expect(blamed.map(({ message }) => message.replace(',', '').match(/\d+/)[0])).toEqual([
         `${cell}0`,

@@ -26,19 +26,21 @@ function pointsState({ axes, outputs, data }: Grid, modelled: Grid['data']) {
   return { filled, excused };
 }
 
-/** For each box between neighbouring points, whether all of its corners have the mark. */
-function boxesWhere({ axes }: Grid, marks: boolean[]): boolean[] {
-  let boxes: (boolean | undefined)[] = marks;
+/** The share of the grid's range that lies in boxes whose corners all have the mark. */
+function shareWhere({ axes }: Grid, marks: boolean[]): number {
+  let shares = marks.map(Number);
   axes.forEach(({ values }, axis) => {
     if (values.length === 1) return;
     const stride = strideOf(axes, axis);
-    const before = boxes;
-    boxes = before.map((mark, point) => {
-      const isLast = Math.floor(point / stride) % values.length === values.length - 1;
-      return isLast || mark === undefined ? undefined : mark && before[point + stride];
+    const range = values[values.length - 1]! - values[0]!;
+    const before = shares;
+    shares = before.map((share, point) => {
+      const step = Math.floor(point / stride) % values.length;
+      if (step === values.length - 1 || !before[point + stride]) return 0;
+      return (share * (values[step + 1]! - values[step]!)) / range;
     });
   });
-  return boxes.filter((box) => box !== undefined);
+  return shares.reduce((sum, share) => sum + share, 0);
 }
 
 const countOf = (marks: boolean[]) => marks.filter(Boolean).length;
@@ -91,12 +93,10 @@ export function coverageFindings(grid: Grid, modelled: Grid['data'], units: Unit
   if (!filled.includes(false)) return [];
   const lines = emptyLines(grid, filled, units);
   const blanks = filled.length - countOf(filled) - countOf(excused);
-  const readable = countOf(boxesWhere(grid, filled));
-  const flyable = countOf(
-    boxesWhere(
-      grid,
-      excused.map((each) => !each),
-    ),
+  const readable = shareWhere(grid, filled);
+  const flyable = shareWhere(
+    grid,
+    excused.map((each) => !each),
   );
   if (readable === 0 || readable * 2 < flyable) {
     const where =

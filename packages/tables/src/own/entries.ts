@@ -86,9 +86,11 @@ function readPage(layout: Layout, cells: CellReader, shape: Shape, into: Entries
   }
   const places = axes.map(({ name }) => into.axes.indexOf(name));
   const acrossPlace = across ? into.axes.indexOf(across.name) : -1;
-  const flows = figures.filter(({ heading }) => !across && heading!.name === 'fuelFlowLbPerHr');
-  const second =
-    flows.length > 1 && (flows.find(({ heading }) => heading!.unit?.perEngine) ?? flows[1]);
+  const flows = figures.filter(
+    ({ heading, isShared }) => (!across || isShared) && heading!.name === 'fuelFlowLbPerHr',
+  );
+  const other = flows.find(({ index }) => index !== flows[0]!.index);
+  const second = other && (flows.find(({ heading }) => heading!.unit?.perEngine) ?? other);
   const lastUsed = Math.max(...numberColumns(layout));
 
   let above: number[] | undefined;
@@ -114,7 +116,7 @@ function readPage(layout: Layout, cells: CellReader, shape: Shape, into: Entries
       if (!value.success) return value;
       const point = across ? down.slice() : down;
       if (across) point[acrossPlace] = acrossValues[at]!;
-      const isSecond = figure === second;
+      const isSecond = figure.index === second?.index;
       into.entries.push({
         row,
         column: figure.index,

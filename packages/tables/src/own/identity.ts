@@ -11,7 +11,7 @@ import { squash } from './headings.ts';
 import type { Spreadsheet } from './pages.ts';
 import { capitalised, quote, refuseRow, rowName, textOf, type Row } from './sheet.ts';
 import { kindTitle, selectorsOf, SLOT_KINDS, type Slot, type SlotKind } from './slots.ts';
-import { mentionsOf, proseOf } from './titles.ts';
+import { isDistance, mentionsOf, proseOf } from './titles.ts';
 
 /** Which table of which aircraft a file holds. */
 export interface Identity extends Slot {
@@ -82,18 +82,19 @@ function kindInTitle({ pages }: Spreadsheet, inFull: boolean): SlotKind | undefi
 /** What the first page's title says of a trait, if it says one thing. */
 function inTitle(sheet: Spreadsheet, trait: Trait, hasDefault: boolean): Value | undefined {
   if (trait === 'variant') return undefined;
-  if (trait === 'kind') return kindInTitle(sheet, hasDefault);
+  const kind = trait === 'kind' ? kindInTitle(sheet, hasDefault) : undefined;
+  if (kind && !isDistance(kind)) return kind;
   const values = new Set(mentionsOf(sheet.pages[0]!.titles, trait).map(({ value }) => value));
-  return values.size === 1 ? [...values][0] : undefined;
+  return values.size === 1 ? [...values][0] : kind;
 }
 
 /** A title is prose, so one for another table is a caution. Pages for two tables are never mixed. */
 function checkTitles(
   sheet: Spreadsheet,
-  trait: keyof Selectors,
+  trait: keyof Selectors | 'kind',
   settled: Value,
 ): Result<Finding[]> {
-  const wanted = `"${LABELS[trait]}: ${nameOf(trait, settled)}"`;
+  const wanted = `"${trait === 'kind' ? '' : `${LABELS[trait]}: `}${nameOf(trait, settled)}"`;
   const said = sheet.pages.map(({ titles }) => mentionsOf(titles, trait));
   const others = said.map((mentions) =>
     mentions.some(({ value }) => value === settled) ? undefined : mentions[0],
@@ -170,6 +171,11 @@ export function identifySheet(evidence: Evidence): Result<Identity & { findings:
   if (!kind.success) return kind;
   const variant = settle('variant', VARIANTS, evidence, fromTitle);
   if (!variant.success) return variant;
+  if (evidence.sheet && isDistance(kind.data as SlotKind)) {
+    const titles = checkTitles(evidence.sheet, 'kind', kind.data);
+    if (!titles.success) return titles;
+    findings.push(...titles.data);
+  }
   const selectors: Record<string, Value> = {};
   for (const [name, options] of Object.entries(selectorsOf(kind.data as SlotKind))) {
     const trait = name as keyof Selectors;

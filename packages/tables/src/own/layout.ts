@@ -6,10 +6,10 @@ import { FIGURE, readColumns, type HeaderColumn } from './header-columns.ts';
 import { startsAsValue } from './header.ts';
 import { squash, writeHeading, type Heading } from './headings.ts';
 import { isIdentityColumn } from './identity.ts';
+import type { PageValue } from './page-values.ts';
 import { NO_HEADER, type Page, type Remark } from './pages.ts';
 import { columnLetter, quote, refuseCell, refuseRow, type Row } from './sheet.ts';
 import { isTemperature, type Shape } from './shapes.ts';
-import type { PageValue } from './titles.ts';
 
 /** The remark that says what a column holds. */
 export const columnLabel = (index: number): string => `Column ${columnLetter(index)}`;
@@ -24,6 +24,8 @@ export interface FigureColumn {
   heading?: Heading;
   /** In a grid, the row that has this column's value of the axis across the top. */
   valueRow?: Row;
+  /** One column for all the weights across the top, as a cruise page gives its torque and fuel flow. */
+  isShared?: boolean;
 }
 
 /** What each column of a page holds. */
@@ -73,6 +75,11 @@ function hasOneOatToAnAltitude({ body }: Page, axes: Column[]): boolean {
   const oats = new Map(body.map(({ cells }) => [cells[altitude], cells[oat]]));
   return body.every(({ cells }) => oats.get(cells[altitude]) === cells[oat]);
 }
+
+const valueRowAt = (index: number, { row, text }: NonNullable<HeaderColumn['value']>): Row => ({
+  ...row,
+  cells: [...new Array<string>(index).fill(''), text],
+});
 
 interface PageContext {
   remarks: Remark[];
@@ -227,8 +234,10 @@ export function readLayout(
     if (absent) return refuseMissing(absent);
     return ok({ ...layout, figures: outputs.map(({ index, ...heading }) => ({ index, heading })) });
   }
-  if (outputs[0])
-    return refuse(outputs[0].index, 'a grid has its figures under the values across the top.');
+  const isShared = ({ name }: Column) =>
+    across.name === 'weightLb' && inGrid.every(({ heading }) => heading && heading.name !== name);
+  const stray = outputs.find((column) => !isShared(column));
+  if (stray) return refuse(stray.index, 'a grid has its figures under the values across the top.');
   const namedIn = columns.find(isFigureColumn)?.index;
   const filling = findFilling(page, remarks, shape);
   if (!filling.success) return filling;
@@ -236,7 +245,7 @@ export function readLayout(
   const figures: FigureColumn[] = [];
   for (const { index, heading, value, unread } of inGrid) {
     if (unread) continue;
-    const valueRow = { ...value!.row, cells: [...new Array<string>(index).fill(''), value!.text] };
+    const valueRow = valueRowAt(index, value!);
     const own = heading && (heading.unit || heading.name !== common?.name) ? heading : common;
     if (namedIn === undefined && !own) {
       return refuseRow(
@@ -245,6 +254,11 @@ export function readLayout(
       );
     }
     figures.push({ index, heading: namedIn === undefined ? own : undefined, valueRow });
+  }
+  for (const value of new Map(inGrid.map(({ value }) => [value!.text, value!])).values()) {
+    for (const { index, ...heading } of outputs) {
+      figures.push({ index, heading, valueRow: valueRowAt(index, value), isShared: true });
+    }
   }
   return ok({ ...layout, figures, namedIn });
 }

@@ -11,6 +11,12 @@ const countApart = (values: Iterable<number>, gap: number): number =>
     .sort((a, b) => a - b)
     .filter((value, index, all) => index === 0 || value - all[index - 1]! > gap).length;
 
+/** Pages are nearly always for a multiple of 5 °C. */
+function pageDeviation(deviationC: number): number {
+  const usual = Math.round(deviationC / 5) * 5;
+  return (Math.abs(usual - deviationC) <= SAME_PAGE_C ? usual : Math.round(deviationC)) + 0;
+}
+
 /**
  * Pages for ISA−10, ISA and ISA+10 that were typed by their OAT column line up by ISA deviation,
  * and are read that way between altitudes. Each figure stays at exactly the OAT that it was given for.
@@ -45,9 +51,7 @@ export function alignedByIsa(read: Entries, { allowedAxes }: Shape): Entries | u
       const point = entry.point.slice();
       // With one page there is nothing to read along, so its rounded OATs are one deviation.
       point[oat] =
-        longest === 1
-          ? Math.round(pairs[0]![1] / 5) * 5 + 0
-          : isaDeviationC(point[altitude]!, point[oat]!);
+        longest === 1 ? pageDeviation(pairs[0]![1]) : isaDeviationC(point[altitude]!, point[oat]!);
       return { ...entry, point };
     }),
   };

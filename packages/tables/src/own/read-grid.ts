@@ -14,6 +14,7 @@ import {
 } from './grid.ts';
 import type { UnitContext } from './headings.ts';
 import { readLayout, type Layout } from './layout.ts';
+import { valuesUnder } from './page-values.ts';
 import type { Spreadsheet } from './pages.ts';
 import { alignedByIsa, fillAlongAltitudes } from './ragged.ts';
 import {
@@ -26,7 +27,6 @@ import {
   TOO_MANY_CELLS,
 } from './sheet.ts';
 import { OWN_CORRECTIONS, type Shape } from './shapes.ts';
-import { pageValuesOf, type PageValue } from './titles.ts';
 
 /** The flow for one engine is rounded before it is doubled. */
 const FLOWS_AGREE = 0.015;
@@ -39,13 +39,11 @@ export interface ReadGrid extends Pick<Grid, 'axes' | 'outputs' | 'data'> {
   placeOf(index: number): string | undefined;
 }
 
-/** A title holds for the pages below it, until another gives the same axis. */
 function readLayouts(sheets: Spreadsheet[], shape: Shape): Result<Layout[]> {
   const pages = sheets.flatMap(({ pages, remarks }) => {
-    let values: PageValue[] = pageValuesOf(remarks.filter(({ number }) => number === 0));
+    let values = valuesUnder(remarks.filter(({ number }) => number === 0));
     return pages.map((page) => {
-      const own = pageValuesOf(page.titles);
-      values = [...own, ...values.filter(({ name }) => !own.some((each) => each.name === name))];
+      values = valuesUnder(page.titles, values);
       return { page, remarks, values };
     });
   });

@@ -10,6 +10,7 @@ import {
   writeHeading,
   type UnitContext,
 } from './headings.ts';
+import { servesLighter } from './page-values.ts';
 import type { Remark } from './pages.ts';
 import { quote, refuseRow } from './sheet.ts';
 import { mayUseFirstBelow, shapeOf } from './shapes.ts';
@@ -43,6 +44,13 @@ export function applyRemarks(
 ): Result<Grid> {
   const grid: Grid = { axes, outputs, data, bounds: [], conditions: [] };
   const { allowedAxes } = shapeOf(kind);
+  const useFirstBelow = (index: number) =>
+    (grid.axes = grid.axes.map((axis, i) =>
+      i === index ? { ...axis, useFirstBelow: true } : axis,
+    ));
+  if (mayUseFirstBelow(kind, 'weightLb') && servesLighter(remarks)) {
+    useFirstBelow(axes.findIndex(({ name, values }) => name === 'weightLb' && values.length === 1));
+  }
   for (const row of remarks) {
     const { label, key, value } = row;
     if (value === '') continue;
@@ -52,9 +60,7 @@ export function applyRemarks(
       const name = readHeading(value, allowedAxes)?.name;
       const index = axes.findIndex((axis) => axis.name === name && mayUseFirstBelow(kind, name));
       if (index < 0) return refuse('is not an altitude, temperature or weight axis of this table');
-      grid.axes = grid.axes.map((axis, i) =>
-        i === index ? { ...axis, useFirstBelow: true } : axis,
-      );
+      useFirstBelow(index);
     }
     const edge = (['min', 'max'] as const).find((each) => key.startsWith(squash(EDGES[each])));
     if (edge) {

@@ -125,8 +125,9 @@ function reversedAxes({ axes, outputs, data }: Grid, modelled: Review['modelled'
       const own = (data[index + stride] ?? NaN) - (data[index] ?? NaN);
       const model = (modelled[index + stride] ?? NaN) - (modelled[index] ?? NaN);
       if (Number.isNaN(own + model)) continue;
-      together += own * Math.sign(model);
-      ownSize += Math.abs(own);
+      // Only the direction counts, so that one mistyped cell cannot outweigh the rest.
+      together += Math.sign(own) * model;
+      ownSize += Math.abs(Math.sign(own) * model);
       modelSize += Math.abs(model);
       level += Math.abs(modelled[index]!);
     }

@@ -1,8 +1,7 @@
 import type { Selectors } from '@turboprop/domain';
-import type { FieldName } from './fields.ts';
-import { readHeading, type Heading } from './headings.ts';
 import type { Remark } from './pages.ts';
 import { textOf, type Row } from './sheet.ts';
+import type { SlotKind } from './slots.ts';
 
 /** These lines have meanings of their own, and what they hold is not a title. */
 const NOT_TITLES = /^(condition|source|revision|column|lowest|highest|belowthechart)/;
@@ -14,8 +13,11 @@ export const proseOf = (titles: Remark[]): Remark[] =>
 const IN_A_TITLE: Record<keyof Selectors, [value: string | boolean, pattern: RegExp][]> = {
   flaps: [
     ['up', /flaps?\W*(up\b|0\s*[%°])/i],
-    ['approach', /flaps?\W*(app(roach|r|ch)?\b|40\s*%)|approach flap/i],
-    ['down', /flaps?\W*(down\b|dn\b|100\s*%)|full flap/i],
+    [
+      'approach',
+      /flaps?\W*(app(roach|r|ch)?\b|40\s*%|14\s*(°|deg))|approach flap|with take.?off flap/i,
+    ],
+    ['down', /flaps?\W*(down\b|dn\b|100\s*%|35\s*(°|deg))|full flap/i],
   ],
   antiIce: [
     [true, /anti.?ice\W+on\b|ice vanes? extended/i],
@@ -43,11 +45,24 @@ export interface Mention {
   value: string | boolean;
 }
 
-/** Each setting of a selector that these titles name. */
-export const mentionsOf = (titles: Remark[], selector: keyof Selectors): Mention[] =>
+/** The runway distances have the same axes, so only its title tells one's grid from another's. */
+const DISTANCES: [SlotKind, RegExp][] = [
+  ['takeoff', /field length/i],
+  ['takeoffDistance', /take.?off distance/i],
+  ['accelerateStop', /accel\w*\W*stop/i],
+  ['accelerateGo', /accel\w*\W*go\b/i],
+  ['landingReverse', /landing.*\bwith (\w+ )?revers\w*/i],
+  ['landing', /landing distance(?!.*\bwith (\w+ )?revers)/i],
+];
+
+export const isDistance = (kind: SlotKind): boolean => DISTANCES.some(([each]) => each === kind);
+
+/** Each setting of a selector, or each runway distance, that these titles name. */
+export const mentionsOf = (titles: Remark[], trait: keyof Selectors | 'kind'): Mention[] =>
   proseOf(titles).flatMap((row) => {
     if (INSTRUCTION.test(textOf(row))) return [];
-    const found = IN_A_TITLE[selector].flatMap(([value, pattern]) => {
+    const patterns = trait === 'kind' ? DISTANCES : IN_A_TITLE[trait];
+    const found = patterns.flatMap(([value, pattern]) => {
       const words = pattern.exec(textOf(row))?.[0];
       return words ? [{ row, words, value }] : [];
     });
@@ -55,45 +70,3 @@ export const mentionsOf = (titles: Remark[], selector: keyof Selectors): Mention
     const oneEngine = found.filter(({ value }) => value === 'singleEngine');
     return oneEngine.length > 0 ? oneEngine : found;
   });
-
-/** An axis that a page gives once, in its title, for all of its figures. */
-export interface PageValue extends Heading {
-  /** Its only cell is the value. */
-  row: Row;
-  /** It is on a line of its own, as in "Weight (lb): 12500", and not picked out of prose. */
-  stated: boolean;
-}
-
-const THOUSANDS = String.raw`\b(?:\d{1,2}[ ,.]\d{3}|\d{4,5})`;
-
-const IN_PROSE: Partial<Record<FieldName, RegExp>> = {
-  weightLb: new RegExp(String.raw`${THOUSANDS}\s*(?:lbs?|pounds|kg)\b`, 'gi'),
-  pressureAltitudeFt: new RegExp(
-    String.raw`${THOUSANDS}\s*(?:ft|feet)\b(?![-·/ ]?(?:lb|min))|\bsea level\b`,
-    'gi',
-  ),
-  isaDevC: /\bisa\b(?: ?[-−–+] ?\d+(?: ?°? ?[cf]\b)?)?/gi,
-};
-
-const PAGE_AXES: FieldName[] = ['weightLb', 'pressureAltitudeFt', 'oatC', 'isaDevC'];
-const ONE_VALUE =
-  /^([-−–+]? ?\d[\d\s.,]*(°? ?[a-z]{1,6})?|isa( ?[-−–+] ?\d+)?|s\.?l\.?|sea level)$/i;
-
-/** The values that a page's titles give. Prose that gives two for one axis gives none. */
-export function pageValuesOf(titles: Remark[]): PageValue[] {
-  const prose = proseOf(titles);
-  return PAGE_AXES.flatMap((name): PageValue[] => {
-    for (const row of [...prose].reverse()) {
-      const heading = readHeading(row.label, [name]);
-      if (!heading || heading.unknownUnit || !ONE_VALUE.test(row.value)) continue;
-      if (name === 'oatC' && /^isa/i.test(row.value)) continue;
-      return [{ ...heading, row: { ...row, cells: [row.value] }, stated: true }];
-    }
-    const pattern = IN_PROSE[name];
-    const found = prose.flatMap((row) =>
-      ((pattern && textOf(row).match(pattern)) ?? []).map((text) => ({ ...row, cells: [text] })),
-    );
-    const different = new Set(found.map(({ cells }) => cells[0]!.replace(/[^-−–\d]/g, '')));
-    return different.size === 1 ? [{ name, row: found[0]!, stated: false }] : [];
-  });
-}
