@@ -28,7 +28,7 @@ const orStop = <T>(result: Result<T>, prefix = ''): T =>
   result.success ? result.data : stop(prefix + result.error.message);
 
 async function readSets(folder: string) {
-  const { openManual } = await import('./table-cache.ts');
+  const { openManual } = await import('./table-folder.ts');
   const { sets, cautions } = orStop(await openManual(folder));
   if (cautions.length > 0) console.error(cautions.join('\n'));
   return sets;

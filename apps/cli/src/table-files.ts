@@ -1,10 +1,7 @@
-import { randomUUID } from 'node:crypto';
 import { readFile, stat } from 'node:fs/promises';
-import { basename, join, resolve } from 'node:path';
 import { loadBundledPerformance } from '@turboprop/bundled-data';
-import { invalid, ok, type Result } from '@turboprop/domain';
+import { invalid, ok, type Result, type Variant } from '@turboprop/domain';
 import {
-  conflictOf,
   FILE_TOO_LARGE,
   importTable,
   isWorkbookName,
@@ -19,12 +16,12 @@ import {
   withGrid,
   type Answers,
   type Chosen,
+  type Contents,
   type Finding,
   type Grid,
   type Sheet,
   type TableFile,
 } from '@turboprop/tables/own';
-import type { Manual } from './table-cache.ts';
 
 /** A CSV file as its one sheet, or a workbook as its sheets. */
 export async function readSheets(path: string): Promise<Result<Sheet[]>> {
@@ -91,31 +88,24 @@ export async function checkTableFile(
   return ok(tables);
 }
 
-/** A folder's files as one set per variant. A table that names no manual takes the folder's name. */
-export async function readManual(folder: string, names: string[]): Promise<Result<Manual>> {
-  const { sets, cautions }: Manual = { sets: {}, cautions: [] };
-  const label = { name: basename(resolve(folder)), revision: '' };
-  const filled = new Map<string, string>();
-  for (const name of names) {
-    const checked = await checkTableFile(join(folder, name));
-    if (!checked.success) return invalid(`${name}: ${checked.error.message}`);
-    for (const { file, grid, findings } of checked.data) {
-      const key = `${file.variant}/${slotKey(file)}`;
-      if (filled.has(key)) return invalid(`${filled.get(key)} and ${name} hold the same table.`);
-      filled.set(key, name);
-      for (const { level, message } of findings) {
-        if (level === 'caution') cautions.push(`${name}: ${message}`);
-      }
-      const set = sets[file.variant] ?? { id: randomUUID(), variant: file.variant, tables: [] };
-      sets[file.variant] = {
-        ...withGrid({ ...set, ...label, ...file.manual }, file, grid),
-        ...label,
-      };
-    }
-  }
-  for (const set of Object.values(sets)) {
-    const conflict = conflictOf(set, (await loadBundledPerformance(set.variant)).airframe);
-    if (conflict) return invalid(`${filled.get(`${set.variant}/limits`)}: ${conflict}`);
-  }
-  return ok({ sets, cautions });
+/** What one file gives to a set, and the likely errors in it. */
+export interface ManualFile {
+  slots: { key: string; variant: Variant; contents: Contents }[];
+  cautions: string[];
+}
+
+/** A table that names no manual takes `label` for its name. */
+export async function readManualFile(path: string, label: string): Promise<Result<ManualFile>> {
+  const checked = await checkTableFile(path);
+  if (!checked.success) return checked;
+  return ok({
+    slots: checked.data.map(({ file, grid }) => {
+      const { variant, manual = { name: label, revision: '' } } = file;
+      const contents = withGrid({ ...manual, variant, tables: [] }, file, grid);
+      return { key: slotKey(file), variant, contents };
+    }),
+    cautions: checked.data
+      .flatMap(({ findings }) => findings)
+      .flatMap(({ level, message }) => (level === 'caution' ? [message] : [])),
+  });
 }

@@ -88,17 +88,27 @@ export function createPerformance(
 export const sourceLabel = ({ kind, name, revision }: TableSource): string =>
   kind === 'modelled' ? MODELLED_DATA : revision ? `${name}, revision ${revision}` : name;
 
+/** Past this many tables, only the shorter of the two lists is given. */
+const MOST_LISTED = 3;
+
 /** When one result rests on both a manual and the model, says which table came from which. */
 function mixedSourceFlags(charts: readonly Chart[]): Flag[] {
   const modelled = charts.filter(({ table }) => table.source.kind === 'modelled');
   const own = charts.filter((chart) => !modelled.includes(chart));
   if (modelled.length === 0 || own.length === 0) return [];
-  const list = (names: string[]) => [...new Set(names)].join('; ');
+  const list = (names: string[]) => [...new Set(names)];
   const nameOf = ({ table: { kind }, title }: Chart, others: Chart[]) =>
     others.some(({ table }) => table.kind === kind) ? title : describeKind(kind).title;
   const fromManual = list(own.map((chart) => nameOf(chart, modelled)));
   const fromModel = list(modelled.map((chart) => nameOf(chart, own)));
-  const message = `From your manual: ${fromManual}. Still modelled: ${fromModel}.`;
+  const manual = `From your manual: ${fromManual.join('; ')}.`;
+  const model = `Still modelled: ${fromModel.join('; ')}.`;
+  const message =
+    Math.max(fromManual.length, fromModel.length) <= MOST_LISTED
+      ? `${manual} ${model}`
+      : fromManual.length <= fromModel.length
+        ? `${manual} The rest is modelled.`
+        : `${model} The rest is from your manual.`;
   return [{ level: 'note', code: 'mixedSources', message }];
 }
 

@@ -113,7 +113,7 @@ describe('a folder of tables', () => {
     expect(takeoff.data.source).toContain('Example manual, revision C4');
     expect(takeoff.data.source).toContain('Modelled data');
     expect(takeoff.data.flags.at(-1).message).toMatch(
-      /^From your manual: Takeoff field length\. Still modelled: .*Takeoff speeds; /,
+      /^From your manual: Takeoff field length\. The rest is modelled\.$/,
     );
     expect(iced.data.source).toBe('Modelled data, not from a flight manual');
     expect(tooHigh.error.message).toBe('Outside charted data');
@@ -135,6 +135,17 @@ describe('a folder of tables', () => {
     expect([second.stdout, second.stderr]).toEqual([first.stdout, first.stderr]);
     writeFileSync(join(slipped, 'takeoff.csv'), TAKEOFF);
     expect(answers(run())[0].data.outputs.fieldLengthFt).toBe(3290);
+  });
+
+  it('stops for a file that goes bad, whatever is kept of it and of the others', () => {
+    const stall =
+      '# Table: stall\n# Variant: B\n# Flaps: up\nWeight,Stall speed\n9000,85\n12500,99';
+    const mixed = folderOf('mixed', { 'stall.csv': stall, 'takeoff.csv': TAKEOFF });
+    const request = { kind: 'stall', variant: 'B', inputs: { weightLb: 9000, flaps: 'up' } };
+    const run = () => turboprop(['calc', '--tables', mixed], request);
+    expect(answers(run())[0].data.outputs.stallKcas).toBe(85);
+    writeFileSync(join(mixed, 'takeoff.csv'), TAKEOFF.replace('3290,', '32g0,'));
+    expect(run()).toMatchObject({ status: 1, stdout: '' });
   });
 
   it('is refused when its takeoff weight is above its envelope', () => {

@@ -90,7 +90,7 @@ describe('a ranking on a pilot’s own tables', () => {
     expect(levelOf(own, 26_000).fuelLb / modelled.fuelLb).toBeCloseTo(1, 2);
     expect(tripSources(own.trip).map((source) => source.kind)).toEqual(['modelled', 'imported']);
     expect(own.flags.find(({ code }) => code === 'mixedSources').message).toMatch(
-      /^From your manual: Cruise\. Still modelled: Time, fuel and distance to climb; /,
+      /^From your manual: Cruise\. The rest is modelled\.$/,
     );
   });
 
