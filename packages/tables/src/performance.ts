@@ -142,14 +142,26 @@ export const sourceFlags = (charts: readonly Chart[]): Flag[] => [
   ...mixedSourceFlags(charts),
 ];
 
-/** The titles of the kinds of table that stop below this weight. Slope and wind go with their distance. */
+/**
+ * The titles of the kinds of table that stop below this weight. A slope or wind table is listed once
+ * its distance reaches the weight, and has no such axis of its own.
+ */
 export function tablesShortOf({ tables, airframe }: Performance, weightLb: number): string[] {
   const isShort = ({ kind, axes, source }: PerfTable) =>
     kind === 'takeoffClimbWeight'
       ? source.kind === 'modelled' && weightLb > airframe.limits.rampLb
       : weightLb > (axes.find(({ name }) => name === 'weightLb')?.values.at(-1) ?? Infinity);
-  const kinds = tables.filter(isShort).map(({ kind }) => kind);
-  return [...new Set(kinds)]
-    .filter((kind) => !isCorrection(kind))
-    .map((kind) => describeKind(kind).title);
+  const isWanted = ({ kind, selectors }: PerfTable) => {
+    if (!isCorrection(kind)) return true;
+    const axis = kind.endsWith('Slope') ? 'slopePct' : 'headwindKt';
+    return tables.some(
+      (distance) =>
+        distance.kind === kind.replace(/(Slope|Wind)$/, '') &&
+        distance.selectors.flaps === selectors.flaps &&
+        !isShort(distance) &&
+        !distance.axes.some(({ name }) => name === axis),
+    );
+  };
+  const short = tables.filter(isShort).filter(isWanted);
+  return [...new Set(short.map(({ kind }) => describeKind(kind).title))];
 }

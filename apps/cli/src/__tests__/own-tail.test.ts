@@ -175,6 +175,25 @@ describe('modifications', () => {
     expect(tablesShortOf(modelled, 12_500)).toEqual([]);
   });
 
+  it('never blame the climb for the edge of its table', async () => {
+    const limitAt = async (pressureAltitudeFt, oatC) => {
+      const inputs = { pressureAltitudeFt, oatC, weightLb: 10_000, flaps: 'approach' };
+      return (await calc(heavy, 'takeoff', inputs)).data.outputs;
+    };
+    expect(await limitAt(0, 0)).toMatchObject({ maxWeightLb: 12_590, limitedBy: 'chart' });
+    expect((await limitAt(8000, 30)).limitedBy).toBe('climb');
+  });
+
+  it('ask for the slope and wind tables once the distance reaches the weight', () => {
+    const set = setOf(
+      'Takeoff field length, flaps up\nAltitude,OAT,Weight,Field length\n0,15,13420,7000',
+    );
+    const corrections = (performance) =>
+      tablesShortOf(performance, 13_420).filter((title) => title.includes('correction'));
+    expect(corrections(modelled)).toEqual([]);
+    expect(corrections(createPerformance(bundled, set))).toContain('Takeoff slope correction');
+  });
+
   it("never let a stored set's limit be capped in silence", async () => {
     const set = { name: 'Manual', tables: [], limits: { ...bundled.airframe.limits, ...limits } };
     const { data } = await calc(createPerformance(bundled, set), 'weightBalance', load);

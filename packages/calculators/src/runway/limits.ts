@@ -96,6 +96,14 @@ function lowestCharted(sheet: Worksheet, runway: RunwayCase, name: 'weightLb' | 
   return axes.find((axis) => axis.name === name)?.values[0];
 }
 
+/** The modelled climb limit stops at the model's heaviest weight, which a modification may exceed. */
+function isTopOfClimbTable(sheet: Worksheet, runway: RunwayCase, { value, by }: Limit): boolean {
+  if (by !== 'climb' || value === null || !sheet.isModelled('takeoffClimbWeight', runway))
+    return false;
+  const { data } = sheet.chart('takeoffClimbWeight', runway).table;
+  return data.every((lb) => lb === null || lb < value + 1);
+}
+
 /** The heaviest weight that meets the requirements, and the limit that sets it. */
 export function heaviest(
   sheet: Worksheet,
@@ -110,7 +118,10 @@ export function heaviest(
     })),
   );
   const lightestLb = lowestCharted(sheet, runway, 'weightLb') ?? mostLb;
-  return highest<LimitName>([lightestLb, mostLb], 'structural', checks);
+  const limit = highest<LimitName>([lightestLb, mostLb], 'structural', checks);
+  return limit.success && isTopOfClimbTable(sheet, runway, limit.data)
+    ? ok({ ...limit.data, by: 'chart' })
+    : limit;
 }
 
 /** Below any runway chart, for one that is drawn by ISA deviation. */
