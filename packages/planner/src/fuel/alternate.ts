@@ -81,7 +81,7 @@ export function withAlternate(trip: Trip, alternate: RouteEnd, around: Surroundi
     const why =
       need.status === 'outOfRange'
         ? 'it is out of range at this weight'
-        : 'no level to it can be filed and flown';
+        : 'no level that is assured clear of the terrain can be flown to it. Remove it, and add its fuel as extra fuel';
     return fail({ kind: 'noSolution', message: `${icao} cannot be the alternate: ${why}.` });
   }
   return ok({
