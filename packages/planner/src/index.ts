@@ -23,7 +23,7 @@ export { median } from './median.ts';
 export type { NavLogLeg } from './nav-log.ts';
 export type { ProfilePoint } from './profile-point.ts';
 export * from './profile.ts';
-export { rankAltitudes, type Ranking } from './ranking.ts';
+export { keepsReserve, rankAltitudes, type Ranking } from './ranking.ts';
 export * from './route.ts';
 export {
   surveyInSteps,

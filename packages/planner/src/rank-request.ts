@@ -38,7 +38,7 @@ type RankRequest = z.infer<typeof rankRequestSchema>;
 /** Of the levels asked for or, in flight, of the best change of level against staying. */
 function breakEvenOf(trip: Trip, ranking: Ranking, { compareFt }: RankRequest) {
   const change = bestChange(trip, ranking);
-  const stay = stayingFlight(trip, ranking);
+  const stay = stayingFlight(ranking);
   const levels = compareFt ?? (change && stay && ([change.altitudeFt, stay.altitudeFt] as const));
   const found = levels && findBreakEven(trip, ranking, levels[0], levels[1]);
   return found ? { ...found, message: describeBreakEven(found, trip) } : null;

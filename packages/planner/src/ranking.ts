@@ -1,7 +1,7 @@
 import { ok, type Flag, type Result } from '@turboprop/domain';
-import type { ExcludedLevel, Exclusion } from './exclusion.ts';
+import { isExclusion, type ExcludedLevel, type Exclusion } from './exclusion.ts';
 import { isFileable } from './filing.ts';
-import { checkOverlap, summarise, type Flight } from './flight.ts';
+import { checkOverlap, fly, summarise, type Flight } from './flight.ts';
 import { copyOf, createFlyer } from './flyer.ts';
 import { budgetFuel, type FuelBudget } from './fuel-budget.ts';
 import { createTagger } from './level-tags.ts';
@@ -19,6 +19,8 @@ import { LEVEL_STEP_FT } from './wind-column.ts';
 export interface Ranking extends FuelBudget {
   /** The lowest score that is right for the direction, needs no approval and is assured. */
   toFile?: Flight;
+  /** In flight, the rest of the trip at the present level, or why it cannot be flown there. */
+  staying?: Flight | Exclusion;
   /** Why there is no level to file. It is not among `flags`. */
   noLevel?: Flag;
   /** The levels that keep the reserve, best first. The first has the only badge. */
@@ -92,6 +94,21 @@ export function flyLevels(trip: Trip, budget: FuelBudget, flyer = createFlyer(tr
   return { flights, excluded, ceilingFt };
 }
 
+/** Visual flights cruise halfway between the levels. Any other altitude is being passed through. */
+const HELD_STEP_FT = LEVEL_STEP_FT / 2;
+
+function flyStaying(trip: Trip, budget: FuelBudget, { flights }: FlownLevels): Ranking['staying'] {
+  const { aloft, departureFt: altitudeFt } = trip.survey;
+  if (!aloft || altitudeFt % HELD_STEP_FT !== 0) return undefined;
+  const listed = flights.find((flight) => flight.altitudeFt === altitudeFt);
+  if (listed) return listed;
+  const flight = fly(trip, budget, { altitudeFt, steps: [] });
+  // The direction rule speaks only of whole thousands.
+  return isExclusion(flight)
+    ? flight
+    : { ...flight, tags: flight.tags.filter((tag) => tag !== 'direction') };
+}
+
 /** Scores every 1,000 ft level from above the terrain up to the ceiling. */
 export function rankAltitudes(trip: Trip): Result<Ranking> {
   const budget = budgetFuel(trip);
@@ -110,6 +127,7 @@ export function rankAltitudes(trip: Trip): Result<Ranking> {
     contingencyShare,
     maxTripFuelLb,
     toFile,
+    staying: flyStaying(trip, budget.data, levels),
     noLevel: overfull ?? (toFile ? undefined : whyNoLevel(trip, levels)),
     options,
     short: levels.flights.filter((flight) => !keepsReserve(flight)),

@@ -213,6 +213,13 @@ it('in flight and offline, ranks staying against a change from a plan’s route 
   screen.getByRole('button', { name: /^Winds: Forecast/ });
   expect(await storedPlans()).toEqual([plan]);
 
+  await tap(/140.nm to go/);
+  await type('Present level', '115');
+  await type('Fuel on board', '2000');
+  await type('Distance to go to KBOS', '140');
+  await tap('Rank from here');
+  await screen.findByRole('radio', { name: /^11,500.ft, Now/ });
+
   await pick('Destination', 'KBDL');
   expect(screen.queryByLabelText(/^Climb to/)).toBeNull();
   await type('Fuel on board', '1900');

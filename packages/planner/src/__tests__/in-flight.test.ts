@@ -5,6 +5,7 @@ import {
   courseAt,
   crossSection,
   describeBreakEven,
+  describeChange,
   findBreakEven,
   flyProfile,
   leadingFlight,
@@ -32,7 +33,7 @@ describe('in flight', () => {
     const { points, flight } = dataOf(flyProfile(whole, { altitudeFt: 23_000, steps: [] }));
     const here = points.find((point) => point.nm > 300);
     const trip = aloft(route.distanceNm - here.nm, 23_000, { fuelLb: here.fuelRemainingLb });
-    const stay = stayingFlight(trip, rank(trip));
+    const stay = stayingFlight(rank(trip));
     expect(stay.climb).toEqual({ distanceNm: 0, timeMin: 0, fuelLb: 0 });
     expect(stay.timeMin).toBeCloseTo(flight.timeMin - here.timeMin, 1);
     expect(stay.landingFuelLb).toBeCloseTo(flight.landingFuelLb, 0);
@@ -66,7 +67,7 @@ describe('in flight', () => {
   });
 
   it('leads with a climb far out, a descent under a jet, and staying when little is left', () => {
-    const leadFt = (trip) => leadingFlight(trip, rank(trip)).altitudeFt;
+    const leadFt = (trip) => leadingFlight(rank(trip)).altitudeFt;
     expect(leadFt(aloft(500, 23_000))).toBeGreaterThan(23_000);
     const levels = [headwind(17_000, 0), headwind(23_000, 120)];
     expect(leadFt(aloft(400, 23_000, { levels }))).toBe(17_000);
@@ -74,10 +75,28 @@ describe('in flight', () => {
   });
 
   it('does not lead with staying when that breaks the reserve', () => {
-    const { marginLb } = stayingFlight(aloft(500, 15_000), rank(aloft(500, 15_000)));
+    const { marginLb } = stayingFlight(rank(aloft(500, 15_000)));
     const trip = aloft(500, 15_000, { cruise: { ...whole.cruise, extraFuelLb: marginLb + 1 } });
-    expect(stayingFlight(trip, rank(trip)).marginLb).toBeLessThan(0);
-    expect(leadingFlight(trip, rank(trip)).altitudeFt).toBeGreaterThan(15_000);
+    expect(stayingFlight(rank(trip)).marginLb).toBeLessThan(0);
+    expect(leadingFlight(rank(trip)).altitudeFt).toBeGreaterThan(15_000);
+  });
+
+  it('ranks staying at a half thousand, which is not in the list', () => {
+    const far = aloft(500, 17_500);
+    const ranking = rank(far);
+    const stay = stayingFlight(ranking);
+    const [under, over] = [17_000, 18_000].map((ft) => stayingFlight(rank(aloft(500, ft))));
+    expect(stay.fuelLb / ((under.fuelLb + over.fuelLb) / 2)).toBeCloseTo(1, 2);
+    expect(stay.tags).not.toContain('direction');
+    expect(ranking.options).not.toContain(stay);
+    expect(describeChange(far, ranking)).toMatch(/^Against 17,500 ft it .* pays unless/);
+    expect(leadingFlight(rank(aloft(70, 17_500))).altitudeFt).toBe(17_500);
+    expect(stayingFlight(rank(aloft(70, 17_300)))).toBeUndefined();
+  });
+
+  it('says why the present level will not do when it is under every candidate', () => {
+    const trip = aloft(500, 3000);
+    expect(describeChange(trip, rank(trip))).toMatch(/^3,000 ft: Too low for the terrain/);
   });
 
   it('says when the top of descent is behind', () => {

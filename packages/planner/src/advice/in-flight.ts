@@ -1,7 +1,7 @@
 import { formatLevel, parseTypedNumber } from '@turboprop/aero';
 import { invalid, ok, type Result } from '@turboprop/domain';
 import { levelName } from '../airspace.ts';
-import { describeExclusion } from '../exclusion.ts';
+import { describeExclusion, isExclusion, type Exclusion } from '../exclusion.ts';
 import { isFileable } from '../filing.ts';
 import type { Flight } from '../flight.ts';
 import { keepsReserve, type Ranking } from '../ranking.ts';
@@ -21,16 +21,16 @@ export function readPresentLevel(text: string): Result<number> {
 }
 
 /** The rest of the flight at the present level, whether or not that keeps the reserve. */
-export const stayingFlight = ({ survey }: Trip, { options, short }: Ranking): Flight | undefined =>
-  [...options, ...short].find((flight) => survey.aloft && flight.altitudeFt === survey.departureFt);
+export const stayingFlight = ({ staying }: Ranking): Flight | undefined =>
+  staying && !isExclusion(staying) ? staying : undefined;
 
 /**
  * The level to lead with: the level to file or, in flight, the present one unless a change is worth
  * asking for. ATC has assigned the present level, so its direction and RVSM do not count against it.
  */
-export function leadingFlight(trip: Trip, ranking: Ranking): Flight | undefined {
+export function leadingFlight(ranking: Ranking): Flight | undefined {
   const { toFile, noLevel } = ranking;
-  const stay = stayingFlight(trip, ranking);
+  const stay = stayingFlight(ranking);
   const canStay =
     stay &&
     keepsReserve(stay) &&
@@ -47,10 +47,13 @@ export const bestChange = ({ survey }: Trip, { options }: Ranking): Flight | und
 export function describeChange(trip: Trip, ranking: Ranking): string | undefined {
   const { survey, units } = trip;
   const present = levelName(survey, survey.departureFt);
-  const barred = ranking.excluded.find((level) => level.altitudeFt === survey.departureFt);
-  if (barred) return `${present}: ${describeExclusion(barred, trip)}`;
-  const [stay, change] = [stayingFlight(trip, ranking), bestChange(trip, ranking)];
-  if (!stay || !change) return undefined;
+  const stay = ranking.staying;
+  if (!stay) return undefined;
+  const barred = (why: Exclusion) => `${present}: ${describeExclusion(why, trip)}`;
+  if (isExclusion(stay)) return barred(stay);
+  if (!keepsReserve(stay)) return barred({ kind: 'fuel', shortLb: -stay.marginLb });
+  const change = bestChange(trip, ranking);
+  if (!change) return undefined;
   if (stay.tags.includes('terrain')) return `${present} is not assured clear of the terrain ahead.`;
   const difference = describeDifference(stay, change, units);
   const level = levelName(survey, change.altitudeFt);

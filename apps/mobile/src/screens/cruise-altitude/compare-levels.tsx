@@ -4,10 +4,12 @@ import {
   describeDifference,
   findBreakEven,
   isFileable,
+  keepsReserve,
   leadingFlight,
   levelName,
   stayingFlight,
   type Flight,
+  type Ranking,
 } from '@turboprop/planner';
 import { useMemo, useState } from 'react';
 import { IconAction } from '../../components/action.tsx';
@@ -20,13 +22,19 @@ import type { LevelProps } from './tool-props.ts';
 
 type Pair = [Flight, Flight];
 
+/** The levels that keep the reserve. In flight the present one may lie between those of the list. */
+function levelsOf(ranking: Ranking): Flight[] {
+  const stay = stayingFlight(ranking);
+  return [...new Set([...ranking.options, ...(stay && keepsReserve(stay) ? [stay] : [])])];
+}
+
 function Comparison({
   trip,
   ranking,
   first,
 }: Pick<LevelProps, 'trip' | 'ranking'> & { first: Pair }) {
   const [asked, setAsked] = useState(first.map((flight) => flight.altitudeFt));
-  const levels = [...ranking.options].sort((a, b) => a.altitudeFt - b.altitudeFt);
+  const levels = levelsOf(ranking).sort((a, b) => a.altitudeFt - b.altitudeFt);
   const pair = first.map(
     (flight, side) => levels.find((each) => each.altitudeFt === asked[side]) ?? flight,
   ) as Pair;
@@ -72,9 +80,9 @@ function Comparison({
 
 /** The wind at which any two levels break even. */
 export function CompareLevels({ trip, ranking }: LevelProps) {
-  const { options } = ranking;
-  const stay = stayingFlight(trip, ranking);
-  const flight = (stay && bestChange(trip, ranking)) ?? leadingFlight(trip, ranking) ?? options[0];
+  const options = levelsOf(ranking);
+  const stay = stayingFlight(ranking);
+  const flight = (stay && bestChange(trip, ranking)) ?? leadingFlight(ranking) ?? options[0];
   const others = options.filter((each) => each !== flight);
   const against = others.find((each) => each === stay) ?? others.find(isFileable) ?? others[0];
   if (!flight || !against) return null;

@@ -57,7 +57,7 @@ export function LevelAnswer({
   ...choosing
 }: LevelAnswerProps) {
   const { trip, ranking: result, ground } = ranked;
-  const lead = result.success ? leadingFlight(trip, result.data) : undefined;
+  const lead = result.success ? leadingFlight(result.data) : undefined;
   const shown = choosing.choice ?? lead;
   const profile = useMemo(() => shown && flyProfile(trip, shown), [trip, shown]);
   if (!result.success)

@@ -36,7 +36,7 @@ export function LevelDetails({ ranked, onCruise, children, choice, onChoose }: L
   const ranking = ranked.ranking.success ? ranked.ranking.data : undefined;
   const advice = useAdvice(trip, ranking);
   const props = ranking && { trip, ranking, choice, onChoose };
-  const shown = choice ?? (ranking && leadingFlight(trip, ranking));
+  const shown = choice ?? (ranking && leadingFlight(ranking));
   return (
     <>
       {props && <LevelsCard {...props} />}

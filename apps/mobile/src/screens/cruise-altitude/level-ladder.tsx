@@ -33,11 +33,13 @@ export function LevelLadder({ trip, ranking, choice, onChoose }: LevelProps) {
   const { accent, accentSoft, outline, raised } = usePalette();
   const { survey, units } = trip;
   const wide = useWide();
-  const lead = leadingFlight(trip, ranking);
-  const stay = stayingFlight(trip, ranking);
+  const lead = leadingFlight(ranking);
+  const stay = stayingFlight(ranking);
   const shown = choice ?? lead;
   const flown =
-    ranking.noLevel?.code === 'tankCapacity' ? [] : [...ranking.options, ...ranking.short];
+    ranking.noLevel?.code === 'tankCapacity'
+      ? []
+      : [...ranking.options, ...ranking.short, ...(stay ? [stay] : [])];
   const pinned = flown.filter(
     (flight) => flight === lead || flight === stay || isSameChoice(flight, choice),
   );

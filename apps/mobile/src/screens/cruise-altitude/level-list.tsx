@@ -167,7 +167,7 @@ export function LevelList({ trip, ranking, choice, onChoose }: LevelProps) {
             best={listed[0]!}
             marks={marksOf(flight)}
             trip={trip}
-            chosen={isSameChoice(flight, choice ?? leadingFlight(trip, ranking))}
+            chosen={isSameChoice(flight, choice ?? leadingFlight(ranking))}
             inColumns={inColumns}
             onChoose={onChoose}
           />
