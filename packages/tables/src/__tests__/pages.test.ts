@@ -75,6 +75,17 @@ describe("a page's title", () => {
   });
 });
 
+it('answers on the outermost ISA pages, although their OATs are rounded', () => {
+  const grid = gridFrom(
+    'Altitude,OAT,Fuel flow,TAS\n20000,-35,740,279\n22000,-39,692,278\n20000,-15,664,273\n22000,-19,622,271',
+    CRUISE,
+  );
+  const read = (isaDevC) => chartFrom(CRUISE, grid).lookUp({ pressureAltitudeFt: 21_000, isaDevC });
+  expect(read(10).data.values).toMatchObject({ tasKt: 272, fuelFlowLbPerHr: 643 });
+  expect([read(-10).success, read(10.1).success, read(-11).success]).toEqual([true, false, false]);
+  expect(grid.data).not.toContain(null);
+});
+
 it('reads a cruise page with speeds for each weight, and one torque and fuel flow for all', () => {
   const grid = gridFrom(
     `ISA +10

@@ -45,10 +45,9 @@ describe('the review of an import', () => {
     expect(missed.length / filled.length).toBeLessThan(0.05);
   });
 
-  it('measures what a table can answer by its range, so rounded OATs raise no alarm', () => {
-    const page =
-      'Altitude,OAT,Fuel flow,TAS\n20000,-25,704,277\n22000,-29,658,275\n20000,-15,664,273\n22000,-19,622,271';
-    const grid = gridFrom(page, { kind: 'cruise', variant: 'B', mode: 'normal', antiIce: false });
+  it('measures what a table can answer by its range, so a sliver of blanks raises no alarm', () => {
+    const page = 'Altitude \\ OAT,0,1,39,40\n0,-,2810,3540,3560\n4000,3500,3520,4750,-';
+    const grid = gridFrom(`12500 lb\n${page}`, { ...slot, ...slot.selectors });
     expect(coverageFindings(grid, [], STORED_UNITS)).toEqual([]);
   });
 

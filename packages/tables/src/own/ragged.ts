@@ -1,5 +1,5 @@
 import { isaDeviationC } from '@turboprop/aero';
-import type { Entries } from './entries.ts';
+import type { Entries, Entry } from './entries.ts';
 import { strideOf, type Grid } from './grid.ts';
 import { isTemperature, type Shape } from './shapes.ts';
 
@@ -44,17 +44,29 @@ export function alignedByIsa(read: Entries, { allowedAxes }: Shape): Entries | u
       0,
     ) > longest;
   if (!isAligned) return undefined;
-  return {
-    ...read,
-    axes: read.axes.map((name) => (name === 'oatC' ? 'isaDevC' : name)),
-    entries: read.entries.map((entry) => {
-      const point = entry.point.slice();
-      // With one page there is nothing to read along, so its rounded OATs are one deviation.
-      point[oat] =
-        longest === 1 ? pageDeviation(pairs[0]![1]) : isaDeviationC(point[altitude]!, point[oat]!);
-      return { ...entry, point };
-    }),
-  };
+  const at = (entry: Entry, deviationC: number): Entry => ({
+    ...entry,
+    point: entry.point.map((value, axis) => (axis === oat ? deviationC : value)),
+  });
+  const axes = read.axes.map((name) => (name === 'oatC' ? 'isaDevC' : name));
+  // With one page there is nothing to read along, so its rounded OATs are one deviation.
+  if (longest === 1) {
+    const entries = read.entries.map((entry) => at(entry, pageDeviation(pairs[0]![1])));
+    return { ...read, axes, entries };
+  }
+  const entries = read.entries.map((entry) =>
+    at(entry, isaDeviationC(entry.point[altitude]!, entry.point[oat]!)),
+  );
+  // Rounding puts the ISA+10 page at +9.6, so the outermost pages reach to their whole degree.
+  const edges = [Math.min, Math.max].flatMap((outermost) => {
+    const ends = new Set(lines.map((line) => outermost(...line.map(([, deviation]) => deviation))));
+    const end = outermost(...ends);
+    const edge = outermost(end, Math.round(end) + 0);
+    const isShort = (deviation: number) =>
+      ends.has(deviation) && deviation !== edge && Math.abs(deviation - end) <= SAME_PAGE_C;
+    return entries.filter(({ point }) => isShort(point[oat]!)).map((entry) => at(entry, edge));
+  });
+  return { ...read, axes, entries: [...entries, ...edges] };
 }
 
 /**
