@@ -8,7 +8,7 @@ import {
   type Result,
   type UnitPrefs,
 } from '@turboprop/domain';
-import type { Performance } from '@turboprop/tables';
+import { describeCorrection, type Chart, type Performance } from '@turboprop/tables';
 import { ARRIVAL_FUEL_LB, type Trip } from './trip.ts';
 
 const RESERVE_ALTITUDE_FT = 10_000;
@@ -75,6 +75,16 @@ export function policyCharts(trip: PolicyCase) {
   return powers.map((power) => allowanceChart(trip.performance, power));
 }
 
+/** The factor that undoes a correction which lowers this chart's fuel flow, or else 1. */
+function undoThrift({ tail }: Performance, { corrections }: Chart): number {
+  const by = tail.corrections?.fuelFlowPct?.by ?? 0;
+  if (by >= 0) return 1;
+  const lowering = describeCorrection('fuelFlowPct', by);
+  return corrections.some(({ words, applied }) => applied && words === lowering)
+    ? 1 / (1 + by / 100)
+    : 1;
+}
+
 function allow(
   trip: PolicyCase,
   name: string,
@@ -83,7 +93,8 @@ function allow(
   altitudeFt: number,
 ): Result<Allowance> {
   const weightLb = trip.zeroFuelWeightLb + ARRIVAL_FUEL_LB;
-  const reading = allowanceChart(trip.performance, power).lookUp(
+  const chart = allowanceChart(trip.performance, power);
+  const reading = chart.lookUp(
     { pressureAltitudeFt: altitudeFt, isaDevC: 0, weightLb },
     trip.units,
   );
@@ -93,7 +104,9 @@ function allow(
       ? outsideChart(`The ${name} cannot be worked out. ${error.detail}`)
       : reading;
   }
-  const factor = Math.max(1, trip.factors?.flow ?? 1);
+  // Neither a correction nor a learned flow takes an allowance under the tables' own.
+  const least = undoThrift(trip.performance, chart);
+  const factor = Math.max(least, trip.factors?.flow ?? 1);
   const fuelFlowLbPerHr = reading.data.values.fuelFlowLbPerHr * factor;
   return ok({
     fuelLb: (fuelFlowLbPerHr * minutes) / 60,
@@ -102,7 +115,7 @@ function allow(
     altitudeFt,
     weightLb,
     fuelFlowLbPerHr,
-    learned: factor > 1,
+    learned: factor > least,
     heldAxes: reading.data.heldAxes,
   });
 }

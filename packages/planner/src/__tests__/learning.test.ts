@@ -1,4 +1,6 @@
+import { bundledCycle } from '@turboprop/bundled-data';
 import { STORED_UNITS } from '@turboprop/domain';
+import { createPerformance } from '@turboprop/tables';
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 import { doubtsAbout, learnFactors, switchLearning } from '../index.ts';
@@ -106,6 +108,25 @@ describe('a ranking with learned factors', () => {
     expect(thirsty.reserve.fuelLb).toBeCloseTo(plain.reserve.fuelLb * 1.06, 6);
     expect(thirsty.options.length).toBeLessThan(plain.options.length);
   });
+
+  it.each([
+    [-20, 1, 1],
+    [-5, 1.03, 1],
+    [-5, 1.1, 0.95 * 1.1],
+    [4, 0.9, 1.04],
+  ])(
+    'keeps the reserve whole with a %d %% flow correction and a factor of %d',
+    async (by, flow, times) => {
+      const data = await bundledCycle.performance('A');
+      const performance = createPerformance(data, undefined, {
+        corrections: { fuelFlowPct: { by } },
+      });
+      const { reserve } = rank(
+        tripOf('KTEB', 'KBOS', { performance, factors: { speed: 1, flow } }),
+      );
+      expect(reserve.fuelLb).toBeCloseTo(rank(tripOf('KTEB', 'KBOS')).reserve.fuelLb * times, 6);
+    },
+  );
 
   it('never lets a thrifty aircraft shrink the reserve or win back a level', () => {
     const thrifty = withFlow(0.9);
