@@ -14,6 +14,7 @@ import { Action } from '../../components/action.tsx';
 import { Banner, FailureBanner } from '../../components/banner.tsx';
 import { DropBanner } from '../../components/drop-banner.tsx';
 import { Grow, Row } from '../../components/layout.tsx';
+import { WithNotices } from '../../components/panes.tsx';
 import { Screen } from '../../components/screen.tsx';
 import { MISTAKE, WantedTarget } from '../../components/scroll-target.tsx';
 import { useAccount } from '../../hooks/use-account.tsx';
@@ -101,6 +102,18 @@ export function Wizard({
     cruise: routed && <CruiseAltitudeStep {...routed} onOffer={setOffered} />,
     summary: routed && <SummaryStep {...routed} saved={saved} />,
   }[name];
+  const notices = (
+    <>
+      {step < stepIndex('weather') && <OfflineNotice />}
+      {step >= stepIndex('time') && (
+        <TimeNotices
+          etd={name === 'summary' ? undefined : plan.etd}
+          onChangeTime={name === 'time' ? undefined : () => goTo(stepIndex('time'))}
+        />
+      )}
+      <PlanQuestions {...props} step={name} saved={saved} />
+    </>
+  );
 
   return (
     <WantedTarget value={refused?.step === step ? refused : undefined}>
@@ -138,15 +151,7 @@ export function Wizard({
         }
       >
         <StepBar titles={TITLES} current={step} furthest={furthest} onPick={goTo} />
-        {step < stepIndex('weather') && <OfflineNotice />}
-        {step >= stepIndex('time') && (
-          <TimeNotices
-            etd={name === 'summary' ? undefined : plan.etd}
-            onChangeTime={name === 'time' ? undefined : () => goTo(stepIndex('time'))}
-          />
-        )}
-        <PlanQuestions {...props} step={name} saved={saved} />
-        {body}
+        <WithNotices notices={notices}>{body}</WithNotices>
       </Screen>
     </WantedTarget>
   );

@@ -120,13 +120,6 @@ export function RunwayConditions({
         )}
       </ScrollTarget>
       {weather.status === 'ready' && <Words size="small">{weather.source}</Words>}
-      {reports
-        .filter(({ station }) => station === airport.icao)
-        .map(({ kind, raw }) => (
-          <Words key={kind} size="small" selectable>
-            {kind === 'TAF' ? tafLines(raw).join('\n') : raw}
-          </Words>
-        ))}
       <Action
         kind={complete ? 'quiet' : 'secondary'}
         icon="pencil-outline"
@@ -140,6 +133,13 @@ export function RunwayConditions({
           onPress={() => save(undefined)}
         />
       )}
+      {reports
+        .filter(({ station }) => station === airport.icao)
+        .map(({ kind, raw }) => (
+          <Words key={kind} size="small" selectable>
+            {kind === 'TAF' ? tafLines(raw).join('\n') : raw}
+          </Words>
+        ))}
       {editing && (
         <ConditionsSheet
           airport={airport}
