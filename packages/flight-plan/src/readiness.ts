@@ -87,10 +87,16 @@ export const STEPS: readonly Step[] = [
   {
     name: 'cruise',
     title: 'Cruise altitude',
-    lacks: ({ choice, load }) =>
+    lacks: ({ choice, load, inTanksLb }) =>
       isFuelBlank(load)
         ? { at: 'fuel', message: 'Load the fuel for this flight.' }
-        : !choice && { at: 'level', message: 'Choose a cruise level.' },
+        : !choice && {
+            at: 'level',
+            message:
+              load.fuelLb === inTanksLb
+                ? 'Load the fuel, or choose a cruise level.'
+                : 'Choose a cruise level.',
+          },
   },
   { name: 'summary', title: 'Summary', lacks: () => undefined },
 ];

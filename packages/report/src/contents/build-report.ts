@@ -38,7 +38,7 @@ import {
 } from './briefing-sections.ts';
 import { climbSection, descentSection } from './climb-descent-sections.ts';
 import { cruiseSection, levelRow, levelRows } from './cruise-section.ts';
-import { gatherFacts, warningLines, type FlightFacts } from './flight-facts.ts';
+import { gatherFacts, isAboutAir, warningLines, type FlightFacts } from './flight-facts.ts';
 import { kneeboardOf, spareFuelRow } from './kneeboard.ts';
 import { flagsOf } from './parts.ts';
 import { landingSection, takeoffSection } from './runway-sections.ts';
@@ -57,7 +57,7 @@ const SECTIONS = [
   frequencySection,
 ];
 
-/** Red, then amber. Each is said once, after the parts that raised it unless it names them itself. */
+/** Red, then amber. Each is said once, after the parts that raised it unless it names them itself or is about the whole route's air. */
 function leadingFlags(parts: ReportPart[]): Flag[] {
   return (['danger', 'caution'] as const).flatMap((level) => {
     const raised = new Map<string, { code: FlagCode; by: string[] }>();
@@ -67,7 +67,8 @@ function leadingFlags(parts: ReportPart[]): Flag[] {
       }
     }
     return [...raised].map(([message, { code, by }]) => {
-      const isNamed = (title: string) => title.split(' ').every((word) => message.includes(word));
+      const isNamed = (title: string) =>
+        isAboutAir({ code }) || title.split(' ').every((word) => message.includes(word));
       const names = [...new Set(by)].filter((title) => !isNamed(title)).join(', ');
       return { level, code, message: names ? `${names}: ${message}` : message };
     });

@@ -41,7 +41,7 @@ export interface FlightFacts {
 
 const AIR_CODES = ['zeroWind', 'sampleWeather', 'typedWinds', 'partialWinds', 'isaAssumed'];
 
-export const isAboutAir = ({ code }: Flag): boolean => AIR_CODES.includes(code);
+export const isAboutAir = ({ code }: Pick<Flag, 'code'>): boolean => AIR_CODES.includes(code);
 
 export function gatherFacts(
   plan: RoutedPlan,
