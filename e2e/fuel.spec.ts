@@ -1,7 +1,7 @@
 import { enterLoad, seedActiveAircraft } from './support/aircraft.ts';
 import { test } from './support/feed.ts';
 import { expect } from './support/fixtures.ts';
-import { pickAirport, planToWeather } from './support/plan.ts';
+import { acceptWeather, pickAirport, planToWeather } from './support/plan.ts';
 
 /** Within the margins of both Letter and A4. */
 const PRINTED_PX = { width: 688, height: 950 };
@@ -23,10 +23,7 @@ async function countTaps(page) {
 
 /** From the weather step to the report, doing whatever the wizard asks on the way. */
 async function finishPlan(ui) {
-  await expect(ui.button('Refresh')).toBeEnabled();
-  const confirm = ui.button(/^Confirm \w+ conditions/);
-  while ((await confirm.count()) > 0) await confirm.first().click();
-  await ui.tap('Next');
+  await acceptWeather(ui);
   await expect(ui.button(/^Fuel plan/)).toBeVisible();
   if (await ui.text(/too little|Not loaded/).isVisible()) await ui.tap('Load this');
   await ui.tap('Next');
@@ -114,9 +111,7 @@ test('an alternate, a policy and prices set the fuel, and the PDF has one kneebo
 
 test('a trip that is out of range becomes two plans in one tap', async ({ page, ui }) => {
   await planToWeather(ui, { from: ['KVNY'], to: ['KTEB'], load: NO_FUEL });
-  const confirm = ui.button(/^Confirm \w+ conditions/);
-  while ((await confirm.count()) > 0) await confirm.first().click();
-  await ui.tap('Next');
+  await acceptWeather(ui);
   await expect(ui.text('Fuel at these airports is not confirmed')).toBeVisible();
   await ui
     .button(/legs of/)

@@ -44,12 +44,15 @@ for (const hasTouch of [false, true]) {
   test.describe(hasTouch ? 'with a finger' : 'with a mouse', () => {
     test.use({ hasTouch });
 
-    test('a double tap moves one step, and removes one waypoint', async ({ page, pilot, ui }) => {
-      // On a touch screen the steps before would be double taps themselves, so keys press them.
+    test.beforeEach(async ({ page, pilot, ui }) => {
+      // On a touch screen the other steps would be double taps themselves, so keys press them.
       if (hasTouch)
         ui.tap = (name) => ui.button(name).last().and(page.locator(':enabled')).press('Enter');
       await seedActiveAircraft(pilot);
       await pilot.signIn();
+    });
+
+    test('a double tap moves one step, and removes one waypoint', async ({ ui }) => {
       await ui.tap('Plan Flight');
       await ui.tap('New flight');
       await enterLoad(ui);
@@ -64,6 +67,29 @@ for (const hasTouch of [false, true]) {
       await expect(ui.button(/^Remove SPS/)).toBeHidden();
       await ui.button(/^Remove PNH/).hover();
       await expect(ui.button(/^Remove (PNH|TBE)/)).toHaveCount(2);
+    });
+
+    test.describe('on a load that is out of limits', () => {
+      test.beforeEach(async ({ ui }) => {
+        await ui.tap('Aircraft');
+        await ui.tap(/^Weight and balance/);
+        await enterLoad(ui, { fields: { 'Fuel on board': 2000, 'Aft baggage': 600 } });
+      });
+
+      test('a double tap does not undo the fix', async ({ ui }) => {
+        await doubleTap(ui.button('Apply fix'), hasTouch);
+        await expect(ui.text('Every limit is met')).toBeVisible();
+        await ui.tap('Undo');
+        await expect(ui.field('Aft baggage')).toHaveValue('600');
+      });
+
+      test('a double tap, and one more, clear it no further than Undo', async ({ ui }) => {
+        await doubleTap(ui.button('Clear the load'), hasTouch);
+        await expect(ui.figure('Total weight at takeoff')).toContainText('9,000 lb');
+        await ui.tap('Clear the load');
+        await ui.tap('Undo');
+        await expect(ui.figure('Total weight at takeoff')).toContainText('11,700 lb');
+      });
     });
   });
 }

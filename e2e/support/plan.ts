@@ -34,3 +34,11 @@ export async function planToWeather(
   await ui.tap('Next');
   await expect(ui.button('Refresh')).toBeEnabled();
 }
+
+/** From the weather step to the next, confirming whatever conditions it offers. */
+export async function acceptWeather(ui) {
+  await expect(ui.button('Refresh')).toBeEnabled();
+  const confirm = ui.button(/^Confirm \w+ conditions/);
+  while ((await confirm.count()) > 0) await confirm.first().click();
+  await ui.tap('Next');
+}
