@@ -84,6 +84,7 @@ export function LevelAnswer({
       <>
         {dangers}
         <ScrollTarget name="level">{fuel}</ScrollTarget>
+        <Footnotes trip={trip} ranking={result.data} />
         <RoutePicture trip={trip} ground={ground} profile={flown} />
       </>
     );
