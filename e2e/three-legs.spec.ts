@@ -16,7 +16,8 @@ async function report(page, ui, title) {
   await expect(ui.button('Share')).toBeVisible();
   await expect(page.getByRole('heading', { name: title })).toBeVisible();
   const pounds = async (label) => poundsIn(await ui.figure(label).first().innerText());
-  const [etd, eta] = (await ui.text(/^\d.* UTC$/).allInnerTexts()).map(Date.parse);
+  const times = await ui.text(/^\d.*\sUTC$/).allInnerTexts();
+  const [etd, eta] = times.map((time) => Date.parse(time.replace(/\s/g, ' ')));
   const leg = {
     etd,
     eta,
