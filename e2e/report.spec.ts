@@ -47,7 +47,7 @@ test('acceptance 9: a link opens the report read-only, and is not found once it 
 }) => {
   await openSavedReport({ pilot, ui });
   await ui.tap('Share');
-  await expect(ui.text('registration and each seat’s weight')).toBeVisible();
+  await expect(ui.text('registration and seat weights')).toBeVisible();
   const link = await copyLink({ page, ui });
 
   const visitor = await browser.newPage();
