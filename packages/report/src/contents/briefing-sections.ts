@@ -153,12 +153,12 @@ function legParts(facts: FlightFacts): ReportPart[] {
   const sources = flightSources(facts);
   return [
     {
-      title: 'Winds and temperatures, averaged over each leg',
+      title: 'Winds aloft',
       flags: facts.airFlags.filter(({ code }) =>
         ['partialWinds', 'isaAssumed', 'windHeld'].includes(code),
       ),
       table: {
-        columns: ['Leg to', 'Wind, true', 'OAT', 'ISA dev.'],
+        columns: ['Leg to', 'Mean wind, true', 'Mean OAT', 'ISA dev.'],
         rows: legs.map((leg, index) => ({
           cells: [
             `${leg.to}\n${heightOf(leg, facts.flown.airspace.flightLevels)}`,
