@@ -1,11 +1,12 @@
+import { formatCount } from '@turboprop/aero';
 import {
   DISCLAIMER,
   formatInstant,
+  type AlertLevel,
   type FlightReport,
   type Kneeboard,
   type UnitPrefs,
 } from '@turboprop/domain';
-import { formatCount } from '@turboprop/aero';
 import { showLog } from '../show-log.ts';
 import { markup } from './markup.ts';
 import { banner, renderPart } from './part.ts';
@@ -31,13 +32,17 @@ export function renderKneeboard(report: FlightReport, units: UnitPrefs) {
   const { kneeboard, title, aircraft, etd, labels, flags } = report;
   if (!kneeboard) return undefined;
   const { fuel, log, figures } = kneeboard;
-  const reds = flags.filter(({ level }) => level === 'danger').length;
+  const count = (level: AlertLevel) => flags.filter((flag) => flag.level === level).length;
+  const raised = [
+    count('danger') && formatCount(count('danger'), 'red flag', 'red flags'),
+    count('caution') && formatCount(count('caution'), 'caution', 'cautions'),
+  ].filter(Boolean);
   return markup`<section class="card kneeboard">${[
     markup`<div class="paper"><h2>${title}</h2><p>${aircraft} · ${formatInstant(etd)}</p>`,
-    reds > 0 &&
+    raised.length > 0 &&
       banner(
-        'danger',
-        `This flight has ${formatCount(reds, 'red flag', 'red flags')}: see the first page.`,
+        count('danger') ? 'danger' : 'caution',
+        `This flight has ${raised.join(' and ')}: see the first page.`,
       ),
     markup`</div><div class="part"><h2>${log.title}</h2>${logTable(kneeboard, units)}`,
     log.sources?.map((source) => markup`<p class="aside">${source}</p>`),
