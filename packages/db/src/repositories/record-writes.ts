@@ -58,13 +58,14 @@ type Found = Head & Record<'lastRevision' | 'accountChars' | 'newest', Int8> & {
 
 // A job's ids are one text, since an array cannot hold arrays of different lengths. OFFSET makes
 // each job a look-up by key, however small the tables were when the statement was planned.
+// The ids are split in a subquery, which runs once: a plain call would run again for every row.
 const READ = `SELECT job.user_id AS "userId", found.*
   FROM unnest($1::uuid[], $2::text[], $3::text[]) AS job (user_id, kind, ids), LATERAL (
     SELECT users.revision AS "lastRevision", users.chars AS "accountChars", heads.*,
       (SELECT max(revision) FROM records WHERE user_id = job.user_id AND kind = job.kind) AS newest
     FROM users LEFT JOIN (
       SELECT ${HEAD} FROM records WHERE user_id = job.user_id AND kind = job.kind
-        AND id = ANY(string_to_array(job.ids, ',')::uuid[])
+        AND id = ANY(ARRAY(SELECT unnest(string_to_array(job.ids, ','))::uuid))
     ) AS heads ON true
     WHERE users.id = job.user_id OFFSET 0
   ) AS found`;
