@@ -164,7 +164,7 @@ describe('a report', () => {
   });
 
   it('names a level beside the wind of a leg only where the leg is level', () => {
-    const heights = partOf(report, 'Winds and').table.rows.map(({ cells }) => cells[0]);
+    const heights = partOf(report, 'Winds aloft').table.rows.map(({ cells }) => cells[0]);
     expect(heights).toEqual([
       'Top of climb\nclimbing',
       'HFD\nat FL210',
@@ -307,7 +307,7 @@ describe('missing weather', () => {
       'Holding',
       'Descent from',
       'Weight and balance',
-      'Winds and',
+      'Winds aloft',
       ...more,
     ]) {
       expect(partOf(labelled, title).sources, title).toContain(label);
