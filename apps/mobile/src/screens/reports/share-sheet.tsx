@@ -9,6 +9,7 @@ import { Sheet } from '../../components/sheet.tsx';
 import { Words } from '../../components/words.tsx';
 import { useAccount } from '../../hooks/use-account.tsx';
 import { useTask } from '../../hooks/use-task.ts';
+import { trueNow } from '../../services/clock.ts';
 import { savePdf } from '../../services/files.ts';
 import { endLink, LINK_STAYS_LIVE, shareReport } from './report-actions.ts';
 
@@ -27,7 +28,7 @@ export function ShareSheet({ report, onClose }: { report: FlightReport; onClose:
     printing.run(() =>
       savePdf(
         `${report.title} ${report.etd.slice(0, 10)}.pdf`,
-        renderReport(report, { now: new Date() }),
+        renderReport(report, { now: trueNow() }),
       ),
     );
 
