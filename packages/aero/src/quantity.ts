@@ -158,6 +158,10 @@ export const formatLevel = (altitudeFt: number, flightLevels = false): string =>
     ? `FL${String(Math.round(altitudeFt / 100)).padStart(3, '0')}`
     : `${formatNumber(altitudeFt)} ft`;
 
+/** "a, b and c". */
+export const formatList = (words: readonly string[]): string =>
+  [words.slice(0, -1).join(', '), words.at(-1)].filter(Boolean).join(' and ');
+
 /** "1 leg", "3 legs". */
 export const formatCount = (count: number, one: string, many: string): string =>
   `${count} ${count === 1 ? one : many}`;

@@ -1,3 +1,4 @@
+import { formatList } from '@turboprop/aero';
 import { runwayEndKey, type FlightPlan, type RememberedClimbs } from '@turboprop/domain';
 import type { PlanEdit } from './edits/plan-edit.ts';
 import { setClimb } from './edits/route-edits.ts';
@@ -70,4 +71,4 @@ export const undoDrop = ({ plan, notice }: PlanEditing, now: Date): PlanEditing 
 
 /** "Cleared for the new route: the waypoints and the typed winds aloft". */
 export const describeDrop = ({ labels, cause }: DropNotice): string =>
-  `Cleared for the new ${cause}: ${[labels.slice(0, -1).join(', '), labels.at(-1)].filter(Boolean).join(' and ')}`;
+  `Cleared for the new ${cause}: ${formatList(labels)}`;

@@ -1,4 +1,4 @@
-import { clamp, formatQuantity, scaleOf } from '@turboprop/aero';
+import { clamp, formatList, formatQuantity, scaleOf } from '@turboprop/aero';
 import type { Airframe, Flag, UnitPrefs } from '@turboprop/domain';
 import { aboveEnvelope } from '@turboprop/tables';
 import { POINT_LABELS, type Exceedance } from './limits.ts';
@@ -12,9 +12,6 @@ export const armDigits = (inchDigits: number, { arm }: UnitPrefs): number =>
   arm === 'mm' ? inchDigits - 1 : inchDigits;
 
 const pointWords = ({ point }: Exceedance) => (point ? [POINT_LABELS[point].toLowerCase()] : []);
-
-const listWords = (words: string[]) =>
-  words.length > 1 ? `${words.slice(0, -1).join(', ')} and ${words[words.length - 1]}` : words[0];
 
 /** One sentence for one limit: where it is worst, then the other points that are beyond it. */
 function describe(group: Exceedance[], units: UnitPrefs): string {
@@ -40,7 +37,7 @@ function describe(group: Exceedance[], units: UnitPrefs): string {
     fuelLeftLb === undefined
       ? `at ${pointWords(worst)[0]}`
       : `during the burn, with ${formatQuantity(fuelLeftLb, 'weight', units)} of fuel left`;
-  const others = listWords(group.filter((other) => other !== worst).flatMap(pointWords));
+  const others = formatList(group.filter((other) => other !== worst).flatMap(pointWords));
   return `${sentence} ${where}${others ? `; also at ${others}` : ''}`;
 }
 

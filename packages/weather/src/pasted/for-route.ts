@@ -1,4 +1,4 @@
-import { distanceNm, formatCount } from '@turboprop/aero';
+import { distanceNm, formatCount, formatList } from '@turboprop/aero';
 import {
   wholePathOf,
   type Briefing,
@@ -24,8 +24,8 @@ export function describePage({ reports, notices, bulletins }: BriefingPage): str
     count('TAF') && formatCount(count('TAF'), 'TAF', 'TAFs'),
     notices.length && formatCount(notices.length, 'NOTAM', 'NOTAMs'),
     stations && `winds for ${formatCount(stations, 'station', 'stations')}`,
-  ].filter(Boolean);
-  return [found.slice(0, -1).join(', '), found.at(-1)].filter(Boolean).join(' and ');
+  ];
+  return formatList(found.filter((words) => words !== 0));
 }
 
 /**
